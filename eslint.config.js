@@ -1,0 +1,85 @@
+import { defineConfig } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import tseslint from 'typescript-eslint';
+
+const TESTS = ['**/test/**', '**/*.test.{ts,tsx}'];
+const ON_PHONES = ['packages/*/src/**', 'apps/mobile/src/**'];
+
+// Node and Chromium have these, so no test would notice.
+const hermesLacks = [
+  ...['toSorted', 'formatToParts', 'isWellFormed', 'toWellFormed'].map((property) => ({ property })),
+  ...[
+    ['Array', 'fromAsync'],
+    ['Object', 'groupBy'],
+    ['Map', 'groupBy'],
+    ['Intl', 'RelativeTimeFormat'],
+    ['Intl', 'PluralRules'],
+    ['Intl', 'ListFormat'],
+    ['Intl', 'DisplayNames'],
+    ['Intl', 'Segmenter'],
+    ['AbortSignal', 'timeout'],
+    ['AbortSignal', 'any'],
+  ].map(([object, property]) => ({ object, property })),
+].map((ban) => ({ ...ban, message: 'Hermes or React Native lacks it on some phones.' }));
+
+const passedIn = 'Time, ids and randomness are passed into the packages, so that a seed replays a run.';
+
+export default defineConfig(
+  { ignores: ['**/node_modules', '**/.cache', '**/dist', '**/.expo', 'test-results', 'apps/mobile/{android,ios}'] },
+  { files: ['apps/mobile/**'], extends: [expo], settings: { react: { version: '19' } } },
+  {
+    files: ['apps/mobile/**'],
+    // The type checker and dependency-cruiser resolve imports already, and far faster.
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'no-unresolved',
+        'named',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  { files: ['**/*.{js,mjs,cjs,ts,tsx}'], extends: [tseslint.configs.recommended] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    extends: [tseslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
+      // Our interfaces are closures or are called on their object, never classes passed around by method.
+      '@typescript-eslint/unbound-method': 'off',
+    },
+  },
+  { rules: { eqeqeq: ['error', 'always', { null: 'ignore' }] } },
+  {
+    // Expo and Jest load these as CommonJS.
+    files: ['apps/mobile/*.js', 'apps/mobile/plugins/**', '**/*.cjs', ...TESTS],
+    rules: { '@typescript-eslint/no-require-imports': 'off', 'no-undef': 'off' },
+  },
+  {
+    files: ON_PHONES,
+    ignores: TESTS,
+    rules: { 'no-console': 'error', 'no-restricted-properties': ['error', ...hermesLacks] },
+  },
+  {
+    files: ['packages/*/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['setTimeout', 'setInterval', 'performance', 'crypto'].map((name) => ({ name, message: passedIn })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...hermesLacks,
+        { object: 'Date', property: 'now', message: passedIn },
+        { object: 'Math', property: 'random', message: passedIn },
+      ],
+    },
+  },
+);

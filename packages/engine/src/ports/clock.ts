@@ -1,0 +1,9 @@
+export type Unsubscribe = () => void;
+
+/** Time is passed in, so that tests and the soak can run a day in a moment. */
+export interface Clock {
+  /** Epoch milliseconds. */
+  now(): number;
+  /** Runs once after the delay. The result cancels it. */
+  after(delayMs: number, run: () => void): Unsubscribe;
+}

@@ -1,0 +1,7 @@
+export * from './account.ts';
+export * from './catalogue.ts';
+export * from './clock.ts';
+export * from './errors.ts';
+export * from './journal.ts';
+export * from './order-venue.ts';
+export * from './price-feed.ts';

@@ -1,0 +1,9 @@
+/** A record's key with its JSON text, or with null to delete it. */
+export type JournalWrite = readonly [key: string, value: string | null];
+
+/** Durable keyed records. Each mode and account has its own. */
+export interface Journal {
+  load(): Promise<Map<string, string>>;
+  /** All or nothing, in the order of the calls. It resolves once the writes would survive a kill. */
+  write(writes: readonly JournalWrite[]): Promise<void>;
+}

@@ -1,0 +1,92 @@
+import type { Money, Order, Persistence, Price, SettledBet, SettledMarket, Stake } from '@greenbook/domain';
+import type { Unsubscribe } from './clock.ts';
+
+export interface PlaceInstruction extends Stake {
+  /** Unique, and 32 characters at most. */
+  orderRef: string;
+  persistence: Persistence;
+  /** Match at once, at least `minFill` (by default all of it), and cancel the rest. */
+  fillOrKill?: { minFill?: Money };
+}
+
+export interface PlaceRequest {
+  marketId: string;
+  /** The version that the trader saw. */
+  marketVersion: number;
+  instructions: PlaceInstruction[];
+}
+
+/** `code` is the exchange's. A bet that lapsed on arrival has a `betId` all the same. */
+export interface Rejected {
+  status: 'rejected';
+  code: string;
+  betId?: string;
+}
+
+/** A timeout, a lost connection or an unreadable reply: it may have happened. */
+export interface Unknown {
+  status: 'unknown';
+  code: string;
+}
+
+export type PlaceOutcome = { status: 'accepted'; order: Order } | Rejected | Unknown;
+
+export type CancelOutcome = { status: 'accepted'; sizeCancelled: Money } | Rejected | Unknown;
+
+/** The cancel comes first, and stands even if the placing fails. */
+export type ReplaceOutcome =
+  | { status: 'accepted'; sizeCancelled: Money; order: Order }
+  | { status: 'cancelledNotPlaced'; sizeCancelled: Money; code: string }
+  | Rejected
+  | Unknown;
+
+export type Outcome = { status: 'accepted' } | Rejected | Unknown;
+
+export interface OrderQuery {
+  marketIds?: string[];
+  orderRefs?: string[];
+}
+
+export type VenueEvent =
+  /** Whole orders, possibly late or repeated. */
+  | { type: 'orders'; orders: Order[] }
+  /** Reports may have been missed, as after a fresh stream image: read the orders again. */
+  | { type: 'resync' }
+  /** The market was settled, and its orders have left the list. */
+  | { type: 'marketClosed'; marketId: string };
+
+export interface Funds {
+  available: Money;
+  /** Positive: what the account stands to lose. */
+  exposure: Money;
+}
+
+/**
+ * Where bets go: the exchange, or the paper venue. An order call never rejects and is never retried; it gives one
+ * outcome for each instruction, in order, and splits a list that is too long for one call. A read rejects with an
+ * ExchangeError.
+ */
+export interface OrderVenue {
+  place(request: PlaceRequest): Promise<PlaceOutcome[]>;
+  /** An empty list cancels nothing and sends nothing. */
+  cancel(marketId: string, betIds: string[]): Promise<CancelOutcome[]>;
+  /** Every unmatched bet of one market, or of the whole account. */
+  cancelAll(scope: { marketId: string } | 'account'): Promise<Outcome>;
+  replace(
+    marketId: string,
+    marketVersion: number,
+    moves: { betId: string; newPrice: Price }[],
+  ): Promise<ReplaceOutcome[]>;
+  setPersistence(marketId: string, betIds: string[], persistence: Persistence): Promise<Outcome[]>;
+
+  /** Orders of unsettled markets, every page. A wholly cancelled or lapsed one may be missing. */
+  listOrders(query: OrderQuery): Promise<Order[]>;
+  /** How bets that have left `listOrders` ended. One that the venue cannot yet account for is left out. */
+  listEndedOrders(query: { betIds: string[] } | { orderRefs: string[] }): Promise<Order[]>;
+  funds(): Promise<Funds>;
+  listSettledMarkets(range: { from: number; to: number }): Promise<SettledMarket[]>;
+  listSettledBets(marketId: string): Promise<SettledBet[]>;
+
+  /** Order reports, from the stream or from polling. */
+  subscribe(listener: (event: VenueEvent) => void): Unsubscribe;
+}

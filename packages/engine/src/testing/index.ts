@@ -1,0 +1,2 @@
+export * from './manual-clock.ts';
+export * from './memory-journal.ts';

@@ -1,0 +1,7 @@
+// The stand-in sees the ports through the simulator.
+export type * from '@greenbook/engine/ports';
+export * from './generated/index.ts';
+export * from './market-source.ts';
+export * from './paper/index.ts';
+export * from './replay/index.ts';
+export * from './scripted/index.ts';

@@ -1,0 +1,15 @@
+import type { Market, MarketSummary } from '@greenbook/domain';
+import type { PriceFeed } from '@greenbook/engine/ports';
+
+/** Markets that exist without the exchange: a generated day, a replay, or books set by a test. */
+export interface MarketSource {
+  /** Every market that is not closed. Cheap: it starts no simulation. */
+  list(): { market: Market; summary: MarketSummary }[];
+  /** Closed markets too, so that bets on them can be named and settled. */
+  market(marketId: string): Market | undefined;
+  /** A watched market has its book as soon as `watch` returns, also if it closed long ago. */
+  feed: PriceFeed;
+  /** A closed line market's runs, in hundredths, where the source knows them. */
+  lineResult?(marketId: string): number | undefined;
+  stop(): void;
+}
