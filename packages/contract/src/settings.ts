@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+export const MAX_PRESETS = 6;
+
+function whole(min: number, max: number): z.ZodInt {
+  const message = `Enter a whole number from ${min} to ${max}.`;
+  return z.int(message).min(min, message).max(max, message);
+}
+
+/**
+ * The settings that follow a trader between devices. Practice mode, one-click and credentials are not here, so that
+ * another device can never switch this one to real money.
+ */
+export const syncedSettingsSchema = z.object({
+  stakingMode: z.enum(['fixed', 'liabilityFixed', 'percentBalance']),
+  /** Keyed `<staking mode>:<currency>`, so that 10 pounds never becomes 10%. In hundredths. */
+  stakePresets: z.record(
+    z.string().regex(/^(fixed|liabilityFixed|percentBalance):[A-Z]{3}$/),
+    z.array(z.int().positive()).min(1).max(MAX_PRESETS),
+  ),
+  defaultTickOffset: whole(0, 50),
+  defaultStopLossTicks: whole(0, 50),
+  trailingStop: z.boolean(),
+  offsetDirection: z.enum(['profit', 'higherLay']),
+  offsetStake: z.enum(['equal', 'greened']),
+  defaultPersistence: z.enum(['LAPSE', 'PERSIST', 'MARKET_ON_CLOSE']),
+  defaultFillOrKill: z.boolean(),
+  refreshMs: whole(200, 5000),
+  oneClickMaxRiskMultiple: whole(1, 100_000),
+  oneClickMaxTicksThrough: whole(0, 350),
+  stopMaxSpreadTicks: whole(1, 350),
+  stopPauseAfterSuspensionMs: whole(0, 60_000),
+  stopAlertAfterWaitingMs: whole(1000, 120_000),
+  stopSlippageTicks: whole(0, 50),
+  stopMaxRepricings: whole(0, 10),
+  cashOutSlippageTicks: whole(0, 50),
+  /** The most that one market may stand to lose, in minor units, keyed by currency. Null for no cap. */
+  marketCaps: z.record(z.string().regex(/^[A-Z]{3}$/), z.int().positive().nullable()),
+});
+
+export type SyncedSettings = z.infer<typeof syncedSettingsSchema>;
