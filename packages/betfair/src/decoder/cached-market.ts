@@ -1,0 +1,122 @@
+import {
+  emptyMarketBook,
+  emptyRunnerBook,
+  fromDecimal,
+  type MarketBook,
+  type RunnerBook,
+  runnerKey,
+} from '@greenbook/domain';
+import { checkDefinition } from './definition.ts';
+import { applyByLevel, applyByPrice, emptyLevelLadder, type LevelLadder, TOO_LARGE, type Units } from './ladders.ts';
+import { MalformedMessage, type MarketChange, type MarketDefinition, type RunnerChange } from './messages.ts';
+
+const { round } = Math;
+const { isArray } = Array;
+const LOWEST_ODDS = 100;
+
+export interface StreamRunner extends RunnerBook {
+  /** `batb` and `batl`: the best real offers, which are all that some recordings hold. */
+  bestToBack: LevelLadder;
+  bestToLay: LevelLadder;
+  virtualToBack: LevelLadder;
+  virtualToLay: LevelLadder;
+}
+
+export interface StreamBook extends MarketBook {
+  runners: StreamRunner[];
+}
+
+/** One market of the stream: its book, changed in place, and the definition last sent for it. */
+export class CachedMarket {
+  readonly book: StreamBook;
+  definition: MarketDefinition | undefined = undefined;
+  private readonly units: Units;
+  /** By selection id alone where there is no handicap, which saves making a key for each change. */
+  private readonly runners = new Map<number | string, StreamRunner>();
+
+  constructor(marketId: string, perPound: number) {
+    this.book = { ...emptyMarketBook(marketId), runners: [] };
+    this.units = { perPound, lowestPrice: -TOO_LARGE };
+  }
+
+  /** The book and each runner that changed take `revision`. */
+  apply(change: MarketChange, revision: number): void {
+    const { marketDefinition, rc, tv } = change;
+    this.book.revision = revision;
+    if (marketDefinition != null) this.define(marketDefinition, revision);
+    if (tv != null) this.book.totalMatched = this.volume(tv);
+    if (rc == null) return;
+    if (!isArray(rc)) throw new MalformedMessage('rc');
+    const { units, runners } = this;
+    for (let i = 0, count = rc.length; i < count; i++) {
+      const { id, hc, atb, atl, trd, batb, batl, bdatb, bdatl, ltp, tv } = rc[i] as RunnerChange;
+      const runner = (hc === undefined && runners.get(id)) || this.runner(id, hc ?? 0);
+      runner.revision = revision;
+      if (atb != null) applyByPrice(runner.availableToBack, atb, true, units);
+      if (atl != null) applyByPrice(runner.availableToLay, atl, false, units);
+      if (batb != null) applyByLevel(runner.bestToBack, batb, units);
+      if (batl != null) applyByLevel(runner.bestToLay, batl, units);
+      if (bdatb != null) applyByLevel(runner.virtualToBack, bdatb, units);
+      if (bdatl != null) applyByLevel(runner.virtualToLay, bdatl, units);
+      if (trd != null) {
+        // Alone among the ladders, an empty `trd` clears.
+        if (trd.length === 0) runner.traded.prices.length = runner.traded.sizes.length = 0;
+        applyByPrice(runner.traded, trd, false, units);
+      }
+      if (tv != null) runner.totalMatched = this.volume(tv);
+      if (ltp != null) {
+        if (typeof ltp !== 'number' || ltp > TOO_LARGE) throw new MalformedMessage('ltp');
+        runner.lastTraded = ltp === 0 ? undefined : round(ltp * 100);
+      }
+    }
+  }
+
+  private volume(pounds: number): number {
+    if (typeof pounds !== 'number' || pounds < 0 || pounds > TOO_LARGE) throw new MalformedMessage('tv');
+    return round(pounds * this.units.perPound);
+  }
+
+  private runner(selectionId: number, handicap: number): StreamRunner {
+    if (!Number.isInteger(selectionId) || !Number.isFinite(handicap)) throw new MalformedMessage('runner id');
+    const key = handicap === 0 ? selectionId : runnerKey({ selectionId, handicap });
+    let runner = this.runners.get(key);
+    if (runner === undefined) {
+      runner = Object.assign(emptyRunnerBook({ selectionId, handicap }), {
+        virtualToBack: emptyLevelLadder(),
+        virtualToLay: emptyLevelLadder(),
+        bestToBack: emptyLevelLadder(),
+        bestToLay: emptyLevelLadder(),
+      });
+      this.runners.set(key, runner);
+      this.book.runners.push(runner);
+    }
+    return runner;
+  }
+
+  private define(definition: MarketDefinition, revision: number): void {
+    checkDefinition(definition);
+    const { book } = this;
+    this.definition = definition;
+    this.units.lowestPrice = definition.bettingType === 'LINE' ? -TOO_LARGE : LOWEST_ODDS;
+    book.status = definition.status;
+    book.suspendReason = definition.suspendReason ?? undefined;
+    book.inPlay = definition.inPlay ?? false;
+    book.betDelaySeconds = definition.betDelay ?? 0;
+    book.version = definition.version ?? 0;
+    book.numberOfWinners = definition.numberOfWinners ?? 1;
+    book.complete = definition.complete ?? true;
+    book.startTime = Date.parse(definition.marketTime ?? '') || undefined;
+    for (const { id, hc, status, adjustmentFactor, bsp } of definition.runners ?? []) {
+      const runner = this.runner(id, hc ?? 0);
+      const factor = adjustmentFactor ?? undefined;
+      const startingPrice = typeof bsp === 'number' && bsp > 0 ? fromDecimal(bsp) : undefined;
+      const same =
+        runner.status === status && runner.adjustmentFactor === factor && runner.startingPrice === startingPrice;
+      if (same && runner.revision > 0) continue;
+      runner.status = status;
+      runner.adjustmentFactor = factor;
+      runner.startingPrice = startingPrice;
+      runner.revision = revision;
+    }
+  }
+}

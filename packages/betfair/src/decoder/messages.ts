@@ -1,0 +1,99 @@
+import type { MarketStatus, RunnerStatus } from '@greenbook/domain';
+
+/** The stream's messages in the exchange's own names and units. The caches check each field that they read. */
+
+export type PriceSize = [price: number, size: number];
+export type LevelPriceSize = [level: number, price: number, size: number];
+
+export interface RunnerDefinition {
+  id: number;
+  hc?: number;
+  status: RunnerStatus;
+  sortPriority?: number;
+  adjustmentFactor?: number;
+  removalDate?: string;
+  bsp?: number | string;
+  /** Only in the exchange's historical files. */
+  name?: string;
+}
+
+export interface MarketDefinition {
+  status: MarketStatus;
+  inPlay?: boolean;
+  betDelay?: number;
+  version?: number;
+  suspendReason?: string;
+  numberOfWinners?: number;
+  complete?: boolean;
+  marketTime?: string;
+  runners?: RunnerDefinition[];
+  bettingType?: string;
+  marketType?: string;
+  eventId?: string;
+  eventTypeId?: string;
+  countryCode?: string;
+  venue?: string;
+  marketBaseRate?: number;
+  discountAllowed?: boolean;
+  persistenceEnabled?: boolean;
+  turnInPlayEnabled?: boolean;
+  bspMarket?: boolean;
+  crossMatching?: boolean;
+  priceLadderDefinition?: { type: string };
+  lineMinUnit?: number;
+  lineMaxUnit?: number;
+  lineInterval?: number;
+  /** Only in the exchange's historical files, as is `eventName`. */
+  name?: string;
+  eventName?: string;
+}
+
+export interface RunnerChange {
+  id: number;
+  hc?: number;
+  atb?: PriceSize[];
+  atl?: PriceSize[];
+  trd?: PriceSize[];
+  batb?: LevelPriceSize[];
+  batl?: LevelPriceSize[];
+  bdatb?: LevelPriceSize[];
+  bdatl?: LevelPriceSize[];
+  ltp?: number;
+  tv?: number;
+}
+
+export interface MarketChange {
+  id: string;
+  img?: boolean;
+  tv?: number;
+  marketDefinition?: MarketDefinition;
+  rc?: RunnerChange[];
+}
+
+export interface ChangeMessage {
+  op: string;
+  id?: number;
+  ct?: 'SUB_IMAGE' | 'RESUB_DELTA' | 'HEARTBEAT';
+  segmentType?: 'SEG_START' | 'SEG' | 'SEG_END';
+  initialClk?: string;
+  clk?: string;
+  pt?: number;
+  heartbeatMs?: number;
+  conflateMs?: number;
+  status?: number;
+  mc?: MarketChange[];
+  oc?: unknown;
+}
+
+/** The cache that threw this may be half changed: discard it and ask for a new image. */
+export class MalformedMessage extends Error {
+  constructor(field: string) {
+    super(`The stream message has a malformed ${field}.`);
+    this.name = 'MalformedMessage';
+  }
+}
+
+/** Whether this message opens an image, which replaces all that came before. */
+export function startsImage({ ct, segmentType }: ChangeMessage): boolean {
+  return ct === 'SUB_IMAGE' && (segmentType == null || segmentType === 'SEG_START');
+}

@@ -1,0 +1,39 @@
+import { fromDecimal, type Order } from '@greenbook/domain';
+import { z } from 'zod';
+
+/** A decimal amount as minor units. The exchange leaves out a field that is empty. */
+export const amount = z
+  .number()
+  .nonnegative()
+  .nullish()
+  .transform((value) => fromDecimal(value ?? 0));
+
+/** A starting price can be "NaN" or "Infinity" until it is known, and then counts as absent. */
+export const optionalPrice = z
+  .union([z.number(), z.enum(['NaN', 'Infinity', '-Infinity'])])
+  .nullish()
+  .transform((value) => (typeof value === 'number' ? value : undefined));
+
+/** An order as any call or the stream reports it, with its prices still decimals. */
+export interface ReportedOrder extends Omit<Order, 'size' | 'price' | 'averagePriceMatched' | 'orderRef'> {
+  price: number | undefined;
+  averagePrice: number | undefined;
+  orderRef: string | null | undefined;
+}
+
+/** Gives nothing for a starting-price bet before the off, which has neither a size nor a price yet. */
+export function toOrders({ price, averagePrice, orderRef, ...order }: ReportedOrder): Order[] {
+  const size = order.sizeMatched + order.sizeRemaining + order.sizeCancelled + order.sizeLapsed + order.sizeVoided;
+  if (size === 0) return [];
+  const average = averagePrice || price || 0;
+  return [
+    {
+      ...order,
+      size,
+      price: fromDecimal(price || average),
+      orderRef: orderRef || undefined,
+      // Keeps the mean's fraction of a tick, and drops the float noise of scaling it.
+      averagePriceMatched: order.sizeMatched > 0 ? Math.round(average * 1e8) / 1e6 : 0,
+    },
+  ];
+}
