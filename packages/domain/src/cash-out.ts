@@ -1,0 +1,102 @@
+import { sumBy, unique } from 'remeda';
+import { type Gap, type Levelling, levelOut } from './cash-out-level.ts';
+import { closeLine } from './cash-out-line.ts';
+import type { CashOutInput, CashOutPlan, Closing } from './cash-out-types.ts';
+import { runnerKey } from './market.ts';
+import { type MarketShape, marketShape } from './market-shape.ts';
+import { asMatched, netPosition, positionOf, runnerPositions } from './position.ts';
+import { afterCommission, commissionRate } from './settlement.ts';
+
+type Chosen = Closing & Pick<CashOutPlan, 'method'>;
+
+/** The net position of each runner to be closed. Closing a part is closing a smaller position in full. */
+function netsToClose({ market, orders, runner, percent = 100 }: CashOutInput, shape: MarketShape): Gap[] {
+  const share = Math.max(0, Math.min(100, percent)) / 100;
+  const only = runner === undefined ? undefined : runnerKey(runner);
+  return [...runnerPositions(market.kind, orders).values()]
+    .filter(({ key }) => !shape.removed.has(key) && (only === undefined || key === only))
+    .map((held) => ({ runner: held, gap: Math.round(netPosition(held) * share) }))
+    .filter(({ gap }) => gap !== 0);
+}
+
+function runnerByRunner(input: CashOutInput, nets: Gap[]): Chosen {
+  const parts = nets.flatMap((net) =>
+    input.market.kind === 'LINE' ? closeLine(input, net) : (levelOut(input, [net], nets.length === 1) ?? []),
+  );
+  return {
+    method: 'perRunner',
+    legs: parts.flatMap((part) => part.legs),
+    open: parts.flatMap((part) => part.open),
+    swing: sumBy(parts, (part) => part.swing),
+  };
+}
+
+/**
+ * Tries each runner's profit as the level. Closing each runner by itself is the level of a runner with no bets, and it
+ * keeps a tie unless it leaves more open.
+ */
+function bestLevel(input: CashOutInput, shape: MarketShape & { type: 'oneWinner' }, nets: Gap[]): Chosen {
+  const unbacked = shape.runners.filter((runner) => !nets.some((net) => runnerKey(net.runner) === runner.key));
+  const all = [...nets, ...unbacked.map((runner) => ({ runner, gap: 0 }))];
+  let best = levelOut(input, nets, nets.length === 1) as Levelling;
+  let method: Chosen['method'] = 'perRunner';
+  for (const level of shape.complete ? unique(nets.map((net) => net.gap)) : []) {
+    const gaps = all.filter(({ gap }) => gap !== level).map(({ runner, gap }) => ({ runner, gap: gap - level }));
+    const tried = levelOut(input, gaps, gaps.length === 1, nets.length);
+    if (tried === undefined) continue;
+    const gain = tried.gain + level;
+    if (gain > best.gain || (gain === best.gain && tried.open.length < best.open.length)) {
+      best = { ...tried, gain };
+      method = 'level';
+    }
+  }
+  return { method, legs: best.legs, open: best.open, swing: best.swing };
+}
+
+function choose(input: CashOutInput, shape: MarketShape): Chosen {
+  const nets = netsToClose(input, shape);
+  if (shape.type === 'unsupported') {
+    const open = nets.map(({ runner: { selectionId, handicap }, gap }) => ({
+      selectionId,
+      handicap,
+      reason: 'noMoney' as const,
+      swing: Math.abs(gap),
+    }));
+    return { method: 'perRunner', legs: [], open, swing: sumBy(open, (part) => part.swing) };
+  }
+  return shape.type === 'oneWinner' && input.runner === undefined
+    ? bestLevel(input, shape, nets)
+    : runnerByRunner(input, nets);
+}
+
+function statusOf({ legs, open }: Closing): CashOutPlan['status'] {
+  if (legs.length === 0) return open.length === 0 ? 'flat' : 'none';
+  return open.length === 0 ? 'full' : 'partial';
+}
+
+function closedPercent({ legs, open, swing }: Closing): number {
+  if (open.length === 0) return 100;
+  return legs.length === 0 ? 0 : Math.max(0, Math.floor(100 - (100 * sumBy(open, (part) => part.swing)) / swing));
+}
+
+/** The best way out of a position on the book as it stands, whatever the market's status. Quote and orders both come from here. */
+export function planCashOut(input: CashOutInput): CashOutPlan {
+  const { market, book, orders } = input;
+  const shape = marketShape(market, book);
+  const chosen = choose(input, shape);
+  const before = positionOf(shape, orders);
+  const fills = chosen.legs.map((leg) => asMatched(leg, leg.averagePrice));
+  const after = fills.length === 0 ? before : positionOf(shape, [...orders, ...fills]);
+  return {
+    status: statusOf(chosen),
+    method: chosen.method,
+    legs: chosen.legs,
+    open: chosen.open,
+    closedPercent: closedPercent(chosen),
+    before,
+    after,
+    profit: after.worst,
+    profitAfterCommission: afterCommission(after.worst, commissionRate(market, input.discountPercent)),
+    raisesWorstCase: after.worst < before.worst,
+  };
+}

@@ -1,0 +1,94 @@
+import type { MarketBook } from './book.ts';
+import { type Market, type MarketKind, type RunnerId, type RunnerKey, runnerKey } from './market.ts';
+import { type BetResult, handicapResult, lineResult } from './settlement.ts';
+
+export interface KeyedRunner extends RunnerId {
+  key: RunnerKey;
+}
+
+/** A market that one number settles: the first team's winning margin, or a total of goals, points or runs. */
+export type Scale = { type: 'margin'; homeId: number } | { type: 'total'; underId: number } | { type: 'runs' };
+
+type Outcomes =
+  | { type: 'oneWinner'; complete: boolean }
+  /** `winners` is undefined where any number of runners can win. */
+  | { type: 'severalWinners'; winners: number | undefined }
+  | Scale
+  | { type: 'unsupported' };
+
+/** The ways in which a market can end. */
+export type MarketShape = Outcomes & {
+  kind: MarketKind;
+  /** Those still in the market, in its order. */
+  runners: KeyedRunner[];
+  removed: Set<RunnerKey>;
+};
+
+export type ShapeMarket = Pick<Market, 'kind' | 'bettingType' | 'marketType' | 'runners'>;
+export type ShapeBook = Pick<MarketBook, 'numberOfWinners' | 'complete' | 'runners'>;
+
+const ONE_WINNER_TYPES = /^(WIN|MATCH_ODDS|OVER_UNDER_\d+|BOTH_TEAMS_TO_SCORE|CORRECT_SCORE)$/;
+
+function oddsOutcomes(market: ShapeMarket, book: ShapeBook | undefined): Outcomes {
+  // Until the book tells, any number of winners is the assumption that cannot understate a loss.
+  const winners = book?.numberOfWinners ?? (ONE_WINNER_TYPES.test(market.marketType) ? 1 : 0);
+  const complete = book?.complete ?? true;
+  if (winners === 1) return { type: 'oneWinner', complete };
+  return { type: 'severalWinners', winners: winners > 1 && complete ? winners : undefined };
+}
+
+function handicapOutcomes({ bettingType, marketType, runners }: ShapeMarket): Outcomes {
+  const [first, ...others] = new Set(runners.map((runner) => runner.selectionId));
+  if (bettingType !== 'ASIAN_HANDICAP_DOUBLE_LINE' || first === undefined || others.length !== 1) {
+    return { type: 'severalWinners', winners: undefined };
+  }
+  const under = runners.find((runner) => /^under\b/i.test(runner.name));
+  if (under !== undefined || marketType.includes('TOTAL'))
+    return { type: 'total', underId: under?.selectionId ?? first };
+  return { type: 'margin', homeId: first };
+}
+
+function outcomesOf(market: ShapeMarket, book: ShapeBook | undefined): Outcomes {
+  switch (market.kind) {
+    case 'ODDS':
+      return oddsOutcomes(market, book);
+    case 'HANDICAP':
+      return handicapOutcomes(market);
+    case 'LINE':
+      return { type: 'runs' };
+    case 'UNSUPPORTED':
+      return { type: 'unsupported' };
+  }
+}
+
+/** Pass the book wherever there is one: it knows the non-runners and the number of winners. */
+export function marketShape(market: ShapeMarket, book?: ShapeBook): MarketShape {
+  const known = book !== undefined && book.runners.length > 0 ? book : undefined;
+  const removed = new Set<RunnerKey>();
+  const runners: KeyedRunner[] = [];
+  if (known === undefined) {
+    for (const runner of market.runners) {
+      runners.push({ selectionId: runner.selectionId, handicap: runner.handicap, key: runnerKey(runner) });
+    }
+  }
+  for (const { selectionId, handicap, key, status } of known?.runners ?? []) {
+    if (status === 'REMOVED' || status === 'REMOVED_VACANT') removed.add(key);
+    else runners.push({ selectionId, handicap, key });
+  }
+  return { ...outcomesOf(market, known), kind: market.kind, runners, removed };
+}
+
+/** The score around which a bet turns from a win to a loss. */
+export function turningPoint(scale: Scale, runner: RunnerId, price: number): number {
+  if (scale.type === 'runs') return price / 100;
+  return scale.type === 'margin' && runner.selectionId === scale.homeId ? -runner.handicap : runner.handicap;
+}
+
+/** How a bet ends for its backer at a margin or a total. `price` matters only on a line market. */
+export function resultAt(scale: Scale, runner: RunnerId, price: number, score: number): BetResult {
+  if (scale.type === 'runs') return lineResult(price, score);
+  const wantsHigh =
+    scale.type === 'margin' ? runner.selectionId === scale.homeId : runner.selectionId !== scale.underId;
+  const above = score - turningPoint(scale, runner, price);
+  return handicapResult(wantsHigh ? above : -above);
+}
