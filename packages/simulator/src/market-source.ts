@@ -1,10 +1,23 @@
-import type { Market, MarketSummary } from '@greenbook/domain';
+import type { Market, MarketSummary, Money } from '@greenbook/domain';
 import type { PriceFeed } from '@greenbook/engine/ports';
+
+export interface Listing {
+  market: Market;
+  summary: MarketSummary;
+}
+
+export function listing(market: Market, inPlay: boolean, totalMatched: Money): Listing {
+  const { marketId, name, event, sportId, sportName, competition, startTime } = market;
+  return {
+    market,
+    summary: { marketId, name, event, sportId, sportName, competition, startTime, inPlay, totalMatched },
+  };
+}
 
 /** Markets that exist without the exchange: a generated day, a replay, or books set by a test. */
 export interface MarketSource {
   /** Every market that is not closed. Cheap: it starts no simulation. */
-  list(): { market: Market; summary: MarketSummary }[];
+  list(): Listing[];
   /** Closed markets too, so that bets on them can be named and settled. */
   market(marketId: string): Market | undefined;
   /** A watched market has its book as soon as `watch` returns, also if it closed long ago. */

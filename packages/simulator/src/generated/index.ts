@@ -1,1 +1,2 @@
-export {};
+export * from './generated-day.ts';
+export type { Fixture, GeneratedScore } from './soccer.ts';
