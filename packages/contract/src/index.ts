@@ -1,6 +1,7 @@
 export * from './account.ts';
 export * from './filter.ts';
 export * from './live-match.ts';
+export * from './problem.ts';
 export * from './sample-matches.ts';
 export * from './settings.ts';
 export * from './sync-document.ts';
