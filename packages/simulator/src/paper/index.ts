@@ -1,1 +1,2 @@
 export * from './api.ts';
+export { openPaperExchange } from './paper-exchange.ts';

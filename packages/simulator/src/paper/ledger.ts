@@ -1,0 +1,80 @@
+import type { Money, SettledMarket } from '@greenbook/domain';
+import type { ClearedOrder } from './api.ts';
+import type { RecordWriter, Saved } from './records.ts';
+import type { Settlement } from './settlement.ts';
+
+/** The balance, and every settled market. */
+export class Ledger {
+  balance: Money;
+  private lastBetId: number;
+  private readonly results: Map<string, SettledMarket>;
+  private readonly cleared: Map<string, string>;
+  private readonly writer: RecordWriter;
+
+  constructor(saved: Saved, startingBalance: Money, writer: RecordWriter) {
+    this.balance = saved.account?.balance ?? startingBalance;
+    this.lastBetId = saved.account?.lastBetId ?? 0;
+    this.results = new Map(saved.results.map((result) => [result.marketId, result]));
+    this.cleared = saved.cleared;
+    this.writer = writer;
+  }
+
+  /** Starting from the time keeps ids apart even from those of a journal that has been lost. */
+  nextBetId(now: number): string {
+    this.lastBetId = Math.max(this.lastBetId + 1, Math.floor(now));
+    this.setBalance(this.balance);
+    return String(this.lastBetId);
+  }
+
+  setBalance(balance: Money): void {
+    this.balance = balance;
+    this.writer.putAccount({ balance, lastBetId: this.lastBetId });
+  }
+
+  /** A recording can be traded more than once: its results then add up. */
+  post({ summary, orders }: Settlement): void {
+    const { marketId } = summary;
+    const text = JSON.stringify([...this.clearedOrders(marketId), ...orders]);
+    this.cleared.set(marketId, text);
+    this.writer.put('cleared', marketId, text);
+    if (summary.betCount === 0) return;
+    const earlier = this.results.get(marketId);
+    const total = {
+      ...summary,
+      betCount: summary.betCount + (earlier?.betCount ?? 0),
+      profit: summary.profit + (earlier?.profit ?? 0),
+      commission: summary.commission + (earlier?.commission ?? 0),
+    };
+    this.results.set(marketId, total);
+    this.writer.put('result', marketId, JSON.stringify(total));
+    this.setBalance(this.balance + summary.profit - summary.commission);
+  }
+
+  settledMarkets(from: number, to: number): SettledMarket[] {
+    return [...this.results.values()].filter(({ settledAt }) => settledAt >= from && settledAt <= to);
+  }
+
+  clearedOrders(marketId?: string): ClearedOrder[] {
+    const texts = marketId === undefined ? [...this.cleared.values()] : [this.cleared.get(marketId) ?? '[]'];
+    return texts.flatMap((text) => JSON.parse(text) as ClearedOrder[]);
+  }
+
+  /** Searches the text, so that only a market that holds one of the values is parsed. */
+  findCleared(field: 'betId' | 'orderRef', values: ReadonlySet<string>): ClearedOrder[] {
+    if (values.size === 0) return [];
+    const wanted = new Set([...values].map((value) => JSON.stringify(value)));
+    const pattern = new RegExp(`"${field}":("(?:[^"\\\\]|\\\\.)*")`, 'g');
+    return [...this.cleared]
+      .filter(([, text]) => [...text.matchAll(pattern)].some(([, value]) => wanted.has(value as string)))
+      .flatMap(([marketId]) => this.clearedOrders(marketId))
+      .filter((order) => values.has(order[field] ?? ''));
+  }
+
+  clear(balance: Money): void {
+    for (const marketId of this.results.keys()) this.writer.put('result', marketId, null);
+    for (const marketId of this.cleared.keys()) this.writer.put('cleared', marketId, null);
+    this.results.clear();
+    this.cleared.clear();
+    this.setBalance(balance);
+  }
+}

@@ -1,0 +1,206 @@
+import {
+  asUnmatched,
+  exposure,
+  findRunner,
+  type Market,
+  type MarketBook,
+  type MarketShape,
+  type Money,
+  type Order,
+  type Persistence,
+  type PositionOrder,
+  type Price,
+  priceAt,
+  type RunnerBook,
+  type RunnerKey,
+  runnerKey,
+  type StakeRules,
+  tickOf,
+} from '@greenbook/domain';
+import type { PlaceInstruction } from '@greenbook/engine/ports';
+import { addFill, type Bet, type Ending, endRemainder, repriceFills, voidFills } from './bet.ts';
+import { cancelsLays, reducedPrice } from './non-runner.ts';
+import { Overlay } from './overlay.ts';
+import { RunnerMatcher } from './runner-matcher.ts';
+import { type Happenings, type Sighting, shapeAsSighted } from './sighting.ts';
+import { takeStartingPrice } from './starting-price.ts';
+
+/** Every bet that the trader has in one unsettled market, and all that can happen to them there. */
+export class MarketDesk {
+  readonly market: Market;
+  readonly bets = new Map<string, Bet>();
+  readonly matchers = new Map<RunnerKey, RunnerMatcher>();
+  readonly sighting: Sighting;
+  /** A closed line market whose runs are not known. */
+  awaitsResult = false;
+  /** Whether the journal has the market. */
+  saved = false;
+  private readonly rules: StakeRules;
+  private readonly overlay = new Overlay(this.matchers);
+  /** Bets waiting out the bet delay. Their money is already set aside. */
+  private readonly held = new Set<PlaceInstruction>();
+  private readonly changed = new Set<Bet>();
+
+  private shape: MarketShape;
+  private edits = 0;
+  private knownExposure: Money | undefined;
+
+  constructor(market: Market, sighting: Sighting, rules: StakeRules) {
+    this.market = market;
+    this.sighting = sighting;
+    this.shape = shapeAsSighted(market, sighting);
+    this.rules = rules;
+  }
+
+  /** Whether anything is at stake, so that the market must stay watched. */
+  isLive(): boolean {
+    if (this.held.size > 0) return true;
+    for (const { order } of this.bets.values()) if (isLive(order)) return true;
+    return false;
+  }
+
+  exposure(): Money {
+    return (this.knownExposure ??= this.exposureWith([]));
+  }
+
+  exposureWith(instructions: PlaceInstruction[]): Money {
+    const orders: PositionOrder[] = [...this.held, ...instructions].map(asUnmatched);
+    for (const { order } of this.bets.values()) if (isLive(order)) orders.push(order);
+    return exposure(this.shape, orders);
+  }
+
+  hold(instructions: PlaceInstruction[], held: boolean): void {
+    for (const each of instructions) this.held[held ? 'add' : 'delete'](each);
+    this.knownExposure = undefined;
+  }
+
+  view(source: MarketBook): MarketBook {
+    return this.overlay.over(source, this.edits);
+  }
+
+  matcher(key: RunnerKey): RunnerMatcher {
+    let matcher = this.matchers.get(key);
+    if (!matcher) {
+      matcher = new RunnerMatcher((bet, price, size) => this.fill(bet, price, size));
+      this.matchers.set(key, matcher);
+    }
+    return matcher;
+  }
+
+  /** Takes back a bet from the journal, in the order in which they were placed. */
+  restore(bet: Bet): void {
+    this.bets.set(bet.order.betId, bet);
+    if (bet.order.sizeRemaining > 0) this.matcher(runnerKey(bet.order)).queues[bet.order.side].join(bet);
+  }
+
+  /** Without a runner to meet, the bet lapses at once. */
+  enter(bet: Bet, runner: RunnerBook | undefined, fillOrKill: PlaceInstruction['fillOrKill']): void {
+    this.bets.set(bet.order.betId, bet);
+    this.touch(bet);
+    if (!runner) return this.end(bet, 'sizeLapsed');
+    const minFill = fillOrKill && (fillOrKill.minFill ?? bet.order.size);
+    const boundsAverage = fillOrKill !== undefined && this.market.kind !== 'LINE';
+    this.matcher(runner.key).arrive(bet, runner, { minFill, boundsAverage });
+    if (fillOrKill) this.end(bet, 'sizeCancelled');
+  }
+
+  fill(bet: Bet, price: Price, size: Money): void {
+    addFill(bet, this.market.kind, price, size);
+    this.touch(bet);
+  }
+
+  end(bet: Bet, ending: Ending, size = bet.order.sizeRemaining): void {
+    if (size === 0) return;
+    endRemainder(bet, ending, size);
+    this.touch(bet);
+  }
+
+  void(bet: Bet): void {
+    if (bet.order.sizeMatched === 0) return;
+    voidFills(bet);
+    this.touch(bet);
+  }
+
+  setPersistence(bet: Bet, persistence: Persistence): void {
+    bet.order.persistence = persistence;
+    this.touch(bet);
+  }
+
+  /** Applies one change of the source's book. */
+  update(book: MarketBook, happenings: Happenings | undefined): void {
+    if (happenings) this.react(book, happenings);
+    if (this.market.bspMarket) this.reconcile(book);
+    for (const runner of book.runners) this.matchers.get(runner.key)?.update(runner, book.status === 'OPEN');
+  }
+
+  /** Ends a round of changes, and gives the bets that it touched. */
+  takeChanges(): Bet[] {
+    if (this.changed.size === 0) return [];
+    const bets = [...this.changed];
+    this.changed.clear();
+    for (const key of new Set(bets.map(({ order }) => runnerKey(order)))) this.matchers.get(key)?.tidy();
+    this.edits++;
+    return bets;
+  }
+
+  private touch(bet: Bet): void {
+    this.changed.add(bet);
+    this.knownExposure = undefined;
+  }
+
+  private react(book: MarketBook, { lapses, nonRunners }: Happenings): void {
+    this.knownExposure = undefined;
+    this.shape = shapeAsSighted(this.market, this.sighting);
+    // A handicap market marks a push as removed, and that is for settlement to read.
+    const pushes = this.market.kind === 'HANDICAP' && book.status === 'CLOSED';
+    for (const runner of pushes ? [] : nonRunners) this.removeRunner(runner);
+    if (!lapses) return;
+    for (const bet of this.bets.values()) if (bet.order.persistence === 'LAPSE') this.end(bet, 'sizeLapsed');
+  }
+
+  private removeRunner({ key, adjustmentFactor = 0 }: RunnerBook): void {
+    const reduce = (price: Price) => reducedPrice(price, adjustmentFactor, this.sighting.numberOfWinners);
+    for (const bet of this.bets.values()) {
+      if (runnerKey(bet.order) === key) {
+        this.void(bet);
+        this.end(bet, 'sizeLapsed');
+        continue;
+      }
+      if (bet.fills.some(({ price }) => reduce(price) !== price)) {
+        repriceFills(bet, reduce);
+        this.touch(bet);
+      }
+      if (isRestingLay(bet.order) && cancelsLays(adjustmentFactor, this.sighting.numberOfWinners))
+        this.withdrawLay(bet, reduce);
+    }
+  }
+
+  /** A lay that was to be kept has its price cut; any other lapses. */
+  private withdrawLay(bet: Bet, reduce: (price: Price) => Price): void {
+    if (bet.order.persistence === 'LAPSE') return this.end(bet, 'sizeLapsed');
+    const { ladder } = this.market;
+    bet.order.price = priceAt(ladder, tickOf(ladder, reduce(bet.order.price)));
+    this.touch(bet);
+  }
+
+  private reconcile(book: MarketBook): void {
+    if (book.status === 'OPEN' && !book.inPlay) return;
+    for (const { queues } of this.matchers.values()) {
+      for (const bet of [...queues.BACK.resting, ...queues.LAY.resting]) {
+        if (bet.order.persistence !== 'MARKET_ON_CLOSE' || bet.order.sizeRemaining === 0) continue;
+        const startingPrice = findRunner(book, bet.order)?.startingPrice;
+        if (startingPrice === undefined) continue;
+        takeStartingPrice(bet, startingPrice, this.rules);
+        this.touch(bet);
+      }
+    }
+  }
+}
+
+function isRestingLay({ side, sizeRemaining }: Order): boolean {
+  return side === 'LAY' && sizeRemaining > 0;
+}
+
+function isLive({ sizeMatched, sizeRemaining }: Order): boolean {
+  return sizeMatched + sizeRemaining > 0;
+}

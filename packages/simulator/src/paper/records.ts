@@ -1,0 +1,129 @@
+import type { Market, Money, Price, RunnerKey, SettledMarket, StakeRules } from '@greenbook/domain';
+import type { Journal } from '@greenbook/engine/ports';
+import type { Bet } from './bet.ts';
+import { MarketDesk } from './market-desk.ts';
+import type { Taken } from './side-queue.ts';
+import type { Sighting } from './sighting.ts';
+
+const VERSION = 1;
+const PREFIX = 'paper/';
+
+/** One record for each thing that changes by itself, so that a write never grows with history. */
+export type RecordKind = 'account' | 'market' | 'desk' | 'bet' | 'result' | 'cleared';
+
+export interface AccountRecord {
+  balance: Money;
+  lastBetId: number;
+}
+
+interface DeskRecord {
+  sighting: Sighting;
+  taken: [RunnerKey, back: [Price, Taken][], lay: [Price, Taken][]][];
+}
+
+export interface Saved {
+  account: AccountRecord | undefined;
+  desks: MarketDesk[];
+  results: SettledMarket[];
+  /** Each settled market's orders, left as text until they are asked for. */
+  cleared: Map<string, string>;
+}
+
+export function deskRecord({ sighting, matchers }: MarketDesk): DeskRecord {
+  const taken: DeskRecord['taken'] = [];
+  for (const [key, { queues }] of matchers) {
+    if (queues.BACK.taken.size + queues.LAY.taken.size > 0)
+      taken.push([key, [...queues.BACK.taken], [...queues.LAY.taken]]);
+  }
+  return { sighting, taken };
+}
+
+function restoreDesk(market: Market, { sighting, taken }: DeskRecord, rules: StakeRules): MarketDesk {
+  const desk = new MarketDesk(market, { ...sighting, interrupted: true }, rules);
+  desk.saved = true;
+  for (const [key, back, lay] of taken) {
+    const { queues } = desk.matcher(key);
+    for (const [price, used] of back) queues.BACK.taken.set(price, used);
+    for (const [price, used] of lay) queues.LAY.taken.set(price, used);
+  }
+  return desk;
+}
+
+function parse<T>(text: string | undefined, what: string): T {
+  try {
+    return JSON.parse(text ?? '') as T;
+  } catch (cause) {
+    throw new Error(`The saved practice ${what} cannot be read.`, { cause });
+  }
+}
+
+export async function loadSaved(journal: Journal, rules: StakeRules): Promise<Saved> {
+  const records = await journal.load();
+  const ofKind = (kind: RecordKind) => {
+    const prefix = `${PREFIX}${kind}/`;
+    const found = new Map<string, string>();
+    for (const [key, text] of records) if (key.startsWith(prefix)) found.set(key.slice(prefix.length), text);
+    return found;
+  };
+  const accountText = ofKind('account').get('');
+  const account =
+    accountText === undefined ? undefined : parse<AccountRecord & { version: number }>(accountText, 'balance');
+  if (account && account.version !== VERSION) {
+    throw new Error('The practice bets were saved by a newer version of the app. Update it to open them.');
+  }
+  const deskTexts = ofKind('desk');
+  const desks = new Map<string, MarketDesk>();
+  for (const [id, text] of ofKind('market')) {
+    desks.set(id, restoreDesk(parse(text, `market ${id}`), parse(deskTexts.get(id), `market ${id}`), rules));
+  }
+  const bets = [...ofKind('bet')].map(([id, text]) => parse<Bet>(text, `bet ${id}`));
+  bets.sort((a, b) => Number(a.order.betId) - Number(b.order.betId));
+  for (const bet of bets) desks.get(bet.order.marketId)?.restore(bet);
+  const results = [...ofKind('result')].map(([id, text]) => parse<SettledMarket>(text, `result of ${id}`));
+  results.sort((a, b) => a.settledAt - b.settledAt);
+  return { account, desks: [...desks.values()], results, cleared: ofKind('cleared') };
+}
+
+/** Gathers changes into one write. What the journal refuses goes again with the next. */
+export class RecordWriter {
+  private readonly journal: Journal;
+  /** Each key's newest value, until the journal has it. */
+  private readonly pending = new Map<string, string | null>();
+  private readonly fresh = new Set<string>();
+  private readonly refused = new Set<string>();
+
+  constructor(journal: Journal) {
+    this.journal = journal;
+  }
+
+  get failing(): boolean {
+    return this.refused.size > 0;
+  }
+
+  put(kind: RecordKind, id: string, text: string | null): void {
+    const key = `${PREFIX}${kind}/${id}`;
+    this.pending.set(key, text);
+    this.fresh.add(key);
+  }
+
+  putAccount(account: AccountRecord): void {
+    this.put('account', '', JSON.stringify({ ...account, version: VERSION }));
+  }
+
+  /** Never rejects. */
+  async flush(): Promise<void> {
+    const keys = [...new Set([...this.refused, ...this.fresh])].filter((key) => this.pending.has(key));
+    const writes = keys.map((key) => [key, this.pending.get(key) ?? null] as const);
+    this.fresh.clear();
+    if (writes.length === 0) return;
+    try {
+      await this.journal.write(writes);
+      for (const [key, text] of writes) {
+        if (this.pending.get(key) === text) this.pending.delete(key);
+        this.refused.delete(key);
+      }
+    } catch {
+      for (const key of keys) this.refused.add(key);
+    }
+  }
+}

@@ -1,0 +1,71 @@
+import {
+  emptyRunnerBook,
+  type Market,
+  type MarketBook,
+  type MarketShape,
+  marketShape,
+  type RunnerBook,
+  type RunnerKey,
+} from '@greenbook/domain';
+
+/** What was last known of a market: enough to tell what has happened to it since. */
+export interface Sighting {
+  version: number;
+  inPlay: boolean;
+  suspended: boolean;
+  numberOfWinners: number;
+  complete: boolean;
+  runnerCount: number;
+  removed: RunnerKey[];
+  /** An order that names an earlier version was made before a goal, the off or a change of runners. */
+  materialVersion: number;
+  /** The market has been out of sight, so a suspension may have come and gone. */
+  interrupted: boolean;
+}
+
+export interface Happenings {
+  /** The off, or an event in play such as a goal. */
+  lapses: boolean;
+  nonRunners: RunnerBook[];
+}
+
+export function isRemoved({ status }: RunnerBook): boolean {
+  return status === 'REMOVED' || status === 'REMOVED_VACANT';
+}
+
+export function sight(book: MarketBook): Sighting {
+  return {
+    version: book.version,
+    inPlay: book.inPlay,
+    suspended: book.status === 'SUSPENDED',
+    numberOfWinners: book.numberOfWinners,
+    complete: book.complete,
+    runnerCount: book.runners.length,
+    removed: book.runners.filter(isRemoved).map((runner) => runner.key),
+    materialVersion: 0,
+    interrupted: false,
+  };
+}
+
+/** Brings the sighting up to date. Undefined, at the cost of a few comparisons, when only prices have moved. */
+export function resight(last: Sighting, book: MarketBook): Happenings | undefined {
+  const suspended = book.status === 'SUSPENDED';
+  const newVersion = book.version !== last.version;
+  const sameState = book.inPlay === last.inPlay && suspended === last.suspended && book.status !== 'CLOSED';
+  if (!newVersion && sameState && !last.interrupted) return undefined;
+
+  const nonRunners = book.runners.filter((runner) => isRemoved(runner) && !last.removed.includes(runner.key));
+  const lapses = book.inPlay && (!last.inPlay || (newVersion && (suspended || last.interrupted)));
+  const material = lapses || nonRunners.length > 0 || book.runners.length !== last.runnerCount;
+  // The number of places is the one that bets were struck at, whatever a closed book counts.
+  const { numberOfWinners } = book.status === 'CLOSED' ? last : book;
+  const materialVersion = material ? book.version : Math.min(last.materialVersion, book.version);
+  Object.assign(last, sight(book), { numberOfWinners, materialVersion });
+  return { lapses, nonRunners };
+}
+
+export function shapeAsSighted(market: Market, { numberOfWinners, complete, removed }: Sighting): MarketShape {
+  const runners = market.runners.map(emptyRunnerBook);
+  for (const runner of runners) if (removed.includes(runner.key)) runner.status = 'REMOVED';
+  return marketShape(market, { numberOfWinners, complete, runners });
+}

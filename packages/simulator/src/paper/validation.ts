@@ -1,0 +1,80 @@
+import {
+  findRunner,
+  isOnLadder,
+  type Market,
+  type MarketBook,
+  minimumStake,
+  type Persistence,
+  runnerKey,
+  type StakeRules,
+  stakeFault,
+} from '@greenbook/domain';
+import type { PlaceInstruction } from '@greenbook/engine/ports';
+import { isRemoved } from './sighting.ts';
+
+const MAX_ORDER_REF = 32;
+
+export interface Counter {
+  market: Market;
+  book: MarketBook;
+  rules: StakeRules;
+}
+
+export function marketFault({ market, book }: Counter): string | undefined {
+  if (market.kind === 'UNSUPPORTED') return 'INVALID_ORDER';
+  if (book.status === 'OPEN') return undefined;
+  return book.status === 'SUSPENDED' ? 'MARKET_SUSPENDED' : 'MARKET_NOT_OPEN_FOR_BETTING';
+}
+
+export function persistenceFault({ market, book }: Counter, persistence: Persistence): string | undefined {
+  const allowed = {
+    LAPSE: true,
+    PERSIST: market.turnsInPlay && market.persistenceEnabled,
+    MARKET_ON_CLOSE: market.bspMarket && !book.inPlay,
+  };
+  return allowed[persistence] ? undefined : 'INVALID_PERSISTENCE_TYPE';
+}
+
+/** All that a moved bet must pass: its remainder may be under the minimum stake. */
+export function priceFault({ market, book }: Counter, instruction: PlaceInstruction): string | undefined {
+  const runner = findRunner(book, instruction);
+  if (runner && isRemoved(runner)) return 'RUNNER_REMOVED';
+  if (runner?.status !== 'ACTIVE') return 'INVALID_RUNNER';
+  return isOnLadder(market.ladder, instruction.price) ? undefined : 'INVALID_ODDS';
+}
+
+function minFillFault({ market, rules }: Counter, { fillOrKill, price, size }: PlaceInstruction): string | undefined {
+  const minFill = fillOrKill?.minFill;
+  if (minFill === undefined) return undefined;
+  return minFill >= minimumStake(rules, market.kind, price) && minFill <= size ? undefined : 'INVALID_MIN_FILL_SIZE';
+}
+
+function instructionFault(counter: Counter, instruction: PlaceInstruction): string | undefined {
+  return (
+    priceFault(counter, instruction) ??
+    stakeFault(counter.rules, counter.market.kind, instruction.size, instruction.price) ??
+    (instruction.orderRef.length > MAX_ORDER_REF ? 'INVALID_CUSTOMER_ORDER_REF' : undefined) ??
+    (instruction.fillOrKill ? minFillFault(counter, instruction) : persistenceFault(counter, instruction.persistence))
+  );
+}
+
+/** Tells whether a lay would match a back of the same call. */
+function crossing(instructions: PlaceInstruction[]): (instruction: PlaceInstruction) => boolean {
+  const lowestBacks = new Map<string, number>();
+  for (const each of instructions) {
+    const key = runnerKey(each);
+    if (each.side === 'BACK') lowestBacks.set(key, Math.min(each.price, lowestBacks.get(key) ?? Infinity));
+  }
+  return (each) => each.side === 'LAY' && each.price >= (lowestBacks.get(runnerKey(each)) ?? Infinity);
+}
+
+/** A code for each instruction, or undefined if all are sound: one bad instruction fails the whole call. */
+export function placeFaults(counter: Counter, instructions: PlaceInstruction[]): string[] | undefined {
+  const ofMarket = marketFault(counter);
+  const crosses = crossing(instructions);
+  const faults = instructions.map(
+    (each) =>
+      ofMarket ?? instructionFault(counter, each) ?? (crosses(each) ? 'INVALID_BACK_LAY_COMBINATION' : undefined),
+  );
+  return faults.some(Boolean) ? faults.map((code) => code ?? 'ERROR_IN_ORDER') : undefined;
+}
