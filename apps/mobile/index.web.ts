@@ -1,0 +1,7 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { registerRootComponent } from 'expo';
+
+// Skia's modules need CanvasKit when they load.
+void LoadSkiaWeb({ locateFile: (file: string) => `/${file}` }).then(async () =>
+  registerRootComponent((await import('./src/app/app.tsx')).App),
+);

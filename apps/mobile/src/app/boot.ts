@@ -1,0 +1,53 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
+import { loadAsync } from 'expo-font';
+import { AppState } from 'react-native';
+import { loadAddresses } from '../platform/addresses';
+import { onNetworkChange } from '../platform/network';
+import { openStorage } from '../platform/storage.ts';
+import { keepPreferencesSaved, loadPreferences } from '../state/preferences.ts';
+import type { Services } from '../state/services.ts';
+import { sessionChanged } from '../state/session.ts';
+import { type AppStore, createAppStore } from '../state/store.ts';
+import { fontFiles } from '../ui/fonts.ts';
+import { SessionController } from './session-controller.ts';
+
+export interface RunningApp extends Services {
+  store: AppStore;
+  session: SessionController;
+  stop(): void;
+}
+
+/** Starts everything that lives outside React, so that a screen which crashes takes no stop down with it. */
+export async function boot(): Promise<RunningApp> {
+  const [addresses, storage] = await Promise.all([loadAddresses(), openStorage(), loadAsync(fontFiles)]);
+  const preferences = storage.store('preferences');
+  const store: AppStore = createAppStore(await loadPreferences(preferences), { desk: () => session.desk });
+  const session = new SessionController(store, storage, addresses);
+
+  // iOS is "inactive" under a call banner or the app switcher, where the app still runs.
+  const appState = AppState.addEventListener('change', (state) =>
+    store.dispatch(sessionChanged({ foreground: state !== 'background' })),
+  );
+  const stops = [
+    keepPreferencesSaved(store, preferences),
+    setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) =>
+      onNetworkChange((online) => {
+        if (online === store.getState().session.online) return;
+        dispatch(sessionChanged({ online }));
+        dispatch(online ? onOnline() : onOffline());
+      }),
+    ),
+    () => appState.remove(),
+    () => session.stop(),
+  ];
+  await session.start();
+  return {
+    addresses,
+    storage,
+    store,
+    session,
+    stop() {
+      for (const stop of stops) stop();
+    },
+  };
+}

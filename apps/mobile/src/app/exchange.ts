@@ -1,0 +1,44 @@
+import {
+  type BetfairLink,
+  endpointsAt,
+  endpointsFor,
+  type Jurisdiction,
+  openLink,
+  STREAM_HOST,
+  type Transport,
+} from '@greenbook/betfair';
+import type { Addresses } from '../platform/addresses-type.ts';
+import { systemClock } from '../platform/clock.ts';
+import { newId } from '../platform/ids.ts';
+import { streamSocket } from '../platform/socket';
+
+interface Keys {
+  jurisdiction: Jurisdiction;
+  appKey: string;
+}
+
+export function transportTo({ standIn }: Addresses, { jurisdiction, appKey }: Keys): Transport {
+  return {
+    fetch: (input, init) => fetch(input, init),
+    clock: systemClock,
+    jurisdiction,
+    appKey,
+    endpoints: standIn ? endpointsAt(standIn.exchange) : endpointsFor(jurisdiction),
+  };
+}
+
+export function linkTo(
+  addresses: Addresses,
+  session: Keys & { token: string },
+  refreshMs: number,
+  onSessionExpired: () => void,
+): BetfairLink {
+  return openLink({
+    ...transportTo(addresses, session),
+    token: session.token,
+    openSocket: streamSocket(addresses.standIn?.stream ?? STREAM_HOST),
+    refreshMs,
+    newId,
+    onSessionExpired,
+  });
+}

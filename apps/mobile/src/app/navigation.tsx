@@ -1,0 +1,75 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useMemo, useState } from 'react';
+import { AccountScreen } from '../features/account/account-screen.tsx';
+import { ChartScreen } from '../features/chart/chart-screen.tsx';
+import { DutchScreen } from '../features/dutch/dutch-screen.tsx';
+import { FilterEditorScreen } from '../features/filters/filter-editor-screen.tsx';
+import { HistoryScreen } from '../features/history/history-screen.tsx';
+import { AlertsScreen } from '../features/protection/alerts-screen.tsx';
+import { ReplayScreen } from '../features/replay/replay-screen.tsx';
+import { ScorelineScreen } from '../features/scoreline/scoreline-screen.tsx';
+import { SafeguardsScreen } from '../features/settings/safeguards-screen.tsx';
+import { useDesk } from '../state/desk.ts';
+import type { Routes } from '../state/routes.ts';
+import { MarketGate } from '../ui/market-gate.tsx';
+import { useTheme } from '../ui/theme.ts';
+import { MarketRoute } from './market-route.tsx';
+import { Recoverable } from './recoverable.tsx';
+import { SettingsRoute } from './settings-route.tsx';
+import { Tabs } from './tabs.tsx';
+
+const { Navigator, Screen } = createNativeStackNavigator<Routes>();
+
+const AT_SETTINGS = { routes: [{ name: 'Tabs' }, { name: 'Settings' }] };
+
+/** A new desk has other markets, so it starts afresh; a trader who changed it from Settings stays there. */
+export function Navigation(): ReactElement {
+  const { id } = useDesk();
+  const { name, colors } = useTheme();
+  const [atSettings, setAtSettings] = useState(false);
+  const theme = useMemo(
+    () => ({ ...DarkTheme, dark: name === 'dark', colors: { ...DarkTheme.colors, background: colors.ground } }),
+    [name, colors],
+  );
+  return (
+    <NavigationContainer
+      key={id}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      initialState={atSettings ? AT_SETTINGS : undefined}
+      onStateChange={(state) => setAtSettings(state?.routes.at(-1)?.name === 'Settings')}
+    >
+      <Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, navigation }) => (
+          <Recoverable onBack={() => navigation.goBack()}>{children}</Recoverable>
+        )}
+      >
+        <Screen name="Tabs" component={Tabs} />
+        {/* A sideways swipe belongs to the ladder's runners. */}
+        <Screen name="Market" component={MarketRoute} options={{ fullScreenGestureEnabled: false }} />
+        <Screen name="Dutch">
+          {({ route }) => (
+            <MarketGate marketId={route.params.marketId}>{(market) => <DutchScreen market={market} />}</MarketGate>
+          )}
+        </Screen>
+        <Screen name="Chart">
+          {({ route: { params } }) => (
+            <MarketGate marketId={params.marketId}>
+              {(market) => <ChartScreen market={market} runner={params.runner} />}
+            </MarketGate>
+          )}
+        </Screen>
+        <Screen name="Scoreline">{({ route }) => <ScorelineScreen {...route.params} />}</Screen>
+        <Screen name="FilterEditor">{({ route }) => <FilterEditorScreen {...route.params} />}</Screen>
+        <Screen name="Settings" component={SettingsRoute} />
+        <Screen name="Safeguards" component={SafeguardsScreen} />
+        <Screen name="Alerts" component={AlertsScreen} />
+        <Screen name="History" component={HistoryScreen} />
+        <Screen name="Account" component={AccountScreen} />
+        <Screen name="Replay" component={ReplayScreen} />
+      </Navigator>
+    </NavigationContainer>
+  );
+}

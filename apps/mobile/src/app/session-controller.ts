@@ -1,0 +1,176 @@
+import { type BetfairLink, signIn } from '@greenbook/betfair';
+import type { Addresses } from '../platform/addresses-type.ts';
+import { accountId } from '../platform/ids.ts';
+import type { Storage } from '../platform/storage.ts';
+import type { Desk } from '../state/desk.ts';
+import { deskApi } from '../state/desk-api.ts';
+import { type DeviceSettings, deviceChanged } from '../state/device.ts';
+import { faultOf } from '../state/fault.ts';
+import type { Recordings, SessionControl, SignInForm } from '../state/services.ts';
+import { sessionChanged } from '../state/session.ts';
+import type { AppStore } from '../state/store.ts';
+import { policyOf, selectSettings } from '../state/synced.ts';
+import { linkTo, transportTo } from './exchange.ts';
+import { followDesk } from './follow-desk.ts';
+import { type DeskPlan, type OpenDesk, openDesk } from './open-desk.ts';
+import { loadSession, type SavedSession, saveSession } from './saved-session.ts';
+
+/** Decides which desk is open. There is never more than one, so no two engines share a journal. */
+export class SessionController implements SessionControl {
+  private readonly store: AppStore;
+  private readonly storage: Storage;
+  private readonly addresses: Addresses;
+  private session: SavedSession | undefined;
+  private recordings: Recordings | undefined;
+  private open: (OpenDesk & { unfollow(): void }) | undefined;
+  private reopening = Promise.resolve();
+
+  constructor(store: AppStore, storage: Storage, addresses: Addresses) {
+    this.store = store;
+    this.storage = storage;
+    this.addresses = addresses;
+  }
+
+  get desk(): Desk | undefined {
+    return this.open?.desk;
+  }
+
+  async start(): Promise<void> {
+    this.session = await loadSession();
+    await this.reopen();
+  }
+
+  stop(): void {
+    this.open?.unfollow();
+    this.open?.close();
+  }
+
+  async signIn({ appKey, jurisdiction, ...credentials }: SignInForm): ReturnType<SessionControl['signIn']> {
+    try {
+      const result = await signIn(transportTo(this.addresses, { appKey, jurisdiction }), credentials);
+      if (result.status !== 'signedIn') {
+        return { message: result.message, code: result.code, codeNeeded: result.status === 'codeNeeded' };
+      }
+      const keys = { appKey, jurisdiction, token: result.token };
+      const link = this.link(keys);
+      const account = await link.readAccount().finally(() => link.close());
+      await this.adopt({ ...keys, account, accountId: await accountId(jurisdiction, credentials.username) });
+      return undefined;
+    } catch (error) {
+      return faultOf(error);
+    }
+  }
+
+  async signOut(): Promise<void> {
+    const { session } = this;
+    this.session = undefined;
+    this.recordings = undefined;
+    await saveSession(undefined);
+    await this.reopenWith({ practiceOnly: false });
+    // With no signal the exchange cannot be told, and the token is forgotten all the same.
+    if (session)
+      await this.link(session)
+        .signOut()
+        .catch(() => undefined);
+  }
+
+  startPracticeOnly(): Promise<void> {
+    return this.reopenWith({ practiceOnly: true, practiceMode: true });
+  }
+
+  askToSignIn(): Promise<void> {
+    this.recordings = undefined;
+    return this.reopenWith({ practiceOnly: false });
+  }
+
+  setPracticeMode(on: boolean): Promise<void> {
+    this.recordings = undefined;
+    return this.reopenWith({ practiceMode: on, practiceOnly: on && !this.session });
+  }
+
+  setPracticeKey(appKey: string): Promise<void> {
+    if (this.desk?.mode === 'practice' && !this.recordings) return this.reopenWith({ practiceKey: appKey });
+    this.store.dispatch(deviceChanged({ practiceKey: appKey }));
+    return Promise.resolve();
+  }
+
+  resetPractice(): Promise<void> {
+    return this.reopen(async ({ desk, journal }) => {
+      if (!desk.paper) return;
+      desk.engine.stop();
+      await desk.paper.reset();
+      await journal.write([...(await journal.load()).keys()].map((key) => [key, null]));
+    });
+  }
+
+  setReplay(recordings: Recordings | undefined): Promise<void> {
+    this.recordings = recordings;
+    return this.reopen();
+  }
+
+  private async adopt(session: SavedSession): Promise<void> {
+    const before = this.session;
+    await saveSession(session);
+    this.session = session;
+    const { appKey, jurisdiction } = session;
+    this.store.dispatch(deviceChanged({ appKey, jurisdiction, practiceOnly: false }));
+    if (!this.open?.link || before?.accountId !== session.accountId || before.appKey !== appKey) return this.reopen();
+    // The same account carries on where it was, with its screens as they were.
+    this.open.link.setToken(session.token);
+    this.store.dispatch(sessionChanged({ expired: false }));
+    this.store.dispatch(deskApi.internalActions.onOnline());
+    void this.open.desk.engine.recover();
+  }
+
+  private link(keys: Parameters<typeof linkTo>[1]): BetfairLink {
+    const link = linkTo(this.addresses, keys, selectSettings(this.store.getState()).refreshMs, () => {
+      if (this.open?.link === link) this.store.dispatch(sessionChanged({ expired: true }));
+    });
+    return link;
+  }
+
+  private plan(): DeskPlan | undefined {
+    const { session, recordings } = this;
+    const { practiceMode, practiceOnly, practiceKey } = this.store.getState().device;
+    if (recordings) return { kind: 'replay', recordings };
+    if (!session) return practiceOnly ? { kind: 'generated' } : undefined;
+    const { account, accountId } = session;
+    if (!practiceMode) return { kind: 'live', link: this.link(session), account, accountId };
+    if (practiceKey === '') return { kind: 'generated' };
+    return { kind: 'practiceOnExchange', link: this.link({ ...session, appKey: practiceKey }), account, accountId };
+  }
+
+  private reopenWith(changes: Partial<DeviceSettings>): Promise<void> {
+    this.store.dispatch(deviceChanged(changes));
+    return this.reopen();
+  }
+
+  private reopen(beforeClosing?: (open: OpenDesk) => Promise<void>): Promise<void> {
+    this.reopening = this.reopening.then(async () => {
+      try {
+        if (this.open) await beforeClosing?.(this.open);
+        this.stop();
+        this.show(await this.openPlanned());
+      } catch (error) {
+        this.stop();
+        this.show(undefined);
+        this.store.dispatch(sessionChanged({ fault: faultOf(error) }));
+      }
+    });
+    return this.reopening;
+  }
+
+  private async openPlanned(): Promise<OpenDesk | undefined> {
+    const plan = this.plan();
+    return (
+      plan && openDesk(plan, this.storage, (currency) => policyOf(selectSettings(this.store.getState()), currency))
+    );
+  }
+
+  private show(open: OpenDesk | undefined): void {
+    this.open = open && { ...open, unfollow: followDesk(this.store, open) };
+    this.store.dispatch(deskApi.util.resetApiState());
+    const signedIn = this.session !== undefined;
+    this.store.dispatch(sessionChanged({ deskId: open?.desk.id, signedIn, expired: false, fault: undefined }));
+  }
+}

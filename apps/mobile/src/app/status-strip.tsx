@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDesk } from '../state/desk.ts';
+import { useAppSelector } from '../state/store.ts';
+import { usePricesDelayed } from '../state/use-prices-delayed.ts';
+import { STRIP_HEIGHT } from '../ui/sheet.tsx';
+import { Stack } from '../ui/stack.tsx';
+import { Text, type TextProps } from '../ui/text.tsx';
+import { type ColorName, space, useTheme } from '../ui/theme.ts';
+
+const SOURCE_NAMES = { generated: 'Simulated', replay: 'Replay', exchange: undefined };
+
+/** Each state's fill and ink. */
+const LOOKS = {
+  offline: ['danger', 'onDanger'],
+  practice: ['practice', 'onPractice'],
+  delayed: ['warningSoft', 'warning'],
+  live: ['raised', 'text'],
+} as const satisfies Record<string, readonly [ColorName, ColorName]>;
+
+const styles = StyleSheet.create({
+  strip: { height: STRIP_HEIGHT, paddingHorizontal: space.m },
+  shrinks: { flexShrink: 1 },
+  fixed: { flexShrink: 0 },
+});
+
+function Word(props: TextProps): ReactElement {
+  return <Text size="micro" numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.fixed} {...props} />;
+}
+
+/** The mode, the connection and the money, on every screen. Its height never changes, so no row moves under a finger. */
+export function StatusStrip(): ReactElement {
+  const { mode, prices, format } = useDesk();
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const offline = useAppSelector(({ trading }) => trading.phase === 'offline');
+  const recovering = useAppSelector(({ trading }) => trading.phase === 'recovering');
+  const unreachable = useAppSelector(({ trading }) => trading.recoveryFault !== undefined);
+  const slow = useAppSelector(({ trading }) => trading.slow);
+  const funds = useAppSelector(({ trading }) => trading.funds);
+  const delayed = usePricesDelayed();
+  const down = offline || (recovering && unreachable);
+  const [fill, ink] = LOOKS[down ? 'offline' : delayed && mode === 'live' ? 'delayed' : mode];
+  const note = recovering ? 'Checking your bets' : SOURCE_NAMES[prices];
+
+  return (
+    <View style={{ paddingTop: top, backgroundColor: colors.ground }}>
+      <Stack row gap="s" role="banner" testID="status-strip" style={[styles.strip, { backgroundColor: colors[fill] }]}>
+        <Word strong color={ink} testID={mode === 'practice' ? 'practice-banner' : 'live-banner'}>
+          {mode === 'practice' ? 'PRACTICE' : 'LIVE'}
+        </Word>
+        {down ? (
+          <Word strong role="alert" color={ink} style={styles.shrinks} testID="offline-bar">
+            {offline ? 'Offline. Betting is off until the signal returns.' : 'Cannot check your bets. Trying again.'}
+          </Word>
+        ) : (
+          <>
+            {delayed && (
+              <Word strong color={ink} testID="delayed-banner">
+                DELAYED
+              </Word>
+            )}
+            <Stack row grow gap="xs">
+              {slow && (
+                <ActivityIndicator aria-label="Waiting for the exchange" color={colors[ink]} testID="slow-spinner" />
+              )}
+              {note !== undefined && (
+                <Word color={ink} style={styles.shrinks} testID={recovering ? 'recovering' : 'price-source'}>
+                  {note}
+                </Word>
+              )}
+            </Stack>
+            {funds && (
+              <>
+                <Word color={ink} aria-label={`Exposure ${format.money(funds.exposure)}`}>
+                  Exp{' '}
+                  <Word strong color={ink} testID="exposure">
+                    {format.money(funds.exposure)}
+                  </Word>
+                </Word>
+                <Word color={ink} aria-label={`Balance ${format.money(funds.available)}`}>
+                  Bal{' '}
+                  <Word strong color={ink} testID="balance">
+                    {format.money(funds.available)}
+                  </Word>
+                </Word>
+              </>
+            )}
+          </>
+        )}
+      </Stack>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Journal } from '@greenbook/engine';
+import { openDatabase } from './database.ts';
+
+// The trigger lets one statement both write and delete, so a batch is atomic in a single trip to SQLite.
+const MIGRATIONS = [
+  `CREATE TABLE records (store TEXT NOT NULL, key TEXT NOT NULL, value TEXT, PRIMARY KEY (store, key)) WITHOUT ROWID;
+   CREATE TRIGGER null_deletes AFTER INSERT ON records WHEN new.value IS NULL
+   BEGIN DELETE FROM records WHERE store = new.store AND key = new.key; END`,
+];
+
+export interface Storage {
+  /** Durable keyed records, apart from those of every other name. */
+  store(name: string): Journal;
+}
+
+export async function openStorage(): Promise<Storage> {
+  const database = await openDatabase('greenbook.db', MIGRATIONS);
+  await database.execAsync('PRAGMA synchronous = FULL');
+  const put = await database.prepareAsync(
+    'INSERT OR REPLACE INTO records SELECT ?, value ->> 0, value ->> 1 FROM json_each(?)',
+  );
+
+  // SQLite's calls may overtake each other on a phone.
+  let last: Promise<unknown> = Promise.resolve();
+  function inTurn<T>(job: () => Promise<T>): Promise<T> {
+    const result = last.then(job, job);
+    last = result;
+    return result;
+  }
+
+  return {
+    store: (name) => ({
+      async load() {
+        const rows = await inTurn(() =>
+          database.getAllAsync<{ key: string; value: string }>('SELECT key, value FROM records WHERE store = ?', name),
+        );
+        return new Map(rows.map(({ key, value }) => [key, value]));
+      },
+      async write(writes) {
+        await inTurn(() => put.executeAsync(name, JSON.stringify(writes)));
+      },
+    }),
+  };
+}

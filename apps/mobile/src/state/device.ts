@@ -1,0 +1,57 @@
+import type { Jurisdiction } from '@greenbook/betfair';
+import { SPORT } from '@greenbook/domain';
+import type { MarketSort } from '@greenbook/engine';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type LadderColumn = 'traded' | 'hedge' | 'queue';
+
+/** Settings that stay on this device. */
+export interface DeviceSettings {
+  practiceMode: boolean;
+  /** The app was entered without an account, and opens that way again. */
+  practiceOnly: boolean;
+  oneClick: boolean;
+  jurisdiction: Jurisdiction;
+  /** A key names the app, and is no use without the token. */
+  appKey: string;
+  practiceKey: string;
+  theme: 'system' | 'dark' | 'light';
+  /** The chosen stake for each `<staking mode>:<currency>`, in hundredths. */
+  stakes: Record<string, number>;
+  marketView: 'grid' | 'ladder';
+  ladderColumns: LadderColumn[];
+  leftHanded: boolean;
+  /** The Markets tab shows this filter, or with null this sport. */
+  filterId: string | null;
+  sportId: string;
+  marketSort: MarketSort;
+  groupByEvent: boolean;
+}
+
+const initialState: DeviceSettings = {
+  practiceMode: false,
+  practiceOnly: false,
+  oneClick: false,
+  jurisdiction: 'international',
+  appKey: '',
+  practiceKey: '',
+  theme: 'system',
+  stakes: {},
+  marketView: 'grid',
+  ladderColumns: ['traded'],
+  leftHanded: false,
+  filterId: null,
+  sportId: SPORT.soccer,
+  marketSort: 'startTime',
+  groupByEvent: true,
+};
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState,
+  reducers: {
+    deviceChanged: (state, { payload }: PayloadAction<Partial<DeviceSettings>>) => ({ ...state, ...payload }),
+  },
+});
+
+export const { deviceChanged } = deviceSlice.actions;

@@ -1,0 +1,30 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PriceSource } from './desk.ts';
+
+export const MAX_RECENT = 20;
+
+export interface RecentMarket {
+  marketId: string;
+  eventName: string;
+  marketName: string;
+  openedAt: number;
+}
+
+/** Newest first. Each source has its own list, since its markets exist nowhere else. */
+const initialState: Record<PriceSource, RecentMarket[]> = { exchange: [], generated: [], replay: [] };
+
+export const recentSlice = createSlice({
+  name: 'recent',
+  initialState,
+  reducers: {
+    marketOpened(state, { payload }: PayloadAction<{ prices: PriceSource; market: RecentMarket }>) {
+      const others = state[payload.prices].filter(({ marketId }) => marketId !== payload.market.marketId);
+      state[payload.prices] = [payload.market, ...others].slice(0, MAX_RECENT);
+    },
+    recentReplaced(state, { payload }: PayloadAction<{ prices: PriceSource; markets: RecentMarket[] }>) {
+      state[payload.prices] = payload.markets;
+    },
+  },
+});
+
+export const { marketOpened, recentReplaced } = recentSlice.actions;

@@ -1,0 +1,38 @@
+import type { RunnerId } from '@greenbook/domain';
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+/** Narrows Markets to one match. With no `eventId` it searches for `search`; `label` names the match. */
+export interface MatchFocus {
+  label: string;
+  eventId?: string;
+  search: string;
+}
+
+export type TabRoutes = {
+  Markets: { match: MatchFocus } | undefined;
+  Recent: undefined;
+  CashOut: undefined;
+  Unmatched: undefined;
+  Scores: undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Market: { marketId: string; runner?: RunnerId };
+  Dutch: { marketId: string };
+  Chart: { marketId: string; runner?: RunnerId };
+  Scoreline: { eventId: string; eventName: string };
+  FilterEditor: { filterId?: string };
+  Settings: undefined;
+  Safeguards: undefined;
+  Alerts: undefined;
+  History: undefined;
+  Account: undefined;
+  Replay: undefined;
+};
+
+/** Go to a tab with `popTo('Tabs', { screen })`, since `navigate` would stack a second set of tabs. */
+export function useNavigator(): NativeStackNavigationProp<Routes> {
+  return useNavigation<NativeStackNavigationProp<Routes>>();
+}

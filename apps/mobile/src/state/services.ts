@@ -1,0 +1,46 @@
+import type { Credentials, Jurisdiction } from '@greenbook/betfair';
+import type { createReplay } from '@greenbook/simulator';
+import { createContext, use } from 'react';
+import type { Addresses } from '../platform/addresses-type.ts';
+import type { Storage } from '../platform/storage.ts';
+import type { Fault } from './fault.ts';
+
+export interface SignInForm extends Credentials {
+  appKey: string;
+  jurisdiction: Jurisdiction;
+}
+
+export type Recordings = Parameters<typeof createReplay>[0]['recordings'];
+
+/** Each of these may close the desk and open another. Ask through `useLeaveGuard` before one that leaves live trading. */
+export interface SessionControl {
+  /** Resolves with why it failed, or with nothing. */
+  signIn(form: SignInForm): Promise<(Fault & { codeNeeded?: boolean }) | undefined>;
+  signOut(): Promise<void>;
+  startPracticeOnly(): Promise<void>;
+  /** Leaves "Practice only" for the sign-in screen. */
+  askToSignIn(): Promise<void>;
+  /** Switching it off while signed out leads to the sign-in screen. */
+  setPracticeMode(on: boolean): Promise<void>;
+  /** The delayed key that practice reads real prices with. With none, it uses the generated day. */
+  setPracticeKey(appKey: string): Promise<void>;
+  /** Clears the practice bets and history, and restores the balance. */
+  resetPractice(): Promise<void>;
+  /** Trades these recordings in practice, or with undefined goes back to the desk before. */
+  setReplay(recordings: Recordings | undefined): Promise<void>;
+}
+
+/** What lasts as long as the app. */
+export interface Services {
+  addresses: Addresses;
+  storage: Storage;
+  session: SessionControl;
+}
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('The app has not started.');
+  return services;
+}

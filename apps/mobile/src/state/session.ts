@@ -1,0 +1,33 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Fault } from './fault.ts';
+
+export interface SessionState {
+  /** The open desk. With none, the sign-in screen shows. */
+  deskId: string | undefined;
+  signedIn: boolean;
+  /** The exchange ended the session. Sign-in covers the screens, which stay as they were. */
+  expired: boolean;
+  online: boolean;
+  foreground: boolean;
+  /** Why no desk could be opened. */
+  fault: Fault | undefined;
+}
+
+const initialState: SessionState = {
+  deskId: undefined,
+  signedIn: false,
+  expired: false,
+  online: true,
+  foreground: true,
+  fault: undefined,
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionChanged: (state, { payload }: PayloadAction<Partial<SessionState>>) => ({ ...state, ...payload }),
+  },
+});
+
+export const { sessionChanged } = sessionSlice.actions;

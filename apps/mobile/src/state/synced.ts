@@ -1,0 +1,63 @@
+import {
+  deleteFilter,
+  EMPTY_SYNC_DOCUMENT,
+  editSettings,
+  type Filter,
+  filtersOf,
+  type SyncDocument,
+  type SyncedSettings,
+  saveFilter,
+  settingsOf,
+} from '@greenbook/contract';
+import { DEFAULT_POLICY, type Policy } from '@greenbook/engine';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { omit } from 'remeda';
+
+export const DEFAULT_SETTINGS: SyncedSettings = {
+  ...omit(DEFAULT_POLICY, ['marketCap']),
+  stakingMode: 'fixed',
+  stakePresets: {},
+  defaultTickOffset: 0,
+  defaultStopLossTicks: 0,
+  trailingStop: false,
+  defaultPersistence: 'LAPSE',
+  defaultFillOrKill: false,
+  refreshMs: 1000,
+  marketCaps: {},
+};
+
+type Edit<T> = PayloadAction<T, string, { now: number }>;
+const stamped = <T>(payload: T): { payload: T; meta: { now: number } } => ({ payload, meta: { now: Date.now() } });
+
+/** The settings and filters that follow the trader between devices. */
+export const syncedSlice = createSlice({
+  name: 'synced',
+  initialState: EMPTY_SYNC_DOCUMENT,
+  reducers: {
+    settingsEdited: {
+      prepare: stamped<Partial<SyncedSettings>>,
+      reducer: (document, { payload, meta }: Edit<Partial<SyncedSettings>>) =>
+        editSettings(document, payload, meta.now),
+    },
+    filtersSaved: {
+      prepare: stamped<Filter[]>,
+      reducer: (document, { payload, meta }: Edit<Filter[]>) =>
+        payload.reduce((next, filter) => saveFilter(next, filter, meta.now), document),
+    },
+    filterDeleted: {
+      prepare: stamped<string>,
+      reducer: (document, { payload, meta }: Edit<string>) => deleteFilter(document, payload, meta.now),
+    },
+    documentReplaced: (_, { payload }: PayloadAction<SyncDocument>) => payload,
+  },
+});
+
+export const { settingsEdited, filtersSaved, filterDeleted, documentReplaced } = syncedSlice.actions;
+
+export const selectDocument: (state: { synced: SyncDocument }) => SyncDocument = syncedSlice.selectSlice;
+export const selectSettings = createSelector(selectDocument, (document) => settingsOf(document, DEFAULT_SETTINGS));
+export const selectFilters = createSelector(selectDocument, filtersOf);
+
+export function policyOf(settings: SyncedSettings, currency: string): Policy {
+  return { ...settings, marketCap: settings.marketCaps[currency] ?? undefined };
+}

@@ -1,0 +1,48 @@
+import type { Sizing, StakeRules, StakingMode } from '@greenbook/domain';
+import { useDesk } from './desk.ts';
+import { deviceChanged } from './device.ts';
+import { useAppDispatch, useAppSelector } from './store.ts';
+import { selectSettings } from './synced.ts';
+
+export const STAKING_MODES = [
+  { value: 'fixed', label: 'Stake' },
+  { value: 'liabilityFixed', label: 'Liability' },
+  { value: 'percentBalance', label: '% of balance' },
+] as const;
+
+function defaultPresets(mode: StakingMode, { minStake }: StakeRules): number[] {
+  return mode === 'percentBalance' ? [50, 100, 200, 500, 1000] : [2, 5, 10, 25, 50].map((times) => times * minStake);
+}
+
+export interface StakeChoice {
+  /** The staking mode and the chosen amount. */
+  sizing: Sizing;
+  presets: number[];
+  /** Where the presets of this mode and currency are kept. */
+  presetKey: string;
+  choose(amount: number): void;
+  /** An amount as this mode shows it: £10, 2.5%. */
+  label(amount: number): string;
+}
+
+/** The current stake, shared by everything that sizes a bet. */
+export function useStake(): StakeChoice {
+  const { account, format } = useDesk();
+  const dispatch = useAppDispatch();
+  const { stakingMode: mode, stakePresets } = useAppSelector(selectSettings);
+  const stakes = useAppSelector(({ device }) => device.stakes);
+  const presetKey = `${mode}:${account.stakeRules.currency}`;
+  const presets = stakePresets[presetKey] ?? defaultPresets(mode, account.stakeRules);
+  const chosen = stakes[presetKey];
+  return {
+    // A stake that is no longer a preset would be used without showing anywhere.
+    sizing: { mode, amount: chosen !== undefined && presets.includes(chosen) ? chosen : Math.min(...presets) },
+    presets,
+    presetKey,
+    choose: (amount) => dispatch(deviceChanged({ stakes: { ...stakes, [presetKey]: amount } })),
+    label(amount) {
+      if (mode === 'percentBalance') return `${format.plain(amount)}%`;
+      return amount % 100 === 0 ? format.volume(amount) : format.money(amount);
+    },
+  };
+}

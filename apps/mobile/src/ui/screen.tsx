@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNavigator } from '../state/routes.ts';
+import { IconButton } from './button.tsx';
+import { Stack } from './stack.tsx';
+import { Text } from './text.tsx';
+import { COLUMN_WIDTH, makeStyles, space, TARGET } from './theme.ts';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Icon buttons, at the header's end. */
+  actions?: ReactNode;
+  /** A tab has a Settings button; any other screen has a back button. */
+  tab?: boolean;
+  /** Scrolls the children in a column, for a form. Leave it off for a list, which scrolls itself. */
+  scroll?: boolean;
+  /** Stays at the bottom, for the main action. */
+  footer?: ReactNode;
+  children: ReactNode;
+  testID?: string;
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  header: {
+    minHeight: TARGET + space.xs,
+    paddingHorizontal: space.xs,
+    backgroundColor: colors.surface,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+  },
+  tabTitle: { paddingLeft: space.m },
+  column: { flexGrow: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingBottom: space.xl },
+  footer: { backgroundColor: colors.surface, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
+}));
+
+export function Screen({ title, subtitle, actions, tab, scroll, footer, children, testID }: Props): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const navigator = useNavigator();
+  const insets = useSafeAreaInsets();
+  return (
+    <View testID={testID} style={[styles.screen, { paddingBottom: tab ? 0 : insets.bottom }]}>
+      <Stack row style={styles.header}>
+        {!tab && <IconButton label="Back" glyph={ArrowLeft} testID="back" onPress={() => navigation.goBack()} />}
+        <Stack grow style={tab && styles.tabTitle}>
+          <Text role="heading" size={subtitle === undefined ? 'title' : 'body'} strong numberOfLines={1}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text size="small" color="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        {actions}
+        {tab && (
+          <IconButton
+            label="Settings"
+            glyph={Settings}
+            testID="open-settings"
+            onPress={() => navigator.navigate('Settings')}
+          />
+        )}
+      </Stack>
+      {scroll ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+          {children}
+        </ScrollView>
+      ) : (
+        <Stack grow>{children}</Stack>
+      )}
+      {footer ? (
+        <Stack gap="s" pad="s" style={styles.footer}>
+          {footer}
+        </Stack>
+      ) : null}
+    </View>
+  );
+}

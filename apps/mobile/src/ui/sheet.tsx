@@ -1,0 +1,125 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, type ButtonTone, IconButton } from './button.tsx';
+import { Stack } from './stack.tsx';
+import { Text } from './text.tsx';
+import { COLUMN_WIDTH, makeStyles, radius, space } from './theme.ts';
+
+/** The status strip's height. A sheet leaves it clear, so that the mode shows while a bet is confirmed. */
+export const STRIP_HEIGHT = 28;
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  children: ReactNode;
+  /** Stays in view while the children scroll. */
+  footer?: ReactNode;
+  /** For children that are ruled rows, which run edge to edge. */
+  flush?: boolean;
+  testID?: string;
+}
+
+const useStyles = makeStyles((colors) => ({
+  fill: { flex: 1 },
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    marginTop: space.s,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs },
+  body: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.m },
+  footer: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.m },
+}));
+
+/** A bottom sheet. It is open while it is rendered. */
+export function Sheet({ title, subtitle, onClose, children, footer, flush, testID }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top + STRIP_HEIGHT }]}>
+        <View style={styles.scrim}>
+          <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <View testID={testID} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+            <Stack row style={styles.header}>
+              <Stack grow>
+                <Text role="heading" size="title" strong numberOfLines={2}>
+                  {title}
+                </Text>
+                {subtitle !== undefined && (
+                  <Text size="small" color="muted" numberOfLines={1}>
+                    {subtitle}
+                  </Text>
+                )}
+              </Stack>
+              <IconButton label="Close" glyph={X} testID="sheet-close" onPress={onClose} />
+            </Stack>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.body}>
+              {children}
+            </ScrollView>
+            {footer ? (
+              <Stack gap="s" style={styles.footer}>
+                {footer}
+              </Stack>
+            ) : null}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  tone?: ButtonTone;
+  /** The sheet closes itself first. */
+  onConfirm(): void;
+  onClose(): void;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  tone = 'danger',
+  onConfirm,
+  onClose,
+}: ConfirmProps): ReactElement {
+  const confirm = (): void => {
+    onClose();
+    onConfirm();
+  };
+  return (
+    <Sheet
+      title={title}
+      testID="confirm-sheet"
+      onClose={onClose}
+      footer={
+        <Stack row gap="s">
+          <Button grow label="Not now" testID="confirm-no" onPress={onClose} />
+          <Button grow label={confirmLabel} tone={tone} testID="confirm-yes" onPress={confirm} />
+        </Stack>
+      }
+    >
+      <Text>{message}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text.tsx';
+import { type ColorName, radius, space, useTheme } from './theme.ts';
+
+/** Each tone's fill and ink. */
+export const SOFT_TONES = {
+  neutral: ['raised', 'muted'],
+  good: ['accentSoft', 'accent'],
+  warning: ['warningSoft', 'warning'],
+  bad: ['lossSoft', 'loss'],
+  BACK: ['backSoft', 'backText'],
+  LAY: ['laySoft', 'layText'],
+} as const satisfies Record<string, readonly [ColorName, ColorName]>;
+
+export type SoftTone = keyof typeof SOFT_TONES;
+
+const styles = StyleSheet.create({
+  tag: { paddingHorizontal: space.xs + 2, paddingVertical: 2, borderRadius: radius.control },
+});
+
+export function Tag({
+  label,
+  tone = 'neutral',
+  testID,
+}: {
+  label: string;
+  tone?: SoftTone;
+  testID?: string;
+}): ReactElement {
+  const [fill, ink] = SOFT_TONES[tone];
+  return (
+    <View testID={testID} style={[styles.tag, { backgroundColor: useTheme().colors[fill] }]}>
+      <Text size="micro" strong color={ink} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}

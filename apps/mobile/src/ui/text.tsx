@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { fontFamily, typeScale } from './fonts.ts';
+import { type ColorName, useTheme } from './theme.ts';
+
+export interface TextProps extends NativeTextProps {
+  size?: keyof typeof typeScale;
+  strong?: boolean;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  regular: { fontFamily: fontFamily.regular },
+  strong: { fontFamily: fontFamily.strong },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+export function Text({ size = 'body', strong, color = 'text', align, style, ...rest }: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      style={[
+        styles[size],
+        strong ? styles.strong : styles.regular,
+        align && styles[align],
+        { color: colors[color] },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
