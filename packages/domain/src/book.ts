@@ -1,4 +1,5 @@
-import { type MarketStatus, type RunnerId, type RunnerKey, runnerKey } from './market.ts';
+import { sum } from 'remeda';
+import { type MarketStatus, type RunnerId, type RunnerKey, runnerKey, sameRunner } from './market.ts';
 import type { Money, Price, Side } from './units.ts';
 
 /** Parallel arrays, changed in place by the feed. A size is the backer's stake, on both sides. */
@@ -91,7 +92,7 @@ export function emptyMarketBook(marketId: string): MarketBook {
 }
 
 export function findRunner(book: MarketBook, id: RunnerId): RunnerBook | undefined {
-  return book.runners.find((runner) => runner.selectionId === id.selectionId && runner.handicap === id.handicap);
+  return book.runners.find((runner) => sameRunner(runner, id));
 }
 
 /** The real offers that a bet on this side can take. */
@@ -129,4 +130,14 @@ export function bestPrice(runner: RunnerBook, side: Side): Price | undefined {
 /** Whether a bet at `limit` would take an offer at `offered`. */
 export function takes(side: Side, limit: Price, offered: Price): boolean {
   return side === 'BACK' ? offered >= limit : offered <= limit;
+}
+
+/**
+ * The share of the money at the best few prices that can be backed, from 0 to 1. The rest can be laid. Undefined on an
+ * empty book.
+ */
+export function weightOfMoney(runner: RunnerBook, depth = 3): number | undefined {
+  const toBack = sum(displayedOffers(runner, 'BACK', depth).sizes);
+  const both = toBack + sum(displayedOffers(runner, 'LAY', depth).sizes);
+  return both === 0 ? undefined : toBack / both;
 }

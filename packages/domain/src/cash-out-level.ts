@@ -24,6 +24,14 @@ interface Option {
   ifLoses: Money;
 }
 
+interface Terms {
+  /** No other leg goes with these. */
+  alone: boolean;
+  /** Some outcome stands at the level itself, with no gap. */
+  anchored?: boolean;
+  maxLegs?: number;
+}
+
 interface Need extends Gap {
   reach: Reach;
   stake: number;
@@ -78,14 +86,13 @@ function optionsFor(input: CashOutInput, need: Need): Option[] {
  * The worst outcome is the lowest gap plus what every leg makes by losing, and raising a runner's gap always costs
  * the others. So only the lowest runner is ever worth raising, and the best choice lies along that path.
  */
-function bestOptions(options: Option[][]): { chosen: Option[]; gain: Money } {
+function bestOptions(options: Option[][], anchored: boolean): { chosen: Option[]; gain: Money } {
   const current = options.map((each) => each.shift() as Option);
   let shared = current.reduce((sum, option) => sum + option.ifLoses, 0);
   let best = { chosen: current, gain: -Infinity };
   for (;;) {
-    // Some outcome always stands at the level itself, with no gap and no options.
     let lowest = -1;
-    let floor = 0;
+    let floor = anchored ? 0 : Infinity;
     for (let i = 0; i < current.length; i++) {
       const { gap } = current[i] as Option;
       if (gap >= floor) continue;
@@ -108,7 +115,11 @@ function openPart(input: CashOutInput, need: Need, { gap, leg }: Option): OpenPa
 }
 
 /** Brings each runner to the level, through the depth. Undefined if that takes more than `maxLegs` orders. */
-export function levelOut(input: CashOutInput, gaps: Gap[], alone: boolean, maxLegs = Infinity): Levelling | undefined {
+export function levelOut(
+  input: CashOutInput,
+  gaps: Gap[],
+  { alone, anchored = true, maxLegs = Infinity }: Terms,
+): Levelling | undefined {
   const needs: Need[] = [];
   let wanted = 0;
   for (const { runner, gap } of gaps) {
@@ -117,7 +128,10 @@ export function levelOut(input: CashOutInput, gaps: Gap[], alone: boolean, maxLe
     if (stake > ROUNDING && ++wanted > maxLegs) return undefined;
     needs.push({ runner, gap, reach, stake, short });
   }
-  const { chosen, gain } = bestOptions(needs.map((need) => optionsFor(input, need)));
+  const { chosen, gain } = bestOptions(
+    needs.map((need) => optionsFor(input, need)),
+    anchored,
+  );
   const legs = chosen.flatMap((option) => option.leg ?? []);
   if (legs.length > maxLegs) return undefined;
   const open = needs.flatMap((need, i) => openPart(input, need, chosen[i] as Option));

@@ -3,7 +3,7 @@ import type { CashOutInput, CashOutLeg } from './cash-out-types.ts';
 import { stakeFault } from './currency.ts';
 import { fillStake, offersWithin, othersOffers } from './depth.ts';
 import { addTicks } from './ladder.ts';
-import type { RunnerId } from './market.ts';
+import { type RunnerId, sameRunner } from './market.ts';
 import type { Money, Price, Side } from './units.ts';
 
 /** The money that one closing leg may take. */
@@ -17,10 +17,6 @@ export interface Reach {
 
 function worseBy({ market }: CashOutInput, side: Side, price: Price, ticks: number): Price {
   return addTicks(market.ladder, price, side === 'BACK' ? -ticks : ticks);
-}
-
-function sameRunner(a: RunnerId, b: RunnerId): boolean {
-  return a.selectionId === b.selectionId && a.handicap === b.handicap;
 }
 
 /**

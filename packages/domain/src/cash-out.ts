@@ -14,14 +14,14 @@ function netsToClose({ market, orders, runner, percent = 100 }: CashOutInput, sh
   const share = Math.max(0, Math.min(100, percent)) / 100;
   const only = runner === undefined ? undefined : runnerKey(runner);
   return [...runnerPositions(market.kind, orders).values()]
-    .filter(({ key }) => !shape.removed.has(key) && (only === undefined || key === only))
+    .filter(({ key }) => !shape.removed.has(key) && !shape.beaten.has(key) && (only === undefined || key === only))
     .map((held) => ({ runner: held, gap: Math.round(netPosition(held) * share) }))
     .filter(({ gap }) => gap !== 0);
 }
 
 function runnerByRunner(input: CashOutInput, nets: Gap[]): Chosen {
   const parts = nets.flatMap((net) =>
-    input.market.kind === 'LINE' ? closeLine(input, net) : (levelOut(input, [net], nets.length === 1) ?? []),
+    input.market.kind === 'LINE' ? closeLine(input, net) : (levelOut(input, [net], { alone: nets.length === 1 }) ?? []),
   );
   return {
     method: 'perRunner',
@@ -36,13 +36,15 @@ function runnerByRunner(input: CashOutInput, nets: Gap[]): Chosen {
  * keeps a tie unless it leaves more open.
  */
 function bestLevel(input: CashOutInput, shape: MarketShape & { type: 'oneWinner' }, nets: Gap[]): Chosen {
-  const unbacked = shape.runners.filter((runner) => !nets.some((net) => runnerKey(net.runner) === runner.key));
+  const held = new Set(nets.map((net) => runnerKey(net.runner)));
+  const unbacked = shape.runners.filter(({ key }) => !held.has(key) && !shape.beaten.has(key));
   const all = [...nets, ...unbacked.map((runner) => ({ runner, gap: 0 }))];
-  let best = levelOut(input, nets, nets.length === 1) as Levelling;
+  const anchored = unbacked.length > 0 || nets.length === 0 || !shape.complete;
+  let best = levelOut(input, nets, { alone: nets.length === 1, anchored }) as Levelling;
   let method: Chosen['method'] = 'perRunner';
   for (const level of shape.complete ? unique(nets.map((net) => net.gap)) : []) {
     const gaps = all.filter(({ gap }) => gap !== level).map(({ runner, gap }) => ({ runner, gap: gap - level }));
-    const tried = levelOut(input, gaps, gaps.length === 1, nets.length);
+    const tried = levelOut(input, gaps, { alone: gaps.length === 1, maxLegs: nets.length });
     if (tried === undefined) continue;
     const gain = tried.gain + level;
     if (gain > best.gain || (gain === best.gain && tried.open.length < best.open.length)) {

@@ -1,5 +1,5 @@
 import { type Levels, takes } from './book.ts';
-import type { RunnerId } from './market.ts';
+import { type RunnerId, sameRunner } from './market.ts';
 import type { PositionOrder } from './position.ts';
 import type { Money, Price, Side } from './units.ts';
 
@@ -47,7 +47,7 @@ export function offersWithin(offers: Levels, side: Side, limit: Price): Levels {
 export function othersOffers(offers: Levels, runner: RunnerId, side: Side, resting: readonly PositionOrder[]): Levels {
   const own = new Map<Price, Money>();
   for (const order of resting) {
-    if (order.side === side || order.selectionId !== runner.selectionId || order.handicap !== runner.handicap) continue;
+    if (order.side === side || !sameRunner(order, runner)) continue;
     own.set(order.price, (own.get(order.price) ?? 0) + order.sizeRemaining);
   }
   if (own.size === 0) return offers;

@@ -22,10 +22,13 @@ export type MarketShape = Outcomes & {
   /** Those still in the market, in its order. */
   runners: KeyedRunner[];
   removed: Set<RunnerKey>;
+  /** Those of `runners` that are out of a one-winner market which still trades, as a team knocked out of a cup is. */
+  beaten: Set<RunnerKey>;
 };
 
 export type ShapeMarket = Pick<Market, 'kind' | 'bettingType' | 'marketType' | 'runners'>;
-export type ShapeBook = Pick<MarketBook, 'numberOfWinners' | 'complete' | 'runners'>;
+export type ShapeBook = Pick<MarketBook, 'numberOfWinners' | 'complete' | 'runners'> &
+  Partial<Pick<MarketBook, 'status'>>;
 
 const ONE_WINNER_TYPES = /^(WIN|MATCH_ODDS|OVER_UNDER_\d+|BOTH_TEAMS_TO_SCORE|CORRECT_SCORE)$/;
 
@@ -65,6 +68,7 @@ function outcomesOf(market: ShapeMarket, book: ShapeBook | undefined): Outcomes 
 export function marketShape(market: ShapeMarket, book?: ShapeBook): MarketShape {
   const known = book !== undefined && book.runners.length > 0 ? book : undefined;
   const removed = new Set<RunnerKey>();
+  const beaten = new Set<RunnerKey>();
   const runners: KeyedRunner[] = [];
   if (known === undefined) {
     for (const runner of market.runners) {
@@ -74,8 +78,9 @@ export function marketShape(market: ShapeMarket, book?: ShapeBook): MarketShape 
   for (const { selectionId, handicap, key, status } of known?.runners ?? []) {
     if (status === 'REMOVED' || status === 'REMOVED_VACANT') removed.add(key);
     else runners.push({ selectionId, handicap, key });
+    if (status === 'LOSER' && known?.numberOfWinners === 1 && known.status !== 'CLOSED') beaten.add(key);
   }
-  return { ...outcomesOf(market, known), kind: market.kind, runners, removed };
+  return { ...outcomesOf(market, known), kind: market.kind, runners, removed, beaten };
 }
 
 /** The score around which a bet turns from a win to a loss. */

@@ -15,6 +15,10 @@ export function runnerKey({ selectionId, handicap }: RunnerId): RunnerKey {
   return `${selectionId}:${handicap}`;
 }
 
+export function sameRunner(a: RunnerId, b: RunnerId): boolean {
+  return a.selectionId === b.selectionId && a.handicap === b.handicap;
+}
+
 export type MarketStatus = 'INACTIVE' | 'OPEN' | 'SUSPENDED' | 'CLOSED';
 
 /** Which maths a market needs. An UNSUPPORTED one can be viewed but not traded. */

@@ -1,4 +1,4 @@
-import { type MarketKind, type RunnerId, type RunnerKey, runnerKey } from './market.ts';
+import { type MarketKind, type RunnerId, type RunnerKey, runnerKey, sameRunner } from './market.ts';
 import { type KeyedRunner, type MarketShape, resultAt, type Scale, turningPoint } from './market-shape.ts';
 import type { Order, Stake } from './order.ts';
 import { type BetResult, settledProfit, stakeProfit } from './settlement.ts';
@@ -85,7 +85,10 @@ function range(profits: Money[]): { worst: Money; best: Money } {
   return profits.length === 0 ? { worst: 0, best: 0 } : { worst: Math.min(...profits), best: Math.max(...profits) };
 }
 
-function oneWinner(held: (KeyedRunner & RunnerPosition)[], complete: boolean): Position {
+function oneWinner(
+  held: (KeyedRunner & RunnerPosition)[],
+  { complete, beaten }: MarketShape & { type: 'oneWinner' },
+): Position {
   const allLose = total(held.map((runner) => runner.ifLoses));
   const runners = held.map(({ selectionId, handicap, key, ifWins, ifLoses }) => ({
     selectionId,
@@ -93,7 +96,7 @@ function oneWinner(held: (KeyedRunner & RunnerPosition)[], complete: boolean): P
     key,
     profit: allLose + ifWins - ifLoses,
   }));
-  const profits = runners.map((runner) => runner.profit);
+  const profits = runners.filter((runner) => !beaten.has(runner.key)).map((runner) => runner.profit);
   if (!complete) profits.push(allLose);
   return { type: 'oneWinner', runners, anyOther: complete ? undefined : allLose, ...range(profits) };
 }
@@ -138,7 +141,7 @@ function valued(shape: MarketShape, all: readonly PositionOrder[], value: Valuat
   const orders = shape.removed.size === 0 ? all : all.filter((order) => !shape.removed.has(runnerKey(order)));
   switch (shape.type) {
     case 'oneWinner':
-      return oneWinner(everyRunner(shape, orders, value), shape.complete);
+      return oneWinner(everyRunner(shape, orders, value), shape);
     case 'severalWinners':
       return severalWinners(everyRunner(shape, orders, value), shape.winners);
     case 'unsupported': {
@@ -187,7 +190,7 @@ export function runnerPositions(
 }
 
 export function runnerPosition(kind: MarketKind, orders: readonly PositionOrder[], runner: RunnerId): RunnerPosition {
-  const own = orders.filter((order) => order.selectionId === runner.selectionId && order.handicap === runner.handicap);
+  const own = orders.filter((order) => sameRunner(order, runner));
   const { ifWins = 0, ifLoses = 0 } = runnerPositions(kind, own).get(runnerKey(runner)) ?? {};
   return { ifWins, ifLoses };
 }
