@@ -77,7 +77,7 @@ export interface Likeness {
 }
 
 export function teamLikeness(a: TeamName, b: TeamName): Likeness | undefined {
-  if (areRivals(a, b)) return undefined;
+  if (a.words.length === 0 || b.words.length === 0 || areRivals(a, b)) return undefined;
   const all = [...a.own.map((word) => findWord(word, b)), ...b.own.map((word) => findWord(word, a))];
   const sharesCommonWord = a.common.some((word) => b.common.includes(word));
   const leadsAlike = a.words[0] === b.words[0];
