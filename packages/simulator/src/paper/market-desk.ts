@@ -10,12 +10,10 @@ import {
   type Persistence,
   type PositionOrder,
   type Price,
-  priceAt,
   type RunnerBook,
   type RunnerKey,
   runnerKey,
   type StakeRules,
-  tickOf,
 } from '@greenbook/domain';
 import type { PlaceInstruction } from '@greenbook/engine/ports';
 import { addFill, type Bet, type Ending, endRemainder, repriceFills, voidFills } from './bet.ts';
@@ -130,7 +128,7 @@ export class MarketDesk {
   update(book: MarketBook, happenings: Happenings | undefined): void {
     if (happenings) this.react(book, happenings);
     if (this.market.bspMarket) this.reconcile(book);
-    for (const runner of book.runners) this.matchers.get(runner.key)?.update(runner, book.status === 'OPEN');
+    for (const runner of book.runners) this.matchers.get(runner.key)?.update(runner, book.status);
   }
 
   /** Ends a round of changes, and gives the bets that it touched. */
@@ -159,7 +157,9 @@ export class MarketDesk {
   }
 
   private removeRunner({ key, adjustmentFactor = 0 }: RunnerBook): void {
-    const reduce = (price: Price) => reducedPrice(price, adjustmentFactor, this.sighting.numberOfWinners);
+    const { numberOfWinners } = this.sighting;
+    const reduce = (price: Price) => reducedPrice(price, adjustmentFactor, numberOfWinners);
+    const lapsesLays = cancelsLays(adjustmentFactor, numberOfWinners);
     for (const bet of this.bets.values()) {
       if (runnerKey(bet.order) === key) {
         this.void(bet);
@@ -170,17 +170,8 @@ export class MarketDesk {
         repriceFills(bet, reduce);
         this.touch(bet);
       }
-      if (isRestingLay(bet.order) && cancelsLays(adjustmentFactor, this.sighting.numberOfWinners))
-        this.withdrawLay(bet, reduce);
+      if (lapsesLays && bet.order.side === 'LAY') this.end(bet, 'sizeLapsed');
     }
-  }
-
-  /** A lay that was to be kept has its price cut; any other lapses. */
-  private withdrawLay(bet: Bet, reduce: (price: Price) => Price): void {
-    if (bet.order.persistence === 'LAPSE') return this.end(bet, 'sizeLapsed');
-    const { ladder } = this.market;
-    bet.order.price = priceAt(ladder, tickOf(ladder, reduce(bet.order.price)));
-    this.touch(bet);
   }
 
   private reconcile(book: MarketBook): void {
@@ -195,10 +186,6 @@ export class MarketDesk {
       }
     }
   }
-}
-
-function isRestingLay({ side, sizeRemaining }: Order): boolean {
-  return side === 'LAY' && sizeRemaining > 0;
 }
 
 function isLive({ sizeMatched, sizeRemaining }: Order): boolean {

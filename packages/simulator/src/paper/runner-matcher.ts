@@ -1,6 +1,7 @@
 import {
   emptyLevels,
   type Levels,
+  type MarketStatus,
   type Money,
   type Order,
   opposite,
@@ -65,11 +66,14 @@ export class RunnerMatcher {
     queue.join(bet);
   }
 
-  /** Applies a change in the source's book. While the market is not open, it only keeps count. */
-  update(runner: RunnerBook, open: boolean): void {
+  /** Applies a change in the source's book. A suspended market shows no true offers, but may still report trades. */
+  update(runner: RunnerBook, status: MarketStatus): void {
     if (this.idle || (runner === this.lastRunner && runner.revision === this.lastRevision)) return;
-    const rises = this.readTrades(runner);
-    if (!open) return;
+    const rises = this.readTrades(runner, status);
+    if (status !== 'OPEN') {
+      for (const queue of [this.queues.BACK, this.queues.LAY]) queue.workThrough(rises, this.match);
+      return;
+    }
     this.lastRunner = runner;
     this.lastRevision = runner.revision;
     const shown = { BACK: shownOffers(runner, 'BACK'), LAY: shownOffers(runner, 'LAY') };
@@ -94,9 +98,12 @@ export class RunnerMatcher {
     return this.queues.BACK.resting.length + this.queues.LAY.resting.length > 0;
   }
 
-  private readTrades(runner: RunnerBook): Levels {
+  private readTrades(runner: RunnerBook, status: MarketStatus): Levels {
     if (!this.hasResting()) return emptyLevels();
-    const rises = this.traded ? risesInVolume(this.traded, runner.traded) : emptyLevels();
+    const before = this.traded;
+    // For a non-runner the exchange suspends the market and moves old volume to new prices. None of that is a trade.
+    const trading = before && (status === 'OPEN' || (status === 'SUSPENDED' && !hasFallen(before, runner.traded)));
+    const rises = trading ? risesInVolume(before, runner.traded) : emptyLevels();
     // An image that lacks the ladder must not make all of it look new afterwards.
     if (!this.traded || runner.traded.prices.length > 0) this.traded = copyLevels(runner.traded);
     return rises;
@@ -117,6 +124,10 @@ export class RunnerMatcher {
       }
     }
   }
+}
+
+function hasFallen(before: Levels, now: Levels): boolean {
+  return risesInVolume(now, before).prices.length > 0;
 }
 
 function planFills(order: Order, offers: Iterable<Offer>, boundsAverage: boolean): Offer[] {

@@ -47,14 +47,15 @@ export function sight(book: MarketBook): Sighting {
   };
 }
 
-/** Brings the sighting up to date. Undefined, at the cost of a few comparisons, when only prices have moved. */
+/** Brings the sighting up to date. Undefined when only prices have moved. */
 export function resight(last: Sighting, book: MarketBook): Happenings | undefined {
   const suspended = book.status === 'SUSPENDED';
   const newVersion = book.version !== last.version;
   const sameState = book.inPlay === last.inPlay && suspended === last.suspended && book.status !== 'CLOSED';
-  if (!newVersion && sameState && !last.interrupted) return undefined;
-
+  // A runner can be removed with no change of version.
   const nonRunners = book.runners.filter((runner) => isRemoved(runner) && !last.removed.includes(runner.key));
+  if (!newVersion && sameState && !last.interrupted && nonRunners.length === 0) return undefined;
+
   const lapses = book.inPlay && (!last.inPlay || (newVersion && (suspended || last.interrupted)));
   const material = lapses || nonRunners.length > 0 || book.runners.length !== last.runnerCount;
   // The number of places is the one that bets were struck at, whatever a closed book counts.
