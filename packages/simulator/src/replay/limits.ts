@@ -1,0 +1,14 @@
+const MEGABYTE = 1024 * 1024;
+
+export const RECORDING_LIMITS = {
+  unpackedBytes: 128 * MEGABYTE,
+  lineLength: 8 * MEGABYTE,
+  markets: 2000,
+  files: 10_000,
+  /** A zip of a tar of .bz2 files is three. */
+  nesting: 4,
+} as const;
+
+export function inMegabytes(bytes: number): string {
+  return `${bytes / MEGABYTE} MB`;
+}

@@ -1,0 +1,33 @@
+import type { CachedMarket, LevelLadder, LevelPriceSize, MarketChange, PriceSize } from '@greenbook/betfair/decoder';
+import { type Levels, toDecimal } from '@greenbook/domain';
+
+function byPrice({ prices, sizes }: Levels): PriceSize[] {
+  return prices.map((price, index) => [toDecimal(price), toDecimal(sizes[index] as number)]);
+}
+
+function byLevel(ladder: LevelLadder): LevelPriceSize[] {
+  return byPrice(ladder).map(([price, size], index) => [ladder.levels[index] as number, price, size]);
+}
+
+/** The one change that rebuilds a market as it stands. */
+export function imageOf({ book, definition }: CachedMarket): MarketChange {
+  return {
+    id: book.marketId,
+    img: true,
+    marketDefinition: definition,
+    tv: toDecimal(book.totalMatched),
+    rc: book.runners.map((runner) => ({
+      id: runner.selectionId,
+      hc: runner.handicap,
+      atb: byPrice(runner.availableToBack),
+      atl: byPrice(runner.availableToLay),
+      trd: byPrice(runner.traded),
+      batb: byLevel(runner.bestToBack),
+      batl: byLevel(runner.bestToLay),
+      bdatb: byLevel(runner.virtualToBack),
+      bdatl: byLevel(runner.virtualToLay),
+      ltp: toDecimal(runner.lastTraded ?? 0),
+      tv: toDecimal(runner.totalMatched),
+    })),
+  };
+}

@@ -1,0 +1,109 @@
+import { type ChangeMessage, MalformedMessage } from '@greenbook/betfair/decoder';
+import { inMegabytes, RECORDING_LIMITS } from './limits.ts';
+import { NotARecording, RecordingError } from './recording-error.ts';
+import type { Pull } from './unpack/bytes.ts';
+
+/** A market change, with the time that it was published. */
+export type TimedMessage = ChangeMessage & Required<Pick<ChangeMessage, 'pt' | 'mc'>>;
+
+export interface MessageHandlers {
+  /** It may throw MalformedMessage. */
+  onMessage(message: TimedMessage, line: string): void;
+  onCutOffLine(lineNumber: number): void;
+}
+
+/** Lines of a live session that hold no prices. */
+const OTHER_OPS = [
+  'connection',
+  'status',
+  'ocm',
+  'authentication',
+  'marketSubscription',
+  'orderSubscription',
+  'heartbeat',
+];
+/** 2000 to 2100. */
+const PLAUSIBLE_TIMES = [946_684_800_000, 4_102_444_800_000] as const;
+const EXPECTED = 'A stream file has one JSON message on each line, such as {"op":"mcm",…}.';
+
+/** Reads one plain file of stream messages. */
+export async function readMessages(name: string, pull: Pull, handlers: MessageHandlers): Promise<void> {
+  let lineNumber = 0;
+  let recognised = false;
+  let orders = false;
+  let markets = false;
+  /** A line that is not JSON. It is forgiven if it turns out to be the last. */
+  let broken: { lineNumber: number; error: RecordingError } | undefined;
+
+  const fault = (cause: string, at = lineNumber): RecordingError =>
+    new (recognised ? RecordingError : NotARecording)(`${name}, line ${at}`, cause);
+
+  function parse(line: string): Partial<ChangeMessage> | null | undefined {
+    try {
+      return JSON.parse(line) as Partial<ChangeMessage> | null;
+    } catch {
+      if (line.includes('\0'))
+        throw fault('this is not UTF-8 text. If it is a stream file in UTF-16, save it as UTF-8.');
+      const error = fault(`this is not a whole JSON message. ${EXPECTED}`);
+      if (!recognised || !line.startsWith('{')) throw error;
+      broken = { lineNumber, error };
+      return undefined;
+    }
+  }
+
+  function read(line: string): void {
+    if (broken) throw broken.error;
+    const message = parse(line);
+    if (message === undefined) return;
+    const op = message?.op ?? (message?.mc ? 'mcm' : '');
+    if (op !== 'mcm' && !OTHER_OPS.includes(op)) throw fault(`this is JSON, but not a stream message. ${EXPECTED}`);
+    recognised = true;
+    orders ||= op === 'ocm';
+    if (op !== 'mcm' || message?.mc == null) return;
+    markets = true;
+    const { pt } = message;
+    if (typeof pt !== 'number' || pt < PLAUSIBLE_TIMES[0] || pt > PLAUSIBLE_TIMES[1]) {
+      throw fault('the message has no publish time in milliseconds ("pt").');
+    }
+    try {
+      handlers.onMessage(message as TimedMessage, line);
+    } catch (error) {
+      throw error instanceof MalformedMessage ? fault(error.message.replace('The stream', 'the')) : error;
+    }
+  }
+
+  // Trimming takes off a byte order mark too, which files joined end to end have in the middle.
+  function take(line: string): void {
+    lineNumber++;
+    const trimmed = line && line.trim();
+    if (trimmed) read(trimmed);
+  }
+
+  const decoder = new TextDecoder();
+  let unfinished = '';
+  let endedInReturn = false;
+  for (let bytes = await pull(); bytes; bytes = await pull()) {
+    const text = decoder.decode(bytes, { stream: true });
+    // A CRLF may fall across two pieces.
+    const lines = (endedInReturn ? text.replace(/^\n/, '') : text).split(text.includes('\r') ? /\r\n?|\n/ : '\n');
+    endedInReturn = text.endsWith('\r');
+    lines[0] = unfinished + lines[0];
+    if (lines[0].length > RECORDING_LIMITS.lineLength) {
+      throw fault(
+        `the line is over the limit of ${inMegabytes(RECORDING_LIMITS.lineLength)}. ${EXPECTED}`,
+        lineNumber + 1,
+      );
+    }
+    unfinished = lines.pop() ?? '';
+    for (const line of lines) take(line);
+  }
+  take(unfinished);
+
+  if (broken) handlers.onCutOffLine(broken.lineNumber);
+  if (orders && !markets) {
+    throw new NotARecording(
+      name,
+      'this records the order stream, which has bets but no prices. Open a market stream file.',
+    );
+  }
+}

@@ -1,0 +1,10 @@
+/** A file that cannot be replayed. The message is for the trader: it names the place and the cause. */
+export class RecordingError extends Error {
+  constructor(place: string, cause: string) {
+    super(`${place}: ${cause}`);
+    this.name = 'RecordingError';
+  }
+}
+
+/** A file that is not a recording at all, such as the readme of an archive. */
+export class NotARecording extends RecordingError {}

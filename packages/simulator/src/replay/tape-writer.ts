@@ -1,0 +1,96 @@
+import { MarketCache, type MarketDefinition, type RunnerDefinition } from '@greenbook/betfair/decoder';
+import { runnerKey } from '@greenbook/domain';
+import { sortBy } from 'remeda';
+import { imageOf } from './market-image.ts';
+import type { TimedMessage } from './read-messages.ts';
+import { recordedMarket } from './recorded-market.ts';
+import { type Block, matchedIn, type Tape } from './tape.ts';
+
+/** Opening a market decodes one block at most. */
+const BLOCK_LENGTH = 256 * 1024;
+const VOLUME_EVERY_MS = 60_000;
+
+/** Takes one market's messages as a file is read. It applies each, so that a bad one is found now and not in play. */
+export class TapeWriter {
+  /** The time of the latest message. */
+  until = 0;
+  /** False for a file of last traded prices. */
+  hasOffers = false;
+  private readonly marketId: string;
+  private readonly store: (text: string) => Block['lines'];
+  private readonly cache = new MarketCache();
+  private readonly runners = new Map<string, RunnerDefinition>();
+  private readonly blocks: Block[] = [];
+  private readonly volumes: Tape['volumes'] = [];
+  private open: (Omit<Block, 'lines'> & { lines: string[]; length: number }) | undefined;
+  private defined: { at: number; definition: MarketDefinition } | undefined;
+  private inPlayAt: number | undefined;
+  private closedAt: number | undefined;
+  private lastPriceAt = 0;
+  private depth: Tape['depth'] = 'none';
+
+  constructor(marketId: string, store: (text: string) => Block['lines']) {
+    this.marketId = marketId;
+    this.store = store;
+  }
+
+  get isDefined(): boolean {
+    return this.defined !== undefined;
+  }
+
+  /** `json` is the message as text. A message stamped earlier than the one before it plays straight after that one. */
+  write(message: TimedMessage, json: string): void {
+    const at = (this.until = Math.max(this.until, Math.round(message.pt)));
+    if (!this.open) {
+      const before = this.cache.markets.get(this.marketId);
+      this.open = { from: at, image: before && JSON.stringify(imageOf(before)), lines: [], length: 0 };
+    }
+    const [market] = this.cache.apply(message);
+    this.open.lines.push(`${at} ${json}`);
+    this.open.length += json.length;
+    if (this.open.length >= BLOCK_LENGTH) this.seal();
+
+    for (const { marketDefinition, rc } of message.mc) {
+      if (marketDefinition) this.define(marketDefinition, at);
+      if (rc?.length && market?.book.status === 'OPEN') this.lastPriceAt = at;
+      if (this.depth === 'full') continue;
+      for (const change of rc ?? []) {
+        if (change.atb?.length || change.atl?.length) this.depth = 'full';
+        else if (this.depth === 'none' && (change.batb?.length || change.batl?.length)) this.depth = 'best';
+        this.hasOffers ||= this.depth !== 'none' || Boolean(change.bdatb?.length || change.bdatl?.length);
+      }
+    }
+    if (market && at - (this.volumes.at(-1)?.at ?? 0) >= VOLUME_EVERY_MS) {
+      this.volumes.push({ at, totalMatched: matchedIn(market) });
+    }
+  }
+
+  private define(definition: MarketDefinition, at: number): void {
+    this.defined = { at: this.defined?.at ?? at, definition };
+    if (definition.inPlay) this.inPlayAt ??= at;
+    this.closedAt = definition.status === 'CLOSED' ? (this.closedAt ?? at) : undefined;
+    const added = (definition.runners ?? [])
+      .map((runner) => ({ runner, key: runnerKey({ selectionId: runner.id, handicap: runner.hc ?? 0 }) }))
+      .filter(({ key }) => !this.runners.has(key));
+    for (const { key, runner } of sortBy(added, (each) => each.runner.sortPriority ?? 0)) this.runners.set(key, runner);
+  }
+
+  seal(): void {
+    if (!this.open) return;
+    const { from, image, lines } = this.open;
+    this.blocks.push({ from, image, lines: this.store(lines.join('\n')) });
+    this.open = undefined;
+  }
+
+  /** Undefined for a market that was never defined, of which too little is known to trade it. */
+  finish(): Tape | undefined {
+    if (!this.defined) return undefined;
+    this.seal();
+    const { at: from, definition } = this.defined;
+    const { blocks, inPlayAt, closedAt, lastPriceAt, depth, volumes } = this;
+    const startTime = Date.parse(definition.marketTime ?? '') || (inPlayAt ?? from);
+    const market = recordedMarket(this.marketId, definition, [...this.runners.values()], startTime);
+    const off = Math.min(startTime, inPlayAt ?? Infinity);
+    return { market, blocks, from, off, inPlayAt, closedAt, lastPriceAt, depth, volumes };
+  }
+}

@@ -1,0 +1,82 @@
+import { type CachedMarket, type ChangeMessage, MarketCache, type MarketChange } from '@greenbook/betfair/decoder';
+import type { Market, Money } from '@greenbook/domain';
+import { inflateSync, strFromU8 } from 'fflate';
+
+/** A stretch of one market's messages, which can be played without those before it. */
+export interface Block {
+  /** The time of its first message. */
+  from: number;
+  /** The market as it stood before that, as JSON. Absent from the first block. */
+  image: string | undefined;
+  /** Each line is a time, a space and a message. Deflated in a large recording. */
+  lines: string | Uint8Array;
+}
+
+/** One market's part of a recording. Times are the recording's own. */
+export interface Tape {
+  market: Market;
+  blocks: Block[];
+  /** When the market was first defined. */
+  from: number;
+  /** The scheduled off, or the real one if that came sooner. */
+  off: number;
+  inPlayAt: number | undefined;
+  closedAt: number | undefined;
+  lastPriceAt: number;
+  /** The fullest real offers that it holds: every level, the best few, or none. */
+  depth: 'full' | 'best' | 'none';
+  /** About once a minute, so that a list can be drawn without playing every market. */
+  volumes: { at: number; totalMatched: Money }[];
+}
+
+/** Some recordings give the runners' volumes and not the market's. */
+export function matchedIn({ book }: CachedMarket): Money {
+  return book.totalMatched || book.runners.reduce((sum, runner) => sum + runner.totalMatched, 0);
+}
+
+/** Plays a tape forwards. */
+export class TapeReader {
+  private readonly tape: Tape;
+  private readonly cache = new MarketCache();
+  private blockIndex = -1;
+  private lines: string[] = [];
+  private lineIndex = 0;
+
+  constructor(tape: Tape) {
+    this.tape = tape;
+  }
+
+  get market(): CachedMarket | undefined {
+    return this.cache.markets.get(this.tape.market.marketId);
+  }
+
+  /** The time of the next message; Infinity at the end. */
+  get nextAt(): number {
+    const line = this.lines[this.lineIndex];
+    return line === undefined ? (this.tape.blocks[this.blockIndex + 1]?.from ?? Infinity) : parseInt(line, 10);
+  }
+
+  step(): void {
+    if (this.lineIndex === this.lines.length) this.open(this.blockIndex + 1);
+    const line = this.lines[this.lineIndex++] as string;
+    this.cache.apply(JSON.parse(line.slice(line.indexOf(' '))) as ChangeMessage);
+  }
+
+  /** Goes to a time by way of the nearest image, so the cost does not grow with the distance. */
+  seek(time: number): void {
+    const index = this.tape.blocks.findLastIndex((block) => block.from <= time);
+    const image = this.tape.blocks[index]?.image;
+    if (index > this.blockIndex && image !== undefined) {
+      this.cache.apply({ op: 'mcm', mc: [JSON.parse(image) as MarketChange] });
+      this.open(index);
+    }
+    while (this.nextAt <= time) this.step();
+  }
+
+  private open(index: number): void {
+    const { lines } = this.tape.blocks[index] as Block;
+    this.lines = (typeof lines === 'string' ? lines : strFromU8(inflateSync(lines))).split('\n');
+    this.blockIndex = index;
+    this.lineIndex = 0;
+  }
+}
