@@ -1,0 +1,27 @@
+import type { CashOutPlan, Market, OpenReason } from '@greenbook/domain';
+import type { Format } from './format.ts';
+import { runnerName } from './runner-name.ts';
+
+const WHY_OPEN: Record<OpenReason, (runners: string) => string> = {
+  noMoney: (runners) => `There is too little on offer for ${runners}.`,
+  tooSmall: (runners) => `What is left on ${runners} is too small to close.`,
+  noGain: (runners) => `Closing ${runners} as well would raise the worst case.`,
+};
+
+/** What the trader should know before a cash-out that will not simply close the position. */
+export function cashOutCaveat(market: Market, plan: CashOutPlan, format: Format): string | undefined {
+  if (market.kind === 'UNSUPPORTED') return 'This kind of market cannot be traded here. Close it on Betfair.';
+  const { before, after, open, status } = plan;
+  const said = [];
+  if (plan.raisesWorstCase) {
+    said.push(`Closing now takes the worst case from ${format.profit(before.worst)} to ${format.profit(after.worst)}.`);
+  }
+  if (status === 'partial') said.push(`${plan.closedPercent}% can be closed.`);
+  for (const reason of new Set(open.map((part) => part.reason))) {
+    const names = open.filter((part) => part.reason === reason).map((part) => runnerName(market, part));
+    said.push(WHY_OPEN[reason](names.length > 2 ? `${names.length} runners` : names.join(' and ')));
+  }
+  if (open.length > 0)
+    said.push(`The result stays between ${format.profit(after.worst)} and ${format.profit(after.best)}.`);
+  return said.length === 0 ? undefined : said.join(' ');
+}

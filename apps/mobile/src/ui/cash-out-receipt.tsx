@@ -1,0 +1,38 @@
+import type { CashOutReceipt } from '@greenbook/engine';
+import type { ReactElement } from 'react';
+import { useDesk } from '../state/desk.ts';
+import { Stack } from './stack.tsx';
+import { Tag } from './tag.tsx';
+import { Text } from './text.tsx';
+
+const OUTCOMES = {
+  closed: { label: 'Closed', tone: 'good' },
+  partlyClosed: { label: 'Partly closed', tone: 'warning' },
+  notClosed: { label: 'Not closed', tone: 'bad' },
+} as const;
+
+/** How a cash-out ended: quoted against achieved, and what stays open. */
+export function Receipt({ receipt, testID }: { receipt: CashOutReceipt; testID: string }): ReactElement {
+  const { format } = useDesk();
+  const { outcome, quoted, achieved, at, message } = receipt;
+  const figures =
+    quoted === undefined || outcome === 'notClosed'
+      ? `Worst result ${format.profit(achieved)}`
+      : `Quoted ${format.profit(quoted)}, achieved ${format.profit(achieved)}`;
+  return (
+    <Stack gap="xs" role="status" testID={testID}>
+      <Stack row wrap gap="s">
+        <Tag {...OUTCOMES[outcome]} />
+        <Text size="small">{figures}</Text>
+        <Text size="micro" color="muted">
+          {format.time(at)}
+        </Text>
+      </Stack>
+      {outcome !== 'closed' && (
+        <Text size="small" color="muted">
+          {message}
+        </Text>
+      )}
+    </Stack>
+  );
+}
