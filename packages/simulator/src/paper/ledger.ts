@@ -1,5 +1,6 @@
 import type { Money, SettledMarket } from '@greenbook/domain';
 import type { ClearedOrder } from './api.ts';
+import { readCleared, searchCleared, writeCleared } from './cleared-text.ts';
 import type { RecordWriter, Saved } from './records.ts';
 import type { Settlement } from './settlement.ts';
 
@@ -34,7 +35,7 @@ export class Ledger {
   /** A recording can be traded more than once: its results then add up. */
   post({ summary, orders }: Settlement): void {
     const { marketId } = summary;
-    const text = JSON.stringify([...this.clearedOrders(marketId), ...orders]);
+    const text = writeCleared([...this.clearedOrders(marketId), ...orders]);
     this.cleared.set(marketId, text);
     this.writer.put('cleared', marketId, text);
     if (summary.betCount === 0) return;
@@ -55,19 +56,22 @@ export class Ledger {
   }
 
   clearedOrders(marketId?: string): ClearedOrder[] {
-    const texts = marketId === undefined ? [...this.cleared.values()] : [this.cleared.get(marketId) ?? '[]'];
-    return texts.flatMap((text) => JSON.parse(text) as ClearedOrder[]);
+    const marketIds = marketId === undefined ? [...this.cleared.keys()] : [marketId];
+    return marketIds.flatMap((id) => readCleared(id, this.cleared.get(id) ?? '[]'));
   }
 
-  /** Searches the text, so that only a market that holds one of the values is parsed. */
+  /** Newest markets first, since it is nearly always a bet that has just been settled. */
   findCleared(field: 'betId' | 'orderRef', values: ReadonlySet<string>): ClearedOrder[] {
-    if (values.size === 0) return [];
-    const wanted = new Set([...values].map((value) => JSON.stringify(value)));
-    const pattern = new RegExp(`"${field}":("(?:[^"\\\\]|\\\\.)*")`, 'g');
-    return [...this.cleared]
-      .filter(([, text]) => [...text.matchAll(pattern)].some(([, value]) => wanted.has(value as string)))
-      .flatMap(([marketId]) => this.clearedOrders(marketId))
-      .filter((order) => values.has(order[field] ?? ''));
+    const missing = new Set(values);
+    const found: ClearedOrder[] = [];
+    for (const [marketId, text] of [...this.cleared].reverse()) {
+      if (missing.size === 0) break;
+      for (const order of searchCleared(marketId, text, field, missing)) {
+        found.push(order);
+        missing.delete(order[field] ?? '');
+      }
+    }
+    return found;
   }
 
   clear(balance: Money): void {

@@ -148,7 +148,10 @@ export class OrderCalls {
 
     this.floor.follow(marketId);
     const desk = this.floor.openDesk(counter.market, counter.book);
-    if (!this.affords(desk, sound)) return answer(() => rejected('INSUFFICIENT_FUNDS'));
+    if (!this.affords(desk, sound)) {
+      if (desk.bets.size === 0 && !desk.isLive()) this.floor.drop(desk);
+      return answer(() => rejected('INSUFFICIENT_FUNDS'));
+    }
     if (counter.book.betDelaySeconds > 0) {
       desk.hold(sound, true);
       const waited = await this.wait(counter.book.betDelaySeconds * 1000);
