@@ -1,12 +1,14 @@
 import { CachedMarket } from './cached-market.ts';
-import { type ChangeMessage, MalformedMessage, type MarketChange, startsImage } from './messages.ts';
+import { type ChangeMessage, MalformedMessage, type MarketChange } from './messages.ts';
 import { nextRevision } from './revision.ts';
+import { Segments } from './segments.ts';
 
 const { isArray } = Array;
 
 /** Applies parsed `mcm` messages to books, in place. */
 export class MarketCache {
   readonly markets = new Map<string, CachedMarket>();
+  private readonly imageParts = new Segments();
   private readonly perPound: number;
 
   /** The stream's sizes are in pounds. `rate` is what a pound buys of the account's currency. */
@@ -21,7 +23,7 @@ export class MarketCache {
   apply(message: ChangeMessage): CachedMarket[] {
     const { mc, ct } = message;
     const inImage = ct === 'SUB_IMAGE';
-    if (inImage && startsImage(message)) this.markets.clear();
+    if (inImage && this.imageParts.starts(message)) this.markets.clear();
     if (mc == null) return [];
     if (!isArray(mc)) throw new MalformedMessage('mc');
     const revision = nextRevision();

@@ -92,8 +92,3 @@ export class MalformedMessage extends Error {
     this.name = 'MalformedMessage';
   }
 }
-
-/** Whether this message opens an image, which replaces all that came before. */
-export function startsImage({ ct, segmentType }: ChangeMessage): boolean {
-  return ct === 'SUB_IMAGE' && (segmentType == null || segmentType === 'SEG_START');
-}

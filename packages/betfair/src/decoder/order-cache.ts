@@ -1,7 +1,8 @@
 import type { Order } from '@greenbook/domain';
 import { z } from 'zod';
-import { type ChangeMessage, MalformedMessage, startsImage } from './messages.ts';
+import { type ChangeMessage, MalformedMessage } from './messages.ts';
 import { amount, optionalPrice, toOrders } from './orders.ts';
+import { Segments } from './segments.ts';
 
 const PERSISTENCE = { L: 'LAPSE', P: 'PERSIST', MOC: 'MARKET_ON_CLOSE' } as const;
 
@@ -69,12 +70,13 @@ export interface OrderChanges {
 export class OrderCache {
   /** Each market's orders by bet id. */
   readonly markets = new Map<string, Map<string, Order>>();
+  private readonly imageParts = new Segments();
 
   /** Throws MalformedMessage, having changed nothing. */
   apply(message: ChangeMessage): OrderChanges {
     const parsed = marketChanges.safeParse(message.oc ?? []);
     if (!parsed.success) throw new MalformedMessage('order');
-    if (startsImage(message)) this.markets.clear();
+    if (message.ct === 'SUB_IMAGE' && this.imageParts.starts(message)) this.markets.clear();
     const changes: OrderChanges = { orders: [], closedMarketIds: [], missedReports: false };
     for (const { id, closed, fullImage, orc } of parsed.data) {
       const held = this.markets.get(id) ?? new Map<string, Order>();

@@ -1,0 +1,88 @@
+import type { OpenSocket } from '@greenbook/betfair';
+
+/** No `ca`, ever: on iOS it switches every check of the certificate off. */
+export interface TlsOptions {
+  host: string;
+  port: number;
+  connectTimeout: number;
+}
+
+/** The part of react-native-tcp-socket's TLSSocket that the stream uses. */
+export interface TlsConnection {
+  readonly destroyed: boolean;
+  on(event: 'data', listener: (bytes: Uint8Array) => void): unknown;
+  on(event: 'secureConnect' | 'error' | 'close', listener: () => void): unknown;
+  getPeerCertificate(): Promise<{ subject?: { CN?: string } } | null>;
+  write(text: string): unknown;
+  destroy(): unknown;
+}
+
+export interface Peer {
+  host: string;
+  port: number;
+  systemChecksHost: boolean;
+}
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+/** A wildcard stands for exactly one whole label, the first, and never for all of a top-level domain. */
+export function namesHost(commonName: string, host: string): boolean {
+  const [first, ...rest] = commonName.toLowerCase().split('.');
+  const [hostFirst, ...hostRest] = host.toLowerCase().split('.');
+  return rest.join('.') === hostRest.join('.') && (first === hostFirst || (first === '*' && rest.length >= 2));
+}
+
+async function checkHost(connection: TlsConnection, { host, systemChecksHost }: Peer): Promise<void> {
+  if (systemChecksHost) return;
+  const commonName = (await connection.getPeerCertificate())?.subject?.CN;
+  if (commonName === undefined || !namesHost(commonName, host)) throw new Error(`The certificate is not for ${host}.`);
+}
+
+/** Hands out the socket, and its data, only once the peer is shown to be the host. */
+export function verifiedSocket(connectTLS: (options: TlsOptions) => TlsConnection, peer: Peer): OpenSocket {
+  return (handlers) =>
+    new Promise((resolve, reject) => {
+      const connection = connectTLS({ host: peer.host, port: peer.port, connectTimeout: CONNECT_TIMEOUT_MS });
+      // The library decodes each chunk alone, which would break a character that spans two.
+      const decoder = new TextDecoder();
+      let state: 'checking' | 'open' | 'closed' = 'checking';
+      let early = '';
+
+      function close(): void {
+        state = 'closed';
+        connection.destroy();
+      }
+
+      function write(text: string): void {
+        if (state === 'open' && !connection.destroyed) connection.write(text);
+      }
+
+      function onVerified(): void {
+        if (state === 'closed') return;
+        state = 'open';
+        resolve({ write, close });
+        if (early !== '') handlers.onData(early);
+      }
+
+      function onUnverified(error: Error): void {
+        reject(error);
+        close();
+      }
+
+      function onEnded(): void {
+        const wasOpen = state === 'open';
+        state = 'closed';
+        if (wasOpen) handlers.onClose();
+        else reject(new Error(`The connection to ${peer.host} failed.`));
+      }
+
+      connection.on('data', (bytes) => {
+        const text = decoder.decode(bytes, { stream: true });
+        if (state === 'open') handlers.onData(text);
+        else if (state === 'checking') early += text;
+      });
+      connection.on('error', onEnded);
+      connection.on('close', onEnded);
+      connection.on('secureConnect', () => void checkHost(connection, peer).then(onVerified, onUnverified));
+    });
+}

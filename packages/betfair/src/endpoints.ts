@@ -1,0 +1,30 @@
+import type { Endpoints, Jurisdiction } from './api.ts';
+
+export const STREAM_HOST = 'stream-api.betfair.com';
+
+const IDENTITY_DOMAINS: Record<Jurisdiction, string> = {
+  international: 'com',
+  australia: 'com.au',
+  newZealand: 'com.au',
+  italy: 'it',
+  spain: 'es',
+  romania: 'ro',
+  sweden: 'se',
+};
+
+/** The exchange's own paths on one server, such as the stand-in. */
+export function endpointsAt(baseUrl: string): Endpoints {
+  const base = baseUrl.replace(/\/$/, '');
+  return {
+    identity: `${base}/api/`,
+    betting: `${base}/exchange/betting/json-rpc/v1`,
+    account: `${base}/exchange/account/json-rpc/v1`,
+  };
+}
+
+export function endpointsFor(jurisdiction: Jurisdiction): Endpoints {
+  return {
+    ...endpointsAt(`https://api.betfair.${jurisdiction === 'newZealand' ? 'com.au' : 'com'}`),
+    identity: `https://identitysso.betfair.${IDENTITY_DOMAINS[jurisdiction]}/api/`,
+  };
+}

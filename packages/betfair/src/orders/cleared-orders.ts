@@ -1,0 +1,160 @@
+import { fromDecimal, type Order, type SettledBet, type SettledMarket } from '@greenbook/domain';
+import { chunk, groupBy, sumBy, unique } from 'remeda';
+import { z } from 'zod';
+import { amount, optionalPrice, toOrders } from '../decoder/orders.ts';
+import type { BetfairLink } from '../link.ts';
+import type { Lane } from '../rpc/budget.ts';
+import { handicap, instant, listOf, persistence, side, toWireDate } from '../rpc/fields.ts';
+import { IDS_A_CALL } from './current-orders.ts';
+import { withLines } from './line-markets.ts';
+import { type Page, readAllPages } from './paging.ts';
+
+const ENDINGS = ['SETTLED', 'VOIDED', 'LAPSED', 'CANCELLED'] as const;
+type Ending = (typeof ENDINGS)[number];
+
+const signedAmount = z.number().default(0).transform(fromDecimal);
+const text = z.string().default('');
+const itemDescription = z
+  .object({ eventTypeDesc: text, eventDesc: text, marketDesc: text, runnerDesc: text })
+  .prefault({});
+
+const clearedBet = z.object({
+  betId: z.string(),
+  marketId: z.string(),
+  selectionId: z.number(),
+  handicap,
+  side,
+  persistenceType: persistence,
+  placedDate: instant,
+  customerOrderRef: z.string().optional(),
+  priceRequested: optionalPrice,
+  priceMatched: optionalPrice,
+  sizeSettled: amount,
+  sizeCancelled: amount,
+  profit: signedAmount,
+  itemDescription,
+});
+type ClearedBet = z.output<typeof clearedBet>;
+
+const clearedMarket = z.object({
+  marketId: z.string(),
+  eventTypeId: text,
+  settledDate: instant,
+  betCount: z.number().default(0),
+  profit: signedAmount,
+  commission: signedAmount,
+  itemDescription,
+});
+
+function pageOf<Row>(row: z.ZodType<Row>): z.ZodType<Page<Row>> {
+  return z
+    .object({ clearedOrders: listOf(row), moreAvailable: z.boolean() })
+    .transform(({ clearedOrders, moreAvailable }) => ({ rows: clearedOrders, moreAvailable }));
+}
+
+const betPage = pageOf(clearedBet);
+const marketPage = pageOf(clearedMarket);
+
+function listCleared<Row extends { marketId: string; betId?: string }>(
+  link: BetfairLink,
+  lane: Lane,
+  result: z.ZodType<Page<Row>>,
+  params: object,
+): Promise<Row[]> {
+  return readAllPages(
+    (fromRecord) => link.read(lane, { method: 'listClearedOrders', params: { ...params, fromRecord }, result }),
+    (row) => row.betId ?? row.marketId,
+  );
+}
+
+/** A bet has a row for each way in which a part of it ended. */
+function toOrder(rows: [ClearedBet & { ending: Ending }, ...(ClearedBet & { ending: Ending })[]]): Order[] {
+  const [{ betId, marketId, selectionId, handicap, side, ...first }] = rows;
+  const sizeOf = (ending: Ending): number =>
+    sumBy(
+      rows.filter((row) => row.ending === ending),
+      (row) => (ending === 'SETTLED' ? row.sizeSettled : row.sizeCancelled || row.sizeSettled),
+    );
+  return toOrders({
+    betId,
+    marketId,
+    selectionId,
+    handicap,
+    side,
+    orderRef: first.customerOrderRef,
+    persistence: first.persistenceType,
+    placedAt: first.placedDate,
+    price: first.priceRequested,
+    averagePrice: first.priceMatched,
+    sizeMatched: sizeOf('SETTLED'),
+    sizeRemaining: 0,
+    sizeCancelled: sizeOf('CANCELLED'),
+    sizeLapsed: sizeOf('LAPSED'),
+    sizeVoided: sizeOf('VOIDED'),
+  });
+}
+
+export async function listEndedOrders(
+  link: BetfairLink,
+  query: { betIds: string[] } | { orderRefs: string[] },
+): Promise<Order[]> {
+  const [field, ids] = 'betIds' in query ? ['betIds', query.betIds] : ['customerOrderRefs', query.orderRefs];
+  const lists = await Promise.all(
+    ENDINGS.flatMap((ending) =>
+      chunk(unique(ids), IDS_A_CALL).map(async (some) => {
+        const rows = await listCleared(link, 'orders', betPage, { betStatus: ending, [field]: some });
+        return rows.map((row) => ({ ...row, ending }));
+      }),
+    ),
+  );
+  return withLines(link, Object.values(groupBy(lists.flat(), (row) => row.betId)).flatMap(toOrder));
+}
+
+/** Grouped by the exchange, since it reports commission only by market. */
+export async function listSettledMarkets(
+  link: BetfairLink,
+  range: { from: number; to: number },
+): Promise<SettledMarket[]> {
+  const rows = await listCleared(link, 'history', marketPage, {
+    betStatus: 'SETTLED',
+    groupBy: 'MARKET',
+    includeItemDescription: true,
+    settledDateRange: { from: toWireDate(range.from), to: toWireDate(range.to) },
+  });
+  return rows.map(({ marketId, eventTypeId, settledDate, betCount, profit, commission, itemDescription: names }) => ({
+    marketId,
+    marketName: names.marketDesc,
+    eventName: names.eventDesc,
+    sportId: eventTypeId,
+    sportName: names.eventTypeDesc,
+    settledAt: settledDate,
+    betCount,
+    profit,
+    commission,
+  }));
+}
+
+export async function listSettledBets(link: BetfairLink, marketId: string): Promise<SettledBet[]> {
+  const params = { betStatus: 'SETTLED', marketIds: [marketId], includeItemDescription: true };
+  const rows = new Map((await listCleared(link, 'history', betPage, params)).map((row) => [row.betId, row]));
+  const orders = await withLines(
+    link,
+    [...rows.values()].flatMap((row) => toOrder([{ ...row, ending: 'SETTLED' }])),
+  );
+  return orders.map(({ betId, selectionId, handicap, side, size, placedAt, averagePriceMatched }) => {
+    const { profit, itemDescription: names } = rows.get(betId) as ClearedBet;
+    const price = Math.round(averagePriceMatched);
+    return {
+      betId,
+      marketId,
+      selectionId,
+      handicap,
+      side,
+      size,
+      price,
+      placedAt,
+      profit,
+      runnerName: names.runnerDesc,
+    };
+  });
+}

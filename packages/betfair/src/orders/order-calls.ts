@@ -1,0 +1,170 @@
+import { type Order, toDecimal } from '@greenbook/domain';
+import type {
+  CancelOutcome,
+  OrderVenue,
+  Outcome,
+  PlaceInstruction,
+  PlaceOutcome,
+  ReplaceOutcome,
+  Unknown,
+} from '@greenbook/engine/ports';
+import { chunk, partition } from 'remeda';
+import type { BetfairLink } from '../link.ts';
+import { codeOf } from '../rpc/http.ts';
+import { NO_MARKET, ORDER_TIMEOUT_MS, sendBatch } from './batches.ts';
+import { withLines } from './line-markets.ts';
+import {
+  type BetReport,
+  betResult,
+  failedCall,
+  failure,
+  type PlaceReport,
+  placedOrder,
+  placeResult,
+  replaceResult,
+  UNREADABLE,
+} from './reports.ts';
+
+const PLACINGS_A_CALL = 200;
+const ITALIAN_PLACINGS_A_CALL = 50;
+const CHANGES_A_CALL = 60;
+
+type OrderCalls = Pick<OrderVenue, 'place' | 'cancel' | 'cancelAll' | 'replace' | 'setPersistence'>;
+
+const BY_BET_ID = {
+  // A bet that is still pending has no id.
+  split: <T extends { betId: string }>(items: T[]): T[][] =>
+    chunk(
+      items.filter(({ betId }) => betId),
+      CHANGES_A_CALL,
+    ),
+  itemKey: ({ betId }: { betId: string }) => betId,
+  reportKey: (report: BetReport) => report.instruction?.betId,
+};
+
+function toInstruction(bet: PlaceInstruction): object {
+  const { selectionId, handicap, side, orderRef, persistence, fillOrKill } = bet;
+  const terms = fillOrKill
+    ? { timeInForce: 'FILL_OR_KILL', minFillSize: fillOrKill.minFill ? toDecimal(fillOrKill.minFill) : undefined }
+    : { persistenceType: persistence };
+  const limitOrder = { size: toDecimal(bet.size), price: toDecimal(bet.price), ...terms };
+  return { orderType: 'LIMIT', selectionId, handicap, side, customerOrderRef: orderRef, limitOrder };
+}
+
+/** What the report's echo of the instruction would say in full. The real one leaves fields out. */
+function echoOf({ selectionId, handicap, side, orderRef, ...bet }: PlaceInstruction): PlaceReport['instruction'] {
+  const timeInForce = bet.fillOrKill && 'FILL_OR_KILL';
+  const limitOrder = { size: bet.size, price: toDecimal(bet.price), persistenceType: bet.persistence, timeInForce };
+  return { selectionId, handicap, side, customerOrderRef: orderRef, limitOrder };
+}
+
+async function cancelAll(link: BetfairLink, scope: { marketId: string } | 'account'): Promise<Outcome> {
+  if (scope !== 'account' && !scope.marketId) return NO_MARKET;
+  const params = { marketId: scope === 'account' ? undefined : scope.marketId, customerRef: link.parts.newId() };
+  try {
+    const call = await link.order(
+      { method: 'cancelOrders', params, result: betResult, timeoutMs: ORDER_TIMEOUT_MS },
+      1,
+    );
+    const reports = call.instructionReports;
+    const survivor = reports.find(
+      ({ status, errorCode }) => status !== 'SUCCESS' && errorCode !== 'BET_TAKEN_OR_LAPSED',
+    );
+    const done = !survivor && (call.status === 'SUCCESS' || (reports.length > 0 && call.status !== 'TIMEOUT'));
+    return done ? { status: 'accepted' } : failure(survivor, call);
+  } catch (error) {
+    return failedCall(codeOf(error));
+  }
+}
+
+/** The calls that change orders. `onPlaced` hears of each new order. */
+export function orderCalls(link: BetfairLink, onPlaced: (order: Order) => void): OrderCalls {
+  async function accept(
+    marketId: string,
+    report: PlaceReport,
+  ): Promise<{ status: 'accepted'; order: Order } | Unknown> {
+    const reported = placedOrder(marketId, report, link.parts.clock.now());
+    const [order] = reported ? await withLines(link, [reported]).catch(() => []) : [];
+    if (order === undefined) return UNREADABLE;
+    onPlaced(order);
+    return { status: 'accepted', order };
+  }
+
+  function splitPlacings(bets: PlaceInstruction[]): PlaceInstruction[][] {
+    if (link.parts.jurisdiction !== 'italy') return chunk(bets, PLACINGS_A_CALL);
+    return partition(bets, ({ side }) => side === 'BACK').flatMap((oneSide) => chunk(oneSide, ITALIAN_PLACINGS_A_CALL));
+  }
+
+  return {
+    place: ({ marketId, marketVersion, instructions }) =>
+      sendBatch(link, instructions, {
+        method: 'placeOrders',
+        marketId,
+        marketVersion,
+        result: placeResult,
+        split: splitPlacings,
+        instruction: toInstruction,
+        itemKey: (bet) => bet.orderRef,
+        reportKey: (report) => report.instruction?.customerOrderRef,
+        async outcome(report, call, bet): Promise<PlaceOutcome> {
+          if (report.status === 'SUCCESS') return accept(marketId, { ...report, instruction: echoOf(bet) });
+          const failed = failure(report, call);
+          return failed.status === 'rejected' && report.betId ? { ...failed, betId: report.betId } : failed;
+        },
+      }),
+
+    cancel: (marketId, betIds) =>
+      sendBatch(
+        link,
+        betIds.map((betId) => ({ betId })),
+        {
+          ...BY_BET_ID,
+          method: 'cancelOrders',
+          marketId,
+          result: betResult,
+          instruction: ({ betId }) => ({ betId }),
+          outcome: (report, call): CancelOutcome =>
+            report.status === 'SUCCESS'
+              ? { status: 'accepted', sizeCancelled: report.sizeCancelled }
+              : failure(report, call),
+        },
+      ),
+
+    cancelAll: (scope) => cancelAll(link, scope),
+
+    replace: (marketId, marketVersion, moves) =>
+      sendBatch(link, moves, {
+        ...BY_BET_ID,
+        method: 'replaceOrders',
+        marketId,
+        marketVersion,
+        result: replaceResult,
+        instruction: ({ betId, newPrice }: (typeof moves)[number]) => ({ betId, newPrice: toDecimal(newPrice) }),
+        reportKey: (report) => report.cancelInstructionReport?.instruction?.betId,
+        async outcome(report, call): Promise<ReplaceOutcome> {
+          const { cancelInstructionReport: cancelled, placeInstructionReport: placing } = report;
+          if (cancelled?.status !== 'SUCCESS') return failure(cancelled, report, call);
+          const { sizeCancelled } = cancelled;
+          const placed =
+            placing?.status === 'SUCCESS' ? await accept(marketId, placing) : failure(placing, report, call);
+          if (placed.status === 'rejected') return { status: 'cancelledNotPlaced', sizeCancelled, code: placed.code };
+          return placed.status === 'accepted' ? { ...placed, sizeCancelled } : placed;
+        },
+      }),
+
+    setPersistence: (marketId, betIds, newPersistenceType) =>
+      sendBatch(
+        link,
+        betIds.map((betId) => ({ betId })),
+        {
+          ...BY_BET_ID,
+          method: 'updateOrders',
+          marketId,
+          result: betResult,
+          instruction: ({ betId }) => ({ betId, newPersistenceType }),
+          outcome: (report, call): Outcome =>
+            report.status === 'SUCCESS' ? { status: 'accepted' } : failure(report, call),
+        },
+      ),
+  };
+}

@@ -1,0 +1,138 @@
+import type { Freshness } from '@greenbook/engine/ports';
+import { currencyRates } from '../account.ts';
+import { MarketCache } from '../decoder/market-cache.ts';
+import type { ChangeMessage } from '../decoder/messages.ts';
+import { nextRevision } from '../decoder/revision.ts';
+import type { BetfairLink } from '../link.ts';
+import type { Reader, Subscription } from '../stream/subscription.ts';
+import { Timer } from '../timer.ts';
+import { type Quote, staleAfter } from './freshness.ts';
+
+const MARKET_LIMIT = 200;
+/** Two missed heartbeats hand over to polling before a price turns stale. */
+const HEARTBEAT_MS = 2000;
+const RATE_REFRESH_MS = 3_600_000;
+const RATE_RETRY_MS = 10_000;
+
+export const MARKET_DATA_FILTER = {
+  fields: ['EX_MARKET_DEF', 'EX_ALL_OFFERS', 'EX_BEST_OFFERS_DISP', 'EX_TRADED', 'EX_TRADED_VOL', 'EX_LTP'],
+  ladderLevels: 10,
+};
+
+export interface StreamEvents {
+  onBook(marketId: string): void;
+  /** The set of markets that the stream holds, or their freshness, has changed. */
+  onCoverage(): void;
+  /** No book from the stream can be trusted. */
+  onCorrupt(): void;
+}
+
+/** The market subscription, and the books that it keeps. */
+export class StreamedBooks implements Reader {
+  private readonly link: BetfairLink;
+  private readonly currency: string;
+  private readonly events: StreamEvents;
+  private readonly subscription: Subscription;
+  private readonly rateTimer: Timer;
+  private rate: number | undefined;
+  private limit = MARKET_LIMIT;
+  private watched: readonly string[] = [];
+  private requested = '';
+  private cache = new MarketCache();
+  /** A new object each time the stream catches up, so that a book left behind goes on ageing. */
+  private freshness: Freshness = { confirmedAt: 0, staleAt: 0, delayed: false, source: 'stream' };
+
+  constructor(link: BetfairLink, currency: string, events: StreamEvents) {
+    this.link = link;
+    this.currency = currency;
+    this.events = events;
+    this.subscription = link.stream.add('mcm', this);
+    this.rateTimer = new Timer(link.parts.clock);
+    link.stirred.listen(() => link.closed && this.rateTimer.clear());
+    if (currency === 'GBP') this.rate = 1;
+    else if (link.parts.openSocket) void this.readRate();
+  }
+
+  /** Whether an image is on its way, so that a poll now would be wasted. */
+  get expected(): boolean {
+    return this.link.stream.promising && !this.subscription.settled;
+  }
+
+  watch(marketIds: readonly string[]): void {
+    this.watched = marketIds;
+    const wanted = this.rate === undefined ? [] : marketIds.slice(0, this.limit).sort();
+    const requested = `${this.rate} ${wanted.join()}`;
+    if (requested === this.requested) return;
+    this.requested = requested;
+    this.subscription.request =
+      wanted.length === 0
+        ? undefined
+        : {
+            op: 'marketSubscription',
+            marketFilter: { marketIds: wanted },
+            marketDataFilter: MARKET_DATA_FILTER,
+            heartbeatMs: HEARTBEAT_MS,
+          };
+    this.link.stream.sync();
+  }
+
+  /** Undefined unless the stream is live and has defined the market. */
+  quote(marketId: string): Quote | undefined {
+    const market = this.cache.markets.get(marketId);
+    return this.subscription.live && market?.definition ? { book: market.book, freshness: this.freshness } : undefined;
+  }
+
+  clear(): void {
+    this.cache = new MarketCache(this.rate);
+  }
+
+  apply(message: ChangeMessage, live: boolean): void {
+    const changed = this.cache.apply(message);
+    if (!live) return;
+    if (this.confirm()) this.events.onCoverage();
+    for (const { book } of changed) this.events.onBook(book.marketId);
+  }
+
+  caughtUp(): void {
+    this.freshness = { ...this.freshness, delayed: this.subscription.delayed };
+    this.confirm();
+    // Polls may have shown other books meanwhile.
+    const revision = nextRevision();
+    for (const { book } of this.cache.markets.values()) {
+      book.revision = revision;
+      for (const runner of book.runners) runner.revision = revision;
+    }
+    this.events.onCoverage();
+  }
+
+  lost(corrupt: boolean): void {
+    if (corrupt) this.events.onCorrupt();
+    this.events.onCoverage();
+  }
+
+  overLimit(): void {
+    this.limit = Math.floor(Math.min(this.limit, this.watched.length) / 2);
+    this.watch(this.watched);
+    this.events.onCoverage();
+  }
+
+  /** True if the books have turned stale, or fresh again. */
+  private confirm(): boolean {
+    const { freshness, subscription } = this;
+    const { heardAt, heartbeatMs, late } = subscription;
+    const wasStale = freshness.staleAt <= heardAt;
+    if (!late) freshness.confirmedAt = heardAt;
+    freshness.staleAt = late ? freshness.confirmedAt : staleAfter(heardAt, heartbeatMs);
+    return wasStale !== late;
+  }
+
+  /** The stream's sizes are in pounds, so without a rate it is left to polling. */
+  private async readRate(): Promise<void> {
+    const rates = await this.link.read('lookUp', currencyRates).catch(() => []);
+    if (this.link.closed) return;
+    const rate = rates.find(({ currencyCode, rate }) => currencyCode === this.currency && rate > 0)?.rate;
+    this.rateTimer.set(rate === undefined ? RATE_RETRY_MS : RATE_REFRESH_MS, () => void this.readRate());
+    this.rate = rate ?? this.rate;
+    this.watch(this.watched);
+  }
+}

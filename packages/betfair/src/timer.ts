@@ -1,0 +1,33 @@
+import type { Clock, Unsubscribe } from '@greenbook/engine/ports';
+
+/** One pending run at most: setting it again replaces the last. */
+export class Timer {
+  private readonly clock: Clock;
+  private cancel: Unsubscribe | undefined;
+
+  constructor(clock: Clock) {
+    this.clock = clock;
+  }
+
+  get pending(): boolean {
+    return this.cancel !== undefined;
+  }
+
+  set(delayMs: number, run: () => void): void {
+    this.clear();
+    this.cancel = this.clock.after(Math.max(0, delayMs), () => {
+      this.cancel = undefined;
+      run();
+    });
+  }
+
+  clear(): void {
+    this.cancel?.();
+    this.cancel = undefined;
+  }
+}
+
+/** The wait after this many failures in a row: half a second, doubling up to a limit. */
+export function backOffMs(failures: number, limitMs: number): number {
+  return failures <= 0 ? 0 : Math.min(limitMs, 500 * 2 ** (failures - 1));
+}
