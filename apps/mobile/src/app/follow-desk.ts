@@ -1,21 +1,13 @@
-import type { AppState, AppStore } from '../state/store.ts';
+import { keepWatch } from '../features/protection/keep-watch.ts';
+import type { Notifier } from '../platform/notifier-type.ts';
+import { onChange } from '../state/on-change.ts';
+import type { AppStore } from '../state/store.ts';
 import { policyOf, selectSettings } from '../state/synced.ts';
 import { tradingChanged } from '../state/trading.ts';
 import type { OpenDesk } from './open-desk.ts';
 
-/** Calls back each time that a part of the state changes. */
-function onChange<T>(store: AppStore, select: (state: AppState) => T, changed: (value: T) => void): () => void {
-  let value = select(store.getState());
-  return store.subscribe(() => {
-    const next = select(store.getState());
-    if (next === value) return;
-    value = next;
-    changed(next);
-  });
-}
-
 /** Keeps the store and an open desk in step, and starts the engine. The result ends that. */
-export function followDesk(store: AppStore, { desk, link }: OpenDesk): () => void {
+export function followDesk(store: AppStore, { desk, link }: OpenDesk, notifier: Notifier | undefined): () => void {
   const { engine, account } = desk;
   const mirror = (): void => void store.dispatch(tradingChanged(engine.state()));
 
@@ -25,6 +17,7 @@ export function followDesk(store: AppStore, { desk, link }: OpenDesk): () => voi
     engine.setOnline(online || !link);
   }
 
+  mirror();
   const stops = [
     engine.subscribe(mirror),
     onChange(store, ({ session }) => session.online, setOnline),
@@ -41,9 +34,10 @@ export function followDesk(store: AppStore, { desk, link }: OpenDesk): () => voi
       engine.setPolicy(policyOf(settings, account.stakeRules.currency));
       link?.setRefreshMs(settings.refreshMs);
     }),
+    // Last, so that on a return to the foreground it finds the recovery begun.
+    keepWatch(store, desk, notifier),
   ];
 
-  mirror();
   if (!store.getState().session.online) setOnline(false);
   void engine.recover();
   return () => {

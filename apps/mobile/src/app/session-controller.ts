@@ -1,6 +1,7 @@
 import { type BetfairLink, signIn } from '@greenbook/betfair';
 import type { Addresses } from '../platform/addresses-type.ts';
 import { accountId } from '../platform/ids.ts';
+import { openNotifier } from '../platform/notifier';
 import type { Storage } from '../platform/storage.ts';
 import type { Desk } from '../state/desk.ts';
 import { deskApi } from '../state/desk-api.ts';
@@ -20,6 +21,7 @@ export class SessionController implements SessionControl {
   private readonly store: AppStore;
   private readonly storage: Storage;
   private readonly addresses: Addresses;
+  private readonly notifier = openNotifier();
   private session: SavedSession | undefined;
   private recordings: Recordings | undefined;
   private open: (OpenDesk & { unfollow(): void }) | undefined;
@@ -168,7 +170,7 @@ export class SessionController implements SessionControl {
   }
 
   private show(open: OpenDesk | undefined): void {
-    this.open = open && { ...open, unfollow: followDesk(this.store, open) };
+    this.open = open && { ...open, unfollow: followDesk(this.store, open, this.notifier) };
     this.store.dispatch(deskApi.util.resetApiState());
     const signedIn = this.session !== undefined;
     this.store.dispatch(sessionChanged({ deskId: open?.desk.id, signedIn, expired: false, fault: undefined }));

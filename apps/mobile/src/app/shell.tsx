@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncLoop } from '../features/account/sync-loop.tsx';
 import { PriceRecorder } from '../features/chart/price-recorder.tsx';
 import { LineResultPrompt } from '../features/practice/line-result-prompt.tsx';
-import { Watchkeeper } from '../features/protection/watchkeeper.tsx';
 import { ReplayBar } from '../features/replay/replay-bar.tsx';
 import { SignInScreen } from '../features/sign-in/sign-in-screen.tsx';
 import { DeskContext } from '../state/desk.ts';
@@ -41,7 +40,6 @@ export function Shell({ session }: { session: SessionController }): ReactElement
             <Recoverable>
               {desk.replay && <ReplayBar />}
               <Navigation />
-              <Watchkeeper key={desk.id} />
               {desk.paper && <LineResultPrompt key={`line-${desk.id}`} />}
             </Recoverable>
             <Unnoticed key={desk.id}>

@@ -43,7 +43,7 @@ const initialState: DeviceSettings = {
   filterId: null,
   sportId: SPORT.soccer,
   marketSort: 'startTime',
-  groupByEvent: true,
+  groupByEvent: false,
 };
 
 export const deviceSlice = createSlice({

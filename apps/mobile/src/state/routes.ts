@@ -10,7 +10,7 @@ export interface MatchFocus {
 }
 
 export type TabRoutes = {
-  Markets: { match: MatchFocus } | undefined;
+  Markets: { match?: MatchFocus } | undefined;
   Recent: undefined;
   CashOut: undefined;
   Unmatched: undefined;

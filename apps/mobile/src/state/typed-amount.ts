@@ -10,3 +10,8 @@ export const optionalAmount = z.string().transform((text, context) => {
   context.addIssue(parsed.message);
   return z.NEVER;
 });
+
+export const positiveAmount = optionalAmount.refine(
+  (amount) => amount !== 0,
+  'Enter more than zero, or leave it empty.',
+);

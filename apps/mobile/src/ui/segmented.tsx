@@ -15,7 +15,7 @@ interface Props<T> {
   label: string;
   options: readonly Option<T>[];
   value: T;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
   /** Each option gets `<testID>-<value>`. */
   testID?: string;
   style?: StyleProp<ViewStyle>;

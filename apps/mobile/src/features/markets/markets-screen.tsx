@@ -1,10 +1,122 @@
-import type { ReactElement } from 'react';
+import { foldText } from '@greenbook/domain';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Bell from 'lucide-react-native/icons/bell';
+import Funnel from 'lucide-react-native/icons/funnel';
+import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type MarketSearch, searchOf } from '../../state/market-queries.ts';
+import { type MatchFocus, type TabRoutes, useNavigator } from '../../state/routes.ts';
+import { useDebounced } from '../../state/use-debounced.ts';
+import { Button, IconButton } from '../../ui/button.tsx';
+import { Row } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SearchField } from '../../ui/search-field.tsx';
+import { Empty } from '../../ui/states.tsx';
+import { makeStyles, space } from '../../ui/theme.ts';
+import { ListOptionsSheet } from './list-options-sheet.tsx';
+import { MarketList } from './market-list.tsx';
+import { SelectionChips } from './selection-chips.tsx';
+import { type Selection, useSelection } from './use-selection.ts';
+
+const SEARCH_MIN_LENGTH = 2;
+const SEARCH_WAIT_MS = 300;
+
+const useStyles = makeStyles((colors) => ({
+  top: { paddingBottom: space.xs, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
+  search: { padding: space.s, paddingBottom: space.xs },
+  focus: { paddingRight: space.xs, paddingVertical: space.xs, backgroundColor: colors.accentSoft },
+}));
+
+function searchFor(match: MatchFocus | undefined, text: string, { filter, sportId }: Selection): MarketSearch {
+  if (match) return match.eventId === undefined ? { text: match.search } : { eventIds: [match.eventId] };
+  if (text !== '') return { text };
+  return filter ? searchOf(filter) : { sportIds: [sportId], within: 'today' };
+}
 
 export function MarketsScreen(): ReactElement {
+  const styles = useStyles();
+  const navigator = useNavigator();
+  const tab = useNavigation<BottomTabNavigationProp<TabRoutes, 'Markets'>>();
+  const match = useRoute<RouteProp<TabRoutes, 'Markets'>>().params?.match;
+  const selection = useSelection();
+  const [typed, setTyped] = useState('');
+  const [showOptions, setShowOptions] = useState(false);
+
+  const words = foldText(typed).length < SEARCH_MIN_LENGTH ? '' : typed.trim();
+  const settled = useDebounced(words, SEARCH_WAIT_MS);
+  const text = words === '' ? '' : settled;
+  const search = searchFor(match, text, selection);
+  const searching = match !== undefined || text !== '';
+  const editFilter = (): void => navigator.navigate('FilterEditor', { filterId: selection.filter?.id });
+
+  function type(next: string): void {
+    setTyped(next);
+    if (match) tab.setParams({ match: undefined });
+  }
+
   return (
-    <Screen tab title="Markets">
-      {null}
+    <Screen
+      tab
+      title="Markets"
+      testID="markets"
+      actions={
+        <>
+          <IconButton
+            label="Sort and group"
+            glyph={ArrowDownUp}
+            testID="list-options"
+            onPress={() => setShowOptions(true)}
+          />
+          <IconButton label="Alerts" glyph={Bell} testID="open-alerts" onPress={() => navigator.navigate('Alerts')} />
+        </>
+      }
+    >
+      <View style={styles.top}>
+        <View style={styles.search}>
+          <SearchField label="Search events" value={match ? '' : typed} onChange={type} testID="search" />
+        </View>
+        <SelectionChips selection={selection} active={!searching} onChoose={() => type('')} />
+      </View>
+      {match && (
+        <Row title={match.label} style={styles.focus} testID="match-focus">
+          <IconButton label="Show all markets" glyph={X} testID="match-focus-clear" onPress={() => type('')} />
+        </Row>
+      )}
+      {!searching && selection.filters.length === 0 && (
+        <Row
+          glyph={Funnel}
+          title="Create a filter"
+          detail="Keep your markets one tap away."
+          testID="invite-filter"
+          onPress={editFilter}
+        />
+      )}
+      <MarketList
+        key={JSON.stringify(search)}
+        search={search}
+        empty={
+          searching ? (
+            <Empty
+              glyph={SearchX}
+              title="No open markets by that name"
+              detail="The search looks at event names, such as a team or a racecourse."
+            />
+          ) : (
+            <Empty glyph={Funnel} title="No markets match; edit filter">
+              <Button
+                label={selection.filter ? 'Edit filter' : 'Create a filter'}
+                testID="edit-filter"
+                onPress={editFilter}
+              />
+            </Empty>
+          )
+        }
+      />
+      {showOptions && <ListOptionsSheet onClose={() => setShowOptions(false)} />}
     </Screen>
   );
 }

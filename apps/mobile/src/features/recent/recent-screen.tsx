@@ -1,10 +1,59 @@
+import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { useDesk } from '../../state/desk.ts';
+import { recentReplaced } from '../../state/recent.ts';
+import { useNavigator } from '../../state/routes.ts';
+import { useAppDispatch, useAppSelector } from '../../state/store.ts';
+import { toastShown } from '../../state/toasts.ts';
+import { useNow } from '../../state/use-now.ts';
+import { Button } from '../../ui/button.tsx';
+import { Row } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { Empty } from '../../ui/states.tsx';
+import { Text } from '../../ui/text.tsx';
 
 export function RecentScreen(): ReactElement {
+  const { prices, format } = useDesk();
+  const dispatch = useAppDispatch();
+  const navigator = useNavigator();
+  const markets = useAppSelector(({ recent }) => recent[prices]);
+  const now = useNow(60_000);
+
+  function clear(): void {
+    dispatch(recentReplaced({ prices, markets: [] }));
+    dispatch(
+      toastShown({ tone: 'neutral', message: 'Recent markets cleared.', undo: recentReplaced({ prices, markets }) }),
+    );
+  }
+
   return (
-    <Screen tab title="Recent">
-      {null}
+    <Screen
+      tab
+      title="Recent"
+      actions={markets.length > 0 && <Button label="Clear" tone="quiet" testID="clear-recent" onPress={clear} />}
+    >
+      {markets.length === 0 ? (
+        <Empty glyph={History} title="No recent markets" detail="The last 20 markets that you open are kept here.">
+          <Button label="Find a market" onPress={() => navigator.navigate('Tabs', { screen: 'Markets' })} />
+        </Empty>
+      ) : (
+        <ScrollView testID="recent-list">
+          {markets.map(({ marketId, eventName, marketName, openedAt }) => (
+            <Row
+              key={marketId}
+              title={eventName}
+              detail={marketName}
+              testID={`recent-row-${marketId}`}
+              onPress={() => navigator.navigate('Market', { marketId })}
+            >
+              <Text size="small" color="muted">
+                {format.when(openedAt, now)}
+              </Text>
+            </Row>
+          ))}
+        </ScrollView>
+      )}
     </Screen>
   );
 }

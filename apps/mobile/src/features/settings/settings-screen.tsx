@@ -1,6 +1,82 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
+import { deviceChanged } from '../../state/device.ts';
+import { useNavigator } from '../../state/routes.ts';
+import { useServices } from '../../state/services.ts';
+import { useAppDispatch, useAppSelector } from '../../state/store.ts';
+import { useLeaveGuard } from '../../ui/leave-guard.tsx';
+import { Heading, Row } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { BettingSettings } from './betting-settings.tsx';
+import { ChoiceSetting } from './choice-setting.tsx';
+import { LimitSettings } from './limit-settings.tsx';
+import { NumberSetting } from './number-setting.tsx';
 
-export function SettingsScreen(_: { practice: ReactElement; account: ReactElement }): ReactElement {
-  return <Screen title="Settings">{null}</Screen>;
+const THEMES = [
+  { value: 'system', label: 'Automatic' },
+  { value: 'dark', label: 'Dark' },
+  { value: 'light', label: 'Light' },
+] as const;
+
+export function SettingsScreen({ practice, account }: { practice: ReactElement; account: ReactElement }): ReactElement {
+  const { session } = useServices();
+  const dispatch = useAppDispatch();
+  const navigator = useNavigator();
+  const signedIn = useAppSelector((state) => state.session.signedIn);
+  const theme = useAppSelector(({ device }) => device.theme);
+  const { guard, question } = useLeaveGuard();
+
+  return (
+    <Screen scroll title="Settings" testID="settings">
+      <Row
+        glyph={ChartLine}
+        title="History"
+        detail="Settled results, after commission"
+        testID="open-history"
+        onPress={() => navigator.navigate('History')}
+      />
+      <Heading>Practice</Heading>
+      {practice}
+      <Row
+        glyph={CirclePlay}
+        title="Replay a recording"
+        testID="open-replay"
+        onPress={() => navigator.navigate('Replay')}
+      />
+      <BettingSettings />
+      <Heading>Limits</Heading>
+      <LimitSettings />
+      <Heading>Display</Heading>
+      <NumberSetting
+        name="refreshMs"
+        title="Refresh interval"
+        detail="Seconds, when prices cannot be streamed"
+        step={200}
+        testID="refresh-interval"
+      />
+      <ChoiceSetting
+        title="Theme"
+        options={THEMES}
+        value={theme}
+        testID="theme"
+        onChange={(next) => dispatch(deviceChanged({ theme: next }))}
+      />
+      <Heading>Accounts</Heading>
+      {account}
+      {signedIn ? (
+        <Row
+          glyph={LogOut}
+          title="Sign out of Betfair"
+          testID="sign-out"
+          onPress={() => guard('Sign out', () => session.signOut())}
+        />
+      ) : (
+        <Row glyph={LogIn} title="Sign in to Betfair" testID="ask-sign-in" onPress={() => void session.askToSignIn()} />
+      )}
+      {question}
+    </Screen>
+  );
 }

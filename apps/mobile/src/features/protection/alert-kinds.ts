@@ -1,0 +1,20 @@
+import type { Alert } from '@greenbook/engine';
+import type { Toast } from '../../state/toasts.ts';
+
+/** Each kind's tone, and how a summary counts it: the noun, then what happened. */
+export const ALERT_KINDS: Record<Alert['kind'], { tone: Toast['tone']; noun: string; happened: string }> = {
+  stopUnfilled: { tone: 'bad', noun: 'stop', happened: 'did not fill' },
+  stopWaiting: { tone: 'warning', noun: 'stop', happened: 'had to wait' },
+  exitFailed: { tone: 'bad', noun: 'exit', happened: 'failed' },
+  exitLapsed: { tone: 'warning', noun: 'exit', happened: 'lapsed' },
+  stopFired: { tone: 'warning', noun: 'stop', happened: 'fired' },
+  ruleMissed: { tone: 'bad', noun: 'rule', happened: 'missed its moment' },
+  ruleFired: { tone: 'neutral', noun: 'rule', happened: 'fired' },
+  voided: { tone: 'warning', noun: 'bet', happened: 'voided' },
+  betFailed: { tone: 'bad', noun: 'bet', happened: 'failed' },
+  matched: { tone: 'good', noun: 'bet', happened: 'matched' },
+  priceAlert: { tone: 'neutral', noun: 'price alert', happened: 'went off' },
+  settled: { tone: 'neutral', noun: 'market', happened: 'settled' },
+  lossLimit: { tone: 'warning', noun: 'loss limit', happened: 'reached' },
+  storage: { tone: 'bad', noun: 'save', happened: 'failed' },
+};

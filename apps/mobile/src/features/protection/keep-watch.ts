@@ -1,0 +1,104 @@
+import type { Alert } from '@greenbook/engine';
+import { tick, warn } from '../../platform/haptics';
+import { keepScreenAwake } from '../../platform/keep-awake.ts';
+import type { Notice, Notifier } from '../../platform/notifier-type.ts';
+import type { Desk } from '../../state/desk.ts';
+import { onChange } from '../../state/on-change.ts';
+import type { AppStore } from '../../state/store.ts';
+import { toastShown } from '../../state/toasts.ts';
+import { ALERT_KINDS } from './alert-kinds.ts';
+import { awaySummary } from './away-summary.ts';
+
+const STOPS_OFF = 'stops-off';
+
+// A notification that cannot be shown is still in the app's own list.
+const ignore = (): void => undefined;
+
+/**
+ * Passes on the engine's alerts, keeps the app running while anything is armed, and says so when it cannot.
+ * It lives outside React, since Android drops the screens while the engine runs on. The result ends it.
+ */
+export function keepWatch(store: AppStore, { engine, mode }: Desk, notifier: Notifier | undefined): () => void {
+  /** Gathers from leaving, or from start-up, until the bets have been checked again. */
+  let away: { alerts: Alert[]; stopsWereOff: boolean } | undefined = { alerts: [], stopsWereOff: false };
+  let serviceRunning = false;
+  let service = Promise.resolve();
+
+  const titled = (title: string): string => (mode === 'practice' ? `Practice: ${title}` : title);
+  const notify = (notice: Notice): void =>
+    void notifier?.show({ ...notice, title: titled(notice.title) }).catch(ignore);
+
+  function pass(alert: Alert): void {
+    const { id, kind, title, message, urgent } = alert;
+    const { foreground } = store.getState().session;
+    away?.alerts.push(alert);
+    if (!foreground) notify({ id, title, urgent });
+    if (away && !urgent) return;
+    store.dispatch(toastShown({ tone: ALERT_KINDS[kind].tone, message, urgent }));
+    if (foreground) (urgent ? warn : tick)();
+  }
+
+  function setArmed(armed: boolean): void {
+    keepScreenAwake(armed);
+    if (!notifier) return;
+    service = service
+      .then(async () => {
+        serviceRunning = false;
+        if (armed) serviceRunning = await notifier.startService(titled('Greenbook is watching your stops'));
+        else await notifier.stopService();
+      })
+      .catch(ignore);
+  }
+
+  /** Why armed stops cannot fire while the app is out of sight. */
+  function obstacle(): string | undefined {
+    const { session, trading } = store.getState();
+    if (session.foreground || trading.armed === 0) return undefined;
+    if (!serviceRunning) return 'They work only while Greenbook is open. Tap to go back.';
+    if (session.expired) return 'Your Betfair session has expired. Tap to sign in.';
+    return trading.phase === 'offline' ? 'There is no signal.' : undefined;
+  }
+
+  function warnOf(body: string | undefined): void {
+    if (body === undefined) return void notifier?.withdraw(STOPS_OFF).catch(ignore);
+    if (away) away.stopsWereOff = true;
+    notify({ id: STOPS_OFF, title: 'Your stops are not running', body, urgent: true });
+  }
+
+  function summarise(): void {
+    const message = away && awaySummary(away.alerts, away.stopsWereOff);
+    away = undefined;
+    if (message) store.dispatch(toastShown({ tone: 'neutral', message }));
+  }
+
+  const stops = [
+    engine.onAlert(pass),
+    onChange(store, ({ trading }) => trading.armed > 0, setArmed),
+    // Asking when there is first something to report lets the trader see why.
+    onChange(
+      store,
+      ({ trading }) => trading.armed > 0 || (mode === 'live' && trading.alerts.length > 0),
+      (needed) => void (needed && notifier?.askPermission().catch(ignore)),
+    ),
+    onChange(
+      store,
+      ({ session }) => session.foreground,
+      (foreground) => {
+        if (!foreground) away ??= { alerts: [], stopsWereOff: false };
+        // A wake lock is lost with the screen, and Android starts a service only from the foreground.
+        else if (store.getState().trading.armed > 0) setArmed(true);
+      },
+    ),
+    onChange(store, obstacle, warnOf),
+    onChange(
+      store,
+      ({ session, trading }) => session.foreground && trading.phase === 'ready',
+      (caughtUp) => caughtUp && summarise(),
+    ),
+  ];
+
+  return () => {
+    for (const stop of stops) stop();
+    setArmed(false);
+  };
+}

@@ -1,0 +1,123 @@
+import { type ReactElement, useState } from 'react';
+import { deviceChanged } from '../../state/device.ts';
+import { useNavigator } from '../../state/routes.ts';
+import { useAppDispatch, useAppSelector } from '../../state/store.ts';
+import { selectSettings, settingsEdited } from '../../state/synced.ts';
+import { STAKING_MODES, useStake } from '../../state/use-stake.ts';
+import { Heading, Row, SwitchRow } from '../../ui/rows.tsx';
+import { ChoiceSetting } from './choice-setting.tsx';
+import { NumberSetting } from './number-setting.tsx';
+import { PresetsSheet } from './presets-sheet.tsx';
+
+const MODE_DETAILS = {
+  fixed: 'The preset is the stake, for a back and for a lay.',
+  liabilityFixed: 'The preset is what you risk: the stake of a back, the liability of a lay.',
+  percentBalance: 'You risk this share of your balance: as the stake of a back, or the liability of a lay.',
+};
+const MODES = STAKING_MODES.map((mode) => ({ ...mode, detail: MODE_DETAILS[mode.value] }));
+
+const AT_THE_OFF = [
+  { value: 'LAPSE', label: 'Lapse', detail: 'An unmatched bet is cancelled when the market turns in play.' },
+  { value: 'PERSIST', label: 'Keep', detail: 'An unmatched bet stays in play, where the market allows it.' },
+  {
+    value: 'MARKET_ON_CLOSE',
+    label: 'Take SP',
+    detail: 'An unmatched bet takes the starting price, where the market has one.',
+  },
+] as const;
+
+const DIRECTIONS = [
+  { value: 'profit', label: 'Take profit', detail: 'Back at 3.00 with 2 ticks: the offset lays at 2.96.' },
+  {
+    value: 'higherLay',
+    label: 'Higher lay after a back',
+    detail: 'Back at 3.00 with 2 ticks: the offset lays at 3.10, which takes no profit.',
+  },
+] as const;
+
+const OFFSET_STAKES = [
+  { value: 'equal', label: 'Equal stake', detail: 'The profit lands on the runner that you traded.' },
+  { value: 'greened', label: 'Greened', detail: 'The profit is the same whoever wins.' },
+] as const;
+
+export function BettingSettings(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigator = useNavigator();
+  const settings = useAppSelector(selectSettings);
+  const oneClick = useAppSelector(({ device }) => device.oneClick);
+  const stake = useStake();
+  const [editingPresets, setEditingPresets] = useState(false);
+  const edit = (changes: Parameters<typeof settingsEdited>[0]): void => void dispatch(settingsEdited(changes));
+
+  return (
+    <>
+      <Heading>Betting</Heading>
+      <SwitchRow
+        title="One-click"
+        detail="A tap on the ladder bets at once, with no slip."
+        value={oneClick}
+        testID="one-click"
+        onChange={(on) => dispatch(deviceChanged({ oneClick: on }))}
+      />
+      <ChoiceSetting
+        title="Staking mode"
+        options={MODES}
+        value={settings.stakingMode}
+        testID="staking-mode"
+        onChange={(stakingMode) => edit({ stakingMode })}
+      />
+      <Row
+        title="Presets"
+        detail={stake.presets.map(stake.label).join('  ·  ')}
+        testID="edit-presets"
+        onPress={() => setEditingPresets(true)}
+      />
+      <ChoiceSetting
+        title="At the off"
+        options={AT_THE_OFF}
+        value={settings.defaultPersistence}
+        testID="default-persistence"
+        onChange={(defaultPersistence) => edit({ defaultPersistence })}
+      />
+      <SwitchRow
+        title="Fill or kill"
+        detail="A bet matches in full at once, or is cancelled."
+        value={settings.defaultFillOrKill}
+        testID="default-fill-or-kill"
+        onChange={(defaultFillOrKill) => edit({ defaultFillOrKill })}
+      />
+
+      <Heading>Offset and stop</Heading>
+      <NumberSetting name="defaultTickOffset" title="Tick offset" detail="0 for none" testID="default-offset" />
+      <NumberSetting
+        name="defaultStopLossTicks"
+        title="Stop loss, in ticks"
+        detail="It works only while the app runs."
+        testID="default-stop"
+      />
+      <SwitchRow
+        title="Trailing stop"
+        detail="The stop follows the price as it moves your way."
+        value={settings.trailingStop}
+        testID="default-trailing"
+        onChange={(trailingStop) => edit({ trailingStop })}
+      />
+      <ChoiceSetting
+        title="Offset direction"
+        options={DIRECTIONS}
+        value={settings.offsetDirection}
+        testID="offset-direction"
+        onChange={(offsetDirection) => edit({ offsetDirection })}
+      />
+      <ChoiceSetting
+        title="Offset stake"
+        options={OFFSET_STAKES}
+        value={settings.offsetStake}
+        testID="offset-stake"
+        onChange={(offsetStake) => edit({ offsetStake })}
+      />
+      <Row title="Safeguards and slippage" testID="open-safeguards" onPress={() => navigator.navigate('Safeguards')} />
+      {editingPresets && <PresetsSheet onClose={() => setEditingPresets(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { MAX_PRESETS } from '@greenbook/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { chunk, isNonNull, range, unique } from 'remeda';
+import { z } from 'zod';
+import { useDesk } from '../../state/desk.ts';
+import { useAppDispatch } from '../../state/store.ts';
+import { settingsEdited } from '../../state/synced.ts';
+import { positiveAmount } from '../../state/typed-amount.ts';
+import { useStake } from '../../state/use-stake.ts';
+import { Button } from '../../ui/button.tsx';
+import { FormField } from '../../ui/form-field.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { Stack } from '../../ui/stack.tsx';
+
+const SLOTS = range(0, MAX_PRESETS);
+const styles = StyleSheet.create({ half: { flex: 1 } });
+
+function presetsSchema(percent: boolean): z.ZodType<{ amounts: (number | null)[] }, { amounts: string[] }> {
+  const amount = positiveAmount.refine((value) => !percent || (value ?? 0) <= 10_000, 'Enter 100% or less.');
+  return z.object({
+    amounts: z
+      .array(amount)
+      .refine((amounts) => amounts.some(isNonNull), { path: [0], message: 'Keep at least one preset.' }),
+  });
+}
+
+export function PresetsSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { format } = useDesk();
+  const dispatch = useAppDispatch();
+  const { sizing, presets, presetKey } = useStake();
+  const percent = sizing.mode === 'percentBalance';
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(presetsSchema(percent)),
+    defaultValues: { amounts: SLOTS.map((slot) => (presets[slot] === undefined ? '' : format.plain(presets[slot]))) },
+  });
+  const save = handleSubmit(({ amounts }) => {
+    dispatch(
+      settingsEdited({ stakePresets: { [presetKey]: unique(amounts.filter(isNonNull)).sort((a, b) => a - b) } }),
+    );
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title="Presets"
+      subtitle="Each staking mode keeps its own."
+      onClose={onClose}
+      footer={<Button label="Save" tone="primary" testID="presets-save" onPress={() => void save()} />}
+    >
+      {chunk(SLOTS, 2).map((pair) => (
+        <Stack key={pair[0]} row gap="m" align="flex-start">
+          {pair.map((slot) => (
+            <FormField
+              key={slot}
+              control={control}
+              name={`amounts.${slot}`}
+              label={`Preset ${slot + 1} (${percent ? '%' : format.symbol})`}
+              inputMode="decimal"
+              style={styles.half}
+              testID={`preset-${slot}`}
+            />
+          ))}
+        </Stack>
+      ))}
+    </Sheet>
+  );
+}
