@@ -1,0 +1,47 @@
+import { type StakeRules, stakeRules } from '@greenbook/domain';
+import { type Clock, type MarketSource, NO_LATENCY, openPaperExchange, type PaperExchange } from '@greenbook/simulator';
+import { Books } from './books.ts';
+import { Ledger } from './ledger.ts';
+import { Sessions } from './sessions.ts';
+import { hasPayoutRoute, type Settings } from './settings.ts';
+
+/** The state that every protocol of the stand-in works on. */
+export interface Exchange {
+  clock: Clock;
+  settings: Settings;
+  rules: StakeRules;
+  source: MarketSource;
+  paper: PaperExchange;
+  books: Books;
+  ledger: Ledger;
+  sessions: Sessions;
+}
+
+export async function openExchange(clock: Clock, source: MarketSource, settings: Settings): Promise<Exchange> {
+  const rules = stakeRules(settings.currency, hasPayoutRoute(settings));
+  const paper = await openPaperExchange({
+    source: source.feed,
+    market: (marketId) => Promise.resolve(source.market(marketId)),
+    lineResult: (marketId) => source.lineResult?.(marketId),
+    clock,
+    // The account starts afresh with each stand-in.
+    journal: { load: () => Promise.resolve(new Map()), write: () => Promise.resolve() },
+    account: { stakeRules: rules, discountPercent: settings.discountPercent },
+    startingBalance: settings.balance,
+    latency: settings.latency ?? NO_LATENCY,
+  });
+  return {
+    clock,
+    settings,
+    rules,
+    source,
+    paper,
+    books: new Books(paper.feed, source, clock),
+    ledger: new Ledger(paper, clock),
+    sessions: new Sessions(settings, clock),
+  };
+}
+
+export function sleep(clock: Clock, ms: number): Promise<void> {
+  return new Promise((resolve) => clock.after(ms, resolve));
+}

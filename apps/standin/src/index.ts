@@ -1,0 +1,7 @@
+export type { Fault, InjectedFault } from './faults.ts';
+export type { Bet } from './ledger.ts';
+export type { LoggedRequest } from './request-log.ts';
+export * from './serve/demo-markets.ts';
+export * from './serve/start.ts';
+export type { StandInSettings } from './settings.ts';
+export * from './stand-in.ts';

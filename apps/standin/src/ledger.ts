@@ -1,0 +1,82 @@
+import type { Order } from '@greenbook/domain';
+import type { ClearedOrder, Clock, PaperExchange } from '@greenbook/simulator';
+
+export interface CustomerRefs {
+  orderRef: string | undefined;
+  strategyRef: string | undefined;
+}
+
+/** When each of a bet's sizes last grew. */
+interface Dates {
+  matchedAt?: number;
+  cancelledAt?: number;
+  lapsedAt?: number;
+  voidedAt?: number;
+}
+
+/** An order with what the wire says of it besides. */
+export type Bet = Order & CustomerRefs & Dates;
+export type ClearedBet = ClearedOrder & Bet;
+
+const DATED_SIZES = [
+  ['sizeMatched', 'matchedAt'],
+  ['sizeCancelled', 'cancelledAt'],
+  ['sizeLapsed', 'lapsedAt'],
+  ['sizeVoided', 'voidedAt'],
+] as const;
+
+/** The paper exchange's orders, with the customer's references and the dates that it does not keep. */
+export class Ledger {
+  private readonly paper: PaperExchange;
+  private readonly clock: Clock;
+  private readonly refs = new Map<string, CustomerRefs>();
+  private readonly seen = new Map<string, Bet>();
+
+  constructor(paper: PaperExchange, clock: Clock) {
+    this.paper = paper;
+    this.clock = clock;
+    paper.venue.subscribe((event) => {
+      if (event.type === 'orders') for (const order of event.orders) this.describe(order);
+    });
+  }
+
+  /** Gives the reference to place the order under. It leads back to both of the customer's, even after a move. */
+  register(refs: CustomerRefs): string {
+    const ownRef = String(this.refs.size);
+    this.refs.set(ownRef, refs);
+    return ownRef;
+  }
+
+  /** Every bet of an unsettled market, oldest first. */
+  current(marketIds?: ReadonlySet<string>): Bet[] {
+    return this.paper
+      .orders()
+      .filter(({ marketId }) => marketIds?.has(marketId) ?? true)
+      .map((order) => this.describe(order));
+  }
+
+  cleared(marketId?: string): ClearedBet[] {
+    return this.paper.clearedOrders(marketId).map((order) => this.describe(order));
+  }
+
+  /** The bet as last reported. */
+  find(betId: string): Bet | undefined {
+    return this.seen.get(betId);
+  }
+
+  describe<T extends Order>(order: T): T & Bet {
+    const last = this.seen.get(order.betId);
+    const bet: T & Bet = { ...order, strategyRef: undefined, ...this.refs.get(order.orderRef ?? '') };
+    const dates: Dates = bet;
+    for (const [size, date] of DATED_SIZES) {
+      dates[date] = order[size] > (last?.[size] ?? 0) ? this.clock.now() : last?.[date];
+    }
+    this.seen.set(order.betId, bet);
+    return bet;
+  }
+}
+
+/** Nothing of it is matched or waiting. */
+export function hasEnded(bet: Bet): boolean {
+  return bet.sizeRemaining + bet.sizeMatched === 0;
+}

@@ -1,0 +1,38 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { basename } from 'node:path';
+import {
+  type Clock,
+  createGeneratedDay,
+  createReplay,
+  type Fixture,
+  loadRecording,
+  type MarketSource,
+  mergeSources,
+  type Recording,
+  RecordingError,
+} from '@greenbook/simulator';
+
+const SEED = 1;
+
+async function readRecording(path: string): Promise<Recording> {
+  const file = await stat(path).catch(() => undefined);
+  if (!file?.isFile()) throw new RecordingError(`There is no file ${path}.`);
+  return loadRecording(createReadStream(path), { name: basename(path), size: file.size });
+}
+
+/** A generated day, with any recordings beside it. Rejects with a RecordingError that says what is wrong with a file. */
+export async function loadDemoMarkets(
+  fixtures: readonly Fixture[],
+  paths: readonly string[],
+): Promise<{ source(clock: Clock): MarketSource; notes: string[] }> {
+  const recordings: Recording[] = [];
+  for (const path of paths) recordings.push(await readRecording(path));
+  return {
+    notes: recordings.flatMap(({ notes }) => notes),
+    source(clock) {
+      const day = createGeneratedDay({ clock, seed: SEED, fixtures });
+      return recordings.length > 0 ? mergeSources([createReplay({ recordings, clock }), day]) : day;
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import type { Money } from '@greenbook/domain';
+import type { Latency } from '@greenbook/simulator';
+
+/** The one account and its keys. A running stand-in reads most of them afresh, so a test may change those. */
+export interface Settings {
+  username: string;
+  password: string;
+  /** Once set, it must follow the password. */
+  twoStepCode: string | undefined;
+  /** The answer to a right password in place of success, such as `{ status: 'FAIL', error: 'SELF_EXCLUDED' }`. */
+  loginRefusal: { status: 'FAIL' | 'LOGIN_RESTRICTED' | 'LIMITED_ACCESS'; error: string } | undefined;
+  /** The live keys. Undefined accepts any. */
+  appKeys: string[] | undefined;
+  delayedAppKeys: string[];
+  /** Sets the session's life and the national betting rules. Fixed at start. */
+  countryCode: string;
+  /** Books and bets are in this currency. Fixed at start. */
+  currency: string;
+  /** Units of the currency to the pound. The stream divides market sizes by it. */
+  rate: number;
+  /** Fixed at start. */
+  balance: Money;
+  /** Fixed at start. */
+  discountPercent: number;
+  /** Whether a wholly cancelled or lapsed bet stays in listCurrentOrders. Betfair does not say. */
+  endedBets: 'stay' | 'vanish';
+  /** How long a cancelled, lapsed or voided bet takes to reach listClearedOrders. */
+  clearingMs: number;
+  /** How long order calls take. None by default. Fixed at start. */
+  latency: Latency | undefined;
+  streamMarketLimit: number;
+  /** For a live key. A delayed key gets two. */
+  streamConnectionLimit: number;
+  /** How many markets fit in one segment of a stream message. */
+  segmentSize: number;
+}
+
+export type StandInSettings = Partial<Settings>;
+
+export function withDefaults(settings: StandInSettings): Settings {
+  return {
+    username: settings.username ?? 'demo',
+    password: settings.password ?? 'demo',
+    twoStepCode: settings.twoStepCode,
+    loginRefusal: settings.loginRefusal,
+    appKeys: settings.appKeys,
+    delayedAppKeys: settings.delayedAppKeys ?? [],
+    countryCode: settings.countryCode ?? 'GB',
+    currency: settings.currency ?? 'GBP',
+    rate: settings.rate ?? 1,
+    balance: settings.balance ?? 100_000,
+    discountPercent: settings.discountPercent ?? 0,
+    endedBets: settings.endedBets ?? 'stay',
+    clearingMs: settings.clearingMs ?? 0,
+    latency: settings.latency,
+    streamMarketLimit: settings.streamMarketLimit ?? 200,
+    streamConnectionLimit: settings.streamConnectionLimit ?? 10,
+    segmentSize: settings.segmentSize ?? 50,
+  };
+}
+
+/** Whether the account may stake under the minimum for a large enough payout, and name a bet by its payout. */
+export function hasPayoutRoute({ countryCode }: Settings): boolean {
+  return !['IT', 'ES', 'DK', 'SE'].includes(countryCode);
+}

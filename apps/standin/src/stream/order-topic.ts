@@ -1,0 +1,151 @@
+import { runnerKey, type Side, toDecimal } from '@greenbook/domain';
+import type { Unsubscribe } from '@greenbook/simulator';
+import { sumBy } from 'remeda';
+import type { Exchange } from '../exchange.ts';
+import type { Bet } from '../ledger.ts';
+import { averagePrice } from '../rpc/order-fields.ts';
+import { among } from '../wire.ts';
+import type { OrderSubscription } from './requests.ts';
+import type { Told, Topic } from './topic.ts';
+
+const PERSISTENCE = { LAPSE: 'L', PERSIST: 'P', MARKET_ON_CLOSE: 'MOC' };
+
+function wireOrder(bet: Bet, exchange: Exchange): object {
+  return {
+    id: bet.betId,
+    p: toDecimal(bet.price),
+    s: toDecimal(bet.size),
+    side: bet.side === 'BACK' ? 'B' : 'L',
+    status: bet.sizeRemaining > 0 ? 'E' : 'EC',
+    pt: PERSISTENCE[bet.persistence],
+    ot: 'L',
+    pd: bet.placedAt,
+    md: bet.matchedAt,
+    cd: bet.cancelledAt,
+    ld: bet.lapsedAt,
+    avp: averagePrice(bet, exchange) || undefined,
+    sm: toDecimal(bet.sizeMatched),
+    sr: toDecimal(bet.sizeRemaining),
+    sl: toDecimal(bet.sizeLapsed),
+    sc: toDecimal(bet.sizeCancelled),
+    sv: toDecimal(bet.sizeVoided),
+    rac: '',
+    rc: 'REG_GGC',
+    rfo: bet.orderRef ?? '',
+    rfs: bet.strategyRef ?? '',
+  };
+}
+
+function signature(bet: Bet): string {
+  return [bet.sizeRemaining, bet.sizeMatched, bet.averagePriceMatched, bet.price, bet.persistence].join();
+}
+
+/** Each bet is told under its id, a market under its own, and a matched size under its ladder and price. */
+export class OrderTopic implements Topic {
+  readonly told: Told<string>;
+  private readonly exchange: Exchange;
+  private readonly filter: OrderSubscription['orderFilter'];
+  /** The prices ever told for each matched ladder. */
+  private readonly ladderPrices = new Map<string, Set<number>>();
+  private readonly pending = new Set<string>();
+  private unsubscribe: Unsubscribe | undefined;
+
+  constructor(exchange: Exchange, request: OrderSubscription, told: Told<string>) {
+    this.exchange = exchange;
+    this.filter = request.orderFilter;
+    this.told = told;
+  }
+
+  open(onChange: () => void): void {
+    for (const key of this.told.keys()) {
+      const [kind, name, price] = JSON.parse(key) as [string, string, number];
+      if (kind === 'market') this.pending.add(name);
+      if (kind === 'matched') this.pricesOf(name).add(price);
+    }
+    for (const { marketId } of this.exchange.ledger.current()) this.pending.add(marketId);
+    this.unsubscribe = this.exchange.paper.venue.subscribe((event) => {
+      if (event.type === 'orders') for (const { marketId } of event.orders) this.pending.add(marketId);
+      if (event.type === 'marketClosed') this.pending.add(event.marketId);
+      onChange();
+    });
+  }
+
+  changes(image: boolean): object[] {
+    if (this.pending.size === 0) return [];
+    const { ledger } = this.exchange;
+    const current = Map.groupBy(ledger.current(this.pending), ({ marketId }) => marketId);
+    const marketIds = [...this.pending];
+    this.pending.clear();
+    return marketIds.flatMap((id) => {
+      const closed = !current.has(id);
+      const byRunner = Map.groupBy(current.get(id) ?? ledger.cleared(id), runnerKey);
+      const orc = [...byRunner.values()].flatMap((bets) => this.runnerChange(bets, image) ?? []);
+      const news = this.tell(['market', id], closed ? 'closed' : 'open');
+      if (orc.length === 0 && !(closed && news)) return [];
+      return { id, orc: orc.length > 0 ? orc : undefined, closed: closed || undefined, fullImage: image || undefined };
+    });
+  }
+
+  close(): void {
+    this.unsubscribe?.();
+  }
+
+  private runnerChange(bets: Bet[], image: boolean): object | undefined {
+    const { marketId, selectionId, handicap } = bets[0] as Bet;
+    const runner = `${marketId} ${selectionId} ${handicap}`;
+    const wanted = among(this.filter.customerStrategyRefs);
+    const chosen = bets.filter((bet) => wanted(bet.strategyRef));
+    const uo = chosen
+      .filter((bet) => this.tell(['bet', bet.betId], signature(bet)) && (!image || bet.sizeRemaining > 0))
+      .map((bet) => wireOrder(bet, this.exchange));
+    const overall = this.filter.includeOverallPosition === false ? undefined : this.matched(runner, bets);
+    const strategies = Map.groupBy(
+      this.filter.partitionMatchedByStrategyRef ? chosen : [],
+      (bet) => bet.strategyRef ?? '',
+    );
+    const smc = [...strategies].flatMap(([ref, group]) => {
+      const matched = this.matched(`${runner} for ${ref}`, group);
+      return matched ? [[ref, matched] as const] : [];
+    });
+    if (uo.length === 0 && !overall && smc.length === 0) return undefined;
+    return {
+      id: selectionId,
+      hc: handicap || undefined,
+      fullImage: image || undefined,
+      uo: uo.length > 0 ? uo : undefined,
+      ...overall,
+      smc: smc.length > 0 ? Object.fromEntries(smc) : undefined,
+    };
+  }
+
+  private matched(name: string, bets: Bet[]): object | undefined {
+    const [mb, ml] = (['BACK', 'LAY'] as const).map((side) => this.ladderDelta(name, side, bets));
+    return (mb ?? ml) && { mb, ml };
+  }
+
+  private ladderDelta(name: string, side: Side, bets: Bet[]): number[][] | undefined {
+    const ladder = `${side} ${name}`;
+    const matched = bets.filter((bet) => bet.side === side && bet.sizeMatched > 0);
+    const byPrice = Map.groupBy(matched, (bet) => toDecimal(Math.round(bet.averagePriceMatched)));
+    const prices = this.pricesOf(ladder);
+    for (const price of byPrice.keys()) prices.add(price);
+    const delta = [...prices]
+      .map((price) => [price, toDecimal(sumBy(byPrice.get(price) ?? [], (bet) => bet.sizeMatched))])
+      .filter(([price, size]) => this.tell(['matched', ladder, price], String(size)));
+    return delta.length > 0 ? delta : undefined;
+  }
+
+  private pricesOf(ladder: string): Set<number> {
+    const prices = this.ladderPrices.get(ladder) ?? new Set();
+    this.ladderPrices.set(ladder, prices);
+    return prices;
+  }
+
+  /** Notes a state, and says whether it is news. */
+  private tell(path: unknown[], state: string): boolean {
+    const key = JSON.stringify(path);
+    const news = this.told.get(key) !== state;
+    if (news) this.told.set(key, state);
+    return news;
+  }
+}
