@@ -1,0 +1,2 @@
+export * from './web-build.ts';
+export * from './web-server.ts';

@@ -1,0 +1,34 @@
+import { SAMPLE_FIXTURES, startServer } from '@greenbook/server';
+import { loadDemoMarkets, startStandIn } from '@greenbook/standin';
+import { startWebServer } from './web-server.ts';
+
+export interface Service {
+  close(): Promise<void>;
+}
+
+export interface Installation {
+  version: string;
+  dataDir: string;
+  /** The folder of the web build. */
+  webBuild(): Promise<string>;
+}
+
+/** Starts the app, the backend and the stand-in on four ports in a row, telling `started` of each. */
+export async function serveAll(
+  { port, replay }: { port: number; replay: string[] },
+  { dataDir, webBuild }: Installation,
+  started: <T extends Service>(service: T) => T,
+): Promise<void> {
+  const { source, notes } = await loadDemoMarkets(SAMPLE_FIXTURES, replay);
+  for (const note of notes) console.error(note);
+  const folder = await webBuild();
+  const env = { LOG_LEVEL: 'warn', ...process.env };
+  const backend = started(await startServer({ port: port + 1, host: '127.0.0.1', dataDir, env }));
+  const exchange = started(await startStandIn({ port: port + 2, streamPort: port + 3, source }));
+  const config = { exchange: exchange.url, stream: exchange.streamUrl, backend: backend.url };
+  const web = started(await startWebServer({ port, folder, config }));
+  console.log(`Greenbook is at ${web.url}
+  Sign in as demo, password demo, with any app key. No real money is staked.
+  Backend            ${backend.url}
+  Stand-in exchange  ${exchange.url}, with its TLS stream on port ${exchange.streamPort}`);
+}

@@ -1,0 +1,38 @@
+import type { AddressInfo } from 'node:net';
+import fastifyStatic from '@fastify/static';
+import Fastify from 'fastify';
+
+/** The addresses that the web build reads at start. */
+export interface AppConfig {
+  exchange: string;
+  stream: string;
+  backend: string;
+}
+
+export interface WebServer {
+  url: string;
+  close(): Promise<void>;
+}
+
+/** Expo puts a hash of the content in these files' names. */
+const HASHED = /[.-][0-9a-f]{32}[.@]/;
+
+export async function startWebServer(options: { port: number; folder: string; config: AppConfig }): Promise<WebServer> {
+  const server = Fastify({ forceCloseConnections: true });
+  server.addHook('onRequest', async (_request, reply) => {
+    // SQLite in the browser needs SharedArrayBuffer, which only an isolated page gets.
+    reply.headers({
+      'cross-origin-opener-policy': 'same-origin',
+      'cross-origin-embedder-policy': 'credentialless',
+      'x-content-type-options': 'nosniff',
+    });
+  });
+  server.addHook('onSend', async (request, reply) => {
+    const lasting = reply.statusCode < 400 && HASHED.test(request.url);
+    reply.header('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+  });
+  server.get('/config.json', () => options.config);
+  await server.register(fastifyStatic, { root: options.folder, preCompressed: true, cacheControl: false });
+  await server.listen({ host: '127.0.0.1', port: options.port });
+  return { url: `http://127.0.0.1:${(server.server.address() as AddressInfo).port}`, close: () => server.close() };
+}

@@ -1,0 +1,90 @@
+/**
+ * A testID, a pattern of testIDs, or visible text. Only what is on screen counts. Without `index`, a target that is
+ * acted on must match once.
+ */
+export type Target =
+  string | RegExp | (({ id: string | RegExp } | { text: string | RegExp }) & { within?: Target; index?: number });
+
+export type Direction = 'left' | 'right' | 'up' | 'down';
+
+/** In points: right and down are positive. */
+export interface Offset {
+  dx?: number;
+  dy?: number;
+}
+
+export interface PickedFile {
+  name: string;
+  content: string | Uint8Array;
+}
+
+/** One device with the app on it. Every action waits for its target, and every `expect` waits until it holds. */
+export interface Driver {
+  /** Does nothing if the app is running. */
+  launch(): Promise<void>;
+  /** Kills the app and starts it again with its storage kept. */
+  relaunch(): Promise<void>;
+  /** Leaves the app for a link, as from a mail. `relaunch` returns. */
+  openUrl(url: string): Promise<void>;
+
+  /** `force` touches a control even though it is disabled. */
+  tap(target: Target, options?: { force?: boolean }): Promise<void>;
+  hold(target: Target, ms?: number): Promise<void>;
+  /** Replaces the field's text. */
+  type(target: Target, text: string): Promise<void>;
+  /** Presses the keyboard's return key, and leaves the field. */
+  submit(target: Target): Promise<void>;
+  /** A quick flick, named for the way that the finger moves. */
+  swipe(target: Target, direction: Direction): Promise<void>;
+  /** Presses for `holdMs`, moves slowly, and lets go. */
+  drag(target: Target, to: Target | Offset, options?: { holdMs?: number }): Promise<void>;
+  /** Moves a list's content with no fling. Positive goes further down the list. */
+  scroll(target: Target, dy: number): Promise<void>;
+  touchDown(target: Target): Promise<void>;
+  touchMove(by: Offset): Promise<void>;
+  touchUp(): Promise<void>;
+  back(): Promise<void>;
+  /** How many taps, holds, swipes, drags and typed fields there have been. */
+  readonly gestures: number;
+
+  /** A string must be contained in the text. */
+  expectText(target: Target, text: string | RegExp): Promise<void>;
+  /** The same for what a screen reader says, which is all that a painted cell has. */
+  expectLabel(target: Target, label: string | RegExp): Promise<void>;
+  /** A text field's whole value. */
+  expectValue(target: Target, value: string): Promise<void>;
+  expectVisible(target: Target): Promise<void>;
+  expectGone(target: Target): Promise<void>;
+  expectDisabled(target: Target): Promise<void>;
+  expectEnabled(target: Target): Promise<void>;
+  /** Whether a switch, box, chip or segment is on. */
+  expectChosen(target: Target, chosen: boolean): Promise<void>;
+  expectCount(target: Target, count: number): Promise<void>;
+  /** Fails on a serious or critical accessibility fault in what is on screen. */
+  expectAccessible(): Promise<void>;
+  /** The text of every match, at once and in order. */
+  readTexts(target: Target): Promise<string[]>;
+
+  setOffline(offline: boolean): Promise<void>;
+  background(): Promise<void>;
+  foreground(): Promise<void>;
+  /** Taps the target and answers the file picker that it opens. */
+  pickFile(target: Target, file: PickedFile): Promise<void>;
+  /** Taps the target and reads the file that it saves or shares. */
+  download(target: Target): Promise<{ name: string; text: string }>;
+  setViewport(width: number, height: number): Promise<void>;
+  setColorScheme(scheme: 'light' | 'dark'): Promise<void>;
+  /** Moves this device's clock alone. The scenario must say `movesClock`. */
+  advanceClock(ms: number): Promise<void>;
+  /** Gives the file's path. */
+  screenshot(name: string): Promise<string>;
+}
+
+export interface DeviceOptions {
+  /** Lets the scenario move the device's clock. */
+  movesClock?: boolean;
+  /** Such as `de-DE`. The default is `en-GB`. */
+  locale?: string;
+  /** The default is `Europe/London`. */
+  timeZone?: string;
+}

@@ -1,0 +1,47 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { delimiter, join } from 'node:path';
+import { chromium, type LaunchOptions } from '@playwright/test';
+
+const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const INSTALLED = [
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
+];
+
+function findChromium(): string | undefined {
+  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((dir) => COMMANDS.map((name) => join(dir, name)));
+  return process.env.CHROME_PATH ?? [...onPath, ...INSTALLED, chromium.executablePath()].find(existsSync);
+}
+
+/** Debian's own build where it can be had, since that brings its libraries with it. Otherwise Playwright's. */
+function installChromium(): void {
+  console.error('Installing Chromium…');
+  if (existsSync('/etc/debian_version')) {
+    const aptGet = `${process.getuid?.() === 0 ? '' : 'sudo -n '}apt-get -qq`;
+    spawnSync(`${aptGet} update; ${aptGet} install -y --no-install-recommends chromium`, {
+      shell: true,
+      stdio: 'inherit',
+    });
+    if (findChromium()) return;
+  }
+  const cli = createRequire(import.meta.url).resolve('@playwright/test/cli');
+  execFileSync(process.execPath, [cli, 'install', '--no-shell', 'chromium'], { stdio: 'inherit' });
+}
+
+export function launchOptions(): LaunchOptions {
+  if (!findChromium()) installChromium();
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--no-proxy-server',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      // A sideways swipe must reach the app, not the browser's history.
+      '--overscroll-history-navigation=0',
+    ],
+  };
+}

@@ -1,0 +1,20 @@
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { CHECKOUT } from '@greenbook/cli';
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './chromium.ts';
+
+// Workers inherit it. Playwright empties its output folder, so runs side by side need one each.
+process.env.GREENBOOK_RESULTS ??= join(CHECKOUT, 'test-results', String(process.pid));
+
+export default defineConfig({
+  testDir: '.',
+  testMatch: 'scenarios.spec.ts',
+  globalSetup: './build-app.ts',
+  outputDir: process.env.GREENBOOK_RESULTS,
+  fullyParallel: true,
+  workers: process.env.TOPIC ? 1 : Math.min(4, availableParallelism()),
+  timeout: 180_000,
+  reporter: 'list',
+  use: { launchOptions: launchOptions() },
+});

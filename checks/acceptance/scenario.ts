@@ -1,0 +1,37 @@
+import { readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import type { ScriptedMarkets } from '@greenbook/simulator';
+import type { RunningStandIn, StandInSettings } from '@greenbook/standin';
+import type { BackendGate } from './backend-gate.ts';
+import type { DeviceOptions, Driver } from './driver.ts';
+
+/** All that one scenario has to itself. */
+export interface World {
+  /** Not yet launched, so that markets can be added first. */
+  app: Driver;
+  markets: ScriptedMarkets;
+  exchange: RunningStandIn;
+  backend: BackendGate;
+  /** Another device with empty storage, on the same exchange and backend. */
+  newDevice(): Promise<Driver>;
+  /** Moves the exchange's clock and, if the scenario says `movesClock`, every device's. */
+  advance(ms: number): Promise<void>;
+}
+
+export interface Setting extends DeviceOptions {
+  exchange?: StandInSettings;
+}
+
+export interface Scenario extends Setting {
+  name: string;
+  run(world: World): Promise<void>;
+}
+
+/** Each topic's file exports `scenarios`. `TOPIC=a,b` chooses some. */
+export function scenarioFiles(): { topic: string; path: string }[] {
+  const folder = join(import.meta.dirname, 'scenarios');
+  const chosen = process.env.TOPIC?.split(',');
+  return readdirSync(folder)
+    .map((file) => ({ topic: basename(file, '.ts'), path: join(folder, file) }))
+    .filter(({ topic }) => !chosen || chosen.includes(topic));
+}
