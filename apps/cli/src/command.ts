@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { startServer } from '@greenbook/server';
 import { Command, InvalidArgumentError, Option } from 'commander';
+import manifest from '../../../package.json' with { type: 'json' };
 import { type Installation, type Service, serveAll } from './serve-all.ts';
 
 const PORTS_SERVED = 4;
@@ -32,7 +33,8 @@ function explain(error: Error & { code?: string; port?: number }): string {
 }
 
 /** The `greenbook` command. */
-export async function runCommand(installation: Installation): Promise<void> {
+export async function runCommand(defaults: Installation): Promise<void> {
+  const installation = { ...defaults, dataDir: process.env.DATA_DIR || defaults.dataDir };
   const services: Service[] = [];
 
   function started<T extends Service>(service: T): T {
@@ -47,11 +49,14 @@ export async function runCommand(installation: Installation): Promise<void> {
 
   const program = new Command('greenbook')
     .description('Serves the web app, its backend and a stand-in exchange, all on 127.0.0.1.')
-    .version(installation.version)
+    .version(manifest.version)
     .enablePositionalOptions()
     .addOption(portOption("the app's port; the next three are used too", 8400, HIGHEST_PORT - PORTS_SERVED + 1))
     .option('--replay <file...>', "play recordings of Betfair's stream beside the generated markets")
-    .addHelpText('after', `\nAccounts and synced settings are kept in ${installation.dataDir}.`)
+    .addHelpText(
+      'after',
+      `\nAccounts and synced settings are kept in ${installation.dataDir}. Set DATA_DIR to move them.`,
+    )
     .action(async ({ port, replay = [] }: { port: number; replay?: string[] }) => {
       await checkPortsFree(port);
       await serveAll({ port, replay }, installation, started);

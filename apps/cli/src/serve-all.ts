@@ -7,7 +7,6 @@ export interface Service {
 }
 
 export interface Installation {
-  version: string;
   dataDir: string;
   /** The folder of the web build. */
   webBuild(): Promise<string>;

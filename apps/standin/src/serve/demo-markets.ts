@@ -17,7 +17,7 @@ const SEED = 1;
 
 async function readRecording(path: string): Promise<Recording> {
   const file = await stat(path).catch(() => undefined);
-  if (!file?.isFile()) throw new RecordingError(`There is no file ${path}.`);
+  if (!file?.isFile()) throw new RecordingError(path, 'There is no such file.');
   return loadRecording(createReadStream(path), { name: basename(path), size: file.size });
 }
 
