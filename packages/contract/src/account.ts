@@ -27,7 +27,7 @@ export const deleteAccountSchema = z.object({ password });
 /** The token goes back as `Authorization: Bearer`. It opens the backend alone, never the exchange. */
 export const backendSessionSchema = z.object({
   token: z.string().min(1),
-  userId: z.string().min(1),
+
   email: z.string(),
 });
 

@@ -59,9 +59,8 @@ function refuse(error: unknown): never {
   throw known ? new Refusal(...known) : error;
 }
 
-function sessionOf(reply: { headers: Headers; response: { user: { id: string; email: string } } }): BackendSession {
-  const { id, email } = reply.response.user;
-  return { token: reply.headers.get('set-auth-token') as string, userId: id, email };
+function sessionOf(reply: { headers: Headers; response: { user: { email: string } } }): BackendSession {
+  return { token: reply.headers.get('set-auth-token') as string, email: reply.response.user.email };
 }
 
 /** better-auth behind our own few routes, with bearer tokens alone: with no cookie, no other site can act for a user. */

@@ -1,5 +1,88 @@
-import type { Market } from '@greenbook/domain';
-import type { ReactElement } from 'react';
-export function ScoreStrip(_: { market: Market }): ReactElement | null {
-  return null;
+import { findMatchOfEvent, type Market } from '@greenbook/domain';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { type Desk, useDesk } from '../../state/desk.ts';
+import { Stack } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { space } from '../../ui/theme.ts';
+import { isUnderWay, spokenScore, stageOf } from './match-words.ts';
+import { ScoreAge } from './score-age.tsx';
+import type { ScoresState } from './scores-poller.ts';
+import { useBackendScores, useGeneratedScores, useScoresOrigin } from './use-scores.ts';
+
+/** A market opened further ahead of its start than this has no strip, and causes no polling. */
+const SHOWN_FROM_MS = 2 * 3_600_000;
+
+const styles = StyleSheet.create({
+  // Fixed, so that no price moves under a finger when the score arrives.
+  strip: { height: 30, paddingHorizontal: space.m },
+  fill: { flex: 1 },
+});
+
+function whyNoScore({ scores, delayed }: ScoresState): string {
+  if (delayed) return 'Scores delayed';
+  return scores ? 'No live score for this match' : 'Loading the score';
+}
+
+function Strip({ market, scores, delayed }: { market: Market } & ScoresState): ReactElement {
+  const { format } = useDesk();
+  const matches = scores?.source === 'sample' ? undefined : scores?.matches;
+  const match = useMemo(() => {
+    const timed = (matches ?? []).map((each) => ({ ...each, kickoff: Date.parse(each.kickoff), each }));
+    return findMatchOfEvent({ eventName: market.event.name, startTime: market.startTime }, timed)?.each;
+  }, [market, matches]);
+
+  if (!scores || !match) {
+    return (
+      <Stack row style={styles.strip} testID="score-strip">
+        <Text size="small" color="muted" numberOfLines={1}>
+          {whyNoScore({ scores, delayed })}
+        </Text>
+      </Stack>
+    );
+  }
+  const stage = stageOf(match, format);
+  const started = match.homeScore !== null && match.awayScore !== null;
+  return (
+    <Stack row gap="s" style={styles.strip} testID="score-strip">
+      {started && (
+        <Text strong aria-label={spokenScore(match)} testID="score">
+          {match.homeScore}–{match.awayScore}
+        </Text>
+      )}
+      <Text
+        size="small"
+        strong
+        aria-label={stage.spoken}
+        color={isUnderWay(match) && !delayed ? 'accent' : 'muted'}
+        numberOfLines={1}
+        style={styles.fill}
+      >
+        {match.status === 'SCHEDULED' ? `Kick-off ${stage.short}` : stage.short}
+      </Text>
+      {scores.source !== 'generated' && <ScoreAge asOf={scores.asOf} delayed={delayed} />}
+    </Stack>
+  );
+}
+
+function BackendStrip({ market, backend }: { market: Market; backend: string }): ReactElement {
+  const { scores, delayed } = useBackendScores(backend);
+  return <Strip market={market} scores={scores} delayed={delayed} />;
+}
+
+function GeneratedStrip({ market, day }: { market: Market; day: NonNullable<Desk['day']> }): ReactElement {
+  return <Strip market={market} scores={useGeneratedScores(day)} delayed={false} />;
+}
+
+/** A soccer market's score. The sample's scores are never shown here, nor today's beside a replay. */
+export function ScoreStrip({ market }: { market: Market }): ReactElement | null {
+  const origin = useScoresOrigin();
+  const { prices } = useDesk();
+  const [openedAt] = useState(Date.now);
+  if (!origin || prices === 'replay' || market.startTime - openedAt > SHOWN_FROM_MS) return null;
+  return 'day' in origin ? (
+    <GeneratedStrip market={market} {...origin} />
+  ) : (
+    <BackendStrip market={market} {...origin} />
+  );
 }

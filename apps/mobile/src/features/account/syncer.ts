@@ -1,0 +1,131 @@
+import { acceptReply, type SyncDocument, sameDocuments, syncDocumentSchema } from '@greenbook/contract';
+import type { Clock } from '@greenbook/engine';
+import { type BackendError, backendErrorOf, type CallBackend } from '../../state/backend.ts';
+import type { LocalCopy } from './local-copy.ts';
+
+/** Lets a burst of edits go as one request. */
+const AFTER_EDIT_MS = 800;
+const LOOK_FOR_OTHERS_MS = 5 * 60_000;
+const FIRST_RETRY_MS = 5000;
+
+export interface SyncStatus {
+  busy: boolean;
+  /** Whether this device holds edits that the server may lack. */
+  unsent: boolean;
+  syncedAt?: number;
+  /** Why the last try failed. */
+  fault?: string;
+}
+
+interface Parts {
+  call: CallBackend;
+  clock: Clock;
+  copy: LocalCopy;
+  token: string;
+  onStatus(status: SyncStatus): void;
+  onSettingsArrived(): void;
+  onSignedOut(): void;
+}
+
+function sameSettings(a: SyncDocument, b: SyncDocument): boolean {
+  const values = ({ settings, stakePresets, marketCaps }: SyncDocument): string[] =>
+    Object.entries({ ...settings, ...stakePresets, ...marketCaps }).map(
+      ([key, { value }]) => `${key}=${String(value)}`,
+    );
+  return values(a).sort().join() === values(b).sort().join();
+}
+
+/** Keeps the local copy and one signed-in user's rows in step, one request at a time. */
+export class Syncer {
+  private readonly parts: Parts;
+  private readonly unsubscribe: () => void;
+  private status: SyncStatus = { busy: false, unsent: true };
+  private seen: SyncDocument;
+  private failures = 0;
+  private online = false;
+  private foreground = false;
+  private stopped = false;
+  private syncing: Promise<void> | undefined;
+  private cancel: (() => void) | undefined;
+
+  constructor(parts: Parts) {
+    this.parts = parts;
+    this.seen = parts.copy.get();
+    this.unsubscribe = parts.copy.subscribe(() => this.noticeEdit());
+  }
+
+  /** Going to the background sends what is unsent, since the app may not run again for days. */
+  setConditions(online: boolean, foreground: boolean): void {
+    this.online = online;
+    this.foreground = foreground;
+    this.cancel?.();
+    if (online && (foreground || this.status.unsent)) void this.syncNow();
+  }
+
+  /** Never rejects: the status tells how it went. */
+  syncNow(): Promise<void> {
+    this.cancel?.();
+    this.syncing ??= this.exchange().finally(() => {
+      this.syncing = undefined;
+    });
+    return this.syncing;
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.cancel?.();
+    this.unsubscribe();
+  }
+
+  private report(changes: Partial<SyncStatus>): void {
+    this.status = { ...this.status, ...changes };
+    this.parts.onStatus(this.status);
+  }
+
+  private after(delayMs: number): void {
+    this.cancel?.();
+    if (this.online && this.foreground) this.cancel = this.parts.clock.after(delayMs, () => void this.syncNow());
+  }
+
+  private noticeEdit(): void {
+    if (this.parts.copy.get() === this.seen) return;
+    this.seen = this.parts.copy.get();
+    this.report({ unsent: true });
+    if (!this.syncing) this.after(AFTER_EDIT_MS);
+  }
+
+  private async exchange(): Promise<void> {
+    const { call, copy, token } = this.parts;
+    const sent = copy.get();
+    this.report({ busy: true });
+    try {
+      const reply = syncDocumentSchema.parse((await call('/sync', { body: sent, token })).body);
+      // By now the local copy may be another user's.
+      if (!this.stopped) this.accept(sent, reply);
+    } catch (error) {
+      if (!this.stopped) this.fail(backendErrorOf(error));
+    }
+  }
+
+  private accept(sent: SyncDocument, reply: SyncDocument): void {
+    const { copy, clock } = this.parts;
+    const before = copy.get();
+    const merged = acceptReply(before, sent, reply);
+    this.seen = merged;
+    if (merged !== before) copy.replace(merged);
+    if (!sameSettings(before, merged)) this.parts.onSettingsArrived();
+    const unsent = !sameDocuments(merged, reply);
+    this.failures = 0;
+    this.report({ busy: false, unsent, syncedAt: clock.now(), fault: undefined });
+    this.after(unsent ? AFTER_EDIT_MS : LOOK_FOR_OTHERS_MS);
+  }
+
+  private fail({ problem, waitMs }: BackendError): void {
+    if (problem.code === 'SIGNED_OUT') {
+      this.parts.onSignedOut();
+      return;
+    }
+    this.report({ busy: false, fault: problem.message });
+    this.after(Math.max(waitMs, Math.min(FIRST_RETRY_MS * 2 ** this.failures++, LOOK_FOR_OTHERS_MS)));
+  }
+}
