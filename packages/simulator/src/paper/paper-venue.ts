@@ -5,9 +5,7 @@ import type { Floor } from './floor.ts';
 import type { OrderCalls } from './order-calls.ts';
 
 export function currentOrders(floor: Floor, marketIds?: string[]): Order[] {
-  const desks = marketIds?.length
-    ? [...new Set(marketIds)].map((id) => floor.desks.get(id))
-    : [...floor.desks.values()];
+  const desks = marketIds ? [...new Set(marketIds)].map((id) => floor.desks.get(id)) : [...floor.desks.values()];
   const orders = desks.flatMap((desk) => [...(desk?.bets.values() ?? [])].map(({ order }) => ({ ...order })));
   return orders.sort((a, b) => Number(a.betId) - Number(b.betId));
 }
@@ -35,7 +33,7 @@ export function paperVenue(floor: Floor, calls: OrderCalls): OrderVenue {
     listOrders({ marketIds, orderRefs }) {
       const refs = new Set(orderRefs);
       const orders = currentOrders(floor, marketIds);
-      return Promise.resolve(refs.size > 0 ? orders.filter(({ orderRef = '' }) => refs.has(orderRef)) : orders);
+      return Promise.resolve(orderRefs ? orders.filter(({ orderRef = '' }) => refs.has(orderRef)) : orders);
     },
     listEndedOrders: (query) =>
       Promise.resolve(
