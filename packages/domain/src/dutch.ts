@@ -11,7 +11,7 @@ import { asMatched, type Position, type PositionOrder, positionOf } from './posi
 import { stakeProfit } from './settlement.ts';
 import type { Money, Price, Side } from './units.ts';
 
-export type DutchMarket = Pick<CashOutInput, 'market' | 'book' | 'orders' | 'resting' | 'rules'>;
+export type DutchMarket = Pick<CashOutInput, 'market' | 'book' | 'orders' | 'resting' | 'rules' | 'within'>;
 
 export interface DutchPick extends RunnerId {
   /** In place of the best price on offer. */

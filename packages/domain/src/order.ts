@@ -1,4 +1,4 @@
-import type { RunnerId } from './market.ts';
+import type { MarketKind, RunnerId } from './market.ts';
 import type { Money, Price, Side } from './units.ts';
 
 /** What happens to the unmatched part at the off: it lapses, is kept in play, or takes the starting price. */
@@ -33,6 +33,8 @@ export interface Order extends Stake {
 export interface SettledMarket {
   marketId: string;
   marketName: string;
+  /** Where the venue knows it. */
+  kind?: MarketKind;
   eventName: string;
   sportId: string;
   sportName: string;

@@ -1,10 +1,92 @@
-import type { ReactElement } from 'react';
+import type { Market } from '@greenbook/domain';
+import { FlashList } from '@shopify/flash-list';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import { type ReactElement, useMemo, useState } from 'react';
+import { counted } from '../../state/format.ts';
+import { selectOpenPositionMarkets, selectPositionIds, selectPositionMarkets } from '../../state/positions.ts';
+import { useNavigator } from '../../state/routes.ts';
+import { useAppSelector } from '../../state/store.ts';
+import { useOnScreen } from '../../state/use-on-screen.ts';
+import { Button } from '../../ui/button.tsx';
+import { CashOutManySheet } from '../../ui/cash-out-many-sheet.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Heading } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { Empty, Loading } from '../../ui/states.tsx';
+import { CashOutSheet } from './cash-out-sheet.tsx';
+import { PositionRow } from './position-row.tsx';
+import { Totals } from './totals.tsx';
+
+const LOCKED = 'Locked in, awaiting the result';
+
+/** Closed positions go to the bottom only between visits, so that no row moves under a finger after a cash-out. */
+function useRows(markets: Market[], open: Market[]): (Market | string)[] {
+  const onScreen = useOnScreen();
+  const openIds = (): Set<string> => new Set(open.map((market) => market.marketId));
+  const [visit, setVisit] = useState(() => ({ onScreen, top: openIds() }));
+  if (visit.onScreen !== onScreen) setVisit({ onScreen, top: openIds() });
+  else if (open.some((market) => !visit.top.has(market.marketId)))
+    setVisit({ onScreen, top: new Set([...visit.top, ...openIds()]) });
+  return useMemo(() => {
+    const top = markets.filter((market) => visit.top.has(market.marketId));
+    const locked = markets.filter((market) => !visit.top.has(market.marketId));
+    return locked.length === 0 ? top : [...top, LOCKED, ...locked];
+  }, [markets, visit]);
+}
+
+function NoPositions({ unnamed }: { unnamed: number }): ReactElement {
+  const navigator = useNavigator();
+  const phase = useAppSelector(({ trading }) => trading.phase);
+  if (phase === 'recovering' || unnamed > 0) return <Loading label="Reading your positions" />;
+  const detail =
+    phase === 'offline'
+      ? 'Bets that matched while you were offline will show when you are back.'
+      : 'Once a bet matches, here or in any other app, its market shows here with the price of getting out.';
+  return (
+    <Empty glyph={HandCoins} title="No open positions" detail={detail} testID="cash-out-empty">
+      <Button label="Find a market" onPress={() => navigator.popTo('Tabs', { screen: 'Markets' })} />
+    </Empty>
+  );
+}
 
 export function CashOutScreen(): ReactElement {
+  const markets = useAppSelector(selectPositionMarkets);
+  const open = useAppSelector(selectOpenPositionMarkets);
+  const unnamed = useAppSelector((state) => selectPositionIds(state).length) - markets.length;
+  const rows = useRows(markets, open);
+  const [sheet, setSheet] = useState<Market | 'all'>();
+  const footer = markets.length > 0 && (
+    <Button
+      tone="primary"
+      label="Cash out all"
+      testID="cash-out-all"
+      disabled={open.length === 0}
+      onPress={() => setSheet('all')}
+    />
+  );
   return (
-    <Screen tab title="CashOut">
-      {null}
+    <Screen tab title="Cash-out" testID="cash-out-screen" footer={footer}>
+      {markets.length === 0 ? (
+        <NoPositions unnamed={unnamed} />
+      ) : (
+        <>
+          <Totals markets={markets} />
+          {unnamed > 0 && (
+            <Notice tone="warning" message={`Not counted yet: ${counted(unnamed, 'market')} still loading.`} />
+          )}
+          <FlashList
+            testID="positions"
+            data={rows}
+            keyExtractor={(row) => (typeof row === 'string' ? row : row.marketId)}
+            getItemType={(row) => typeof row}
+            renderItem={({ item }) =>
+              typeof item === 'string' ? <Heading>{item}</Heading> : <PositionRow market={item} onOpen={setSheet} />
+            }
+          />
+        </>
+      )}
+      {sheet === 'all' && <CashOutManySheet title="Cash out all" markets={open} onClose={() => setSheet(undefined)} />}
+      {typeof sheet === 'object' && <CashOutSheet market={sheet} onClose={() => setSheet(undefined)} />}
     </Screen>
   );
 }

@@ -1,6 +1,34 @@
-import type { Market } from '@greenbook/domain';
-import type { ReactElement } from 'react';
+import { canDutch, type Market } from '@greenbook/domain';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import { type ReactElement, useState } from 'react';
+import { useBook } from '../../state/use-book.ts';
+import { useBets } from '../../state/use-market.ts';
 import { Screen } from '../../ui/screen.tsx';
-export function DutchScreen(_: { market: Market }): ReactElement {
-  return <Screen title="Dutch">{null}</Screen>;
+import { Empty, Loading } from '../../ui/states.tsx';
+import { type Draft, DutchForm, EMPTY_DRAFT } from './dutch-form.tsx';
+import { DutchProgress } from './dutch-progress.tsx';
+import { resumableDutch, type SentDutch } from './sent-dutch.ts';
+
+export function DutchScreen({ market }: { market: Market }): ReactElement {
+  const allowed = useBook(market.marketId, (book) => book && canDutch({ market, book }));
+  const bets = useBets(market.marketId);
+  const [draft, setDraft] = useState<Draft>(EMPTY_DRAFT);
+  const [sent, setSent] = useState<SentDutch | undefined>(() => resumableDutch(bets));
+  const header = { title: 'Dutch / Book', subtitle: `${market.event.name} · ${market.name}`, testID: 'dutch-screen' };
+
+  if (sent) return <DutchProgress header={header} market={market} sent={sent} onSent={setSent} />;
+  if (allowed) return <DutchForm header={header} market={market} draft={draft} onDraft={setDraft} onSent={setSent} />;
+  return (
+    <Screen {...header}>
+      {allowed === undefined ? (
+        <Loading label="Waiting for prices" />
+      ) : (
+        <Empty
+          glyph={CircleOff}
+          title="This market cannot be dutched"
+          detail="Dutching needs an odds market with exactly one winner. Trade this one from its grid or ladder."
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,173 @@
-import type { ReactElement } from 'react';
+import {
+  type EventPosition,
+  type Market,
+  marketShape,
+  positionOf,
+  type Score,
+  type ScoreProfit,
+  scorelineGrid,
+  settledByScore,
+} from '@greenbook/domain';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import { type ReactElement, useMemo, useState } from 'react';
+import { partition, sumBy } from 'remeda';
+import { useCashOutQuotes } from '../../state/cash-out-quote.ts';
+import { useDesk } from '../../state/desk.ts';
+import { selectOpenPositionMarkets, selectPositionMarkets } from '../../state/positions.ts';
+import { useNavigator } from '../../state/routes.ts';
+import { type AppState, useAppSelector } from '../../state/store.ts';
+import { useBook } from '../../state/use-book.ts';
+import { useBets } from '../../state/use-market.ts';
+import { Button } from '../../ui/button.tsx';
+import { CashOutManySheet } from '../../ui/cash-out-many-sheet.tsx';
+import { Profit } from '../../ui/profit.tsx';
+import { Block, Heading, Row } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { Segmented } from '../../ui/segmented.tsx';
+import { Empty, Loading } from '../../ui/states.tsx';
+import { Text } from '../../ui/text.tsx';
+import { ScoreGrid } from './score-grid.tsx';
 
-export function ScorelineScreen(_: { eventId: string; eventName: string }): ReactElement {
-  return <Screen title="Scoreline">{null}</Screen>;
+const MAX_GOALS = 6;
+const BASES = [
+  { value: 'gross', label: 'Before commission' },
+  { value: 'net', label: 'After commission' },
+] as const;
+
+function useEventMarkets(select: (state: AppState) => Market[], eventId: string): Market[] {
+  const all = useAppSelector(select);
+  return useMemo(() => all.filter((market) => market.event.id === eventId), [all, eventId]);
+}
+
+/** Profit by score moves with the bets alone, so prices never recompute it. */
+function useGrids(markets: Market[]): { total: ScoreProfit[][]; each: ScoreProfit[][][] } {
+  const { feed, account } = useDesk();
+  const held = useAppSelector(({ trading }) => trading.trading);
+  return useMemo(() => {
+    const positions = markets.map((market) => ({
+      market,
+      book: feed.book(market.marketId),
+      orders: held[market.marketId]?.bets ?? [],
+    }));
+    const gridOf = (some: EventPosition[]): ScoreProfit[][] => scorelineGrid(some, MAX_GOALS, account.discountPercent);
+    return { total: gridOf(positions), each: positions.map((position) => gridOf([position])) };
+  }, [markets, held, feed, account]);
+}
+
+function OtherPosition({ market }: { market: Market }): ReactElement {
+  const { marketId } = market;
+  const { format } = useDesk();
+  const navigator = useNavigator();
+  const bets = useBets(marketId);
+  const range = useBook(marketId, (book) => {
+    const { worst, best } = positionOf(marketShape(market, book), bets);
+    return `${format.profit(worst)} to ${format.profit(best)}, before commission`;
+  });
+  return (
+    <Row
+      title={market.name}
+      detail={range}
+      testID={`score-other-${marketId}`}
+      onPress={() => navigator.navigate('Market', { marketId })}
+    />
+  );
+}
+
+function Scorelines({ markets }: { markets: Market[] }): ReactElement {
+  const navigator = useNavigator();
+  const [inGrid, others] = useMemo(() => partition(markets, settledByScore), [markets]);
+  const { total, each } = useGrids(inGrid);
+  const [score, setScore] = useState<Score>({ home: 0, away: 0 });
+  const [basis, setBasis] = useState<'gross' | 'net'>('gross');
+  const atScore = (grid: ScoreProfit[][] | undefined): number =>
+    grid?.[score.home]?.[score.away]?.[basis === 'net' ? 'profitAfterCommission' : 'profit'] ?? 0;
+  return (
+    <>
+      {inGrid.length > 0 && (
+        <>
+          <Block>
+            <Segmented label="Figures" options={BASES} value={basis} onChange={setBasis} testID="score-basis" />
+            <Text size="micro" color="muted">
+              Matched bets, by the score after 90 minutes with the home team first.
+            </Text>
+          </Block>
+          <ScoreGrid grid={total} net={basis === 'net'} chosen={score} onChoose={setScore} />
+          <Row title={`If it ends ${score.home}-${score.away}`} testID="score-chosen">
+            <Profit size="title" amount={atScore(total)} />
+          </Row>
+          <Heading>From each market</Heading>
+          {inGrid.map(({ marketId, name }, i) => (
+            <Row
+              key={marketId}
+              title={name}
+              testID={`score-market-${marketId}`}
+              onPress={() => navigator.navigate('Market', { marketId })}
+            >
+              <Profit amount={atScore(each[i])} />
+            </Row>
+          ))}
+        </>
+      )}
+      {others.length > 0 && <Heading>Not settled by the final score</Heading>}
+      {others.map((market) => (
+        <OtherPosition key={market.marketId} market={market} />
+      ))}
+    </>
+  );
+}
+
+function EventCashOut({
+  markets,
+  disabled,
+  onPress,
+}: {
+  markets: Market[];
+  disabled: boolean;
+  onPress(): void;
+}): ReactElement {
+  const { format } = useDesk();
+  const profit = useCashOutQuotes(markets, (quotes) => {
+    const plans = quotes.flatMap(({ plan, hold }) =>
+      plan && (hold === undefined || plan.status === 'flat') ? plan : [],
+    );
+    return plans.length === quotes.length ? sumBy(plans, (plan) => plan.profit) : undefined;
+  });
+  const figure = profit === undefined ? '' : ` ${format.profit(profit)}`;
+  return (
+    <Button
+      tone="primary"
+      label={`${disabled ? 'Locked in' : 'Cash out the event'}${figure}`}
+      testID="cash-out-event"
+      disabled={disabled}
+      onPress={onPress}
+    />
+  );
+}
+
+export function ScorelineScreen({ eventId, eventName }: { eventId: string; eventName: string }): ReactElement {
+  const markets = useEventMarkets(selectPositionMarkets, eventId);
+  const open = useEventMarkets(selectOpenPositionMarkets, eventId);
+  const recovering = useAppSelector(({ trading }) => trading.phase === 'recovering');
+  const [confirming, setConfirming] = useState(false);
+  const footer = markets.length > 0 && (
+    <EventCashOut markets={markets} disabled={open.length === 0} onPress={() => setConfirming(true)} />
+  );
+  return (
+    <Screen scroll title="Profit by final score" subtitle={eventName} testID="scoreline-screen" footer={footer}>
+      {markets.length > 0 ? (
+        <Scorelines markets={markets} />
+      ) : recovering ? (
+        <Loading label="Reading your positions" />
+      ) : (
+        <Empty
+          glyph={Grid3x3}
+          title="No matched bets on this match"
+          detail="Match odds, goals, both teams to score, correct score and handicap bets add up here, score by score."
+        />
+      )}
+      {confirming && (
+        <CashOutManySheet title="Cash out the event" markets={open} onClose={() => setConfirming(false)} />
+      )}
+    </Screen>
+  );
 }

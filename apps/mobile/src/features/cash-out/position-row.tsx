@@ -1,0 +1,166 @@
+import type { Market, Position } from '@greenbook/domain';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { memo, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { tick } from '../../platform/haptics';
+import { type CashOutQuote, useCashOutQuote } from '../../state/cash-out-quote.ts';
+import { cashOutCaveat } from '../../state/cash-out-words.ts';
+import { useDesk } from '../../state/desk.ts';
+import { outcomeLines } from '../../state/outcome-lines.ts';
+import { useNavigator } from '../../state/routes.ts';
+import { useAppSelector } from '../../state/store.ts';
+import { useBook } from '../../state/use-book.ts';
+import { IconButton } from '../../ui/button.tsx';
+import { Receipt } from '../../ui/cash-out-receipt.tsx';
+import { Figure } from '../../ui/figures.tsx';
+import { Profit } from '../../ui/profit.tsx';
+import { ProtectionTag } from '../../ui/protection-tag.tsx';
+import { Block } from '../../ui/rows.tsx';
+import { Stack } from '../../ui/stack.tsx';
+import { Tap } from '../../ui/tap.tsx';
+import { Text } from '../../ui/text.tsx';
+import { makeStyles, radius, space, useTheme } from '../../ui/theme.ts';
+
+const useStyles = makeStyles((colors) => ({
+  name: { flex: 1, justifyContent: 'center' },
+  button: {
+    minWidth: 104,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.s,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  gain: { backgroundColor: colors.accentSoft, borderColor: colors.accent },
+  loss: { backgroundColor: colors.lossSoft, borderColor: colors.loss },
+  still: { minHeight: 44, backgroundColor: colors.raised },
+  more: { marginRight: -space.s },
+}));
+
+/** Up to three outcomes fit in a row. More are summed up by their two ends, and the sheet has them all. */
+function Outcomes({ market, position }: { market: Market; position: Position }): ReactElement {
+  const lines = outcomeLines(market, position);
+  const ends = [
+    { label: 'Worst result', profits: [position.worst] },
+    { label: 'Best result', profits: [position.best] },
+  ];
+  return (
+    <Stack row gap="s" testID={`outcomes-${market.marketId}`}>
+      {(lines.length > 3 ? ends : lines).map(({ label, profits: [profit = 0] }) => (
+        <Figure key={label} caption={label}>
+          <Profit size="small" amount={profit} />
+        </Figure>
+      ))}
+    </Stack>
+  );
+}
+
+interface ButtonProps {
+  market: Market;
+  quote: CashOutQuote;
+  busy: boolean;
+  onPress(): void;
+}
+
+function QuoteButton({ market, quote: { plan, hold }, busy, onPress }: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const { format } = useDesk();
+  const { colors } = useTheme();
+  const why = plan?.status === 'flat' ? 'Locked in' : (hold ?? (plan?.status === 'none' ? 'Cannot close' : undefined));
+  if (busy || !plan || why !== undefined) {
+    return (
+      <Stack style={[styles.button, styles.still]} testID={`cash-out-held-${market.marketId}`}>
+        <Text size="micro" color="muted">
+          {busy ? 'Closing' : why}
+        </Text>
+        {busy ? (
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        ) : (
+          plan?.status === 'flat' && <Profit size="title" amount={plan.profit} />
+        )}
+      </Stack>
+    );
+  }
+  const label = plan.status === 'partial' ? `Cash out ${plan.closedPercent}%` : 'Cash out';
+  return (
+    <Tap
+      aria-label={`${label}, ${market.event.name}, ${market.name}, ${format.profit(plan.profit)} before commission`}
+      testID={`cash-out-${market.marketId}`}
+      style={[styles.button, plan.profit < 0 ? styles.loss : styles.gain]}
+      onPress={onPress}
+    >
+      <Text size="micro" strong>
+        {label}
+      </Text>
+      <Profit size="title" amount={plan.profit} />
+    </Tap>
+  );
+}
+
+interface Props {
+  market: Market;
+  onOpen(market: Market): void;
+}
+
+export const PositionRow = memo(function PositionRow({ market, onOpen }: Props): ReactElement {
+  const { marketId } = market;
+  const styles = useStyles();
+  const { engine, format } = useDesk();
+  const navigator = useNavigator();
+  const held = useAppSelector(({ trading }) => trading.trading[marketId]);
+  const inPlay = useBook(marketId, (book) => book?.inPlay ?? false);
+  const quote = useCashOutQuote(market);
+  const { plan, hold } = quote;
+  const caveat = plan && (hold === undefined || hold === 'View only') ? cashOutCaveat(market, plan, format) : undefined;
+  const quoted = plan && (plan.status === 'flat' || (hold === undefined && plan.status !== 'none'));
+
+  const cashOut = (): void => {
+    if (plan?.raisesWorstCase) return onOpen(market);
+    tick();
+    void engine.cashOut({ marketId });
+  };
+
+  return (
+    <Block testID={`position-${marketId}`}>
+      <Stack row gap="s">
+        <Tap
+          style={styles.name}
+          testID={`position-open-${marketId}`}
+          onPress={() => navigator.navigate('Market', { marketId })}
+        >
+          <Text strong numberOfLines={1}>
+            {market.event.name}
+          </Text>
+          <Text size="small" color="muted" numberOfLines={1}>
+            {market.name} · {inPlay ? 'In play' : format.time(market.startTime)}
+          </Text>
+        </Tap>
+        <QuoteButton market={market} quote={quote} busy={held?.cashingOut ?? false} onPress={cashOut} />
+        <IconButton
+          label={`Cash out a part of ${market.event.name}, ${market.name}`}
+          glyph={SlidersHorizontal}
+          color="muted"
+          testID={`cash-out-options-${marketId}`}
+          style={styles.more}
+          onPress={() => onOpen(market)}
+        />
+      </Stack>
+      {plan && <Outcomes market={market} position={plan.before} />}
+      <Stack row wrap gap="s">
+        {held && <ProtectionTag protection={held.protection} testID={`protection-${marketId}`} />}
+        <Text size="micro" color="muted" testID={`position-figures-${marketId}`}>
+          Worst case {format.profit(held?.worstCase ?? 0)}
+          {quoted &&
+            ` · ${plan.status === 'flat' ? 'Locked' : 'Cash-out'} ${format.profit(plan.profitAfterCommission)} after commission`}
+        </Text>
+      </Stack>
+      {caveat !== undefined && (
+        <Text size="small" color="warning" testID={`caveat-${marketId}`}>
+          {caveat}
+        </Text>
+      )}
+      {held?.receipt && <Receipt receipt={held.receipt} testID={`receipt-${marketId}`} />}
+    </Block>
+  );
+});

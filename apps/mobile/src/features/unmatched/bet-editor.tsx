@@ -1,0 +1,93 @@
+import { bestPrice, findRunner, liability, type Market, type Persistence, takes } from '@greenbook/domain';
+import type { Bet } from '@greenbook/engine';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { tick } from '../../platform/haptics';
+import { useDesk } from '../../state/desk.ts';
+import { useBook } from '../../state/use-book.ts';
+import { useReport } from '../../state/use-report.ts';
+import { Button } from '../../ui/button.tsx';
+import { Chip } from '../../ui/chip.tsx';
+import { PriceStepper } from '../../ui/price-stepper.tsx';
+import { type Option, Segmented } from '../../ui/segmented.tsx';
+import { Stack } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { space } from '../../ui/theme.ts';
+
+const styles = StyleSheet.create({ editor: { paddingHorizontal: space.l, paddingBottom: space.m }, half: { flex: 1 } });
+
+function persistenceOptions(market: Market, inPlay: boolean): Option<Persistence>[] {
+  const options: Option<Persistence>[] = [{ value: 'LAPSE', label: 'Lapse' }];
+  if (market.persistenceEnabled) options.push({ value: 'PERSIST', label: 'Keep in play' });
+  if (market.bspMarket && !inPlay) options.push({ value: 'MARKET_ON_CLOSE', label: 'Take SP' });
+  return options;
+}
+
+/** The price is stepped here and sent once, since every move loses the bet its place in the queue. */
+export function BetEditor({ bet, market, onDone }: { bet: Bet; market: Market; onDone(): void }): ReactElement {
+  const { engine, format } = useDesk();
+  const report = useReport();
+  const [{ price, valid }, setDraft] = useState({ price: bet.price, valid: true });
+  const { best, inPlay } = useBook(bet.marketId, (book, stale) => {
+    const runner = book?.status === 'OPEN' && !stale ? findRunner(book, bet) : undefined;
+    return { best: runner && bestPrice(runner, bet.side), inPlay: book?.inPlay ?? false };
+  });
+  const options = persistenceOptions(market, inPlay);
+  const atRisk = liability({ kind: market.kind, side: bet.side, price }, bet.sizeRemaining);
+
+  const move = (): void => {
+    tick();
+    onDone();
+    void engine.move(bet.id, price).then(report);
+  };
+
+  return (
+    <Stack gap="xs" style={styles.editor} testID="bet-editor">
+      <Stack row gap="s" align="flex-start">
+        <PriceStepper
+          hideLabel
+          label="New price"
+          testID="move-price"
+          style={styles.half}
+          market={market}
+          side={bet.side}
+          price={price}
+          onPrice={(next, isValid) => setDraft({ price: next, valid: isValid })}
+        />
+        <Button
+          grow
+          tone={bet.side}
+          label={`Move to ${format.price(price, market.kind)}`}
+          testID="move-send"
+          busy={bet.changing === 'move'}
+          disabled={!valid || price === bet.price}
+          onPress={move}
+        />
+      </Stack>
+      <Stack row gap="s">
+        <Text size="small" color="muted" style={styles.half} testID="move-note">
+          Liability {format.money(atRisk)}
+          {best !== undefined && takes(bet.side, price, best) && '. Takes what is on offer'}
+        </Text>
+        {best !== undefined && (
+          <Chip
+            label={`Best ${format.price(best, market.kind)}`}
+            testID="move-best"
+            onPress={() => setDraft({ price: best, valid: true })}
+          />
+        )}
+      </Stack>
+      {options.length > 1 && (
+        <Segmented
+          label="If it is still unmatched at the off"
+          options={options}
+          value={bet.persistence}
+          testID="unmatched-persistence"
+          onChange={(persistence) =>
+            persistence !== bet.persistence && void engine.setPersistence(bet.id, persistence).then(report)
+          }
+        />
+      )}
+    </Stack>
+  );
+}
