@@ -24,7 +24,7 @@ export interface ReplayPosition {
   canJump: boolean;
 }
 
-/** Where a market is named, the answer is about that one; otherwise about the next to go off. */
+/** Where an open market is named, the answer is about that one; otherwise about the next to go off. */
 export interface Replay extends MarketSource {
   setPaused(paused: boolean): void;
   setSpeed(speed: number): void;
@@ -37,8 +37,6 @@ export interface ReplayParts {
   /** They play side by side, each from its own starting point. At least one. */
   recordings: readonly Recording[];
   clock: Clock;
-  /** Goes before each market's id, to keep one playing of a file apart from the next. */
-  idPrefix?: string;
 }
 
 /** Ten minutes before the first off, unless the prices stop about then or sooner: then from the top. */
@@ -50,15 +48,15 @@ function reelOf({ tapes, timeline }: Recording): Reel {
 }
 
 /** Plays recordings as if they were happening now. */
-export function createReplay({ recordings, clock, idPrefix = '' }: ReplayParts): Replay {
+export function createReplay({ recordings, clock }: ReplayParts): Replay {
   const tracks = new Map<string, Track>();
   let length = 0;
   for (const recording of recordings) {
     const reel = reelOf(recording);
     length = Math.max(length, reel.timeline.length - reel.start);
     for (const tape of recording.tapes) {
-      const marketId = idPrefix + tape.market.marketId;
-      if (!tracks.has(marketId)) tracks.set(marketId, new Track(marketId, tape, reel));
+      const { marketId } = tape.market;
+      if (!tracks.has(marketId)) tracks.set(marketId, new Track(tape, reel));
     }
   }
 
@@ -108,7 +106,7 @@ export function createReplay({ recordings, clock, idPrefix = '' }: ReplayParts):
 
   function subject(marketId: string | undefined, played: number): Track {
     const named = tracks.get(marketId ?? '');
-    if (named) return named;
+    if (named && !named.isClosed(played)) return named;
     const all = [...tracks.values()];
     const open = all.filter((track) => !track.isClosed(played));
     const toCome = open.filter((track) => track.msToOff(played) > 0);

@@ -25,8 +25,8 @@ export class Track {
   private reader: TapeReader | undefined;
   private revision = 0;
 
-  constructor(marketId: string, tape: Tape, reel: Reel) {
-    this.marketId = marketId;
+  constructor(tape: Tape, reel: Reel) {
+    this.marketId = tape.market.marketId;
     this.tape = tape;
     this.reel = reel;
   }
@@ -51,7 +51,7 @@ export class Track {
   }
 
   market(moment: Moment): Market {
-    return { ...this.tape.market, marketId: this.marketId, startTime: this.startTime(moment) };
+    return { ...this.tape.market, startTime: this.startTime(moment) };
   }
 
   listing(moment: Moment): Listing {
@@ -114,7 +114,6 @@ export class Track {
       }
     }
     this.book = Object.assign(this.book ?? emptyMarketBook(this.marketId), market.book, {
-      marketId: this.marketId,
       status: this.status(reader, moment.played),
       startTime: this.startTime(moment),
       totalMatched: matchedIn(market),

@@ -1,0 +1,15 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { PickedFile } from './picked-file.ts';
+
+export async function pickFile(): Promise<PickedFile | undefined> {
+  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+  if (!asset?.file) return undefined;
+  const { file, uri } = asset;
+  let offset = 0;
+  return {
+    name: file.name,
+    size: file.size,
+    read: async (length) => new Uint8Array(await file.slice(offset, (offset += length)).arrayBuffer()),
+    close: () => URL.revokeObjectURL(uri),
+  };
+}
