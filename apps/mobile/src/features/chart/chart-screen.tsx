@@ -1,6 +1,136 @@
-import type { Market, RunnerId } from '@greenbook/domain';
-import type { ReactElement } from 'react';
+import { type Market, type MarketBook, type RunnerId, type RunnerKey, runnerKey } from '@greenbook/domain';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, type ScrollViewInstance, StyleSheet } from 'react-native';
+import { firstBy } from 'remeda';
+import { useDesk } from '../../state/desk.ts';
+import { runnerName } from '../../state/runner-name.ts';
+import { useBook } from '../../state/use-book.ts';
+import { useNow } from '../../state/use-now.ts';
+import { useOnScreen } from '../../state/use-on-screen.ts';
+import { Chip } from '../../ui/chip.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
-export function ChartScreen(_: { market: Market; runner: RunnerId | undefined }): ReactElement {
-  return <Screen title="Chart">{null}</Screen>;
+import { Segmented } from '../../ui/segmented.tsx';
+import { Stack } from '../../ui/stack.tsx';
+import { Empty, Loading } from '../../ui/states.tsx';
+import { space, useTheme } from '../../ui/theme.ts';
+import { PinButton } from './pin-button.tsx';
+import { PriceChart } from './price-chart.tsx';
+import type { RunnerHistory } from './price-history.ts';
+import type { ChartRange } from './series.ts';
+import { useCharting } from './use-charting.ts';
+import { VolumeChart } from './volume-chart.tsx';
+
+const RANGES = [
+  { value: '1h', label: '1 h' },
+  { value: '6h', label: '6 h' },
+  { value: 'all', label: 'All' },
+] as const;
+
+const styles = StyleSheet.create({ runners: { gap: space.s } });
+
+function mostTraded(market: Market, book: MarketBook | undefined): RunnerKey {
+  const [first] = market.runners;
+  return (
+    firstBy(book?.runners ?? [], [(runner) => runner.totalMatched, 'desc'])?.key ?? (first ? runnerKey(first) : '')
+  );
+}
+
+function useRunnerHistory(marketId: string, runner: RunnerKey): RunnerHistory | undefined {
+  const { history } = useCharting();
+  const onScreen = useOnScreen();
+  const [latest, setLatest] = useState<{ runner: RunnerKey; history: RunnerHistory }>();
+  useEffect(
+    () => (onScreen ? history.follow(marketId, runner, (each) => setLatest({ runner, history: each })) : undefined),
+    [history, marketId, runner, onScreen],
+  );
+  return latest?.runner === runner ? latest.history : undefined;
+}
+
+function History({ market, runner, range }: { market: Market; runner: RunnerKey; range: ChartRange }): ReactElement {
+  const history = useRunnerHistory(market.marketId, runner);
+  const closed = useBook(market.marketId, (book) => book?.status === 'CLOSED');
+  // A running record moves the chart on by itself. This keeps it moving through a gap.
+  const now = useNow(5000);
+  if (!history) return <Loading label="Reading the price record" />;
+  const recordEnd = history.stretches.at(-1)?.to ?? now;
+  return (
+    <>
+      {history.faulty && (
+        <Notice tone="warning" message="This device's storage failed, so part of the record may be missing." />
+      )}
+      {history.stretches.some(({ prices }) => prices[runner]?.length) ? (
+        <PriceChart
+          market={market}
+          runner={runner}
+          history={history}
+          range={range}
+          end={closed ? recordEnd : Math.max(now, recordEnd)}
+        />
+      ) : (
+        <Empty
+          glyph={ChartLine}
+          title="No trades recorded"
+          detail={
+            closed
+              ? 'This market has closed.'
+              : 'The line starts with the first trade. Pin the market to keep recording.'
+          }
+        />
+      )}
+    </>
+  );
+}
+
+export function ChartScreen({ market, runner }: { market: Market; runner: RunnerId | undefined }): ReactElement {
+  const { feed } = useDesk();
+  const { colors } = useTheme();
+  const [opening] = useState(() => (runner ? runnerKey(runner) : mostTraded(market, feed.book(market.marketId))));
+  const [chosen, setChosen] = useState(opening);
+  const [range, setRange] = useState<ChartRange>('all');
+  const chips = useRef<ScrollViewInstance>(null);
+  return (
+    <Screen
+      title={market.event.name}
+      subtitle={market.name}
+      testID="chart"
+      actions={<PinButton marketId={market.marketId} />}
+      footer={
+        <Stack gap="xs">
+          <ScrollView
+            ref={chips}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.runners}
+          >
+            {market.runners.map((each) => {
+              const key = runnerKey(each);
+              return (
+                <Chip
+                  key={key}
+                  label={runnerName(market, each)}
+                  selected={key === chosen}
+                  testID={`chart-runner-${key}`}
+                  onPress={() => setChosen(key)}
+                  onLayout={
+                    key === opening
+                      ? ({ nativeEvent }) =>
+                          chips.current?.scrollTo({ x: nativeEvent.layout.x - 2 * space.xl, animated: false })
+                      : undefined
+                  }
+                />
+              );
+            })}
+          </ScrollView>
+          <Segmented label="Time range" options={RANGES} value={range} onChange={setRange} testID="chart-range" />
+        </Stack>
+      }
+    >
+      <Stack grow style={{ backgroundColor: colors.surface }}>
+        <History market={market} runner={chosen} range={range} />
+        <VolumeChart market={market} runner={chosen} />
+      </Stack>
+    </Screen>
+  );
 }

@@ -1,0 +1,93 @@
+import type { Engine, Journal, PriceFeed, Unsubscribe } from '@greenbook/engine';
+
+export const MAX_PINS = 20;
+const VERSION = 1;
+
+interface Parts {
+  engine: Pick<Engine, 'watch' | 'loadMarket'>;
+  feed: Pick<PriceFeed, 'book' | 'subscribe'>;
+  journal: Journal;
+  now(): number;
+}
+
+/** Markets that stay watched, and so recorded, with their screens closed. A pin goes when its market closes. */
+export class Pins {
+  private readonly parts: Parts;
+  /** Oldest first. */
+  private readonly watches = new Map<string, Unsubscribe>();
+  private readonly listeners = new Set<() => void>();
+
+  constructor(parts: Parts) {
+    this.parts = parts;
+  }
+
+  start(): Unsubscribe {
+    const { feed, journal } = this.parts;
+    let stopped = false;
+    const unsubscribe = feed.subscribe((marketId) => {
+      if (this.has(marketId) && feed.book(marketId)?.status === 'CLOSED') this.forget(marketId);
+    });
+    // Pins that cannot be read show as unpinned, and can be made again.
+    void journal
+      .load()
+      .then((saved) => stopped || this.restore(saved))
+      .catch(() => undefined);
+    return () => {
+      stopped = true;
+      unsubscribe();
+      for (const unwatch of this.watches.values()) unwatch();
+      this.watches.clear();
+    };
+  }
+
+  has(marketId: string): boolean {
+    return this.watches.has(marketId);
+  }
+
+  subscribe = (listener: () => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Past the limit the oldest pin gives way. Resolves with whether one did. */
+  async pin(marketId: string): Promise<boolean> {
+    const [oldest] = this.watches.size >= MAX_PINS ? this.watches.keys() : [];
+    if (oldest !== undefined) this.forget(oldest);
+    this.watch(marketId);
+    await this.parts.journal.write([[marketId, JSON.stringify({ version: VERSION, at: this.parts.now() })]]);
+    return oldest !== undefined;
+  }
+
+  unpin(marketId: string): Promise<void> {
+    const unwatch = this.watches.get(marketId);
+    this.watches.delete(marketId);
+    unwatch?.();
+    for (const listener of this.listeners) listener();
+    return this.parts.journal.write([[marketId, null]]);
+  }
+
+  /** If the write fails, the next start finds the market closed and tries again. */
+  private forget(marketId: string): void {
+    this.unpin(marketId).catch(() => undefined);
+  }
+
+  private watch(marketId: string): void {
+    if (!this.has(marketId)) this.watches.set(marketId, this.parts.engine.watch(marketId, 'background'));
+    for (const listener of this.listeners) listener();
+  }
+
+  private restore(saved: Map<string, string>): void {
+    const pins = [...saved]
+      .map(([marketId, json]) => ({ marketId, ...(JSON.parse(json) as { version: number; at: number }) }))
+      .filter(({ version }) => version === VERSION)
+      .sort((a, b) => a.at - b.at);
+    for (const { marketId } of pins) {
+      this.watch(marketId);
+      // With no signal there is no answer, and the pin stays.
+      void this.parts.engine.loadMarket(marketId).then(
+        (market) => market ?? this.forget(marketId),
+        () => undefined,
+      );
+    }
+  }
+}

@@ -1,0 +1,63 @@
+import { Canvas, Path, Skia } from '@shopify/react-native-skia';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { type GraphPoint, LineGraph } from 'react-native-graph';
+import { useTheme } from '../../ui/theme.ts';
+import type { PriceAxis } from './axes.ts';
+import type { Size } from './scrub-area.tsx';
+import type { Column } from './series.ts';
+
+/** The graph draws a point every two pixels, and silently drops any that falls elsewhere. */
+export const COLUMN_WIDTH = 2;
+/** The graph also pads itself by this much. */
+const THICKNESS = 2;
+
+/** The graph's own x axis is in tenths of a pixel, which puts each column exactly where it will be drawn. */
+function pointsOf(columns: (Column | undefined)[], axis: PriceAxis): GraphPoint[] {
+  const points: GraphPoint[] = [];
+  let standing: Column | undefined;
+  columns.forEach((column, index) => {
+    // The line cannot be broken, so it runs on level through a gap, under the gap's cover.
+    standing = column ?? standing;
+    if (standing) points.push({ date: new Date(index * COLUMN_WIDTH * 10 + 5), value: axis.heightOf(standing.price) });
+  });
+  return points;
+}
+
+interface Props extends Size {
+  columns: (Column | undefined)[];
+  axis: PriceAxis;
+}
+
+/** The line, over a band that reaches each column's highest and lowest price. */
+export const PriceLine = memo(function PriceLine({ columns, axis, width, height }: Props): ReactElement {
+  const { colors } = useTheme();
+  const band = Skia.PathBuilder.Make();
+  columns.forEach((column, index) => {
+    if (!column || column.low === column.high) return;
+    const top = height * (1 - axis.heightOf(column.high));
+    const bottom = height * (1 - axis.heightOf(column.low));
+    band.addRect({ x: index * COLUMN_WIDTH - 1, y: top, width: COLUMN_WIDTH, height: bottom - top });
+  });
+  return (
+    <>
+      <Canvas style={StyleSheet.absoluteFill}>
+        <Path path={band.build()} color={colors.outline} opacity={0.45} />
+      </Canvas>
+      <LineGraph
+        animated={false}
+        points={pointsOf(columns, axis)}
+        range={{ x: { min: new Date(0), max: new Date(width * 10) }, y: { min: 0, max: 1 } }}
+        color={colors.text}
+        lineThickness={THICKNESS}
+        style={{
+          position: 'absolute',
+          left: -THICKNESS,
+          top: -THICKNESS,
+          width: width + 2 * THICKNESS,
+          height: height + 2 * THICKNESS,
+        }}
+      />
+    </>
+  );
+});

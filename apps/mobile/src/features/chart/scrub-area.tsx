@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 'react-native';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export const UNMEASURED: Size = { width: 0, height: 0 };
+
+interface Props {
+  /** What the picture shows, for a screen reader. */
+  label: string;
+  testID: string;
+  style: ViewStyle;
+  /** How far across the finger is, from 0 to 1; undefined once it lifts. */
+  onScrub(share: number | undefined): void;
+  size: Size;
+  onSize(size: Size): void;
+  children: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  picture: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, pointerEvents: 'none' },
+});
+
+/** A measured drawing that follows a finger. */
+export function ScrubArea({ label, testID, style, onScrub, size, onSize, children }: Props): ReactElement {
+  const follow = ({ nativeEvent }: GestureResponderEvent): void =>
+    onScrub(Math.max(0, Math.min(1, nativeEvent.locationX / size.width)));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      testID={testID}
+      style={style}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A covered screen measures nothing on the web.
+        if (layout.width > 0) onSize({ width: Math.floor(layout.width), height: Math.floor(layout.height) });
+      }}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={follow}
+      onResponderMove={follow}
+      onResponderRelease={() => onScrub(undefined)}
+      onResponderTerminate={() => onScrub(undefined)}
+    >
+      <View style={styles.picture}>{size.width > 0 && children}</View>
+    </View>
+  );
+}
