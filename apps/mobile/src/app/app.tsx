@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { type Fault, faultOf } from '../state/fault.ts';
 import { ServicesContext } from '../state/services.ts';
+import { Stack } from '../ui/stack.tsx';
 import { Failed } from '../ui/states.tsx';
 import { ThemeContext, themes } from '../ui/theme.ts';
 import { boot, type RunningApp } from './boot.ts';
@@ -13,7 +14,19 @@ import { Shell } from './shell.tsx';
 // Android can drop the screen and make a new one while the app runs on. Both must share one engine.
 let running: Promise<RunningApp> | undefined;
 
-const styles = StyleSheet.create({ root: { flex: 1 } });
+export function AppView({ app }: { app: RunningApp }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Provider store={app.store}>
+          <ServicesContext value={app}>
+            <Shell session={app.session} />
+          </ServicesContext>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
 
 export function App(): ReactElement {
   const theme = themes[useColorScheme() === 'light' ? 'light' : 'dark'];
@@ -29,22 +42,12 @@ export function App(): ReactElement {
     });
   }, [fault]);
 
+  if (app) return <AppView app={app} />;
   return (
-    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.ground }]}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {fault && (
-          <ThemeContext value={theme}>
-            <Failed title="Greenbook could not start" fault={fault} onRetry={() => setFault(undefined)} />
-          </ThemeContext>
-        )}
-        {app && (
-          <Provider store={app.store}>
-            <ServicesContext value={app}>
-              <Shell session={app.session} />
-            </ServicesContext>
-          </Provider>
-        )}
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ThemeContext value={theme}>
+      <Stack grow style={{ backgroundColor: theme.colors.ground }}>
+        {fault && <Failed title="Greenbook could not start" fault={fault} onRetry={() => setFault(undefined)} />}
+      </Stack>
+    </ThemeContext>
   );
 }

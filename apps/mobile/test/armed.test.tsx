@@ -1,0 +1,99 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { keychain } from 'expo-secure-store';
+import { dump } from 'expo-sqlite';
+import { Platform, TurboModuleRegistry } from 'react-native';
+import notifee from 'react-native-notify-kit';
+import { back, signIn, startPhone, tap } from './phone.tsx';
+
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+// A screen that can be made to crash.
+jest.mock('../src/features/recent/recent-screen.tsx', () => ({
+  RecentScreen() {
+    throw new Error('A planted crash');
+  },
+}));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  const findModule = TurboModuleRegistry.get;
+  jest
+    .spyOn(TurboModuleRegistry, 'get')
+    .mockImplementation((name) => (name === 'NotifeeApiModule' ? {} : findModule(name)));
+});
+afterEach(() => jest.restoreAllMocks());
+
+const shown = () => notifee.displayNotification.mock.calls.map(([notice]) => notice);
+
+/** Backs 10 at 3.0 with a stop 3 ticks away. */
+async function armed(settings) {
+  const phone = await startPhone(settings);
+  const market = phone.markets.add({ offers: [{ back: [[300, 10_000]], lay: [[305, 10_000]] }] });
+  await phone.launch();
+  await signIn(settings?.password);
+  await back(market, '10', 3);
+  await waitFor(() => expect(screen.getByTestId('market-protection')).toHaveTextContent(/Guarded/));
+  return { ...phone, market, store: phone.app.store };
+}
+
+test('an armed stop keeps the app running where it can, says so where it cannot, and is summed up on return', async () => {
+  const { exchange, market, setAppState } = await armed();
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  expect(notifee.requestPermission).toHaveBeenCalled();
+  const android = Platform.OS === 'android';
+  expect(shown().some((notice) => notice.android.asForegroundService)).toBe(android);
+
+  await setAppState('background');
+  await act(async () => market.setPrices(0, 320, 325));
+  await waitFor(() => expect(exchange.bets().map(({ side }) => side)).toEqual(['BACK', 'LAY']));
+  await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalled());
+  expect(notifee.stopForegroundService).toHaveBeenCalledTimes(android ? 1 : 0);
+
+  const titles = shown().map(({ title }) => title);
+  expect(titles.includes('Your stops are not running')).toBe(!android);
+  expect(titles.filter((title) => /stop.*fired/i.test(title))).toHaveLength(1);
+  expect(JSON.stringify(shown())).not.toMatch(/£|\d\.\d\d/);
+
+  await setAppState('active');
+  await waitFor(() => expect(screen.getByTestId('toast')).toHaveTextContent(/While you were away: 1 stop fired/));
+});
+
+test('a screen that crashes shows a way out, and the stop still fires', async () => {
+  const { exchange, market } = await armed();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await tap('back');
+  await tap('tab-recent');
+  await screen.findByTestId('crashed');
+
+  await act(async () => market.setPrices(0, 320, 325));
+  await waitFor(() => expect(exchange.bets().map(({ side }) => side)).toEqual(['BACK', 'LAY']));
+  await tap('tab-markets');
+  await screen.findByTestId(`market-row-${market.marketId}`);
+});
+
+test('the password and the token reach no state, journal, log or backend', async () => {
+  process.env.EXPO_PUBLIC_BACKEND_URL = 'https://backend.test';
+  const logs = ['log', 'info', 'warn', 'error', 'debug'].map((level) => jest.spyOn(console, level));
+  const password = 'marker-password-7f3a';
+  const { exchange, traffic, store } = await armed({ password });
+  await tap('back');
+  await tap('tab-scores');
+  const toBackend = () => traffic.filter(({ url }) => url.startsWith('https://backend.test'));
+  await waitFor(() => expect(toBackend()).not.toEqual([]));
+  delete process.env.EXPO_PUBLIC_BACKEND_URL;
+
+  const [token] = exchange.tokens();
+  expect(dump()).toContain(exchange.bets()[0].betId);
+  const places = {
+    state: JSON.stringify(store.getState()),
+    storage: dump(),
+    logs: JSON.stringify(logs.map(({ mock }) => mock.calls)),
+    notifications: JSON.stringify(shown()),
+    elsewhere: JSON.stringify(traffic.filter(({ url }) => !new URL(url).hostname.endsWith('.betfair.com'))),
+  };
+  expect(
+    Object.keys(places).filter((place) => [password, token].some((secret) => places[place].includes(secret))),
+  ).toEqual([]);
+  expect([...keychain.values()].join()).toContain(token);
+  expect([...keychain.values()].join()).not.toContain(password);
+});

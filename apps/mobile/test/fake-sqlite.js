@@ -1,0 +1,34 @@
+// expo-sqlite's calls over Node's own SQLite, so that the app's SQL really runs.
+const { DatabaseSync } = require('node:sqlite');
+
+/** By file name. They outlive a relaunch. */
+const databases = new Map();
+
+async function openDatabaseAsync(name) {
+  if (!databases.has(name)) databases.set(name, new DatabaseSync(':memory:'));
+  const database = databases.get(name);
+  return {
+    execAsync: async (sql) => database.exec(sql),
+    runAsync: async (sql, ...params) => database.prepare(sql).run(...params.flat()),
+    getFirstAsync: async (sql, ...params) => database.prepare(sql).get(...params.flat()) ?? null,
+    getAllAsync: async (sql, ...params) => database.prepare(sql).all(...params.flat()),
+    async prepareAsync(sql) {
+      const statement = database.prepare(sql);
+      return { executeAsync: async (...params) => statement.run(...params.flat()) };
+    },
+  };
+}
+
+/** Every row of every database, as text. */
+function dump() {
+  return JSON.stringify(
+    [...databases.values()].map((database) =>
+      database
+        .prepare("SELECT name FROM sqlite_schema WHERE type = 'table'")
+        .all()
+        .map(({ name }) => database.prepare(`SELECT * FROM "${name}"`).all()),
+    ),
+  );
+}
+
+module.exports = { openDatabaseAsync, databases, dump };

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { after, before, test } from 'node:test';
+
+const root = join(import.meta.dirname, '../../..');
+mkdirSync(join(root, '.cache'), { recursive: true });
+// Prebuild rewrites package.json, so it gets a copy, placed where it still finds node_modules.
+const copy = mkdtempSync(join(root, '.cache/prebuild-'));
+const app = join(copy, 'apps/mobile');
+const read = (path) => readFileSync(join(app, path), 'utf8');
+
+function expo(args, env = {}) {
+  return spawnSync(process.execPath, [join(root, 'node_modules/expo/bin/cli'), ...args], {
+    cwd: app,
+    encoding: 'utf8',
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_GIT_STATUS: '1',
+      APP_VARIANT: '',
+      ...env,
+    },
+  });
+}
+
+before(() => {
+  cpSync(join(root, 'package.json'), join(copy, 'package.json'));
+  for (const path of ['package.json', 'app.config.js', 'assets', 'plugins']) {
+    cpSync(join(root, 'apps/mobile', path), join(app, path), { recursive: true });
+  }
+  const { status, stderr } = expo(['prebuild', '--no-install']);
+  assert.equal(status, 0, stderr);
+});
+after(() => rmSync(copy, { recursive: true }));
+
+const manifest = () => read('android/app/src/main/AndroidManifest.xml');
+
+test('Android has the foreground service, its permissions and its icon', () => {
+  assert.match(manifest(), /<service[^>]*app\.notifee\.core\.ForegroundService[^>]*foregroundServiceType="specialUse"/);
+  assert.match(manifest(), /PROPERTY_SPECIAL_USE_FGS_SUBTYPE/);
+  for (const name of ['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_SPECIAL_USE', 'POST_NOTIFICATIONS']) {
+    assert.ok(manifest().includes(`<uses-permission android:name="android.permission.${name}"/>`), name);
+  }
+  assert.ok(existsSync(join(app, 'android/app/src/main/res/drawable-xhdpi/notification_icon.png')));
+});
+
+test('a release build allows no clear-text traffic', () => {
+  assert.match(manifest(), /android:usesCleartextTraffic="false"/);
+  assert.match(read('ios/Greenbook/Info.plist'), /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  assert.match(read('ios/Greenbook/Info.plist'), /NSAllowsLocalNetworking<\/key>\s*<false\/>/);
+});
+
+test('a release build refuses a backend on plain HTTP', () => {
+  const { status, stderr } = expo(['config'], { EXPO_PUBLIC_BACKEND_URL: 'http://127.0.0.1:8401' });
+  assert.notEqual(status, 0);
+  assert.match(stderr, /must start with https/);
+});
+
+test('secrets and the journal stay out of backups', () => {
+  assert.match(manifest(), /android:allowBackup="false"/);
+  // Android 12 copies to a new phone whatever these rules include, even with backups off.
+  const [, rulesName] = manifest().match(/android:dataExtractionRules="@xml\/(\w+)"/);
+  const rules = readFileSync(
+    join(root, `node_modules/expo-secure-store/android/src/main/res/xml/${rulesName}.xml`),
+    'utf8',
+  );
+  const [transfer] = rules.match(/<device-transfer>.*<\/device-transfer>/s);
+  assert.deepEqual(transfer.match(/<include domain="\w+"/g), ['<include domain="sharedpref"']);
+  assert.match(transfer, /<exclude domain="sharedpref" path="SecureStore/);
+  assert.match(read('ios/Greenbook/AppDelegate.swift'), /didFinishLaunching.*"SQLite".*isExcludedFromBackup = true/s);
+});
