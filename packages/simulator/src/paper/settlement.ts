@@ -77,6 +77,7 @@ export function settle(market: Market, bets: Bet[], result: Result, account: Acc
   const summary: SettledMarket = {
     marketId: market.marketId,
     marketName: market.name,
+    kind: market.kind,
     eventName: market.event.name,
     sportId: market.sportId,
     sportName: market.sportName,

@@ -1,5 +1,23 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useAppDispatch } from '../../state/store.ts';
+import { toastShown } from '../../state/toasts.ts';
+import { LineResultSheet } from './line-result-sheet.tsx';
+import { useAwaitingResult, usePaper } from './use-paper.ts';
 
+const UNSAVED =
+  'Practice bets cannot be saved on this device. Free some storage, or they will be lost when the app closes.';
+
+/** Brings up what practice needs from the trader: a line market's runs, asked for once, and room to save. */
 export function LineResultPrompt(): ReactElement | null {
-  return null;
+  const dispatch = useAppDispatch();
+  const unsaved = usePaper((paper) => paper.unsaved());
+  useEffect(() => {
+    if (unsaved) dispatch(toastShown({ message: UNSAVED, tone: 'bad', urgent: true }));
+  }, [dispatch, unsaved]);
+
+  const [putOff, setPutOff] = useState<string[]>([]);
+  const awaiting = useAwaitingResult().map((market) => ({ market, id: market.marketId }));
+  const next = awaiting.find(({ id }) => !putOff.includes(id));
+  if (!next) return null;
+  return <LineResultSheet key={next.id} market={next.market} onClose={() => setPutOff(awaiting.map(({ id }) => id))} />;
 }

@@ -1,5 +1,134 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useDesk } from '../../state/desk.ts';
+import { useServices } from '../../state/services.ts';
+import { useAppSelector } from '../../state/store.ts';
+import { Button } from '../../ui/button.tsx';
+import { useLeaveGuard } from '../../ui/leave-guard.tsx';
+import { Row, SwitchRow } from '../../ui/rows.tsx';
+import { ConfirmSheet } from '../../ui/sheet.tsx';
+import { LineResultSheet } from './line-result-sheet.tsx';
+import { PracticeKeySheet } from './practice-key-sheet.tsx';
+import { useAwaitingResult, usePaper } from './use-paper.ts';
 
-export function PracticeSettings(): ReactElement | null {
-  return null;
+const ON_PRICES = { generated: 'simulated markets', exchange: 'real prices', replay: 'this replay' };
+
+function ModeSwitch(): ReactElement {
+  const { mode, prices } = useDesk();
+  const { session } = useServices();
+  const signedIn = useAppSelector((state) => state.session.signedIn);
+  const { guard, question } = useLeaveGuard();
+  const [goingLive, setGoingLive] = useState(false);
+  const goLive = (): void => void session.setPracticeMode(false);
+
+  function change(on: boolean): void {
+    if (on) guard('Practise', () => session.setPracticeMode(true));
+    else if (signedIn) setGoingLive(true);
+    else goLive();
+  }
+
+  return (
+    <>
+      <SwitchRow
+        title="Practice mode"
+        detail={
+          mode === 'practice' ? `Play money on ${ON_PRICES[prices]}. No bet reaches Betfair.` : 'Trade with play money.'
+        }
+        value={mode === 'practice'}
+        onChange={change}
+        testID="practice-mode"
+      />
+      {question}
+      {goingLive && (
+        <ConfirmSheet
+          title="Trade with real money?"
+          message="Bets will go to your Betfair account. Your practice bets are kept apart, for when you come back."
+          confirmLabel="Go live"
+          onConfirm={goLive}
+          onClose={() => setGoingLive(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function Balance(): ReactElement | null {
+  const { format, prices } = useDesk();
+  const { session } = useServices();
+  const balance = usePaper((paper) => paper.balance());
+  const [asking, setAsking] = useState(false);
+  if (balance === undefined) return null;
+  return (
+    <>
+      <Row
+        title="Practice balance"
+        detail={`${format.money(balance)} with open bets not counted`}
+        testID="practice-balance"
+      >
+        <Button
+          label="Reset"
+          aria-label="Reset the practice balance"
+          testID="practice-reset"
+          onPress={() => setAsking(true)}
+        />
+      </Row>
+      {asking && (
+        <ConfirmSheet
+          title="Reset practice?"
+          message={`Your practice bets, stops and history on ${ON_PRICES[prices]} are deleted, and the balance starts again. This cannot be undone.`}
+          confirmLabel="Reset"
+          onConfirm={() => void session.resetPractice()}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function DelayedKey(): ReactElement | null {
+  const signedIn = useAppSelector((state) => state.session.signedIn);
+  const hasKey = useAppSelector(({ device }) => device.practiceKey !== '');
+  const [editing, setEditing] = useState(false);
+  if (!signedIn) return null;
+  return (
+    <>
+      <Row
+        title="Practice prices"
+        detail={hasKey ? 'Real, through your delayed key' : 'Simulated. Add your delayed key for real prices.'}
+        testID="practice-key-row"
+        onPress={() => setEditing(true)}
+      />
+      {editing && <PracticeKeySheet onClose={() => setEditing(false)} />}
+    </>
+  );
+}
+
+function LineResults(): ReactElement {
+  const awaiting = useAwaitingResult();
+  const [chosenId, setChosenId] = useState<string>();
+  const chosen = awaiting.find(({ marketId }) => marketId === chosenId);
+  return (
+    <>
+      {awaiting.map(({ marketId, name, event }) => (
+        <Row
+          key={marketId}
+          title="Enter the runs to settle"
+          detail={`${event.name}, ${name}`}
+          testID={`line-result-${marketId}`}
+          onPress={() => setChosenId(marketId)}
+        />
+      ))}
+      {chosen && <LineResultSheet market={chosen} onClose={() => setChosenId(undefined)} />}
+    </>
+  );
+}
+
+export function PracticeSettings(): ReactElement {
+  return (
+    <>
+      <ModeSwitch />
+      <Balance />
+      <DelayedKey />
+      <LineResults />
+    </>
+  );
 }

@@ -1,0 +1,96 @@
+import type { SettledMarket } from '@greenbook/domain';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useDesk } from '../../state/desk.ts';
+import { useNow } from '../../state/use-now.ts';
+import { Block } from '../../ui/rows.tsx';
+import { Segmented } from '../../ui/segmented.tsx';
+import { betCount, countsOf, HistorySummary } from './history-summary.tsx';
+import { MarketBetsSheet } from './market-bets-sheet.tsx';
+import { ResultRow } from './result-row.tsx';
+import { byDay, bySport, type Group, netOf } from './results.ts';
+import type { Narrowing } from './use-history.ts';
+
+const MINUTE_MS = 60_000;
+
+export type Breakdown = 'day' | 'sport' | 'market';
+
+const BREAKDOWNS = [
+  { value: 'day', label: 'Days' },
+  { value: 'sport', label: 'Sports' },
+  { value: 'market', label: 'Markets' },
+] as const;
+
+interface Props {
+  results: SettledMarket[];
+  breakdown: Breakdown;
+  onBreakdown(breakdown: Breakdown): void;
+  onNarrow(narrowing: Narrowing): void;
+  onRefresh(): void;
+}
+
+export function HistoryList({ results, breakdown, onBreakdown, onNarrow, onRefresh }: Props): ReactElement {
+  const { format } = useDesk();
+  const now = useNow(MINUTE_MS);
+  const [opened, setOpened] = useState<SettledMarket>();
+  const rows = useMemo<(Group | SettledMarket)[]>(
+    () => (breakdown === 'market' ? results : breakdown === 'day' ? byDay(results) : bySport(results)),
+    [breakdown, results],
+  );
+
+  function marketRow(result: SettledMarket): ReactElement {
+    return (
+      <ResultRow
+        title={result.eventName}
+        detail={`${result.marketName} · ${betCount(result.betCount, format)} · ${format.when(result.settledAt, now)}`}
+        net={netOf(result)}
+        testID={`history-market-${result.marketId}`}
+        onPress={() => setOpened(result)}
+      />
+    );
+  }
+
+  function groupRow(group: Group): ReactElement {
+    const {
+      id,
+      results: [newest],
+    } = group;
+    const name = breakdown === 'day' ? format.date(Number(id)) : (newest?.sportName ?? id);
+    return (
+      <ResultRow
+        title={name}
+        detail={countsOf(group, format)}
+        net={group.net}
+        testID={`history-${breakdown}-${id}`}
+        onPress={() => onNarrow(breakdown === 'day' ? { day: Number(id) } : { sport: { id, name } })}
+      />
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={rows}
+        extraData={now}
+        keyExtractor={(row) => ('id' in row ? row.id : row.marketId)}
+        renderItem={({ item }) => ('id' in item ? groupRow(item) : marketRow(item))}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={false}
+        onRefresh={onRefresh}
+        ListHeaderComponent={
+          <Block>
+            <HistorySummary results={results} />
+            <Segmented
+              label="Results by"
+              options={BREAKDOWNS}
+              value={breakdown}
+              onChange={onBreakdown}
+              testID="history-by"
+            />
+          </Block>
+        }
+      />
+      {opened && <MarketBetsSheet result={opened} onClose={() => setOpened(undefined)} />}
+    </>
+  );
+}

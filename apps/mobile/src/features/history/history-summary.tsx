@@ -1,0 +1,43 @@
+import type { SettledMarket } from '@greenbook/domain';
+import { type ReactElement, useMemo } from 'react';
+import { useDesk } from '../../state/desk.ts';
+import type { Format } from '../../state/format.ts';
+import { Profit } from '../../ui/profit.tsx';
+import { Stack } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { ProfitChart } from './profit-chart.tsx';
+import { type Totals, totalsOf } from './results.ts';
+
+export function betCount(bets: number, format: Format): string {
+  return `${format.count(bets)} ${bets === 1 ? 'bet' : 'bets'}`;
+}
+
+export function countsOf({ markets, bets }: Totals, format: Format): string {
+  return `${format.count(markets)} ${markets === 1 ? 'market' : 'markets'} · ${betCount(bets, format)}`;
+}
+
+export function HistorySummary({ results }: { results: SettledMarket[] }): ReactElement {
+  const { format } = useDesk();
+  const totals = useMemo(() => totalsOf(results), [results]);
+  return (
+    <Stack gap="m">
+      <Stack row wrap gap="s" align="flex-end" justify="space-between">
+        <Stack>
+          <Text size="small" color="muted">
+            After commission
+          </Text>
+          <Profit amount={totals.net} size="large" testID="history-net" />
+        </Stack>
+        <Stack align="flex-end">
+          <Text size="small" color="muted" testID="history-counts">
+            {countsOf(totals, format)}
+          </Text>
+          <Text size="small" color="muted" testID="history-commission">
+            Commission {format.money(totals.commission)}
+          </Text>
+        </Stack>
+      </Stack>
+      <ProfitChart results={results} />
+    </Stack>
+  );
+}

@@ -1,0 +1,86 @@
+import type { Money, SettledMarket } from '@greenbook/domain';
+import { startOfDay } from 'date-fns/startOfDay';
+
+export interface Totals {
+  markets: number;
+  bets: number;
+  commission: Money;
+  /** After commission. */
+  net: Money;
+}
+
+/** One day's or one sport's markets, newest first. */
+export interface Group extends Totals {
+  id: string;
+  results: SettledMarket[];
+}
+
+export function netOf({ profit, commission }: SettledMarket): Money {
+  return profit - commission;
+}
+
+export function totalsOf(results: readonly SettledMarket[]): Totals {
+  const totals = { markets: results.length, bets: 0, commission: 0, net: 0 };
+  for (const result of results) {
+    totals.bets += result.betCount;
+    totals.commission += result.commission;
+    totals.net += netOf(result);
+  }
+  return totals;
+}
+
+function groupsBy(results: readonly SettledMarket[], idOf: (result: SettledMarket) => string): Group[] {
+  const groups = new Map<string, SettledMarket[]>();
+  for (const result of results) {
+    const id = idOf(result);
+    const members = groups.get(id);
+    if (members) members.push(result);
+    else groups.set(id, [result]);
+  }
+  return [...groups].map(([id, members]) => ({ id, results: members, ...totalsOf(members) }));
+}
+
+/** By the device's days. `results` come newest first, so the calendar is asked once for each day. */
+export function byDay(results: readonly SettledMarket[]): Group[] {
+  let day = Infinity;
+  let id = '';
+  return groupsBy(results, ({ settledAt }) => {
+    if (settledAt >= day) return id;
+    day = startOfDay(settledAt).getTime();
+    return (id = String(day));
+  });
+}
+
+/** The most profitable first. */
+export function bySport(results: readonly SettledMarket[]): Group[] {
+  return groupsBy(results, ({ sportId }) => sportId).sort((a, b) => b.net - a.net);
+}
+
+export interface RunningPoint {
+  /** How many markets had been settled. */
+  markets: number;
+  net: Money;
+}
+
+/**
+ * The running profit from zero, oldest first. A long history is cut into `slices`, each of which keeps its lowest and
+ * highest point, so that no peak or drawdown is smoothed away.
+ */
+export function runningProfit(results: readonly SettledMarket[], slices: number): RunningPoint[] {
+  const points: RunningPoint[] = [{ markets: 0, net: 0 }];
+  const perSlice = Math.ceil(results.length / slices);
+  let net = 0;
+  for (let start = 0; start < results.length; start += perSlice) {
+    const end = Math.min(results.length, start + perSlice);
+    let low = { markets: 0, net: Infinity };
+    let high = { markets: 0, net: -Infinity };
+    for (let markets = start + 1; markets <= end; markets++) {
+      net += netOf(results[results.length - markets] as SettledMarket);
+      if (net < low.net) low = { markets, net };
+      if (net > high.net) high = { markets, net };
+    }
+    const turns = [low, high, { markets: end, net }].sort((a, b) => a.markets - b.markets);
+    points.push(...turns.filter((point, index) => point.markets !== turns[index - 1]?.markets));
+  }
+  return points;
+}

@@ -1,0 +1,49 @@
+import type { SettledMarket } from '@greenbook/domain';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+import { useEffect, useMemo, useRef } from 'react';
+import type { Fault } from '../../state/fault.ts';
+import { useAppSelector } from '../../state/store.ts';
+import { useNow } from '../../state/use-now.ts';
+import { useSettledMarketsQuery } from './history-api.ts';
+
+const MINUTE_MS = 60_000;
+
+/** Calendar days, today included. */
+export type Period = number | 'all';
+
+export interface Narrowing {
+  /** The start of one day. */
+  day?: number;
+  sport?: { id: string; name: string };
+}
+
+interface History {
+  /** Newest first. Undefined until the period has been read. */
+  results: SettledMarket[] | undefined;
+  fault: Fault | undefined;
+  readAgain(): void;
+}
+
+/** A period's settled markets, read again whenever another is settled. */
+export function useHistory(period: Period, { day, sport }: Narrowing): History {
+  const now = useNow(MINUTE_MS);
+  const from = period === 'all' ? 0 : addDays(startOfDay(now), 1 - period).getTime();
+  const { currentData, error, isFetching, refetch } = useSettledMarketsQuery(from, { refetchOnMountOrArgChange: true });
+
+  const lastSettled = useAppSelector(({ trading }) => trading.alerts.find(({ kind }) => kind === 'settled')?.id);
+  const seen = useRef(lastSettled);
+  useEffect(() => {
+    if (seen.current !== lastSettled) void refetch();
+    seen.current = lastSettled;
+  }, [lastSettled, refetch]);
+
+  const results = useMemo(() => {
+    const [start, end] = day === undefined ? [0, Infinity] : [day, addDays(day, 1).getTime()];
+    return currentData?.filter(
+      ({ settledAt, sportId }) => settledAt >= start && settledAt < end && (!sport || sportId === sport.id),
+    );
+  }, [currentData, day, sport]);
+
+  return { results, fault: isFetching ? undefined : (error as Fault | undefined), readAgain: () => void refetch() };
+}
