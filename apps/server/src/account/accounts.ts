@@ -44,7 +44,6 @@ const DEAD_LINK: [number, Problem] = [
 /** By better-auth's code. */
 const REFUSALS: Record<string, [number, Problem]> = {
   UNAUTHORIZED: SIGNED_OUT,
-  USER_ALREADY_EXISTS_USE_ANOTHER_EMAIL: TAKEN,
   INVALID_TOKEN: DEAD_LINK,
   USER_NOT_FOUND: DEAD_LINK,
   INVALID_PASSWORD: [403, { code: 'WRONG_PASSWORD', field: 'password', message: 'That is not your password.' }],
@@ -56,7 +55,7 @@ const REFUSALS: Record<string, [number, Problem]> = {
 
 function refuse(error: unknown): never {
   const known = isAPIError(error) ? REFUSALS[error.body?.code ?? ''] : undefined;
-  throw known ? new Refusal(...known) : error;
+  throw known ? new Refusal(...known) : new Error('The account call failed', { cause: error });
 }
 
 function sessionOf(reply: { headers: Headers; response: { user: { email: string } } }): BackendSession {
@@ -84,12 +83,16 @@ export async function createAccounts({ db, secret, log, onResetToken }: Options)
     telemetry: { enabled: false },
     logger: { level: 'error', log: (_level, message) => log.error(message) },
   });
-  await $context;
+  const { internalAdapter } = await $context;
   const as = (authorization: string) => new Headers({ authorization });
 
   return {
     signUp: (credentials) =>
-      api.signUpEmail({ body: { ...credentials, name: '' }, returnHeaders: true }).then(sessionOf, refuse),
+      api.signUpEmail({ body: { ...credentials, name: '' }, returnHeaders: true }).then(sessionOf, async (error) => {
+        // Asked of the table, since the loser of two sign-ups at once gets only a general failure.
+        if (await internalAdapter.findUserByEmail(credentials.email)) throw new Refusal(...TAKEN);
+        return refuse(error);
+      }),
     signIn: (credentials) => api.signInEmail({ body: credentials, returnHeaders: true }).then(sessionOf, refuse),
     signOut: (authorization) => api.signOut({ headers: as(authorization) }),
     async userId(authorization) {

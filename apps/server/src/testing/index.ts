@@ -1,0 +1,3 @@
+export * from './backend-process.ts';
+export * from './fake-provider.ts';
+export * from './scratch-database.ts';
