@@ -37,7 +37,10 @@ export interface Engine {
   /** Each alert once, also across restarts. */
   onAlert(listener: (alert: Alert) => void): Unsubscribe;
 
-  /** Reads the journal and the venue, and only then allows placing. Call it at start-up and on each return to the foreground. */
+  /**
+   * Reads the journal and the venue, and only then allows placing. Call it at start-up, on each return to the foreground
+   * and after a fresh sign-in. It resolves when one attempt ends, and never rejects; a failed one retries by itself.
+   */
   recover(): Promise<void>;
   /** Coming back online recovers. */
   setOnline(online: boolean): void;
@@ -46,7 +49,7 @@ export interface Engine {
 
   /** The engine alone calls the feed's `watch`: armed markets first, then `open` ones, positions, and `background` ones. */
   watch(marketId: string, interest: 'open' | 'background'): Unsubscribe;
-  /** A catalogue entry, fetched once and kept in the state. Undefined for a closed or unknown market. */
+  /** A catalogue entry, fetched once and kept in the state. Undefined for a closed or unknown market; rejects with an ExchangeError. */
   loadMarket(marketId: string): Promise<Market | undefined>;
 
   /** What `place` would say, with no effect. */

@@ -59,6 +59,8 @@ export interface MarketTrading {
   protection: Protection;
   /** The lowest profit that the matched and the unmatched bets could bring, before commission. */
   worstCase: Money;
+  /** The market has closed. Its bets stay for a while to be looked at, and are no longer a position. */
+  settled: boolean;
   cashingOut: boolean;
   receipt: CashOutReceipt | undefined;
 }

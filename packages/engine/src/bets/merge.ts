@@ -1,0 +1,67 @@
+import type { Order } from '@greenbook/domain';
+import { type BetRecord, stateOf } from './bet.ts';
+
+type Progress = Pick<
+  Order,
+  | 'size'
+  | 'price'
+  | 'sizeMatched'
+  | 'sizeRemaining'
+  | 'sizeCancelled'
+  | 'sizeLapsed'
+  | 'sizeVoided'
+  | 'averagePriceMatched'
+>;
+
+function progressOf(order: Progress): Progress {
+  const { size, price, sizeMatched, sizeRemaining, sizeCancelled, sizeLapsed, sizeVoided, averagePriceMatched } = order;
+  return { size, price, sizeMatched, sizeRemaining, sizeCancelled, sizeLapsed, sizeVoided, averagePriceMatched };
+}
+
+/**
+ * Joins two reports of one order, whichever came first. Time runs one way in three things: the unmatched size only
+ * falls, the voided size only rises, and a non-runner only lowers prices.
+ */
+function join(known: Progress, report: Progress): Progress {
+  const reportIsAhead =
+    report.sizeRemaining === known.sizeRemaining
+      ? report.sizeVoided >= known.sizeVoided
+      : report.sizeRemaining < known.sizeRemaining;
+  const [ahead, behind] = reportIsAhead ? [report, known] : [known, report];
+  const joined = progressOf(ahead);
+  // Our own record of a cancel can be ahead of the exchange's report of an earlier void.
+  const lateVoid = Math.min(joined.sizeMatched, Math.max(0, behind.sizeVoided - ahead.sizeVoided));
+  joined.sizeMatched -= lateVoid;
+  joined.sizeVoided += lateVoid;
+  joined.price = Math.min(ahead.price, behind.price);
+  if (joined.sizeMatched === 0) joined.averagePriceMatched = 0;
+  else if (behind.sizeMatched === joined.sizeMatched && behind.sizeVoided === joined.sizeVoided) {
+    joined.averagePriceMatched =
+      lateVoid > 0 ? behind.averagePriceMatched : Math.min(ahead.averagePriceMatched, behind.averagePriceMatched);
+  }
+  return joined;
+}
+
+/**
+ * The bet after a report, which may be late or repeated. A `current` report was asked for after the bet last changed,
+ * so it also settles what the sizes cannot put in order: the persistence, a price that went back up, and our guesses.
+ */
+export function merge(bet: BetRecord, report: Order, current: boolean): BetRecord {
+  const first = bet.betId === undefined;
+  const overrules = first || (bet.presumed === true && (current || report.sizeRemaining === 0));
+  const progress = overrules ? progressOf(report) : join(bet, report);
+  if (current && report.sizeMatched === progress.sizeMatched) progress.averagePriceMatched = report.averagePriceMatched;
+  const state = stateOf(progress);
+  return {
+    ...bet,
+    ...progress,
+    state,
+    betId: report.betId,
+    placedAt: first ? report.placedAt : bet.placedAt,
+    persistence: first || current ? report.persistence : bet.persistence,
+    presumed: overrules ? undefined : bet.presumed,
+    errorCode: first ? undefined : bet.errorCode,
+    delayEndsAt: undefined,
+    changing: state === 'EXECUTABLE' ? bet.changing : undefined,
+  };
+}

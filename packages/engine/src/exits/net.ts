@@ -1,0 +1,47 @@
+import {
+  asMatched,
+  type MarketShape,
+  type Money,
+  netPosition,
+  type PositionOrder,
+  type RunnerKey,
+  runnerPositions,
+  type Side,
+} from '@greenbook/domain';
+import type { BetRecord } from '../bets/bet.ts';
+import { againstEntry } from './plan.ts';
+
+/** A position on one side of one runner, never below zero. */
+export interface Net {
+  /** Stakes times odds: how much the result turns on the runner. */
+  swing: Money;
+  stake: Money;
+}
+
+export type NetOf = (key: RunnerKey, side: Side) => Net;
+
+/** The bets as they would stand if the chosen ones matched in full. */
+export function withFilled(bets: readonly BetRecord[], isChosen: (bet: BetRecord) => boolean): PositionOrder[] {
+  const chosen = bets.filter((bet) => bet.sizeRemaining > 0 && isChosen(bet));
+  return [...bets, ...chosen.map((bet) => asMatched({ ...bet, size: bet.sizeRemaining }))];
+}
+
+/**
+ * The net position by runner. Where exactly one runner wins, backing all the others closes a back as well as a lay
+ * does, so whatever every runner has in common is no position.
+ */
+export function netsOf(shape: MarketShape, orders: readonly PositionOrder[]): NetOf {
+  const held = runnerPositions(shape.kind, orders);
+  const swingOf = (key: RunnerKey) => netPosition(held.get(key) ?? { ifWins: 0, ifLoses: 0 });
+  const exhaustive = shape.type === 'oneWinner' && shape.complete;
+  const swings = exhaustive
+    ? shape.runners.filter(({ key }) => !shape.beaten.has(key)).map(({ key }) => swingOf(key))
+    : [];
+  const common = swings.length > 1 ? Math.max(0, Math.min(...swings)) + Math.min(0, Math.max(...swings)) : 0;
+  return (key, side) => {
+    if (shape.removed.has(key) || shape.beaten.has(key)) return { swing: 0, stake: 0 };
+    const sign = againstEntry(side);
+    const swing = Math.max(0, sign * (swingOf(key) - common));
+    return { swing, stake: common === 0 ? Math.max(0, -sign * (held.get(key)?.ifLoses ?? 0)) : 0 };
+  };
+}

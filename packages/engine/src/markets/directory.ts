@@ -1,0 +1,128 @@
+import {
+  type Market,
+  type MarketShape,
+  marketShape,
+  type RunnerId,
+  type ShapeMarket,
+  sameRunner,
+} from '@greenbook/domain';
+import { batched } from '../batched.ts';
+import type { Core } from '../core.ts';
+import { codeOf } from '../outcomes.ts';
+import { ExchangeError } from '../ports/index.ts';
+import { backOffMs } from '../timers.ts';
+
+/** Until a market's entry arrives, any number of its runners may win, which cannot understate a loss. */
+const UNLISTED: ShapeMarket = { kind: 'ODDS', bettingType: 'ODDS', marketType: '', runners: [] };
+
+/** Catalogue entries. Those of traded markets are journaled, since the exchange stops naming a market once it closes. */
+export class Directory {
+  /** Replaced on each change. */
+  markets: Record<string, Market> = {};
+  private readonly core: Core;
+  private readonly fetchWanted = batched(() => this.fetch());
+  private readonly wanted = new Set<string>();
+  /** Asked for in the background: on the way, or unknown to the catalogue. */
+  private readonly asked = new Set<string>();
+  private readonly kept = new Set<string>();
+  private readonly usedAt = new Map<string, number>();
+  private failures = 0;
+
+  constructor(core: Core) {
+    this.core = core;
+  }
+
+  restore(markets: Market[]): void {
+    for (const { marketId } of markets) this.kept.add(marketId);
+    this.add(markets);
+  }
+
+  get(marketId: string): Market | undefined {
+    return this.markets[marketId];
+  }
+
+  /** Rejects with an ExchangeError. */
+  async load(marketId: string): Promise<Market | undefined> {
+    this.usedAt.set(marketId, this.core.now());
+    if (this.get(marketId)) return this.get(marketId);
+    this.wanted.add(marketId);
+    await Promise.resolve();
+    const fault = await this.fetchWanted();
+    if (fault && !this.get(marketId)) throw new ExchangeError(fault);
+    return this.get(marketId);
+  }
+
+  /** Fetches the entry in the background, with the others of this turn, until it has an answer. */
+  need(marketId: string): void {
+    this.usedAt.set(marketId, this.core.now());
+    if (this.get(marketId) || this.asked.has(marketId)) return;
+    this.asked.add(marketId);
+    this.wanted.add(marketId);
+    void Promise.resolve().then(this.fetchWanted);
+  }
+
+  /** Resolves once everything needed so far has been asked for. */
+  async catchUp(): Promise<void> {
+    await this.fetchWanted();
+  }
+
+  keep(marketId: string): void {
+    const market = this.get(marketId);
+    if (!market) return this.need(marketId);
+    if (this.kept.has(marketId)) return;
+    this.kept.add(marketId);
+    this.core.store.put('market', marketId, market);
+  }
+
+  /** Drops the entries that nothing uses, and that nothing has asked for since `before`. */
+  prune(isUsed: (marketId: string) => boolean, before: number): void {
+    const dropped = [...this.usedAt].filter(([marketId, at]) => at <= before && !isUsed(marketId));
+    if (dropped.length === 0) return;
+    this.markets = { ...this.markets };
+    for (const [marketId] of dropped) {
+      delete this.markets[marketId];
+      for (const index of [this.usedAt, this.asked, this.wanted]) index.delete(marketId);
+      if (this.kept.delete(marketId)) this.core.store.put('market', marketId, null);
+    }
+    this.core.changed.emit();
+  }
+
+  shape(marketId: string): MarketShape {
+    return marketShape(this.get(marketId) ?? UNLISTED, this.core.parts.feed.book(marketId));
+  }
+
+  marketName(marketId: string): string {
+    const market = this.get(marketId);
+    return market ? `${market.event.name}, ${market.name}` : `Market ${marketId}`;
+  }
+
+  runnerName(marketId: string, id: RunnerId): string {
+    const name = this.get(marketId)?.runners.find((runner) => sameRunner(runner, id))?.name;
+    const handicap = id.handicap === 0 ? '' : ` ${id.handicap > 0 ? '+' : ''}${id.handicap}`;
+    return `${name ?? `selection ${id.selectionId}`}${handicap}`;
+  }
+
+  private add(markets: Market[]): void {
+    if (markets.length === 0) return;
+    this.markets = { ...this.markets, ...Object.fromEntries(markets.map((market) => [market.marketId, market])) };
+    for (const { marketId } of markets) {
+      this.usedAt.set(marketId, this.core.now());
+      this.core.changed.emit(marketId);
+    }
+  }
+
+  private async fetch(): Promise<string | undefined> {
+    const marketIds = [...this.wanted].filter((marketId) => !this.get(marketId));
+    this.wanted.clear();
+    if (marketIds.length === 0) return undefined;
+    try {
+      this.add(await this.core.parts.catalogue.getMarkets(marketIds));
+      this.failures = 0;
+      return undefined;
+    } catch (error) {
+      for (const marketId of marketIds) if (this.asked.has(marketId)) this.wanted.add(marketId);
+      this.core.timers.after('catalogue', backOffMs(++this.failures), () => void this.fetchWanted());
+      return codeOf(error);
+    }
+  }
+}

@@ -1,0 +1,14 @@
+import type { Unsubscribe } from './ports/index.ts';
+
+export class Signal<Args extends unknown[] = []> {
+  private readonly listeners = new Set<(...args: Args) => void>();
+
+  on(listener: (...args: Args) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  emit(...args: Args): void {
+    for (const listener of this.listeners) listener(...args);
+  }
+}

@@ -1,0 +1,164 @@
+import assert from 'node:assert/strict';
+import { setImmediate } from 'node:timers/promises';
+import { stakeRules } from '@greenbook/domain';
+import { catalogueOf, createScriptedMarkets, NO_LATENCY, openPaperExchange } from '@greenbook/simulator';
+import { createEngine, DEFAULT_POLICY } from '../src/index.ts';
+import { ManualClock, MemoryJournal } from '../src/testing/index.ts';
+
+export const START = Date.UTC(2027, 0, 6, 12);
+export const DAY_MS = 86_400_000;
+const ACCOUNT = { stakeRules: stakeRules('GBP'), discountPercent: 0 };
+const never = () => new Promise(() => {});
+
+/**
+ * The engine on the paper exchange, with scripted markets. `wire` stands between them: `wire.<call> = (send, ...args)`
+ * takes over a venue call, and `wire.muted` loses the reports.
+ */
+export async function openRig({ policy = {}, balance = 100_000, latency = NO_LATENCY } = {}) {
+  const clock = new ManualClock(START, setImmediate);
+  const markets = createScriptedMarkets(clock);
+  const exchange = await openPaperExchange({
+    source: markets.feed,
+    market: async (marketId) => markets.market(marketId),
+    lineResult: markets.lineResult,
+    clock,
+    journal: new MemoryJournal(),
+    account: ACCOUNT,
+    startingBalance: balance,
+    latency,
+  });
+  let ids = 0;
+  let life;
+
+  const rig = {
+    clock,
+    exchange,
+    journal: new MemoryJournal(),
+    wire: {},
+    /** Every venue call, as [name, ...args]. */
+    calls: [],
+    alerts: [],
+    watched: [],
+    engine: undefined,
+    /** Hands the engine a report, as the stream would. */
+    report: (...orders) => life.listener({ type: 'orders', orders }),
+    signal: (event) => life.listener(event),
+    settle: (ms = 0) => clock.advance(ms),
+
+    /** Kills the app, if it runs, without a chance to save anything. */
+    kill() {
+      if (life) life.dead = true;
+      rig.engine?.stop();
+    },
+
+    async start(changes = {}) {
+      rig.kill();
+      const own = (life = { dead: false });
+      const venue = Object.fromEntries(
+        Object.keys(exchange.venue).map((name) => [
+          name,
+          async (...args) => {
+            if (own.dead) return never();
+            rig.calls.push([name, ...args]);
+            const send = () => exchange.venue[name](...args);
+            const reply = await (rig.wire[name] ? rig.wire[name](send, ...args) : send());
+            return own.dead ? never() : reply;
+          },
+        ]),
+      );
+      venue.subscribe = (listener) => {
+        own.listener = listener;
+        return exchange.venue.subscribe((event) => rig.wire.muted || listener(event));
+      };
+      rig.engine = createEngine({
+        account: ACCOUNT,
+        catalogue: catalogueOf(markets),
+        feed: {
+          book: (marketId) => exchange.feed.book(marketId),
+          freshness: (marketId) => exchange.feed.freshness(marketId),
+          subscribe: (listener) => exchange.feed.subscribe(listener),
+          watch: (marketIds) => exchange.feed.watch((rig.watched = marketIds)),
+        },
+        venue,
+        journal: {
+          load: () => rig.journal.load(),
+          write: (writes) => (own.dead ? never() : rig.journal.write(writes)),
+        },
+        clock,
+        newId: () => `id${++ids}`,
+        startOfDay: (time) => time - (time % DAY_MS),
+        format: { money: (amount) => (amount / 100).toFixed(2), price: (price) => String(price / 100) },
+        policy: { ...DEFAULT_POLICY, ...policy },
+        distrustDelayedPrices: true,
+        ...changes,
+      });
+      rig.engine.onAlert((alert) => rig.alerts.push(alert));
+      void rig.engine.recover();
+      await rig.settle();
+    },
+
+    /** Adds a market and opens it. Its first runner is 3.0 to back and 3.05 to lay, unless the script says otherwise. */
+    async open(script = {}) {
+      const market = markets.add(script);
+      if (!script.offers) market.setPrices(0, 300, 305);
+      market.leave = rig.engine.watch(market.marketId, 'open');
+      await rig.settle();
+      return market;
+    },
+
+    intent(market, side, price, size, { runner = 0, offset = 0, stop = 0, trailing = false, ...rest } = {}) {
+      return {
+        marketId: market.marketId,
+        marketVersion: market.book.version,
+        origin: 'slip',
+        legs: [{ ...market.runner(runner), side, price, sizing: { mode: 'fixed', amount: size } }],
+        exits: { offsetTicks: offset, stopTicks: stop, trailing },
+        ...rest,
+      };
+    },
+
+    /** Places a bet, lets a bounce's worth of time pass, and gives its id. */
+    async bet(...terms) {
+      const placement = rig.engine.place(rig.intent(...terms));
+      assert.equal(placement.status, 'sent', placement.message);
+      await rig.settle(300);
+      return placement.ids[0];
+    },
+
+    /** A bet from the exchange's own site. */
+    async betElsewhere(market, side, price, size, runner = 0) {
+      const instructions = [{ ...market.runner(runner), side, price, size, orderRef: '', persistence: 'LAPSE' }];
+      const [outcome] = await exchange.venue.place({
+        marketId: market.marketId,
+        marketVersion: market.book.version,
+        instructions,
+      });
+      await rig.settle();
+      return outcome.order.betId;
+    },
+
+    async prices(market, back, lay, size) {
+      market.setPrices(0, back, lay, size);
+      await rig.settle();
+    },
+
+    async fill(id, size) {
+      assert.ok(exchange.fillBet(rig.find(id).betId, size));
+      await rig.settle();
+    },
+
+    trading: (market) => rig.engine.state().trading[market.marketId],
+    bets: (market, purpose) => (rig.trading(market)?.bets ?? []).filter((bet) => !purpose || bet.purpose === purpose),
+    find: (id) =>
+      Object.values(rig.engine.state().trading)
+        .flatMap(({ bets }) => bets)
+        .find((bet) => bet.id === id),
+    /** As in "LAY 1000@296 EXECUTABLE". */
+    shown: (market, purpose) =>
+      rig.bets(market, purpose).map((bet) => `${bet.side} ${bet.size}@${bet.price} ${bet.state}`),
+    sent: (name) => rig.calls.filter(([called]) => called === name),
+    told: (kind) => rig.alerts.filter((alert) => alert.kind === kind),
+  };
+  await rig.start();
+  return rig;
+}
