@@ -62,7 +62,7 @@ export class RunnerMatcher {
     const rivalsSide = opposite(order.side);
     const used = this.queues[rivalsSide].taken.get(order.price)?.size ?? 0;
     bet.volumeAhead = 2 * Math.max(0, sizeAt(shownOffers(runner, rivalsSide), rivalsSide, order.price) - used);
-    this.traded ??= copyLevels(runner.traded);
+    this.traded ??= readLadder(runner);
     queue.join(bet);
   }
 
@@ -104,8 +104,7 @@ export class RunnerMatcher {
     // For a non-runner the exchange suspends the market and moves old volume to new prices. None of that is a trade.
     const trading = before && (status === 'OPEN' || (status === 'SUSPENDED' && !hasFallen(before, runner.traded)));
     const rises = trading ? risesInVolume(before, runner.traded) : emptyLevels();
-    // An image that lacks the ladder must not make all of it look new afterwards.
-    if (!this.traded || runner.traded.prices.length > 0) this.traded = copyLevels(runner.traded);
+    this.traded = readLadder(runner) ?? before;
     return rises;
   }
 
@@ -124,6 +123,11 @@ export class RunnerMatcher {
       }
     }
   }
+}
+
+/** Undefined where the feed has left the traded ladder out, so that all of it does not look new when it comes. */
+function readLadder({ traded, totalMatched }: RunnerBook): Levels | undefined {
+  return traded.prices.length === 0 && totalMatched > 0 ? undefined : copyLevels(traded);
 }
 
 function hasFallen(before: Levels, now: Levels): boolean {

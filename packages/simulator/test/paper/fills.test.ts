@@ -72,6 +72,16 @@ test('traded volume counts both sides, and clears the queue first', async () => 
   assert.equal(back().sizeMatched, 1003, 'the odd half penny is carried');
 });
 
+test('a traded ladder that arrives late is not taken for new trades', async () => {
+  const { market, bet } = await rig();
+  market.update((book) => (book.runners[0].totalMatched = 90_000));
+  const back = await bet('BACK', 2000, 300);
+  market.trade(0, 300, 90_000);
+  assert.equal(back().sizeMatched, 0);
+  market.trade(0, 300, 1000);
+  assert.equal(back().sizeMatched, 500);
+});
+
 test('money cancelled ahead of a bet moves it up, and money behind it does not move it back', async () => {
   const { market, bet } = await rig(offering([[300, 10_000]]));
   const lay = await bet('LAY', 2000, 300);

@@ -50,8 +50,8 @@ test.each(['=1+1', '+44 Club', '-x', '@home', ' =1', '\t=1', '=a\nb', '2 - 1'])(
       profit: -1050,
       placedAt: NOON,
     };
-    const [marketRow] = parse(marketsCsv([market], 'GBP'), { header: true }).data;
-    const [betRow] = parse(betsCsv([{ result: market, bets: [bet] }], 'GBP'), { header: true }).data;
+    const [marketRow] = parse(marketsCsv([market], 'GBP'), { header: true, delimiter: ',' }).data;
+    const [betRow] = parse(betsCsv([{ result: market, bets: [bet] }], 'GBP'), { header: true, delimiter: ',' }).data;
     expect([marketRow.Event, marketRow.Market, marketRow.Sport, betRow.Runner]).toEqual(Array(4).fill(`'${name}`));
     expect([marketRow['Profit after commission'], betRow.Handicap, betRow.Price]).toEqual(['-10.5', '-0.5', '3.05']);
   },
@@ -59,6 +59,6 @@ test.each(['=1+1', '+44 Club', '-x', '@home', ' =1', '\t=1', '=a\nb', '2 - 1'])(
 
 test('an ordinary name is exported as it is', () => {
   const eventName = 'München "II", 1860 v St. Pauli';
-  const [row] = parse(marketsCsv([result({ eventName })], 'EUR'), { header: true }).data;
+  const [row] = parse(marketsCsv([result({ eventName })], 'EUR'), { header: true, delimiter: ',' }).data;
   expect(row).toMatchObject({ Settled: '2026-06-01 12:00:00', Event: eventName, 'Market id': '1.10', Currency: 'EUR' });
 });
