@@ -29,7 +29,6 @@ interface Terms {
   alone: boolean;
   /** Some outcome stands at the level itself, with no gap. */
   anchored?: boolean;
-  maxLegs?: number;
 }
 
 interface Need extends Gap {
@@ -39,7 +38,7 @@ interface Need extends Gap {
 }
 
 /** What a stake rounded to the penny can leave behind, in pennies of stake. It is not an open position. */
-const ROUNDING = 1.5;
+export const ROUNDING = 1.5;
 /** The longest run of stakes that the profit ratio refuses is 34, at 1.01. */
 const SEARCH = 40;
 
@@ -114,26 +113,17 @@ function openPart(input: CashOutInput, need: Need, { gap, leg }: Option): OpenPa
   return [{ selectionId: need.runner.selectionId, handicap: need.runner.handicap, reason, swing: Math.abs(gap) }];
 }
 
-/** Brings each runner to the level, through the depth. Undefined if that takes more than `maxLegs` orders. */
-export function levelOut(
-  input: CashOutInput,
-  gaps: Gap[],
-  { alone, anchored = true, maxLegs = Infinity }: Terms,
-): Levelling | undefined {
-  const needs: Need[] = [];
-  let wanted = 0;
-  for (const { runner, gap } of gaps) {
+/** Brings each runner to the level, through the depth. */
+export function levelOut(input: CashOutInput, gaps: Gap[], { alone, anchored = true }: Terms): Levelling {
+  const needs = gaps.map(({ runner, gap }): Need => {
     const reach = reachOf(input, runner, gap > 0 ? 'LAY' : 'BACK', alone);
-    const { stake, short } = stakeForPayout(reach.offers, Math.abs(gap));
-    if (stake > ROUNDING && ++wanted > maxLegs) return undefined;
-    needs.push({ runner, gap, reach, stake, short });
-  }
+    return { runner, gap, reach, ...stakeForPayout(reach.offers, Math.abs(gap)) };
+  });
   const { chosen, gain } = bestOptions(
     needs.map((need) => optionsFor(input, need)),
     anchored,
   );
   const legs = chosen.flatMap((option) => option.leg ?? []);
-  if (legs.length > maxLegs) return undefined;
   const open = needs.flatMap((need, i) => openPart(input, need, chosen[i] as Option));
   return { legs, open, gain, swing: gaps.reduce((sum, { gap }) => sum + Math.abs(gap), 0) };
 }

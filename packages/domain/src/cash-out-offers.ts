@@ -20,12 +20,22 @@ function worseBy({ market }: CashOutInput, side: Side, price: Price, ticks: numb
 }
 
 /**
+ * Priced afresh, a plan may not slip past its limits by way of a bet that was never quoted. The exception is a runner
+ * whose unmatched bets may have matched since.
+ */
+function wasQuoted({ within = [], resting = [] }: CashOutInput, runner: RunnerId, side: Side): boolean {
+  if (within.length === 0 || within.some((leg) => leg.side === side && sameRunner(leg, runner))) return true;
+  return resting.some((order) => sameRunner(order, runner));
+}
+
+/**
  * Cross-matched money is other runners' money, so it counts only for a leg that goes `alone`, with none of the
  * trader's own bets behind it, or where there are no real offers.
  */
 export function reachOf(input: CashOutInput, runner: RunnerId, side: Side, alone: boolean): Reach {
   const book = findRunner(input.book, runner);
-  if (book?.status !== 'ACTIVE') return { runner, side, offers: emptyLevels(), limit: undefined };
+  if (book?.status !== 'ACTIVE' || !wasQuoted(input, runner, side))
+    return { runner, side, offers: emptyLevels(), limit: undefined };
   const resting = (input.resting ?? input.orders).filter((order) => order.sizeRemaining > 0);
   let offers = othersOffers(realOffers(book, side), runner, side, resting);
   const mayCross = offers.prices.length === 0 || (alone && resting.every((order) => sameRunner(order, runner)));

@@ -68,3 +68,5 @@ export interface Closing {
   open: OpenPart[];
   swing: Money;
 }
+
+export type Chosen = Closing & Pick<CashOutPlan, 'method'>;

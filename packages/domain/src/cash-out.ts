@@ -1,13 +1,12 @@
-import { sumBy, unique } from 'remeda';
-import { type Gap, type Levelling, levelOut } from './cash-out-level.ts';
+import { sumBy } from 'remeda';
+import { bestLevel } from './cash-out-best-level.ts';
+import { type Gap, levelOut } from './cash-out-level.ts';
 import { closeLine } from './cash-out-line.ts';
-import type { CashOutInput, CashOutPlan, Closing } from './cash-out-types.ts';
+import type { CashOutInput, CashOutPlan, Chosen, Closing } from './cash-out-types.ts';
 import { runnerKey } from './market.ts';
 import { type MarketShape, marketShape } from './market-shape.ts';
 import { asMatched, netPosition, positionOf, runnerPositions } from './position.ts';
 import { afterCommission, commissionRate } from './settlement.ts';
-
-type Chosen = Closing & Pick<CashOutPlan, 'method'>;
 
 /** The net position of each runner to be closed. Closing a part is closing a smaller position in full. */
 function netsToClose({ market, orders, runner, percent = 100 }: CashOutInput, shape: MarketShape): Gap[] {
@@ -20,8 +19,8 @@ function netsToClose({ market, orders, runner, percent = 100 }: CashOutInput, sh
 }
 
 function runnerByRunner(input: CashOutInput, nets: Gap[]): Chosen {
-  const parts = nets.flatMap((net) =>
-    input.market.kind === 'LINE' ? closeLine(input, net) : (levelOut(input, [net], { alone: nets.length === 1 }) ?? []),
+  const parts = nets.map((net) =>
+    input.market.kind === 'LINE' ? closeLine(input, net) : levelOut(input, [net], { alone: nets.length === 1 }),
   );
   return {
     method: 'perRunner',
@@ -29,30 +28,6 @@ function runnerByRunner(input: CashOutInput, nets: Gap[]): Chosen {
     open: parts.flatMap((part) => part.open),
     swing: sumBy(parts, (part) => part.swing),
   };
-}
-
-/**
- * Tries each runner's profit as the level. Closing each runner by itself is the level of a runner with no bets, and it
- * keeps a tie unless it leaves more open.
- */
-function bestLevel(input: CashOutInput, shape: MarketShape & { type: 'oneWinner' }, nets: Gap[]): Chosen {
-  const held = new Set(nets.map((net) => runnerKey(net.runner)));
-  const unbacked = shape.runners.filter(({ key }) => !held.has(key) && !shape.beaten.has(key));
-  const all = [...nets, ...unbacked.map((runner) => ({ runner, gap: 0 }))];
-  const anchored = unbacked.length > 0 || nets.length === 0 || !shape.complete;
-  let best = levelOut(input, nets, { alone: nets.length === 1, anchored }) as Levelling;
-  let method: Chosen['method'] = 'perRunner';
-  for (const level of shape.complete ? unique(nets.map((net) => net.gap)) : []) {
-    const gaps = all.filter(({ gap }) => gap !== level).map(({ runner, gap }) => ({ runner, gap: gap - level }));
-    const tried = levelOut(input, gaps, { alone: gaps.length === 1, maxLegs: nets.length });
-    if (tried === undefined) continue;
-    const gain = tried.gain + level;
-    if (gain > best.gain || (gain === best.gain && tried.open.length < best.open.length)) {
-      best = { ...tried, gain };
-      method = 'level';
-    }
-  }
-  return { method, legs: best.legs, open: best.open, swing: best.swing };
 }
 
 function choose(input: CashOutInput, shape: MarketShape): Chosen {

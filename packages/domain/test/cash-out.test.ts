@@ -52,6 +52,11 @@ test('a stop takes nothing past its slippage, and a second pricing nothing past 
   assert.deepEqual(told(plan(runners, backed, { within: [stake('LAY', 1, 12, 2.54)] }).legs), ['LAY 1: 6 @ 2.54']);
 });
 
+test('a second pricing does not get round the limit through another runner', () => {
+  const moved = [{ lay: [[5, 100]] }, { back: [[1.2, 100]] }];
+  assert.equal(plan(moved, backed, { within: [stake('LAY', 1, 12, 2.54)] }).status, 'none');
+});
+
 test('a hedge too small to place is left open, unless the minimum stake does better', () => {
   const small = plan([{ back: [[1.06, 500]] }, {}, {}], [back(1, 10, 1.06), lay(1, 10.13, 1.06)]);
   assert.deepEqual([small.legs, small.status, small.open[0].reason], [[], 'none', 'tooSmall']);

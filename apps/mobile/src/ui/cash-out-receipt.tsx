@@ -15,6 +15,8 @@ const OUTCOMES = {
 export function Receipt({ receipt, testID }: { receipt: CashOutReceipt; testID: string }): ReactElement {
   const { format } = useDesk();
   const { outcome, quoted, achieved, at, message } = receipt;
+  // The tag already says the message's first words.
+  const detail = message.replace(`${OUTCOMES[outcome].label}.`, '').trim();
   const figures =
     quoted === undefined || outcome === 'notClosed'
       ? `Worst result ${format.profit(achieved)}`
@@ -28,9 +30,9 @@ export function Receipt({ receipt, testID }: { receipt: CashOutReceipt; testID: 
           {format.time(at)}
         </Text>
       </Stack>
-      {outcome !== 'closed' && (
+      {detail !== '' && (
         <Text size="small" color="muted">
-          {message}
+          {detail}
         </Text>
       )}
     </Stack>

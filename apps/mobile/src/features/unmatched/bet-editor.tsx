@@ -1,5 +1,5 @@
 import { bestPrice, findRunner, liability, type Market, type Persistence, takes } from '@greenbook/domain';
-import type { Bet } from '@greenbook/engine';
+import { type Bet, orderOptions } from '@greenbook/engine';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { tick } from '../../platform/haptics';
@@ -9,19 +9,18 @@ import { useReport } from '../../state/use-report.ts';
 import { Button } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { PriceStepper } from '../../ui/price-stepper.tsx';
-import { type Option, Segmented } from '../../ui/segmented.tsx';
+import { Segmented } from '../../ui/segmented.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/theme.ts';
 
 const styles = StyleSheet.create({ editor: { paddingHorizontal: space.l, paddingBottom: space.m }, half: { flex: 1 } });
 
-function persistenceOptions(market: Market, inPlay: boolean): Option<Persistence>[] {
-  const options: Option<Persistence>[] = [{ value: 'LAPSE', label: 'Lapse' }];
-  if (market.persistenceEnabled) options.push({ value: 'PERSIST', label: 'Keep in play' });
-  if (market.bspMarket && !inPlay) options.push({ value: 'MARKET_ON_CLOSE', label: 'Take SP' });
-  return options;
-}
+export const AT_THE_OFF: Record<Persistence, string> = {
+  LAPSE: 'Lapse',
+  PERSIST: 'Keep in play',
+  MARKET_ON_CLOSE: 'Take SP',
+};
 
 /** The price is stepped here and sent once, since every move loses the bet its place in the queue. */
 export function BetEditor({ bet, market, onDone }: { bet: Bet; market: Market; onDone(): void }): ReactElement {
@@ -32,7 +31,7 @@ export function BetEditor({ bet, market, onDone }: { bet: Bet; market: Market; o
     const runner = book?.status === 'OPEN' && !stale ? findRunner(book, bet) : undefined;
     return { best: runner && bestPrice(runner, bet.side), inPlay: book?.inPlay ?? false };
   });
-  const options = persistenceOptions(market, inPlay);
+  const options = orderOptions(market, { inPlay }).persistences.map((value) => ({ value, label: AT_THE_OFF[value] }));
   const atRisk = liability({ kind: market.kind, side: bet.side, price }, bet.sizeRemaining);
 
   const move = (): void => {

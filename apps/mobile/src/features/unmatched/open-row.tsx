@@ -15,7 +15,7 @@ import { Tap } from '../../ui/tap.tsx';
 import { Text } from '../../ui/text.tsx';
 import { makeStyles, radius, space } from '../../ui/theme.ts';
 import { BetAge } from './bet-age.tsx';
-import { BetEditor } from './bet-editor.tsx';
+import { AT_THE_OFF, BetEditor } from './bet-editor.tsx';
 
 const PURPOSES: Record<BetPurpose, string | undefined> = {
   entry: undefined,
@@ -26,7 +26,6 @@ const PURPOSES: Record<BetPurpose, string | undefined> = {
   cashOut: 'Cash-out',
   external: 'Placed elsewhere',
 };
-const AT_THE_OFF = { LAPSE: undefined, PERSIST: 'Keep in play', MARKET_ON_CLOSE: 'Take SP' };
 const CHANGES = { cancel: 'Cancelling', move: 'Moving', persistence: 'Changing' };
 
 const useStyles = makeStyles((colors) => ({
@@ -83,8 +82,8 @@ export const OpenRow = memo(function OpenRow({ bet, editing, onEdit }: Props): R
   const spoken = `${side} ${name}, ${format.money(bet.sizeRemaining)} at ${price}`;
   const doubt = doubtOf(bet);
   const matched = bet.sizeMatched > 0 ? `${format.money(bet.sizeMatched)} matched` : undefined;
-  const notes = [matched, PURPOSES[bet.purpose], AT_THE_OFF[bet.persistence]].flatMap((note) =>
-    note ? ` · ${note}` : [],
+  const notes = [matched, PURPOSES[bet.purpose], bet.persistence !== 'LAPSE' && AT_THE_OFF[bet.persistence]].flatMap(
+    (note) => (note ? ` · ${note}` : []),
   );
 
   const cancel = (id: string): void => {

@@ -1,0 +1,81 @@
+import assert from 'node:assert/strict';
+import { betElsewhere, matchedBets, matchedElsewhere, unmatchedCount } from '../position-steps.ts';
+import type { Scenario } from '../scenario.ts';
+import { eventually, openTab, signIn } from '../steps.ts';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'a back of 10 at 3.0 cashes out at 2.5 for 2.00 on every runner, and a voided hedge opens it again',
+    async run({ app, markets, exchange }) {
+      const market = markets.add();
+      const id = market.marketId;
+      await matchedElsewhere(exchange, market, 0, 'BACK', 1000, 300);
+      await betElsewhere(exchange, market, 0, 'LAY', 1000, 200);
+      market.setOffers(0, { lay: [[250, 600]] });
+      await signIn(app);
+      await openTab(app, 'cash-out');
+      await app.expectText(`caveat-${id}`, /50% can be closed.*between -£4\.00 and \+£11\.00/);
+
+      market.setPrices(0, 248, 250);
+      await app.expectText(`cash-out-${id}`, '+£2.00');
+      await app.expectText(`position-figures-${id}`, /Worst case -£10\.00.*\+£1\.90 after commission/);
+      await app.expectAccessible();
+      await app.tap(`cash-out-${id}`);
+      await app.expectText(`receipt-${id}`, /^ClosedQuoted \+£2\.00, achieved \+£2\.00/);
+      await app.expectText(`outcomes-${id}`, 'Home+£2.00Away+£2.00The Draw+£2.00');
+      assert.deepEqual(matchedBets(exchange, market), ['BACK 101 10 at 3', 'LAY 101 12 at 2.5']);
+      assert.equal(unmatchedCount(exchange), 0);
+
+      exchange.paper.voidBet(exchange.paper.orders().at(-1)?.betId ?? '');
+      await app.expectText(`outcomes-${id}`, 'Home+£20.00Away-£10.00The Draw-£10.00');
+    },
+  },
+  {
+    name: 'half of one runner is cashed out, then Cash out all goes on past a suspended market and leaves a worse line',
+    async run({ app, markets, exchange }) {
+      const suspended = markets.add({ event: 'Alder v Birch' });
+      const open = markets.add({ event: 'Cedar v Damson' });
+      const line = markets.add({ kind: 'LINE', event: 'Elm v Fir' });
+      await matchedElsewhere(exchange, suspended, 0, 'BACK', 1000, 300);
+      await matchedElsewhere(exchange, open, 0, 'BACK', 1000, 300);
+      await matchedElsewhere(exchange, open, 1, 'LAY', 1000, 400);
+      await matchedElsewhere(exchange, line, 0, 'LAY', 1000, 23_350);
+      open.setPrices(0, 248, 250);
+      open.setPrices(1, 500, 510);
+      line.setPrices(0, 23_050, 23_150);
+      suspended.setPrices(0, 248, 250);
+      suspended.suspend();
+      await signIn(app);
+      await openTab(app, 'cash-out');
+      await app.expectText(`cash-out-held-${suspended.marketId}`, 'Suspended');
+
+      await app.tap(`cash-out-options-${open.marketId}`);
+      await app.drag('cash-out-slider', { dx: -400 });
+      await app.expectText('cash-out-percent', /^5%$/);
+      await app.tap('cash-out-runner-102:0');
+      await app.tap('cash-out-share-50');
+      await app.expectText('cash-out-legs', /BackAway£4\.00 at 5\.00$/);
+      await app.expectAccessible();
+      await app.tap('cash-out-send');
+      await app.expectVisible(`receipt-${open.marketId}`);
+      assert.deepEqual(matchedBets(exchange, open).slice(2), ['BACK 102 4 at 5']);
+
+      await app.tap('cash-out-all');
+      await app.expectChosen(`cash-out-choice-${line.marketId}`, false);
+      await app.expectText(`cash-out-choice-${line.marketId}`, 'from -£10.00 to -£20.00');
+      await app.expectText('cash-out-chosen-total', '+£4.00');
+      await app.tap('cash-out-confirm');
+      await app.expectText(`cash-out-result-${suspended.marketId}`, /^Not closed.*suspended/);
+      await app.expectText(`cash-out-result-${open.marketId}`, /^ClosedQuoted \+£4\.00, achieved \+£4\.00/);
+      await app.expectText('cash-out-results', '1 of 2 markets closed');
+      await app.tap('cash-out-done');
+      assert.equal(matchedBets(exchange, line).length, 1);
+
+      await app.tap(`cash-out-${line.marketId}`);
+      await app.expectText('cash-out-outcomes', '231 to 233-£10.00-£20.00');
+      await app.expectText('cash-out-send', 'Cash out anyway');
+      await app.tap('cash-out-send');
+      await eventually(() => assert.deepEqual(matchedBets(exchange, line).slice(1), ['BACK 101 10 at 230.5']));
+    },
+  },
+];
