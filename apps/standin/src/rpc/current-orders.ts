@@ -1,19 +1,17 @@
-import { type Market, type MarketBook, type Money, runnerKey, toDecimal } from '@greenbook/domain';
+import {
+  afterCommission,
+  commissionRate,
+  type Market,
+  type MarketBook,
+  type Money,
+  runnerPositions,
+  toDecimal,
+} from '@greenbook/domain';
 import { sortBy, sumBy } from 'remeda';
 import { z } from 'zod';
 import type { Bet } from '../ledger.ts';
 import { activeRunners, among, flag, id, ids, isoDate, REGULATOR } from '../wire.ts';
-import {
-  ApiError,
-  type Call,
-  checkMarketIds,
-  checkWeight,
-  operation,
-  pageOf,
-  paging,
-  timeRange,
-  within,
-} from './operation.ts';
+import { ApiError, checkMarketIds, checkWeight, operation, pageOf, paging, timeRange, within } from './operation.ts';
 import { averagePrice, currentFields, listedBets, orderStatus } from './order-fields.ts';
 
 const MAX_IDS = 250;
@@ -83,25 +81,16 @@ export const listCurrentOrders = operation(
   },
 );
 
-const sign = (bet: Bet) => (bet.side === 'BACK' ? 1 : -1);
-const ifWins = (bet: Bet) => sign(bet) * Math.round((bet.sizeMatched * (bet.averagePriceMatched - 100)) / 100);
-const ifLoses = (bet: Bet) => -sign(bet) * bet.sizeMatched;
-
 function profitsOf(book: MarketBook, bets: Bet[], commissionPercent: number): object[] {
-  const net = (profit: Money) => toDecimal(profit - Math.round((Math.max(0, profit) * commissionPercent) / 100));
-  const byRunner = Map.groupBy(bets, runnerKey);
-  const ifAllLose = sumBy(bets, ifLoses);
+  const net = (profit: Money) => toDecimal(afterCommission(profit, commissionPercent));
+  const positions = runnerPositions('ODDS', bets);
+  const ifAllLose = sumBy([...positions.values()], ({ ifLoses }) => ifLoses);
   return activeRunners(book).map(({ selectionId, key }) => {
-    const own = byRunner.get(key) ?? [];
-    const [won, lost] = [sumBy(own, ifWins), sumBy(own, ifLoses)];
+    const { ifWins = 0, ifLoses = 0 } = positions.get(key) ?? {};
     return book.numberOfWinners === 1
-      ? { selectionId, ifWin: net(ifAllLose - lost + won) }
-      : { selectionId, ifWin: net(won), ifLose: net(lost) };
+      ? { selectionId, ifWin: net(ifAllLose - ifLoses + ifWins) }
+      : { selectionId, ifWin: net(ifWins), ifLose: net(ifLoses) };
   });
-}
-
-function commissionPercent(market: Market, { settings }: Call): number {
-  return market.commissionPercent * (market.discountAllowed ? 1 - settings.discountPercent / 100 : 1);
 }
 
 export const listMarketProfitAndLoss = operation(
@@ -113,7 +102,7 @@ export const listMarketProfitAndLoss = operation(
     return call.books.poll(marketIds).flatMap((book) => {
       const market = call.source.market(book.marketId) as Market;
       if (market.bettingType !== 'ODDS' || book.status === 'CLOSED') return [];
-      const commissionApplied = netOfCommission ? commissionPercent(market, call) : undefined;
+      const commissionApplied = netOfCommission ? commissionRate(market, call.settings.discountPercent) : undefined;
       const profitAndLosses = profitsOf(book, bets.get(book.marketId) ?? [], commissionApplied ?? 0);
       return [{ marketId: book.marketId, commissionApplied, profitAndLosses }];
     });
