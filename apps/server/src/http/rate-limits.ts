@@ -1,35 +1,8 @@
 import rateLimit, { type FastifyRateLimitStore } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
 import type { Database } from '../database/tables.ts';
+import { type Count, createCounter } from './hit-counter.ts';
 import { Refusal } from './refusal.ts';
-
-const SWEEP_EVERY_MS = 60_000;
-
-interface Count {
-  current: number;
-  ttl: number;
-}
-
-/** Counts in the database, so that every copy of the backend spends from the same allowance. */
-function createCounter(db: Database): (key: string, windowMs: number) => Promise<Count> {
-  let sweptAt = 0;
-  return async (key, windowMs) => {
-    const now = Date.now();
-    if (now - sweptAt > SWEEP_EVERY_MS) {
-      sweptAt = now;
-      await db.deleteFrom('rate_limit').where('resets_at', '<=', now).execute();
-    }
-    const { rows } = await sql<{ hits: number; resets_at: number }>`
-      insert into rate_limit as held values (${key}, 1, ${now + windowMs})
-      on conflict (key) do update set
-        hits = excluded.hits + case when held.resets_at > ${now} then held.hits else 0 end,
-        resets_at = case when held.resets_at > ${now} then held.resets_at else excluded.resets_at end
-      returning hits, resets_at`.execute(db);
-    const { hits, resets_at } = rows[0] as (typeof rows)[0];
-    return { current: hits, ttl: resets_at - now };
-  };
-}
 
 export function tooManyRequests(waitMs: number): Refusal {
   const minutes = Math.ceil(waitMs / 60_000);

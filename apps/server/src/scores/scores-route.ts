@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { type LiveMatch, SCORES_HEADERS } from '@greenbook/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
@@ -28,8 +29,31 @@ export function matchesOfDay(matches: LiveMatch[], timeZone: string, now: number
   });
 }
 
+interface DayBody {
+  plain: Buffer;
+  gzipped: Buffer;
+}
+
+/** Everyone in a time zone gets the same bytes until the scores or the minute change. */
+function rememberDays(): (matches: LiveMatch[], timeZone: string, now: number) => DayBody {
+  let held = { matches: [] as LiveMatch[], minute: 0, bodies: new Map<string, DayBody>() };
+  return (matches, timeZone, now) => {
+    const minute = Math.floor(now / 60_000);
+    if (held.matches !== matches || held.minute !== minute) held = { matches, minute, bodies: new Map() };
+    const zone = timeZone.toLowerCase();
+    let body = held.bodies.get(zone);
+    if (body === undefined) {
+      const plain = Buffer.from(JSON.stringify(matchesOfDay(matches, timeZone, now)));
+      body = { plain, gzipped: gzipSync(plain) };
+      held.bodies.set(zone, body);
+    }
+    return body;
+  };
+}
+
 export function scoresRoute(app: FastifyInstance, feed: ScoresFeed): void {
-  app.get('/scores/today', async ({ query }, reply) => {
+  const dayBody = rememberDays();
+  app.get('/scores/today', async ({ query, headers }, reply) => {
     const { tz } = parseInput(querySchema, query);
     const scores = await feed.latest();
     reply.header(SCORES_HEADERS.source, feed.source);
@@ -37,9 +61,11 @@ export function scoresRoute(app: FastifyInstance, feed: ScoresFeed): void {
       throw new Refusal(503, { code: 'SCORES_UNAVAILABLE', message: 'The scores provider has not answered yet.' });
     }
     const now = Date.now();
-    const today = matchesOfDay(scores.matches, tz, now);
+    const { plain, gzipped } = dayBody(scores.matches, tz, now);
     reply.header(SCORES_HEADERS.age, Math.max(0, Math.floor((now - scores.fetchedAt) / 1000)));
     reply.header(SCORES_HEADERS.delayed, String(scores.delayed));
-    return today;
+    reply.type('application/json; charset=utf-8');
+    const takesGzip = /\bgzip\b(?!;)/.test(headers['accept-encoding'] ?? '');
+    return takesGzip ? reply.header('content-encoding', 'gzip').send(gzipped) : reply.send(plain);
   });
 }
