@@ -7,7 +7,15 @@ import {
   runnerKey,
 } from '@greenbook/domain';
 import { checkDefinition } from './definition.ts';
-import { applyByLevel, applyByPrice, emptyLevelLadder, type LevelLadder, TOO_LARGE, type Units } from './ladders.ts';
+import {
+  applyByLevel,
+  applyByPrice,
+  emptyLevelLadder,
+  type LevelLadder,
+  TOO_LARGE,
+  toPrice,
+  type Units,
+} from './ladders.ts';
 import { MalformedMessage, type MarketChange, type MarketDefinition, type RunnerChange } from './messages.ts';
 
 const { round } = Math;
@@ -65,8 +73,7 @@ export class CachedMarket {
       }
       if (tv != null) runner.totalMatched = this.volume(tv);
       if (ltp != null) {
-        if (typeof ltp !== 'number' || ltp > TOO_LARGE) throw new MalformedMessage('ltp');
-        runner.lastTraded = ltp === 0 ? undefined : round(ltp * 100);
+        runner.lastTraded = ltp === 0 ? undefined : toPrice(ltp, units);
       }
     }
   }

@@ -27,6 +27,12 @@ export function emptyLevelLadder(): LevelLadder {
   return { prices: [], sizes: [], levels: [] };
 }
 
+export function toPrice(decimal: number, { lowestPrice }: Units): number {
+  const price = typeof decimal === 'number' ? round(decimal * 100) : Number.NaN;
+  if (!(price >= lowestPrice && price <= TOO_LARGE)) throw new MalformedMessage('price');
+  return price;
+}
+
 function placeOf(keys: number[], key: number, descending: boolean): number {
   let low = 0;
   let high = keys.length;

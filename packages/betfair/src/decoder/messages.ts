@@ -85,10 +85,27 @@ export interface ChangeMessage {
   oc?: unknown;
 }
 
+/** A change, or the status that answers a request. */
+export interface StreamMessage extends ChangeMessage {
+  statusCode?: string;
+  errorCode?: string;
+}
+
 /** The cache that threw this may be half changed: discard it and ask for a new image. */
 export class MalformedMessage extends Error {
   constructor(field: string) {
     super(`The stream message has a malformed ${field}.`);
     this.name = 'MalformedMessage';
   }
+}
+
+/** Undefined for a blank line. */
+export function parseLine(line: string): StreamMessage | undefined {
+  try {
+    const message = JSON.parse(line) as StreamMessage;
+    if (typeof message.op === 'string') return message;
+  } catch {
+    if (line.trim() === '') return undefined;
+  }
+  throw new MalformedMessage('line');
 }

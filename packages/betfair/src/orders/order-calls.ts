@@ -21,6 +21,7 @@ import {
   type PlaceReport,
   placedOrder,
   placeResult,
+  type ReplaceReport,
   replaceResult,
   UNREADABLE,
 } from './reports.ts';
@@ -133,20 +134,20 @@ export function orderCalls(link: BetfairLink, onPlaced: (order: Order) => void):
     cancelAll: (scope) => cancelAll(link, scope),
 
     replace: (marketId, marketVersion, moves) =>
-      sendBatch(link, moves, {
+      sendBatch<(typeof moves)[number], ReplaceReport, ReplaceOutcome>(link, moves, {
         ...BY_BET_ID,
         method: 'replaceOrders',
         marketId,
         marketVersion,
         result: replaceResult,
-        instruction: ({ betId, newPrice }: (typeof moves)[number]) => ({ betId, newPrice: toDecimal(newPrice) }),
+        instruction: ({ betId, newPrice }) => ({ betId, newPrice: toDecimal(newPrice) }),
         reportKey: (report) => report.cancelInstructionReport?.instruction?.betId,
         async outcome(report, call): Promise<ReplaceOutcome> {
           const { cancelInstructionReport: cancelled, placeInstructionReport: placing } = report;
           if (cancelled?.status !== 'SUCCESS') return failure(cancelled, report, call);
           const { sizeCancelled } = cancelled;
           const placed =
-            placing?.status === 'SUCCESS' ? await accept(marketId, placing) : failure(placing, report, call);
+            placing?.status === 'SUCCESS' ? await accept(marketId, placing) : failure(placing, call, report);
           if (placed.status === 'rejected') return { status: 'cancelledNotPlaced', sizeCancelled, code: placed.code };
           return placed.status === 'accepted' ? { ...placed, sizeCancelled } : placed;
         },

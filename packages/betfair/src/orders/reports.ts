@@ -39,6 +39,8 @@ const replaceReport = verdict.extend({
   placeInstructionReport: placeReport.optional(),
 });
 
+export type ReplaceReport = z.output<typeof replaceReport>;
+
 export interface CallReport<T> extends Verdict {
   instructionReports: T[];
 }
@@ -70,13 +72,7 @@ export function failedCall(code: string): Rejected | Unknown {
 /** We never repeat a reference, so a duplicate is the phone's network stack resending a call that did arrive. */
 const IN_DOUBT = ['BET_IN_PROGRESS', 'DUPLICATE_TRANSACTION'];
 /** Codes that only point to a cause given elsewhere in the report. */
-const VAGUE = [
-  'ERROR_IN_ORDER',
-  'RELATED_ACTION_FAILED',
-  'CANCELLED_NOT_PLACED',
-  'BET_ACTION_ERROR',
-  'PROCESSED_WITH_ERRORS',
-];
+const VAGUE = ['ERROR_IN_ORDER', 'RELATED_ACTION_FAILED', 'BET_ACTION_ERROR', 'PROCESSED_WITH_ERRORS'];
 
 /** The outcome of an instruction that did not succeed, from its own verdict and then those around it. */
 export function failure(...levels: (Verdict | undefined)[]): Rejected | Unknown {

@@ -1,5 +1,5 @@
 import type { LinkParts, OpenSocket, StreamSocket } from '../api.ts';
-import { type ChangeMessage, MalformedMessage } from '../decoder/messages.ts';
+import { MalformedMessage, parseLine, type StreamMessage } from '../decoder/messages.ts';
 import { endsSession, type Session } from '../session/session.ts';
 import { backOffMs, Timer } from '../timer.ts';
 import { LineSplitter } from './lines.ts';
@@ -12,11 +12,6 @@ const STABLE_MS = 30_000;
 /** An unwanted subscription is kept this long, for a trader who is between two markets. */
 const LINGER_MS = 10_000;
 
-interface StreamMessage extends ChangeMessage {
-  statusCode?: string;
-  errorCode?: string;
-}
-
 /** One try at the stream, from opening the socket to losing it. */
 interface Attempt {
   token: string;
@@ -27,16 +22,6 @@ interface Attempt {
   authenticated: boolean;
   /** When the last chunk came, if it left a line unfinished. */
   busyAt: number;
-}
-
-function parseLine(line: string): StreamMessage | undefined {
-  try {
-    const message = JSON.parse(line) as StreamMessage;
-    if (typeof message.op === 'string') return message;
-  } catch {
-    if (line.trim() === '') return undefined;
-  }
-  throw new MalformedMessage('line');
 }
 
 /** The one connection that carries both subscriptions. It is open only while one is wanted, and mends itself. */
