@@ -56,11 +56,12 @@ export class RunnerFlow {
     while (tick >= 0 && (prices[tick] as Price) > fair) tick--;
     while (tick + 1 < prices.length && (prices[tick + 1] as Price) <= fair) tick++;
     this.fairTick = tick;
-    this.interest = this.ladder.type === 'LINE_RANGE' ? 1 : Math.max(0.02, (200 / fair) ** 0.8);
+    this.interest = this.interestAt(fair);
 
     // Both best prices stay on their own side of the fair one, so no set of bets is a sure win.
-    const bits = subKey(this.key, beat.index >> 1);
-    const gap = beat.mood.gap / 2;
+    const bits = subKey(this.key, (beat.index + this.key) >> 2);
+    // Ticks are coarser at long odds, so fewer of them stand empty.
+    const gap = (beat.mood.gap / 2) * Math.sqrt(Math.min(1, this.interest));
     const last = prices.length - 1;
     this.backTick = tick < 0 ? -1 : Math.max(0, tick - emptyTicks(gap, bits));
     this.layTick = tick === last ? last + 1 : Math.min(last, tick + 1 + emptyTicks(gap, bits >>> 16));
@@ -68,6 +69,10 @@ export class RunnerFlow {
     const stakeASide = (beat.mood.volumePerSecond * share * (beat.to - beat.from)) / 4000;
     this.planTrade(beat, 1, prices[this.backTick], stakeASide);
     this.planTrade(beat, 2, prices[this.layTick], stakeASide);
+  }
+
+  private interestAt(price: number): number {
+    return this.ladder.type === 'LINE_RANGE' ? 1 : Math.max(0.02, (200 / price) ** 0.8);
   }
 
   private planTrade(beat: Beat, side: number, price: Price | undefined, meanStake: number): void {
@@ -139,8 +144,7 @@ export class RunnerFlow {
       // Money far from the action sits for longer.
       const bits = subKey(key, Math.floor((pulse + tick * 7) / (3 + 3 * level)));
       const resting = lump(subKey(key, Math.floor((pulse + tick * 37) / 240)));
-      const interest = this.ladder.type === 'LINE_RANGE' ? 1 : Math.max(0.02, (200 / price) ** 0.8);
-      const mean = depth * interest * (level === 0 ? 0.7 : 6 / (level + 4));
+      const mean = depth * this.interestAt(price) * (level === 0 ? 0.7 : 6 / (level + 4));
       levels.prices.push(price);
       levels.sizes.push(SMALLEST_STAKE + Math.round((mean * (lump(bits) + resting)) / 2));
     }

@@ -94,8 +94,8 @@ export function listMarkets(billing: Billing, heading: EventHeading, offerings: 
 export function thinner(mood: Mood, share: number): Mood {
   return {
     ...mood,
-    pulseMs: Math.round(mood.pulseMs / Math.sqrt(share)),
-    gap: mood.gap / Math.sqrt(share),
+    pulseMs: Math.round(mood.pulseMs / share ** 0.25),
+    gap: mood.gap + 0.1 / share,
     depth: mood.depth * Math.sqrt(share),
     volumePerSecond: mood.volumePerSecond * share,
   };

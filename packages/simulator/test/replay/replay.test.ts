@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ManualClock } from '@greenbook/engine/testing';
+import { createReplay } from '../../src/index.ts';
+import { change, definition, fileOf, load, MINUTE, OFF, race } from './stream-files.ts';
+
+const NOW = Date.UTC(2027, 0, 1, 9);
+
+async function play(lines, watched = ['1.100']) {
+  const clock = new ManualClock(NOW, () => Promise.resolve());
+  const replay = createReplay({ recordings: [await load(fileOf(lines), { piece: 65_536 })], clock });
+  replay.feed.watch(watched);
+  const book = () => replay.feed.book('1.100');
+  return { clock, replay, book, seconds: () => book().runners[0].availableToBack.sizes[0] / 100 };
+}
+
+test('starts ten minutes before the off, moved to the present, and plays to the result', async () => {
+  const { clock, replay, book, seconds } = await play(race());
+  assert.equal(seconds(), 3000);
+  assert.equal(replay.market('1.100').startTime, NOW + 10 * MINUTE);
+  await clock.advance(3000);
+  assert.deepEqual([seconds(), book().startTime], [3003, NOW + 10 * MINUTE]);
+  await clock.advance(12 * MINUTE);
+  assert.deepEqual([book().status, book().runners[0].status, replay.position().ended], ['CLOSED', 'WINNER', true]);
+  assert.deepEqual(replay.list(), []);
+});
+
+test('pauses, and at 50 times the speed still publishes every message', async () => {
+  const { clock, replay, seconds } = await play(race());
+  replay.setPaused(true);
+  await clock.advance(MINUTE);
+  assert.equal(seconds(), 3000);
+  const seen = [];
+  replay.feed.subscribe(() => seen.push(seconds()));
+  replay.setSpeed(500);
+  replay.setPaused(false);
+  await clock.advance(2000);
+  assert.deepEqual(
+    seen,
+    Array.from({ length: 100 }, (_, i) => 3001 + i),
+  );
+});
+
+test('jumps to five minutes before the off, and never back', async () => {
+  const { clock, replay, seconds } = await play(race());
+  replay.jumpToOff();
+  assert.deepEqual([seconds(), replay.position().msToOff], [3300, 5 * MINUTE]);
+  await clock.advance(1000);
+  assert.equal(replay.position().canJump, false);
+  replay.jumpToOff();
+  assert.equal(seconds(), 3301);
+});
+
+test('a market opened part-way holds all that came before, also once the recording is kept deflated', async () => {
+  const padded = race().map((line) => line.replace('{', `{"clk":"${'x'.repeat(6000)}",`));
+  for (const lines of [race(), padded]) {
+    const [first, second] = (await play(lines)).book().runners;
+    assert.deepEqual(first.traded, {
+      prices: [300, 305, 310, 315, 320],
+      sizes: [599_200, 599_400, 599_600, 599_800, 600_000],
+    });
+    assert.deepEqual([second.availableToLay.sizes, second.virtualToBack.prices], [[777], [140]]);
+  }
+});
+
+test('a silence of hours lasts seconds, and a recording that stops early suspends its market', async () => {
+  const best = (pt, size) => change(pt, '1.100', { rc: [{ id: 11, batb: [[0, 3, size]] }] });
+  const start = OFF - 600 * MINUTE;
+  const { clock, book, seconds } = await play([
+    change(start, '1.100', definition()),
+    best(start, 1),
+    best(start + 300 * MINUTE, 2),
+  ]);
+  assert.equal(seconds(), 1, 'best offers stand in for the full ladder');
+  await clock.advance(15_000);
+  assert.deepEqual([seconds(), book().status], [2, 'OPEN']);
+  await clock.advance(15_000);
+  assert.equal(book().status, 'SUSPENDED');
+});
+
+test('markets that share lines play apart, and one takes no bets before its record starts', async () => {
+  const both = JSON.stringify({ op: 'mcm', pt: OFF, mc: ['1.200', '1.100'].map((id) => ({ id, ...definition() })) });
+  const lines = race('1.200');
+  const { clock, replay, book } = await play([...lines.slice(0, 3600), both, ...lines.slice(3600)]);
+  assert.deepEqual([replay.list().length, book().status, replay.feed.book('1.200')], [2, 'INACTIVE', undefined]);
+  await clock.advance(10 * MINUTE);
+  assert.equal(book().status, 'OPEN');
+});
