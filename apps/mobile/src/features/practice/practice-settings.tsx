@@ -59,11 +59,7 @@ function Balance(): ReactElement | null {
   if (balance === undefined) return null;
   return (
     <>
-      <Row
-        title="Practice balance"
-        detail={`${format.money(balance)} with open bets not counted`}
-        testID="practice-balance"
-      >
+      <Row title="Practice balance" detail={`${format.money(balance)} before open bets`} testID="practice-balance">
         <Button
           label="Reset"
           aria-label="Reset the practice balance"
