@@ -2,8 +2,13 @@
  * A testID, a pattern of testIDs, or visible text. Only what is on screen counts. Without `index`, a target that is
  * acted on must match once.
  */
-export type Target =
-  string | RegExp | (({ id: string | RegExp } | { text: string | RegExp }) & { within?: Target; index?: number });
+export type Target = string | RegExp | FullTarget;
+
+type FullTarget = ({ id: string | RegExp } | { text: string | RegExp }) & { within?: Target; index?: number };
+
+export function describeTarget(target: Target): FullTarget {
+  return typeof target === 'string' || target instanceof RegExp ? { id: target } : target;
+}
 
 export type Direction = 'left' | 'right' | 'up' | 'down';
 
@@ -12,6 +17,12 @@ export interface Offset {
   dx?: number;
   dy?: number;
 }
+
+export function isOffset(to: Target | Offset): to is Offset {
+  return typeof to === 'object' && ('dx' in to || 'dy' in to);
+}
+
+export const HOLD_MS = 700;
 
 export interface PickedFile {
   name: string;

@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename } from 'node:path';
 import type { ScriptedMarkets } from '@greenbook/simulator';
 import type { RunningStandIn, StandInSettings } from '@greenbook/standin';
 import type { BackendGate } from './backend-gate.ts';
@@ -27,11 +27,14 @@ export interface Scenario extends Setting {
   run(world: World): Promise<void>;
 }
 
-/** Each topic's file exports `scenarios`. `TOPIC=a,b` chooses some. */
-export function scenarioFiles(): { topic: string; path: string }[] {
-  const folder = join(import.meta.dirname, 'scenarios');
-  const chosen = process.env.TOPIC?.split(',');
-  return readdirSync(folder)
-    .map((file) => ({ topic: basename(file, '.ts'), path: join(folder, file) }))
-    .filter(({ topic }) => !chosen || chosen.includes(topic));
+/** Each topic's file exports `scenarios`. `TOPIC=a,b` chooses some topics. */
+export async function loadScenarios(): Promise<Scenario[]> {
+  const folder = new URL('scenarios/', import.meta.url);
+  const topics = process.env.TOPIC?.split(',') ?? readdirSync(folder).map((file) => basename(file, '.ts'));
+  const all: Scenario[] = [];
+  for (const topic of topics) {
+    const { scenarios } = (await import(new URL(`${topic}.ts`, folder).href)) as { scenarios: Scenario[] };
+    all.push(...scenarios.map((scenario) => ({ ...scenario, name: `${topic}: ${scenario.name}` })));
+  }
+  return all;
 }

@@ -3,14 +3,23 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { type Browser, expect as impatientExpect, type Locator, type Page } from '@playwright/test';
-import type { DeviceOptions, Direction, Driver, Offset, PickedFile, Target } from '../driver.ts';
+import {
+  type DeviceOptions,
+  type Direction,
+  type Driver,
+  describeTarget,
+  HOLD_MS,
+  isOffset,
+  type Offset,
+  type PickedFile,
+  type Target,
+} from '../driver.ts';
 import { PATIENCE_MS } from '../steps.ts';
 import { Finger, type Point } from './finger.ts';
 
 const expect = impatientExpect.configure({ timeout: PATIENCE_MS });
 
 const LOCAL = /^((https?|ws):\/\/127\.0\.0\.1[:/]|data:|blob:)/;
-const HOLD_MS = 700;
 /** A finger that rests this long before it lifts starts no fling. */
 const SETTLE_MS = 150;
 const DIRECTIONS = { left: [-1, 0], right: [1, 0], up: [0, -1], down: [0, 1] } as const;
@@ -19,10 +28,6 @@ const CHOSEN = ['checked', 'selected', 'pressed'].map((state) => `[aria-${state}
 interface BrowserOptions extends DeviceOptions {
   url: string;
   outputDir: string;
-}
-
-function isOffset(to: Target | Offset): to is Offset {
-  return typeof to === 'object' && ('dx' in to || 'dy' in to);
 }
 
 /** The web build in Chromium, as a 390x844 touch screen. */
@@ -244,7 +249,7 @@ export class BrowserDriver implements Driver {
   }
 
   private locate(target: Target): Locator {
-    const full = typeof target === 'string' || target instanceof RegExp ? { id: target } : target;
+    const full = describeTarget(target);
     const scope = full.within ? this.locate(full.within) : this.page;
     const found = 'id' in full ? scope.getByTestId(full.id) : scope.getByText(full.text);
     const shown = found.filter({ visible: true });

@@ -1,6 +1,5 @@
-import { pathToFileURL } from 'node:url';
 import { test } from '@playwright/test';
-import { type Scenario, scenarioFiles } from '../scenario.ts';
+import { loadScenarios } from '../scenario.ts';
 import { stopSharedBackend } from '../shared-backend.ts';
 import { runInBrowser } from './run-in-browser.ts';
 
@@ -14,11 +13,6 @@ const scenarioTest = test.extend<object, { backend: void }>({
   ],
 });
 
-for (const { topic, path } of scenarioFiles()) {
-  const { scenarios } = (await import(pathToFileURL(path).href)) as { scenarios: Scenario[] };
-  for (const scenario of scenarios) {
-    scenarioTest(`${topic}: ${scenario.name}`, ({ browser }, { outputDir }) =>
-      runInBrowser(browser, outputDir, scenario, scenario.run),
-    );
-  }
+for (const scenario of await loadScenarios()) {
+  scenarioTest(scenario.name, ({ browser }, { outputDir }) => runInBrowser(browser, outputDir, scenario, scenario.run));
 }
