@@ -157,6 +157,7 @@ test('a move makes a new bet with the old reference, and a failed placing leaves
   const failed = await moving;
   assert.deepEqual(codes(failed), ['FAILURE', 'BET_ACTION_ERROR', 'CANCELLED_NOT_PLACED']);
   assert.equal(failed.instructionReports[0].cancelInstructionReport.status, 'SUCCESS');
+  assert.equal(failed.instructionReports[0].placeInstructionReport.errorCode, 'MARKET_SUSPENDED');
 });
 
 test('a cancelled bet may stay in the list or vanish, and clears after a while', async () => {

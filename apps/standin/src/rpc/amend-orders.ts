@@ -111,7 +111,7 @@ function replaceReport(
       call,
     ),
     placeInstructionReport: {
-      ...(placed ? placeReport(outcome, call) : asInstructionReport(failed(outcome.code))),
+      ...(placed ? placeReport(outcome, call) : failed(outcome.code)),
       instruction,
     },
   };
