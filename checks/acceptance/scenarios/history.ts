@@ -35,6 +35,7 @@ export const scenarios: Scenario[] = [
     async run(world) {
       const { app, exchange } = world;
       await app.launch();
+      await app.expectVisible('sign-in-submit');
       await settle(world, { event: 'Old Town v New Town' }, [['BACK', 500]], 1);
       await world.advance(2 * DAY_MS);
       const race = { event: 'Marlow Downs', sportId: SPORT.horseRacing, runners: ['=HYPERLINK("x")', 'Second'] };

@@ -117,8 +117,11 @@ const CONTRACT = {
     assert.equal((await read(order.betId)).orderRef, old.orderRef);
     assert.equal((await move(old, 300)).code, 'BET_TAKEN_OR_LAPSED');
     market.suspend();
-    const failed = await move(order, 500);
-    assert.deepEqual([failed.status, failed.sizeCancelled], ['cancelledNotPlaced', 600]);
+    assert.deepEqual(await move(order, 500), {
+      status: 'cancelledNotPlaced',
+      sizeCancelled: 600,
+      code: 'MARKET_SUSPENDED',
+    });
   },
 
   async 'at the off a bet lapses unless it is kept, and one made before the off lapses on arrival'(open) {

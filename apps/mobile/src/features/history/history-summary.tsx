@@ -21,14 +21,12 @@ export function HistorySummary({ results }: { results: SettledMarket[] }): React
   const totals = useMemo(() => totalsOf(results), [results]);
   return (
     <Stack gap="m">
-      <Stack row wrap gap="s" align="flex-end" justify="space-between">
-        <Stack>
-          <Text size="small" color="muted">
-            After commission
-          </Text>
+      <Stack>
+        <Stack row wrap align="baseline" justify="space-between">
+          <Text strong>After commission</Text>
           <Profit amount={totals.net} size="large" testID="history-net" />
         </Stack>
-        <Stack align="flex-end">
+        <Stack row wrap justify="space-between">
           <Text size="small" color="muted" testID="history-counts">
             {countsOf(totals, format)}
           </Text>
