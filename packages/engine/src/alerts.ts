@@ -1,7 +1,7 @@
 import { sortBy } from 'remeda';
 import type { Alert } from './api/state.ts';
 import type { Core } from './core.ts';
-import { Signal } from './signal.ts';
+import { Signal } from './ports/index.ts';
 
 const MOST_KEPT = 100;
 /** Storage that fails now and then is one piece of news. */

@@ -5,7 +5,7 @@ import type { EngineState } from './api/state.ts';
 import { Ledger } from './bets/ledger.ts';
 import { Store } from './journal/store.ts';
 import { Directory } from './markets/directory.ts';
-import { Signal } from './signal.ts';
+import { Signal } from './ports/index.ts';
 import { Timers } from './timers.ts';
 
 /** What every part of the engine shares. */

@@ -9,7 +9,7 @@ import type { Exits } from './exits/exits.ts';
 import { protectionOf } from './exits/protection.ts';
 import type { Conditions } from './markets/conditions.ts';
 import type { WatchList } from './markets/watch-list.ts';
-import { Signal } from './signal.ts';
+import { Signal } from './ports/index.ts';
 
 type Account = Pick<EngineState, 'recoveryFault' | 'funds' | 'slow' | 'lossLimit'>;
 

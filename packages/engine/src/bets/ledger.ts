@@ -2,7 +2,7 @@ import { type Order, sameRunner } from '@greenbook/domain';
 import { sortBy } from 'remeda';
 import type { Core } from '../core.ts';
 import type { Saved } from '../journal/records.ts';
-import { Signal } from '../signal.ts';
+import { Signal } from '../ports/index.ts';
 import { type BetRecord, holdsMoney, isInDoubt, LONGEST_HOLD_MS, pendingBet, unknownBet } from './bet.ts';
 import { merge } from './merge.ts';
 

@@ -133,10 +133,11 @@ export class Reconciler {
     const { venue, catalogue } = this.core.parts;
     const betIds = absent.flatMap(({ betId }) => betId ?? []);
     const orderRefs = absent.filter((bet) => isOverdue(bet, reading)).flatMap(({ orderRef }) => orderRef ?? []);
-    const orders = [
-      ...(betIds.length > 0 ? await venue.listEndedOrders({ betIds }) : []),
-      ...(orderRefs.length > 0 ? await venue.listEndedOrders({ orderRefs }) : []),
-    ];
+    const endings = await Promise.all([
+      betIds.length > 0 ? venue.listEndedOrders({ betIds }) : [],
+      orderRefs.length > 0 ? venue.listEndedOrders({ orderRefs }) : [],
+    ]);
+    const orders = endings.flat().filter((order) => isWholeStory(order, this.core.ledger.find(order)));
     // A matched bet leaves the list when its market is settled, or when it is voided.
     const suspects = unique(
       [...absent, ...orders].filter((bet) => bet.sizeMatched > 0).map((bet) => bet.marketId),
@@ -197,4 +198,10 @@ export class Reconciler {
 /** Only a look-up that began after the bet could last surface can say that it never will. */
 function isOverdue(bet: BetRecord, { startedAt }: Reading): boolean {
   return bet.state === 'UNKNOWN' && startedAt > bet.sentAt + bet.delayMs + SURFACING_MS;
+}
+
+/** The exchange lists a bet's settled, cancelled and lapsed parts apart, and not all at once. */
+function isWholeStory(ending: Order, bet: BetRecord | undefined): boolean {
+  // A lay that takes the starting price keeps its liability, and so changes its size.
+  return bet?.betId === undefined || ending.size >= bet.size || bet.persistence === 'MARKET_ON_CLOSE';
 }

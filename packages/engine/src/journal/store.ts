@@ -1,6 +1,5 @@
 import { batched } from '../batched.ts';
-import { ExchangeError, type Journal, type JournalWrite } from '../ports/index.ts';
-import { Signal } from '../signal.ts';
+import { ExchangeError, type Journal, type JournalWrite, Signal } from '../ports/index.ts';
 import { backOffMs, type Timers } from '../timers.ts';
 import { JOURNAL_VERSION, parseRecords, type RecordKind, type Records, type Saved, VERSION_KEY } from './records.ts';
 

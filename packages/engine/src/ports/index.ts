@@ -5,3 +5,4 @@ export * from './errors.ts';
 export * from './journal.ts';
 export * from './order-venue.ts';
 export * from './price-feed.ts';
+export * from './signal.ts';

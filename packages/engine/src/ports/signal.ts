@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './ports/index.ts';
+import type { Unsubscribe } from './clock.ts';
 
 export class Signal<Args extends unknown[] = []> {
   private readonly listeners = new Set<(...args: Args) => void>();
