@@ -1,0 +1,80 @@
+import type { Order } from '@greenbook/domain';
+import type { Bet, EngineState } from '@greenbook/engine';
+import { sumBy } from 'remeda';
+import { DAY_MS, type World } from './world.ts';
+
+function termsOf({
+  side,
+  price,
+  sizeMatched,
+  sizeRemaining,
+  sizeVoided,
+  averagePriceMatched,
+  persistence,
+}: Order | Bet): string {
+  const winnings = Math.round((sizeMatched * averagePriceMatched) / 100);
+  return `${side} at ${price}, matched ${sizeMatched} to return ${winnings}, unmatched ${sizeRemaining} ${sizeRemaining > 0 ? persistence : ''}, void ${sizeVoided}`;
+}
+
+function compareBets({ witness }: World, marketId: string, ours: Bet[]): string[] {
+  const theirs = witness.betsIn(marketId);
+  const faults: string[] = [];
+  for (const order of theirs) {
+    const copies = ours.filter(({ betId }) => betId === order.betId);
+    const [bet] = copies;
+    if (copies.length > 1) faults.push(`Bet ${order.betId} is listed ${copies.length} times.`);
+    else if (bet && termsOf(bet) !== termsOf(order))
+      faults.push(`Bet ${order.betId} is ${termsOf(order)}, but we have ${termsOf(bet)}.`);
+    else if (!bet && order.sizeMatched + order.sizeRemaining > 0)
+      faults.push(`Bet ${order.betId} is lost: ${termsOf(order)}.`);
+  }
+  for (const bet of ours) {
+    const real = theirs.some(({ betId }) => betId === bet.betId);
+    if (!real && bet.state !== 'FAILED')
+      faults.push(`Bet ${bet.id} is ${bet.state}, and the exchange does not have it.`);
+    if (bet.changing) faults.push(`Bet ${bet.id} is stuck in a ${bet.changing}.`);
+  }
+  return faults;
+}
+
+async function compareMoney({ exchange, clock }: World, state: EngineState): Promise<string[]> {
+  const faults: string[] = [];
+  const funds = await exchange.paper.venue.funds();
+  if (funds.available !== state.funds?.available || funds.exposure !== state.funds.exposure) {
+    faults.push(`The funds are ${JSON.stringify(funds)}, but we have ${JSON.stringify(state.funds)}.`);
+  }
+  const exposure = sumBy(Object.values(state.trading), ({ worstCase }) => Math.max(0, -worstCase));
+  if (exposure !== funds.exposure)
+    faults.push(`The exposure is ${funds.exposure}, but our worst cases add up to ${exposure}.`);
+  const results = await exchange.paper.venue.listSettledMarkets({ from: clock.now() - DAY_MS, to: clock.now() + 1 });
+  const profit = sumBy(results, (result) => result.profit - result.commission);
+  const { profitToday, limit, reached } = state.lossLimit;
+  if (profit !== profitToday) faults.push(`Today's profit is ${profit}, but we have ${profitToday}.`);
+  if (profit <= -(limit ?? Infinity) && !reached) faults.push('The daily loss limit was passed unnoticed.');
+  return faults;
+}
+
+/** Each bet that matched in full is announced once at most. A failed write can lose the record of an alert, so then it may repeat. */
+function countAlerts({ witness, exchange }: World): string[] {
+  const orders = [...exchange.paper.orders(), ...exchange.paper.clearedOrders()];
+  const filled = orders.filter((order) => order.sizeMatched + order.sizeVoided >= order.size).length;
+  const told = [...witness.alerts.values()].filter(({ title }) => title === 'Bet matched').length;
+  return told > filled && !witness.storageFailed ? [`${filled} bets matched, and ${told} alerts said so.`] : [];
+}
+
+/** Our bets and money equal the exchange's to the penny. */
+export async function checkLedger(world: World, state: EngineState): Promise<string[]> {
+  if (state.phase !== 'ready') return [`The engine is stuck ${state.phase} (${state.recoveryFault}).`];
+  const faults = world.markets.flatMap(({ marketId, isClosed }) => {
+    const { bets = [], settled = false, cashingOut = false } = state.trading[marketId] ?? {};
+    if (cashingOut) return [`Market ${marketId} is stuck cashing out.`];
+    if (!isClosed)
+      return settled ? [`Market ${marketId} is open, but we have it as settled.`] : compareBets(world, marketId, bets);
+    const held = bets.some((bet) => bet.sizeRemaining > 0 || (bet.sizeMatched > 0 && !settled));
+    return held ? [`Market ${marketId} is settled, but we still hold bets in it.`] : [];
+  });
+  const stored = [...world.journal.records.values()].join();
+  if (world.exchange.tokens().some((token) => stored.includes(token)))
+    faults.push('The session token is in the journal.');
+  return [...faults, ...(await compareMoney(world, state)), ...countAlerts(world)];
+}
