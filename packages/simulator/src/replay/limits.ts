@@ -10,5 +10,5 @@ export const RECORDING_LIMITS = {
 } as const;
 
 export function inMegabytes(bytes: number): string {
-  return `${bytes / MEGABYTE} MB`;
+  return `${Math.round((10 * bytes) / MEGABYTE) / 10} MB`;
 }

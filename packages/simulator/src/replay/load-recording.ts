@@ -1,9 +1,8 @@
 import { MalformedMessage, type MarketChange } from '@greenbook/betfair/decoder';
-import { deflateSync, strToU8 } from 'fflate';
 import { RECORDING_LIMITS } from './limits.ts';
 import { readMessages, type TimedMessage } from './read-messages.ts';
 import { NotARecording, RecordingError } from './recording-error.ts';
-import type { Block, Tape } from './tape.ts';
+import type { Tape } from './tape.ts';
 import { TapeWriter } from './tape-writer.ts';
 import { Activity, type Timeline } from './timeline.ts';
 import type { Pull } from './unpack/bytes.ts';
@@ -22,7 +21,6 @@ export interface LoadProgress {
   /** Of the file as it is stored. */
   bytesRead: number;
   unpackedBytes: number;
-  markets: number;
 }
 
 export interface LoadOptions {
@@ -34,9 +32,6 @@ export interface LoadOptions {
   onProgress?: (progress: LoadProgress) => void | Promise<void>;
 }
 
-/** Text past this much is kept deflated, which is slower to load and takes a sixth of the memory. */
-const PLAIN_TEXT_KEPT = 16 * 1024 * 1024;
-
 /** Sorts a file's messages into a tape for each market. */
 class Library {
   readonly writers = new Map<string, TapeWriter>();
@@ -44,7 +39,6 @@ class Library {
   private readonly name: string;
   /** For each market of the current file, how far earlier files had recorded it. */
   private readonly recordedUntil = new Map<TapeWriter, number>();
-  private stored = 0;
 
   constructor(name: string) {
     this.name = name;
@@ -80,14 +74,9 @@ class Library {
     if (this.writers.size === RECORDING_LIMITS.markets) {
       throw new RecordingError(this.name, `it holds more than the limit of ${RECORDING_LIMITS.markets} markets.`);
     }
-    writer = new TapeWriter(marketId, (text) => this.store(text));
+    writer = new TapeWriter(marketId);
     this.writers.set(marketId, writer);
     return writer;
-  }
-
-  private store(text: string): Block['lines'] {
-    this.stored += text.length;
-    return this.stored <= PLAIN_TEXT_KEPT ? text : deflateSync(strToU8(text), { level: 1 });
   }
 }
 
@@ -128,7 +117,7 @@ export async function loadRecording(chunks: AsyncIterable<Uint8Array>, options: 
     const reporting: Pull = async () => {
       const bytes = await pullText();
       unpackedBytes += bytes?.length ?? 0;
-      await onProgress?.({ bytesRead, unpackedBytes, markets: library.writers.size });
+      await onProgress?.({ bytesRead, unpackedBytes });
       return bytes;
     };
     try {

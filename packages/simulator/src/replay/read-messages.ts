@@ -30,6 +30,8 @@ const EXPECTED = 'A stream file has one JSON message on each line, such as {"op"
 export async function readMessages(name: string, pull: Pull, handlers: MessageHandlers): Promise<void> {
   let lineNumber = 0;
   let recognised = false;
+  /** The line being read has no line end after it. */
+  let atEnd = false;
   let orders = false;
   let markets = false;
   /** A line that is not JSON. It is forgiven if it turns out to be the last. */
@@ -45,7 +47,8 @@ export async function readMessages(name: string, pull: Pull, handlers: MessageHa
       if (line.includes('\0'))
         throw fault('this is not UTF-8 text. If it is a stream file in UTF-16, save it as UTF-8.');
       const error = fault(`this is not a whole JSON message. ${EXPECTED}`);
-      if (!recognised || !line.startsWith('{')) throw error;
+      const looksWhole = !atEnd && line.endsWith('}');
+      if (!recognised || !line.startsWith('{') || looksWhole) throw error;
       broken = { lineNumber, error };
       return undefined;
     }
@@ -97,6 +100,7 @@ export async function readMessages(name: string, pull: Pull, handlers: MessageHa
     unfinished = lines.pop() ?? '';
     for (const line of lines) take(line);
   }
+  atEnd = true;
   take(unfinished);
 
   if (broken) handlers.onCutOffLine(broken.lineNumber);

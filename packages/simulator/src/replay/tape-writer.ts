@@ -17,7 +17,6 @@ export class TapeWriter {
   /** False for a file of last traded prices. */
   hasOffers = false;
   private readonly marketId: string;
-  private readonly store: (text: string) => Block['lines'];
   private readonly cache = new MarketCache();
   private readonly runners = new Map<string, RunnerDefinition>();
   private readonly blocks: Block[] = [];
@@ -29,9 +28,8 @@ export class TapeWriter {
   private lastPriceAt = 0;
   private depth: Tape['depth'] = 'none';
 
-  constructor(marketId: string, store: (text: string) => Block['lines']) {
+  constructor(marketId: string) {
     this.marketId = marketId;
-    this.store = store;
   }
 
   get isDefined(): boolean {
@@ -69,16 +67,17 @@ export class TapeWriter {
     this.defined = { at: this.defined?.at ?? at, definition };
     if (definition.inPlay) this.inPlayAt ??= at;
     this.closedAt = definition.status === 'CLOSED' ? (this.closedAt ?? at) : undefined;
-    const added = (definition.runners ?? [])
-      .map((runner) => ({ runner, key: runnerKey({ selectionId: runner.id, handicap: runner.hc ?? 0 }) }))
-      .filter(({ key }) => !this.runners.has(key));
-    for (const { key, runner } of sortBy(added, (each) => each.runner.sortPriority ?? 0)) this.runners.set(key, runner);
+    // The order is the first definition's, which cannot hint at the result. Some files name runners only in the last.
+    for (const runner of sortBy(definition.runners ?? [], (each) => each.sortPriority ?? 0)) {
+      const key = runnerKey({ selectionId: runner.id, handicap: runner.hc ?? 0 });
+      if (runner.name || !this.runners.has(key)) this.runners.set(key, runner);
+    }
   }
 
   seal(): void {
     if (!this.open) return;
     const { from, image, lines } = this.open;
-    this.blocks.push({ from, image, lines: this.store(lines.join('\n')) });
+    this.blocks.push({ from, image, lines: lines.join('\n') });
     this.open = undefined;
   }
 

@@ -1,6 +1,5 @@
 import { type CachedMarket, type ChangeMessage, MarketCache, type MarketChange } from '@greenbook/betfair/decoder';
 import type { Market, Money } from '@greenbook/domain';
-import { inflateSync, strFromU8 } from 'fflate';
 
 /** A stretch of one market's messages, which can be played without those before it. */
 export interface Block {
@@ -8,8 +7,8 @@ export interface Block {
   from: number;
   /** The market as it stood before that, as JSON. Absent from the first block. */
   image: string | undefined;
-  /** Each line is a time, a space and a message. Deflated in a large recording. */
-  lines: string | Uint8Array;
+  /** Each line is a time, a space and a message. Text is far smaller than the objects that it parses to. */
+  lines: string;
 }
 
 /** One market's part of a recording. Times are the recording's own. */
@@ -74,8 +73,7 @@ export class TapeReader {
   }
 
   private open(index: number): void {
-    const { lines } = this.tape.blocks[index] as Block;
-    this.lines = (typeof lines === 'string' ? lines : strFromU8(inflateSync(lines))).split('\n');
+    this.lines = (this.tape.blocks[index] as Block).lines.split('\n');
     this.blockIndex = index;
     this.lineIndex = 0;
   }

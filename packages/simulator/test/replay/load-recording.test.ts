@@ -59,6 +59,15 @@ test('a file with no names gets plain ones, and a historic file keeps its own', 
   assert.deepEqual([name, event.name, first.name], ['5f Hcap', 'Horse Racing event 1.1', 'Étoile']);
 });
 
+test('names that come only with the last definition are used', async () => {
+  const runners = [{ id: 12, status: 'WINNER', name: 'Late' }];
+  const { tapes } = await load(fileOf([LINES[0], change(OFF, '1.100', definition({ runners }))]));
+  assert.deepEqual(
+    tapes[0].market.runners.map(({ name }) => name),
+    ['Runner 1', 'Late'],
+  );
+});
+
 test('a cut-off file plays what is whole, and says so', async () => {
   const whole = fileOf(race('1.100', 3000));
   assert.match((await load(PLAIN.subarray(0, -20))).notes[0], /^race, line 5 is cut off/);
@@ -87,6 +96,7 @@ test('a bad file gets a message that names the line and the cause', async () => 
     /^race, line 3: .*malformed size/,
   );
   await refuses(await tar({ 'x/1.100': withLine('oops') }), /^race\/x\/1.100, line 3: /);
+  await refuses(fileOf([LINES[0], '{"op":"mcm",}']), /^race, line 2: this is not a whole JSON message/);
   await refuses('', /empty/);
   await refuses('{"op":"ocm","oc":[]}\n', /order stream/);
   await refuses(Buffer.from(`\uFEFF${LINES[0]}`, 'utf16le'), /line 1: .*save it as UTF-8/);

@@ -43,7 +43,7 @@ function Introduction(): ReactElement {
   );
 }
 
-function Progress({ name, share, markets }: Extract<RecordingLoad, { status: 'loading' }>): ReactElement {
+function Progress({ name, share, unpackedBytes }: Extract<RecordingLoad, { status: 'loading' }>): ReactElement {
   return (
     <>
       <Heading>Loading</Heading>
@@ -51,7 +51,7 @@ function Progress({ name, share, markets }: Extract<RecordingLoad, { status: 'lo
         <Text numberOfLines={2}>{name}</Text>
         <ProgressBar label={`Loading ${name}`} share={share} height={4} />
         <Text size="small" color="muted">
-          {`${Math.floor(share * 100)}% read · ${counted(markets, 'market')} so far`}
+          {`${inMegabytes(unpackedBytes)} unpacked`}
         </Text>
       </Block>
     </>

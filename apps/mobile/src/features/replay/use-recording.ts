@@ -6,7 +6,7 @@ import { faultOf } from '../../state/fault.ts';
 
 export type RecordingLoad =
   | { status: 'idle' }
-  | { status: 'loading'; name: string; share: number; markets: number }
+  | { status: 'loading'; name: string; share: number; unpackedBytes: number }
   | { status: 'loaded'; recording: Recording }
   | { status: 'failed'; message: string };
 
@@ -31,10 +31,10 @@ export function useRecording(): { load: RecordingLoad; choose(): Promise<void>; 
       return await loadRecording(chunksOf(file), {
         name,
         size,
-        async onProgress({ bytesRead, markets }) {
+        async onProgress({ bytesRead, unpackedBytes }) {
           if (signal.aborted) throw new Error('Cancelled.');
           if (Date.now() < workUntil) return;
-          setLoad({ status: 'loading', name, share: bytesRead / Math.max(1, size), markets });
+          setLoad({ status: 'loading', name, share: bytesRead / Math.max(1, size), unpackedBytes });
           await new Promise((resolve) => setTimeout(resolve, 0));
           workUntil = Date.now() + WORK_MS;
         },
@@ -52,7 +52,7 @@ export function useRecording(): { load: RecordingLoad; choose(): Promise<void>; 
       try {
         const file = await pickFile();
         if (!file) return;
-        setLoad({ status: 'loading', name: file.name, share: 0, markets: 0 });
+        setLoad({ status: 'loading', name: file.name, share: 0, unpackedBytes: 0 });
         const recording = await read(file, signal);
         if (!signal.aborted) setLoad({ status: 'loaded', recording });
       } catch (error) {
