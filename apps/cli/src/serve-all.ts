@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { SAMPLE_FIXTURES, startServer } from '@greenbook/server';
 import { loadDemoMarkets, startStandIn } from '@greenbook/standin';
 import { startWebServer } from './web-server.ts';
@@ -22,7 +23,9 @@ export async function serveAll(
   for (const note of notes) console.error(note);
   const folder = await webBuild();
   const env = { LOG_LEVEL: 'warn', ...process.env };
-  const backend = started(await startServer({ port: port + 1, host: '127.0.0.1', dataDir, env }));
+  // A browser keeps each port's storage apart too, and two copies can then run side by side.
+  const ownData = join(dataDir, `port-${port}`);
+  const backend = started(await startServer({ port: port + 1, host: '127.0.0.1', dataDir: ownData, env }));
   const exchange = started(await startStandIn({ port: port + 2, streamPort: port + 3, source }));
   const config = { exchange: exchange.url, stream: exchange.streamUrl, backend: backend.url };
   const web = started(await startWebServer({ port, folder, config }));

@@ -8,7 +8,6 @@ import {
   type Fixture,
   loadRecording,
   type MarketSource,
-  mergeSources,
   type Recording,
   RecordingError,
 } from '@greenbook/simulator';
@@ -21,7 +20,7 @@ async function readRecording(path: string): Promise<Recording> {
   return loadRecording(createReadStream(path), { name: basename(path), size: file.size });
 }
 
-/** A generated day, with any recordings beside it. Rejects with a RecordingError that says what is wrong with a file. */
+/** The recordings, or with none a generated day. Rejects with a RecordingError that says what is wrong with a file. */
 export async function loadDemoMarkets(
   fixtures: readonly Fixture[],
   paths: readonly string[],
@@ -30,9 +29,7 @@ export async function loadDemoMarkets(
   for (const path of paths) recordings.push(await readRecording(path));
   return {
     notes: recordings.flatMap(({ notes }) => notes),
-    source(clock) {
-      const day = createGeneratedDay({ clock, seed: SEED, fixtures });
-      return recordings.length > 0 ? mergeSources([createReplay({ recordings, clock }), day]) : day;
-    },
+    source: (clock) =>
+      recordings.length > 0 ? createReplay({ recordings, clock }) : createGeneratedDay({ clock, seed: SEED, fixtures }),
   };
 }
