@@ -44,7 +44,7 @@ const PAGE = `<!doctype html>
   <h1>Choose a new password</h1>
   <form method="post">
     <label for="password">New password</label>
-    <input id="password" type="password" autocomplete="new-password" aria-describedby="rule" required
+    <input id="password" type="password" autocomplete="new-password" aria-describedby="rule" required data-testid="new-password"
       minlength="${MIN_PASSWORD_LENGTH}" maxlength="${MAX_PASSWORD_LENGTH}">
     <small id="rule">At least ${MIN_PASSWORD_LENGTH} characters. Not your Betfair password.</small>
     <button name="save">Save password</button>

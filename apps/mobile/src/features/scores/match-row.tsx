@@ -9,7 +9,7 @@ import { Stack } from '../../ui/stack.tsx';
 import { Tap } from '../../ui/tap.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useTheme } from '../../ui/theme.ts';
-import { isUnderWay, spokenScore, stageOf } from './match-words.ts';
+import { isUnderWay, stageOf } from './match-words.ts';
 
 interface Props extends LiveMatch {
   /** Sample and delayed scores are never coloured as live. */
@@ -44,14 +44,14 @@ export const MatchRow = memo(function MatchRow({ current, opening, onOpen, ...ma
   const live = current && isUnderWay(match);
   return (
     <Tap
-      aria-label={`${spokenScore(match)}, ${stage.spoken}. Show its markets`}
+      accessibilityHint="Shows its markets"
       aria-busy={opening}
       testID={`match-${match.matchId}`}
       style={useRowStyles().row}
       onPress={() => onOpen(match)}
     >
       <Text size="small" strong={isUnderWay(match)} color={live ? 'accent' : 'muted'} style={styles.stage}>
-        {stage.short}
+        {stage}
       </Text>
       <Stack grow>
         <Side name={match.home} goals={match.homeScore} live={live} />

@@ -6,23 +6,15 @@ export function isUnderWay({ status }: LiveMatch): boolean {
 }
 
 /** A pause is called half-time only at 45 minutes: a suspended match is paused too. */
-export function stageOf({ status, minute, kickoff }: LiveMatch, format: Format): { short: string; spoken: string } {
+export function stageOf({ status, minute, kickoff }: LiveMatch, format: Format): string {
   switch (status) {
-    case 'SCHEDULED': {
-      const time = format.time(Date.parse(kickoff));
-      return { short: time, spoken: `kick-off ${time}` };
-    }
+    case 'SCHEDULED':
+      return format.time(Date.parse(kickoff));
     case 'IN_PLAY':
-      return minute === null
-        ? { short: 'In play', spoken: 'in play' }
-        : { short: `${minute}′`, spoken: `minute ${minute}` };
+      return minute === null ? 'In play' : `${minute}′`;
     case 'PAUSED':
-      return minute === 45 ? { short: 'HT', spoken: 'half-time' } : { short: 'Paused', spoken: 'paused' };
+      return minute === 45 ? 'HT' : 'Paused';
     case 'FINISHED':
-      return { short: 'FT', spoken: 'full-time' };
+      return 'FT';
   }
-}
-
-export function spokenScore({ home, away, homeScore, awayScore }: LiveMatch): string {
-  return homeScore === null || awayScore === null ? `${home} v ${away}` : `${home} ${homeScore}, ${away} ${awayScore}`;
 }

@@ -5,7 +5,7 @@ import { type Desk, useDesk } from '../../state/desk.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/theme.ts';
-import { isUnderWay, spokenScore, stageOf } from './match-words.ts';
+import { isUnderWay, stageOf } from './match-words.ts';
 import { ScoreAge } from './score-age.tsx';
 import type { ScoresState } from './scores-poller.ts';
 import { useBackendScores, useGeneratedScores, useScoresOrigin } from './use-scores.ts';
@@ -46,19 +46,18 @@ function Strip({ market, scores, delayed }: { market: Market } & ScoresState): R
   return (
     <Stack row gap="s" style={styles.strip} testID="score-strip">
       {started && (
-        <Text strong aria-label={spokenScore(match)} testID="score">
+        <Text strong testID="score">
           {match.homeScore}–{match.awayScore}
         </Text>
       )}
       <Text
         size="small"
         strong
-        aria-label={stage.spoken}
         color={isUnderWay(match) && !delayed ? 'accent' : 'muted'}
         numberOfLines={1}
         style={styles.fill}
       >
-        {match.status === 'SCHEDULED' ? `Kick-off ${stage.short}` : stage.short}
+        {match.status === 'SCHEDULED' ? `Kick-off ${stage}` : stage}
       </Text>
       {scores.source !== 'generated' && <ScoreAge asOf={scores.asOf} delayed={delayed} />}
     </Stack>

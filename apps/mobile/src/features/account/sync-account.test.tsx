@@ -1,0 +1,138 @@
+import { acceptUpload, EMPTY_SYNC_DOCUMENT as EMPTY, editSettings } from '@greenbook/contract';
+import { ManualClock, MemoryJournal } from '@greenbook/engine/testing';
+import { BackendError } from '../../state/backend.ts';
+import { Watched } from '../../state/watched.ts';
+import { SyncAccount } from './sync-account.ts';
+
+const SECOND = 1000;
+
+/** A phone, and a backend whose token for each user is their address. */
+async function setUp() {
+  const clock = new ManualClock(0, () => new Promise((resolve) => setImmediate(resolve)));
+  const copy = new Watched(EMPTY);
+  const records = new MemoryJournal();
+  const server = { documents: {}, syncedAt: [], fault: undefined, held: undefined };
+  let token = null;
+
+  async function call(path, { body, token: user }) {
+    if (path !== '/sync') return { body: { token: body.email, email: body.email } };
+    server.syncedAt.push(clock.now() / SECOND);
+    if (server.fault) throw new BackendError({ code: server.fault, message: 'It failed.' });
+    const reply = acceptUpload(server.documents[user] ?? EMPTY, body, clock.now());
+    server.documents[user] = reply;
+    await server.held;
+    return { body: reply };
+  }
+
+  const phone = {
+    clock,
+    server,
+    records,
+    told: [],
+    edit: (changes) => copy.set(editSettings(copy.get(), changes, clock.now())),
+    refreshMs: () => copy.get().settings.refreshMs?.value,
+    async signIn(email) {
+      await phone.account.enter('sign-in', { email, password: '' });
+      await clock.advance(0);
+    },
+    async launch() {
+      phone.account?.setConditions(false, false);
+      phone.account = new SyncAccount({
+        call,
+        clock,
+        records,
+        copy: { get: copy.get, replace: (document) => copy.set(document), subscribe: copy.subscribe },
+        token: { read: async () => token, write: async (value) => void (token = value) },
+        tell: (message) => phone.told.push(message),
+      });
+      phone.account.setConditions(true, true);
+      await phone.account.restore();
+      await clock.advance(0);
+    },
+  };
+  await phone.launch();
+  await phone.signIn('ann');
+  return phone;
+}
+
+test('a burst of edits goes as one request, and in the background nothing is sent but what is unsent', async () => {
+  const { clock, server, edit, account } = await setUp();
+  for (const refreshMs of [300, 400, 500]) edit({ refreshMs });
+  await clock.advance(10 * SECOND);
+  edit({ refreshMs: 600 });
+  account.setConditions(true, false);
+  await clock.advance(3600 * SECOND);
+  expect(server.syncedAt).toEqual([0, 0.8, 10]);
+  expect(server.documents.ann.settings.refreshMs.value).toBe(600);
+});
+
+test('a failed sync says so, backs off, and delivers the edit when the server is back', async () => {
+  const { clock, server, edit, account } = await setUp();
+  server.fault = 'UNREACHABLE';
+  edit({ refreshMs: 300 });
+  await clock.advance(20 * SECOND);
+  expect(account.state.get().sync).toMatchObject({ unsent: true, fault: 'It failed.' });
+  server.fault = undefined;
+  await clock.advance(20 * SECOND);
+  expect(server.syncedAt).toEqual([0, 0.8, 5.8, 15.8, 35.8]);
+  expect(account.state.get().sync).toMatchObject({ unsent: false, fault: undefined });
+});
+
+test('an edit made offline goes after a restart, with no new sign-in', async () => {
+  const phone = await setUp();
+  phone.account.setConditions(false, true);
+  phone.edit({ refreshMs: 300 });
+  await phone.launch();
+  expect(phone.server.documents.ann.settings.refreshMs.value).toBe(300);
+});
+
+test('the trader is told when another device changes a setting, and not of their own edits', async () => {
+  const { clock, server, edit, told, refreshMs } = await setUp();
+  edit({ refreshMs: 300 });
+  await clock.advance(SECOND);
+  expect(told).toEqual([]);
+  server.documents.ann = editSettings(server.documents.ann, { refreshMs: 900 }, clock.now());
+  await clock.advance(300 * SECOND);
+  expect([refreshMs(), told.length]).toEqual([900, 1]);
+});
+
+test("one user's late reply and unsent edits never reach the next user, and wait for their owner", async () => {
+  const { clock, server, edit, account, signIn, refreshMs } = await setUp();
+  let release;
+  server.held = new Promise((resolve) => (release = resolve));
+  edit({ refreshMs: 300 });
+  await clock.advance(SECOND);
+  edit({ refreshMs: 400 });
+  await account.signOut();
+  await signIn('bob');
+  release();
+  await clock.advance(10 * SECOND);
+  expect([refreshMs(), server.documents.bob]).toEqual([undefined, EMPTY]);
+
+  await account.signOut();
+  await signIn('ann');
+  expect(server.documents.ann.settings.refreshMs.value).toBe(400);
+});
+
+test("a crash while users change leaves neither with the other's copy", async () => {
+  const phone = await setUp();
+  phone.edit({ refreshMs: 300 });
+  await phone.account.signOut();
+  const write = phone.records.write.bind(phone.records);
+  phone.records.write = (writes) =>
+    writes.some(([, value]) => value === 'bob') ? Promise.reject(new Error()) : write(writes);
+  await expect(phone.signIn('bob')).rejects.toThrow();
+  phone.edit({ trailingStop: true });
+  await phone.launch();
+  await phone.signIn('ann');
+  expect(Object.keys(phone.server.documents.ann.settings)).toEqual(['refreshMs']);
+});
+
+test('a session that the server ended asks for a sign-in, keeps the edits and stops asking', async () => {
+  const { clock, server, edit, account, refreshMs } = await setUp();
+  server.fault = 'SIGNED_OUT';
+  edit({ refreshMs: 300 });
+  await clock.advance(3600 * SECOND);
+  expect(account.state.get()).toEqual({ phase: 'signedOut', email: 'ann', ended: true });
+  expect([refreshMs(), server.syncedAt.length]).toEqual([300, 2]);
+});
