@@ -1,5 +1,5 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { delimiter, join } from 'node:path';
 import { chromium, type LaunchOptions } from '@playwright/test';
@@ -19,7 +19,8 @@ function findChromium(): string | undefined {
 /** Debian's own build where it can be had, since that brings its libraries with it. Otherwise Playwright's. */
 function installChromium(): void {
   console.error('Installing Chromium…');
-  if (existsSync('/etc/debian_version')) {
+  // Not Ubuntu, whose package of that name only points to a snap.
+  if (existsSync('/etc/os-release') && /^ID=debian$/m.test(readFileSync('/etc/os-release', 'utf8'))) {
     const aptGet = `${process.getuid?.() === 0 ? '' : 'sudo -n '}apt-get -qq`;
     spawnSync(`${aptGet} update; ${aptGet} install -y --no-install-recommends chromium`, {
       shell: true,

@@ -1,12 +1,11 @@
 import { type Market, toDecimal } from '@greenbook/domain';
 import { sortBy } from 'remeda';
 import { z } from 'zod';
-import { countryOf, integer, isoDate, REGULATOR } from '../wire.ts';
+import { countryOf, eachWayDivisor, integer, isoDate, REGULATOR } from '../wire.ts';
 import { competitionId, type Listed, marketFilter, selectMarkets } from './market-filter.ts';
 import { ApiError, checkWeight, type Operation, operation } from './operation.ts';
 
 const MAX_RESULTS = 1000;
-const EACH_WAY_DIVISOR = 4;
 
 const eventTypeOf = (market: Market) => ({ id: market.sportId, name: market.sportName });
 const competitionOf = (market: Market) =>
@@ -41,7 +40,7 @@ function descriptionOf(market: Market): object {
     wallet: 'UK wallet',
     rules: '<b>A simulated market.</b><br>No real money is staked.',
     rulesHasDate: false,
-    eachWayDivisor: market.marketType === 'EACH_WAY' ? EACH_WAY_DIVISOR : undefined,
+    eachWayDivisor: eachWayDivisor(market),
     priceLadderDescription: { type: ladder.type },
     lineRangeInfo:
       ladder.type === 'LINE_RANGE'

@@ -8,7 +8,7 @@ import {
   type RunnerBook,
   toDecimal,
 } from '@greenbook/domain';
-import { activeRunners, isoDate, keyLine, optionalDecimal } from '../wire.ts';
+import { activeRunners, eachWayDivisor, isoDate, keyLine, optionalDecimal } from '../wire.ts';
 import type { MarketSubscription } from './requests.ts';
 
 type DataFilter = MarketSubscription['marketDataFilter'];
@@ -118,6 +118,7 @@ function definitionOf(market: Market, book: MarketBook): object {
     numberOfWinners: book.numberOfWinners,
     bettingType: market.bettingType,
     marketType: market.marketType,
+    eachWayDivisor: eachWayDivisor(market),
     marketTime: startTime,
     suspendTime: startTime,
     bspReconciled: market.bspMarket && book.inPlay,
