@@ -186,6 +186,17 @@ test('a resumed order stream tells what was sent but never read', async () => {
   );
 });
 
+test('a market that was bet on and settled during a break is told on resuming, and is in no image', async () => {
+  const { connect, bet, exchange, market, marketId } = await setUp();
+  const [, { initialClk, clk }] = await (await connect()).send(ORDERS);
+  exchange.stream.break();
+  await bet('BACK', 3, 5);
+  market.close([0]);
+  const [, delta] = await (await connect()).send({ ...ORDERS, initialClk, clk });
+  assert.partialDeepStrictEqual(delta.oc, [{ id: marketId, closed: true, orc: [{ uo: [{ sm: 5 }] }] }]);
+  assert.equal((await (await connect()).send(ORDERS))[1].oc, undefined);
+});
+
 test('an expired session closes the stream, and a refused stream takes no connection', async () => {
   const { connect, exchange } = await setUp();
   const client = await connect();

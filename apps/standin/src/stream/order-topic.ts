@@ -59,11 +59,11 @@ export class OrderTopic implements Topic {
   open(onChange: () => void): void {
     for (const key of this.told.keys()) {
       const [kind, name, price] = JSON.parse(key) as [string, string, number];
-      if (kind === 'market') this.pending.add(name);
       if (kind === 'matched') this.pricesOf(name).add(price);
     }
-    for (const { marketId } of this.exchange.ledger.current()) this.pending.add(marketId);
-    this.unsubscribe = this.exchange.paper.venue.subscribe((event) => {
+    const { paper } = this.exchange;
+    for (const { marketId } of [...paper.orders(), ...paper.clearedOrders()]) this.pending.add(marketId);
+    this.unsubscribe = paper.venue.subscribe((event) => {
       if (event.type === 'orders') for (const { marketId } of event.orders) this.pending.add(marketId);
       if (event.type === 'marketClosed') this.pending.add(event.marketId);
       onChange();
@@ -80,8 +80,8 @@ export class OrderTopic implements Topic {
       const closed = !current.has(id);
       const byRunner = Map.groupBy(current.get(id) ?? ledger.cleared(id), runnerKey);
       const orc = [...byRunner.values()].flatMap((bets) => this.runnerChange(bets, image) ?? []);
-      const news = this.tell(['market', id], closed ? 'closed' : 'open');
-      if (orc.length === 0 && !(closed && news)) return [];
+      const newlyClosed = closed && this.tell(['closed', id], 'closed');
+      if (closed ? image || !newlyClosed : orc.length === 0) return [];
       return { id, orc: orc.length > 0 ? orc : undefined, closed: closed || undefined, fullImage: image || undefined };
     });
   }
