@@ -16,7 +16,7 @@ import {
   type Side,
   stakeRules,
 } from '@greenbook/domain';
-import type { PriceFeed } from '@greenbook/engine/ports';
+import { type PriceFeed, Signal } from '@greenbook/engine/ports';
 import { ManualClock, MemoryJournal } from '@greenbook/engine/testing';
 import { ANY_VERSION, createScriptedMarkets, openPaperExchange, type PaperExchange } from '@greenbook/simulator';
 
@@ -57,12 +57,12 @@ function asTheOracleSees(book: StreamBook): MarketBook {
 class RecordedFeed implements PriceFeed {
   readonly cache = new MarketCache();
   private readonly books = new Map<string, MarketBook>();
-  private readonly listeners = new Set<(marketId: string) => void>();
+  private readonly changed = new Signal<[marketId: string]>();
 
   play(message: ChangeMessage): void {
     for (const { book } of this.cache.apply(message)) {
       this.books.set(book.marketId, asTheOracleSees(book));
-      for (const listener of this.listeners) listener(book.marketId);
+      this.changed.emit(book.marketId);
     }
   }
 
@@ -75,8 +75,7 @@ class RecordedFeed implements PriceFeed {
   freshness(): undefined {}
 
   subscribe(listener: (marketId: string) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.changed.on(listener);
   }
 }
 

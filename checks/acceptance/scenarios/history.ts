@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { type Money, type Side, SPORT } from '@greenbook/domain';
 import type { MarketScript } from '@greenbook/simulator';
+import { matchedElsewhere } from '../position-steps.ts';
 import type { Scenario, World } from '../scenario.ts';
 import { openSettings, signIn } from '../steps.ts';
 
@@ -14,16 +15,7 @@ async function settle(
   winner: number,
 ): Promise<string> {
   const market = markets.add(script);
-  for (const [side, size] of bets) {
-    const { betId } = await exchange.placeElsewhere({
-      marketId: market.marketId,
-      ...market.runner(0),
-      side,
-      price: 300,
-      size,
-    });
-    exchange.paper.fillBet(betId);
-  }
+  for (const [side, size] of bets) await matchedElsewhere(exchange, market, 0, side, size, 300);
   market.close([winner]);
   return market.marketId;
 }

@@ -1,5 +1,5 @@
 import type { Market, MarketBook, Money } from '@greenbook/domain';
-import type { VenueEvent } from '@greenbook/engine/ports';
+import { Signal, type VenueEvent } from '@greenbook/engine/ports';
 import type { PaperParts } from './api.ts';
 import type { Bet } from './bet.ts';
 import { Ledger } from './ledger.ts';
@@ -7,7 +7,6 @@ import { MarketDesk } from './market-desk.ts';
 import { deskRecord, RecordWriter, type Saved } from './records.ts';
 import { bookResult, decides, type Result, runsResult, settle, VOID_RESULT } from './settlement.ts';
 import { resight, type Sighting, sight } from './sighting.ts';
-import { Signal } from './signal.ts';
 import { WatchList } from './watch-list.ts';
 
 const KEEP_ENDED_BETS_MS = 86_400_000;
@@ -18,9 +17,9 @@ export class Floor {
   readonly ledger: Ledger;
   readonly writer: RecordWriter;
   readonly watchList: WatchList;
-  readonly bookChanged = new Signal<string>();
-  readonly reported = new Signal<VenueEvent>();
-  readonly accountChanged = new Signal<void>();
+  readonly bookChanged = new Signal<[marketId: string]>();
+  readonly reported = new Signal<[VenueEvent]>();
+  readonly accountChanged = new Signal();
   private readonly parts: PaperParts;
   /** Of markets without bets too: a goal before the first bet makes an older version stale. */
   private readonly sightings = new Map<string, Sighting>();

@@ -15,7 +15,7 @@ function tradersFeed(source: PriceFeed, floor: Floor): PriceFeed {
       return (book && floor.desks.get(marketId)?.view(book)) ?? book;
     },
     freshness: (marketId) => source.freshness(marketId),
-    subscribe: floor.bookChanged.subscribe,
+    subscribe: (listener) => floor.bookChanged.on(listener),
   };
 }
 
@@ -63,11 +63,10 @@ export async function openPaperExchange(parts: PaperParts): Promise<PaperExchang
       floor.bookChanged.emit(marketId);
     },
     unsaved: () => floor.writer.failing,
-    subscribe: floor.accountChanged.subscribe,
+    subscribe: (listener) => floor.accountChanged.on(listener),
     stop() {
       calls.stop();
       unsubscribe();
-      for (const signal of [floor.bookChanged, floor.reported, floor.accountChanged]) signal.clear();
     },
 
     orders: () => currentOrders(floor),

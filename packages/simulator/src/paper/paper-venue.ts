@@ -48,6 +48,6 @@ export function paperVenue(floor: Floor, calls: OrderCalls): OrderVenue {
       const matched = floor.ledger.clearedOrders(marketId).filter((order) => order.sizeMatched > 0);
       return Promise.resolve(matched.map(toSettledBet));
     },
-    subscribe: floor.reported.subscribe,
+    subscribe: (listener) => floor.reported.on(listener),
   };
 }
