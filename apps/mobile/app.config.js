@@ -8,6 +8,10 @@ if (!development && backend && !backend.startsWith('https://')) {
   throw new Error('EXPO_PUBLIC_BACKEND_URL must start with https:// unless APP_VARIANT is "development".');
 }
 
+if (!development && process.env.EXPO_PUBLIC_STANDIN_URL) {
+  throw new Error('EXPO_PUBLIC_STANDIN_URL is allowed only where APP_VARIANT is "development".');
+}
+
 module.exports = {
   name: 'Greenbook',
   slug: 'greenbook',

@@ -1,6 +1,6 @@
 // The whole app as a phone runs it, with the stand-in answering in place of the network.
 import { createScriptedMarkets } from '@greenbook/simulator';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { keychain } from 'expo-secure-store';
 import { databases } from 'expo-sqlite';
 import { AppState } from 'react-native';
@@ -46,7 +46,7 @@ export async function startPhone(settings = {}) {
     },
     async kill() {
       if (!phone.app) return;
-      await screen.unmount();
+      await cleanup();
       phone.app.stop();
       phone.app = undefined;
     },

@@ -59,6 +59,12 @@ test('a release build refuses a backend on plain HTTP', () => {
   assert.match(stderr, /must start with https/);
 });
 
+test('a release build refuses a stand-in address', () => {
+  const { status, stderr } = expo(['config'], { EXPO_PUBLIC_STANDIN_URL: 'https://127.0.0.1:8402' });
+  assert.notEqual(status, 0);
+  assert.match(stderr, /allowed only where/);
+});
+
 test('secrets and the journal stay out of backups', () => {
   assert.match(manifest(), /android:allowBackup="false"/);
   // Android 12 copies to a new phone whatever these rules include, even with backups off.

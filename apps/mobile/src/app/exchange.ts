@@ -33,10 +33,11 @@ export function linkTo(
   refreshMs: number,
   onSessionExpired: () => void,
 ): BetfairLink {
+  const stream = addresses.standIn ? addresses.standIn.stream : STREAM_HOST;
   return openLink({
     ...transportTo(addresses, session),
     token: session.token,
-    openSocket: streamSocket(addresses.standIn?.stream ?? STREAM_HOST),
+    openSocket: stream === undefined ? undefined : streamSocket(stream),
     refreshMs,
     newId,
     onSessionExpired,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDesk } from '../state/desk.ts';
+import { useServices } from '../state/services.ts';
 import { useAppSelector } from '../state/store.ts';
 import { usePricesDelayed } from '../state/use-prices-delayed.ts';
 import { STRIP_HEIGHT } from '../ui/sheet.tsx';
@@ -32,6 +33,7 @@ function Word(props: TextProps): ReactElement {
 /** The mode, the connection and the money, on every screen. Its height never changes, so no row moves under a finger. */
 export function StatusStrip(): ReactElement {
   const { mode, prices, format } = useDesk();
+  const { standIn } = useServices().addresses;
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const offline = useAppSelector(({ trading }) => trading.phase === 'offline');
@@ -42,7 +44,7 @@ export function StatusStrip(): ReactElement {
   const delayed = usePricesDelayed();
   const down = offline || (recovering && unreachable);
   const [fill, ink] = LOOKS[down ? 'offline' : delayed && mode === 'live' ? 'delayed' : mode];
-  const note = recovering ? 'Checking your bets' : SOURCE_NAMES[prices];
+  const note = recovering ? 'Checking your bets' : (SOURCE_NAMES[prices] ?? (standIn && 'Stand-in'));
 
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.ground }}>

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import History from 'lucide-react-native/icons/history';
@@ -47,6 +48,9 @@ const TABS: Tab[] = [
   { name: 'Scores', label: 'Scores', glyph: Trophy, screen: ScoresScreen },
 ];
 
+// Unlike `display: none`, this keeps a list's size and place.
+const HIDDEN_IN_BROWSER: object = { visibility: 'hidden' };
+
 const useStyles = makeStyles((colors) => ({
   bar: {
     flexDirection: 'row',
@@ -54,6 +58,8 @@ const useStyles = makeStyles((colors) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.line,
   },
+  scene: { flex: 1 },
+  hidden: { flex: 1, ...HIDDEN_IN_BROWSER },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 52 },
   badge: {
     position: 'absolute',
@@ -96,6 +102,16 @@ function TabButton({ tab, selected, onPress }: { tab: Tab; selected: boolean; on
   );
 }
 
+/** A browser would still lay out, and tab into, the tabs that lie under the one in view. */
+function Scene({ children }: { children: ReactElement }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={useIsFocused() ? styles.scene : styles.hidden}>
+      <Recoverable>{children}</Recoverable>
+    </View>
+  );
+}
+
 const Navigator = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactElement {
@@ -104,7 +120,7 @@ export function Tabs(): ReactElement {
   return (
     <Navigator.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <Recoverable>{children}</Recoverable>}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={({ state, navigation }) => (
         <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
           {TABS.map((tab, index) => (

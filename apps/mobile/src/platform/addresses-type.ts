@@ -1,6 +1,6 @@
 export interface Addresses {
-  /** The stand-in exchange. Undefined means Betfair itself. */
-  standIn: { exchange: string; stream: string } | undefined;
+  /** The stand-in exchange. Undefined means Betfair itself. With no stream, it is polled. */
+  standIn: { exchange: string; stream?: string } | undefined;
   /** Undefined where Scores and sync are not set up. */
   backend: string | undefined;
 }

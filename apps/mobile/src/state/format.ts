@@ -32,7 +32,7 @@ export function createFormat(locale: string, currency: string): Format {
   const twoPlaces = digits(2, 2, { useGrouping: false });
   const plain = digits(0, 2, { useGrouping: false });
   const grouped = digits(0, 0);
-  const time = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
+  const time = new Intl.DateTimeFormat(locale, { timeStyle: 'short' });
   const date = new Intl.DateTimeFormat(locale, { weekday: 'short', day: 'numeric', month: 'short' });
   const unsigned = (amount: Money): string => money.format(toDecimal(Math.abs(amount)));
 

@@ -24,19 +24,11 @@ function Countdown({ startTime }: { startTime: number }): ReactElement {
   );
 }
 
-function Start({ market: { startTime, inPlay } }: { market: MarketSummary }): ReactElement {
-  const { format } = useDesk();
-  const now = useNow(MINUTE);
+function StartTag({ market: { startTime, inPlay }, now }: { market: MarketSummary; now: number }): ReactElement | null {
   const leftMs = startTime - now;
-  const soon = leftMs < 10 * MINUTE && leftMs > -30 * MINUTE;
-  return (
-    <Stack row gap="s">
-      {inPlay && <Tag tone="good" label="IN PLAY" testID="in-play" />}
-      {!inPlay && soon && <Countdown startTime={startTime} />}
-      {!inPlay && !soon && leftMs > 0 && leftMs < 60 * MINUTE && <Tag label={`in ${formatDuration(leftMs)}`} />}
-      <Text size="small">{format.when(startTime, now)}</Text>
-    </Stack>
-  );
+  if (inPlay) return <Tag tone="good" label="IN PLAY" testID="in-play" />;
+  if (leftMs < -30 * MINUTE || leftMs >= 60 * MINUTE) return null;
+  return leftMs < 10 * MINUTE ? <Countdown startTime={startTime} /> : <Tag label={`in ${formatDuration(leftMs)}`} />;
 }
 
 /** Under its event's heading, a row leads with the market's name. */
@@ -49,6 +41,7 @@ export const MarketRow = memo(function MarketRow({
 }): ReactElement {
   const { format } = useDesk();
   const navigator = useNavigator();
+  const now = useNow(MINUTE);
   const { marketId, event, name } = market;
   return (
     <Tap
@@ -63,9 +56,7 @@ export const MarketRow = memo(function MarketRow({
               {grouped ? name : event.name}
             </Text>
           </Stack>
-          <Text size="small" color="muted" aria-label={`${format.volume(market.totalMatched)} matched`}>
-            {format.volume(market.totalMatched)}
-          </Text>
+          <Text size="small">{format.when(market.startTime, now)}</Text>
         </Stack>
         <Stack row gap="s">
           <Stack grow>
@@ -73,7 +64,10 @@ export const MarketRow = memo(function MarketRow({
               {grouped ? (market.competition ?? market.sportName) : name}
             </Text>
           </Stack>
-          <Start market={market} />
+          <StartTag market={market} now={now} />
+          <Text size="small" color="muted" aria-label={`${format.volume(market.totalMatched)} matched`}>
+            {format.volume(market.totalMatched)}
+          </Text>
         </Stack>
       </Stack>
     </Tap>
