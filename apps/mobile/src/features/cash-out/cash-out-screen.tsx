@@ -9,11 +9,11 @@ import { useAppSelector } from '../../state/store.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
 import { Button } from '../../ui/button.tsx';
 import { CashOutManySheet } from '../../ui/cash-out-many-sheet.tsx';
+import { CashOutSheet } from '../../ui/cash-out-sheet.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Heading } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Empty, Loading } from '../../ui/states.tsx';
-import { CashOutSheet } from './cash-out-sheet.tsx';
 import { PositionRow } from './position-row.tsx';
 import { Totals } from './totals.tsx';
 

@@ -4,7 +4,6 @@ import { memo, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { tick } from '../../platform/haptics';
 import { type CashOutQuote, useCashOutQuote } from '../../state/cash-out-quote.ts';
-import { cashOutCaveat } from '../../state/cash-out-words.ts';
 import { useDesk } from '../../state/desk.ts';
 import { outcomeLines } from '../../state/outcome-lines.ts';
 import { useNavigator } from '../../state/routes.ts';
@@ -20,6 +19,7 @@ import { Stack } from '../../ui/stack.tsx';
 import { Tap } from '../../ui/tap.tsx';
 import { Text } from '../../ui/text.tsx';
 import { makeStyles, radius, space, useTheme } from '../../ui/theme.ts';
+import { quoteNote } from './quote-note.ts';
 
 const useStyles = makeStyles((colors) => ({
   name: { flex: 1, justifyContent: 'center' },
@@ -35,6 +35,7 @@ const useStyles = makeStyles((colors) => ({
   gain: { backgroundColor: colors.accentSoft, borderColor: colors.accent },
   loss: { backgroundColor: colors.lossSoft, borderColor: colors.loss },
   still: { minHeight: 44, backgroundColor: colors.raised },
+  status: { minHeight: 20 },
   more: { marginRight: -space.s },
 }));
 
@@ -85,7 +86,7 @@ function QuoteButton({ market, quote: { plan, hold }, busy, onPress }: ButtonPro
   const label = plan.status === 'partial' ? `Cash out ${plan.closedPercent}%` : 'Cash out';
   return (
     <Tap
-      aria-label={`${label}, ${market.event.name}, ${market.name}, ${format.profit(plan.profit)} before commission`}
+      aria-label={`${label} ${format.profit(plan.profit)} before commission, ${market.event.name}, ${market.name}`}
       testID={`cash-out-${market.marketId}`}
       style={[styles.button, plan.profit < 0 ? styles.loss : styles.gain]}
       onPress={onPress}
@@ -112,8 +113,7 @@ export const PositionRow = memo(function PositionRow({ market, onOpen }: Props):
   const inPlay = useBook(marketId, (book) => book?.inPlay ?? false);
   const quote = useCashOutQuote(market);
   const { plan, hold } = quote;
-  const caveat = plan && (hold === undefined || hold === 'View only') ? cashOutCaveat(market, plan, format) : undefined;
-  const quoted = plan && (plan.status === 'flat' || (hold === undefined && plan.status !== 'none'));
+  const note = quoteNote(quote, format);
 
   const cashOut = (): void => {
     if (plan?.raisesWorstCase) return onOpen(market);
@@ -147,19 +147,17 @@ export const PositionRow = memo(function PositionRow({ market, onOpen }: Props):
         />
       </Stack>
       {plan && <Outcomes market={market} position={plan.before} />}
-      <Stack row wrap gap="s">
-        {held && <ProtectionTag protection={held.protection} testID={`protection-${marketId}`} />}
-        <Text size="micro" color="muted" testID={`position-figures-${marketId}`}>
-          Worst case {format.profit(held?.worstCase ?? 0)}
-          {quoted &&
-            ` · ${plan.status === 'flat' ? 'Locked' : 'Cash-out'} ${format.profit(plan.profitAfterCommission)} after commission`}
+      <Stack>
+        <Stack row gap="s" justify="space-between" style={styles.status}>
+          <Text size="small" color="muted" numberOfLines={1} testID={`worst-case-${marketId}`}>
+            Worst case {format.profit(held?.worstCase ?? 0)}
+          </Text>
+          {held && <ProtectionTag protection={held.protection} testID={`protection-${marketId}`} />}
+        </Stack>
+        <Text size="small" color={note.warns ? 'warning' : 'muted'} numberOfLines={1} testID={`quote-note-${marketId}`}>
+          {note.text}
         </Text>
       </Stack>
-      {caveat !== undefined && (
-        <Text size="small" color="warning" testID={`caveat-${marketId}`}>
-          {caveat}
-        </Text>
-      )}
       {held?.receipt && <Receipt receipt={held.receipt} testID={`receipt-${marketId}`} />}
     </Block>
   );

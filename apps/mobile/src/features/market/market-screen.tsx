@@ -1,11 +1,109 @@
-import type { Market, RunnerId } from '@greenbook/domain';
-import type { ReactElement } from 'react';
+import { type Market, type RunnerId, sameRunner } from '@greenbook/domain';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactElement, useCallback, useState } from 'react';
+import { deviceChanged } from '../../state/device.ts';
+import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { Screen } from '../../ui/screen.tsx';
-export function MarketScreen(_: {
+import { Empty, Loading } from '../../ui/states.tsx';
+import { HeaderActions } from './bar/header-actions.tsx';
+import { MarketMenu } from './bar/market-menu.tsx';
+import { StatusLine } from './bar/status-line.tsx';
+import { TopBar } from './bar/top-bar.tsx';
+import { Grid } from './grid/grid.tsx';
+import { LadderView } from './ladder/ladder-view.tsx';
+import { openingRunner } from './opening-runner.ts';
+import { RulesSheet } from './rules/rules-sheet.tsx';
+import { RunnerSheet } from './runner/runner-sheet.tsx';
+import { BetSlip } from './slip/bet-slip.tsx';
+import type { Ticket } from './ticket.ts';
+import { useDefinition } from './use-market-state.ts';
+
+interface Props {
   market: Market;
+  /** Opens that runner's ladder. */
   runner: RunnerId | undefined;
   score: ReactElement | null;
   related: ReactElement;
-}): ReactElement {
-  return <Screen title="Market">{null}</Screen>;
+}
+
+type OpenSheet = { name: 'slip'; ticket: Ticket } | { name: 'runner'; runner: RunnerId } | { name: 'menu' | 'rules' };
+
+function NoPrices(): ReactElement {
+  const offline = useAppSelector(({ trading }) => trading.phase === 'offline');
+  if (!offline) return <Loading label="Waiting for prices" />;
+  return <Empty glyph={WifiOff} title="No prices while offline" detail="They will appear when the signal returns." />;
+}
+
+export function MarketScreen({ market, runner: asked, score, related }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const usualView = useAppSelector(({ device }) => device.marketView);
+  const [view, setView] = useState(asked || market.kind === 'LINE' ? 'ladder' : usualView);
+  const [sheet, setSheet] = useState<OpenSheet>();
+
+  const { book } = useDefinition(market.marketId);
+  const [index, setIndex] = useState<number>();
+  if (index === undefined && book) {
+    const askedAt = market.runners.findIndex((runner) => asked && sameRunner(runner, asked));
+    setIndex(askedAt < 0 ? openingRunner(market, book) : askedAt);
+  }
+  const listed = index === undefined ? undefined : market.runners[index];
+  const runner = listed && { selectionId: listed.selectionId, handicap: listed.handicap };
+
+  const close = useCallback(() => setSheet(undefined), []);
+  const openSlip = useCallback((ticket: Ticket) => setSheet({ name: 'slip', ticket }), []);
+  const openRunner = useCallback((chosen: RunnerId) => setSheet({ name: 'runner', runner: chosen }), []);
+  const openRules = useCallback(() => setSheet({ name: 'rules' }), []);
+  const openLadder = useCallback((at: number) => {
+    setIndex(at);
+    setView('ladder');
+  }, []);
+  const changeView = (marketView: typeof view): void => {
+    setView(marketView);
+    if (market.kind !== 'LINE') dispatch(deviceChanged({ marketView }));
+  };
+
+  const bars = (
+    <>
+      <TopBar market={market} related={related} onRules={openRules} />
+      {score}
+      <StatusLine market={market} />
+    </>
+  );
+  const body = (): ReactElement => {
+    if (index === undefined) return <NoPrices />;
+    if (!runner) return <Empty glyph={CircleOff} title="This market has no runners yet" />;
+    return <Grid market={market} openAt={index} onTicket={openSlip} onLadder={openLadder} />;
+  };
+  return (
+    <Screen
+      title={market.event.name}
+      subtitle={market.name}
+      testID="market"
+      actions={
+        <HeaderActions {...{ market, runner, view }} onView={changeView} onMenu={() => setSheet({ name: 'menu' })} />
+      }
+    >
+      {view === 'ladder' && index !== undefined && runner ? (
+        <LadderView {...{ market, index, bars }} onIndex={setIndex} onTicket={openSlip} onDetails={openRunner} />
+      ) : (
+        <>
+          {bars}
+          {body()}
+        </>
+      )}
+      {sheet?.name === 'slip' && <BetSlip market={market} ticket={sheet.ticket} onClose={close} />}
+      {sheet?.name === 'runner' && <RunnerSheet market={market} runner={sheet.runner} onClose={close} />}
+      {sheet?.name === 'rules' && runner && <RulesSheet market={market} runner={runner} onClose={close} />}
+      {sheet?.name === 'menu' && (
+        <MarketMenu
+          market={market}
+          runner={view === 'ladder' ? runner : undefined}
+          onRunner={openRunner}
+          onRules={openRules}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
 }

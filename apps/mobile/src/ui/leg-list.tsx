@@ -1,12 +1,12 @@
 import type { CashOutPlan, Market } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDesk } from '../../state/desk.ts';
-import { sideName } from '../../state/format.ts';
-import { runnerName } from '../../state/runner-name.ts';
-import { Stack } from '../../ui/stack.tsx';
-import { Tag } from '../../ui/tag.tsx';
-import { Text } from '../../ui/text.tsx';
+import { useDesk } from '../state/desk.ts';
+import { sideName } from '../state/format.ts';
+import { runnerName } from '../state/runner-name.ts';
+import { Stack } from './stack.tsx';
+import { Tag } from './tag.tsx';
+import { Text } from './text.tsx';
 
 const styles = StyleSheet.create({ label: { flex: 1 } });
 

@@ -1,0 +1,22 @@
+import { asMatched, type Market, marketShape, positionOf, type Stake } from '@greenbook/domain';
+import type { ReactElement } from 'react';
+import { useDesk } from '../../state/desk.ts';
+import { sideName } from '../../state/format.ts';
+import { useBets } from '../../state/use-market.ts';
+import { ProfitBands } from './profit-bands.tsx';
+
+/** The chart as it would be once a bet had matched, so that the band where both bets win or lose shows beforehand. */
+export function BandsWithBet({
+  market,
+  stake,
+  testID,
+}: {
+  market: Market;
+  stake: Stake;
+  testID?: string;
+}): ReactElement {
+  const { format } = useDesk();
+  const position = positionOf(marketShape(market), [...useBets(market.marketId), asMatched(stake)]);
+  const supposing = `${sideName(stake.side, market.kind)} ${format.price(stake.price, market.kind)} for ${format.money(stake.size)}`;
+  return <ProfitBands {...{ market, position, supposing, testID }} />;
+}

@@ -1,0 +1,84 @@
+import type { Market } from '@greenbook/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Timer from 'lucide-react-native/icons/timer';
+import { type ReactElement, useState } from 'react';
+import { tick } from '../../../platform/haptics';
+import { useCashOutQuote } from '../../../state/cash-out-quote.ts';
+import { useDesk } from '../../../state/desk.ts';
+import { useAppSelector } from '../../../state/store.ts';
+import { IconButton } from '../../../ui/button.tsx';
+import { profitColor } from '../../../ui/profit.tsx';
+import { Tap } from '../../../ui/tap.tsx';
+import { Caption } from '../caption.tsx';
+import { useBarStyles } from './bar-styles.ts';
+import { CashOutOptions } from './cash-out-options.tsx';
+import { needsReading, useReceiptToasts } from './use-cash-out.ts';
+
+function Idle({ label }: { label: string }): ReactElement {
+  const styles = useBarStyles();
+  return (
+    <Tap disabled testID="market-cash-out" style={[styles.key, styles.cashOut]}>
+      <Caption>Cash out</Caption>
+      <Caption size="small" strong>
+        {label}
+      </Caption>
+    </Tap>
+  );
+}
+
+function Quoted({ market, onRead }: { market: Market; onRead(): void }): ReactElement {
+  const styles = useBarStyles();
+  const { engine, format } = useDesk();
+  const { plan, hold } = useCashOutQuote(market);
+  if (!plan || plan.status === 'flat') return <Idle label="–" />;
+  const read = needsReading(plan);
+  const action = plan.open.some(({ reason }) => reason === 'noMoney') ? `Close ${plan.closedPercent}%` : 'Cash out';
+  const figure = format.profit(plan.profit);
+  return (
+    <Tap
+      disabled={hold !== undefined}
+      aria-label={`${action} for ${figure}, before commission`}
+      testID="market-cash-out"
+      style={[styles.key, styles.cashOut, plan.profit < 0 ? styles.losing : styles.winning]}
+      onPress={() => {
+        if (read) return onRead();
+        void engine.cashOut({ marketId: market.marketId });
+        tick();
+      }}
+    >
+      <Caption>{hold ?? action}</Caption>
+      <Caption size="small" strong adjustsFontSizeToFit color={profitColor(plan.profit)}>
+        {figure}
+      </Caption>
+    </Tap>
+  );
+}
+
+/** One tap closes the market for the figure on the button. The key beside it has the other ways out. */
+export function CashOutButton({ market, onRules }: { market: Market; onRules(): void }): ReactElement {
+  const styles = useBarStyles();
+  const held = useAppSelector(({ trading }) => trading.trading[market.marketId]);
+  const [open, setOpen] = useState<'options' | 'details'>();
+  useReceiptToasts(market.marketId);
+  const quotable =
+    held !== undefined && !held.settled && !held.cashingOut && held.bets.some((bet) => bet.sizeMatched > 0);
+  const rules = held?.rules ?? [];
+  return (
+    <>
+      {quotable ? (
+        <Quoted market={market} onRead={() => setOpen('details')} />
+      ) : (
+        <Idle label={held?.cashingOut ? 'Closing…' : '–'} />
+      )}
+      <IconButton
+        label={rules.length > 0 ? `More ways to cash out, and ${rules.length} set` : 'More ways to cash out'}
+        glyph={rules.length > 0 ? Timer : ChevronDown}
+        color={rules.some(({ status }) => status === 'missed') ? 'warning' : rules.length > 0 ? 'accent' : 'text'}
+        testID="cash-out-options"
+        style={styles.key}
+        onPress={() => setOpen('options')}
+      />
+      {open && <CashOutOptions market={market} page={open} onPage={setOpen} onRules={onRules} />}
+    </>
+  );
+}

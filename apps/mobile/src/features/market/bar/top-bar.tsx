@@ -1,0 +1,53 @@
+import type { Market } from '@greenbook/domain';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { tick } from '../../../platform/haptics';
+import { useDesk } from '../../../state/desk.ts';
+import { useBets } from '../../../state/use-market.ts';
+import { useReport } from '../../../state/use-report.ts';
+import { Tap } from '../../../ui/tap.tsx';
+import { Caption } from '../caption.tsx';
+import { isWorking } from '../use-market-state.ts';
+import { useBarStyles } from './bar-styles.ts';
+import { CashOutButton } from './cash-out-button.tsx';
+
+interface Props {
+  market: Market;
+  related: ReactElement;
+  onRules(): void;
+}
+
+function CancelAll({ marketId }: { marketId: string }): ReactElement {
+  const styles = useBarStyles();
+  const { engine } = useDesk();
+  const report = useReport();
+  const count = useBets(marketId).filter(isWorking).length;
+  const ink = count === 0 ? 'text' : 'loss';
+  return (
+    <Tap
+      disabled={count === 0}
+      testID="cancel-all"
+      style={[styles.key, styles.cancel, count > 0 && styles.cancelling]}
+      onPress={() => {
+        void engine.cancel({ marketId }).then(report);
+        tick();
+      }}
+    >
+      <Caption color={ink}>Cancel</Caption>
+      <Caption size="small" strong color={ink}>
+        {count === 0 ? 'all' : `all ${count}`}
+      </Caption>
+    </Tap>
+  );
+}
+
+export const TopBar = memo(function TopBar({ market, related, onRules }: Props): ReactElement {
+  const styles = useBarStyles();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.related}>{related}</View>
+      <CancelAll marketId={market.marketId} />
+      {market.kind !== 'UNSUPPORTED' && <CashOutButton market={market} onRules={onRules} />}
+    </View>
+  );
+});

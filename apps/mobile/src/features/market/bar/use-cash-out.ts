@@ -1,0 +1,34 @@
+import type { CashOutPlan } from '@greenbook/domain';
+import { useEffect, useRef } from 'react';
+import { warn } from '../../../platform/haptics';
+import { useDesk } from '../../../state/desk.ts';
+import { useAppDispatch, useAppSelector } from '../../../state/store.ts';
+import { toastShown } from '../../../state/toasts.ts';
+import { useOnScreen } from '../../../state/use-on-screen.ts';
+
+/** A plan that adds risk, or that the book cannot fill, is read before it is sent. */
+export function needsReading({ legs, raisesWorstCase, open }: CashOutPlan): boolean {
+  return legs.length === 0 || raisesWorstCase || open.some(({ reason }) => reason === 'noMoney');
+}
+
+/** Tells how each cash-out ended. It is a toast, since a sheet that opened by itself could land under a finger. */
+export function useReceiptToasts(marketId: string): void {
+  const { format } = useDesk();
+  const dispatch = useAppDispatch();
+  const onScreen = useOnScreen();
+  const receipt = useAppSelector(({ trading }) => trading.trading[marketId]?.receipt);
+  const told = useRef(receipt);
+  useEffect(() => {
+    const isNews = receipt !== told.current;
+    told.current = receipt;
+    if (!receipt || !isNews || !onScreen) return;
+    const { outcome, quoted, achieved, message } = receipt;
+    if (outcome === 'closed') {
+      const figures = `${format.profit(achieved)}${quoted === undefined ? '' : `, quoted ${format.profit(quoted)}`}`;
+      dispatch(toastShown({ tone: 'good', message: `Cashed out at ${figures}.` }));
+      return;
+    }
+    warn();
+    dispatch(toastShown({ tone: outcome === 'notClosed' ? 'bad' : 'warning', message }));
+  }, [dispatch, format, onScreen, receipt]);
+}

@@ -1,0 +1,95 @@
+import {
+  bestPrice,
+  findRunner,
+  type Market,
+  opposite,
+  type Price,
+  priceAt,
+  type Runner,
+  type Side,
+} from '@greenbook/domain';
+import { memo, type ReactElement, useRef } from 'react';
+import { Pressable } from 'react-native';
+import { useDesk } from '../../../state/desk.ts';
+import { sideName } from '../../../state/format.ts';
+import { runnerName } from '../../../state/runner-name.ts';
+import { useTheme } from '../../../ui/theme.ts';
+import { Caption } from '../caption.tsx';
+import { runnerTag, type Ticket } from '../ticket.ts';
+import { useGridStyles } from './grid-styles.ts';
+
+interface Props {
+  market: Market;
+  runner: Runner;
+  side: Side;
+  /** 0 is the best price. */
+  level: number;
+  price: Price | undefined;
+  size: string;
+  canBet: boolean;
+  grey: boolean;
+  onTicket(ticket: Ticket): void;
+}
+
+const FILLS = { BACK: ['back', 'backSoft'], LAY: ['lay', 'laySoft'] } as const;
+
+/** A browser otherwise reports a touch 50 ms after it lands. */
+const AT_TOUCH_DOWN = { delayPressIn: 0 };
+
+export const PriceCell = memo(function PriceCell({
+  market,
+  runner,
+  side,
+  level,
+  price,
+  size,
+  canBet,
+  grey,
+  onTicket,
+}: Props): ReactElement {
+  const styles = useGridStyles();
+  const { colors } = useTheme();
+  const { feed, format } = useDesk();
+  const touched = useRef<Ticket>(undefined);
+
+  // An empty cell still opens the slip, to make an offer, starting from the nearest price that there is.
+  const ticketNow = (): Ticket => {
+    const book = feed.book(market.marketId);
+    const live = book && findRunner(book, runner);
+    const nearest = live && (bestPrice(live, side) ?? bestPrice(live, opposite(side)) ?? live.lastTraded);
+    const safest = priceAt(market.ladder, side === 'BACK' ? Infinity : 0);
+    const { selectionId, handicap } = runner;
+    return { runner: { selectionId, handicap }, side, price: price ?? nearest ?? safest, version: book?.version ?? 0 };
+  };
+
+  const best = level === 0 && price !== undefined && !grey;
+  const odds = price === undefined ? '' : format.price(price, market.kind);
+  const offer = price === undefined ? 'nothing on offer' : `at ${odds}, ${size} on offer`;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${sideName(side, market.kind)} ${runnerName(market, runner)}, ${offer}`}
+      testID={`grid-${runnerTag(runner)}-${side.toLowerCase()}-${level}`}
+      disabled={!canBet}
+      style={({ pressed }) => [
+        styles.cell,
+        styles.grows,
+        { backgroundColor: colors[grey ? 'raised' : FILLS[side][best ? 0 : 1]] },
+        pressed && styles.pressed,
+      ]}
+      {...AT_TOUCH_DOWN}
+      onPressIn={() => {
+        touched.current = ticketNow();
+      }}
+      onPress={() => {
+        onTicket(touched.current ?? ticketNow());
+        touched.current = undefined;
+      }}
+    >
+      <Caption size="body" strong adjustsFontSizeToFit color={best ? 'onSide' : grey ? 'muted' : 'text'}>
+        {odds}
+      </Caption>
+      <Caption color={best ? 'onSide' : 'muted'}>{size}</Caption>
+    </Pressable>
+  );
+});

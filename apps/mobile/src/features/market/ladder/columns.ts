@@ -1,0 +1,35 @@
+import { sumBy } from 'remeda';
+import type { LadderColumn } from '../../../state/device.ts';
+
+export type ColumnName = 'hedge' | 'traded' | 'back' | 'price' | 'lay' | 'mine';
+
+export interface Column {
+  name: ColumnName;
+  x: number;
+  width: number;
+}
+
+/** The heads, which the canvas shares with the rows. */
+export const HEAD_HEIGHT = 24;
+
+/** From the left, for a right thumb: what is only read lies furthest from it. */
+const SHARES: [ColumnName, number][] = [
+  ['hedge', 6],
+  ['traded', 5],
+  ['back', 7],
+  ['price', 6],
+  ['lay', 7],
+  ['mine', 6],
+];
+
+export function layColumns(width: number, chosen: readonly LadderColumn[], leftHanded: boolean): Column[] {
+  const shown = SHARES.filter(([name]) => (name !== 'hedge' && name !== 'traded') || chosen.includes(name));
+  if (leftHanded) shown.reverse();
+  const unit = width / sumBy(shown, ([, share]) => share);
+  let shares = 0;
+  return shown.map(([name, share]) => {
+    const x = Math.round(shares * unit);
+    shares += share;
+    return { name, x, width: Math.round(shares * unit) - x };
+  });
+}

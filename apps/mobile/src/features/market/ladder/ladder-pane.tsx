@@ -1,0 +1,143 @@
+import { displayedOffers, findRunner, type Market, type Price, type RunnerId } from '@greenbook/domain';
+import { SkiaPictureView } from '@shopify/react-native-skia';
+import { memo, type ReactElement, useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { type Desk, useDesk } from '../../../state/desk.ts';
+import { sideName } from '../../../state/format.ts';
+import { useAppSelector } from '../../../state/store.ts';
+import { useBook } from '../../../state/use-book.ts';
+import { useBets } from '../../../state/use-market.ts';
+import { useOnScreen } from '../../../state/use-on-screen.ts';
+import { TARGET, useTheme } from '../../../ui/theme.ts';
+import type { Ticket } from '../ticket.ts';
+import { useMarketState, useStops } from '../use-market-state.ts';
+import { ColumnHeads } from './column-heads.tsx';
+import { type ColumnName, HEAD_HEIGHT, layColumns } from './columns.ts';
+import { holdingsOf } from './holdings.ts';
+import { LadderCanvas } from './ladder-canvas.ts';
+import { sizeAt } from './queue.ts';
+import { Rail } from './rail.tsx';
+import type { Aim } from './touch.ts';
+import { TouchTargets } from './touch-targets.tsx';
+import { useLadderGesture } from './use-ladder-gesture.ts';
+import { useLadderOrders } from './use-ladder-orders.ts';
+import { usePainter } from './use-painter.ts';
+
+interface Props {
+  market: Market;
+  runner: RunnerId;
+  /** Which of the ladders side by side this is. */
+  pane: number;
+  onSwipe(pane: number, direction: 1 | -1): void;
+  onPress?(aim: Aim | undefined): void;
+  onTicket(ticket: Ticket): void;
+  onDetails(runner: RunnerId): void;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  canvas: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});
+
+function readOut({ feed, format }: Desk, market: Market, { runner, price }: Aim): void {
+  const book = feed.book(market.marketId);
+  const live = book && findRunner(book, runner);
+  if (!live) return;
+  const offers = (['BACK', 'LAY'] as const).map(
+    (side) => `${sideName(side, market.kind)} ${format.money(sizeAt(displayedOffers(live, side), price))}`,
+  );
+  AccessibilityInfo.announceForAccessibility(
+    `${offers.join(', ')}, traded ${format.money(sizeAt(live.traded, price))}`,
+  );
+}
+
+/** One runner's ladder. It renders for the trader's own bets, never for a price. */
+export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
+  const { market, runner, pane, onSwipe, onPress, onTicket, onDetails } = props;
+  const { marketId } = market;
+  const desk = useDesk();
+  const { colors } = useTheme();
+  const onScreen = useOnScreen();
+  const state = useMarketState(market);
+  const running = useBook(marketId, (book) => book !== undefined && findRunner(book, runner)?.status === 'ACTIVE');
+  const [canBet, grey] = [state.canBet && running, state.grey || !running];
+  const chosen = useAppSelector(({ device }) => device.ladderColumns);
+  const leftHanded = useAppSelector(({ device }) => device.leftHanded);
+  const [bets, stops] = [useBets(marketId), useStops(marketId)];
+  const orders = useLadderOrders(market, onTicket);
+
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [top, setTop] = useState<number>();
+  const [canvas] = useState(() => new LadderCanvas(desk, market, setTop));
+  const view = useRef<SkiaPictureView>(null);
+  const paint = usePainter(view);
+  const gesture = useLadderGesture(canvas.touch);
+
+  const rowCount = Math.max(1, Math.floor((height - HEAD_HEIGHT) / TARGET));
+  const rowHeight = (height - HEAD_HEIGHT) / rowCount;
+  const columns = useMemo(() => layColumns(width, chosen, leftHanded), [width, chosen, leftHanded]);
+  const look = useMemo(
+    () => ({ width, height, rowHeight, columns, colors, grey }),
+    [width, height, rowHeight, columns, colors, grey],
+  );
+  const holdings = useMemo(
+    () => holdingsOf(market, runner, bets, stops, desk.account.stakeRules),
+    [market, runner, bets, stops, desk],
+  );
+
+  useLayoutEffect(() => {
+    canvas.setActions({
+      tap(aim) {
+        if (aim.column === 'mine') orders.cancel(aim);
+        else if (aim.column === 'price' && aim.stops) onDetails(aim.runner);
+        else if (aim.column === 'price') readOut(desk, market, aim);
+        else if (aim.column === 'traded' || !aim.canBet) return;
+        else if (aim.column === 'hedge') orders.hedge(aim);
+        else orders.bet(aim, aim.column === 'back' ? 'BACK' : 'LAY');
+      },
+      drop: orders.move,
+      swipe: (direction) => onSwipe(pane, direction),
+      press: (aim) => onPress?.(aim),
+    });
+  });
+  useLayoutEffect(() => {
+    if (!paint || look.height <= HEAD_HEIGHT) return;
+    canvas.setScene({ runner, holdings, look, rowCount, showQueue: chosen.includes('queue'), canBet, paint });
+  }, [canvas, runner, holdings, look, rowCount, chosen, canBet, paint]);
+  useEffect(() => (onScreen ? canvas.start() : undefined), [canvas, onScreen]);
+
+  const activate = useCallback(
+    (column: ColumnName, price: Price) => {
+      const aim = canvas.aim(column, price);
+      if (aim) canvas.actions().tap(aim);
+    },
+    [canvas],
+  );
+  // Only a browser has a wheel.
+  const wheel = { onWheel: ({ deltaY }: { deltaY: number }) => canvas.scrollBy(-Math.sign(deltaY)) };
+
+  return (
+    <View style={styles.fill} testID={`ladder-pane-${pane}`}>
+      <View
+        style={styles.fill}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+        {...wheel}
+      >
+        <SkiaPictureView ref={view} style={styles.canvas} />
+        <ColumnHeads columns={columns} kind={market.kind} />
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={styles.fill} testID="ladder">
+            {top !== undefined && (
+              <TouchTargets
+                {...{ market, holdings, columns, top, rowCount, rowHeight, canBet }}
+                onActivate={activate}
+              />
+            )}
+          </View>
+        </GestureDetector>
+      </View>
+      <Rail {...{ market, runner, holdings, canvas, top, rowCount, leftHanded }} />
+    </View>
+  );
+});

@@ -1,0 +1,151 @@
+import { findRunner, type Market, type MarketBook, type RunnerId } from '@greenbook/domain';
+import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { tick } from '../../../platform/haptics';
+import { useDesk } from '../../../state/desk.ts';
+import { runnerName } from '../../../state/runner-name.ts';
+import { useAppSelector } from '../../../state/store.ts';
+import { space } from '../../../ui/theme.ts';
+import { Caption } from '../caption.tsx';
+import type { Ticket } from '../ticket.ts';
+import { LadderPane } from './ladder-pane.tsx';
+import { RunnerStrip } from './runner-strip.tsx';
+import { RunsChart } from './runs-chart.tsx';
+import { StakeStrip } from './stake-strip.tsx';
+import type { Aim } from './touch.ts';
+
+interface Props {
+  market: Market;
+  /** The runner on the first ladder. */
+  index: number;
+  /** The screen's own bars, which move to the side when it is too low for them. */
+  bars: ReactElement;
+  onIndex(index: number): void;
+  onTicket(ticket: Ticket): void;
+  onDetails(runner: RunnerId): void;
+}
+
+const SIDE_WIDTH = 272;
+/** Five columns of a thumb's width. */
+const NARROWEST_PANE = 228;
+const LOWEST_STACK = 520;
+const TABLET_WIDTH = 640;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  across: { flex: 1, flexDirection: 'row', gap: space.xs },
+  mirrored: { flexDirection: 'row-reverse' },
+  side: { width: SIDE_WIDTH },
+  name: { paddingHorizontal: space.s, paddingTop: 2 },
+});
+
+/** The nearest runner that way which still trades and is not on the other ladder. */
+function neighbour(
+  market: Market,
+  book: MarketBook | undefined,
+  from: number,
+  direction: 1 | -1,
+  taken?: number,
+): number | undefined {
+  for (let at = from + direction; at >= 0 && at < market.runners.length; at += direction) {
+    const runner = market.runners[at] as RunnerId;
+    if (at !== taken && (!book || book.status === 'CLOSED' || findRunner(book, runner)?.status === 'ACTIVE')) return at;
+  }
+  return undefined;
+}
+
+export function LadderView({ market, index, bars, onIndex, onTicket, onDetails }: Props): ReactElement {
+  const { feed } = useDesk();
+  const { width, height } = useWindowDimensions();
+  const leftHanded = useAppSelector(({ device }) => device.leftHanded);
+  const runners = useMemo(
+    () => market.runners.map(({ selectionId, handicap }) => ({ selectionId, handicap })),
+    [market],
+  );
+  const [pressed, setPressed] = useState<Aim>();
+  const [second, setSecond] = useState(() => {
+    const book = feed.book(market.marketId);
+    return neighbour(market, book, index, 1) ?? neighbour(market, book, index, -1);
+  });
+
+  const sideways = height < LOWEST_STACK && width > height;
+  const roomForTwo = sideways ? width - SIDE_WIDTH >= 2 * NARROWEST_PANE : width >= TABLET_WIDTH;
+  const shown = useMemo(
+    () => (roomForTwo && second !== undefined ? [index, second] : [index]),
+    [roomForTwo, index, second],
+  );
+
+  const latest = useRef({ index, second, two: false });
+  useLayoutEffect(() => {
+    latest.current = { index, second, two: shown.length > 1 };
+  });
+  /** A runner that is on the other ladder changes places. */
+  const choose = useCallback(
+    (at: number, onSecond: boolean) => {
+      const now = latest.current;
+      if (onSecond && now.two) {
+        if (at === now.index) onIndex(now.second ?? at);
+        setSecond(at);
+      } else if (at === now.index) onDetails(runners[at] as RunnerId);
+      else {
+        if (at === now.second) setSecond(now.index);
+        onIndex(at);
+      }
+    },
+    [onIndex, onDetails, runners],
+  );
+  const swipe = useCallback(
+    (pane: number, direction: 1 | -1) => {
+      const now = latest.current;
+      const [from = 0, other] = pane === 0 ? [now.index, now.two ? now.second : undefined] : [now.second, now.index];
+      const to = neighbour(market, feed.book(market.marketId), from, direction, other);
+      if (to === undefined) return;
+      choose(to, pane === 1);
+      tick();
+    },
+    [market, feed, choose],
+  );
+
+  const isLine = market.kind === 'LINE';
+  const controls = (
+    <>
+      {bars}
+      {isLine && <RunsChart market={market} pressed={pressed} />}
+      {runners.length > 1 && <RunnerStrip market={market} shown={shown} vertical={sideways} onChoose={choose} />}
+    </>
+  );
+  const panes = (
+    <View style={styles.across}>
+      {shown.map((at, pane) => (
+        <View key={pane === 0 ? 'first' : 'second'} style={styles.fill}>
+          {shown.length > 1 && (
+            <Caption size="small" strong align="center" style={styles.name} testID={`ladder-name-${pane}`}>
+              {runnerName(market, runners[at] as RunnerId)}
+            </Caption>
+          )}
+          <LadderPane
+            {...{ market, pane, onTicket, onDetails }}
+            runner={runners[at] as RunnerId}
+            onSwipe={swipe}
+            onPress={isLine ? setPressed : undefined}
+          />
+        </View>
+      ))}
+    </View>
+  );
+  return sideways ? (
+    <View key="sideways" style={[styles.across, leftHanded && styles.mirrored]}>
+      <View style={styles.side}>
+        <View style={styles.fill}>{controls}</View>
+        <StakeStrip />
+      </View>
+      {panes}
+    </View>
+  ) : (
+    <View key="upright" style={styles.fill}>
+      {controls}
+      {panes}
+      <StakeStrip />
+    </View>
+  );
+}

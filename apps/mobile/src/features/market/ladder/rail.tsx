@@ -1,0 +1,139 @@
+import { bestPrice, findRunner, liability, type Market, type RunnerId, type Side, stakeFor } from '@greenbook/domain';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sumBy } from 'remeda';
+import { tick } from '../../../platform/haptics';
+import { useDesk } from '../../../state/desk.ts';
+import { counted, sideName } from '../../../state/format.ts';
+import { useAppSelector } from '../../../state/store.ts';
+import { useBook } from '../../../state/use-book.ts';
+import { useReport } from '../../../state/use-report.ts';
+import { useStake } from '../../../state/use-stake.ts';
+import { IconButton } from '../../../ui/button.tsx';
+import { Tap } from '../../../ui/tap.tsx';
+import { makeStyles, radius, TARGET } from '../../../ui/theme.ts';
+import { Caption, SIDE_INK } from '../caption.tsx';
+import type { Holdings } from './holdings.ts';
+import type { LadderCanvas } from './ladder-canvas.ts';
+import { marketTick } from './scroll.ts';
+
+interface Subject {
+  market: Market;
+  runner: RunnerId;
+}
+
+interface Props extends Subject {
+  holdings: Holdings;
+  canvas: LadderCanvas;
+  top: number | undefined;
+  rowCount: number;
+  leftHanded: boolean;
+}
+
+const useStyles = makeStyles((colors) => ({
+  rail: {
+    flexDirection: 'row',
+    height: TARGET,
+    backgroundColor: colors.surface,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+  },
+  mirrored: { flexDirection: 'row-reverse' },
+  cell: { flex: 7, alignItems: 'center', justifyContent: 'center' },
+  narrow: { flex: 5.5 },
+  away: { backgroundColor: colors.accentSoft, borderRadius: radius.control },
+}));
+
+function CancelSide({ market, runner, holdings, side }: Subject & { holdings: Holdings; side: Side }): ReactElement {
+  const { engine } = useDesk();
+  const report = useReport();
+  const styles = useStyles();
+  const count = sumBy([...holdings.orders.values()], (own) => (own.side === side ? own.bets.length : 0));
+  const name = sideName(side, market.kind).toLowerCase();
+  return (
+    <Tap
+      disabled={count === 0}
+      testID={`cancel-${side.toLowerCase()}s`}
+      style={[styles.cell, styles.narrow]}
+      onPress={() => {
+        void engine.cancel({ marketId: market.marketId, runner, side }).then(report);
+        tick();
+      }}
+    >
+      <Caption color="muted">Cancel</Caption>
+      <Caption strong color={SIDE_INK[side]}>
+        {count === 0 ? `${name}s` : counted(count, name)}
+      </Caption>
+    </Tap>
+  );
+}
+
+/** What the chosen stake stands to lose at the best price. */
+function Risk({ market, runner, side }: Subject & { side: Side }): ReactElement {
+  const { format } = useDesk();
+  const { sizing } = useStake();
+  const balance = useAppSelector(({ trading }) => trading.funds?.available ?? 0);
+  const risk = useBook(market.marketId, (book) => {
+    const live = book && findRunner(book, runner);
+    const price = live && (bestPrice(live, side) ?? live.lastTraded);
+    if (price === undefined) return undefined;
+    const terms = { kind: market.kind, side, price };
+    return liability(terms, stakeFor(sizing, terms, balance));
+  });
+  return (
+    <View accessible style={useStyles().cell} testID={`risk-${side.toLowerCase()}`}>
+      <Caption color="muted">{`${sideName(side, market.kind)} risks`}</Caption>
+      <Caption size="small" strong>
+        {risk === undefined ? '–' : format.money(risk)}
+      </Caption>
+    </View>
+  );
+}
+
+const PAGING = [
+  { name: 'higher', label: 'Show higher prices' },
+  { name: 'lower', label: 'Show lower prices' },
+];
+
+/** The rows never follow the market by themselves, so the button points to where it has gone. */
+function Recentre({ market, runner, canvas, top, rowCount }: Props): ReactElement {
+  const styles = useStyles();
+  const away = useBook(market.marketId, (book) => {
+    const live = book && findRunner(book, runner);
+    const at = live && marketTick(market.ladder, live, rowCount);
+    if (at === undefined || top === undefined) return undefined;
+    return at > top + 0.5 ? 'above' : at < top - rowCount + 0.5 ? 'below' : undefined;
+  });
+  return (
+    <IconButton
+      label={away ? `Recentre: the market is ${away}` : 'Recentre'}
+      glyph={away ? { above: ChevronsUp, below: ChevronsDown }[away] : LocateFixed}
+      color={away ? 'accent' : 'text'}
+      testID="recentre"
+      style={[styles.narrow, away && styles.away]}
+      onPress={() => canvas.recentre()}
+      accessibilityActions={PAGING}
+      onAccessibilityAction={({ nativeEvent }) =>
+        canvas.scrollBy(nativeEvent.actionName === 'higher' ? rowCount : -rowCount)
+      }
+    />
+  );
+}
+
+/** Under the rows, where the thumb rests. */
+export function Rail(props: Props): ReactElement {
+  const { market, runner, holdings, leftHanded } = props;
+  const styles = useStyles();
+  return (
+    <View style={[styles.rail, leftHanded && styles.mirrored]}>
+      <CancelSide market={market} runner={runner} holdings={holdings} side="BACK" />
+      <Risk market={market} runner={runner} side="BACK" />
+      <Recentre {...props} />
+      <Risk market={market} runner={runner} side="LAY" />
+      <CancelSide market={market} runner={runner} holdings={holdings} side="LAY" />
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { type Market, type Price, priceAt } from '@greenbook/domain';
+import { memo, type ReactElement } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { useDesk } from '../../../state/desk.ts';
+import { type Format, sideName } from '../../../state/format.ts';
+import type { Column, ColumnName } from './columns.ts';
+import type { Holdings } from './holdings.ts';
+
+interface Props {
+  market: Market;
+  holdings: Holdings;
+  columns: Column[];
+  top: number;
+  rowCount: number;
+  rowHeight: number;
+  canBet: boolean;
+  onActivate(column: ColumnName, price: Price): void;
+}
+
+const STATE_WORDS: Partial<Record<string, string>> = { PENDING: 'pending', UNKNOWN: 'unknown' };
+
+const styles = StyleSheet.create({ target: { position: 'absolute' } });
+
+/** What a cell does. It names no size on offer, so that prices never render it. */
+function labelOf(column: ColumnName, price: Price, { market, holdings }: Props, format: Format): string | undefined {
+  const at = `at ${format.price(price, market.kind)}`;
+  if (column === 'back' || column === 'lay')
+    return `${sideName(column === 'back' ? 'BACK' : 'LAY', market.kind)} ${at}`;
+  if (column === 'price') {
+    const stop = holdings.stops.get(price)?.[0];
+    return stop ? `${stop.trailing ? 'Trailing stop' : 'Stop'} ${at}` : `Read out the money ${at}`;
+  }
+  if (column === 'mine') {
+    const own = holdings.orders.get(price);
+    if (!own) return undefined;
+    const state = own.bets.map((bet) => STATE_WORDS[bet.state]).find(Boolean) ?? 'unmatched';
+    return `Cancel ${state} ${sideName(own.side, market.kind)} ${format.money(own.size)} ${at}`;
+  }
+  const hedge = column === 'hedge' ? holdings.hedgeAt(price) : undefined;
+  return (
+    hedge &&
+    `Close ${at} for ${format.profit(hedge.profit)}: ${sideName(hedge.side, market.kind)} ${format.money(hedge.size)}`
+  );
+}
+
+/** A finger's or a mouse's click is the gesture's to judge. A screen reader's or a key's has no pointer. */
+function hasPointer({ nativeEvent }: GestureResponderEvent): boolean {
+  const { pointerType, detail } = nativeEvent as { pointerType?: string; detail?: number };
+  return Boolean(pointerType) || Boolean(detail);
+}
+
+/** A labelled target over each painted cell that does something. */
+export const TouchTargets = memo(function TouchTargets(props: Props): ReactElement {
+  const { market, holdings, columns, top, rowCount, rowHeight, canBet, onActivate } = props;
+  const { format } = useDesk();
+  const targets: ReactElement[] = [];
+  for (let row = 0; row < rowCount && row <= top; row++) {
+    const price = priceAt(market.ladder, top - row);
+    for (const { name, x, width } of columns) {
+      const label = labelOf(name, price, props, format);
+      if (label === undefined) continue;
+      targets.push(
+        <View
+          key={`${name}${row}`}
+          accessible
+          focusable
+          role="button"
+          aria-label={label}
+          aria-disabled={!canBet && name !== 'mine' && name !== 'price'}
+          testID={`ladder-${name === 'price' && holdings.stops.has(price) ? 'stop' : name}-${price}`}
+          style={[styles.target, { left: x, top: row * rowHeight, width, height: rowHeight }]}
+          onAccessibilityTap={() => onActivate(name, price)}
+          onClick={(event) => hasPointer(event) || onActivate(name, price)}
+        />,
+      );
+    }
+  }
+  return <>{targets}</>;
+});

@@ -1,0 +1,33 @@
+import { type ComposedGesture, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import type { LadderTouch } from './touch.ts';
+
+/** How far a finger may stray and still tap. */
+const SLOP = 10;
+/** A trader may rest a thumb on a price, and lift it at the right moment. */
+const LONGEST_TAP_MS = 60_000;
+
+/** The callbacks run on the JavaScript thread, where the book and the engine are. */
+export function useLadderGesture(touch: LadderTouch): ComposedGesture {
+  const pan = usePanGesture({
+    disableReanimated: true,
+    minDistance: SLOP,
+    maxPointers: 1,
+    onBegin: (event) => touch.down(event),
+    onActivate: (event) => touch.move(event),
+    onUpdate: (event) => touch.move(event),
+    onDeactivate(event) {
+      if (!event.canceled) touch.release(event, event.velocityY, Date.now());
+    },
+    onFinalize: () => touch.end(),
+  });
+  const tap = useTapGesture({
+    disableReanimated: true,
+    maxDistance: SLOP,
+    maxDuration: LONGEST_TAP_MS,
+    onTouchesDown(event) {
+      if (event.numberOfTouches > 1) touch.spoil();
+    },
+    onActivate: () => touch.tap(),
+  });
+  return useCompetingGestures(pan, tap);
+}

@@ -1,0 +1,72 @@
+import type { Market, RunnerId } from '@greenbook/domain';
+import type { Rule } from '@greenbook/engine';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useDesk } from '../../../state/desk.ts';
+import { counted, type Format } from '../../../state/format.ts';
+import { runnerName } from '../../../state/runner-name.ts';
+import { useAppSelector } from '../../../state/store.ts';
+import { useReport } from '../../../state/use-report.ts';
+import { IconButton } from '../../../ui/button.tsx';
+import { Heading, Row } from '../../../ui/rows.tsx';
+import { Sheet } from '../../../ui/sheet.tsx';
+import { RuleForm } from './rule-form.tsx';
+
+const STATES: Record<Rule['status'], string> = {
+  armed: 'Armed',
+  firing: 'Cashing out now',
+  missed: 'Missed: it did not close the position',
+};
+
+function ruleTitle(rule: Rule, market: Market, format: Format): string {
+  switch (rule.type) {
+    case 'cashOutAtProfit':
+      return `Cash out at ${format.profit(rule.profit)}`;
+    case 'cashOutAtLoss':
+      return `Cash out at ${format.profit(-rule.loss)}`;
+    case 'cashOutBeforeOff':
+      return `Cash out ${counted(rule.seconds, 'second')} before the off`;
+    case 'priceAlert': {
+      const way = rule.direction === 'atOrAbove' ? 'above' : 'below';
+      return `Alert when ${runnerName(market, rule.runner)} trades at or ${way} ${format.price(rule.price, market.kind)}`;
+    }
+  }
+}
+
+interface Props {
+  market: Market;
+  /** The runner that a new alert starts on. */
+  runner: RunnerId;
+  onClose(): void;
+}
+
+export function RulesSheet({ market, runner, onClose }: Props): ReactElement {
+  const { engine, format } = useDesk();
+  const report = useReport();
+  const rules = useAppSelector(({ trading }) => trading.trading[market.marketId]?.rules) ?? [];
+  return (
+    <Sheet
+      flush
+      title="Automatic cash-out and alerts"
+      subtitle="They work only while the app is running"
+      testID="rules-sheet"
+      onClose={onClose}
+    >
+      {rules.map((rule) => {
+        const title = ruleTitle(rule, market, format);
+        return (
+          <Row key={rule.id} title={title} detail={STATES[rule.status]} testID={`rule-${rule.type}`}>
+            <IconButton
+              label={`Remove: ${title}`}
+              glyph={Trash}
+              testID={`remove-${rule.type}`}
+              onPress={() => void engine.removeRule(rule.id).then(report)}
+            />
+          </Row>
+        );
+      })}
+      <Heading>New rule</Heading>
+      <RuleForm market={market} runner={runner} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,21 @@
+import { type Market, type Money, type Position, type RunnerKey, runnerPositions } from '@greenbook/domain';
+import type { Bet } from '@greenbook/engine';
+
+/** `ifLoses` is given where a runner's bets stand alone: several winners, or a handicap. */
+export interface RunnerResult {
+  ifWins: Money;
+  ifLoses?: Money;
+}
+
+/** The figures beside each runner. A line or a market that cannot be traded has none. */
+export function runnerResults(
+  market: Market,
+  position: Position | undefined,
+  bets: Bet[],
+): Map<RunnerKey, RunnerResult> {
+  if (position === undefined || position.type === 'runs' || position.type === 'unsupported') return new Map();
+  if (position.type === 'oneWinner')
+    return new Map(position.runners.map(({ key, profit }) => [key, { ifWins: profit }]));
+  const held = [...runnerPositions(market.kind, bets)];
+  return new Map(held.filter(([, { ifWins, ifLoses }]) => ifWins !== 0 || ifLoses !== 0));
+}

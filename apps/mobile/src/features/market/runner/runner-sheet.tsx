@@ -1,0 +1,177 @@
+import { addTicks, findRunner, type Market, type RunnerId, sameRunner, weightOfMoney } from '@greenbook/domain';
+import type { Bet, Stop } from '@greenbook/engine';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { sumBy } from 'remeda';
+import { useDesk } from '../../../state/desk.ts';
+import { sideName } from '../../../state/format.ts';
+import { runnerName } from '../../../state/runner-name.ts';
+import { useBook } from '../../../state/use-book.ts';
+import { useBets } from '../../../state/use-market.ts';
+import { useReport } from '../../../state/use-report.ts';
+import { IconButton } from '../../../ui/button.tsx';
+import { Figure } from '../../../ui/figures.tsx';
+import { Block, Heading, Row } from '../../../ui/rows.tsx';
+import { Sheet } from '../../../ui/sheet.tsx';
+import { Stack } from '../../../ui/stack.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { queuesOf } from '../ladder/queue.ts';
+import { isWorking, useStops } from '../use-market-state.ts';
+
+interface Subject {
+  market: Market;
+  runner: RunnerId;
+}
+
+const STOP_STATES: Record<Stop['status'], string> = {
+  pending: 'Arms once the bet matches',
+  armed: 'Armed while the app runs',
+  waiting: 'Triggered. Waiting for a fair price',
+  closing: 'Closing the position',
+  stillOpen: 'Not filled. The position is still open',
+  suspended: 'Paused for a cash-out',
+};
+
+function RunnerFigures({ market, runner }: Subject): ReactElement {
+  const { format } = useDesk();
+  const figures = useBook(market.marketId, (book) => {
+    const live = book && findRunner(book, runner);
+    const weight = live && weightOfMoney(live);
+    return [
+      ['Last traded', live?.lastTraded === undefined ? '–' : format.price(live.lastTraded, market.kind)],
+      ['Weight of money', weight === undefined ? '–' : `${Math.round(weight * 100)}% to back`],
+      ['Traded', format.volume(live?.totalMatched ?? 0)],
+    ] as const;
+  });
+  return (
+    <Block testID="runner-figures">
+      <Stack row gap="s">
+        {figures.map(([caption, figure]) => (
+          <Figure key={caption} caption={caption}>
+            <Text strong>{figure}</Text>
+          </Figure>
+        ))}
+      </Stack>
+    </Block>
+  );
+}
+
+/** What a drag does on the ladder, for those who cannot drag. */
+function Keys({
+  name,
+  testID,
+  onStep,
+  onRemove,
+}: {
+  name: string;
+  testID: string;
+  onStep(ticks: number): void;
+  onRemove(): void;
+}): ReactElement {
+  return (
+    <Stack row>
+      <IconButton
+        label={`Move the ${name} down a tick`}
+        glyph={ArrowDown}
+        testID={`${testID}-down`}
+        onPress={() => onStep(-1)}
+      />
+      <IconButton
+        label={`Move the ${name} up a tick`}
+        glyph={ArrowUp}
+        testID={`${testID}-up`}
+        onPress={() => onStep(1)}
+      />
+      <IconButton label={`Cancel the ${name}`} glyph={X} color="loss" testID={`${testID}-cancel`} onPress={onRemove} />
+    </Stack>
+  );
+}
+
+function WorkingRow({ market, bet, own }: { market: Market; bet: Bet; own: number }): ReactElement {
+  const desk = useDesk();
+  const { engine, format } = desk;
+  const report = useReport();
+  const ahead = useBook(market.marketId, (book) => {
+    const live = book && findRunner(book, bet);
+    return live && bet.state === 'EXECUTABLE' ? queuesOf(desk).ahead(bet, own, live) : undefined;
+  });
+  const waiting = bet.state === 'UNKNOWN' ? 'Unknown. Checking with the exchange' : 'On its way';
+  return (
+    <Row
+      title={`${sideName(bet.side, market.kind)} ${format.money(bet.sizeRemaining)} at ${format.price(bet.price, market.kind)}`}
+      detail={ahead === undefined ? waiting : `About ${format.volume(ahead)} ahead`}
+      testID={`runner-bet-${bet.price}`}
+    >
+      <Keys
+        name="bet"
+        testID={`runner-bet-${bet.price}`}
+        onStep={(ticks) => void engine.move(bet.id, addTicks(market.ladder, bet.price, ticks)).then(report)}
+        onRemove={() => void engine.cancel({ ids: [bet.id] }).then(report)}
+      />
+    </Row>
+  );
+}
+
+function StopRow({ market, stop }: { market: Market; stop: Stop }): ReactElement {
+  const { engine, format } = useDesk();
+  const report = useReport();
+  return (
+    <Row
+      title={`${stop.trailing ? 'Trailing stop' : 'Stop'} at ${format.price(stop.trigger, market.kind)}`}
+      detail={STOP_STATES[stop.status]}
+      testID="runner-stop"
+    >
+      <Keys
+        name="stop"
+        testID="runner-stop"
+        onStep={(ticks) => void engine.moveStop(stop.id, addTicks(market.ladder, stop.trigger, ticks)).then(report)}
+        onRemove={() => void engine.removeStop(stop.id).then(report)}
+      />
+    </Row>
+  );
+}
+
+/** The most of a long day's matched bets that the sheet lists. */
+const MOST_MATCHED = 30;
+
+/** In words, what the ladder paints of one runner. */
+export function RunnerSheet({ market, runner, onClose }: Subject & { onClose(): void }): ReactElement {
+  const { format } = useDesk();
+  const bets = useBets(market.marketId).filter((bet) => sameRunner(bet, runner));
+  const stops = useStops(market.marketId).filter((stop) => sameRunner(stop, runner));
+  const working = bets.filter(isWorking);
+  const matched = bets.filter((bet) => bet.sizeMatched > 0).reverse();
+  const restingAt = (price: number): number =>
+    sumBy(working, (bet) => (bet.price === price && bet.state === 'EXECUTABLE' ? bet.sizeRemaining : 0));
+  return (
+    <Sheet flush title={runnerName(market, runner)} subtitle={market.name} testID="runner-sheet" onClose={onClose}>
+      <RunnerFigures market={market} runner={runner} />
+      {stops.length > 0 && <Heading>Stops</Heading>}
+      {stops.map((stop) => (
+        <StopRow key={stop.id} market={market} stop={stop} />
+      ))}
+      {working.length > 0 && <Heading>Unmatched</Heading>}
+      {working.map((bet) => (
+        <WorkingRow key={bet.id} market={market} bet={bet} own={restingAt(bet.price)} />
+      ))}
+      {matched.length > 0 && (
+        <Heading>
+          {matched.length > MOST_MATCHED ? `Latest ${MOST_MATCHED} of ${matched.length} matched` : 'Matched'}
+        </Heading>
+      )}
+      {matched.slice(0, MOST_MATCHED).map((bet) => (
+        <Row
+          key={bet.id}
+          title={`${sideName(bet.side, market.kind)} ${format.money(bet.sizeMatched)} at ${format.price(bet.averagePriceMatched, market.kind)}`}
+        >
+          <Text size="small" color="muted">
+            {format.time(bet.placedAt)}
+          </Text>
+        </Row>
+      ))}
+      {working.length + matched.length === 0 && <Row title="You have no bets on this runner" />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,79 @@
+import type { StakingMode } from '@greenbook/domain';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useDesk } from '../../../state/desk.ts';
+import { STAKING_MODES, useStake } from '../../../state/use-stake.ts';
+import { Chip } from '../../../ui/chip.tsx';
+import { FormField } from '../../../ui/form-field.tsx';
+import { Segmented } from '../../../ui/segmented.tsx';
+import { Stack } from '../../../ui/stack.tsx';
+import type { Slip } from './use-slip.ts';
+
+const styles = StyleSheet.create({ preset: { flexGrow: 1 } });
+
+export function StakeField({
+  slip,
+  fault,
+  style,
+}: {
+  slip: Slip;
+  fault: string | undefined;
+  style: StyleProp<ViewStyle>;
+}): ReactElement {
+  const { format } = useDesk();
+  const labels: Record<StakingMode, string> = {
+    fixed: `Stake, ${format.symbol}`,
+    liabilityFixed: `Liability, ${format.symbol}`,
+    percentBalance: '% of balance at risk',
+  };
+  return (
+    <FormField
+      control={slip.form.control}
+      name="stake"
+      label={labels[slip.choices.mode]}
+      testID="slip-stake"
+      figure
+      inputMode="decimal"
+      selectTextOnFocus
+      style={style}
+      {...(fault === undefined ? {} : { error: fault })}
+    />
+  );
+}
+
+/** A preset is an amount in the trader's usual mode, so it brings that mode back. */
+export function StakePresets({ slip: { form, choices, choose } }: { slip: Slip }): ReactElement {
+  const { format } = useDesk();
+  const { sizing, presets, label } = useStake();
+  const typed = useWatch({ control: form.control, name: 'stake' });
+  return (
+    <Stack row wrap gap="xs">
+      {presets.map((amount) => (
+        <Chip
+          key={amount}
+          label={label(amount)}
+          selected={choices.mode === sizing.mode && typed === format.plain(amount)}
+          testID={`slip-preset-${amount}`}
+          style={styles.preset}
+          onPress={() => {
+            choose({ mode: sizing.mode });
+            form.setValue('stake', format.plain(amount), { shouldValidate: true });
+          }}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+export function StakingModes({ slip: { form, choices, choose } }: { slip: Slip }): ReactElement {
+  const change = (mode: StakingMode): void => {
+    // Ten pounds must never turn into ten percent.
+    if ((mode === 'percentBalance') !== (choices.mode === 'percentBalance'))
+      form.setValue('stake', '', { shouldValidate: true });
+    choose({ mode });
+  };
+  return (
+    <Segmented label="Staking mode" testID="slip-mode" options={STAKING_MODES} value={choices.mode} onChange={change} />
+  );
+}

@@ -1,0 +1,87 @@
+import { type Market, type Side, type Stake, type StakingMode, stakeFor } from '@greenbook/domain';
+import { type BetIntent, type OrderOptions, orderOptions, type Verdict } from '@greenbook/engine';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { type UseFormReturn, useForm, useWatch } from 'react-hook-form';
+import { useDesk } from '../../../state/desk.ts';
+import { useAppSelector } from '../../../state/store.ts';
+import { selectSettings } from '../../../state/synced.ts';
+import { useStake } from '../../../state/use-stake.ts';
+import { type BetOptions, defaultOptions, type Ticket } from '../ticket.ts';
+import { useDefinition, useMarketState } from '../use-market-state.ts';
+import { type SlipText, type SlipValues, slipSchema } from './slip-form.ts';
+
+/** All that is chosen rather than typed. */
+export interface Choices extends Omit<BetOptions, 'exits'> {
+  side: Side;
+  price: number;
+  priceValid: boolean;
+  mode: StakingMode;
+  trailing: boolean;
+}
+
+export interface Slip {
+  form: UseFormReturn<SlipText, unknown, SlipValues>;
+  choices: Choices;
+  choose(change: Partial<Choices>): void;
+  allowed: OrderOptions;
+  /** Undefined while a field cannot be read. */
+  bet: { intent: BetIntent & BetOptions; stake: Stake; verdict: Verdict } | undefined;
+}
+
+export function useSlip(market: Market, ticket: Ticket): Slip {
+  const { marketId, kind } = market;
+  const { engine, format } = useDesk();
+  const { inPlay, delayed } = useMarketState(market);
+  const { book } = useDefinition(marketId);
+  const balance = useAppSelector(({ trading }) => trading.funds?.available ?? 0);
+  const defaults = defaultOptions(useAppSelector(selectSettings));
+  const { sizing: usual } = useStake();
+  const closing = ticket.closingSize !== undefined;
+
+  const form = useForm<SlipText, unknown, SlipValues>({
+    resolver: zodResolver(slipSchema),
+    mode: 'onChange',
+    defaultValues: {
+      stake: format.plain(ticket.closingSize ?? usual.amount),
+      offset: String(closing ? 0 : defaults.exits.offsetTicks),
+      stop: String(closing || delayed ? 0 : defaults.exits.stopTicks),
+    },
+  });
+  const [chosen, setChosen] = useState<Choices>({
+    side: ticket.side,
+    price: ticket.price,
+    priceValid: true,
+    mode: closing ? 'fixed' : usual.mode,
+    trailing: defaults.exits.trailing,
+    persistence: defaults.persistence,
+    fillOrKill: defaults.fillOrKill && !closing,
+  });
+
+  const allowed = orderOptions(market, { inPlay });
+  const fillOrKill = chosen.fillOrKill && allowed.fillOrKill;
+  const persistence = !fillOrKill && allowed.persistences.includes(chosen.persistence) ? chosen.persistence : 'LAPSE';
+  const choices = { ...chosen, fillOrKill, persistence };
+  const slip = {
+    form,
+    choices,
+    allowed,
+    choose: (change: Partial<Choices>) => setChosen((old) => ({ ...old, ...change })),
+  };
+
+  const typed = slipSchema.safeParse(useWatch({ control: form.control })).data;
+  if (!typed || !chosen.priceValid) return { ...slip, bet: undefined };
+  const { side, price, mode, trailing } = chosen;
+  const sizing = { mode, amount: typed.stake };
+  const intent = {
+    marketId,
+    marketVersion: book?.version ?? ticket.version,
+    origin: 'slip' as const,
+    legs: [{ ...ticket.runner, side, price, sizing }],
+    exits: { offsetTicks: typed.offset, stopTicks: typed.stop, trailing },
+    persistence,
+    fillOrKill,
+  };
+  const stake = { ...ticket.runner, side, price, size: stakeFor(sizing, { kind, side, price }, balance) };
+  return { ...slip, bet: { intent, stake, verdict: engine.check(intent) } };
+}

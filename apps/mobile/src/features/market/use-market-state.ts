@@ -1,0 +1,76 @@
+import {
+  type Market,
+  type MarketBook,
+  type MarketStatus,
+  marketShape,
+  type Position,
+  positionOf,
+} from '@greenbook/domain';
+import type { Bet, Stop } from '@greenbook/engine';
+import { useMemo } from 'react';
+import { useDesk } from '../../state/desk.ts';
+import { useAppSelector } from '../../state/store.ts';
+import { useBook } from '../../state/use-book.ts';
+import { useBets } from '../../state/use-market.ts';
+
+export interface MarketState {
+  inPlay: boolean;
+  /** Real money on a delayed key, where every bet needs the slip and no stop can be armed. */
+  delayed: boolean;
+  /** Undefined while there is no book. */
+  status: MarketStatus | undefined;
+  stale: boolean;
+  /** Whether a price can be tapped. */
+  canBet: boolean;
+  /** Whether prices are greyed: they are old, or cannot be had. */
+  grey: boolean;
+}
+
+/** What holds for the whole market. It does not render with prices. */
+export function useMarketState({ marketId, kind }: Market): MarketState {
+  const { feed, mode } = useDesk();
+  const phase = useAppSelector(({ trading }) => trading.phase);
+  const live = useBook(marketId, (book, stale) => ({
+    status: book?.status,
+    inPlay: book?.inPlay ?? false,
+    delayed: mode === 'live' && feed.freshness(marketId)?.delayed === true,
+    stale,
+  }));
+  const open = live.status === 'OPEN';
+  return {
+    ...live,
+    canBet: open && phase === 'ready' && kind !== 'UNSUPPORTED',
+    grey: !open || live.stale || phase === 'offline',
+  };
+}
+
+/** The book, as of its last change of runners or status. Prices do not render it, so read none from it. */
+export function useDefinition(marketId: string): { book: MarketBook | undefined } {
+  return useBook(
+    marketId,
+    (book) => ({ book, version: book?.version, status: book?.status }),
+    (a, b) => a.book === b.book && a.version === b.version && a.status === b.status,
+  );
+}
+
+/** What the matched bets make. Undefined with none. */
+export function usePosition(market: Market): Position | undefined {
+  const bets = useBets(market.marketId);
+  const definition = useDefinition(market.marketId);
+  return useMemo(
+    () =>
+      bets.some((bet) => bet.sizeMatched > 0) ? positionOf(marketShape(market, definition.book), bets) : undefined,
+    [market, bets, definition],
+  );
+}
+
+const NO_STOPS: Stop[] = [];
+
+export function useStops(marketId: string): Stop[] {
+  return useAppSelector(({ trading }) => trading.trading[marketId]?.stops ?? NO_STOPS);
+}
+
+/** Unmatched, or on its way to the exchange. */
+export function isWorking({ state }: Bet): boolean {
+  return state === 'EXECUTABLE' || state === 'PENDING' || state === 'UNKNOWN';
+}
