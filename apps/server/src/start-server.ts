@@ -9,6 +9,7 @@ import { migrate } from './database/migrate.ts';
 import { openEmbedded, openPostgres } from './database/open-database.ts';
 import type { Database } from './database/tables.ts';
 import { allowOrigins } from './http/cross-origin.ts';
+import { drainOnClose } from './http/drain.ts';
 import { healthRoute } from './http/health.ts';
 import { type LogStream, loggerOptions } from './http/logging.ts';
 import { limitRates } from './http/rate-limits.ts';
@@ -76,7 +77,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
     bodyLimit: SMALL_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    forceCloseConnections: true,
   });
+  drainOnClose(app);
   const database = config.DATABASE_URL ? openPostgres(config.DATABASE_URL, app.log) : openEmbedded(options.dataDir);
   const close = () => app.close().finally(database.close);
   try {

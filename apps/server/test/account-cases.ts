@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { EMPTY_SYNC_DOCUMENT as EMPTY, saveFilter } from '@greenbook/contract';
+import { EMPTY_SYNC_DOCUMENT as EMPTY, editSettings, saveFilter } from '@greenbook/contract';
+import pg from 'pg';
 import { aFilter, caller, PASSWORD, signedUp } from './backend.ts';
 
 export function accountCases(backend) {
@@ -99,5 +100,22 @@ export function accountCases(backend) {
 
     user.token = (await user.send('/account/sign-up', { email: user.email, password: PASSWORD })).body.token;
     assert.deepEqual(await user.sync(EMPTY), EMPTY);
+  });
+
+  if (!backend.postgres) return;
+
+  test("a deleted account's address, settings and filters are in no table", async (t) => {
+    const client = new pg.Client(backend.database.url);
+    await client.connect();
+    t.after(() => client.end());
+    const user = await signedUp(backend.a);
+    await user.sync(editSettings(saveFilter(EMPTY, aFilter({ name: 'Soon gone' }), 1), { marketCaps: { ZZZ: 1 } }, 1));
+    const traces = async () => {
+      const { rows } = await client.query("select schema_to_xml('public', false, false, '')::text as everything");
+      return [user.email, 'Soon gone', 'ZZZ"'].map((trace) => rows[0].everything.includes(trace));
+    };
+    assert.deepEqual(await traces(), [true, true, true]);
+    await user.send('/account/delete', { password: PASSWORD });
+    assert.deepEqual(await traces(), [false, false, false]);
   });
 }

@@ -20,6 +20,8 @@ export function limitCases(backend) {
     }
     assert.equal((await user.send('/sync', { ...EMPTY, pad: 'x'.repeat(MAX_SYNC_BYTES) })).body.code, 'TOO_LARGE');
     assert.equal((await user.send('/account/sign-in', { email: 'x'.repeat(5000) })).body.code, 'TOO_LARGE');
+    const flood = Object.fromEntries(Array.from({ length: 501 }, (_, key) => [key, {}]));
+    assert.equal((await user.send('/sync', { ...EMPTY, filters: flood })).body.message, 'Keep at most 500.');
     assert.equal((await user.send('/nowhere')).body.code, 'NOT_FOUND');
   });
 

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
+import { request } from 'node:http';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -33,6 +35,19 @@ async function killWhileWriting(backend, user) {
   return acknowledged;
 }
 
+/** The signal comes between a request's head and its body, while another connection sits open and silent. */
+async function stopDuringRequest(backend, { token }) {
+  const silent = connect(new URL(backend.url).port, '127.0.0.1').on('error', () => undefined);
+  await once(silent, 'connect');
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json', expect: '100-continue' };
+  const upload = request(`${backend.url}/sync`, { method: 'POST', headers });
+  await once(upload, 'continue');
+  const stopped = backend.stop('SIGTERM');
+  while ((await fetch(`${backend.url}/health`)).ok);
+  const [reply] = await once(upload.end(JSON.stringify(EMPTY)), 'response');
+  return { status: reply.resume().statusCode, exitCode: await stopped };
+}
+
 async function startMailServer(t) {
   const mails = [];
   const server = new SMTPServer({
@@ -47,7 +62,7 @@ async function startMailServer(t) {
   return { mails, url: `smtp://127.0.0.1:${listener.address().port}` };
 }
 
-test('on PGlite, acknowledged writes and sessions survive a kill, and a clean stop sends the mail in hand', async (t) => {
+test('on PGlite, acknowledged writes and sessions survive a kill, and a clean stop finishes the request and mail in hand', async (t) => {
   const smtp = await startMailServer(t);
   const env = {
     DATA_DIR: mkdtempSync(join(tmpdir(), 'greenbook-')),
@@ -68,7 +83,7 @@ test('on PGlite, acknowledged writes and sessions survive a kill, and a clean st
   );
 
   await user.send('/account/forgot-password', { email: user.email }, { to: second.url });
-  assert.equal(await second.stop('SIGTERM'), 0);
+  assert.deepEqual(await stopDuringRequest(second, user), { status: 200, exitCode: 0 });
   assert.match(smtp.mails[0], new RegExp(`To: ${user.email}.*https://a.example/reset-password#\\w+`, 's'));
 });
 

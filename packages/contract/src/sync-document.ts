@@ -30,7 +30,9 @@ function atMost<Value extends z.ZodType>(
   key: z.core.$ZodRecordKey & z.ZodType<string, string>,
   value: Value,
 ) {
-  return z.record(key, value).refine((entries) => Object.keys(entries).length <= limit, `Keep at most ${limit}.`);
+  // Counted first, so that a flood of entries is refused before each is examined.
+  const few = z.custom((entries) => Object.keys(entries ?? {}).length <= limit, `Keep at most ${limit}.`);
+  return few.pipe(z.record(key, value));
 }
 
 const { stakePresets, marketCaps, ...plainSettings } = syncedSettingsSchema.shape;

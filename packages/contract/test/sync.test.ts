@@ -80,8 +80,8 @@ test('the synced list is exactly these settings: no practice mode, no one-click 
   assert.deepEqual(syncDocumentSchema.parse(editSettings(EMPTY, deviceOnly, NOW)), EMPTY);
 });
 
-test('a merge is the same in any order, and repeating it changes nothing', () => {
-  fc.assert(
+test('a merge is the same in any order, and repeating it changes nothing', async () => {
+  await fc.assert(
     fc.property(edited, edited, edited, (a, b, c) => {
       const merged = mergeDocuments(mergeDocuments(a, b), c);
       assert.deepEqual(mergeDocuments(a, mergeDocuments(c, b)), merged);
@@ -92,14 +92,14 @@ test('a merge is the same in any order, and repeating it changes nothing', () =>
   );
 });
 
-test('three devices with wrong clocks, lost replies and edits in flight end alike, with no deleted filter back', () => {
+test('three devices with wrong clocks, lost replies and edits in flight end alike, with no deleted filter back', async () => {
   const step = fc.record({
     device: fc.nat(2),
     before: edit,
     during: fc.option(edit),
     fate: fc.constantFrom('offline', 'lost', 'answered'),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(step, { maxLength: 25 }), (steps) => {
       const skews = [0, YEAR, -YEAR];
       const devices = [EMPTY, EMPTY, EMPTY];

@@ -26,7 +26,7 @@ function contracts(short: string, long: string): boolean {
 
 /** From 0 for unrelated to 1 for the same word. */
 function wordLikeness(a: string, b: string): number {
-  const [short, long] = (a.length <= b.length ? [sound(a), sound(b)] : [sound(b), sound(a)]) as [string, string];
+  const [short, long] = a.length <= b.length ? [sound(a), sound(b)] : [sound(b), sound(a)];
   if (short === long) return 1;
   const stem = sharedStart(short, long);
   if (stem === short.length && Math.min(a.length, b.length) >= 3) return 0.8;

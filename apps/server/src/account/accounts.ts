@@ -80,8 +80,6 @@ export async function createAccounts({ db, secret, log, onResetToken }: Options)
       revokeSessionsOnPasswordReset: true,
       sendResetPassword: ({ user, token }) => Promise.resolve(onResetToken(user.email, token)),
     },
-    // One query for a session and its user, where there would be two on every sync.
-    advanced: { database: { joins: true } },
     telemetry: { enabled: false },
     logger: { level: 'error', log: (_level, message) => log.error(message) },
   });

@@ -1,5 +1,7 @@
+import Cloud from 'lucide-react-native/icons/cloud';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { Heading, Row } from '../../ui/rows.tsx';
@@ -18,8 +20,12 @@ export function SignedInRows({ account, sync }: { account: SyncAccount; sync: Sy
       <Row glyph={RefreshCw} title="Sync now" detail={detail} onPress={() => void account.syncNow()} testID="sync-now">
         <Tag label={label} tone={tone} testID="sync-status" />
       </Row>
-      <Row title="On every device" detail="Filters, staking, presets, offsets, stops and loss limits" />
-      <Row title="On this device only" detail="Practice mode, one-click, your bets and your Betfair sign-in" />
+      <Row glyph={Cloud} title="On every device" detail="Filters, staking, offsets, stop settings and market caps" />
+      <Row
+        glyph={Smartphone}
+        title="On this device only"
+        detail="Practice mode, one-click, the loss limit and your Betfair sign-in"
+      />
       <Heading>Account</Heading>
       <Row
         glyph={LogOut}

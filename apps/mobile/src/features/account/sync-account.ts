@@ -67,12 +67,12 @@ export class SyncAccount {
     await this.session?.syncer.syncNow();
   }
 
-  /** Works offline too. The local copy stays, loss limits and all, and unsent edits go at this user's next sign-in. */
+  /** Works offline too. The local copy stays, market caps and all, and unsent edits go at this user's next sign-in. */
   async signOut(): Promise<void> {
     if (!this.session) return;
     const { token, email } = this.session;
-    await this.end({ email });
     this.parts.call('/account/sign-out', { body: {}, token }).catch(() => undefined);
+    await this.end({ email });
   }
 
   async remove(password: string): Promise<void> {
