@@ -87,6 +87,12 @@ export const scenarios: Scenario[] = [
       exchange.clearFaults();
       await app.tap('retry');
       await app.expectText('history-net', '+£6.40');
+
+      const late = world.markets.add();
+      await matchedElsewhere(exchange, late, 0, 'BACK', 200, 300);
+      await app.expectText('exposure', '£2.00');
+      late.close([1]);
+      await app.expectText('history-net', '+£4.40');
     },
   },
 ];

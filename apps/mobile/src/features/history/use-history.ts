@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect, useMemo, useRef } from 'react';
 import type { Fault } from '../../state/fault.ts';
-import { useAppSelector } from '../../state/store.ts';
+import { type AppState, useAppSelector } from '../../state/store.ts';
 import { useNow } from '../../state/use-now.ts';
 import { useSettledMarketsQuery } from './history-api.ts';
 
@@ -25,13 +25,18 @@ interface History {
   readAgain(): void;
 }
 
+/** Changes when a market closes, and again when its money arrives, which can be minutes later. */
+function selectSettlementMark({ trading: { alerts, funds } }: AppState): string {
+  return `${alerts.find(({ kind }) => kind === 'settled')?.id} ${funds && funds.available + funds.exposure}`;
+}
+
 /** A period's settled markets, read again whenever another is settled. */
 export function useHistory(period: Period, { day, sport }: Narrowing): History {
   const now = useNow(MINUTE_MS);
   const from = period === 'all' ? 0 : addDays(startOfDay(now), 1 - period).getTime();
   const { currentData, error, isFetching, refetch } = useSettledMarketsQuery(from, { refetchOnMountOrArgChange: true });
 
-  const lastSettled = useAppSelector(({ trading }) => trading.alerts.find(({ kind }) => kind === 'settled')?.id);
+  const lastSettled = useAppSelector(selectSettlementMark);
   const seen = useRef(lastSettled);
   useEffect(() => {
     if (seen.current !== lastSettled) void refetch();
