@@ -66,13 +66,15 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'a delayed key shows DELAYED, and its prices still move',
+    name: 'a delayed key shows DELAYED, and its prices arrive within three minutes',
     exchange: { delayedAppKeys: ['delayed-key'] },
     async run(world) {
       const market = await openLiveMarket(world, 'delayed-key');
       await world.app.expectVisible('delayed-banner');
       market.setPrices(0, 350, 360);
+      await world.advance(180_000);
       await world.app.expectText(BEST_BACK, '3.5');
+      await world.app.expectVisible('delayed-banner');
     },
   },
 ];
