@@ -2,10 +2,11 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { Worker } from 'node:worker_threads';
-import type { SeedOutcome } from './worker.ts';
+import type { Outcome } from './run.ts';
 
 const USAGE = 'Usage: npm run soak -- [--seed S] [--runs N] [--workers N] [--trace]';
-const BATCH = 20;
+/** Hundreds of times what a run takes, so that only a loop reaches it. */
+const LONGEST_RUN_MS = 30_000;
 const LARGEST = 2 ** 31 - 1;
 
 function refuse(message: string): never {
@@ -41,32 +42,43 @@ let passed = 0;
 let failed = 0;
 let handedOut = 0;
 
-function count(outcome: SeedOutcome): void {
+function count(runSeed: number, outcome: Outcome): void {
   for (const name of outcome.seen) seenIn.set(name, (seenIn.get(name) ?? 0) + 1);
   if (outcome.faults.length === 0) {
     passed++;
     return;
   }
   failed++;
-  console.log(`FAIL seed ${outcome.seed}: ${outcome.faults.join('\n  ')}`);
+  console.log(`FAIL seed ${runSeed}: ${outcome.faults.join('\n  ')}`);
 }
 
+/** One seed at a time, so that a run which never ends can be named, and its worker replaced. */
 async function keepBusy(): Promise<void> {
-  const worker = new Worker(new URL('./worker.ts', import.meta.url));
+  const start = () => new Worker(new URL('./worker.ts', import.meta.url));
+  let worker = start();
   while (handedOut < runs) {
-    const seeds = Array.from({ length: Math.min(BATCH, runs - handedOut) }, () => seed + handedOut++);
-    worker.postMessage(seeds);
-    const [outcomes] = (await once(worker, 'message')) as [SeedOutcome[]];
-    outcomes.forEach(count);
+    const next = seed + handedOut++;
+    worker.postMessage(next);
+    const patience = new AbortController();
+    const timer = setTimeout(() => patience.abort(), LONGEST_RUN_MS);
+    try {
+      const [outcome] = (await once(worker, 'message', { signal: patience.signal })) as [Outcome];
+      count(next, outcome);
+    } catch (error) {
+      count(next, { faults: [patience.signal.aborted ? 'The run never ended.' : String(error)], seen: [] });
+      await worker.terminate();
+      worker = start();
+    }
+    clearTimeout(timer);
   }
   await worker.terminate();
 }
 
 if (trace) {
   const { runOnce } = await import('./run.ts');
-  count({ seed, ...(await runOnce(seed, console.log)) });
+  count(seed, await runOnce(seed, console.log));
 } else {
-  await Promise.all(Array.from({ length: Math.min(workers, Math.ceil(runs / BATCH)) }, keepBusy));
+  await Promise.all(Array.from({ length: Math.min(workers, runs) }, keepBusy));
 }
 
 console.log(

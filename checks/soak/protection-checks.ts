@@ -91,6 +91,7 @@ function checkEntry(each: Case, tap: Tap): string[] {
   }
   const excused =
     witness.meddled.has(market.marketId) ||
+    (world.policy.offsetDirection === 'higherLay' && entries.some((bet) => bet.sizeRemaining > 0)) ||
     each.told('exitLapsed', 'exitFailed') ||
     (stop?.status ?? 'armed') !== 'armed' ||
     each.book.status !== 'OPEN';
@@ -128,7 +129,9 @@ function checkRestingExits({ world: { witness }, bets, book, market }: Case): st
 function checkStatus({ trading, bets, market, book }: Case): string[] {
   const { worst, best } = positionOf(marketShape(market.script.market, book), bets);
   const justified = {
-    flat: best - worst < 100,
+    flat:
+      best - worst < 100 ||
+      book.runners.every((runner) => Math.abs(swingOf(bets, runner, market.script.market.kind === 'LINE')) < 100),
     guarded:
       trading.stops.some(({ status }) => status !== 'pending' && status !== 'stillOpen') ||
       trading.rules.some(({ status }) => status !== 'missed'),

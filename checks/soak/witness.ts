@@ -17,6 +17,9 @@ import type { MovingMarket } from './moving-market.ts';
 /** A stop reads the orders just before it closes, and a read can take this long to come back. */
 const READ_TAKES_MS = 17_000;
 
+/** More than an entry's fills and a stop's every retry come to. */
+const MOST_EXITS = 45;
+
 export interface Tap extends RunnerId {
   id: string;
   marketId: string;
@@ -183,6 +186,8 @@ export class Witness {
 
   private checkWithinEntry({ orderRef, purpose, parentId = '', size, leastCover }: Placing, bets: Order[]): void {
     const exits = this.taps.get(parentId)?.exits;
+    const earlier = [...this.placings.values()].filter((placing) => placing.parentId === parentId).length;
+    this.expect(earlier !== MOST_EXITS, () => `Entry ${parentId} has had ${earlier} exits: the engine is churning.`);
     this.expect(
       Boolean(purpose === 'stop' ? exits?.stopTicks : exits?.offsetTicks),
       () => `Nobody asked for ${purpose} ${orderRef}.`,

@@ -26,7 +26,9 @@ export function tellNews(core: Core, bet: BetRecord, before: BetRecord | undefin
   const { alerts } = core;
   const { marketId, sizeMatched, sizeVoided, averagePriceMatched } = bet;
   const { sizeMatched: matchedBefore = 0, sizeVoided: voidedBefore = 0, sizeLapsed: lapsedBefore = 0 } = before ?? {};
-  if (sizeMatched > matchedBefore && (matchedBefore === 0 || bet.sizeRemaining === 0)) {
+  // A cash-out's receipt says what matched on arrival.
+  const hasReceipt = bet.purpose === 'cashOut' && before?.state === 'PENDING';
+  if (!hasReceipt && sizeMatched > matchedBefore && (matchedBefore === 0 || bet.sizeRemaining === 0)) {
     const word = sizeMatched < bet.size ? 'Partly matched' : 'Matched';
     const title = sizeMatched < bet.size ? 'Bet partly matched' : undefined;
     alerts.raise('matched', marketId, `${word}: ${describe(core, bet, sizeMatched, averagePriceMatched)}.`, title);

@@ -41,7 +41,7 @@ export class Exits {
     for (const holding of holdings) {
       if (this.isSuspended(marketId, holding.plan)) continue;
       this.stops.step(holding, market);
-      this.offsets.step(holding, market);
+      this.offsets.step(holding, market, this.stops.runOf(holding, market)?.hasFired === true);
       // A bet went out or was marked, so the rest must be worked out again. That change brings the next step.
       if (this.parts.plans.holdings(marketId) !== holdings) return true;
     }

@@ -1,4 +1,4 @@
-import { findRunner, type Market, opposite, type Stake, stakeFault } from '@greenbook/domain';
+import { findRunner, type Market, opposite, type Stake, stakeFault, takes } from '@greenbook/domain';
 import { groupBy, sumBy } from 'remeda';
 import { type BetRecord, isResting } from '../bets/bet.ts';
 import type { Core } from '../core.ts';
@@ -66,14 +66,14 @@ export class Offsets {
     );
   }
 
-  step(holding: Holding, market: Market): void {
+  step(holding: Holding, market: Market, stopHasFired: boolean): void {
     const { plan, covered, offsetRoom, unsettled } = holding;
     if (!this.core.connected || plan.stop?.phase === 'closing') return;
     const { notBefore } = this.turnOf(plan);
     if (this.core.now() < notBefore) this.parts.wake(plan.marketId, notBefore);
     else if (covered > offsetRoom + ROUNDING) {
       if (!unsettled) void this.withdraw(holding);
-    } else if (plan.offsetFailures < MOST_FAILURES && plan.stop?.phase !== 'stillOpen') this.place(holding, market);
+    } else if (plan.offsetFailures < MOST_FAILURES && !stopHasFired) this.place(holding, market);
   }
 
   private turnOf(plan: ExitPlan): Turn {
@@ -100,6 +100,8 @@ export class Offsets {
     const offset = this.next(holding, market);
     // An exit that is being moved or cancelled has no final size yet.
     if (!offset || exits.some((bet) => bet.changing) || !reconciler.isSure(plan.marketId)) return;
+    // An offset on the losing side of its entry would match the rest of that very entry.
+    if (entries.some((bet) => bet.sizeRemaining > 0 && takes(offset.side, offset.price, bet.price))) return;
     const tradable = conditions.tradable(plan.marketId);
     if ('status' in tradable || findRunner(tradable.book, plan)?.status !== 'ACTIVE') return;
     const { book } = tradable;

@@ -30,20 +30,24 @@ export function protectionOf({ shape, rules, bets, guarded, guardedByRule }: Gua
   const matched = bets.filter((bet) => bet.sizeMatched > 0);
   const { worst, best } = positionOf(shape, matched);
   const highest = Math.max(200, ...matched.map((bet) => (shape.kind === 'LINE' ? 0 : bet.averagePriceMatched)));
-  if (best - worst <= (ROUNDING * highest) / 100) return 'flat';
+  const rounding = (ROUNDING * highest) / 100;
+  const keys = uniqueBy(matched, runnerKey).map(runnerKey);
+  const now = netsOf(shape, matched);
+  // A push, or a score between two lines, can still change the result of a position that is closed.
+  const closed = keys.every((key) => SIDES.every((side) => now(key, side).swing <= rounding));
+  if (closed || best - worst <= rounding) return 'flat';
   if (guardedByRule) return 'guarded';
 
   // Less than one valid bet could close is beyond any exit, and does not count against the others.
   const least: Money =
     shape.kind === 'LINE' ? 2 * rules.minStake : (minimumStake(rules, shape.kind, highest) * highest) / 100;
-  const now = netsOf(shape, matched);
   const isExit = (bet: BetRecord) => now(runnerKey(bet), bet.side).swing === 0 || bet.purpose === 'cashOut';
   const afterExits = netsOf(
     shape,
     withFilled(bets, (bet) => isResting(bet) && isExit(bet)),
   );
   const found = new Set<Protection>();
-  for (const key of uniqueBy(matched, runnerKey).map(runnerKey)) {
+  for (const key of keys) {
     for (const side of SIDES) {
       const { swing } = now(key, side);
       if (swing === 0) continue;

@@ -22,6 +22,8 @@ export class StopRun {
   away = false;
   /** A cancel, a read or a closing order is out. */
   working = false;
+  /** It has cancelled the offset, which is not placed again while the trigger holds. */
+  hasFired = false;
   notBefore = 0;
   readAt = -Infinity;
   /** Cancels or reads that have failed in a row. */
@@ -54,12 +56,14 @@ export class StopRun {
   /** The trigger does not hold, or nothing is open. */
   rest(): void {
     this.stopWaiting();
+    this.hasFired = false;
     this.rounds = 0;
     this.notBefore = 0;
     if (this.stop.phase !== 'armed' || this.stop.told.length > 0) this.change({ phase: 'armed', orders: 0, told: [] });
   }
 
   fire(): void {
+    this.hasFired = true;
     this.readAt = -Infinity;
     this.change({ phase: 'closing', orders: 0 });
   }

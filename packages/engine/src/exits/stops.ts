@@ -5,10 +5,12 @@ import {
   type MarketBook,
   opposite,
   type Price,
+  type RunnerBook,
   snap,
   ticksBetween,
 } from '@greenbook/domain';
 import type { ActionResult } from '../api/intents.ts';
+import { isResting } from '../bets/bet.ts';
 import type { Core } from '../core.ts';
 import type { Tradable } from '../markets/conditions.ts';
 import { DONE, failure, refusal } from '../outcomes.ts';
@@ -18,6 +20,8 @@ import { againstEntry, type ExitPlan, type StopMachine, ticksAgainst } from './p
 import { StopCloser } from './stop-closer.ts';
 import { stopOrder } from './stop-order.ts';
 import { StopRun } from './stop-run.ts';
+
+const TOO_THIN = 'the market is too thin to close in';
 
 /** The price at which a plan's position could be closed now. */
 function closingPrice(book: MarketBook | undefined, plan: ExitPlan): Price | undefined {
@@ -122,11 +126,18 @@ export class Stops {
     } else if (this.core.now() < run.notBefore) {
       this.parts.wake(plan.marketId, run.notBefore);
     } else {
-      // An offset is better than nothing, so it is not cancelled for a stop that has nothing to send.
-      const order = stopOrder(this.core, fit, run.holding);
-      if ('obstacle' in order) run.giveUp(order.obstacle, 0);
-      else run.fire();
+      this.fireIfAble(run, fit);
     }
+  }
+
+  /** An offset is better than nothing, so it is not cancelled for a stop that could not then close. */
+  private fireIfAble(run: StopRun, fit: Tradable): void {
+    const { plan, exits } = run.holding;
+    const runner = findRunner(fit.book, plan) as RunnerBook;
+    if (!this.parts.conditions.hasSaneSpread(fit.market, runner, exits.filter(isResting))) return run.wait(TOO_THIN);
+    const order = stopOrder(this.core, fit, run.holding);
+    if ('obstacle' in order) run.giveUp(order.obstacle, 0);
+    else run.fire();
   }
 
   /** On unfit prices a stop waits if its trigger holds, or if it cannot see whether it does. */
@@ -136,9 +147,10 @@ export class Stops {
     if (!book || !this.parts.conditions.isWatchful(marketId)) return run.wait('it has no live prices');
     const open = book.status === 'OPEN';
     if (price === undefined ? open : hasReached(plan, price, run.trigger)) {
-      return run.wait(open ? 'the market is too thin to close in' : 'the market is suspended');
+      return run.wait(open ? TOO_THIN : 'the market is suspended');
     }
     run.away = false;
+    run.hasFired = false;
     run.stopWaiting();
   }
 }

@@ -1,4 +1,14 @@
-import { bestPrice, type Market, type MarketBook, type RunnerBook, ticksBetween } from '@greenbook/domain';
+import {
+  bestPrice,
+  displayedOffers,
+  type Market,
+  type MarketBook,
+  othersOffers,
+  type PositionOrder,
+  type RunnerBook,
+  type Side,
+  ticksBetween,
+} from '@greenbook/domain';
 import type { Refusal } from '../api/intents.ts';
 import type { Core } from '../core.ts';
 import { refusal } from '../outcomes.ts';
@@ -77,9 +87,13 @@ export class Conditions {
     return status === 'OPEN' && this.isWatchful(marketId) && this.core.now() >= this.calmAt(marketId);
   }
 
-  hasSaneSpread(market: Market, runner: RunnerBook): boolean {
-    const back = bestPrice(runner, 'BACK');
-    const lay = bestPrice(runner, 'LAY');
+  /** `without` are the trader's own bets on the runner, which are about to be cancelled and so narrow nothing. */
+  hasSaneSpread(market: Market, runner: RunnerBook, without: readonly PositionOrder[] = []): boolean {
+    const best = (side: Side) =>
+      without.length === 0
+        ? bestPrice(runner, side)
+        : othersOffers(displayedOffers(runner, side, without.length + 1), runner, side, without).prices[0];
+    const [back, lay] = [best('BACK'), best('LAY')];
     if (back === undefined || lay === undefined) return false;
     return ticksBetween(market.ladder, back, lay) <= this.core.policy.stopMaxSpreadTicks;
   }
