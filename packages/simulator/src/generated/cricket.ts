@@ -12,7 +12,7 @@ import {
   oddsOf,
   type Phase,
   SECOND,
-  thinPhases,
+  scaleMoney,
   winnerAt,
 } from './script.ts';
 
@@ -61,7 +61,7 @@ function runsLine(key: Key, innings: Innings, phases: Phase[], overs: number, ma
     ladder: { type: 'LINE_RANGE', min: 50, max: 99_950, interval: 100 },
     runners: [{ selectionId: 15316, handicap: 0, name: 'Total Runs' }],
     script: {
-      phases: endingAt(thinPhases(phases, 0.4), end),
+      phases: endingAt(scaleMoney(phases, 0.4), end),
       closesAt: end + SETTLING_MS,
       betDelaySeconds: 3,
       numberOfWinners: 1,

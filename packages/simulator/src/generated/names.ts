@@ -10,9 +10,9 @@ function namer(firsts: string[], seconds: string[], joint: string): (key: Key, i
 
 export const placeName = namer(
   words(
-    'Alder Brack Carrow Dun Elms Fenn Garth Hollin Ivel Kestre Lang Marl Nether Orme Pell Quarn Rush Sedge Thorn Ulver ' +
-      'Vane Wether Yarrow Ashen Birl Corve Drey Esker Frith Gorse Hather Ingle Kelder Lorn Mossle Norr Oster Pinder Rook ' +
-      'Skell Tarn',
+    'Alder Sedge Mossle Lang Esker Dun Vane Pinder Orme Hather Garth Ashen Tarn Rush Lorn Kestre Drey ' +
+      'Carrow Ulver Oster Nether Gorse Fenn Yarrow Skell Quarn Kelder Ivel Corve Brack Thorn Norr Marl Frith ' +
+      'Elms Wether Rook Pell Ingle Hollin Birl',
   ),
   words('wick mere combe haven stead moor bridge holt gate thorpe march cliffe minster'),
   '',
@@ -35,7 +35,7 @@ export const greyhoundName = namer(
 );
 
 export const playerName = namer(
-  words('Anton Bruno Casper Dario Emil Felix Goran Hugo Ilya Jonas Kenji'),
+  words('Hugo Anton Kenji Emil Bruno Ilya Dario Goran Casper Jonas Felix'),
   words(
     'Varnek Oskarel Delmonti Brisquet Halvorin Tamaresu Quillard Zebrowin Marquelo Lindqvar Okanabe Prestovic Rennault',
   ),

@@ -15,7 +15,7 @@ import {
   type Phase,
   type Script,
   SECOND,
-  thinPhases,
+  scaleMoney,
   withSuspension,
 } from './script.ts';
 
@@ -93,12 +93,12 @@ export function horseRace(billing: Billing): GeneratedMarket[] {
   const runners = Array.from({ length: size }, (_, index) => namedRunner(horseName(key, index)));
   const phases = racePhases(billing, field, [MOODS.horseEarly, MOODS.horseLate, MOODS.horseInPlay]);
   const win = raceScript(field, phases, 1);
-  const place = raceScript(field, thinPhases(phases, 0.4), size < 8 ? 2 : 3);
+  const place = raceScript(field, scaleMoney(phases, 0.4), size < 8 ? 2 : 3);
   const eachWayResults = (): RunnerStatus[] => {
     const placed = place.results();
     return win.results().map((status, index) => (status === 'LOSER' && placed[index] === 'WINNER' ? 'PLACED' : status));
   };
-  const eachWay = { ...win, phases: thinPhases(phases, 0.05), results: eachWayResults };
+  const eachWay = { ...win, phases: scaleMoney(phases, 0.05), results: eachWayResults };
   return listMarkets(billing, meeting(billing, SPORT.horseRacing, 'Horse Racing', 'Park'), [
     { name: race.name, marketType: 'WIN', runners, bspMarket: true, script: win },
     { name: 'To Be Placed', marketType: 'PLACE', runners, bspMarket: true, script: place },

@@ -1,5 +1,5 @@
 import { CLASSIC, type Market, type MarketHeading, type Money, marketKind, type RunnerStatus } from '@greenbook/domain';
-import type { Key } from './chance.ts';
+import { between, type Key } from './chance.ts';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -70,9 +70,10 @@ export type Offering = MarketTerms & { script: Script };
 
 /** Gives an event's markets their ids and the terms that they share. */
 export function listMarkets(billing: Billing, heading: EventHeading, offerings: Offering[]): GeneratedMarket[] {
+  const popularity = between(billing.key, -1, 0.7, 1.3);
   return offerings.map(({ script, bettingType = 'ODDS', ...terms }, index) => ({
     key: billing.key + 1000 * (index + 1),
-    script,
+    script: { ...script, phases: scaleMoney(script.phases, popularity) },
     market: {
       ...heading,
       marketId: billing.marketId(index),
@@ -90,19 +91,19 @@ export function listMarkets(billing: Billing, heading: EventHeading, offerings: 
   }));
 }
 
-/** The same mood with less money in it. */
-export function thinner(mood: Mood, share: number): Mood {
+/** The same mood with more or less money in it. */
+function scaled(mood: Mood, share: number): Mood {
   return {
     ...mood,
     pulseMs: Math.round(mood.pulseMs / share ** 0.25),
-    gap: mood.gap + 0.1 / share,
+    gap: mood.gap + 0.1 * Math.max(0, 1 / share - 1),
     depth: mood.depth * Math.sqrt(share),
     volumePerSecond: mood.volumePerSecond * share,
   };
 }
 
-export function thinPhases(phases: Phase[], share: number): Phase[] {
-  return phases.map((phase) => (phase.mood ? { ...phase, mood: thinner(phase.mood, share) } : phase));
+export function scaleMoney(phases: Phase[], share: number): Phase[] {
+  return phases.map((phase) => (phase.mood ? { ...phase, mood: scaled(phase.mood, share) } : phase));
 }
 
 export function phaseAt(phases: Phase[], time: number): Phase {

@@ -13,7 +13,7 @@ import {
   oddsOf,
   type Phase,
   SECOND,
-  thinPhases,
+  scaleMoney,
   winnerAt,
   withSuspension,
 } from './script.ts';
@@ -135,7 +135,7 @@ function lifeOf(
   share: number,
   end: number,
 ): { phases: Phase[]; closesAt: number; betDelaySeconds: number } {
-  return { phases: endingAt(thinPhases(phases, share), end), closesAt: end + SETTLING_MS, betDelaySeconds: 5 };
+  return { phases: endingAt(scaleMoney(phases, share), end), closesAt: end + SETTLING_MS, betDelaySeconds: 5 };
 }
 
 function offer(match: SoccerMatch, phases: Phase[], { share, winnerOf, certain, ...terms }: ScoreMarket): Offering {

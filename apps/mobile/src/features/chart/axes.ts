@@ -9,7 +9,7 @@ export interface PriceAxis {
 }
 
 const MARGIN_TICKS = 2;
-const MARK_HEIGHTS = [0.04, 0.27, 0.5, 0.73, 0.96];
+const MARK_HEIGHTS = [0.06, 0.26, 0.46, 0.66, 0.86];
 
 /** Odds go on a logarithmic scale, as on a ladder, so that 2 to 4 is as tall as 10 to 20. Runs go on a plain one. */
 export function priceAxis(ladder: Ladder, low: Price, high: Price): PriceAxis {

@@ -12,7 +12,7 @@ import { space } from '../../ui/theme.ts';
 import { priceAxis } from './axes.ts';
 import type { RunnerHistory } from './price-history.ts';
 import { COLUMN_WIDTH, PriceLine } from './price-line.tsx';
-import { Coverage, Cursor, type Fill, Fills, Grid, PRICE_AXIS_WIDTH, TIME_AXIS_HEIGHT } from './price-marks.tsx';
+import { Coverage, Cursor, type Fill, Fills, Grid, Point, PRICE_AXIS_WIDTH, TIME_AXIS_HEIGHT } from './price-marks.tsx';
 import { ScrubArea, UNMEASURED } from './scrub-area.tsx';
 import { type ChartRange, columnsOf, gapsIn, type Span, windowOf } from './series.ts';
 import type { Stretch } from './stretch.ts';
@@ -58,7 +58,7 @@ export function PriceChart({ market, runner, history, range, end }: Props): Reac
   const count = Math.floor(width / COLUMN_WIDTH) + 1;
   const start = history.stretches[0]?.from ?? end;
 
-  const { window, columns, fills, gaps, last, low, high, axis } = useMemo(() => {
+  const { window, columns, fills, gaps, low, high, axis } = useMemo(() => {
     const { stretches } = history;
     const allFills = fillsOf(bets, runner, stretches);
     const window = windowOf(range, Math.min(start, ...allFills.map((fill) => fill.at)), end);
@@ -71,13 +71,13 @@ export function PriceChart({ market, runner, history, range, end }: Props): Reac
     const high = Math.max(...recorded.map((column) => column.high));
     const shown = [...(recorded.length > 0 ? [low, high] : []), ...fills.map((fill) => fill.price)];
     const axis = shown.length > 0 ? priceAxis(market.ladder, Math.min(...shown), Math.max(...shown)) : undefined;
-    return { window, columns, fills, gaps: gapsIn(stretches, window), last: recorded.at(-1)?.price, low, high, axis };
+    return { window, columns, fills, gaps: gapsIn(stretches, window), low, high, axis };
   }, [history, bets, runner, range, start, end, count, market.ladder]);
 
   const priceText = (price: Price): string => format.price(price, market.kind);
-  const summary =
-    last === undefined ? 'No trades recorded in this range' : `Low ${priceText(low)} · High ${priceText(high)}`;
-  const price = scrub === undefined ? last : columns[Math.round(scrub * (count - 1))]?.price;
+  const summary = low > high ? 'No trades recorded in this range' : `Low ${priceText(low)} · High ${priceText(high)}`;
+  const shownColumn = scrub === undefined ? columns.findLastIndex(Boolean) : Math.round(scrub * (count - 1));
+  const price = columns[shownColumn]?.price;
 
   const plot = axis && { ...size, window, axis };
 
@@ -117,7 +117,8 @@ export function PriceChart({ market, runner, history, range, end }: Props): Reac
             <PriceLine {...size} columns={columns} axis={plot.axis} />
             <Coverage plot={plot} start={start} gaps={gaps} />
             <Fills plot={plot} fills={fills} />
-            {scrub !== undefined && <Cursor plot={plot} x={scrub * size.width} price={price} />}
+            {scrub !== undefined && <Cursor x={scrub * width} />}
+            {price !== undefined && <Point plot={plot} x={shownColumn * COLUMN_WIDTH} price={price} />}
           </>
         )}
       </ScrubArea>

@@ -34,7 +34,10 @@ export const PriceLine = memo(function PriceLine({ columns, axis, width, height 
   const { colors } = useTheme();
   const band = Skia.PathBuilder.Make();
   columns.forEach((column, index) => {
-    if (!column || column.low === column.high) return;
+    if (!column) return;
+    // A plain step from one price to the next is the line's to draw.
+    const ends = [column.price, columns[index - 1]?.price ?? column.price];
+    if (column.low >= Math.min(...ends) && column.high <= Math.max(...ends)) return;
     const top = height * (1 - axis.heightOf(column.high));
     const bottom = height * (1 - axis.heightOf(column.low));
     band.addRect({ x: index * COLUMN_WIDTH - 1, y: top, width: COLUMN_WIDTH, height: bottom - top });

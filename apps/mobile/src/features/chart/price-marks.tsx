@@ -1,5 +1,5 @@
 import type { Price, Side } from '@greenbook/domain';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDesk } from '../../state/desk.ts';
 import { Text } from '../../ui/text.tsx';
@@ -45,12 +45,12 @@ const useStyles = makeStyles((colors) => ({
   },
   gap: { position: 'absolute', top: 0, bottom: 0, minWidth: 2, paddingTop: space.xs, backgroundColor: colors.raised },
   start: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.outline },
-  startLabel: { position: 'absolute', bottom: space.xs, paddingHorizontal: space.xs },
+  startLabel: { position: 'absolute', top: 0, paddingHorizontal: space.xs },
   dot: { position: 'absolute', width: DOT, height: DOT, margin: -DOT / 2, borderWidth: 2, borderColor: colors.surface },
   BACK: { borderRadius: DOT / 2, backgroundColor: colors.backText },
   LAY: { backgroundColor: colors.layText, transform: [{ rotate: '45deg' }] },
   cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.accent },
-  now: { borderRadius: DOT / 2, backgroundColor: colors.accent },
+  point: { borderRadius: DOT / 2, backgroundColor: colors.accent },
 }));
 
 export function Grid({ plot, priceText }: { plot: Plot; priceText(price: Price): string }): ReactElement {
@@ -69,18 +69,19 @@ export function Grid({ plot, priceText }: { plot: Plot; priceText(price: Price):
         </View>
       ))}
       {timeMarks(window, most).map((time) => (
-        <View key={time} style={[styles.upright, { left: xOf(plot, time) }]}>
+        <Fragment key={time}>
+          <View style={[styles.upright, { left: xOf(plot, time) }]} />
           <Text
             size="micro"
             color="muted"
             align="center"
             numberOfLines={1}
             maxFontSizeMultiplier={1.1}
-            style={styles.timeLabel}
+            style={[styles.timeLabel, { left: xOf(plot, time) }]}
           >
             {inDays ? format.date(time) : format.time(time)}
           </Text>
-        </View>
+        </Fragment>
       ))}
     </>
   );
@@ -134,12 +135,12 @@ export function Fills({ plot, fills }: { plot: Plot; fills: Fill[] }): ReactElem
   ));
 }
 
-export function Cursor({ plot, x, price }: { plot: Plot; x: number; price: Price | undefined }): ReactElement {
+export function Cursor({ x }: { x: number }): ReactElement {
+  return <View style={[useStyles().cursor, { left: x }]} />;
+}
+
+/** Marks the price that the readout shows. */
+export function Point({ plot, x, price }: { plot: Plot; x: number; price: Price }): ReactElement {
   const styles = useStyles();
-  return (
-    <>
-      <View style={[styles.cursor, { left: x }]} />
-      {price !== undefined && <View style={[styles.dot, styles.now, { left: x, top: yOf(plot, price) }]} />}
-    </>
-  );
+  return <View style={[styles.dot, styles.point, { left: x, top: yOf(plot, price) }]} />;
 }

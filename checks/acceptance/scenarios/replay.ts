@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { gzipSync } from 'node:zlib';
+import { placeBet } from '../market-steps.ts';
+import type { Scenario } from '../scenario.ts';
+import { openMarket, openSettings, signIn } from '../steps.ts';
+
+const OFF = Date.UTC(2021, 5, 1, 15);
+const MARKET_ID = '1.100';
+
+function line(secondsAfterOff: number, change: object): string {
+  return JSON.stringify({ op: 'mcm', pt: OFF + secondsAfterOff * 1000, mc: [{ id: MARKET_ID, ...change }] });
+}
+
+function definition(status: string, statuses: string[]): object {
+  const runners = ['Paper Kite', 'Slow Tide'].map((name, index) => ({
+    id: 101 + index,
+    name,
+    status: statuses[index],
+  }));
+  const names = { name: '5f Hcap', eventName: 'Fenwick 1st Jun', marketType: 'WIN', eventTypeId: '7' };
+  return {
+    marketDefinition: { ...names, status, runners, marketBaseRate: 5, marketTime: new Date(OFF).toISOString() },
+  };
+}
+
+/** Prices each second from ten minutes before the off to four before, and then the result. */
+const RACE = [
+  line(-600, definition('OPEN', ['ACTIVE', 'ACTIVE'])),
+  ...Array.from({ length: 360 }, (_, second) =>
+    line(second - 600, { rc: [{ id: 101, atb: [[3, 100 + second]], atl: [[3.05, 80]] }] }),
+  ),
+  line(60, definition('CLOSED', ['WINNER', 'LOSER'])),
+];
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'a recording is traded in practice to its result, and nothing reaches the exchange',
+    async run({ app, exchange }) {
+      await signIn(app);
+      await openSettings(app);
+      await app.tap('open-replay');
+      await app.pickFile('replay-choose', { name: 'notes.txt', content: `${RACE[0]}\nnot a message\n` });
+      await app.expectText('replay-error', 'notes.txt, line 2: this is not a whole JSON message');
+
+      await app.pickFile('replay-choose', { name: 'race', content: gzipSync(`${RACE.join('\r\n')}\r\n{"op":"mc`) });
+      await app.expectText('replay-notes', 'race, line 363 is cut off');
+      await app.tap('replay-start');
+      await app.expectVisible('practice-banner');
+      await app.tap('replay-pause');
+      await app.expectText('replay-speed', 'Paused');
+      await app.expectAccessible();
+
+      await openMarket(app, { marketId: MARKET_ID });
+      await app.tap('replay-jump');
+      await app.expectText('replay-countdown', 'Off in 5:00');
+      await app.expectText('grid-101-back-0', '400');
+      await app.expectDisabled('replay-jump');
+      await placeBet(app, { side: 'back', price: '3', stake: '10' });
+      await app.expectText('profit-101', '+£20.00');
+
+      for (let step = 0; step < 5; step++) await app.tap('replay-faster');
+      await app.expectText('replay-speed', '50×');
+      await app.tap('replay-pause');
+      await app.expectText('balance', '£1,019.00');
+      await app.expectText('replay-countdown', 'Ended');
+      assert.deepEqual(exchange.requests('placeOrders'), []);
+
+      await app.tap('replay-end');
+      await app.tap('confirm-yes');
+      await app.expectGone('replay-bar');
+      await app.expectVisible('live-banner');
+    },
+  },
+];
