@@ -10,6 +10,7 @@ const DELAYED_KEY = 'delayed-key-0001';
 const ORDER_CALLS = ['placeOrders', 'cancelOrders', 'replaceOrders', 'updateOrders'];
 const OFFERS = [{ back: [[300, 10_000]], lay: [[305, 10_000]] }] as const;
 const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
 
 /** From a tab to a tab. */
 async function switchMode(app: Driver, to: 'practice' | 'live'): Promise<void> {
@@ -80,12 +81,16 @@ export const scenarios: Scenario[] = [
     async run({ app, exchange, backend }) {
       await exchange.close();
       backend.close();
+      await app.launch();
+      await app.expectVisible('practice-only');
+      // By day there is always a race to come, and the generated greyhounds have no non-runners to void the bet.
+      await app.advanceClock(DAY_MS - (Date.now() % DAY_MS) + 12 * HOUR_MS);
       await startPracticeOnly(app);
-      await app.tap(`sport-${SPORT.horseRacing}`);
-      // The first races in the list may be under way.
-      await app.tap({ id: /^market-row-/, index: 3 });
+      await app.tap(`sport-${SPORT.greyhounds}`);
+      await app.expectGone({ text: 'Match Odds' });
+      await app.tap({ id: /^market-row-/, index: 2 });
       await app.tap({ id: /^grid-.*-back-0$/, index: 0 });
-      await app.type('slip-price', '1.5');
+      await app.type('slip-price', '1.01');
       await app.type('slip-stake', '2');
       await confirmSlip(app);
       await app.expectText('balance', '£998.00');
