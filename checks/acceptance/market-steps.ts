@@ -1,4 +1,7 @@
+import assert from 'node:assert/strict';
+import type { RunningStandIn } from '@greenbook/standin';
 import type { Driver } from './driver.ts';
+import { eventually } from './steps.ts';
 
 export interface SlipBet {
   /** The selection id, with `@handicap` where there is one. */
@@ -57,4 +60,22 @@ export function openDutch(app: Driver): Promise<void> {
 
 export function openScoreline(app: Driver): Promise<void> {
   return chooseFromMenu(app, 'open-scoreline');
+}
+
+/** The exchange's bets, oldest first, as "BACK 1000@300", with "=400" for what has matched and "x" once cancelled. */
+export function expectBets(exchange: RunningStandIn, expected: string[]): Promise<void> {
+  const written = () =>
+    exchange
+      .bets()
+      .map(({ side, size, price, sizeMatched, sizeCancelled }) =>
+        [`${side} ${size}@${price}`, sizeMatched > 0 && `=${sizeMatched}`, sizeCancelled > 0 && 'x']
+          .filter(Boolean)
+          .join(' '),
+      );
+  return eventually(() => assert.deepEqual(written(), expected));
+}
+
+/** Waits until the ladder shows a bet resting at this price. */
+export function expectResting(app: Driver, price: number): Promise<void> {
+  return app.expectLabel(`ladder-mine-${price}`, 'Cancel unmatched');
 }

@@ -66,8 +66,7 @@ export function MarketScreen({ market, runner: asked, score, related }: Props): 
   const bars = (
     <>
       <TopBar market={market} related={related} onRules={openRules} />
-      {score}
-      <StatusLine market={market} />
+      <StatusLine market={market} score={score} />
     </>
   );
   const body = (): ReactElement => {

@@ -52,8 +52,8 @@ export function ProfitBands({ market, position, supposing, testID = 'profit-band
       </Caption>
       {lines.length === 0 ? (
         <View style={styles.empty}>
-          <Caption size="small" color="muted">
-            Rest a finger on a line to see that bet here.
+          <Caption color="muted" numberOfLines={2}>
+            Nothing has matched yet. Hold a line to see that bet here; slide your finger away to abandon it.
           </Caption>
         </View>
       ) : (

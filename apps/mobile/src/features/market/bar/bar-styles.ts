@@ -1,8 +1,8 @@
-import { makeStyles, radius, TARGET } from '../../../ui/theme.ts';
+import { makeStyles, radius, space, TARGET } from '../../../ui/theme.ts';
 
 export const useBarStyles = makeStyles((colors) => ({
   bar: { flexDirection: 'row', height: TARGET, paddingRight: 2, backgroundColor: colors.surface },
-  related: { flex: 1, minWidth: 0 },
+  related: { flex: 1, minWidth: 0, marginRight: space.xs },
   // The border is the bar's own colour: it spaces the keys and takes nothing from their targets.
   key: {
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import type { Market } from '@greenbook/domain';
 import type { Bet } from '@greenbook/engine';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDesk } from '../../../state/desk.ts';
 import { counted, formatDuration } from '../../../state/format.ts';
@@ -17,6 +17,9 @@ import { useMarketState } from '../use-market-state.ts';
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s, height: 24, paddingHorizontal: space.s },
   state: { flex: 1 },
+  shrinks: { flexShrink: 1 },
+  score: { flex: 1, minWidth: 96, marginHorizontal: -space.s },
+  noScore: { width: 0, marginLeft: -space.s, overflow: 'hidden' },
 });
 
 const SECOND = 1000;
@@ -102,21 +105,32 @@ function Protection({ marketId }: { marketId: string }): ReactElement | null {
   );
 }
 
-/** The market's state and the position's protection. It changes colour and never size, so no price moves. */
-export const StatusLine = memo(function StatusLine({ market }: { market: Market }): ReactElement {
+interface Props {
+  market: Market;
+  /** It may draw nothing. */
+  score: ReactElement | null;
+}
+
+/** The market's state, the score and the position's protection. It changes colour and never size, so no price moves. */
+export const StatusLine = memo(function StatusLine({ market, score }: Props): ReactElement {
   const { colors } = useTheme();
-  const { words, everyMs = SECOND, ink, fill = 'ground' } = useSaying(market);
+  const { words, everyMs = SECOND, ink, fill } = useSaying(market);
+  const [scored, setScored] = useState(false);
+  const showScore = scored && fill === undefined;
   return (
-    <View style={[styles.line, { backgroundColor: colors[fill] }]}>
+    <View style={[styles.line, { backgroundColor: colors[fill ?? 'ground'] }]}>
       <Caption
         strong
         color={ink}
-        style={styles.state}
+        style={showScore ? styles.shrinks : styles.state}
         testID="market-state"
         aria-live={typeof words === 'string' ? 'polite' : 'off'}
       >
         {typeof words === 'string' ? words : <Ticking words={words} everyMs={everyMs} />}
       </Caption>
+      <View aria-hidden={!showScore} style={showScore ? styles.score : styles.noScore}>
+        <View onLayout={({ nativeEvent }) => setScored(nativeEvent.layout.height > 0)}>{score}</View>
+      </View>
       <Protection marketId={market.marketId} />
     </View>
   );

@@ -48,6 +48,9 @@ const CELLS: [Side, number][] = [
   ['LAY', 2],
 ];
 
+/** A word too long for the name's column is cut short, not broken over two lines. */
+const UNBREAKABLE = /\S{12}/;
+
 interface Shown {
   status: RunnerStatus | undefined;
   prices: (Price | undefined)[];
@@ -95,7 +98,7 @@ const Name = memo(function Name(
         size="small"
         strong
         color={out ? 'muted' : 'text'}
-        numberOfLines={above || twoWay ? 1 : 2}
+        numberOfLines={above || twoWay || UNBREAKABLE.test(name) ? 1 : 2}
         ellipsizeMode="middle"
         style={above && styles.grows}
       >

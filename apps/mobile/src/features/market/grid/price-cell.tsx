@@ -7,6 +7,7 @@ import {
   priceAt,
   type Runner,
   type Side,
+  sameRunner,
 } from '@greenbook/domain';
 import { memo, type ReactElement, useRef } from 'react';
 import { Pressable } from 'react-native';
@@ -82,7 +83,8 @@ export const PriceCell = memo(function PriceCell({
         touched.current = ticketNow();
       }}
       onPress={() => {
-        onTicket(touched.current ?? ticketNow());
+        // A screen reader presses with no touch-down, and the list may have reused this cell since the last one.
+        onTicket(touched.current && sameRunner(touched.current.runner, runner) ? touched.current : ticketNow());
         touched.current = undefined;
       }}
     >

@@ -1,5 +1,6 @@
 import { sumBy } from 'remeda';
 import type { LadderColumn } from '../../../state/device.ts';
+import { TARGET } from '../../../ui/theme.ts';
 
 export type ColumnName = 'hedge' | 'traded' | 'back' | 'price' | 'lay' | 'mine';
 
@@ -22,8 +23,13 @@ const SHARES: [ColumnName, number][] = [
   ['mine', 6],
 ];
 
+const NARROWEST_SHARE = TARGET / 6;
+
+/** Where the chosen columns would make a cell narrower than a thumb, the traded volume gives way. */
 export function layColumns(width: number, chosen: readonly LadderColumn[], leftHanded: boolean): Column[] {
-  const shown = SHARES.filter(([name]) => (name !== 'hedge' && name !== 'traded') || chosen.includes(name));
+  const wanted = SHARES.filter(([name]) => (name !== 'hedge' && name !== 'traded') || chosen.includes(name));
+  const fits = width >= NARROWEST_SHARE * sumBy(wanted, ([, share]) => share);
+  const shown = wanted.filter(([name]) => fits || name !== 'traded');
   if (leftHanded) shown.reverse();
   const unit = width / sumBy(shown, ([, share]) => share);
   let shares = 0;

@@ -34,7 +34,7 @@ const useStyles = makeStyles((colors) => ({
   },
   preset: { flexGrow: 1, flexBasis: 0 },
   chosen: { backgroundColor: colors.text },
-  toggle: { width: 52 },
+  toggle: { width: 48 },
   armed: { backgroundColor: colors.warning },
 }));
 

@@ -41,7 +41,7 @@ function Sums({ market, stake }: { market: Market; stake: Stake | undefined }): 
   const sums = [
     ['Stake', 'slip-size', terms?.size],
     ['Liability', 'slip-liability', terms && liability(terms, terms.size)],
-    ['Win, gross', 'slip-winnings', terms && winnings(terms, terms.size)],
+    ['Win before comm.', 'slip-winnings', terms && winnings(terms, terms.size)],
   ] as const;
   return (
     <Stack row gap="s">

@@ -8,19 +8,20 @@ import { useDesk } from '../../../state/desk.ts';
 import { type Format, sideName } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
 import { selectSettings } from '../../../state/synced.ts';
+import { typeScale } from '../../../ui/fonts.ts';
 import { Notice } from '../../../ui/notice.tsx';
-import { Segmented } from '../../../ui/segmented.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { Stepper } from '../../../ui/stepper.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { Choice } from './choice.tsx';
 import { MOST_TICKS, ticks } from './slip-form.ts';
 import type { Slip } from './use-slip.ts';
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({ result: { minHeight: 3 * typeScale.micro.lineHeight } });
 
 const STOP_KINDS = [
-  { value: 'fixed', label: 'Fixed stop' },
-  { value: 'trailing', label: 'Trailing stop' },
+  { value: 'fixed', label: 'Fixed' },
+  { value: 'trailing', label: 'Trailing' },
 ];
 
 function Ticks({ slip, name, label }: { slip: Slip; name: 'offset' | 'stop'; label: string }): ReactElement {
@@ -32,7 +33,6 @@ function Ticks({ slip, name, label }: { slip: Slip; name: 'offset' | 'stop'; lab
       label={label}
       testID={`slip-${name}`}
       inputMode="numeric"
-      style={styles.half}
       value={field.value}
       error={fieldState.error?.message}
       onChangeText={field.onChange}
@@ -41,10 +41,20 @@ function Ticks({ slip, name, label }: { slip: Slip; name: 'offset' | 'stop'; lab
   );
 }
 
-function resultOf({ ifWins, ifLoses, between }: ExitPreview, format: Format): string {
-  if (between !== undefined) return `${format.profit(between)} between the lines, otherwise ${format.profit(ifWins)}`;
+function outcomes({ ifWins, ifLoses, between }: ExitPreview, format: Format): string {
+  if (between !== undefined)
+    return `${format.profit(between)} between the lines\n${format.profit(ifWins)} outside them`;
   if (ifWins === ifLoses) return `${format.profit(ifWins)} either way`;
-  return `${format.profit(ifWins)} if it wins, ${format.profit(ifLoses)} if not`;
+  return `${format.profit(ifWins)} if it wins\n${format.profit(ifLoses)} if it loses`;
+}
+
+/** Its room is always kept, so that the arrows above it stay under the thumb. */
+function Result({ words, unset, testID }: { words: string | undefined; unset: string; testID: string }): ReactElement {
+  return (
+    <Text size="micro" color={words === undefined ? 'muted' : 'text'} style={styles.result} testID={testID}>
+      {words ?? unset}
+    </Text>
+  );
 }
 
 /** The tick offset and the stop, each with the price and the result that it would have. */
@@ -53,33 +63,41 @@ export function SlipExits({ market, slip }: { market: Market; slip: Slip }): Rea
   const settings = useAppSelector(selectSettings);
   const { bet, choices, choose } = slip;
   const { offset, stop, warning } = (bet && previewExits(market, bet.stake, bet.intent.exits, settings)) ?? {};
-  const at = ({ price }: ExitPreview): string => format.price(price, market.kind);
+  const at = ({ price }: ExitPreview): string => `at ${format.price(price, market.kind)}`;
+  const worst = stop && Math.min(stop.ifWins, stop.ifLoses, stop.between ?? Infinity);
   return (
     <Stack gap="s">
       <Stack row gap="s" align="flex-start">
-        <Ticks slip={slip} name="offset" label="Tick offset" />
-        <Ticks slip={slip} name="stop" label="Stop loss, ticks" />
-      </Stack>
-      {offset && (
-        <Text size="small" testID="slip-offset-result">
-          {`Offset: ${sideName(offset.side, market.kind).toLowerCase()} ${format.money(offset.size)} at ${at(offset)}. ${resultOf(offset, format)}.`}
-        </Text>
-      )}
-      {stop && (
-        <>
-          <Text size="small" testID="slip-stop-result">
-            {`Stop at ${at(stop)}: ${resultOf(stop, format)}, or worse if the price jumps. It works only while the app is running.`}
-          </Text>
-          <Segmented
-            label="Kind of stop"
-            testID="slip-stop-kind"
-            options={STOP_KINDS}
-            value={choices.trailing ? 'trailing' : 'fixed'}
-            onChange={(value) => choose({ trailing: value === 'trailing' })}
+        <Stack grow gap="xs">
+          <Ticks slip={slip} name="offset" label="Tick offset" />
+          <Result
+            testID="slip-offset-result"
+            unset="Places the closing bet once this one matches."
+            words={
+              offset &&
+              `${sideName(offset.side, market.kind)} ${format.money(offset.size)} ${at(offset)}\n${outcomes(offset, format)}`
+            }
           />
-        </>
-      )}
+        </Stack>
+        <Stack grow gap="xs">
+          <Ticks slip={slip} name="stop" label="Stop loss, ticks" />
+          <Result
+            testID="slip-stop-result"
+            unset="Closes if the price turns against you."
+            words={
+              stop && `Stop ${at(stop)}\n${format.profit(worst ?? 0)}, or worse in a jump\nOnly while the app runs`
+            }
+          />
+        </Stack>
+      </Stack>
       {warning !== undefined && <Notice tone="warning" message={warning} />}
+      <Choice
+        label="Stop"
+        testID="slip-stop-kind"
+        options={STOP_KINDS}
+        value={choices.trailing ? 'trailing' : 'fixed'}
+        onChange={(value) => choose({ trailing: value === 'trailing' })}
+      />
     </Stack>
   );
 }

@@ -6,8 +6,8 @@ import { useDesk } from '../../../state/desk.ts';
 import { STAKING_MODES, useStake } from '../../../state/use-stake.ts';
 import { Chip } from '../../../ui/chip.tsx';
 import { FormField } from '../../../ui/form-field.tsx';
-import { Segmented } from '../../../ui/segmented.tsx';
 import { Stack } from '../../../ui/stack.tsx';
+import { Choice } from './choice.tsx';
 import type { Slip } from './use-slip.ts';
 
 const styles = StyleSheet.create({ preset: { flexGrow: 1 } });
@@ -73,7 +73,5 @@ export function StakingModes({ slip: { form, choices, choose } }: { slip: Slip }
       form.setValue('stake', '', { shouldValidate: true });
     choose({ mode });
   };
-  return (
-    <Segmented label="Staking mode" testID="slip-mode" options={STAKING_MODES} value={choices.mode} onChange={change} />
-  );
+  return <Choice label="Size by" testID="slip-mode" options={STAKING_MODES} value={choices.mode} onChange={change} />;
 }

@@ -1,0 +1,19 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Segmented } from '../../../ui/segmented.tsx';
+import { Stack } from '../../../ui/stack.tsx';
+import { Text } from '../../../ui/text.tsx';
+
+const styles = StyleSheet.create({ label: { minWidth: 72 }, options: { flex: 1 } });
+
+/** Segments with their name beside them. */
+export function Choice<T extends string>(props: ComponentProps<typeof Segmented<T>>): ReactElement {
+  return (
+    <Stack row gap="s">
+      <Text aria-hidden size="small" color="muted" style={styles.label}>
+        {props.label}
+      </Text>
+      <Segmented {...props} style={styles.options} />
+    </Stack>
+  );
+}
