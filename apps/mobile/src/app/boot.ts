@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { loadAddresses } from '../platform/addresses';
 import { onNetworkChange } from '../platform/network';
 import { openStorage } from '../platform/storage.ts';
+import { deskApi } from '../state/desk-api.ts';
 import { keepPreferencesSaved, loadPreferences } from '../state/preferences.ts';
 import type { Services } from '../state/services.ts';
 import { sessionChanged } from '../state/session.ts';
@@ -39,6 +40,8 @@ export async function boot(): Promise<RunningApp> {
     ),
     () => appState.remove(),
     () => session.stop(),
+    // Ends the cache's timers.
+    () => store.dispatch(deskApi.util.resetApiState()),
   ];
   await session.start();
   return {
