@@ -47,6 +47,8 @@ export interface Driver {
   submit(target: Target): Promise<void>;
   /** A quick flick, named for the way that the finger moves. */
   swipe(target: Target, direction: Direction): Promise<void>;
+  /** A flick, and at once a tap where the finger left, which stops what it set gliding. */
+  flingAndCatch(target: Target, direction: Direction): Promise<void>;
   /** Presses for `holdMs`, moves slowly, and lets go. */
   drag(target: Target, to: Target | Offset, options?: { holdMs?: number }): Promise<void>;
   /** Moves a list's content with no fling. Positive goes further down the list. */

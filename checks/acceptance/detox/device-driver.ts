@@ -72,6 +72,10 @@ export class DeviceDriver implements Driver {
     await (await this.reach(target)).swipe(direction, 'fast');
   }
 
+  flingAndCatch(): Promise<void> {
+    throw new BrowserOnly('It needs a touch in the middle of a fling.');
+  }
+
   async drag(target: Target, to: Target | Offset, { holdMs = 0 } = {}): Promise<void> {
     if (isOffset(to)) throw new BrowserOnly('It needs a drag by a distance.');
     const end = await findOne(to);

@@ -119,6 +119,11 @@ export class BrowserDriver implements Driver {
     await this.finger.up();
   }
 
+  async flingAndCatch(target: Target, direction: Direction): Promise<void> {
+    await this.swipe(target, direction);
+    await this.finger.tapAgain();
+  }
+
   async drag(target: Target, to: Target | Offset, { holdMs = 0 } = {}): Promise<void> {
     this.gestures++;
     const end = isOffset(to) ? to : await this.measure(to, { mayBeCovered: true });

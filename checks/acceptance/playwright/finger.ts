@@ -48,6 +48,11 @@ export class Finger {
     return this.send('touchEnd');
   }
 
+  async tapAgain(): Promise<void> {
+    await this.down(this.at);
+    await this.up();
+  }
+
   private async send(type: 'touchStart' | 'touchMove' | 'touchEnd'): Promise<void> {
     const touchPoints = type === 'touchEnd' ? [] : [this.at];
     await this.session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: this.time / 1000 });

@@ -87,9 +87,7 @@ export const scenarios: Scenario[] = [
       await app.swipe('ladder', 'right');
       await app.expectChosen('runner-101', true);
 
-      await app.swipe('ladder-back-300', 'down');
-      await app.touchDown('ladder-back-305');
-      await app.touchUp();
+      await app.flingAndCatch('ladder-back-300', 'down');
       await app.expectGone('ladder-back-294');
       await app.tap('recentre');
 

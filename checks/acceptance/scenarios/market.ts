@@ -164,6 +164,7 @@ export const scenarios: Scenario[] = [
       await app.touchDown('ladder-lay-23550');
       await app.expectText('profit-bands', /Over 235\.5 for £10\.00.*-£20\.00\s*234 to 235/s);
       await app.touchMove({ dx: -30 });
+      await app.expectText('profit-bands', 'before commission');
       await app.touchUp();
       await app.tap('market-cash-out');
       await app.expectText('cash-out-caveat', 'from -£10.00 to -£20.00');

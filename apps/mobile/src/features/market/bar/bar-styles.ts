@@ -14,7 +14,7 @@ export const useBarStyles = makeStyles((colors) => ({
   },
   cancel: { width: 56 },
   cancelling: { backgroundColor: colors.lossSoft },
-  cashOut: { width: 88 },
+  cashOut: { width: 92 },
   winning: { backgroundColor: colors.accentSoft },
   losing: { backgroundColor: colors.lossSoft },
 }));

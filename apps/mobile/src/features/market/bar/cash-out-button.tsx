@@ -32,12 +32,14 @@ function Quoted({ market, onRead }: { market: Market; onRead(): void }): ReactEl
   const { plan, hold } = useCashOutQuote(market);
   if (!plan || plan.status === 'flat') return <Idle label="–" />;
   const read = needsReading(plan);
-  const action = plan.open.some(({ reason }) => reason === 'noMoney') ? `Close ${plan.closedPercent}%` : 'Cash out';
+  const action = plan.open.some(({ reason }) => reason === 'noMoney')
+    ? `Close ${plan.closedPercent}%`
+    : 'Cash out, gross';
   const figure = format.profit(plan.profit);
   return (
     <Tap
       disabled={hold !== undefined}
-      aria-label={`${action} for ${figure}, before commission`}
+      accessibilityHint="The figure is before commission"
       testID="market-cash-out"
       style={[styles.key, styles.cashOut, plan.profit < 0 ? styles.losing : styles.winning]}
       onPress={() => {

@@ -14,6 +14,7 @@ export const useGridStyles = makeStyles((colors) => ({
   grows: { flex: 1 },
   heads: { flexDirection: 'row', alignItems: 'center', height: 20, paddingLeft: space.s, paddingRight: 2 },
   corner: { position: 'absolute', left: space.s },
+  footnote: { padding: space.s },
   head: { paddingHorizontal: space.s },
   row: {
     flexDirection: 'row',

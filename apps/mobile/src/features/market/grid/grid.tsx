@@ -4,12 +4,12 @@ import { memo, type ReactElement, useCallback, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useDesk } from '../../../state/desk.ts';
 import { sideName } from '../../../state/format.ts';
-import { useBook } from '../../../state/use-book.ts';
 import { useBets } from '../../../state/use-market.ts';
 import { Caption, SIDE_INK } from '../caption.tsx';
 import { ProfitBands } from '../profit-bands.tsx';
 import { runnerResults } from '../runner-results.ts';
 import type { Ticket } from '../ticket.ts';
+import { useGlance } from '../use-glance.ts';
 import { useMarketState, usePosition } from '../use-market-state.ts';
 import { GridRow } from './grid-row.tsx';
 import { cellWidthFor, useGridStyles } from './grid-styles.ts';
@@ -25,11 +25,9 @@ interface Props {
 /** Rows left showing above the one that the grid opens at. */
 const ROWS_ABOVE = 2;
 
-function Matched({ marketId }: { marketId: string }): ReactElement {
+function Matched({ marketId }: { marketId: string }): string {
   const { format } = useDesk();
-  // To three figures, so that it does not render with every match.
-  const matched = useBook(marketId, (book) => format.size(book?.totalMatched ?? 0));
-  return <>{`Matched ${matched}`}</>;
+  return useGlance(marketId, (book) => (book?.totalMatched ? `Matched ${format.size(book.totalMatched)}` : ''));
 }
 
 function Heads({ market, cellWidth }: { market: Market; cellWidth: number | undefined }): ReactElement {
@@ -47,6 +45,14 @@ function Heads({ market, cellWidth }: { market: Market; cellWidth: number | unde
         {sideName('LAY', market.kind)}
       </Caption>
     </View>
+  );
+}
+
+function Footnote(): ReactElement {
+  return (
+    <Caption color="muted" style={useGridStyles().footnote}>
+      Profits are from matched bets, before commission.
+    </Caption>
   );
 }
 
@@ -78,6 +84,7 @@ export const Grid = memo(function Grid({ market, openAt, onTicket, onLadder }: P
         data={market.runners}
         keyExtractor={runnerKey}
         renderItem={renderItem}
+        ListFooterComponent={results.size > 0 ? Footnote : undefined}
         initialScrollIndex={openAt > ROWS_ABOVE ? openAt - ROWS_ABOVE : undefined}
       />
       {position && 'bands' in position && <ProfitBands market={market} position={position} />}

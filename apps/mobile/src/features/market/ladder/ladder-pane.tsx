@@ -1,7 +1,7 @@
 import { displayedOffers, findRunner, type Market, type Price, type RunnerId } from '@greenbook/domain';
 import { SkiaPictureView } from '@shopify/react-native-skia';
 import { memo, type ReactElement, useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { type Desk, useDesk } from '../../../state/desk.ts';
 import { sideName } from '../../../state/format.ts';
@@ -39,6 +39,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   canvas: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });
+
+/** A browser follows a touch with a click, which would land on the slip that the touch has just opened. */
+const noClick = (event: GestureResponderEvent): void => event.preventDefault();
 
 function readOut({ feed, format }: Desk, market: Market, { runner, price }: Aim): void {
   const book = feed.book(market.marketId);
@@ -121,13 +124,14 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
     <View style={styles.fill} testID={`ladder-pane-${pane}`}>
       <View
         style={styles.fill}
+        testID="ladder-frame"
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
         {...wheel}
       >
         <SkiaPictureView ref={view} style={styles.canvas} />
         <ColumnHeads columns={columns} kind={market.kind} />
         <GestureDetector gesture={gesture}>
-          <View collapsable={false} style={styles.fill} testID="ladder">
+          <View collapsable={false} style={styles.fill} testID="ladder" onTouchEnd={noClick}>
             {top !== undefined && (
               <TouchTargets
                 {...{ market, holdings, columns, top, rowCount, rowHeight, canBet }}

@@ -9,13 +9,13 @@ import { tick } from '../../../platform/haptics';
 import { useDesk } from '../../../state/desk.ts';
 import { counted, sideName } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
-import { useBook } from '../../../state/use-book.ts';
 import { useReport } from '../../../state/use-report.ts';
 import { useStake } from '../../../state/use-stake.ts';
 import { IconButton } from '../../../ui/button.tsx';
 import { Tap } from '../../../ui/tap.tsx';
 import { makeStyles, radius, TARGET } from '../../../ui/theme.ts';
 import { Caption, SIDE_INK } from '../caption.tsx';
+import { useGlance } from '../use-glance.ts';
 import type { Holdings } from './holdings.ts';
 import type { LadderCanvas } from './ladder-canvas.ts';
 import { marketTick } from './scroll.ts';
@@ -76,7 +76,7 @@ function Risk({ market, runner, side }: Subject & { side: Side }): ReactElement 
   const { format } = useDesk();
   const { sizing } = useStake();
   const balance = useAppSelector(({ trading }) => trading.funds?.available ?? 0);
-  const risk = useBook(market.marketId, (book) => {
+  const risk = useGlance(market.marketId, (book) => {
     const live = book && findRunner(book, runner);
     const price = live && (bestPrice(live, side) ?? live.lastTraded);
     if (price === undefined) return undefined;
@@ -101,7 +101,7 @@ const PAGING = [
 /** The rows never follow the market by themselves, so the button points to where it has gone. */
 function Recentre({ market, runner, canvas, top, rowCount }: Props): ReactElement {
   const styles = useStyles();
-  const away = useBook(market.marketId, (book) => {
+  const away = useGlance(market.marketId, (book) => {
     const live = book && findRunner(book, runner);
     const at = live && marketTick(market.ladder, live, rowCount);
     if (at === undefined || top === undefined) return undefined;

@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { isShallowEqual } from 'remeda';
 import { useDesk } from '../../../state/desk.ts';
 import { runnerName } from '../../../state/runner-name.ts';
-import { useBook } from '../../../state/use-book.ts';
 import { useBets } from '../../../state/use-market.ts';
 import { profitColor } from '../../../ui/profit.tsx';
 import { Tap } from '../../../ui/tap.tsx';
@@ -13,6 +12,7 @@ import { Caption } from '../caption.tsx';
 import { runnerResults } from '../runner-results.ts';
 import { statusWord } from '../runner-status.ts';
 import { runnerTag } from '../ticket.ts';
+import { useGlance } from '../use-glance.ts';
 import { usePosition } from '../use-market-state.ts';
 
 interface Props {
@@ -93,7 +93,7 @@ function quotesOf(keys: string[], book: MarketBook | undefined): TabProps['quote
 export const RunnerStrip = memo(function RunnerStrip({ market, shown, vertical, onChoose }: Props): ReactElement {
   const styles = useStyles();
   const keys = useMemo(() => market.runners.map(runnerKey), [market]);
-  const quotes = useBook(market.marketId, (book) => quotesOf(keys, book), isShallowEqual);
+  const quotes = useGlance(market.marketId, (book) => quotesOf(keys, book), isShallowEqual);
   const [position, bets] = [usePosition(market), useBets(market.marketId)];
   const results = useMemo(() => runnerResults(market, position, bets), [market, position, bets]);
 

@@ -1,6 +1,6 @@
 import { type Market, type Price, priceAt } from '@greenbook/domain';
 import { memo, type ReactElement } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { useDesk } from '../../../state/desk.ts';
 import { type Format, sideName } from '../../../state/format.ts';
 import type { Column, ColumnName } from './columns.ts';
@@ -49,6 +49,31 @@ function hasPointer({ nativeEvent }: GestureResponderEvent): boolean {
   return Boolean(pointerType) || Boolean(detail);
 }
 
+interface TargetProps extends Pick<Props, 'onActivate'>, LayoutRectangle {
+  column: ColumnName;
+  price: Price;
+  label: string;
+  disabled: boolean;
+  testID: string;
+}
+
+const Target = memo(function Target(props: TargetProps): ReactElement {
+  const { column, price, label, disabled, testID, x, y, width, height, onActivate } = props;
+  return (
+    <View
+      accessible
+      focusable
+      role="button"
+      aria-label={label}
+      aria-disabled={disabled}
+      testID={testID}
+      style={[styles.target, { left: x, top: y, width, height }]}
+      onAccessibilityTap={() => onActivate(column, price)}
+      onClick={(event) => hasPointer(event) || onActivate(column, price)}
+    />
+  );
+});
+
 /** A labelled target over each painted cell that does something. */
 export const TouchTargets = memo(function TouchTargets(props: Props): ReactElement {
   const { market, holdings, columns, top, rowCount, rowHeight, canBet, onActivate } = props;
@@ -60,17 +85,14 @@ export const TouchTargets = memo(function TouchTargets(props: Props): ReactEleme
       const label = labelOf(name, price, props, format);
       if (label === undefined) continue;
       targets.push(
-        <View
+        <Target
           key={`${name}${row}`}
-          accessible
-          focusable
-          role="button"
-          aria-label={label}
-          aria-disabled={!canBet && name !== 'mine' && name !== 'price'}
+          {...{ label, price, x, width, onActivate }}
+          column={name}
+          y={row * rowHeight}
+          height={rowHeight}
+          disabled={!canBet && name !== 'mine' && name !== 'price'}
           testID={`ladder-${name === 'price' && holdings.stops.has(price) ? 'stop' : name}-${price}`}
-          style={[styles.target, { left: x, top: row * rowHeight, width, height: rowHeight }]}
-          onAccessibilityTap={() => onActivate(name, price)}
-          onClick={(event) => hasPointer(event) || onActivate(name, price)}
         />,
       );
     }

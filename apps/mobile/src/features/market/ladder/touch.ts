@@ -44,6 +44,9 @@ const SWIPE_DISTANCE = 48;
 /** In points a second. A finger that leaves faster meant to scroll, and only happened to start on an order. */
 const MAX_DROP_SPEED = 400;
 
+/** A browser reports the speed of the last movement, however long the finger has rested since. */
+const RESTED_MS = 120;
+
 interface Contact {
   start: Point;
   startTop: number;
@@ -51,6 +54,7 @@ interface Contact {
   aim: Aim | undefined;
   mode: 'press' | 'scroll' | 'swipe' | 'drag' | 'lifted';
   over?: Price;
+  movedAt?: number;
 }
 
 function canDrag({ column, orders, stops }: Aim): boolean {
@@ -87,13 +91,15 @@ export class LadderTouch {
   }
 
   /** Called only once the finger has gone further than a tap may. */
-  move(point: Point): void {
+  move(point: Point, now: number): void {
     const { contact, surface } = this;
     if (!contact) return;
     const [dx, dy] = [point.x - contact.start.x, point.y - contact.start.y];
+    contact.movedAt = now;
     if (contact.mode === 'press') {
-      const vertical = contact.aim && canDrag(contact.aim) ? 'drag' : 'scroll';
-      contact.mode = Math.abs(dx) > Math.abs(dy) ? 'swipe' : vertical;
+      // A thumb carries an order along an arc, so any direction drags it.
+      const free = Math.abs(dx) > Math.abs(dy) ? 'swipe' : 'scroll';
+      contact.mode = contact.aim && canDrag(contact.aim) ? 'drag' : free;
       if (contact.mode !== 'drag') this.spoil();
     }
     if (contact.mode === 'scroll') surface.scroll.moveTo(contact.startTop + dy / surface.rowHeight());
@@ -102,10 +108,11 @@ export class LadderTouch {
   }
 
   /** The finger lifted after moving. */
-  release(point: Point, velocityY: number, now: number): void {
+  release(point: Point, lastVelocityY: number, now: number): void {
     const { contact, surface } = this;
     if (!contact) return;
-    const { aim, mode, over, start } = contact;
+    const { aim, mode, over, start, movedAt = now } = contact;
+    const velocityY = now - movedAt > RESTED_MS ? 0 : lastVelocityY;
     const dx = point.x - start.x;
     if (mode === 'scroll') surface.scroll.release(velocityY / surface.rowHeight(), now);
     if (mode === 'swipe' && Math.abs(dx) >= SWIPE_DISTANCE) surface.actions().swipe(dx < 0 ? 1 : -1);

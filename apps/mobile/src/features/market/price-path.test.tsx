@@ -1,0 +1,101 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
+import { Dimensions, StyleSheet } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { signIn, startPhone, tap } from '../../../test/phone.tsx';
+import { settingsEdited } from '../../state/synced.ts';
+
+const mockRenders = [];
+const mockPaint = jest.fn();
+
+/** Records each commit inside a component. */
+function mockCounted(path, name, idOf) {
+  const { createElement, Profiler } = require('react');
+  const actual = jest.requireActual(path)[name];
+  const record = (id) => mockRenders.push(id);
+  return {
+    [name]: (props) => createElement(Profiler, { id: idOf(props), onRender: record }, createElement(actual, props)),
+  };
+}
+
+jest.mock('./grid/grid-row.tsx', () => mockCounted('./grid/grid-row.tsx', 'GridRow', ({ runner }) => runner.name));
+jest.mock('./ladder/touch-targets.tsx', () =>
+  mockCounted('./ladder/touch-targets.tsx', 'TouchTargets', () => 'targets'),
+);
+jest.mock('./ladder/ladder-pane.tsx', () => mockCounted('./ladder/ladder-pane.tsx', 'LadderPane', () => 'ladder'));
+jest.mock('./ladder/runner-strip.tsx', () => mockCounted('./ladder/runner-strip.tsx', 'RunnerStrip', () => 'runners'));
+jest.mock('./ladder/use-painter.ts', () => ({ usePainter: () => mockPaint }));
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
+const paintedRow = (price) => mockPaint.mock.lastCall[0].rows.find((row) => row.price === price);
+
+async function openMarket(runners) {
+  const phone = await startPhone();
+  const offers = Array.from({ length: runners }, () => ({ back: [[300, 10_000]], lay: [[305, 10_000]] }));
+  const market = phone.markets.add({ runners, offers, inPlay: true });
+  await phone.launch();
+  await signIn();
+  await act(async () => phone.app.store.dispatch(settingsEdited({ refreshMs: 200 })));
+  await tap(`market-row-${market.marketId}`);
+  await waitFor(() => expect(screen.getByTestId('grid-101-back-0')).toBeEnabled());
+  return { ...phone, market };
+}
+
+async function openLadder() {
+  const opened = await openMarket(3);
+  await tap('view-ladder');
+  await fireEvent(await screen.findByTestId('ladder-frame'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 464 } },
+  });
+  await screen.findByTestId('ladder-back-300');
+  return opened;
+}
+
+test("in a grid of 40 runners in play, one runner's change renders one row", async () => {
+  const { market } = await openMarket(40);
+  await screen.findByTestId('grid-row-105');
+  mockRenders.length = 0;
+  market.setPrices(2, 400, 410);
+  await screen.findByLabelText(/Back Runner 3, at 4\.00/);
+  expect(mockRenders).toEqual(['Runner 3']);
+});
+
+test('a size on the ladder is painted with no render, and a price never renders the touch targets', async () => {
+  const { market } = await openLadder();
+  mockRenders.length = 0;
+  market.setPrices(0, 300, 305, 77_700);
+  await waitFor(() => expect(paintedRow('3.00').back).toBe('777'));
+  expect(mockRenders).toEqual([]);
+
+  market.setPrices(0, 310, 315);
+  await waitFor(() => expect(screen.getByTestId('risk-lay')).toHaveTextContent(/£4\.30/));
+  expect(paintedRow('3.10').best).toBe('BACK');
+  expect(mockRenders).not.toContain('targets');
+});
+
+test("a phone's tap paints its pending order in the next picture with a haptic tick, and a screen reader can cancel it", async () => {
+  const { exchange } = await openLadder();
+  await tap('ladder-one-click');
+  const reply = exchange.inject({ on: 'placeOrders', hold: true });
+  const { left, top } = StyleSheet.flatten(screen.getByTestId('ladder-back-315').props.style);
+  const point = { x: left + 10, y: top + 10 };
+  jest.clearAllMocks();
+
+  await act(async () => {
+    // The library's helper always activates a pan, which a tap does not.
+    getByGestureTestId('ladder-pan').config.onBegin(point);
+    fireGestureHandler(getByGestureTestId('ladder-tap'), [point]);
+  });
+  await waitFor(() => expect(mockPaint).toHaveBeenCalled());
+  expect(mockPaint.mock.calls[0][0].rows.find(({ price }) => price === '3.15')).toMatchObject({
+    own: '2',
+    ownLook: 'pending',
+  });
+  expect(selectionAsync).toHaveBeenCalledTimes(1);
+
+  reply.release();
+  await fireEvent(await screen.findByLabelText('Cancel unmatched Back £2.00 at 3.15'), 'accessibilityTap');
+  await waitFor(() => expect(exchange.bets().map(({ sizeCancelled }) => sizeCancelled)).toEqual([200]));
+});
