@@ -27,6 +27,7 @@ export const scenarios: Scenario[] = [
       await app.back();
       await openMarket(app, market);
       await showLadder(app);
+      await app.expectText('bet-defaults', 'offset 2');
       await app.tap('stake-1000');
       await app.tap('ladder-back-300');
       await expectResting(app, 296);
@@ -50,7 +51,10 @@ export const scenarios: Scenario[] = [
       const market = markets.add({ offers: [AT_THREE] });
       await signIn(app);
       await openMarket(app, market);
-      await fillSlip(app, { side: 'back', stake: '10', offset: 2, stop: 3 });
+      await fillSlip(app, { side: 'back', stake: '10', offset: 2, stop: 1 });
+      await app.expectText('slip-stop-warning', 'would fire as soon as the bet matched');
+      await app.type('slip-stop', '3');
+      await app.expectGone('slip-stop-warning');
       await app.expectText('slip-offset-result', /Lay £10\.00 at 2\.96\s\+£0\.40 if it wins/);
       await app.expectText('slip-stop-result', /Stop at 3\.15\s-£0\.48/);
       await confirmSlip(app);

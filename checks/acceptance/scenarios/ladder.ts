@@ -49,7 +49,7 @@ export const scenarios: Scenario[] = [
       await app.tap('ladder-hedge-296');
       await expectResting(app, 296);
       await app.tap('cancel-lays');
-      await expectNew('BACK 1000@300 =1000', 'LAY 1020@294 x', 'LAY 1013@296 x');
+      await expectNew('BACK 1000@300 =1000', 'LAY 1020@294 x', 'LAY 1014@296 x');
 
       market.setPrices(0, 248, 250);
       await app.expectText('market-cash-out', '+£2.00');

@@ -49,7 +49,8 @@ export function useDefinition(marketId: string): { book: MarketBook | undefined 
   return useBook(
     marketId,
     (book) => ({ book, version: book?.version, status: book?.status }),
-    (a, b) => a.book === b.book && a.version === b.version && a.status === b.status,
+    // Each poll brings a new book, so it is the version that counts.
+    (a, b) => a.version === b.version && a.status === b.status,
   );
 }
 

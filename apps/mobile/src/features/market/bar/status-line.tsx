@@ -1,7 +1,7 @@
 import type { Market } from '@greenbook/domain';
 import type { Bet } from '@greenbook/engine';
 import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDesk } from '../../../state/desk.ts';
 import { counted, formatDuration } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
@@ -18,10 +18,13 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s, height: 24, paddingHorizontal: space.s },
   state: { flex: 1 },
   shrinks: { flexShrink: 1 },
+  whole: { flexShrink: 0 },
+  gone: { display: 'none' },
   score: { flex: 1, minWidth: 96, marginHorizontal: -space.s },
   noScore: { width: 0, marginLeft: -space.s, overflow: 'hidden' },
 });
 
+const NARROW = 360;
 const SECOND = 1000;
 const MINUTE = 60_000;
 
@@ -95,7 +98,11 @@ function Protection({ marketId }: { marketId: string }): ReactElement | null {
   return (
     <>
       <ProtectionTag protection={held.protection} testID="market-protection" />
-      <Caption color="muted" aria-label={`Worst case ${format.profit(held.worstCase)}, before commission`}>
+      <Caption
+        color="muted"
+        style={styles.whole}
+        aria-label={`Worst case ${format.profit(held.worstCase)}, before commission`}
+      >
         Worst{' '}
         <Caption strong color={profitColor(held.worstCase)} testID="market-worst">
           {format.profit(held.worstCase)}
@@ -117,12 +124,14 @@ export const StatusLine = memo(function StatusLine({ market, score }: Props): Re
   const { words, everyMs = SECOND, ink, fill } = useSaying(market);
   const [scored, setScored] = useState(false);
   const showScore = scored && fill === undefined;
+  // On a narrow phone a score stands in for the countdown to the start.
+  const crowded = useWindowDimensions().width < NARROW && ink === 'muted';
   return (
     <View style={[styles.line, { backgroundColor: colors[fill ?? 'ground'] }]}>
       <Caption
         strong
         color={ink}
-        style={showScore ? styles.shrinks : styles.state}
+        style={showScore ? (crowded ? styles.gone : styles.shrinks) : styles.state}
         testID="market-state"
         aria-live={typeof words === 'string' ? 'polite' : 'off'}
       >

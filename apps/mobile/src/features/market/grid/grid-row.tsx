@@ -14,12 +14,12 @@ import { View } from 'react-native';
 import { isShallowEqual } from 'remeda';
 import { useDesk } from '../../../state/desk.ts';
 import type { Format } from '../../../state/format.ts';
-import { runnerName } from '../../../state/runner-name.ts';
 import { useBook } from '../../../state/use-book.ts';
 import { profitColor } from '../../../ui/profit.tsx';
 import { Tag } from '../../../ui/tag.tsx';
 import { Tap } from '../../../ui/tap.tsx';
 import { Caption } from '../caption.tsx';
+import { RunnerLabel } from '../runner-label.tsx';
 import { statusWord } from '../runner-status.ts';
 import { runnerTag, type Ticket } from '../ticket.ts';
 import { useGridStyles } from './grid-styles.ts';
@@ -84,7 +84,8 @@ const Name = memo(function Name(
   const { market, runner, index, ifWins, ifLoses, above, out, onLadder } = props;
   const styles = useGridStyles();
   const { format } = useDesk();
-  const name = runnerName(market, runner);
+  const ink = out ? 'muted' : 'text';
+  const handicapped = market.kind === 'HANDICAP';
   const figure = (amount: Money) => (
     <Caption strong color={profitColor(amount)}>
       {format.profit(amount)}
@@ -94,16 +95,15 @@ const Name = memo(function Name(
   const twoWay = ifWins !== undefined && ifLoses !== undefined;
   const content = (
     <>
-      <Caption
-        size="small"
-        strong
-        color={out ? 'muted' : 'text'}
-        numberOfLines={above || twoWay || UNBREAKABLE.test(name) ? 1 : 2}
-        ellipsizeMode="middle"
-        style={above && styles.grows}
-      >
-        {name}
-      </Caption>
+      {above || twoWay || handicapped || UNBREAKABLE.test(runner.name) ? (
+        <View style={above && styles.grows}>
+          <RunnerLabel strong stacked={!above && ifWins === undefined} market={market} runner={runner} color={ink} />
+        </View>
+      ) : (
+        <Caption size="small" strong color={ink} numberOfLines={2}>
+          {runner.name}
+        </Caption>
+      )}
       {ifWins !== undefined && (
         <Caption color="muted" testID={`profit-${runnerTag(runner)}`}>
           {twoWay && `${yes} `}

@@ -41,7 +41,9 @@ const styles = StyleSheet.create({
 });
 
 /** A browser follows a touch with a click, which would land on the slip that the touch has just opened. */
-const noClick = (event: GestureResponderEvent): void => event.preventDefault();
+function noClick(event: GestureResponderEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
 
 function readOut({ feed, format }: Desk, market: Market, { runner, price }: Aim): void {
   const book = feed.book(market.marketId);

@@ -3,12 +3,12 @@ import { type ComponentRef, memo, type ReactElement, useEffect, useMemo, useRef,
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { isShallowEqual } from 'remeda';
 import { useDesk } from '../../../state/desk.ts';
-import { runnerName } from '../../../state/runner-name.ts';
 import { useBets } from '../../../state/use-market.ts';
 import { profitColor } from '../../../ui/profit.tsx';
 import { Tap } from '../../../ui/tap.tsx';
 import { makeStyles, space, TARGET } from '../../../ui/theme.ts';
 import { Caption } from '../caption.tsx';
+import { RunnerLabel } from '../runner-label.tsx';
 import { runnerResults } from '../runner-results.ts';
 import { statusWord } from '../runner-status.ts';
 import { runnerTag } from '../ticket.ts';
@@ -66,9 +66,7 @@ const RunnerTab = memo(function RunnerTab({ market, index, chosen, quote, profit
       onPress={() => onChoose(index, false)}
       onLongPress={() => onChoose(index, true)}
     >
-      <Caption size="small" strong={chosen} ellipsizeMode="middle">
-        {runnerName(market, runner)}
-      </Caption>
+      <RunnerLabel market={market} runner={runner} strong={chosen} />
       <View style={styles.figures}>
         <Caption color="muted">{typeof quote === 'string' ? quote : format.price(quote, market.kind)}</Caption>
         {profit !== undefined && (

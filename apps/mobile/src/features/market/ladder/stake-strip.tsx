@@ -11,6 +11,7 @@ import { Icon } from '../../../ui/icon.tsx';
 import { Tap } from '../../../ui/tap.tsx';
 import { makeStyles, radius, space } from '../../../ui/theme.ts';
 import { Caption } from '../caption.tsx';
+import { defaultOptions } from '../ticket.ts';
 
 const MODE_NOTES = { fixed: undefined, liabilityFixed: 'liability', percentBalance: 'at risk' };
 
@@ -34,6 +35,7 @@ const useStyles = makeStyles((colors) => ({
   },
   preset: { flexGrow: 1, flexBasis: 0 },
   chosen: { backgroundColor: colors.text },
+  defaults: { width: '100%' },
   toggle: { width: 48 },
   armed: { backgroundColor: colors.warning },
 }));
@@ -42,14 +44,11 @@ function OneClickToggle(): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const on = useAppSelector(({ device }) => device.oneClick);
-  const { defaultTickOffset: offset, defaultStopLossTicks: stop } = useAppSelector(selectSettings);
-  const exits = [offset > 0 && `offset ${offset}`, stop > 0 && `stop ${stop}`].filter(Boolean).join(', ');
   const ink = on ? 'surface' : 'muted';
   return (
     <Tap
       role="switch"
       aria-checked={on}
-      aria-label={exits === '' ? 'One-click betting' : `One-click betting, with ${exits}`}
       testID="ladder-one-click"
       style={[styles.key, styles.toggle, on && styles.armed]}
       onPress={() => {
@@ -65,6 +64,25 @@ function OneClickToggle(): ReactElement {
   );
 }
 
+const PERSISTENCE_WORDS = { LAPSE: '', PERSIST: 'keep in play', MARKET_ON_CLOSE: 'take SP' };
+
+/** A one-click bet has no slip to show what goes with it. */
+function Defaults(): ReactElement | null {
+  const styles = useStyles();
+  const { exits, persistence, fillOrKill } = defaultOptions(useAppSelector(selectSettings));
+  const parts = [
+    exits.offsetTicks > 0 && `offset ${exits.offsetTicks}`,
+    exits.stopTicks > 0 && `${exits.trailing ? 'trailing ' : ''}stop ${exits.stopTicks}`,
+    fillOrKill ? 'fill or kill' : PERSISTENCE_WORDS[persistence],
+  ].filter(Boolean);
+  if (parts.length === 0) return null;
+  return (
+    <Caption color="muted" align="center" style={styles.defaults} testID="bet-defaults">
+      {`With each bet: ${parts.join(', ')}`}
+    </Caption>
+  );
+}
+
 /** The presets, and the one-click switch on the side away from the thumb. */
 export const StakeStrip = memo(function StakeStrip(): ReactElement {
   const styles = useStyles();
@@ -73,6 +91,7 @@ export const StakeStrip = memo(function StakeStrip(): ReactElement {
   const note = MODE_NOTES[sizing.mode];
   return (
     <View style={[styles.strip, leftHanded && styles.mirrored]}>
+      <Defaults />
       <OneClickToggle />
       <View role="radiogroup" aria-label="Stake" style={styles.presets}>
         {presets.map((amount) => {

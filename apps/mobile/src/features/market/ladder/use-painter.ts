@@ -15,7 +15,7 @@ async function loadTypeface(file: number): Promise<SkTypeface> {
 let typefaces: Promise<Typefaces> | undefined;
 
 /** Once for the life of the app: Skia's own hooks would load them for each ladder, and free none. */
-export function loadTypefaces(): Promise<Typefaces> {
+function loadTypefaces(): Promise<Typefaces> {
   typefaces ??= Promise.all([loadTypeface(fontFiles.PlexRegular), loadTypeface(fontFiles.PlexSemiBold)]).then(
     ([regular, strong]) => ({ regular, strong }),
     (error: unknown) => {

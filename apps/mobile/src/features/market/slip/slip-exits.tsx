@@ -1,4 +1,4 @@
-import type { Market } from '@greenbook/domain';
+import { bestPrice, findRunner, type Market, takes } from '@greenbook/domain';
 import { type ExitPreview, previewExits } from '@greenbook/engine';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -8,11 +8,13 @@ import { useDesk } from '../../../state/desk.ts';
 import { type Format, sideName } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
 import { selectSettings } from '../../../state/synced.ts';
+import { useBook } from '../../../state/use-book.ts';
 import { typeScale } from '../../../ui/fonts.ts';
 import { Notice } from '../../../ui/notice.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { Stepper } from '../../../ui/stepper.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { useMarketState } from '../use-market-state.ts';
 import { Choice } from './choice.tsx';
 import { MOST_TICKS, ticks } from './slip-form.ts';
 import type { Slip } from './use-slip.ts';
@@ -64,6 +66,17 @@ export function SlipExits({ market, slip }: { market: Market; slip: Slip }): Rea
   const { bet, choices, choose } = slip;
   const { offset, stop, warning } = (bet && previewExits(market, bet.stake, bet.intent.exits, settings)) ?? {};
   const at = ({ price }: ExitPreview): string => `at ${format.price(price, market.kind)}`;
+  const { delayed } = useMarketState(market);
+  const firesAtOnce = useBook(market.marketId, (book) => {
+    const live = bet && book && findRunner(book, bet.stake);
+    const closing = stop && live && bestPrice(live, stop.side);
+    const entry = bet && live && bestPrice(live, bet.stake.side);
+    if (!bet || !stop || closing === undefined || entry === undefined) return false;
+    return takes(bet.stake.side, bet.stake.price, entry) && takes(bet.stake.side, stop.price, closing);
+  });
+  const caveat = firesAtOnce
+    ? 'The market is there already, so this stop would fire as soon as the bet matched.'
+    : warning;
   const worst = stop && Math.min(stop.ifWins, stop.ifLoses, stop.between ?? Infinity);
   return (
     <Stack gap="s">
@@ -83,14 +96,14 @@ export function SlipExits({ market, slip }: { market: Market; slip: Slip }): Rea
           <Ticks slip={slip} name="stop" label="Stop loss, ticks" />
           <Result
             testID="slip-stop-result"
-            unset="Closes if the price turns against you."
+            unset={delayed ? 'No stop can be armed on delayed prices.' : 'Closes if the price turns against you.'}
             words={
               stop && `Stop ${at(stop)}\n${format.profit(worst ?? 0)}, or worse in a jump\nOnly while the app runs`
             }
           />
         </Stack>
       </Stack>
-      {warning !== undefined && <Notice tone="warning" message={warning} />}
+      {caveat !== undefined && <Notice tone="warning" message={caveat} testID="slip-stop-warning" />}
       <Choice
         label="Stop"
         testID="slip-stop-kind"
