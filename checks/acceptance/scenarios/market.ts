@@ -168,7 +168,7 @@ export const scenarios: Scenario[] = [
       await app.expectText('profit-bands', 'before commission');
       await app.touchUp();
       await app.tap('market-cash-out');
-      await app.expectText('cash-out-caveat', 'from -£10.00 to -£20.00');
+      await app.expectText('cash-out-caveat', /worst case from .*£10\.00 to .*£20\.00/);
       await app.tap('sheet-close');
       await expectBets(exchange, ['BACK 1000@198 =1000', 'BACK 1000@23350 =1000']);
       await app.back();

@@ -75,12 +75,19 @@ test('a size on the ladder is painted with no render, and a price never renders 
   expect(mockRenders).not.toContain('targets');
 });
 
-test("a phone's tap paints its pending order in the next picture with a haptic tick, and a screen reader can cancel it", async () => {
+test('two fingers do not bet, one paints its pending order in the next picture with a haptic tick, and a screen reader can cancel it', async () => {
   const { exchange } = await openLadder();
   await tap('ladder-one-click');
   const reply = exchange.inject({ on: 'placeOrders', hold: true });
   const { left, top } = StyleSheet.flatten(screen.getByTestId('ladder-back-315').props.style);
   const point = { x: left + 10, y: top + 10 };
+  jest.clearAllMocks();
+
+  await act(async () => getByGestureTestId('ladder-pan').config.onBegin(point));
+  await fireEvent(screen.getByTestId('ladder'), 'touchStart', { nativeEvent: { touches: [point, point] } });
+  await act(async () => fireGestureHandler(getByGestureTestId('ladder-tap'), [point]));
+  expect(screen.queryByTestId('ladder-mine-315')).toBeNull();
+  await waitFor(() => expect(mockPaint.mock.lastCall?.[0].highlight).toBeUndefined());
   jest.clearAllMocks();
 
   await act(async () => {

@@ -96,7 +96,8 @@ export class LadderCanvas implements TouchSurface {
     if (before?.rowCount !== scene.rowCount) this.scroll.resize(scene.rowCount);
     if (before?.look.columns !== scene.look.columns || before.look.rowHeight !== scene.look.rowHeight)
       this.touch.spoil();
-    if (!before || !sameRunner(before.runner, scene.runner)) this.recentre();
+    // A new width is a turn of the device. A new height alone is the keyboard, which must leave the rows as they were.
+    if (before?.look.width !== scene.look.width || !sameRunner(before.runner, scene.runner)) this.recentre();
     if (before?.paint !== scene.paint) this.painted = undefined;
     this.moved();
   }

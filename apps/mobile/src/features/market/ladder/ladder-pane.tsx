@@ -133,7 +133,13 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
         <SkiaPictureView ref={view} style={styles.canvas} />
         <ColumnHeads columns={columns} kind={market.kind} />
         <GestureDetector gesture={gesture}>
-          <View collapsable={false} style={styles.fill} testID="ladder" onTouchEnd={noClick}>
+          <View
+            collapsable={false}
+            style={styles.fill}
+            testID="ladder"
+            onTouchStart={({ nativeEvent }) => nativeEvent.touches.length > 1 && canvas.touch.spoil()}
+            onTouchEnd={noClick}
+          >
             {top !== undefined && (
               <TouchTargets
                 {...{ market, holdings, columns, top, rowCount, rowHeight, canBet }}

@@ -145,5 +145,6 @@ export class LadderTouch {
     if (this.contact?.aim === undefined) return;
     this.contact.aim = undefined;
     this.surface.actions().press(undefined);
+    this.surface.moved();
   }
 }

@@ -20,7 +20,10 @@ function panOf(touch: LadderTouch): PanGestureConfig {
     disableReanimated: true,
     minDistance: SLOP,
     maxPointers: 1,
-    onBegin: (event) => touch.down(event),
+    onBegin(event) {
+      touch.down(event);
+      if (event.numberOfPointers > 1) touch.spoil();
+    },
     onActivate: (event) => touch.move(event, Date.now()),
     onUpdate: (event) => touch.move(event, Date.now()),
     onDeactivate(event) {
@@ -36,9 +39,7 @@ function tapOf(touch: LadderTouch): TapGestureConfig {
     disableReanimated: true,
     maxDistance: SLOP,
     maxDuration: LONGEST_TAP_MS,
-    onTouchesDown(event) {
-      if (event.numberOfTouches > 1) touch.spoil();
-    },
+
     onActivate: () => touch.tap(),
   };
 }
