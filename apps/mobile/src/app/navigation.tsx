@@ -41,14 +41,14 @@ export function Navigation(): ReactElement {
       onStateChange={(state) => setAtSettings(state?.routes.at(-1)?.name === 'Settings')}
     >
       <Navigator
-        screenOptions={{ headerShown: false }}
+        // A sideways swipe belongs to the ladder, the chart and the rows, so going back starts at the edge.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ children, navigation }) => (
           <Recoverable onBack={() => navigation.goBack()}>{children}</Recoverable>
         )}
       >
         <Screen name="Tabs" component={Tabs} />
-        {/* A sideways swipe belongs to the ladder's runners. */}
-        <Screen name="Market" component={MarketRoute} options={{ fullScreenGestureEnabled: false }} />
+        <Screen name="Market" component={MarketRoute} />
         <Screen name="Dutch">
           {({ route }) => (
             <MarketGate marketId={route.params.marketId}>{(market) => <DutchScreen market={market} />}</MarketGate>

@@ -57,7 +57,7 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
         tone === 'good' && styles.passing,
       ]}
     >
-      <Text role="status" size="small" style={styles.words}>
+      <Text role="status" size="small" numberOfLines={tone === 'good' ? 2 : undefined} style={styles.words}>
         {message}
         {code !== undefined && <Text size="micro" color="muted">{` ${code}`}</Text>}
       </Text>
