@@ -14,11 +14,13 @@ export const scenarios: Scenario[] = [
       market.setOffers(0, { lay: [[250, 600]] });
       await signIn(app);
       await openTab(app, 'cash-out');
-      await app.expectText(`caveat-${id}`, /50% can be closed.*between -£4\.00 and \+£11\.00/);
+      await app.expectText(`cash-out-${id}`, 'Cash out 50%');
+      await app.expectText(`quote-note-${id}`, 'Thin market: leaves -£4.00 to +£11.00');
 
       market.setPrices(0, 248, 250);
       await app.expectText(`cash-out-${id}`, '+£2.00');
-      await app.expectText(`position-figures-${id}`, /Worst case -£10\.00.*\+£1\.90 after commission/);
+      await app.expectText(`worst-case-${id}`, '-£10.00');
+      await app.expectText(`quote-note-${id}`, '+£1.90 after commission');
       await app.expectAccessible();
       await app.tap(`cash-out-${id}`);
       await app.expectText(`receipt-${id}`, /^ClosedQuoted \+£2\.00, achieved \+£2\.00/);
@@ -62,7 +64,7 @@ export const scenarios: Scenario[] = [
 
       await app.tap('cash-out-all');
       await app.expectChosen(`cash-out-choice-${line.marketId}`, false);
-      await app.expectText(`cash-out-choice-${line.marketId}`, 'from -£10.00 to -£20.00');
+      await app.expectText(`cash-out-choice-${line.marketId}`, 'from a loss of £10.00 to a loss of £20.00');
       await app.expectText('cash-out-chosen-total', '+£4.00');
       await app.tap('cash-out-confirm');
       await app.expectText(`cash-out-result-${suspended.marketId}`, /^Not closed.*suspended/);

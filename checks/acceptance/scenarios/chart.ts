@@ -34,6 +34,7 @@ export const scenarios: Scenario[] = [
       await app.expectVisible('toast');
       await advance(20 * 60_000);
       await app.expectVisible('chart-gap');
+      await app.tap('chart-range-1h');
       await app.relaunch();
       await signIn(app);
       await openMarket(app, market);

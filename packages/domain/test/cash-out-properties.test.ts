@@ -100,7 +100,7 @@ function perRunnerFormula({ book, orders }) {
   });
 }
 
-test('the quote equals the result of filling the plan, and every leg is valid and matches in full', () => {
+test('the quote equals the result of filling the plan, and every leg is valid and matches in full', async () => {
   const holds = (input, percent, one) => {
     const { legs, profit } = planCashOut({ ...input, percent, runner: one ? id(1) : undefined });
     assert.equal(profit, worstAfter(input, legs));
@@ -109,20 +109,20 @@ test('the quote equals the result of filling the plan, and every leg is valid an
       assert.equal(fill(input.book, leg).size, leg.size);
     }
   };
-  fc.assert(fc.property(position, fc.constantFrom(100, 100, 50, 5), fc.boolean(), holds), RUNS);
+  await fc.assert(fc.property(position, fc.constantFrom(100, 100, 50, 5), fc.boolean(), holds), RUNS);
 });
 
-test('the quote is never below the per-runner formula’s, nor below doing nothing, and needs no more orders', () => {
+test('the quote is never below the per-runner formula’s, nor below doing nothing, and needs no more orders', async () => {
   const holds = (input) => {
     const { legs, profit } = planCashOut(input);
     assert.ok(profit >= worstAfter(input, perRunnerFormula(input)));
     assert.ok(profit >= worstAfter(input, []));
     assert.ok(legs.length <= new Set(input.orders.map((order) => order.selectionId)).size);
   };
-  fc.assert(fc.property(position, holds), RUNS);
+  await fc.assert(fc.property(position, holds), RUNS);
 });
 
-test('a plan that says it closes in full leaves only rounding between the outcomes', () => {
+test('a plan that says it closes in full leaves only rounding between the outcomes', async () => {
   const holds = (input) => {
     const { status, after } = planCashOut(input);
     fc.pre(status === 'full');
@@ -132,5 +132,5 @@ test('a plan that says it closes in full leaves only rounding between the outcom
     );
     assert.ok(after.best - after.worst <= (3 * highestOdds) / 100);
   };
-  fc.assert(fc.property(position, holds), { ...RUNS, numRuns: 500 });
+  await fc.assert(fc.property(position, holds), { ...RUNS, numRuns: 500 });
 });

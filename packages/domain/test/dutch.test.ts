@@ -59,8 +59,8 @@ const amount = fc.integer({ min: 1, max: 5_000_000 });
 const payouts = (stakes, odds) => stakes.map((size, i) => Math.round((size * odds[i]) / 100));
 const check = (holds) => fc.assert(fc.property(prices, amount, holds), { seed: 5, numRuns: 1000 });
 
-test('stakes add up to the total, and each is within a few pennies of its exact share', () => {
-  check((odds, total) => {
+test('stakes add up to the total, and each is within a few pennies of its exact share', async () => {
+  await check((odds, total) => {
     const chance = sum(odds.map((price) => 1 / price));
     for (const mode of ['totalStake', 'layStake']) {
       const stakes = dutchStakes(mode, total, odds);
@@ -70,8 +70,8 @@ test('stakes add up to the total, and each is within a few pennies of its exact 
   });
 });
 
-test('a target profit is always reached, and a liability or a worst loss is never passed', () => {
-  check((odds, money) => {
+test('a target profit is always reached, and a liability or a worst loss is never passed', async () => {
+  await check((odds, money) => {
     const split = dutchStakes('splitLiability', money, odds);
     assert.ok(sum(payouts(split, odds)) - sum(split) <= money);
     if (bookPercent(odds) >= 100) return;

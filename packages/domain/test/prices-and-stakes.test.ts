@@ -43,14 +43,14 @@ test('a tie snaps to the trader’s side', () => {
   assert.deepEqual([snap(CLASSIC, 0, 'BACK'), snap(CLASSIC, 500_000, 'LAY')], [101, 100_000]);
 });
 
-test('any price snaps to a nearest tick', () => {
+test('any price snaps to a nearest tick', async () => {
   const ticks = Array.from({ length: 350 }, (_, tick) => priceAt(CLASSIC, tick));
   const nearest = (price, side) => {
     const snapped = snap(CLASSIC, price, side);
     assert.ok(ticks.includes(snapped));
     assert.equal(Math.abs(snapped - price), Math.min(...ticks.map((tick) => Math.abs(tick - price))));
   };
-  fc.assert(fc.property(fc.oneof(fc.nat(1500), fc.nat(120_000)), fc.constantFrom('BACK', 'LAY'), nearest), {
+  await fc.assert(fc.property(fc.oneof(fc.nat(1500), fc.nat(120_000)), fc.constantFrom('BACK', 'LAY'), nearest), {
     seed: 1,
     numRuns: 500,
   });

@@ -58,11 +58,11 @@ test('bad input gets a sentence that names the cause', () => {
       assert.match(parseHundredths(text, '.').message ?? 'accepted', message, text.slice(0, 20));
 });
 
-test('an amount as a locale writes it is read back exactly', () => {
+test('an amount as a locale writes it is read back exactly', async () => {
   const locales = Object.entries({ 'en-GB': '.', 'de-DE': ',', 'fr-FR': ',', 'de-CH': '.' }).map(
     ([locale, separator]) => [new Intl.NumberFormat(locale), separator],
   );
   const readsBack = (value, [format, separator]) =>
     assert.deepEqual(parseHundredths(format.format(value / 100), separator), { ok: true, value });
-  fc.assert(fc.property(fc.nat(999_999_999), fc.constantFrom(...locales), readsBack), { seed: 1, numRuns: 1000 });
+  await fc.assert(fc.property(fc.nat(999_999_999), fc.constantFrom(...locales), readsBack), { seed: 1, numRuns: 1000 });
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
-import { stakeRules } from '@greenbook/domain';
+import { runnerPosition, stakeRules } from '@greenbook/domain';
 import { catalogueOf, createScriptedMarkets, NO_LATENCY, openPaperExchange } from '@greenbook/simulator';
 import { createEngine, DEFAULT_POLICY } from '../src/index.ts';
 import { ManualClock, MemoryJournal } from '../src/testing/index.ts';
@@ -44,6 +44,23 @@ export async function openRig({ policy = {}, balance = 100_000, latency = NO_LAT
     report: (...orders) => life.listener({ type: 'orders', orders }),
     signal: (event) => life.listener(event),
     settle: (ms = 0) => clock.advance(ms),
+    /** For `wire`: the exchange acts at once, and its reply is held or lost. */
+    replyAfter: (ms) => (send) =>
+      send().then((reply) => new Promise((resolve) => clock.after(ms, () => resolve(reply)))),
+    loseReply: (send) => send().then((replies) => replies.map(() => ({ status: 'unknown', code: 'TIMEOUT' }))),
+
+    /** Waits for an action whose answer needs time to pass. */
+    async outcome(action, ms = 0) {
+      await clock.advance(ms);
+      return action;
+    },
+
+    /** The paper exchange's profit on the first runner if it wins, and if it loses. */
+    result(market) {
+      const orders = exchange.orders().filter(({ marketId }) => marketId === market.marketId);
+      const { ifWins, ifLoses } = runnerPosition(market.market.kind, orders, market.runner(0));
+      return [ifWins, ifLoses];
+    },
 
     /** Kills the app, if it runs, without a chance to save anything. */
     kill() {

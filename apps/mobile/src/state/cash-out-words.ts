@@ -1,4 +1,4 @@
-import type { CashOutPlan, Market, OpenReason } from '@greenbook/domain';
+import type { CashOutPlan, Market, Money, OpenReason } from '@greenbook/domain';
 import type { Format } from './format.ts';
 import { runnerName } from './runner-name.ts';
 
@@ -8,13 +8,21 @@ const WHY_OPEN: Record<OpenReason, (runners: string) => string> = {
   noGain: (runners) => `Closing ${runners} as well would raise the worst case.`,
 };
 
+/** In running text a line can break between a sign and its amount, and a loss would then read as a profit. */
+function inWords(profit: Money, format: Format): string {
+  if (profit === 0) return 'breaking even';
+  return `a ${profit > 0 ? 'profit' : 'loss'} of ${format.money(Math.abs(profit))}`;
+}
+
 /** What the trader should know before a cash-out that will not simply close the position. */
 export function cashOutCaveat(market: Market, plan: CashOutPlan, format: Format): string | undefined {
   if (market.kind === 'UNSUPPORTED') return 'This kind of market cannot be traded here. Close it on Betfair.';
   const { before, after, open, status } = plan;
   const said = [];
   if (plan.raisesWorstCase) {
-    said.push(`Closing now takes the worst case from ${format.profit(before.worst)} to ${format.profit(after.worst)}.`);
+    said.push(
+      `Closing now takes the worst case from ${inWords(before.worst, format)} to ${inWords(after.worst, format)}.`,
+    );
   }
   if (status === 'partial') said.push(`${plan.closedPercent}% can be closed.`);
   for (const reason of new Set(open.map((part) => part.reason))) {
@@ -22,6 +30,6 @@ export function cashOutCaveat(market: Market, plan: CashOutPlan, format: Format)
     said.push(WHY_OPEN[reason](names.length > 2 ? `${names.length} runners` : names.join(' and ')));
   }
   if (open.length > 0)
-    said.push(`The result stays between ${format.profit(after.worst)} and ${format.profit(after.best)}.`);
+    said.push(`The result stays between ${inWords(after.worst, format)} and ${inWords(after.best, format)}.`);
   return said.length === 0 ? undefined : said.join(' ');
 }

@@ -38,6 +38,17 @@ function isTicked(choice: Choice | undefined, raisesWorstCase = false): boolean 
   return choice === 'inThoughWorse' || (choice !== 'out' && !raisesWorstCase);
 }
 
+function MarketName({ market }: { market: Market }): ReactElement {
+  return (
+    <Stack>
+      <Text numberOfLines={1}>{market.event.name}</Text>
+      <Text size="small" color="muted" numberOfLines={1}>
+        {market.name}
+      </Text>
+    </Stack>
+  );
+}
+
 interface ChoiceProps {
   market: Market;
   choice: Choice | undefined;
@@ -59,10 +70,7 @@ const ChoiceRow = memo(function ChoiceRow({ market, choice, onChoose }: ChoicePr
     >
       <TickBox ticked={ticked} />
       <Stack grow>
-        <Text numberOfLines={1}>{market.event.name}</Text>
-        <Text size="small" color="muted" numberOfLines={1}>
-          {market.name}
-        </Text>
+        <MarketName market={market} />
         {caveat !== undefined && (
           <Text size="small" color="warning">
             {caveat}
@@ -144,12 +152,7 @@ function ResultRow({
   const receipt = final ?? (latest === earlier ? undefined : latest);
   return (
     <Block>
-      <Text numberOfLines={1}>
-        {market.event.name}{' '}
-        <Text size="small" color="muted">
-          {market.name}
-        </Text>
-      </Text>
+      <MarketName market={market} />
       {receipt ? (
         <Receipt receipt={receipt} testID={`cash-out-result-${market.marketId}`} />
       ) : (

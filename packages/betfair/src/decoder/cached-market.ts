@@ -7,19 +7,9 @@ import {
   runnerKey,
 } from '@greenbook/domain';
 import { checkDefinition } from './definition.ts';
-import {
-  applyByLevel,
-  applyByPrice,
-  emptyLevelLadder,
-  type LevelLadder,
-  TOO_LARGE,
-  toPrice,
-  type Units,
-} from './ladders.ts';
+import { applyByLevel, applyByPrice, emptyLevelLadder, type LevelLadder, TOO_LARGE, Units } from './ladders.ts';
 import { MalformedMessage, type MarketChange, type MarketDefinition, type RunnerChange } from './messages.ts';
 
-const { round } = Math;
-const { isArray } = Array;
 const LOWEST_ODDS = 100;
 
 export interface StreamRunner extends RunnerBook {
@@ -44,7 +34,7 @@ export class CachedMarket {
 
   constructor(marketId: string, perPound: number) {
     this.book = { ...emptyMarketBook(marketId), runners: [] };
-    this.units = { perPound, lowestPrice: -TOO_LARGE };
+    this.units = new Units(perPound);
   }
 
   /** The book and each runner that changed take `revision`. */
@@ -52,35 +42,51 @@ export class CachedMarket {
     const { marketDefinition, rc, tv } = change;
     this.book.revision = revision;
     if (marketDefinition != null) this.define(marketDefinition, revision);
-    if (tv != null) this.book.totalMatched = this.volume(tv);
+    if (tv != null) this.book.totalMatched = this.units.money(tv);
     if (rc == null) return;
-    if (!isArray(rc)) throw new MalformedMessage('rc');
     const { units, runners } = this;
-    for (let i = 0, count = rc.length; i < count; i++) {
-      const { id, hc, atb, atl, trd, batb, batl, bdatb, bdatl, ltp, tv } = rc[i] as RunnerChange;
+    for (let i = 0; i !== rc.length; i++) {
+      const each = rc[i] as RunnerChange;
+      const { id, hc } = each;
       const runner = (hc === undefined && runners.get(id)) || this.runner(id, hc ?? 0);
       runner.revision = revision;
-      if (atb != null) applyByPrice(runner.availableToBack, atb, true, units);
-      if (atl != null) applyByPrice(runner.availableToLay, atl, false, units);
-      if (batb != null) applyByLevel(runner.bestToBack, batb, units);
-      if (batl != null) applyByLevel(runner.bestToLay, batl, units);
-      if (bdatb != null) applyByLevel(runner.virtualToBack, bdatb, units);
-      if (bdatl != null) applyByLevel(runner.virtualToLay, bdatl, units);
-      if (trd != null) {
-        // Alone among the ladders, an empty `trd` clears.
-        if (trd.length === 0) runner.traded.prices.length = runner.traded.sizes.length = 0;
-        applyByPrice(runner.traded, trd, false, units);
-      }
-      if (tv != null) runner.totalMatched = this.volume(tv);
-      if (ltp != null) {
-        runner.lastTraded = ltp === 0 ? undefined : toPrice(ltp, units);
+      // A change has few of its possible fields, and looking for an absent one costs more than listing those present.
+      for (const field in each) {
+        if (field === 'id') continue;
+        const value = each[field as keyof RunnerChange] as never;
+        if (value == null) continue;
+        switch (field) {
+          case 'atb':
+            applyByPrice(runner.availableToBack, value, true, units);
+            break;
+          case 'atl':
+            applyByPrice(runner.availableToLay, value, false, units);
+            break;
+          case 'bdatb':
+            applyByLevel(runner.virtualToBack, value, units);
+            break;
+          case 'bdatl':
+            applyByLevel(runner.virtualToLay, value, units);
+            break;
+          case 'batb':
+            applyByLevel(runner.bestToBack, value, units);
+            break;
+          case 'batl':
+            applyByLevel(runner.bestToLay, value, units);
+            break;
+          case 'trd':
+            // Alone among the ladders, an empty `trd` clears.
+            if ((value as unknown[]).length === 0) runner.traded.prices.length = runner.traded.sizes.length = 0;
+            applyByPrice(runner.traded, value, false, units);
+            break;
+          case 'tv':
+            runner.totalMatched = units.money(value);
+            break;
+          case 'ltp':
+            runner.lastTraded = value === 0 ? undefined : units.price(value);
+        }
       }
     }
-  }
-
-  private volume(pounds: number): number {
-    if (typeof pounds !== 'number' || pounds < 0 || pounds > TOO_LARGE) throw new MalformedMessage('tv');
-    return round(pounds * this.units.perPound);
   }
 
   private runner(selectionId: number, handicap: number): StreamRunner {

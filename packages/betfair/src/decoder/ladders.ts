@@ -1,22 +1,39 @@
 import type { Levels } from '@greenbook/domain';
 import { type LevelPriceSize, MalformedMessage, type PriceSize } from './messages.ts';
 
-// This is the price path's inner loop, and phones interpret it. So it leans on the engine's native indexOf and splice,
-// and spells out its checks and rounding where a call for each entry would cost more than the work itself.
-
-const { round } = Math;
-const { isArray } = Array;
-
-/** How a market's decimals become integers. */
-export interface Units {
-  /** Minor units of the account's currency to the pound. */
-  perPound: number;
-  /** In hundredths. Odds start above evens, but a line can be negative. */
-  lowestPrice: number;
-}
+// This is the price path's inner loop, and phones interpret it, where a call costs more than the work on an entry. So
+// each loop handles only the commonest change in line, a new size for an offer that is there, and calls out for the
+// rest. `(x + 0.5) | 0` rounds as Math.round does for the positive 31-bit numbers that it is given.
+// Anything but a list of lists throws a TypeError, which the cache reports as malformed.
 
 /** Beyond any real price or size, and small enough to stay a safe integer once scaled. */
 export const TOO_LARGE = 1e10;
+
+/** How a market's decimals become integers. */
+export class Units {
+  /** Minor units of the account's currency to the pound. */
+  readonly perPound: number;
+  /** A size under this fits 31 bits once scaled. */
+  readonly smallSize: number;
+  /** In hundredths. Odds start above evens, but a line can be negative. */
+  lowestPrice = -TOO_LARGE;
+
+  constructor(perPound: number) {
+    this.perPound = perPound;
+    this.smallSize = Math.floor(2 ** 30 / perPound);
+  }
+
+  price(decimal: number): number {
+    const price = typeof decimal === 'number' ? Math.round(decimal * 100) : Number.NaN;
+    if (price >= this.lowestPrice && price <= TOO_LARGE) return price;
+    throw new MalformedMessage('price');
+  }
+
+  money(pounds: number): number {
+    if (typeof pounds === 'number' && pounds >= 0 && pounds <= TOO_LARGE) return Math.round(pounds * this.perPound);
+    throw new MalformedMessage('size');
+  }
+}
 
 /** A ladder keyed by depth. `levels` holds each entry's key, since a level can be missing for a moment. */
 export interface LevelLadder extends Levels {
@@ -27,83 +44,88 @@ export function emptyLevelLadder(): LevelLadder {
   return { prices: [], sizes: [], levels: [] };
 }
 
-export function toPrice(decimal: number, { lowestPrice }: Units): number {
-  const price = typeof decimal === 'number' ? round(decimal * 100) : Number.NaN;
-  if (!(price >= lowestPrice && price <= TOO_LARGE)) throw new MalformedMessage('price');
-  return price;
-}
-
-function placeOf(keys: number[], key: number, descending: boolean): number {
-  let low = 0;
-  let high = keys.length;
+function insert(prices: number[], sizes: number[], price: number, size: number, descending: boolean): void {
+  let high = prices.length;
+  // Most new offers are the new best.
+  if (high === 0 || price > (prices[0] as number) === descending) {
+    prices.unshift(price);
+    sizes.unshift(size);
+    return;
+  }
+  let low = 1;
+  if (high > 4 && price > (prices[4] as number) === descending) high = 4;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (descending ? (keys[middle] as number) > key : (keys[middle] as number) < key) low = middle + 1;
-    else high = middle;
+    if (price > (prices[middle] as number) === descending) high = middle;
+    else low = middle + 1;
   }
-  return low;
+  prices.splice(low, 0, price);
+  sizes.splice(low, 0, size);
 }
 
-export function applyByPrice(ladder: Levels, entries: PriceSize[], descending: boolean, units: Units): void {
-  if (!isArray(entries)) throw new MalformedMessage('ladder');
-  const { prices, sizes } = ladder;
-  for (let i = 0, count = entries.length; i < count; i++) {
+export function applyByPrice({ prices, sizes }: Levels, entries: PriceSize[], descending: boolean, units: Units): void {
+  for (let i = 0; i !== entries.length; i++) {
     const entry = entries[i] as PriceSize;
     const decimal = entry[0];
-    const size = entry[1];
-    if (typeof decimal !== 'number' || typeof size !== 'number') throw new MalformedMessage('ladder entry');
-    const price = round(decimal * 100);
+    const pounds = entry[1];
+    const price =
+      typeof decimal === 'number' && decimal > 1 && decimal <= 1000 ? (decimal * 100 + 0.5) | 0 : units.price(decimal);
     const at = prices.indexOf(price);
-    if (size === 0) {
-      if (at < 0) continue;
+    if (pounds !== 0) {
+      const small = typeof pounds === 'number' && pounds > 0 && pounds < units.smallSize;
+      const size = small ? (pounds * units.perPound + 0.5) | 0 : units.money(pounds);
+      if (at >= 0) sizes[at] = size;
+      else insert(prices, sizes, price, size, descending);
+    } else if (at === 0) {
+      prices.shift();
+      sizes.shift();
+    } else if (at > 0) {
       prices.splice(at, 1);
       sizes.splice(at, 1);
-    } else if (size < 0 || size > TOO_LARGE) {
-      throw new MalformedMessage('size');
-    } else if (at >= 0) {
-      sizes[at] = round(size * units.perPound);
-    } else {
-      if (price < units.lowestPrice || price > TOO_LARGE) throw new MalformedMessage('price');
-      const place = placeOf(prices, price, descending);
-      prices.splice(place, 0, price);
-      sizes.splice(place, 0, round(size * units.perPound));
     }
   }
 }
 
 export function applyByLevel(ladder: LevelLadder, entries: LevelPriceSize[], units: Units): void {
-  if (!isArray(entries)) throw new MalformedMessage('ladder');
   const { prices, sizes, levels } = ladder;
-  const { perPound, lowestPrice } = units;
-  for (let i = 0, count = entries.length; i < count; i++) {
+  for (let i = 0; i !== entries.length; i++) {
     const entry = entries[i] as LevelPriceSize;
     const level = entry[0];
     const decimal = entry[1];
-    const size = entry[2];
-    if (typeof decimal !== 'number' || typeof size !== 'number') throw new MalformedMessage('ladder entry');
-    const at = levels[level] === level ? level : findLevel(levels, level);
-    if (size === 0) {
-      if (at < 0) continue;
-      levels.splice(at, 1);
-      prices.splice(at, 1);
-      sizes.splice(at, 1);
-      continue;
-    }
-    const price = round(decimal * 100);
-    if (size < 0 || size > TOO_LARGE || price < lowestPrice || price > TOO_LARGE) throw new MalformedMessage('offer');
-    if (at >= 0) {
-      prices[at] = price;
-      sizes[at] = round(size * perPound);
+    const pounds = entry[2];
+    if (
+      typeof level === 'number' &&
+      levels[level] === level &&
+      typeof decimal === 'number' &&
+      decimal > 1 &&
+      decimal <= 1000 &&
+      typeof pounds === 'number' &&
+      pounds > 0 &&
+      pounds < units.smallSize
+    ) {
+      prices[level] = (decimal * 100 + 0.5) | 0;
+      sizes[level] = (pounds * units.perPound + 0.5) | 0;
     } else {
-      const place = placeOf(levels, level, false);
-      levels.splice(place, 0, level);
-      prices.splice(place, 0, price);
-      sizes.splice(place, 0, round(size * perPound));
+      setLevel(ladder, level, decimal, pounds, units);
     }
   }
 }
 
-function findLevel(levels: number[], level: number): number {
+function setLevel(
+  { prices, sizes, levels }: LevelLadder,
+  level: number,
+  decimal: number,
+  pounds: number,
+  units: Units,
+): void {
   if (!Number.isInteger(level) || level < 0) throw new MalformedMessage('level');
-  return levels.indexOf(level);
+  const at = levels.findLastIndex((other) => other < level) + 1;
+  const held = levels[at] === level ? 1 : 0;
+  if (pounds === 0) {
+    for (const column of [levels, prices, sizes]) column.splice(at, held);
+  } else {
+    levels.splice(at, held, level);
+    prices.splice(at, held, units.price(decimal));
+    sizes.splice(at, held, units.money(pounds));
+  }
 }

@@ -3,8 +3,6 @@ import { type ChangeMessage, MalformedMessage, type MarketChange } from './messa
 import { nextRevision } from './revision.ts';
 import { Segments } from './segments.ts';
 
-const { isArray } = Array;
-
 /** Applies parsed `mcm` messages to books, in place. */
 export class MarketCache {
   readonly markets = new Map<string, CachedMarket>();
@@ -25,13 +23,12 @@ export class MarketCache {
     const inImage = ct === 'SUB_IMAGE';
     if (inImage && this.imageParts.starts(message)) this.markets.clear();
     if (mc == null) return [];
-    if (!isArray(mc)) throw new MalformedMessage('mc');
     const revision = nextRevision();
     try {
       if (mc.length === 1) return [this.change(mc[0] as MarketChange, inImage, revision)];
       return [...new Set(mc.map((change) => this.change(change, inImage, revision)))];
     } catch (error) {
-      // A null where an object belongs. Catching it here spares a test for each entry.
+      // A null or a number where an object or a list belongs. Catching it here spares a test for each entry.
       throw error instanceof TypeError ? new MalformedMessage('entry') : error;
     }
   }

@@ -4,7 +4,7 @@ import { sortBy } from 'remeda';
 import type { BetfairLink } from '../link.ts';
 import { backOffMs, Timer } from '../timer.ts';
 import { staleAfter } from './freshness.ts';
-import { listMarketBook, toBook } from './market-book.ts';
+import { CROSS_MATCHED_LEVELS, listMarketBook, toBook } from './market-book.ts';
 
 /** Full depth with traded volume weighs 32 of a request's 200 points. */
 const MARKETS_A_CALL = 6;
@@ -17,7 +17,7 @@ const IDLE_GAP_MS = 30_000;
 const FULL_DEPTH = { priceData: ['EX_ALL_OFFERS', 'EX_TRADED'], virtualise: false };
 const CROSS_MATCHED = {
   priceData: ['EX_BEST_OFFERS'],
-  exBestOffersOverrides: { bestPricesDepth: 10 },
+  exBestOffersOverrides: { bestPricesDepth: CROSS_MATCHED_LEVELS },
   virtualise: true,
 };
 /** A delayed key gets three levels and no more. */

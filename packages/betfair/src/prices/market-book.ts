@@ -16,6 +16,8 @@ import type { BetfairLink } from '../link.ts';
 import type { Lane } from '../rpc/budget.ts';
 import { handicap, listOf } from '../rpc/fields.ts';
 
+/** Each level is resent whenever one above it comes or goes, so ten would cost a fifth more data than five. */
+export const CROSS_MATCHED_LEVELS = 5;
 const TIMEOUT_MS = 5000;
 
 const offers = listOf(z.object({ price: z.number(), size: z.number().nonnegative() }));

@@ -7,6 +7,7 @@ import type { BetfairLink } from '../link.ts';
 import type { Reader, Subscription } from '../stream/subscription.ts';
 import { Timer } from '../timer.ts';
 import { type Quote, staleAfter } from './freshness.ts';
+import { CROSS_MATCHED_LEVELS } from './market-book.ts';
 
 const MARKET_LIMIT = 200;
 /** Two missed heartbeats hand over to polling before a price turns stale. */
@@ -14,9 +15,9 @@ const HEARTBEAT_MS = 2000;
 const RATE_REFRESH_MS = 3_600_000;
 const RATE_RETRY_MS = 10_000;
 
-export const MARKET_DATA_FILTER = {
+const MARKET_DATA_FILTER = {
   fields: ['EX_MARKET_DEF', 'EX_ALL_OFFERS', 'EX_BEST_OFFERS_DISP', 'EX_TRADED', 'EX_TRADED_VOL', 'EX_LTP'],
-  ladderLevels: 10,
+  ladderLevels: CROSS_MATCHED_LEVELS,
 };
 
 export interface StreamEvents {

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 export interface Size {
   width: number;
@@ -26,27 +27,31 @@ const styles = StyleSheet.create({
 
 /** A measured drawing that follows a finger. */
 export function ScrubArea({ label, testID, style, onScrub, size, onSize, children }: Props): ReactElement {
-  const follow = ({ nativeEvent }: GestureResponderEvent): void =>
-    onScrub(Math.max(0, Math.min(1, nativeEvent.locationX / size.width)));
+  const follow = ({ x }: { x: number }): void => onScrub(Math.max(0, Math.min(1, x / size.width)));
+  const pan = usePanGesture({
+    disableReanimated: true,
+    minDistance: 0,
+    maxPointers: 1,
+    onBegin: follow,
+    onActivate: follow,
+    onUpdate: follow,
+    onFinalize: () => onScrub(undefined),
+  });
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      testID={testID}
-      style={style}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A covered screen measures nothing on the web.
-        if (layout.width > 0) onSize({ width: Math.floor(layout.width), height: Math.floor(layout.height) });
-      }}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={follow}
-      onResponderMove={follow}
-      onResponderRelease={() => onScrub(undefined)}
-      onResponderTerminate={() => onScrub(undefined)}
-    >
-      <View style={styles.picture}>{size.width > 0 && children}</View>
-    </View>
+    <GestureDetector gesture={pan}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        testID={testID}
+        style={style}
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A covered screen measures nothing on the web.
+          if (layout.width > 0) onSize({ width: Math.floor(layout.width), height: Math.floor(layout.height) });
+        }}
+      >
+        <View style={styles.picture}>{size.width > 0 && children}</View>
+      </View>
+    </GestureDetector>
   );
 }

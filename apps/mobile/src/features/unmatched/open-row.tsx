@@ -79,7 +79,7 @@ export const OpenRow = memo(function OpenRow({ bet, editing, onEdit }: Props): R
   const side = sideName(bet.side, market?.kind);
   const price = format.price(bet.price, market?.kind);
   const name = runnerName(market, bet);
-  const spoken = `${side} ${name}, ${format.money(bet.sizeRemaining)} at ${price}`;
+  const spoken = `${side} ${price} on ${name}, ${format.money(bet.sizeRemaining)}`;
   const doubt = doubtOf(bet);
   const matched = bet.sizeMatched > 0 ? `${format.money(bet.sizeMatched)} matched` : undefined;
   const notes = [matched, PURPOSES[bet.purpose], bet.persistence !== 'LAPSE' && AT_THE_OFF[bet.persistence]].flatMap(

@@ -1,3 +1,4 @@
+import { sameRunner } from '@greenbook/domain';
 import type { Bet, EngineState } from '@greenbook/engine';
 import { sortBy } from 'remeda';
 
@@ -12,11 +13,16 @@ export interface UnmatchedList {
   openCount: number;
 }
 
-function isFinished({ state }: Bet): boolean {
-  return state === 'CANCELLED' || state === 'LAPSED' || state === 'FAILED';
+/** A move cancels one bet and places another under the same reference, and only the last of those has finished. */
+function finishedOf(bets: Bet[]): Bet[] {
+  const lastByRef = new Map(bets.map((bet) => [bet.orderRef ?? bet.id, bet]));
+  return bets.filter((bet) => {
+    if (bet.state === 'CANCELLED') return lastByRef.get(bet.orderRef ?? bet.id) === bet || bet.purpose === 'external';
+    return bet.state === 'LAPSED' || bet.state === 'FAILED';
+  });
 }
 
-/** Markets soonest first with their bets oldest first, so that a new bet displaces no other; then the finished ones, newest first. */
+/** Markets soonest first with their bets by runner, so that a moved bet stays in its place; then the finished ones, newest first. */
 export function unmatchedList(trading: EngineState['trading'], markets: EngineState['markets']): UnmatchedList {
   const held = sortBy(
     Object.values(trading),
@@ -26,12 +32,18 @@ export function unmatchedList(trading: EngineState['trading'], markets: EngineSt
   const rows: UnmatchedRow[] = [];
   let openCount = 0;
   for (const { marketId, bets } of held) {
-    const open = bets.filter((bet) => bet.sizeRemaining > 0);
+    const runners = markets[marketId]?.runners ?? [];
+    const open = sortBy(
+      bets.filter((bet) => bet.sizeRemaining > 0),
+      (bet) => runners.findIndex((runner) => sameRunner(runner, bet)),
+      (bet) => bet.side,
+      (bet) => bet.price,
+    );
     if (open.length > 0) rows.push({ type: 'market', key: marketId, marketId, count: open.length });
     for (const bet of open) rows.push({ type: 'open', key: bet.id, bet });
     openCount += open.length;
   }
-  const finished = held.flatMap(({ bets }) => bets.filter(isFinished)).sort((a, b) => b.placedAt - a.placedAt);
+  const finished = held.flatMap(({ bets }) => finishedOf(bets)).sort((a, b) => b.placedAt - a.placedAt);
   if (finished.length > 0) {
     if (openCount === 0) rows.push({ type: 'none', key: 'none' });
     rows.push({ type: 'finishedHeading', key: 'finished' });

@@ -1,0 +1,172 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openRig } from './rig.ts';
+
+/** A back of 10 at 3.0 that has matched, with 2.5 now on offer to lay. */
+async function inProfit(exits = {}, script = {}) {
+  const rig = await openRig();
+  const market = await rig.open(script);
+  await rig.bet(market, 'BACK', 300, 1000, exits);
+  await rig.settle(5000);
+  await rig.prices(market, 248, 250);
+  return { rig, market, cashOut: (request) => rig.engine.cashOut({ marketId: market.marketId, ...request }) };
+}
+
+test('a cash-out cancels first, levels the market, and gives a receipt; two presses are one', async () => {
+  const { rig, market, cashOut } = await inProfit();
+  await rig.bet(market, 'BACK', 500, 1000);
+  const presses = [cashOut(), cashOut()];
+  assert.equal(rig.trading(market).cashingOut, true);
+  const [receipt, second] = await Promise.all(presses);
+  assert.deepEqual([receipt.outcome, receipt.quoted, receipt.achieved, second], ['closed', 200, 200, receipt]);
+  assert.deepEqual(rig.shown(market).slice(1), ['BACK 1000@500 CANCELLED', 'LAY 1200@254 EXECUTION_COMPLETE']);
+  assert.deepEqual(
+    [rig.result(market), rig.trading(market).receipt, rig.trading(market).protection],
+    [[200, 200], receipt, 'flat'],
+  );
+  assert.deepEqual([(await cashOut()).outcome, rig.bets(market, 'cashOut').length], ['closed', 1]);
+});
+
+test('pressed again after its lay went unmatched, it cancels that lay and places one more', async () => {
+  const { rig, market, cashOut } = await inProfit();
+  rig.wire.place = (send) => (market.setPrices(0, 258, 260), delete rig.wire.place, send());
+  assert.equal((await cashOut()).outcome, 'notClosed');
+  assert.equal(rig.trading(market).protection, 'exitResting');
+  assert.equal((await cashOut()).outcome, 'closed');
+  assert.deepEqual(
+    [rig.shown(market, 'cashOut'), rig.result(market)],
+    [
+      ['LAY 1200@254 CANCELLED', 'LAY 1154@264 EXECUTION_COMPLETE'],
+      [154, 154],
+    ],
+  );
+});
+
+test('a receipt follows its bet as that matches later', async () => {
+  const { rig, market, cashOut } = await inProfit();
+  rig.wire.place = (send) => (market.setPrices(0, 258, 260), send());
+  await cashOut();
+  const outcomes = [];
+  for (const size of [200, 1000])
+    outcomes.push(
+      await rig.fill(rig.bets(market, 'cashOut')[0].id, size).then(() => rig.trading(market).receipt.outcome),
+    );
+  assert.deepEqual(outcomes, ['partlyClosed', 'closed']);
+});
+
+test('a price that passes the slippage limit during the cancel is not taken, and the exits come back', async () => {
+  const { rig, market, cashOut } = await inProfit({ offset: 40, stop: 3 });
+  rig.wire.cancel = (send) => (
+    assert.equal(rig.trading(market).stops[0].status, 'suspended'), market.setPrices(0, 254, 256), send()
+  );
+  assert.match((await cashOut()).message, /^Not closed.*slippage/);
+  await rig.settle();
+  assert.deepEqual(
+    [rig.shown(market).slice(1), rig.trading(market).protection],
+    [['LAY 1000@220 CANCELLED', 'LAY 1000@220 EXECUTABLE'], 'guarded'],
+  );
+});
+
+test('what a partial cash-out leaves open keeps its offset and its stop', async () => {
+  const { rig, market, cashOut } = await inProfit({ offset: 40, stop: 3 });
+  assert.equal((await cashOut({ percent: 50 })).message, 'Closed 50% of the position.');
+  await rig.settle();
+  assert.deepEqual(rig.shown(market).slice(1), [
+    'LAY 1000@220 CANCELLED',
+    'LAY 600@254 EXECUTION_COMPLETE',
+    'LAY 500@220 EXECUTABLE',
+  ]);
+  await rig.prices(market, 370, 375);
+  assert.deepEqual(rig.result(market), [0, 0]);
+});
+
+test('closing one runner leaves the others, and their bets, alone', async () => {
+  const { rig, market, cashOut } = await inProfit();
+  market.setPrices(1, 400, 410);
+  await rig.bet(market, 'BACK', 400, 1000, { runner: 1, offset: 2 });
+  await cashOut({ runner: market.runner(0) });
+  assert.deepEqual([rig.result(market), rig.shown(market, 'offset')], [[200, 200], ['LAY 1000@390 EXECUTABLE']]);
+});
+
+test('a market levelled through another runner is flat, and its stop does not reverse it', async () => {
+  const rig = await openRig();
+  const market = await rig.open({
+    runners: 2,
+    offers: [{ back: [[200, 5000]], lay: [[202, 5000]] }, { back: [[200, 5000]] }],
+  });
+  await rig.bet(market, 'BACK', 200, 1000, { stop: 3 });
+  await rig.bet(market, 'BACK', 200, 1000, { runner: 1 });
+  await rig.prices(market, 250, 252);
+  assert.deepEqual([rig.bets(market, 'stop'), rig.trading(market).protection], [[], 'flat']);
+});
+
+test('a remainder too small to close is called so, with no retry and no stray bet', async () => {
+  const rig = await openRig();
+  const market = await rig.open({ offers: [{ back: [[106, 5000]], lay: [[107, 5000]] }] });
+  await rig.bet(market, 'BACK', 106, 1013);
+  await rig.prices(market, 105, 106);
+  await rig.bet(market, 'LAY', 106, 1000);
+  assert.match((await rig.engine.cashOut({ marketId: market.marketId })).message, /too small to close/);
+  assert.equal(rig.sent('place').length, 2);
+
+  const refused = await inProfit();
+  refused.rig.wire.place = () => [{ status: 'rejected', code: 'INVALID_PROFIT_RATIO' }];
+  assert.match((await refused.cashOut()).message, /too small to close/);
+  await refused.rig.settle(60_000);
+  assert.deepEqual(refused.rig.shown(refused.market, 'cashOut'), ['LAY 1200@254 FAILED']);
+});
+
+test('a voided hedge reopens the position, with an alert, its offset and its stop', async () => {
+  const { rig, market, cashOut } = await inProfit({ offset: 40, stop: 3 });
+  await cashOut();
+  await rig.settle(60_000);
+  await rig.start();
+  assert.deepEqual(rig.trading(market).stops, []);
+  rig.exchange.voidBet(rig.bets(market, 'cashOut')[0].betId);
+  await rig.settle();
+  assert.deepEqual(
+    [rig.result(market), rig.trading(market).worstCase, rig.told('voided').length],
+    [[2000, -1000], -1000, 1],
+  );
+  assert.deepEqual(
+    [rig.shown(market, 'offset').at(-1), rig.trading(market).protection],
+    ['LAY 1000@220 EXECUTABLE', 'guarded'],
+  );
+});
+
+test('nothing is closed while the outcome of an earlier try is unknown', async () => {
+  const { rig, market, cashOut } = await inProfit();
+  rig.wire.place = (send) => (rig.clock.after(9000, send), [{ status: 'unknown', code: 'TIMEOUT' }]);
+  assert.match((await cashOut()).message, /will not be sent again/);
+  assert.match((await cashOut()).message, /not known yet/);
+  await rig.settle(10_000);
+  assert.deepEqual(rig.result(market), [200, 200]);
+});
+
+test('cash out all does not wait out a bet delay, and a suspended market stops nothing', async () => {
+  const { rig, market: delayed } = await inProfit({}, { inPlay: true, betDelaySeconds: 5 });
+  const [suspended, plain] = [await rig.open(), await rig.open()];
+  for (const market of [suspended, plain]) await rig.bet(market, 'BACK', 300, 1000);
+  suspended.suspend();
+  rig.calls.length = 0;
+  const all = rig.engine.cashOutAll([delayed, suspended, plain].map(({ marketId }) => ({ marketId })));
+  await rig.settle();
+  assert.deepEqual(
+    rig.sent('place').map(([, { marketId }]) => marketId),
+    [delayed.marketId, plain.marketId],
+  );
+  assert.deepEqual(
+    (await rig.outcome(all, 5000)).map(({ outcome }) => outcome),
+    ['closed', 'notClosed', 'closed'],
+  );
+});
+
+test('a line is closed at a worse line only once the trader has accepted it', async () => {
+  const rig = await openRig();
+  const market = await rig.open({ kind: 'LINE', offers: [{ back: [[23_350, 5000]], lay: [[23_650, 5000]] }] });
+  await rig.bet(market, 'BACK', 23_350, 1000);
+  const { marketId } = market;
+  assert.match((await rig.engine.cashOut({ marketId })).message, /raise the worst case/);
+  const { outcome, achieved } = await rig.engine.cashOut({ marketId, acceptWorse: true });
+  assert.deepEqual([outcome, achieved, rig.trading(market).protection], ['closed', -2000, 'flat']);
+});

@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openRig } from './rig.ts';
+
+test('cancelling one bet leaves the others, and a bet with no id yet sends nothing', async () => {
+  const rig = await openRig();
+  const [one, other] = [await rig.open(), await rig.open({ inPlay: true, betDelaySeconds: 5 })];
+  const first = await rig.bet(one, 'BACK', 400, 1000);
+  await rig.bet(one, 'BACK', 500, 1000);
+  const pending = await rig.bet(other, 'BACK', 400, 1000);
+  const results = await Promise.all([rig.engine.cancel({ ids: [first] }), rig.engine.cancel({ ids: [first] })]);
+  assert.deepEqual(results, [{ status: 'done' }, { status: 'done' }]);
+  assert.equal((await rig.engine.cancel({ ids: [pending] })).code, 'BET_PENDING');
+  assert.equal((await rig.engine.cancel({ ids: [] })).status, 'refused');
+  await rig.settle(5000);
+  assert.deepEqual(
+    [rig.sent('cancel'), rig.sent('cancelAll')],
+    [[['cancel', one.marketId, [rig.find(first).betId]]], []],
+  );
+  assert.equal(rig.exchange.orders().filter((order) => order.sizeRemaining > 0).length, 2);
+});
+
+test('cancelling works on stale prices, in a suspension, while recovering and with a full disk; offline it is refused', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  const id = await rig.bet(market, 'BACK', 400, 1000);
+  rig.engine.setOnline(false);
+  assert.equal((await rig.engine.cancel('account')).code, 'OFFLINE');
+  market.suspend();
+  market.setFreshness({ staleAt: 0 });
+  rig.journal.write = () => Promise.reject(new Error('full'));
+  rig.wire.funds = () => new Promise(() => {});
+  rig.engine.setOnline(true);
+  await rig.settle(5000);
+  assert.deepEqual([rig.engine.state().phase, rig.find(id).state], ['recovering', 'EXECUTABLE']);
+  assert.equal((await rig.engine.cancel({ ids: [id] })).status, 'done');
+  assert.equal(rig.find(id).state, 'CANCELLED');
+});
+
+test('one side of one runner can be cancelled', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  for (const [side, price, runner] of [
+    ['BACK', 400, 0],
+    ['LAY', 200, 0],
+    ['BACK', 400, 1],
+  ])
+    await rig.bet(market, side, price, 1000, { runner });
+  await rig.engine.cancel({ marketId: market.marketId, runner: market.runner(0), side: 'BACK' });
+  assert.deepEqual(
+    rig.bets(market).map(({ state }) => state),
+    ['CANCELLED', 'EXECUTABLE', 'EXECUTABLE'],
+  );
+});
+
+test('cancel all shows each bet CANCELLED even where the exchange just forgets it, and owns up to one on its way', async () => {
+  const rig = await openRig();
+  const [market, inPlay] = [await rig.open(), await rig.open({ inPlay: true, betDelaySeconds: 5 })];
+  await rig.bet(market, 'BACK', 400, 1000);
+  await rig.betElsewhere(market, 'LAY', 200, 500);
+  await rig.bet(inPlay, 'BACK', 400, 1000);
+  Object.assign(rig.wire, { muted: true, listOrders: () => [], listEndedOrders: () => [] });
+  assert.equal((await rig.engine.cancel('account')).code, 'SOME_BETS_PENDING');
+  assert.deepEqual(rig.shown(market), ['BACK 1000@400 CANCELLED', 'LAY 500@200 CANCELLED']);
+});
+
+test('a cancel that meets a fill not yet heard of learns the fill', async () => {
+  const rig = await openRig();
+  const id = await rig.bet(await rig.open(), 'BACK', 400, 1000);
+  rig.wire.muted = true;
+  await rig.fill(id, 400);
+  await rig.engine.cancel({ ids: [id] });
+  const { sizeMatched, sizeCancelled, averagePriceMatched } = rig.find(id);
+  assert.deepEqual([sizeMatched, sizeCancelled, averagePriceMatched], [400, 600, 400]);
+});
+
+test('a moved bet that matches at once has a new id, is not unmatched, and carries its offset and stop', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  const id = await rig.bet(market, 'BACK', 320, 1000, { offset: 2, stop: 3 });
+  assert.deepEqual(await rig.engine.move(id, 300), { status: 'done' });
+  await rig.settle();
+  assert.deepEqual(rig.shown(market), [
+    'BACK 1000@320 CANCELLED',
+    'BACK 1000@300 EXECUTION_COMPLETE',
+    'LAY 1000@296 EXECUTABLE',
+  ]);
+  const [old, moved] = rig.bets(market);
+  assert.deepEqual([moved.orderRef, moved.betId === old.betId], [old.orderRef, false]);
+  assert.deepEqual(
+    rig.trading(market).stops.map(({ trigger, status }) => [trigger, status]),
+    [[315, 'armed']],
+  );
+});
+
+test('a move that meets a suspension is cancelled, not re-placed, and the position is flagged', async () => {
+  const rig = await openRig();
+  const market = await rig.open({ inPlay: true, betDelaySeconds: 1 });
+  await rig.bet(market, 'BACK', 300, 1000, { offset: 2 });
+  await rig.settle(2000);
+  assert.equal(rig.trading(market).protection, 'exitResting');
+  const moving = rig.engine.move(rig.bets(market, 'offset')[0].id, 290);
+  await rig.settle(500);
+  market.suspend();
+  assert.match((await rig.outcome(moving, 1000)).message, /cancelled, not re-placed/);
+  market.reopen();
+  await rig.settle(30_000);
+  assert.ok(rig.bets(market).every((bet) => bet.sizeRemaining === 0));
+  assert.equal(rig.trading(market).protection, 'unguarded');
+  assert.equal(rig.told('exitFailed').length + rig.told('exitLapsed').length, 1);
+});
+
+test('a move whose reply is lost is found, also for a bet that has no reference', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  await rig.bet(market, 'BACK', 400, 1000);
+  await rig.betElsewhere(market, 'LAY', 200, 500);
+  Object.assign(rig.wire, { muted: true, replace: rig.loseReply });
+  for (const { id, price } of rig.bets(market)) assert.equal((await rig.engine.move(id, price + 20)).status, 'done');
+  await rig.settle(30_000);
+  assert.deepEqual(rig.shown(market).sort(), [
+    'BACK 1000@400 CANCELLED',
+    'BACK 1000@420 EXECUTABLE',
+    'LAY 500@200 CANCELLED',
+    'LAY 500@220 EXECUTABLE',
+  ]);
+  assert.equal(rig.sent('replace').length, 2);
+});
+
+test('keeping a bet in play survives a late report of how it was', async () => {
+  const rig = await openRig();
+  const id = await rig.bet(await rig.open(), 'BACK', 400, 1000);
+  const [before] = rig.exchange.orders().map((order) => ({ ...order }));
+  assert.equal((await rig.engine.setPersistence(id, 'PERSIST')).status, 'done');
+  rig.report(before);
+  await rig.settle();
+  assert.equal(rig.find(id).persistence, 'PERSIST');
+});

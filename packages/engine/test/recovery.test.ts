@@ -1,0 +1,148 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ExchangeError } from '../src/index.ts';
+import { openRig } from './rig.ts';
+
+const timedOut = () => [{ status: 'unknown', code: 'TIMEOUT' }];
+
+test('an order that appears before its reply, or with none, is one bet and is never re-sent', async () => {
+  for (const reply of ['held', 'lost']) {
+    const rig = await openRig();
+    const market = await rig.open();
+    rig.wire.place = reply === 'held' ? rig.replyAfter(5000) : rig.loseReply;
+    rig.wire.muted = reply === 'lost';
+    await rig.bet(market, 'BACK', 300, 1000);
+    assert.deepEqual(rig.shown(market), ['BACK 1000@300 EXECUTION_COMPLETE']);
+    await rig.settle(60_000);
+    assert.deepEqual([rig.bets(market).length, rig.sent('place').length, rig.told('matched').length], [1, 1, 1]);
+  }
+});
+
+test('a timed-out bet is UNKNOWN until a look-up, over 15 s plus the bet delay later, succeeds and lacks it', async () => {
+  const rig = await openRig();
+  const market = await rig.open({ inPlay: true, betDelaySeconds: 5 });
+  rig.wire.place = timedOut;
+  const id = await rig.bet(market, 'BACK', 300, 1000);
+  await rig.settle(19_000);
+  assert.deepEqual([rig.find(id).state, rig.trading(market).worstCase], ['UNKNOWN', -1000]);
+  rig.wire.listOrders = () => Promise.reject(new ExchangeError('NETWORK'));
+  await rig.settle(60_000);
+  assert.equal(rig.find(id).state, 'UNKNOWN');
+  delete rig.wire.listOrders;
+  await rig.settle(15_000);
+  assert.deepEqual([rig.find(id).state, rig.trading(market).worstCase, rig.sent('place').length], ['FAILED', 0, 1]);
+});
+
+test('a bet that surfaces after it was given up is still ours, with its offset', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  rig.wire.place = (send) => (rig.clock.after(40_000, send), delete rig.wire.place, timedOut());
+  await rig.bet(market, 'BACK', 300, 1000, { offset: 2 });
+  await rig.settle(40_000);
+  assert.deepEqual(rig.shown(market), ['BACK 1000@300 EXECUTION_COMPLETE', 'LAY 1000@296 EXECUTABLE']);
+});
+
+test('killed on either side of a send, the app finds out and does not send again', async () => {
+  for (const [reached, state] of [
+    [true, 'EXECUTION_COMPLETE'],
+    [false, 'FAILED'],
+  ]) {
+    const rig = await openRig();
+    const market = await rig.open();
+    rig.wire.place = (send) => (rig.kill(), reached && send());
+    const id = await rig.bet(market, 'BACK', 300, 1000);
+    await rig.start();
+    await rig.settle(20_000);
+    assert.deepEqual([rig.find(id).state, rig.sent('place').length], [state, 1]);
+  }
+});
+
+test('a bet that cannot be stored, or not at once, is not sent', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  const write = rig.journal.write.bind(rig.journal);
+  rig.journal.write = () => Promise.reject(new Error('full'));
+  const refused = await rig.bet(market, 'BACK', 300, 1000);
+  await rig.settle(20_000);
+  rig.journal.write = (writes) => rig.replyAfter(2500)(() => write(writes));
+  const held = await rig.bet(market, 'BACK', 300, 1000);
+  await rig.settle(20_000);
+  assert.deepEqual([rig.find(refused).errorCode, rig.find(held).errorCode], ['JOURNAL_WRITE_FAILED', 'NOT_SENT']);
+  assert.deepEqual([rig.sent('place'), rig.told('storage').length], [[], 1]);
+  assert.match(rig.journal.records.get(`bet:${refused}`), /FAILED/);
+});
+
+test('a fill missed while offline is found, and its offset is placed once', async () => {
+  const rig = await openRig();
+  const market = await rig.open({ offers: [] });
+  const id = await rig.bet(market, 'BACK', 300, 1000, { offset: 2 });
+  rig.engine.setOnline(false);
+  rig.wire.muted = true;
+  await rig.fill(id);
+  rig.engine.setOnline(true);
+  await rig.settle();
+  await rig.start();
+  await rig.engine.recover();
+  assert.deepEqual(rig.shown(market), ['BACK 1000@300 EXECUTION_COMPLETE', 'LAY 1000@296 EXECUTABLE']);
+  assert.equal(rig.told('matched').length, 1);
+});
+
+test('a failed recovery says why, refuses bets, and retries by itself', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  rig.wire.listOrders = () => Promise.reject(new ExchangeError('SERVICE_BUSY'));
+  await rig.engine.recover();
+  await rig.settle(5000);
+  assert.equal(rig.engine.state().recoveryFault, 'SERVICE_BUSY');
+  assert.equal(rig.engine.check(rig.intent(market, 'BACK', 300, 1000)).code, 'RECOVERING');
+  delete rig.wire.listOrders;
+  await rig.settle(15_000);
+  assert.deepEqual([rig.engine.state().phase, rig.engine.state().recoveryFault], ['ready', undefined]);
+});
+
+test('bets from elsewhere are adopted without old news, and a non-runner cuts their price', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  market.leave();
+  rig.kill();
+  await rig.betElsewhere(market, 'BACK', 300, 1000);
+  await rig.start();
+  assert.deepEqual([rig.shown(market, 'external'), rig.alerts], [['BACK 1000@300 EXECUTION_COMPLETE'], []]);
+  assert.deepEqual([rig.watched, rig.engine.state().markets[market.marketId].name], [[market.marketId], 'Match Odds']);
+  market.removeRunner(1, 10);
+  await rig.settle();
+  assert.equal(rig.bets(market)[0].averagePriceMatched, 270);
+});
+
+test('a market that settled while the app was away is no longer a position, and keeps its name', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  await rig.bet(market, 'BACK', 300, 1000, { offset: 2, stop: 3 });
+  rig.kill();
+  market.close([0]);
+  await rig.start();
+  const { settled, worstCase, protection, stops } = rig.trading(market);
+  assert.deepEqual([settled, worstCase, protection, stops, rig.watched], [true, 0, 'flat', [], []]);
+  assert.deepEqual(rig.shown(market), ['BACK 1000@300 EXECUTION_COMPLETE', 'LAY 1000@296 LAPSED']);
+  assert.deepEqual(
+    rig.alerts.map(({ kind }) => kind),
+    ['matched', 'settled'],
+  );
+  assert.match(rig.alerts[1].message, /Home v Away/);
+});
+
+test('a damaged record is reported and skipped, and a newer journal is left alone', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  const id = await rig.bet(market, 'BACK', 300, 1000);
+  rig.journal.records.set(`bet:${id}`, '{"id":');
+  await rig.start();
+  assert.deepEqual([rig.shown(market), rig.told('storage').length], [['BACK 1000@300 EXECUTION_COMPLETE'], 1]);
+
+  rig.journal.records.set('version', '2');
+  const before = new Map(rig.journal.records);
+  await rig.start();
+  assert.equal(rig.engine.state().recoveryFault, 'JOURNAL_TOO_NEW');
+  assert.equal((await rig.engine.cancel('account')).status, 'done');
+  assert.deepEqual(rig.journal.records, before);
+});
