@@ -55,8 +55,11 @@ export default defineConfig(
       '@typescript-eslint/unbound-method': 'off',
     },
   },
-  // A scenario is a test, and takes its types from the list that holds it.
-  { files: ['checks/acceptance/scenarios/**'], rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' } },
+  // A scenario or a soak's action is a test, and takes its types from the list that holds it.
+  {
+    files: ['checks/acceptance/scenarios/**', 'checks/soak/{events,trader}.ts'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
+  },
   { rules: { eqeqeq: ['error', 'always', { null: 'ignore' }] } },
   {
     // Expo and Jest load these as CommonJS.

@@ -85,7 +85,8 @@ test('a dollar account may stake 1, and its orders are not converted', async (t)
 
 test('a refusal names its true cause, at whichever level it is given', async (t) => {
   const { markets, trade } = await rig(t, { balance: 5000 });
-  const market = markets.add(PRICED);
+  // Only in play does a goal outdate the version.
+  const market = markets.add({ ...PRICED, inPlay: true });
   const { place, venue } = await trade();
   const codes = async (...bets) => (await place(market, ...bets)).map(({ status, code }) => `${status} ${code}`);
   assert.deepEqual(await codes({}, { price: 401 }), ['rejected ERROR_IN_ORDER', 'rejected INVALID_ODDS']);

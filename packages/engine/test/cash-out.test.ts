@@ -102,10 +102,11 @@ test('a market levelled through another runner is flat, and its stop does not re
 
 test('a remainder too small to close is called so, with no retry and no stray bet', async () => {
   const rig = await openRig();
-  const market = await rig.open({ offers: [{ back: [[106, 5000]], lay: [[107, 5000]] }] });
-  await rig.bet(market, 'BACK', 106, 1013);
-  await rig.prices(market, 105, 106);
-  await rig.bet(market, 'LAY', 106, 1000);
+  // The hedge is a back of 0.13 at 1.06, and the minimum stake would do worse than none.
+  const market = await rig.open({ offers: [{ back: [[105, 5000]], lay: [[106, 5000]] }] });
+  await rig.bet(market, 'LAY', 106, 1013);
+  await rig.prices(market, 106, 107);
+  await rig.bet(market, 'BACK', 106, 1000);
   assert.match((await rig.engine.cashOut({ marketId: market.marketId })).message, /too small to close/);
   assert.equal(rig.sent('place').length, 2);
 

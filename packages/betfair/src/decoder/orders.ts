@@ -33,7 +33,7 @@ export function toOrders({ price, averagePrice, orderRef, ...order }: ReportedOr
       price: fromDecimal(price || average),
       orderRef: orderRef || undefined,
       // Keeps the mean's fraction of a tick, and drops the float noise of scaling it.
-      averagePriceMatched: order.sizeMatched > 0 ? Math.round(average * 1e8) / 1e6 : 0,
+      averagePriceMatched: order.sizeMatched > 0 ? Number((average * 100).toPrecision(15)) : 0,
     },
   ];
 }

@@ -112,7 +112,7 @@ export const PositionRow = memo(function PositionRow({ market, onOpen }: Props):
   const held = useAppSelector(({ trading }) => trading.trading[marketId]);
   const inPlay = useBook(marketId, (book) => book?.inPlay ?? false);
   const quote = useCashOutQuote(market);
-  const { plan, hold } = quote;
+  const { plan } = quote;
   const note = quoteNote(quote, format);
 
   const cashOut = (): void => {
