@@ -68,7 +68,8 @@ export function createEngine(parts: EngineParts): Engine {
   followBets(core, assembly);
   const subscriptions = [
     parts.feed.subscribe((marketId) => automation.priced(marketId)),
-    parts.venue.subscribe((event) => reconciler.take(event)),
+    // Before the journal is read, our own bets would look like new ones. Recovery reads the orders afterwards.
+    parts.venue.subscribe((event) => core.store.loaded && reconciler.take(event)),
   ];
 
   /** What the trader did shows in the same frame. */

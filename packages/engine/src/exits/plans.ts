@@ -33,8 +33,6 @@ export class Plans {
 
   restore(plans: ExitPlan[]): void {
     for (const plan of sortBy(plans, ({ openedAt }) => openedAt)) this.index(plan);
-    // A market can be found settled before its plans are back.
-    for (const marketId of this.core.ledger.settledAt.keys()) this.dropWhere(marketId, () => true);
   }
 
   get(id: string): ExitPlan | undefined {
