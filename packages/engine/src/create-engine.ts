@@ -68,8 +68,7 @@ export function createEngine(parts: EngineParts): Engine {
   followBets(core, assembly);
   const subscriptions = [
     parts.feed.subscribe((marketId) => automation.priced(marketId)),
-    // Before the journal is read, our own bets would look like new ones. Recovery reads the orders afterwards.
-    parts.venue.subscribe((event) => core.store.loaded && reconciler.take(event)),
+    parts.venue.subscribe((event) => reconciler.take(event)),
   ];
 
   /** What the trader did shows in the same frame. */

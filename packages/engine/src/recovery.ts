@@ -84,6 +84,8 @@ export class Recovery {
     const { core } = this;
     const { plans, rules, limit } = this.parts;
     const { saved, damaged } = await core.store.load();
+    // In the same turn as the restoring, or a report in between would list our own bets twice.
+    core.store.loaded = true;
     core.alerts.restore(saved.alert);
     core.directory.restore(saved.market);
     core.ledger.restore(saved);

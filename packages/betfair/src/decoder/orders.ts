@@ -33,7 +33,13 @@ export function toOrders({ price, averagePrice, orderRef, ...order }: ReportedOr
       price: fromDecimal(price || average),
       orderRef: orderRef || undefined,
       // Keeps the mean's fraction of a tick, and drops the float noise of scaling it.
-      averagePriceMatched: order.sizeMatched > 0 ? Number((average * 100).toPrecision(15)) : 0,
+      averagePriceMatched: order.sizeMatched > 0 ? exactAverage(average, order.sizeMatched) : 0,
     },
   ];
+}
+
+/** In hundredths. Fills add up to a whole size times price, and float noise there would move a half penny. */
+function exactAverage(average: number, sizeMatched: number): number {
+  const total = average * 100 * sizeMatched;
+  return Math.abs(total - Math.round(total)) < 1e-3 ? Math.round(total) / sizeMatched : average * 100;
 }

@@ -33,7 +33,6 @@ export class Store {
     if (version !== String(JOURNAL_VERSION)) this.unsaved.set(VERSION_KEY, JOURNAL_VERSION);
     const { saved, damaged } = parseRecords(texts);
     for (const key of damaged) this.unsaved.set(key, null);
-    this.loaded = true;
     return { saved, damaged: damaged.length > 0 };
   }
 
