@@ -135,8 +135,11 @@ export class BrowserDriver implements Driver {
     await this.finger.up();
   }
 
-  scroll(target: Target, dy: number): Promise<void> {
-    return this.drag(target, { dy: -dy });
+  async scroll(target: Target, dy: number): Promise<void> {
+    if (Math.abs(dy) < 2000) return this.drag(target, { dy: -dy });
+    // No finger can travel so far in one stroke.
+    await this.locate(target).hover();
+    await this.page.mouse.wheel(0, dy);
   }
 
   async touchDown(target: Target): Promise<void> {

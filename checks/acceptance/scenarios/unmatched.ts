@@ -59,7 +59,8 @@ export const scenarios: Scenario[] = [
       await app.expectCount(BET, 4);
       assert.deepEqual(matchedBets(exchange, first), ['BACK 101 10 at 3']);
 
-      await app.swipe(`unmatched-bet-bet-${lays[0]}`, 'left');
+      // Slowly, since Chromium swallows the tap that follows a flick.
+      await app.drag(`unmatched-bet-bet-${lays[0]}`, { dx: -160 });
       await app.expectCount(BET, 3);
       await app.tap(`unmatched-cancel-bet-${lays[1]}`);
       await app.expectCount(BET, 2);
