@@ -16,9 +16,10 @@ export function fillStake(offers: Levels, stake: Money): DepthFill {
   const fill: DepthFill = { size: 0, payout: 0, deepest: undefined };
   for (let i = 0; i < offers.prices.length && fill.size < stake; i++) {
     const taken = Math.min(stake - fill.size, offers.sizes[i] as Money);
-    fill.deepest = offers.prices[i];
+    const price = offers.prices[i] as Price;
+    fill.deepest = price;
     fill.size += taken;
-    fill.payout += taken * fill.deepest;
+    fill.payout += taken * price;
   }
   return fill;
 }
