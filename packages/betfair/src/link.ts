@@ -1,4 +1,4 @@
-import { type Account, ExchangeError } from '@greenbook/engine/ports';
+import { type Account, ExchangeError, Signal } from '@greenbook/engine/ports';
 import { accountDetails, toAccount } from './account.ts';
 import type { Link, LinkParts } from './api.ts';
 import { InstructionBudget, type Lane, ReadBudget } from './rpc/budget.ts';
@@ -6,7 +6,6 @@ import { codeOf } from './rpc/http.ts';
 import { type Call, jsonRpc } from './rpc/json-rpc.ts';
 import { logout } from './session/identity.ts';
 import { endsSession, Session } from './session/session.ts';
-import { Signal } from './signal.ts';
 import { StreamConnection } from './stream/connection.ts';
 
 /** What the catalogue, the feed and the venue share. The members beyond Link are for them alone. */

@@ -1,10 +1,10 @@
 import type { Order } from '@greenbook/domain';
 import type { Unsubscribe, VenueEvent } from '@greenbook/engine/ports';
+import { Signal } from '@greenbook/engine/ports';
 import { isShallowEqual, unique } from 'remeda';
 import type { ChangeMessage } from '../decoder/messages.ts';
 import { OrderCache } from '../decoder/order-cache.ts';
 import type { BetfairLink } from '../link.ts';
-import { Signal } from '../signal.ts';
 import type { Reader, Subscription, SubscriptionRequest } from '../stream/subscription.ts';
 import { backOffMs, Timer } from '../timer.ts';
 import { listCurrentOrders } from './current-orders.ts';
@@ -18,7 +18,7 @@ const LONGEST_BACK_OFF_MS = 4000;
 /** Reports each change to the account's orders: from the stream while it is current, and by polling otherwise. */
 export class OrderReports implements Reader {
   private readonly link: BetfairLink;
-  private readonly events = new Signal<VenueEvent>();
+  private readonly events = new Signal<[VenueEvent]>();
   private readonly subscription: Subscription;
   private readonly timer: Timer;
   private cache = new OrderCache();
@@ -34,14 +34,14 @@ export class OrderReports implements Reader {
     this.link = link;
     this.subscription = link.stream.add('ocm', this);
     this.timer = new Timer(link.parts.clock);
-    link.stirred.listen(() => {
+    link.stirred.on(() => {
       this.failures = 0;
       this.schedule();
     });
   }
 
   subscribe(listener: (event: VenueEvent) => void): Unsubscribe {
-    const stop = this.events.listen(listener);
+    const stop = this.events.on(listener);
     // Gives the stream a moment to answer before the first poll.
     if (this.link.stream.promising) this.polledAt = this.link.parts.clock.now();
     this.follow();

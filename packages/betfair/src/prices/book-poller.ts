@@ -51,7 +51,7 @@ export class BookPoller {
       { from: 0, to: MARKETS_A_CALL, busy: false, timer: new Timer(link.parts.clock) },
       { from: MARKETS_A_CALL, to: Infinity, busy: false, timer: new Timer(link.parts.clock) },
     ];
-    link.stirred.listen(() => {
+    link.stirred.on(() => {
       for (const market of this.markets.values()) market.failures = 0;
       this.run();
     });

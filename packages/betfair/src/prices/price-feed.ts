@@ -1,8 +1,8 @@
 import type { MarketBook } from '@greenbook/domain';
 import type { Account, Freshness, PriceFeed } from '@greenbook/engine/ports';
+import { Signal } from '@greenbook/engine/ports';
 import type { BetfairLink } from '../link.ts';
 import { isMarketId } from '../rpc/fields.ts';
-import { Signal } from '../signal.ts';
 import { BookPoller } from './book-poller.ts';
 import type { Quote } from './freshness.ts';
 import { revise } from './market-book.ts';
@@ -14,7 +14,7 @@ const HOLD_OFF_MS = 1000;
 /** Each watched market comes from the stream while the stream holds it, and from polling otherwise. */
 export function createPriceFeed(link: BetfairLink, account: Account): PriceFeed {
   const { currency } = account.stakeRules;
-  const changed = new Signal<string>();
+  const changed = new Signal<[string]>();
   const quotes = new Map<string, Quote>();
   let watched = new Set<string>();
 
@@ -76,6 +76,6 @@ export function createPriceFeed(link: BetfairLink, account: Account): PriceFeed 
       const freshness = quotes.get(marketId)?.freshness;
       return freshness && { ...freshness };
     },
-    subscribe: (listener) => changed.listen(listener),
+    subscribe: (listener) => changed.on(listener),
   };
 }

@@ -49,7 +49,7 @@ export class StreamedBooks implements Reader {
     this.events = events;
     this.subscription = link.stream.add('mcm', this);
     this.rateTimer = new Timer(link.parts.clock);
-    link.stirred.listen(() => link.closed && this.rateTimer.clear());
+    link.stirred.on(() => link.closed && this.rateTimer.clear());
     if (currency === 'GBP') this.rate = 1;
     else if (link.parts.openSocket) void this.readRate();
   }
