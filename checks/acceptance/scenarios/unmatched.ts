@@ -59,7 +59,7 @@ export const scenarios: Scenario[] = [
       await app.expectCount(BET, 4);
       assert.deepEqual(matchedBets(exchange, first), ['BACK 101 10 at 3']);
 
-      // Slowly, since Chromium swallows the tap that follows a flick.
+      // Slowly: after a flick the next tap is lost, for a reason not yet known.
       await app.drag(`unmatched-bet-bet-${lays[0]}`, { dx: -160 });
       await app.expectCount(BET, 3);
       await app.tap(`unmatched-cancel-bet-${lays[1]}`);
