@@ -1,3 +1,4 @@
+import { AccountReads } from './account/account-reads.ts';
 import { FundsWatch } from './account/funds.ts';
 import { DailyLimit } from './account/loss-limit.ts';
 import { Automation } from './automation.ts';
@@ -22,6 +23,7 @@ import { Recovery } from './recovery.ts';
 export interface Assembly extends ExitParts {
   funds: FundsWatch;
   limit: DailyLimit;
+  account: AccountReads;
   watchList: WatchList;
   placing: Placing;
   amending: Amending;
@@ -65,6 +67,7 @@ export function assemble(core: Core): Assembly {
     ...parts,
     automation,
     recovery,
+    account: new AccountReads(core, parts),
     placing: new Placing(core, parts),
     amending: new Amending(core, parts),
     publisher: new Publisher(core, { ...parts, account }),

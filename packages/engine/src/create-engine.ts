@@ -1,4 +1,3 @@
-import { RESULT_DELAYS_MS } from './account/loss-limit.ts';
 import type { Engine, EngineParts } from './api/engine.ts';
 import { type Assembly, assemble } from './assembly.ts';
 import { tellNews } from './bets/news.ts';
@@ -26,11 +25,7 @@ function followChanges(core: Core, { automation, publisher, housekeeping }: Asse
   });
 }
 
-function followBets(core: Core, { funds, limit }: Assembly): void {
-  const readAccount = () => {
-    funds.outdate();
-    limit.refresh();
-  };
+function followBets(core: Core, { funds, account }: Assembly): void {
   core.ledger.betChanged.on((bet, before) => {
     core.directory.keep(bet.marketId);
     tellNews(core, bet, before);
@@ -40,10 +35,7 @@ function followBets(core: Core, { funds, limit }: Assembly): void {
       bet.averagePriceMatched !== before.averagePriceMatched;
     if (bet.state !== 'PENDING' && (moved || bet.state !== before.state)) funds.outdate();
   });
-  core.ledger.marketSettled.on(() => {
-    for (const delayMs of RESULT_DELAYS_MS)
-      core.timers.at(`results:${delayMs}:${Math.floor(core.now() / 1000)}`, core.now() + delayMs, readAccount);
-  });
+  core.ledger.marketSettled.on(() => account.settled());
 }
 
 /** Starts in `recovering`: call `recover` to bring it to `ready`. */
@@ -68,7 +60,10 @@ export function createEngine(parts: EngineParts): Engine {
   followBets(core, assembly);
   const subscriptions = [
     parts.feed.subscribe((marketId) => automation.priced(marketId)),
-    parts.venue.subscribe((event) => reconciler.take(event)),
+    parts.venue.subscribe((event) => {
+      reconciler.take(event);
+      assembly.account.take(event);
+    }),
   ];
 
   /** What the trader did shows in the same frame. */

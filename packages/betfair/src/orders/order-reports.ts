@@ -14,6 +14,8 @@ const REQUEST: SubscriptionRequest = { op: 'orderSubscription', heartbeatMs: 200
 /** With nothing unmatched, a poll can only find a bet placed elsewhere, a void or a settlement. */
 const IDLE_POLL_MS = 2000;
 const LONGEST_BACK_OFF_MS = 4000;
+/** Polls miss a bet that is placed elsewhere and settled between two of them. */
+const ACCOUNT_DUE_MS = 60_000;
 
 /** Reports each change to the account's orders: from the stream while it is current, and by polling otherwise. */
 export class OrderReports implements Reader {
@@ -28,6 +30,7 @@ export class OrderReports implements Reader {
   private backlog: Promise<void> | undefined;
   private polling = false;
   private polledAt = -Infinity;
+  private accountDueAt: number | undefined;
   private failures = 0;
 
   constructor(link: BetfairLink) {
@@ -135,6 +138,11 @@ export class OrderReports implements Reader {
     this.failures = changes ? 0 : this.failures + 1;
     this.polling = false;
     for (const event of changes ?? []) this.report(event);
+    this.accountDueAt ??= this.polledAt + ACCOUNT_DUE_MS;
+    if (this.polledAt >= this.accountDueAt) {
+      this.accountDueAt = undefined;
+      this.report({ type: 'accountDue' });
+    }
     this.schedule();
   }
 

@@ -8,8 +8,6 @@ import { backOffMs } from '../timers.ts';
 
 const HOUR_MS = 3_600_000;
 const LOOSENING_MS = 24 * HOUR_MS;
-/** The exchange's list of results can trail a market's close. */
-export const RESULT_DELAYS_MS = [0, 5000, 60_000];
 
 export interface StoredLimit extends Pick<LossLimit, 'limit' | 'next'> {
   id: 'daily';

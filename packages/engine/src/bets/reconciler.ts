@@ -49,7 +49,7 @@ export class Reconciler {
       }
     } else if (event.type === 'marketClosed') {
       this.closed(event.marketId);
-    } else {
+    } else if (event.type === 'resync') {
       this.gaps++;
       void this.read('all');
     }

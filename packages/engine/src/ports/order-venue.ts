@@ -53,7 +53,9 @@ export type VenueEvent =
   /** Reports may have been missed, as after a fresh stream image: read the orders again. */
   | { type: 'resync' }
   /** The market was settled, and its orders have left the list. */
-  | { type: 'marketClosed'; marketId: string };
+  | { type: 'marketClosed'; marketId: string }
+  /** Money may have moved with no report, as when a bet is placed elsewhere and settled between two polls. */
+  | { type: 'accountDue' };
 
 export interface Funds {
   available: Money;
