@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { type Browser, expect as impatientExpect, type Locator, type Page } from '@playwright/test';
 import {
   type DeviceOptions,
@@ -15,6 +14,7 @@ import {
   type Target,
 } from '../driver.ts';
 import { PATIENCE_MS } from '../steps.ts';
+import { seriousFaults } from './axe.ts';
 import { Finger, type Point } from './finger.ts';
 
 const expect = impatientExpect.configure({ timeout: PATIENCE_MS });
@@ -40,7 +40,7 @@ export class BrowserDriver implements Driver {
   private readonly finger: Finger;
   private readonly options: BrowserOptions;
 
-  static async open(browser: Browser, options: BrowserOptions): Promise<BrowserDriver> {
+  static async open(browser: Pick<Browser, 'newContext'>, options: BrowserOptions): Promise<BrowserDriver> {
     const context = await browser.newContext({
       viewport: { width: 390, height: 844 },
       hasTouch: true,
@@ -52,7 +52,9 @@ export class BrowserDriver implements Driver {
     context.setDefaultTimeout(PATIENCE_MS);
     if (options.movesClock) await context.clock.install();
     const page = await context.newPage();
-    return new BrowserDriver(page, new Finger(await context.newCDPSession(page)), options);
+    const session = await context.newCDPSession(page);
+    await session.send('Page.setFontSizes', { fontSizes: { standard: Math.round(16 * (options.textScale ?? 1)) } });
+    return new BrowserDriver(page, new Finger(session), options);
   }
 
   private constructor(page: Page, finger: Finger, options: BrowserOptions) {
@@ -203,12 +205,7 @@ export class BrowserDriver implements Driver {
   }
 
   async expectAccessible(): Promise<void> {
-    const { violations } = await new AxeBuilder({ page: this.page }).analyze();
-    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-    assert.deepEqual(
-      serious.flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`)),
-      [],
-    );
+    assert.deepEqual(await seriousFaults(this.page), []);
   }
 
   readTexts(target: Target): Promise<string[]> {

@@ -11,7 +11,12 @@ import { launchOptions } from './chromium.ts';
 type Run = (world: World & { app: BrowserDriver }) => Promise<void>;
 
 /** Runs in a world of its own, and fails on a page error or a request that leaves loopback. */
-export async function runInBrowser(browser: Browser, outputDir: string, setting: Setting, run: Run): Promise<void> {
+export async function runInBrowser(
+  browser: Pick<Browser, 'newContext'>,
+  outputDir: string,
+  setting: Setting,
+  run: Run,
+): Promise<void> {
   const folder = await buildApp();
   const devices: BrowserDriver[] = [];
   let web: WebServer | undefined;
