@@ -1,20 +1,23 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, useColorScheme } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { BackHandler, KeyboardAvoidingView, StyleSheet, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncLoop } from '../features/account/sync-loop.tsx';
 import { PriceRecorder } from '../features/chart/price-recorder.tsx';
 import { LineResultPrompt } from '../features/practice/line-result-prompt.tsx';
 import { ReplayBar } from '../features/replay/replay-bar.tsx';
 import { SignInScreen } from '../features/sign-in/sign-in-screen.tsx';
+import { Overlay } from '../platform/overlay.tsx';
+import { tellSystemOfTheme } from '../platform/system-theme';
 import { DeskContext } from '../state/desk.ts';
 import { useAppSelector } from '../state/store.ts';
 import { ThemeContext, themes } from '../ui/theme.ts';
+import { ToastSlot } from '../ui/toast-view.tsx';
 import { Navigation } from './navigation.tsx';
 import { Recoverable, Unnoticed } from './recoverable.tsx';
 import type { SessionController } from './session-controller.ts';
 import { StatusStrip } from './status-strip.tsx';
-import { Toasts } from './toasts.tsx';
+import { ToastTimer } from './toast-timer.tsx';
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
@@ -23,7 +26,8 @@ export function Shell({ session }: { session: SessionController }): ReactElement
   const theme = themes[useAppSelector(({ device }) => (device.theme === 'system' ? system : device.theme))];
   const desk = useAppSelector((state) => (state.session.deskId === undefined ? undefined : session.desk));
   const expired = useAppSelector((state) => state.session.expired);
-  const { left, right } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  useEffect(() => tellSystemOfTheme(theme.name, theme.colors.ground), [theme]);
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
@@ -37,31 +41,34 @@ export function Shell({ session }: { session: SessionController }): ReactElement
         {desk ? (
           <DeskContext value={desk}>
             <StatusStrip />
-            <Recoverable>
+            <Unnoticed key={`practice-${desk.id}`}>
               {desk.replay && <ReplayBar />}
-              <Navigation />
-              {desk.paper && <LineResultPrompt key={`line-${desk.id}`} />}
-            </Recoverable>
+              {desk.paper && <LineResultPrompt />}
+            </Unnoticed>
+            <View style={styles.fill}>
+              <Recoverable>
+                <Navigation />
+              </Recoverable>
+              <ToastSlot />
+            </View>
             <Unnoticed key={desk.id}>
               <PriceRecorder />
             </Unnoticed>
           </DeskContext>
         ) : (
-          <SignInScreen />
+          <>
+            <SignInScreen />
+            <ToastSlot top={top} />
+          </>
         )}
-        <Toasts />
+        <ToastTimer />
       </KeyboardAvoidingView>
       {expired && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-label="Sign in"
-          supportedOrientations={['portrait', 'landscape']}
-        >
+        <Overlay label="Sign in" onClose={() => BackHandler.exitApp()}>
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>
             <SignInScreen />
           </KeyboardAvoidingView>
-        </Modal>
+        </Overlay>
       )}
     </ThemeContext>
   );

@@ -11,20 +11,44 @@ export interface Toast {
   undo?: UnknownAction;
 }
 
+interface Toasts {
+  waiting: Toast[];
+  /** The open sheets, lowest first. Each would hide a toast that lay under it. */
+  sheets: string[];
+}
+
 export const toastsSlice = createSlice({
   name: 'toasts',
-  initialState: [] as Toast[],
+  initialState: (): Toasts => ({ waiting: [], sheets: [] }),
   reducers: {
     toastShown: {
       prepare: (toast: Omit<Toast, 'id'>) => ({ payload: { ...toast, id: nanoid() } }),
-      reducer(toasts, { payload }: PayloadAction<Toast>) {
+      reducer(state, { payload }: PayloadAction<Toast>) {
         // Good news may not push a failure off the screen.
-        if (payload.tone === 'good' && toasts.some(({ tone }) => tone === 'bad' || tone === 'warning')) return toasts;
-        return [...toasts.filter(({ urgent, message }) => urgent && message !== payload.message), payload];
+        if (payload.tone === 'good' && state.waiting.some(({ tone }) => tone === 'bad' || tone === 'warning')) return;
+        state.waiting = [
+          ...state.waiting.filter(({ urgent, message }) => urgent && message !== payload.message),
+          payload,
+        ];
       },
     },
-    toastDismissed: (toasts, { payload }: PayloadAction<string>) => toasts.filter(({ id }) => id !== payload),
+    /** The trader is reading it. */
+    toastKept(state, { payload }: PayloadAction<string>) {
+      for (const toast of state.waiting) if (toast.id === payload && !toast.undo) toast.urgent = true;
+    },
+    toastDismissed(state, { payload }: PayloadAction<string>) {
+      state.waiting = state.waiting.filter(({ id }) => id !== payload);
+    },
+    sheetOpened: (state, { payload }: PayloadAction<string>) => void state.sheets.push(payload),
+    sheetClosed(state, { payload }: PayloadAction<string>) {
+      state.sheets = state.sheets.filter((id) => id !== payload);
+    },
+  },
+  selectors: {
+    /** One at a time. A passing message shows over an urgent one, which is there again afterwards. */
+    selectToast: ({ waiting }) => waiting.at(-1),
   },
 });
 
-export const { toastShown, toastDismissed } = toastsSlice.actions;
+export const { toastShown, toastKept, toastDismissed, sheetOpened, sheetClosed } = toastsSlice.actions;
+export const { selectToast } = toastsSlice.selectors;

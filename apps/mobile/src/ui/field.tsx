@@ -1,6 +1,6 @@
 import { type ComponentRef, type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
-import { fontFamily, typeScale } from './fonts.ts';
+import { enlarged, fontFamily, MOST_ENLARGED, typeScale } from './fonts.ts';
 import { Stack } from './stack.tsx';
 import { Text } from './text.tsx';
 import { makeStyles, radius, space, TARGET, useTheme } from './theme.ts';
@@ -39,7 +39,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.m,
     color: colors.text,
     fontFamily: fontFamily.regular,
-    fontSize: typeScale.title.fontSize,
+    fontSize: (enlarged('title', MOST_ENLARGED) ?? typeScale.title).fontSize,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
@@ -76,7 +76,7 @@ export function Field({
           autoCapitalize="none"
           autoCorrect={false}
           keyboardAppearance={theme.name}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MOST_ENLARGED}
           maxLength={200}
           placeholderTextColor={theme.colors.muted}
           style={[styles.input, figure && styles.figure]}

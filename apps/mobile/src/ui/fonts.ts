@@ -1,5 +1,6 @@
 import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular';
 import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
+import { textScale } from '../platform/text-scale';
 
 /** By family name, for `useFonts`; each file also serves Skia's `useFont`. */
 export const fontFiles = { PlexRegular: IBMPlexSans_400Regular, PlexSemiBold: IBMPlexSans_600SemiBold };
@@ -13,3 +14,16 @@ export const typeScale = {
   title: { fontSize: 17, lineHeight: 22 },
   large: { fontSize: 22, lineHeight: 28 },
 } as const;
+
+/** Larger text than this would leave no room for prices. */
+export const MOST_ENLARGED = 1.6;
+
+/** A size as the reader has asked for it, where the platform does not see to that. */
+export function enlarged(
+  size: keyof typeof typeScale,
+  most: number,
+): { fontSize: number; lineHeight: number } | undefined {
+  if (textScale <= 1) return undefined;
+  const scale = Math.min(textScale, most);
+  return { fontSize: typeScale[size].fontSize * scale, lineHeight: typeScale[size].lineHeight * scale };
+}

@@ -1,11 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from '../platform/overlay.tsx';
+import { useAppDispatch } from '../state/store.ts';
+import { sheetClosed, sheetOpened } from '../state/toasts.ts';
 import { Button, type ButtonTone, IconButton } from './button.tsx';
 import { Stack } from './stack.tsx';
 import { Text } from './text.tsx';
 import { COLUMN_WIDTH, makeStyles, radius, space } from './theme.ts';
+import { ToastSlot } from './toast-view.tsx';
 
 /** The status strip's height. A sheet leaves it clear, so that the mode shows while a bet is confirmed. */
 export const STRIP_HEIGHT = 28;
@@ -44,15 +48,18 @@ const useStyles = makeStyles((colors) => ({
 export function Sheet({ title, subtitle, onClose, children, footer, flush, testID }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
+  const id = useId();
+  useEffect(() => {
+    dispatch(sheetOpened(id));
+    return () => void dispatch(sheetClosed(id));
+  }, [dispatch, id]);
+  // A keyboard left open by the screen would lie over the sheet.
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top + STRIP_HEIGHT }]}>
         <View style={styles.scrim}>
           <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
@@ -79,9 +86,10 @@ export function Sheet({ title, subtitle, onClose, children, footer, flush, testI
               </Stack>
             ) : null}
           </View>
+          <ToastSlot sheetId={id} />
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
-import { fontFamily, typeScale } from './fonts.ts';
+import { enlarged, fontFamily, MOST_ENLARGED, typeScale } from './fonts.ts';
 import { type ColorName, useTheme } from './theme.ts';
 
 export interface TextProps extends NativeTextProps {
@@ -18,13 +18,23 @@ const styles = StyleSheet.create({
   right: { textAlign: 'right' },
 });
 
-export function Text({ size = 'body', strong, color = 'text', align, style, ...rest }: TextProps): ReactElement {
+export function Text({
+  size = 'body',
+  strong,
+  color = 'text',
+  align,
+  style,
+  maxFontSizeMultiplier,
+  ...rest
+}: TextProps): ReactElement {
   const { colors } = useTheme();
+  const most = maxFontSizeMultiplier ?? MOST_ENLARGED;
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={most}
       style={[
         styles[size],
+        enlarged(size, most),
         strong ? styles.strong : styles.regular,
         align && styles[align],
         { color: colors[color] },

@@ -1,0 +1,122 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../state/store.ts';
+import { selectToast, type Toast, toastDismissed, toastKept } from '../state/toasts.ts';
+import { Button, IconButton } from './button.tsx';
+import { SOFT_TONES } from './tag.tsx';
+import { Tap } from './tap.tsx';
+import { Text } from './text.tsx';
+import { COLUMN_WIDTH, makeStyles, radius, space, TARGET, useTheme } from './theme.ts';
+
+const UNFOLDED_MS = 10_000;
+
+const useStyles = makeStyles(() => ({
+  // Within the header, between its outer buttons: never over a price or a trading control.
+  slot: {
+    position: 'absolute',
+    left: TARGET + space.xs,
+    right: TARGET + space.xs,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  passing: { pointerEvents: 'none' },
+  words: { flex: 1, justifyContent: 'center', minHeight: TARGET, paddingLeft: space.s },
+  unfolded: { paddingVertical: space.xs },
+}));
+
+function Words({ toast: { message, code }, whole }: { toast: Toast; whole?: boolean }): ReactElement {
+  // Two lines of anything larger would not fit in the header.
+  const fit = whole ? undefined : { numberOfLines: 2, maxFontSizeMultiplier: 1.15 };
+  return (
+    <Text role="status" size="small" {...fit}>
+      {message}
+      {code !== undefined && <Text size="micro" color="muted" {...fit}>{` ${code}`}</Text>}
+    </Text>
+  );
+}
+
+/** Two lines, and all of it for a while after a tap. */
+function FoldingWords({ toast }: { toast: Toast }): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const [unfolded, setUnfolded] = useState(false);
+  useEffect(() => {
+    const timer = unfolded ? setTimeout(() => setUnfolded(false), UNFOLDED_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [unfolded]);
+  return (
+    <Tap
+      aria-expanded={unfolded}
+      testID="toast-words"
+      style={[styles.words, unfolded && styles.unfolded]}
+      onPress={() => {
+        setUnfolded(!unfolded);
+        dispatch(toastKept(toast.id));
+      }}
+    >
+      <Words toast={toast} whole={unfolded} />
+    </Tap>
+  );
+}
+
+function ToastView({ toast }: { toast: Toast }): ReactElement {
+  const { id, tone, undo } = toast;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const [fill, ink] = SOFT_TONES[tone];
+  const box = [styles.toast, { backgroundColor: colors[fill], borderColor: colors[ink] }];
+  const dismiss = (): void => void dispatch(toastDismissed(id));
+
+  if (tone === 'good') {
+    return (
+      <View testID="toast" style={[box, styles.passing]}>
+        <View style={styles.words}>
+          <Words toast={toast} />
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View testID="toast" style={box}>
+      <FoldingWords toast={toast} />
+      {undo ? (
+        <Button
+          label="Undo"
+          tone="quiet"
+          testID="toast-undo"
+          onPress={() => {
+            dispatch(undo);
+            dismiss();
+          }}
+        />
+      ) : (
+        <IconButton label="Dismiss" glyph={X} testID="toast-dismiss" onPress={dismiss} />
+      )}
+    </View>
+  );
+}
+
+/** Shows the toast at the top of its parent. Trouble shows over the topmost sheet, and good news stays under it. */
+export function ToastSlot({ sheetId, top = 0 }: { sheetId?: string; top?: number }): ReactElement | null {
+  const styles = useStyles();
+  const toast = useAppSelector((state) => {
+    const latest = selectToast(state);
+    return sheetId === (latest?.tone === 'good' ? undefined : state.toasts.sheets.at(-1)) ? latest : undefined;
+  });
+  if (!toast) return null;
+  return (
+    <View style={[styles.slot, { top: top + 1 }]}>
+      <ToastView key={toast.id} toast={toast} />
+    </View>
+  );
+}
