@@ -73,7 +73,7 @@ export interface Driver {
   /** Whether a switch, box, chip or segment is on. */
   expectChosen(target: Target, chosen: boolean): Promise<void>;
   expectCount(target: Target, count: number): Promise<void>;
-  /** Fails on a serious or critical accessibility fault in what is on screen. */
+  /** Fails on a serious or critical accessibility fault in what is on screen, in either theme. */
   expectAccessible(): Promise<void>;
   /** The text of every match, at once and in order. */
   readTexts(target: Target): Promise<string[]>;
@@ -100,4 +100,6 @@ export interface DeviceOptions {
   locale?: string;
   /** The default is `Europe/London`. */
   timeZone?: string;
+  /** The reader's text size, such as 1.6. The default is 1. */
+  textScale?: number;
 }

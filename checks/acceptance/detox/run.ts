@@ -11,8 +11,8 @@ import ports from './ports.json' with { type: 'json' };
 const internals = createRequire(import.meta.url)('detox/internals') as Detox.Internals;
 
 async function runOnDevice(scenario: Scenario): Promise<void> {
-  if (scenario.movesClock ?? scenario.locale ?? scenario.timeZone) {
-    throw new BrowserOnly("It sets the device's clock or locale.");
+  if (scenario.movesClock ?? scenario.locale ?? scenario.timeZone ?? scenario.textScale) {
+    throw new BrowserOnly("It sets the device's clock, locale or text size.");
   }
   const app = new DeviceDriver();
   const world = await openWorld(scenario, () => Promise.resolve(app), ports);
