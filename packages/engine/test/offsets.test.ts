@@ -150,3 +150,27 @@ test('a hedge from the ladder takes the place of the resting exits, unless one m
   assert.equal(rig.find(await rig.bet(market, 'LAY', 270, 1111, { origin: 'hedge' })).errorCode, 'POSITION_CHANGED');
   assert.deepEqual(rig.result(market), [154, 154]);
 });
+
+test('an entry that matched better than it asked gets its offset at once, clear of its own rest', async () => {
+  const rig = await openRig();
+  const market = await rig.open({ offers: [{ back: [[310, 400]] }] });
+  await rig.bet(market, 'BACK', 300, 1000, { offset: 1 });
+  assert.deepEqual(rig.shown(market), ['BACK 1000@300 EXECUTABLE', 'LAY 400@298 EXECUTABLE']);
+});
+
+test('an offset cancelled from another device is reported, and one cancelled or moved here is not', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  for (let entry = 0; entry < 3; entry++) await rig.bet(market, 'BACK', 300, 1000, { offset: 2 });
+  const [cancelled, moved, elsewhere] = rig.bets(market, 'offset');
+  await rig.engine.cancel({ ids: [cancelled.id] });
+  await rig.engine.move(moved.id, 290);
+  await rig.settle();
+  assert.deepEqual(rig.told('exitLapsed'), []);
+  await rig.exchange.venue.cancel(market.marketId, [elsewhere.betId]);
+  await rig.settle();
+  assert.deepEqual(
+    rig.told('exitLapsed').map(({ title }) => title),
+    ['Exit cancelled'],
+  );
+});

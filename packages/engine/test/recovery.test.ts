@@ -146,3 +146,20 @@ test('a damaged record is reported and skipped, and a newer journal is left alon
   assert.equal((await rig.engine.cancel('account')).status, 'done');
   assert.deepEqual(rig.journal.records, before);
 });
+
+test('a bet that was placed elsewhere and settled unheard still reaches the balance and the loss limit', async () => {
+  for (const type of ['accountDue', 'resync', 'marketClosed']) {
+    const rig = await openRig();
+    const market = await rig.open();
+    await rig.engine.setLossLimit(500);
+    await rig.settle(120_000);
+    rig.wire.muted = true;
+    await rig.betElsewhere(market, 'BACK', 300, 1000);
+    market.close([1]);
+    await rig.settle();
+    rig.signal({ type, marketId: market.marketId });
+    await rig.settle(1000);
+    const { funds, lossLimit } = rig.engine.state();
+    assert.deepEqual([funds.available, lossLimit.reached], [99_000, true], type);
+  }
+});

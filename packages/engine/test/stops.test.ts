@@ -232,3 +232,13 @@ test('a stop on a line warns first, and closes with an equal stake', async () =>
     [['LAY 1000@23650 EXECUTION_COMPLETE'], stop.between],
   );
 });
+
+test("the trader's own bet neither makes a wide market fit for a stop, nor fills the stop's order", async () => {
+  const { rig, market, stop } = await armed({}, 1000);
+  const own = await rig.bet(market, 'BACK', 320, 2000);
+  await rig.prices(market, 310, 500);
+  await rig.settle(10_000);
+  assert.deepEqual([stop().status, rig.trading(market).protection], ['waiting', 'unguarded']);
+  await rig.prices(market, 310, 325);
+  assert.deepEqual([rig.find(own).state, rig.result(market)], ['CANCELLED', [-77, -77]]);
+});

@@ -1,7 +1,7 @@
 import { opposite } from '@greenbook/domain';
 import type { Core } from '../core.ts';
 import { explain } from '../explain.ts';
-import type { BetRecord } from './bet.ts';
+import { type BetRecord, isResting } from './bet.ts';
 
 const SIDE_WORDS = { BACK: ['back', 'under'], LAY: ['lay', 'over'] } as const;
 
@@ -46,7 +46,18 @@ export function tellNews(core: Core, bet: BetRecord, before: BetRecord | undefin
       `Your exit lapsed: ${lapsed}. The ${SIDE_WORDS[opposite(bet.side)][0]} that it was to close is still open.`,
     );
   }
+  if (isExit && before && isCancelledUnasked(core, bet, before) && isTrading(core, marketId)) {
+    const cancelled = describe(core, bet, before.sizeRemaining, bet.price);
+    const message = `Your exit was cancelled or moved: ${cancelled}. Check your position.`;
+    alerts.raise('exitLapsed', marketId, message, 'Exit cancelled');
+  }
   if (bet.state === 'FAILED' && before?.state !== 'FAILED') tellFailure(core, bet);
+}
+
+/** From another device, or by this app as it was killed: a cancel does not wait for the journal. */
+function isCancelledUnasked({ ledger }: Core, bet: BetRecord, before: BetRecord): boolean {
+  if (!isResting(before) || bet.state !== 'CANCELLED' || bet.cancelledBy || before.changing) return false;
+  return !ledger.withOrderRef(bet.orderRef ?? '').some((moved) => moved.sizeRemaining > 0);
 }
 
 function isTrading({ ledger, parts }: Core, marketId: string): boolean {

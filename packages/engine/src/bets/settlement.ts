@@ -12,11 +12,8 @@ export function settleMarket(core: Core, marketId: string): boolean {
   ledger.settledAt.set(marketId, at);
   store.put('settled', marketId, { marketId, at });
   if (bets.some((bet) => bet.sizeMatched > 0)) {
-    core.alerts.raise(
-      'settled',
-      marketId,
-      `${core.directory.marketName(marketId)} has closed. Its result is in History.`,
-    );
+    const message = `${core.directory.marketName(marketId)} has closed. Its result goes to History once it is settled.`;
+    core.alerts.raise('settled', marketId, message);
   }
   ledger.marketSettled.emit(marketId);
   core.changed.emit(marketId);

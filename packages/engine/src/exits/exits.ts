@@ -73,7 +73,7 @@ export class Exits {
       view.armed++;
       const stake = market.kind === 'LINE' ? holding.open : Math.max(holding.open, (holding.swing * 100) / trigger);
       const closable = Math.round(stake) >= minimumStake(this.core.parts.account.stakeRules, market.kind, trigger);
-      if (closable && status !== 'pending' && status !== 'stillOpen') view.guarded.push(holding);
+      if (closable && status !== 'pending' && status !== 'stillOpen' && !run.isHeldUp) view.guarded.push(holding);
     }
     return view;
   }

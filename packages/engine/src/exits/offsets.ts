@@ -1,4 +1,13 @@
-import { findRunner, type Market, opposite, type Stake, stakeFault, takes } from '@greenbook/domain';
+import {
+  findRunner,
+  type Ladder,
+  type Market,
+  opposite,
+  type Price,
+  type Stake,
+  stakeFault,
+  takes,
+} from '@greenbook/domain';
 import { groupBy, sumBy } from 'remeda';
 import { type BetRecord, isResting } from '../bets/bet.ts';
 import type { Core } from '../core.ts';
@@ -7,7 +16,7 @@ import { orderOptions } from '../orders/options.ts';
 import { backOffMs } from '../timers.ts';
 import { type ExitParts, isStakeFault } from './exit-parts.ts';
 import { coverOf, type Holding, ROUNDING } from './holdings.ts';
-import { type ExitPlan, offsetPrice, offsetStake } from './plan.ts';
+import { type ExitPlan, offsetPrice, offsetStake, ticksAgainst } from './plan.ts';
 
 const MOST_FAILURES = 4;
 
@@ -31,6 +40,15 @@ function waived({ exits }: Holding): number {
     const accounted = sumBy(bets, (bet) => bet.sizeMatched + bet.sizeVoided + bet.sizeRemaining);
     return coverOf(original, Math.max(0, original.size - accounted));
   });
+}
+
+/** An entry that matched at a better price than it asked can leave its rest where the offset would go, and be taken by it. */
+function clearOfEntry(ladder: Ladder, { entries }: Holding, price: Price): Price {
+  return entries.reduce(
+    (clear, bet) =>
+      bet.sizeRemaining > 0 && takes(opposite(bet.side), clear, bet.price) ? ticksAgainst(ladder, bet, -1) : clear,
+    price,
+  );
 }
 
 /** Keeps each plan's offsets equal to what is open: never less than a valid stake allows, and never more. */
@@ -87,7 +105,8 @@ export class Offsets {
     if (!plan.offset || open === 0 || offsetRoom - covered < 1) return undefined;
     if (!this.waivers.has(holding)) this.waivers.set(holding, waived(holding));
     const uncovered = offsetRoom - covered - (this.waivers.get(holding) as number);
-    const price = offsetPrice(ladder, entry, plan.offset);
+    const asked = offsetPrice(ladder, entry, plan.offset);
+    const price = plan.offset.direction === 'profit' ? clearOfEntry(ladder, holding, asked) : asked;
     const size = offsetStake(kind, entry, plan.offset, price, uncovered);
     if (stakeFault(this.core.parts.account.stakeRules, kind, size, price)) return undefined;
     const { selectionId, handicap } = plan;

@@ -5,7 +5,7 @@ import { explain } from '../explain.ts';
 import type { Tradable } from '../markets/conditions.ts';
 import { backOffMs } from '../timers.ts';
 import { type ExitParts, isStakeFault } from './exit-parts.ts';
-import { stopOrder } from './stop-order.ts';
+import { restingOn, stopOrder } from './stop-order.ts';
 import type { StopRun } from './stop-run.ts';
 
 /** How long a closing order may rest before it is cancelled and priced afresh. */
@@ -78,7 +78,13 @@ export class StopCloser {
     const order = stopOrder(core, fit, run.holding);
     if ('obstacle' in order) return run.giveUp(order.obstacle);
     const { coverRatio, legs } = order;
-    const parentId = run.holding.plan.id;
+    const { plan } = run.holding;
+    // Matched against the trader's own bet, it would close nothing.
+    const inTheWay = restingOn(core, plan).filter((bet) =>
+      legs.some((leg) => leg.side !== bet.side && takes(leg.side, leg.deepestPrice, bet.price)),
+    );
+    if (inTheWay.length > 0) return this.prepare(run, inTheWay);
+    const parentId = plan.id;
     const bets = legs.map(
       (leg) =>
         ({ ...leg, id: core.parts.newId(), purpose: 'stop', parentId, coverRatio, persistence: 'LAPSE' }) as const,

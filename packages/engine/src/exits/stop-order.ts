@@ -1,14 +1,21 @@
-import { asMatched, type CashOutLeg, planCashOut } from '@greenbook/domain';
+import { asMatched, type CashOutLeg, planCashOut, sameRunner } from '@greenbook/domain';
 import { sumBy } from 'remeda';
+import { type BetRecord, isResting } from '../bets/bet.ts';
 import type { Core } from '../core.ts';
 import type { Tradable } from '../markets/conditions.ts';
 import { type Holding, ROUNDING } from './holdings.ts';
+import type { ExitPlan } from './plan.ts';
 
 export type StopOrder = { legs: CashOutLeg[]; coverRatio: number } | { obstacle: 'tooSmall' | 'noMoney' };
 
+/** The trader's own money on the runner, which is no market to close in. */
+export function restingOn({ ledger }: Core, plan: ExitPlan): BetRecord[] {
+  return ledger.inMarket(plan.marketId).filter((bet) => isResting(bet) && sameRunner(bet, plan));
+}
+
 /** The bets that level one plan's share of a runner, priced through the depth within the stop's slippage. */
 export function stopOrder(core: Core, { market, book }: Tradable, holding: Holding): StopOrder {
-  const { plan, open, swing, entry, exits } = holding;
+  const { plan, open, swing, entry } = holding;
   const isLine = market.kind === 'LINE';
   const size = Math.round(open);
   const share = asMatched(
@@ -23,7 +30,7 @@ export function stopOrder(core: Core, { market, book }: Tradable, holding: Holdi
   } = planCashOut({
     ...{ market, book, runner: plan, slippageTicks, maxTicksFromBest: slippageTicks },
     orders: [share],
-    resting: exits,
+    resting: restingOn(core, plan),
     rules: core.parts.account.stakeRules,
   });
   if (legs.length === 0) return { obstacle: left[0]?.reason === 'noMoney' ? 'noMoney' : 'tooSmall' };

@@ -53,6 +53,11 @@ export class StopRun {
     return this.waitingSince === undefined ? 'armed' : 'waiting';
   }
 
+  /** It has waited so long that the trader was told, and so cannot be said to guard anything. */
+  get isHeldUp(): boolean {
+    return this.waitingSince !== undefined && this.stop.told.includes('stopWaiting');
+  }
+
   /** The trigger does not hold, or nothing is open. */
   rest(): void {
     this.stopWaiting();

@@ -10,7 +10,6 @@ import {
   ticksBetween,
 } from '@greenbook/domain';
 import type { ActionResult } from '../api/intents.ts';
-import { isResting } from '../bets/bet.ts';
 import type { Core } from '../core.ts';
 import type { Tradable } from '../markets/conditions.ts';
 import { DONE, failure, refusal } from '../outcomes.ts';
@@ -18,7 +17,7 @@ import type { ExitParts } from './exit-parts.ts';
 import type { Holding } from './holdings.ts';
 import { againstEntry, type ExitPlan, type StopMachine, ticksAgainst } from './plan.ts';
 import { StopCloser } from './stop-closer.ts';
-import { stopOrder } from './stop-order.ts';
+import { restingOn, stopOrder } from './stop-order.ts';
 import { StopRun } from './stop-run.ts';
 
 const TOO_THIN = 'the market is too thin to close in';
@@ -132,9 +131,9 @@ export class Stops {
 
   /** An offset is better than nothing, so it is not cancelled for a stop that could not then close. */
   private fireIfAble(run: StopRun, fit: Tradable): void {
-    const { plan, exits } = run.holding;
+    const { plan } = run.holding;
     const runner = findRunner(fit.book, plan) as RunnerBook;
-    if (!this.parts.conditions.hasSaneSpread(fit.market, runner, exits.filter(isResting))) return run.wait(TOO_THIN);
+    if (!this.parts.conditions.hasSaneSpread(fit.market, runner, restingOn(this.core, plan))) return run.wait(TOO_THIN);
     const order = stopOrder(this.core, fit, run.holding);
     if ('obstacle' in order) run.giveUp(order.obstacle, 0);
     else run.fire();

@@ -87,7 +87,7 @@ export class Conditions {
     return status === 'OPEN' && this.isWatchful(marketId) && this.core.now() >= this.calmAt(marketId);
   }
 
-  /** `without` are the trader's own bets on the runner, which are about to be cancelled and so narrow nothing. */
+  /** `without` are the trader's own bets on the runner, which narrow nothing. */
   hasSaneSpread(market: Market, runner: RunnerBook, without: readonly PositionOrder[] = []): boolean {
     const best = (side: Side) =>
       without.length === 0
