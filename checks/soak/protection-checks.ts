@@ -5,9 +5,11 @@ import {
   marketShape,
   type Order,
   opposite,
+  othersOffers,
   planCashOut,
   positionOf,
   type RunnerId,
+  realOffers,
   sameRunner,
   ticksBetween,
 } from '@greenbook/domain';
@@ -15,11 +17,13 @@ import type { Alert, EngineState, MarketTrading, Rule } from '@greenbook/engine'
 import { sumBy } from 'remeda';
 import { ACCOUNT } from './app.ts';
 import type { MovingMarket } from './moving-market.ts';
+import { SIDES } from './trader.ts';
 import { netStakeOf, swingOf, type Tap } from './witness.ts';
 import type { World } from './world.ts';
 
 /** A stake that is certainly large enough to close, at any price that the soak's markets reach. */
 const CLOSABLE = 200;
+const PENNIES_OF_ROUNDING = 2;
 
 interface Case {
   world: World;
@@ -31,15 +35,15 @@ interface Case {
   told(...kinds: Alert['kind'][]): boolean;
 }
 
-function fitPrice({ market, book, world }: Case, runner: RunnerId, side: Order['side']): number | undefined {
+/** The price on screen for a bet on this side, if other people's money makes a sane market. */
+function fitPrice({ market, book, world, bets }: Case, runner: RunnerId, side: Order['side']): number | undefined {
   const runnerBook = findRunner(book, runner);
-  const [back, lay] = [runnerBook && bestPrice(runnerBook, 'BACK'), runnerBook && bestPrice(runnerBook, 'LAY')];
-  if (book.status !== 'OPEN' || !back || !lay) return undefined;
-  return ticksBetween(market.script.market.ladder, back, lay) > world.policy.stopMaxSpreadTicks
-    ? undefined
-    : side === 'BACK'
-      ? back
-      : lay;
+  const [back, lay] = SIDES.map(
+    (each) => runnerBook && othersOffers(realOffers(runnerBook, each), runner, each, bets).prices[0],
+  );
+  if (book.status !== 'OPEN' || !runnerBook || !back || !lay) return undefined;
+  const isSane = ticksBetween(market.script.market.ladder, back, lay) <= world.policy.stopMaxSpreadTicks;
+  return isSane ? bestPrice(runnerBook, side) : undefined;
 }
 
 /** Whether only this entry's own exits can have closed any of it. */
@@ -102,7 +106,7 @@ function checkEntry(each: Case, tap: Tap): string[] {
 }
 
 /** No exit is left resting that would reverse a position. */
-function checkRestingExits({ world: { witness }, bets, book, market }: Case): string[] {
+function checkRestingExits({ world: { witness, policy }, bets, book, market }: Case): string[] {
   const isLine = witness.isLine(market.marketId);
   return book.runners.flatMap((runner) =>
     (['BACK', 'LAY'] as const).flatMap((side) => {
@@ -115,12 +119,18 @@ function checkRestingExits({ world: { witness }, bets, book, market }: Case): st
       );
       const sign = side === 'LAY' ? 1 : -1;
       const stake = sumBy(exits, (bet) => bet.sizeRemaining);
-      // An exit keeps its stake when the trader moves it, so it is valued at the better of its two prices.
-      const lowestOdds = (bet: Order) =>
-        isLine ? 2 : Math.min(bet.price, witness.placings.get(bet.orderRef ?? '')?.price ?? 0) / 100;
+      // An exit keeps its stake when the trader moves it, and an equal stake is sized at its entry's price.
+      const lowestOdds = (bet: Order) => {
+        const { price = 0, parentId } = witness.placings.get(bet.orderRef ?? '') ?? {};
+        const entries = bets.filter(({ orderRef, sizeMatched }) => orderRef === parentId && sizeMatched > 0);
+        const sizedAt = policy.offsetStake === 'equal' ? entries.map((entry) => entry.averagePriceMatched) : [];
+        return isLine ? 2 : Math.min(bet.price, price, ...sizedAt) / 100;
+      };
       const swing = sumBy(exits, (bet) => bet.sizeRemaining * lowestOdds(bet));
       const net = sign * swingOf(bets, runner, isLine);
-      const fits = stake === 0 || (net > 0 && (swing <= net * 1.25 || stake <= sign * netStakeOf(bets, runner) + 3));
+      const fits =
+        stake <= PENNIES_OF_ROUNDING ||
+        (net > 0 && (swing <= net * 1.25 || stake <= sign * netStakeOf(bets, runner) + 3));
       return fits ? [] : [`Exits for ${stake} rest on ${runner.key}, whose net position is ${Math.round(net)}.`];
     }),
   );

@@ -132,6 +132,8 @@ export class Witness {
 
   /** A placing as the engine hands it to the client. */
   sawPlacing({ marketId, instructions }: PlaceRequest, state: EngineState): void {
+    // Settlement ends the exchange's list, but an exit on its way cannot know that. The market will refuse it.
+    const isOpen = this.markets.some((market) => market.marketId === marketId && !market.isClosed);
     const bets = this.betsIn(marketId);
     const placings = instructions.map((instruction): Placing => {
       const { purpose = 'external', parentId } =
@@ -144,7 +146,7 @@ export class Witness {
       if (purpose === 'cashOut') this.checkCashOut(placing, bets);
       else if (parentId === undefined)
         this.expect(this.taps.has(orderRef), () => `Bet ${orderRef} was sent without a tap.`);
-      else this.checkWithinEntry(placing, bets);
+      else if (isOpen) this.checkWithinEntry(placing, bets);
       if (purpose === 'stop') this.checkWithinNet(placing);
     }
     for (const placing of placings) this.placings.set(placing.orderRef, placing);
@@ -162,7 +164,7 @@ export class Witness {
     const { marketId, betId, side, size, price, sizeMatched, sizeRemaining, sizeVoided, averagePriceMatched } = order;
     this.note(
       () =>
-        `exchange: bet ${betId} ${order.selectionId} ${side} ${size}@${price} matched ${sizeMatched}@${averagePriceMatched} left ${sizeRemaining} void ${sizeVoided}`,
+        `exchange: bet ${betId} ${marketId} ${order.selectionId} ${side} ${size}@${price} matched ${sizeMatched}@${averagePriceMatched} left ${sizeRemaining} void ${sizeVoided}`,
     );
     this.highestAverage.set(betId, Math.max(averagePriceMatched, this.highestAverage.get(betId) ?? 0));
     const key = `${marketId} ${runnerKey(order)}`;
