@@ -130,7 +130,8 @@ async function send(sent: PaperOrder, feed: RecordedFeed, clock: ManualClock): P
       order,
       numberOfWinners,
       profit,
-      endedByNonRunner: endedByNonRunner || !!order?.sizeVoided,
+      // A kept lay is withdrawn from its price too, though it is offered again at a lower one.
+      endedByNonRunner: endedByNonRunner || !!order?.sizeVoided || (!!order && order.price !== terms.price),
     };
   };
 }

@@ -144,10 +144,13 @@ const CONTRACT = {
   },
 
   async 'a line bet keeps its line, and risks its stake'(open) {
-    const { bet, read, call } = await open({ kind: 'LINE', offers: [{ lay: [[23_350, 5000]] }] });
+    const { bet, read, call, market } = await open({ kind: 'LINE', offers: [{ lay: [[23_350, 5000]] }] });
     const order = await bet('LAY', 1000, 23_350);
     assert.deepEqual([order.averagePriceMatched, (await read(order.betId)).averagePriceMatched], [23_350, 23_350]);
     assert.equal((await call('funds')).exposure, 1000);
+    market.close({ line: 24_000 });
+    const [{ kind, price, profit }] = await call('listSettledBets', market.marketId);
+    assert.deepEqual([kind, price, profit], ['LINE', 23_350, 1000]);
   },
 
   async 'a handicap bet goes to its own line'(open) {

@@ -33,8 +33,6 @@ export interface Order extends Stake {
 export interface SettledMarket {
   marketId: string;
   marketName: string;
-  /** Where the venue knows it. */
-  kind?: MarketKind;
   eventName: string;
   sportId: string;
   sportName: string;
@@ -49,6 +47,8 @@ export interface SettledBet extends Stake {
   betId: string;
   marketId: string;
   runnerName: string;
+  /** Given for a bet on a line, whose price is the line. */
+  kind?: Extract<MarketKind, 'LINE'>;
   placedAt: number;
   /** Before commission, which is charged by market. */
   profit: Money;

@@ -102,3 +102,9 @@ test('a price that goes back up, as when a runner is reinstated, is taken only f
     [270, 300],
   );
 });
+
+test('a kept lay takes the price that a non-runner cuts it to, and a late report does not undo that', () => {
+  const lay = { ...PLACED, side: 'LAY', persistence: 'PERSIST' };
+  const cut = merge({ ...unanswered, side: 'LAY' }, { ...lay, price: 240 }, false);
+  assert.deepEqual([cut.price, merge(cut, lay, false).price], [240, 240]);
+});

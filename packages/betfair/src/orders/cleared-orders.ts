@@ -6,7 +6,7 @@ import type { BetfairLink } from '../link.ts';
 import type { Lane } from '../rpc/budget.ts';
 import { handicap, instant, listOf, persistence, side, toWireDate } from '../rpc/fields.ts';
 import { IDS_A_CALL } from './current-orders.ts';
-import { withLines } from './line-markets.ts';
+import { learnKinds, withLines } from './line-markets.ts';
 import { type Page, readAllPages } from './paging.ts';
 
 const ENDINGS = ['SETTLED', 'VOIDED', 'LAPSED', 'CANCELLED'] as const;
@@ -137,6 +137,7 @@ export async function listSettledMarkets(
 export async function listSettledBets(link: BetfairLink, marketId: string): Promise<SettledBet[]> {
   const params = { betStatus: 'SETTLED', marketIds: [marketId], includeItemDescription: true };
   const rows = new Map((await listCleared(link, 'history', betPage, params)).map((row) => [row.betId, row]));
+  if (rows.size > 0) await learnKinds(link, [marketId]);
   const orders = await withLines(
     link,
     [...rows.values()].flatMap((row) => toOrder([{ ...row, ending: 'SETTLED' }])),
@@ -155,6 +156,7 @@ export async function listSettledBets(link: BetfairLink, marketId: string): Prom
       placedAt,
       profit,
       runnerName: names.runnerDesc,
+      ...(link.lineMarkets.get(marketId) && { kind: 'LINE' as const }),
     };
   });
 }

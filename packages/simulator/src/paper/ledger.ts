@@ -1,14 +1,14 @@
-import type { Money, SettledMarket } from '@greenbook/domain';
+import type { MarketKind, Money } from '@greenbook/domain';
 import type { ClearedOrder } from './api.ts';
 import { readCleared, searchCleared, writeCleared } from './cleared-text.ts';
 import type { RecordWriter, Saved } from './records.ts';
-import type { Settlement } from './settlement.ts';
+import type { MarketResult, Settlement } from './settlement.ts';
 
 /** The balance, and every settled market. */
 export class Ledger {
   balance: Money;
   private lastBetId: number;
-  private readonly results: Map<string, SettledMarket>;
+  private readonly results: Map<string, MarketResult>;
   private readonly cleared: Map<string, string>;
   private readonly writer: RecordWriter;
 
@@ -51,8 +51,12 @@ export class Ledger {
     this.setBalance(this.balance + summary.profit - summary.commission);
   }
 
-  settledMarkets(from: number, to: number): SettledMarket[] {
+  settledMarkets(from: number, to: number): MarketResult[] {
     return [...this.results.values()].filter(({ settledAt }) => settledAt >= from && settledAt <= to);
+  }
+
+  kindOf(marketId: string): MarketKind | undefined {
+    return this.results.get(marketId)?.kind;
   }
 
   clearedOrders(marketId?: string): ClearedOrder[] {

@@ -1,4 +1,5 @@
 import {
+  addTicks,
   asUnmatched,
   exposure,
   findRunner,
@@ -14,6 +15,7 @@ import {
   type RunnerKey,
   runnerKey,
   type StakeRules,
+  snap,
 } from '@greenbook/domain';
 import type { PlaceInstruction } from '@greenbook/engine/ports';
 import { addFill, type Bet, type Ending, endRemainder, repriceFills, voidFills } from './bet.ts';
@@ -151,12 +153,12 @@ export class MarketDesk {
     this.shape = shapeAsSighted(this.market, this.sighting);
     // A handicap market marks a push as removed, and that is for settlement to read.
     const pushes = this.market.kind === 'HANDICAP' && book.status === 'CLOSED';
-    for (const runner of pushes ? [] : nonRunners) this.removeRunner(runner);
+    for (const runner of pushes ? [] : nonRunners) this.removeRunner(runner, book);
     if (!lapses) return;
     for (const bet of this.bets.values()) if (bet.order.persistence === 'LAPSE') this.end(bet, 'sizeLapsed');
   }
 
-  private removeRunner({ key, adjustmentFactor = 0 }: RunnerBook): void {
+  private removeRunner({ key, adjustmentFactor = 0 }: RunnerBook, book: MarketBook): void {
     const { numberOfWinners } = this.sighting;
     const reduce = (price: Price) => reducedPrice(price, adjustmentFactor, numberOfWinners);
     const lapsesLays = cancelsLays(adjustmentFactor, numberOfWinners);
@@ -170,8 +172,20 @@ export class MarketDesk {
         repriceFills(bet, reduce);
         this.touch(bet);
       }
-      if (lapsesLays && bet.order.side === 'LAY') this.end(bet, 'sizeLapsed');
+      if (!lapsesLays || bet.order.side !== 'LAY' || bet.order.sizeRemaining === 0) continue;
+      if (bet.order.persistence === 'PERSIST') this.cutKeptLay(bet, reduce(bet.order.price), book);
+      else this.end(bet, 'sizeLapsed');
     }
+  }
+
+  /** The new price is rounded down to a tick, so the layer never risks more than the factor allows. */
+  private cutKeptLay(bet: Bet, reduced: Price, book: MarketBook): void {
+    const { ladder } = this.market;
+    const nearest = snap(ladder, reduced, 'LAY');
+    bet.order.price = nearest > reduced ? addTicks(ladder, nearest, -1) : nearest;
+    const runner = findRunner(book, bet.order);
+    if (runner) this.matcher(runner.key).rest(bet, runner);
+    this.touch(bet);
   }
 
   private reconcile(book: MarketBook): void {

@@ -46,7 +46,8 @@ export function paperVenue(floor: Floor, calls: OrderCalls): OrderVenue {
     listSettledMarkets: ({ from, to }) => Promise.resolve(floor.ledger.settledMarkets(from, to)),
     listSettledBets(marketId) {
       const matched = floor.ledger.clearedOrders(marketId).filter((order) => order.sizeMatched > 0);
-      return Promise.resolve(matched.map(toSettledBet));
+      const onLine = floor.ledger.kindOf(marketId) === 'LINE';
+      return Promise.resolve(matched.map((order) => ({ ...toSettledBet(order), ...(onLine && { kind: 'LINE' }) })));
     },
     subscribe: (listener) => floor.reported.on(listener),
   };

@@ -1,7 +1,8 @@
-import type { Market, Money, Price, RunnerKey, SettledMarket, StakeRules } from '@greenbook/domain';
+import type { Market, Money, Price, RunnerKey, StakeRules } from '@greenbook/domain';
 import type { Journal } from '@greenbook/engine/ports';
 import type { Bet } from './bet.ts';
 import { MarketDesk } from './market-desk.ts';
+import type { MarketResult } from './settlement.ts';
 import type { Taken } from './side-queue.ts';
 import type { Sighting } from './sighting.ts';
 
@@ -24,7 +25,7 @@ interface DeskRecord {
 export interface Saved {
   account: AccountRecord | undefined;
   desks: MarketDesk[];
-  results: SettledMarket[];
+  results: MarketResult[];
   /** Each settled market's orders, left as text until they are asked for. */
   cleared: Map<string, string>;
 }
@@ -43,8 +44,8 @@ function restoreDesk(market: Market, { sighting, taken }: DeskRecord, rules: Sta
   desk.saved = true;
   for (const [key, back, lay] of taken) {
     const { queues } = desk.matcher(key);
-    for (const [price, used] of back) queues.BACK.taken.set(price, used);
-    for (const [price, used] of lay) queues.LAY.taken.set(price, used);
+    for (const [price, used] of back) queues.BACK.take(price, used.size);
+    for (const [price, used] of lay) queues.LAY.take(price, used.size);
   }
   return desk;
 }
@@ -79,7 +80,7 @@ export async function loadSaved(journal: Journal, rules: StakeRules): Promise<Sa
   const bets = [...ofKind('bet')].map(([id, text]) => parse<Bet>(text, `bet ${id}`));
   bets.sort((a, b) => Number(a.order.betId) - Number(b.order.betId));
   for (const bet of bets) desks.get(bet.order.marketId)?.restore(bet);
-  const results = [...ofKind('result')].map(([id, text]) => parse<SettledMarket>(text, `result of ${id}`));
+  const results = [...ofKind('result')].map(([id, text]) => parse<MarketResult>(text, `result of ${id}`));
   results.sort((a, b) => a.settledAt - b.settledAt);
   return { account, desks: [...desks.values()], results, cleared: ofKind('cleared') };
 }

@@ -7,6 +7,7 @@ import {
   opposite,
   type Price,
   type RunnerBook,
+  realOffers,
   type Side,
   takes,
 } from '@greenbook/domain';
@@ -55,15 +56,20 @@ export class RunnerMatcher {
     if (plan.reduce((sum, { size }) => sum + size, 0) < (minFill ?? 0)) return;
     for (const { price, size, own } of plan) {
       if (own) this.match(own, price, size);
-      else queue.take(price, size, false);
+      else queue.take(price, size);
       this.match(bet, price, size);
     }
-    if (order.sizeRemaining === 0 || minFill !== undefined) return;
-    const rivalsSide = opposite(order.side);
-    const used = this.queues[rivalsSide].taken.get(order.price)?.size ?? 0;
-    bet.volumeAhead = 2 * Math.max(0, sizeAt(shownOffers(runner, rivalsSide), rivalsSide, order.price) - used);
+    if (order.sizeRemaining > 0 && minFill === undefined) this.rest(bet, runner);
+  }
+
+  /** Puts a bet at the back of the queue for its price, taking it from any place that it had. */
+  rest(bet: Bet, runner: RunnerBook): void {
+    const { side, price } = bet.order;
+    const rivalsSide = opposite(side);
+    const used = this.queues[rivalsSide].taken.get(price)?.size ?? 0;
+    bet.volumeAhead = 2 * Math.max(0, sizeAt(shownOffers(runner, rivalsSide), rivalsSide, price) - used);
     this.traded ??= readLadder(runner);
-    queue.join(bet);
+    this.queues[side].join(bet);
   }
 
   /** Applies a change in the source's book. A suspended market shows no true offers, but may still report trades. */
@@ -71,7 +77,8 @@ export class RunnerMatcher {
     if (this.idle || (runner === this.lastRunner && runner.revision === this.lastRevision)) return;
     const rises = this.readTrades(runner, status);
     if (status !== 'OPEN') {
-      for (const queue of [this.queues.BACK, this.queues.LAY]) queue.workThrough(rises, this.match);
+      for (const queue of [this.queues.BACK, this.queues.LAY])
+        queue.workThrough(queue.unusedVolume(rises, undefined), this.match);
       return;
     }
     this.lastRunner = runner;
@@ -79,8 +86,10 @@ export class RunnerMatcher {
     const shown = { BACK: shownOffers(runner, 'BACK'), LAY: shownOffers(runner, 'LAY') };
     for (const queue of [this.queues.BACK, this.queues.LAY]) {
       const rivalsSide = opposite(queue.side);
-      queue.release(shown[queue.side], rises);
-      queue.workThrough(rises, this.match);
+      // Cross-matched prices are published a moment after the trades that change them.
+      const inStep = shown[queue.side] === realOffers(runner, queue.side);
+      queue.workThrough(queue.unusedVolume(rises, inStep ? shown[queue.side] : undefined), this.match);
+      queue.release(shown[queue.side]);
       queue.moveUp(shown[rivalsSide], rivalsSide);
       queue.meet(shown[queue.side], this.match);
     }

@@ -7,6 +7,7 @@ import {
   lineResult,
   type Market,
   type MarketBook,
+  type MarketKind,
   type Order,
   type RunnerBook,
   type SettledMarket,
@@ -58,8 +59,12 @@ export function bookResult({ kind }: Market, book: MarketBook, places: number): 
   return kind === 'HANDICAP' ? handicapResult(book) : oddsResult(book, places);
 }
 
+export interface MarketResult extends SettledMarket {
+  kind: MarketKind;
+}
+
 export interface Settlement {
-  summary: SettledMarket;
+  summary: MarketResult;
   orders: ClearedOrder[];
 }
 
@@ -74,7 +79,7 @@ export function settle(market: Market, bets: Bet[], result: Result, account: Acc
     return { ...order, runnerName: runner?.name ?? `Runner ${order.selectionId}`, settledAt, profit };
   });
   const profit = orders.reduce((sum, order) => sum + order.profit, 0);
-  const summary: SettledMarket = {
+  const summary: MarketResult = {
     marketId: market.marketId,
     marketName: market.name,
     kind: market.kind,

@@ -35,6 +35,56 @@ test('money that filled a resting bet does not fill it again when it trades', as
   assert.equal(back().sizeMatched, 1000);
 });
 
+test('money taken on arrival does not fill the rest when it trades', async () => {
+  const crossMatched = { virtualBack: [[300, 1000]] };
+  const reports = {
+    'with the offer leaving': [{ back: [[300, 1000]] }, (market) => market.trade(0, 300, 2600, { back: [] })],
+    'before the cross-matched price follows': [
+      crossMatched,
+      (market) => {
+        market.trade(0, 300, 2600);
+        market.setOffers(0, { virtualBack: [] });
+      },
+    ],
+  };
+  for (const [name, [offers, report]] of Object.entries(reports)) {
+    const { market, bet } = await rig({ offers: [offers] });
+    const back = await bet('BACK', 5000, 300);
+    report(market);
+    assert.equal(back().sizeMatched, 1300, name);
+    market.trade(0, 300, 400);
+    assert.equal(back().sizeMatched, 1500, name);
+  }
+});
+
+test('a backer who came for money that we took meets our own lay there', async () => {
+  const { market, bet } = await rig(offering([[300, 1000]]));
+  await bet('BACK', 1000, 300);
+  const lay = await bet('LAY', 1000, 300);
+  market.trade(0, 300, 2000, { back: [] });
+  assert.equal(lay().sizeMatched, 1000);
+});
+
+test('a market that turns in play with no suspension lapses, keeps and delays as any other', async () => {
+  const { market, bet, place, clock } = await rig(offering([[290, 5000]]));
+  const lapsing = await bet('BACK', 1000, 300);
+  const kept = await bet('BACK', 1000, 300, { persistence: 'PERSIST' });
+  const marketVersion = market.book.version;
+  market.update((book) => Object.assign(book, { inPlay: true, betDelaySeconds: 5, version: marketVersion + 1 }));
+  assert.deepEqual([lapsing().sizeLapsed, kept().sizeRemaining], [1000, 1000]);
+
+  const answers = [];
+  for (const options of [{ marketVersion }, {}])
+    void place('BACK', 1000, 290, options).then((each) => answers.push(each));
+  await clock.advance(4999);
+  assert.deepEqual(answers, []);
+  await clock.advance(1);
+  assert.deepEqual(
+    answers.map(({ status, code }) => code ?? status),
+    ['BET_TAKEN_OR_LAPSED', 'accepted'],
+  );
+});
+
 test('fill or kill matches what it may at once, and nothing later', async () => {
   for (const [fillOrKill, matched] of [
     [{ minFill: 100 }, 9969],

@@ -61,7 +61,7 @@ test('a dead heat pays a share of the stake at full odds', async () => {
 test('a non-runner voids its own bets, cuts earlier prices and lapses lays', async () => {
   const { market, matched, bet, venue } = await table({ runners: 4 });
   const [own, earlier] = [await matched('BACK', 1000, 300, { runner: 1 }), await matched('BACK', 1000, 1200)];
-  const [back, lay] = [await bet('BACK', 1000, 2000), await bet('LAY', 1000, 500, { persistence: 'PERSIST' })];
+  const [back, lay] = [await bet('BACK', 1000, 2000), await bet('LAY', 1000, 500)];
   market.removeRunner(3, 2.4);
   assert.deepEqual([earlier().averagePriceMatched, lay().sizeRemaining], [1200, 1000]);
   market.removeRunner(1, 21.1);
@@ -71,6 +71,17 @@ test('a non-runner voids its own bets, cuts earlier prices and lapses lays', asy
   assert.equal((await venue.funds()).exposure, 3000);
   market.close([0]);
   assert.deepEqual([own().profit, earlier().profit, later().profit], [0, 8470, 9000]);
+});
+
+test('a non-runner cuts the price of a kept lay, which then matches there', async () => {
+  const { market, bet } = await rig();
+  const lay = await bet('LAY', 1000, 1200, { persistence: 'PERSIST' });
+  market.removeRunner(1, 21.1);
+  assert.deepEqual([lay().price, lay().sizeRemaining], [940, 1000]);
+  market.setOffers(0, { lay: [[960, 5000]] });
+  assert.equal(lay().sizeMatched, 0);
+  market.setOffers(0, { lay: [[940, 5000]] });
+  assert.deepEqual([lay().sizeMatched, lay().averagePriceMatched], [1000, 940]);
 });
 
 test('old volume moved to new prices for a non-runner fills nothing', async () => {

@@ -65,7 +65,7 @@ export function betsCsv(markets: readonly MarketBets[], currency: string): strin
         localTime(bet.placedAt),
         bet.runnerName,
         bet.handicap,
-        sideName(bet.side, result.kind),
+        sideName(bet.side, bet.kind),
         ...[bet.price, bet.size, bet.profit].map(toDecimal),
         currency,
       ]);

@@ -24,9 +24,9 @@ function BetRow({ bet, result }: { bet: SettledBet; result: SettledMarket }): Re
       <Stack grow gap="xs">
         <Text numberOfLines={2}>{bet.handicap === 0 ? bet.runnerName : `${bet.runnerName} (${bet.handicap})`}</Text>
         <Stack row wrap gap="s">
-          <Tag tone={bet.side} label={sideName(bet.side, result.kind)} />
+          <Tag tone={bet.side} label={sideName(bet.side, bet.kind)} />
           <Text size="small" color="muted">
-            {format.money(bet.size)} at {format.price(bet.price, result.kind)} ·{' '}
+            {format.money(bet.size)} at {format.price(bet.price, bet.kind)} ·{' '}
             {format.when(bet.placedAt, result.settledAt)}
           </Text>
         </Stack>
