@@ -52,7 +52,7 @@ export async function runCommand(defaults: Installation): Promise<void> {
     .version(manifest.version)
     .enablePositionalOptions()
     .addOption(portOption("the app's port; the next three are used too", 8400, HIGHEST_PORT - PORTS_SERVED + 1))
-    .option('--replay <file...>', "play recordings of Betfair's stream in place of generated markets")
+    .option('--replay <file...>', "play recordings of Betfair's stream beside the generated markets")
     .addHelpText(
       'after',
       `\nAccounts and synced settings are kept in ${installation.dataDir}. Set DATA_DIR to move them.`,

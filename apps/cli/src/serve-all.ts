@@ -19,7 +19,7 @@ export async function serveAll(
   { dataDir, webBuild }: Installation,
   started: <T extends Service>(service: T) => T,
 ): Promise<void> {
-  const { source, notes } = await loadDemoMarkets(SAMPLE_FIXTURES, replay);
+  const { source, notes, replayedEventIds } = await loadDemoMarkets(SAMPLE_FIXTURES, replay);
   for (const note of notes) console.error(note);
   const folder = await webBuild();
   const env = { LOG_LEVEL: 'warn', ...process.env };
@@ -27,7 +27,7 @@ export async function serveAll(
   const ownData = join(dataDir, `port-${port}`);
   const backend = started(await startServer({ port: port + 1, host: '127.0.0.1', dataDir: ownData, env }));
   const exchange = started(await startStandIn({ port: port + 2, streamPort: port + 3, source }));
-  const config = { exchange: exchange.url, stream: exchange.streamUrl, backend: backend.url };
+  const config = { exchange: exchange.url, stream: exchange.streamUrl, backend: backend.url, replayedEventIds };
   const web = started(await startWebServer({ port, folder, config }));
   console.log(`Greenbook is at ${web.url}
   Sign in as demo, password demo, with any app key. No real money is staked.

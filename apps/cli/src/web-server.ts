@@ -7,6 +7,8 @@ export interface AppConfig {
   exchange: string;
   stream: string;
   backend: string;
+  /** The stand-in's events that come from recordings. */
+  replayedEventIds?: string[];
 }
 
 export interface WebServer {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { gzipSync } from 'node:zlib';
 import { placeBet } from '../market-steps.ts';
 import type { Scenario } from '../scenario.ts';
-import { openMarket, openSettings, signIn } from '../steps.ts';
+import { openMarket, openSettings, openTab, signIn } from '../steps.ts';
 
 const OFF = Date.UTC(2021, 5, 1, 15);
 const MARKET_ID = '1.100';
@@ -69,6 +69,16 @@ export const scenarios: Scenario[] = [
       await app.tap('confirm-yes');
       await app.expectGone('replay-bar');
       await app.expectVisible('live-banner');
+
+      // This one goes off in three days.
+      const later = RACE.map((each) => each.replace('2021-06-01', '2021-06-04'));
+      await openSettings(app);
+      await app.tap('open-replay');
+      await app.pickFile('replay-choose', { name: 'later', content: later.join('\n') });
+      await app.tap('replay-start');
+      await app.expectVisible(`market-row-${MARKET_ID}`);
+      await openTab(app, 'recent');
+      await app.expectVisible({ text: 'No recent markets' });
     },
   },
 ];

@@ -9,7 +9,11 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   if (!asset) return undefined;
   const copy = new File(asset.uri);
   const handle = copy.open(FileMode.ReadOnly);
+  handle.offset = Math.max(0, copy.size - 4);
+  const tail = await handle.readBytes(4);
+  handle.offset = 0;
   return {
+    tail,
     name: asset.name,
     size: copy.size,
     read: (length) => handle.readBytes(length),

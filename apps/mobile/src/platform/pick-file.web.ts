@@ -9,6 +9,7 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   return {
     name: file.name,
     size: file.size,
+    tail: new Uint8Array(await file.slice(-4).arrayBuffer()),
     read: async (length) => new Uint8Array(await file.slice(offset, (offset += length)).arrayBuffer()),
     close: () => URL.revokeObjectURL(uri),
   };

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PriceSource } from './desk.ts';
+import { sessionChanged } from './session.ts';
 
 export const MAX_RECENT = 20;
 
@@ -24,6 +25,12 @@ export const recentSlice = createSlice({
     recentReplaced(state, { payload }: PayloadAction<{ prices: PriceSource; markets: RecentMarket[] }>) {
       state[payload.prices] = payload.markets;
     },
+  },
+  extraReducers(builder) {
+    // A replay's markets go with its desk.
+    builder.addCase(sessionChanged, (state, { payload }) => {
+      if ('deskId' in payload && state.replay.length > 0) state.replay = [];
+    });
   },
 });
 

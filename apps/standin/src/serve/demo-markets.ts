@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import {
   type Clock,
   createGeneratedDay,
@@ -8,6 +9,7 @@ import {
   type Fixture,
   loadRecording,
   type MarketSource,
+  mergeSources,
   type Recording,
   RecordingError,
 } from '@greenbook/simulator';
@@ -17,19 +19,23 @@ const SEED = 1;
 async function readRecording(path: string): Promise<Recording> {
   const file = await stat(path).catch(() => undefined);
   if (!file?.isFile()) throw new RecordingError(path, 'There is no such file.');
-  return loadRecording(createReadStream(path), { name: basename(path), size: file.size });
+  const tail = await buffer(createReadStream(path, { start: Math.max(0, file.size - 4) }));
+  return loadRecording(createReadStream(path), { name: basename(path), size: file.size, tail });
 }
 
-/** The recordings, or with none a generated day. Rejects with a RecordingError that says what is wrong with a file. */
+/** A generated day, with any recordings beside it. Rejects with a RecordingError that says what is wrong with a file. */
 export async function loadDemoMarkets(
   fixtures: readonly Fixture[],
   paths: readonly string[],
-): Promise<{ source(clock: Clock): MarketSource; notes: string[] }> {
+): Promise<{ source(clock: Clock): MarketSource; notes: string[]; replayedEventIds: string[] }> {
   const recordings: Recording[] = [];
   for (const path of paths) recordings.push(await readRecording(path));
   return {
     notes: recordings.flatMap(({ notes }) => notes),
-    source: (clock) =>
-      recordings.length > 0 ? createReplay({ recordings, clock }) : createGeneratedDay({ clock, seed: SEED, fixtures }),
+    replayedEventIds: [...new Set(recordings.flatMap(({ tapes }) => tapes.map(({ market }) => market.event.id)))],
+    source(clock) {
+      const day = createGeneratedDay({ clock, seed: SEED, fixtures });
+      return recordings.length > 0 ? mergeSources([createReplay({ recordings, clock }), day]) : day;
+    },
   };
 }

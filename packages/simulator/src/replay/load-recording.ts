@@ -1,7 +1,9 @@
 import { MalformedMessage, type MarketChange } from '@greenbook/betfair/decoder';
 import { RECORDING_LIMITS } from './limits.ts';
 import { readMessages, type TimedMessage } from './read-messages.ts';
-import { NotARecording, RecordingError } from './recording-error.ts';
+import { NotARecording, RecordingError, tooLarge } from './recording-error.ts';
+import { Shelf } from './shelf.ts';
+import { type FileFacts, willPassLimit } from './size-forecast.ts';
 import type { Tape } from './tape.ts';
 import { TapeWriter } from './tape-writer.ts';
 import { Activity, type Timeline } from './timeline.ts';
@@ -23,20 +25,24 @@ export interface LoadProgress {
   unpackedBytes: number;
 }
 
-export interface LoadOptions {
+/** The facts are optional: with them, a file over the limit is refused early. */
+export interface LoadOptions extends FileFacts {
   /** The file's name, for messages. Its format is told from its content. */
   name: string;
-  /** The file's size, where known, so that one over the limit is refused unread. */
-  size?: number;
   /** Loading waits for it, so it can let a screen draw; if it throws, loading stops with that error. */
   onProgress?: (progress: LoadProgress) => void | Promise<void>;
 }
+
+/** Each market's last block waits unpacked, and a file of many markets could hold most of its text that way. */
+const SEAL_ALL_EVERY = 8 * 1024 * 1024;
 
 /** Sorts a file's messages into a tape for each market. */
 class Library {
   readonly writers = new Map<string, TapeWriter>();
   readonly activity = new Activity();
   private readonly name: string;
+  private readonly shelf = new Shelf();
+  private sinceSealed = 0;
   /** For each market of the current file, how far earlier files had recorded it. */
   private readonly recordedUntil = new Map<TapeWriter, number>();
 
@@ -61,10 +67,21 @@ class Library {
       writer.write(own, own === message ? line : JSON.stringify(own));
       this.activity.note(writer.until);
     }
+    this.sinceSealed += line.length;
   }
 
-  endFile(): void {
-    for (const writer of this.recordedUntil.keys()) writer.seal();
+  /** Seals the waiting blocks if that is due, pausing after each, since together they are seconds of work. */
+  async sealBlocks(pause: () => Promise<void>, due = this.sinceSealed >= SEAL_ALL_EVERY): Promise<void> {
+    if (!due) return;
+    this.sinceSealed = 0;
+    for (const writer of this.recordedUntil.keys()) {
+      writer.seal();
+      await pause();
+    }
+  }
+
+  async endFile(pause: () => Promise<void>): Promise<void> {
+    await this.sealBlocks(pause, true);
     this.recordedUntil.clear();
   }
 
@@ -74,7 +91,7 @@ class Library {
     if (this.writers.size === RECORDING_LIMITS.markets) {
       throw new RecordingError(this.name, `it holds more than the limit of ${RECORDING_LIMITS.markets} markets.`);
     }
-    writer = new TapeWriter(marketId);
+    writer = new TapeWriter(marketId, this.shelf);
     this.writers.set(marketId, writer);
     return writer;
   }
@@ -113,11 +130,15 @@ export async function loadRecording(chunks: AsyncIterable<Uint8Array>, options: 
     return next.value;
   };
 
+  const report = async (): Promise<void> => onProgress?.({ bytesRead, unpackedBytes });
+
   async function onFile(file: string, pullText: Pull): Promise<void> {
     const reporting: Pull = async () => {
       const bytes = await pullText();
       unpackedBytes += bytes?.length ?? 0;
-      await onProgress?.({ bytesRead, unpackedBytes });
+      if (willPassLimit(options, bytesRead, unpackedBytes)) throw tooLarge(name);
+      await library.sealBlocks(report);
+      await report();
       return bytes;
     };
     try {
@@ -129,7 +150,7 @@ export async function loadRecording(chunks: AsyncIterable<Uint8Array>, options: 
       if (!(error instanceof NotARecording) || file === name) throw error;
       skipped.push(error);
     }
-    library.endFile();
+    await library.endFile(report);
   }
 
   try {

@@ -24,6 +24,8 @@ const OTHER_OPS = [
 ];
 /** 2000 to 2100. */
 const PLAUSIBLE_TIMES = [946_684_800_000, 4_102_444_800_000] as const;
+/** A script may save its messages as one array, or indent a single one. */
+const STARTS_A_DOCUMENT = /^(\[\s*(\{|$)|\{$)/;
 const EXPECTED = 'A stream file has one JSON message on each line, such as {"op":"mcm",…}.';
 
 /** Reads one plain file of stream messages. */
@@ -32,6 +34,8 @@ export async function readMessages(name: string, pull: Pull, handlers: MessageHa
   let recognised = false;
   /** The line being read has no line end after it. */
   let atEnd = false;
+  /** The text so far of a file that is one JSON value. It counts as one line. */
+  let document: string | undefined;
   let orders = false;
   let markets = false;
   /** A line that is not JSON. It is forgiven if it turns out to be the last. */
@@ -39,6 +43,8 @@ export async function readMessages(name: string, pull: Pull, handlers: MessageHa
 
   const fault = (cause: string, at = lineNumber): RecordingError =>
     new (recognised ? RecordingError : NotARecording)(`${name}, line ${at}`, cause);
+  const overLimit = (what: string, at: number): RecordingError =>
+    fault(`the ${what} is over the limit of ${inMegabytes(RECORDING_LIMITS.lineLength)}. ${EXPECTED}`, at);
 
   function parse(line: string): Partial<ChangeMessage> | null | undefined {
     try {
@@ -54,10 +60,17 @@ export async function readMessages(name: string, pull: Pull, handlers: MessageHa
     }
   }
 
-  function read(line: string): void {
-    if (broken) throw broken.error;
-    const message = parse(line);
-    if (message === undefined) return;
+  function readDocument(text: string): void {
+    let parsed: unknown;
+    try {
+      parsed = JSON.parse(text);
+    } catch {
+      throw fault(`the JSON that starts here is damaged or cut off. ${EXPECTED}`);
+    }
+    for (const message of [parsed].flat()) read(message as Partial<ChangeMessage> | null, JSON.stringify(message));
+  }
+
+  function read(message: Partial<ChangeMessage> | null, line: string): void {
     const op = message?.op ?? (message?.mc ? 'mcm' : '');
     if (op !== 'mcm' && !OTHER_OPS.includes(op)) throw fault(`this is JSON, but not a stream message. ${EXPECTED}`);
     recognised = true;
@@ -77,9 +90,21 @@ export async function readMessages(name: string, pull: Pull, handlers: MessageHa
 
   // Trimming takes off a byte order mark too, which files joined end to end have in the middle.
   function take(line: string): void {
-    lineNumber++;
     const trimmed = line && line.trim();
-    if (trimmed) read(trimmed);
+    if (document !== undefined) {
+      document += trimmed;
+      if (document.length > RECORDING_LIMITS.lineLength) throw overLimit('JSON that starts here', lineNumber);
+      return;
+    }
+    lineNumber++;
+    if (!trimmed) return;
+    if (broken) throw broken.error;
+    if (!recognised && STARTS_A_DOCUMENT.test(trimmed)) {
+      document = trimmed;
+      return;
+    }
+    const message = parse(trimmed);
+    if (message !== undefined) read(message, trimmed);
   }
 
   const decoder = new TextDecoder();
@@ -91,17 +116,13 @@ export async function readMessages(name: string, pull: Pull, handlers: MessageHa
     const lines = (endedInReturn ? text.replace(/^\n/, '') : text).split(text.includes('\r') ? /\r\n?|\n/ : '\n');
     endedInReturn = text.endsWith('\r');
     lines[0] = unfinished + lines[0];
-    if (lines[0].length > RECORDING_LIMITS.lineLength) {
-      throw fault(
-        `the line is over the limit of ${inMegabytes(RECORDING_LIMITS.lineLength)}. ${EXPECTED}`,
-        lineNumber + 1,
-      );
-    }
+    if (lines[0].length > RECORDING_LIMITS.lineLength) throw overLimit('line', lineNumber + 1);
     unfinished = lines.pop() ?? '';
     for (const line of lines) take(line);
   }
   atEnd = true;
   take(unfinished);
+  if (document !== undefined) readDocument(document);
 
   if (broken) handlers.onCutOffLine(broken.lineNumber);
   if (orders && !markets) {

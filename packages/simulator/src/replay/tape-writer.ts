@@ -4,10 +4,11 @@ import { sortBy } from 'remeda';
 import { imageOf } from './market-image.ts';
 import type { TimedMessage } from './read-messages.ts';
 import { recordedMarket } from './recorded-market.ts';
+import type { Shelf } from './shelf.ts';
 import { type Block, matchedIn, type Tape } from './tape.ts';
 
 /** Opening a market decodes one block at most. */
-const BLOCK_LENGTH = 256 * 1024;
+const BLOCK_LENGTH = 128 * 1024;
 const VOLUME_EVERY_MS = 60_000;
 
 /** Takes one market's messages as a file is read. It applies each, so that a bad one is found now and not in play. */
@@ -17,6 +18,7 @@ export class TapeWriter {
   /** False for a file of last traded prices. */
   hasOffers = false;
   private readonly marketId: string;
+  private readonly shelf: Shelf;
   private readonly cache = new MarketCache();
   private readonly runners = new Map<string, RunnerDefinition>();
   private readonly blocks: Block[] = [];
@@ -28,7 +30,8 @@ export class TapeWriter {
   private lastPriceAt = 0;
   private depth: Tape['depth'] = 'none';
 
-  constructor(marketId: string) {
+  constructor(marketId: string, shelf: Shelf) {
+    this.shelf = shelf;
     this.marketId = marketId;
   }
 
@@ -41,7 +44,7 @@ export class TapeWriter {
     const at = (this.until = Math.max(this.until, Math.round(message.pt)));
     if (!this.open) {
       const before = this.cache.markets.get(this.marketId);
-      this.open = { from: at, image: before && JSON.stringify(imageOf(before)), lines: [], length: 0 };
+      this.open = { from: at, image: before && this.shelf.keep(JSON.stringify(imageOf(before))), lines: [], length: 0 };
     }
     const [market] = this.cache.apply(message);
     this.open.lines.push(`${at} ${json}`);
@@ -77,7 +80,7 @@ export class TapeWriter {
   seal(): void {
     if (!this.open) return;
     const { from, image, lines } = this.open;
-    this.blocks.push({ from, image, lines: lines.join('\n') });
+    this.blocks.push({ from, image, lines: this.shelf.keep(lines.join('\n')) });
     this.open = undefined;
   }
 

@@ -1,14 +1,15 @@
 import { type CachedMarket, type ChangeMessage, MarketCache, type MarketChange } from '@greenbook/betfair/decoder';
 import type { Market, Money } from '@greenbook/domain';
+import { type Shelved, textOf } from './shelf.ts';
 
 /** A stretch of one market's messages, which can be played without those before it. */
 export interface Block {
   /** The time of its first message. */
   from: number;
   /** The market as it stood before that, as JSON. Absent from the first block. */
-  image: string | undefined;
+  image: Shelved | undefined;
   /** Each line is a time, a space and a message. Text is far smaller than the objects that it parses to. */
-  lines: string;
+  lines: Shelved;
 }
 
 /** One market's part of a recording. Times are the recording's own. */
@@ -66,14 +67,14 @@ export class TapeReader {
     const index = this.tape.blocks.findLastIndex((block) => block.from <= time);
     const image = this.tape.blocks[index]?.image;
     if (index > this.blockIndex && image !== undefined) {
-      this.cache.apply({ op: 'mcm', mc: [JSON.parse(image) as MarketChange] });
+      this.cache.apply({ op: 'mcm', mc: [JSON.parse(textOf(image)) as MarketChange] });
       this.open(index);
     }
     while (this.nextAt <= time) this.step();
   }
 
   private open(index: number): void {
-    this.lines = (this.tape.blocks[index] as Block).lines.split('\n');
+    this.lines = textOf((this.tape.blocks[index] as Block).lines).split('\n');
     this.blockIndex = index;
     this.lineIndex = 0;
   }

@@ -5,6 +5,8 @@ import * as fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { packTar } from 'modern-tar';
 import { loadRecording, RECORDING_LIMITS, RecordingError } from '../../src/index.ts';
+import { Shelf, textOf } from '../../src/replay/shelf.ts';
+import { willPassLimit } from '../../src/replay/size-forecast.ts';
 import { change, definition, fileOf, load, OFF, race } from './stream-files.ts';
 
 const LINES = race('1.100', 3);
@@ -23,6 +25,8 @@ const FORMS = {
   'CRLF, a BOM and blank lines': Buffer.from(`\uFEFF\r\n${LINES.join('\r\n \r\n')}`),
   'old Mac line ends': Buffer.from(LINES.join('\r')),
   'a live session': fileOf(['{"op":"connection"}', '{"op":"mcm","ct":"HEARTBEAT"}', '{"op":"ocm","oc":[]}', ...LINES]),
+  'one JSON array': Buffer.from(`[${LINES.join()}]`),
+  'an indented JSON array': Buffer.from(JSON.stringify(JSON.parse(`[${LINES.join()}]`), null, 2)),
   gzip: gzipSync(PLAIN),
   'gzip in two members': Buffer.concat([gzipSync(PLAIN.subarray(0, 99)), gzipSync(PLAIN.subarray(99))]),
   bzip2: BZ2,
@@ -97,6 +101,7 @@ test('a bad file gets a message that names the line and the cause', async () => 
   );
   await refuses(await tar({ 'x/1.100': withLine('oops') }), /^race\/x\/1.100, line 3: /);
   await refuses(fileOf([LINES[0], '{"op":"mcm",}']), /^race, line 2: this is not a whole JSON message/);
+  await refuses(`\n[\n${LINES[0]},`, /^race, line 2: the JSON that starts here is damaged or cut off/);
   await refuses('', /empty/);
   await refuses('{"op":"ocm","oc":[]}\n', /order stream/);
   await refuses(Buffer.from(`\uFEFF${LINES[0]}`, 'utf16le'), /line 1: .*save it as UTF-8/);
@@ -130,6 +135,26 @@ test('input past a limit is refused, even if it never ends', async () => {
     /more than 4 layers/,
   );
   await refuses(fileOf(Array.from({ length: 2001 }, (_, i) => change(OFF, `1.${i}`, {}))), /limit of 2000 markets/);
+});
+
+test('a large packed file is refused from its start, but not one that is only cut off', () => {
+  const MB = 2 ** 20;
+  const stating = (bytes) => new Uint8Array(new Uint32Array([bytes]).buffer);
+  const verdict = (size, tail, read = MB / 2) => willPassLimit({ size, tail }, read, 10 * read);
+  assert.equal(verdict(13 * MB, stating(129 * MB)), true);
+  assert.equal(verdict(13 * MB, stating(127 * MB)), false);
+  assert.equal(verdict(12 * MB, stating(3000 * MB)), false, 'noise at the end');
+  assert.equal(verdict(30 * MB, undefined), true, 'a format that states no size');
+  assert.equal(verdict(30 * MB, undefined, 1000), false, 'too little has been read');
+  assert.equal(willPassLimit({ size: 5 * MB }, 5000, 5 * MB), false, 'a start of blank lines');
+});
+
+test('text beyond the plain part is kept packed, and reads back the same', () => {
+  const text = `Étoile ${race().join('\n')}`;
+  const shelf = new Shelf(text.length);
+  const [plain, packed] = [shelf.keep(text), shelf.keep(text)];
+  assert.ok(plain === text && packed.byteLength < text.length / 4);
+  assert.equal(textOf(packed), text);
 });
 
 test('reports progress, and stops when the report throws', async () => {

@@ -3,12 +3,13 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Bell from 'lucide-react-native/icons/bell';
+import Flag from 'lucide-react-native/icons/flag';
 import Funnel from 'lucide-react-native/icons/funnel';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type MarketSearch, searchOf } from '../../state/market-queries.ts';
+import type { MarketSearch } from '../../state/market-queries.ts';
 import { type MatchFocus, type TabRoutes, useNavigator } from '../../state/routes.ts';
 import { useDebounced } from '../../state/use-debounced.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
@@ -20,7 +21,7 @@ import { makeStyles, space } from '../../ui/theme.ts';
 import { ListOptionsSheet } from './list-options-sheet.tsx';
 import { MarketList } from './market-list.tsx';
 import { SelectionChips } from './selection-chips.tsx';
-import { type Selection, useSelection } from './use-selection.ts';
+import { useSelection } from './use-selection.ts';
 
 const SEARCH_MIN_LENGTH = 2;
 const SEARCH_WAIT_MS = 300;
@@ -31,10 +32,9 @@ const useStyles = makeStyles((colors) => ({
   focus: { paddingRight: space.xs, paddingVertical: space.xs, backgroundColor: colors.accentSoft },
 }));
 
-function searchFor(match: MatchFocus | undefined, text: string, { filter, sportId }: Selection): MarketSearch {
+function searchFor(match: MatchFocus | undefined, text: string): MarketSearch | undefined {
   if (match) return match.eventId === undefined ? { text: match.search } : { eventIds: [match.eventId] };
-  if (text !== '') return { text };
-  return filter ? searchOf(filter) : { sportIds: [sportId], within: 'today' };
+  return text === '' ? undefined : { text };
 }
 
 export function MarketsScreen(): ReactElement {
@@ -49,9 +49,11 @@ export function MarketsScreen(): ReactElement {
   const words = foldText(typed).length < SEARCH_MIN_LENGTH ? '' : typed.trim();
   const settled = useDebounced(words, SEARCH_WAIT_MS);
   const text = words === '' ? '' : settled;
-  const search = searchFor(match, text, selection);
+  const search = searchFor(match, text) ?? selection.search;
   const searching = match !== undefined || text !== '';
-  const editFilter = (): void => navigator.navigate('FilterEditor', { filterId: selection.filter?.id });
+  const { chosen } = selection;
+  const filterId = chosen.kind === 'filter' ? chosen.id : undefined;
+  const editFilter = (): void => navigator.navigate('FilterEditor', { filterId });
 
   function type(next: string): void {
     setTyped(next);
@@ -86,7 +88,7 @@ export function MarketsScreen(): ReactElement {
           <IconButton label="Show all markets" glyph={X} testID="match-focus-clear" onPress={() => type('')} />
         </Row>
       )}
-      {!searching && selection.filters.length === 0 && (
+      {!searching && chosen.kind === 'sport' && selection.filters.length === 0 && (
         <Row
           glyph={Funnel}
           title="Create a filter"
@@ -105,13 +107,11 @@ export function MarketsScreen(): ReactElement {
               title="No open markets by that name"
               detail="The search looks at event names, such as a team or a racecourse."
             />
+          ) : chosen.kind === 'replayed' ? (
+            <Empty glyph={Flag} title="Every recorded market has closed" detail="Your results are in History." />
           ) : (
             <Empty glyph={Funnel} title="No markets match; edit filter">
-              <Button
-                label={selection.filter ? 'Edit filter' : 'Create a filter'}
-                testID="edit-filter"
-                onPress={editFilter}
-              />
+              <Button label={filterId ? 'Edit filter' : 'Create a filter'} testID="edit-filter" onPress={editFilter} />
             </Empty>
           )
         }

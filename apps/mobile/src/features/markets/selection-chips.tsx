@@ -1,16 +1,16 @@
 import Funnel from 'lucide-react-native/icons/funnel';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
-import { deviceChanged } from '../../state/device.ts';
+import { isDeepEqual } from 'remeda';
 import { useNavigator } from '../../state/routes.ts';
-import { useAppDispatch } from '../../state/store.ts';
 import { IconButton } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { ChipRow } from '../../ui/chip-row.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { ArrangeFiltersSheet } from './arrange-filters-sheet.tsx';
-import type { Selection } from './use-selection.ts';
+import type { Chosen, Selection } from './use-selection.ts';
 
 interface Props {
   selection: Selection;
@@ -19,44 +19,40 @@ interface Props {
   onChoose(): void;
 }
 
-/** The trader's filters, then today's sports. */
+/** Any recorded markets, the trader's filters, then today's sports. */
 export function SelectionChips({
-  selection: { filters, sports, filter, sportId },
+  selection: { filters, sports, hasReplayed, chosen, choose },
   active,
   onChoose,
 }: Props): ReactElement {
-  const dispatch = useAppDispatch();
   const navigator = useNavigator();
   const [arranging, setArranging] = useState(false);
 
-  function choose(choice: { filterId: string | null; sportId?: string }): void {
-    dispatch(deviceChanged(choice));
-    onChoose();
-  }
+  const choosing = (choice: Chosen): { selected: boolean; onPress(): void } => ({
+    selected: active && isDeepEqual(choice, chosen),
+    onPress() {
+      choose(choice);
+      onChoose();
+    },
+  });
 
   return (
     <Stack row>
       <Stack grow>
         <ChipRow>
+          {hasReplayed && <Chip label="Replayed" glyph={Play} testID="replayed" {...choosing({ kind: 'replayed' })} />}
           {filters.map(({ id, name }) => (
             <Chip
               key={id}
               label={name}
               glyph={Funnel}
-              selected={active && id === filter?.id}
               testID="filter-chip"
-              onPress={() => choose({ filterId: id })}
+              {...choosing({ kind: 'filter', id })}
               onLongPress={() => setArranging(true)}
             />
           ))}
           {sports.map(({ id, name }) => (
-            <Chip
-              key={id}
-              label={name}
-              selected={active && !filter && id === sportId}
-              testID={`sport-${id}`}
-              onPress={() => choose({ filterId: null, sportId: id })}
-            />
+            <Chip key={id} label={name} testID={`sport-${id}`} {...choosing({ kind: 'sport', id })} />
           ))}
         </ChipRow>
       </Stack>

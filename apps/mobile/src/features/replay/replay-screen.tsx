@@ -8,8 +8,8 @@ import type { ReactElement } from 'react';
 import { useDesk } from '../../state/desk.ts';
 import { counted } from '../../state/format.ts';
 import { useServices } from '../../state/services.ts';
+import { useAppSelector } from '../../state/store.ts';
 import { Button } from '../../ui/button.tsx';
-import { useLeaveGuard } from '../../ui/leave-guard.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Block, Heading, Row } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -85,7 +85,9 @@ function Contents({ recording: { name, tapes, notes } }: { recording: Recording 
 
 export function ReplayScreen(): ReactElement {
   const { session } = useServices();
-  const { guard, question } = useLeaveGuard();
+  const { mode } = useDesk();
+  // The file picker sends the app to the background, and a block of .bz2 is unpacked without a break.
+  const armed = useAppSelector(({ trading }) => (mode === 'live' ? trading.armed : 0));
   const { load, choose, cancel } = useRecording();
   const footer =
     load.status === 'loading' ? (
@@ -97,6 +99,7 @@ export function ReplayScreen(): ReactElement {
           label={load.status === 'loaded' ? 'Another file' : 'Choose a file'}
           glyph={FolderOpen}
           tone={load.status === 'loaded' ? 'secondary' : 'primary'}
+          disabled={armed > 0}
           testID="replay-choose"
           onPress={() => void choose()}
         />
@@ -106,14 +109,24 @@ export function ReplayScreen(): ReactElement {
             label="Start replay"
             glyph={Play}
             tone="primary"
+            disabled={armed > 0}
             testID="replay-start"
-            onPress={() => guard('Start replay', () => session.setReplay([load.recording]))}
+            onPress={() => void session.setReplay([load.recording])}
           />
         )}
       </Stack>
     );
   return (
     <Screen title="Replay" scroll footer={footer}>
+      {armed > 0 && (
+        <Stack pad="m">
+          <Notice
+            tone="warning"
+            message={`You have ${counted(armed, 'automatic exit')} armed with real money, which opening a file would hold up. Close those positions first, or switch to practice.`}
+            testID="replay-armed"
+          />
+        </Stack>
+      )}
       {load.status === 'failed' && (
         <Stack pad="m">
           <Notice tone="bad" message={load.message} testID="replay-error" />
@@ -122,7 +135,6 @@ export function ReplayScreen(): ReactElement {
       {(load.status === 'idle' || load.status === 'failed') && <Introduction />}
       {load.status === 'loading' && <Progress {...load} />}
       {load.status === 'loaded' && <Contents recording={load.recording} />}
-      {question}
     </Screen>
   );
 }

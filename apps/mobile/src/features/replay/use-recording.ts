@@ -11,7 +11,7 @@ export type RecordingLoad =
   | { status: 'failed'; message: string };
 
 const READ_BYTES = 65_536;
-/** Loading stands aside this often, so that the screen draws and armed stops keep running. */
+/** Loading stands aside this often, so that the screen draws. */
 const WORK_MS = 40;
 
 async function* chunksOf(file: PickedFile): AsyncGenerator<Uint8Array> {
@@ -25,12 +25,13 @@ export function useRecording(): { load: RecordingLoad; choose(): Promise<void>; 
   useEffect(() => () => running.current?.abort(), []);
 
   async function read(file: PickedFile, signal: AbortSignal): Promise<Recording> {
-    const { name, size } = file;
+    const { name, size, tail } = file;
     let workUntil = 0;
     try {
       return await loadRecording(chunksOf(file), {
         name,
         size,
+        tail,
         async onProgress({ bytesRead, unpackedBytes }) {
           if (signal.aborted) throw new Error('Cancelled.');
           if (Date.now() < workUntil) return;

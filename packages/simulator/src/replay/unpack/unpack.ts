@@ -1,5 +1,5 @@
-import { inMegabytes, RECORDING_LIMITS } from '../limits.ts';
-import { RecordingError } from '../recording-error.ts';
+import { RECORDING_LIMITS } from '../limits.ts';
+import { RecordingError, tooLarge } from '../recording-error.ts';
 import { drain, type Faults, fill, inPieces, type Member, type Pull } from './bytes.ts';
 import { bunzip } from './bzip2.ts';
 import { gunzip, unzip } from './deflate.ts';
@@ -41,9 +41,7 @@ export async function unpack(file: Member, handlers: UnpackHandlers): Promise<vo
   let fileCount = 0;
 
   function checkSize(bytes: number): void {
-    if (bytes <= unpackedBytes) return;
-    const cause = `it is over the limit of ${inMegabytes(unpackedBytes)} unpacked. Open fewer markets at a time.`;
-    throw new RecordingError(file.name, cause);
+    if (bytes > unpackedBytes) throw tooLarge(file.name);
   }
 
   function counted({ size = 0, pull }: Member, depth: number): Pull {
