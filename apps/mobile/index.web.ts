@@ -1,5 +1,8 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
+import { keepTapsAfterSwipes } from './src/platform/swipes.web.ts';
+
+keepTapsAfterSwipes();
 
 // Skia's modules need CanvasKit when they load.
 void LoadSkiaWeb({ locateFile: (file: string) => `/${file}` }).then(async () =>

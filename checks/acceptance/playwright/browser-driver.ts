@@ -139,7 +139,7 @@ export class BrowserDriver implements Driver {
 
   async scroll(target: Target, dy: number): Promise<void> {
     if (Math.abs(dy) < 2000) return this.drag(target, { dy: -dy });
-    // No finger can travel so far in one stroke.
+    // Beyond a finger's reach in one stroke, the wheel stands in for a minute of flicks.
     await this.locate(target).hover();
     await this.page.mouse.wheel(0, dy);
   }

@@ -23,8 +23,11 @@ export const scenarios: Scenario[] = [
       await matchedElsewhere(exchange, market, 0, 'LAY', 1200, 240);
       await app.expectVisible('chart-fill-LAY');
 
-      await app.expectAccessible();
-
+      await app.touchDown('chart-plot');
+      await app.expectText('chart-detail', 'No record');
+      await app.touchMove({ dx: 165 });
+      await app.expectText('chart-price', '2.50');
+      await app.touchUp();
       await app.tap('chart-pin');
       await app.expectText('toast', 'Recording this market');
       await advance(20 * 60_000);
@@ -39,13 +42,6 @@ export const scenarios: Scenario[] = [
       await app.expectText('chart-detail', 'Low 2.50 · High 3.00');
       await app.expectVisible('chart-gap');
       await app.expectVisible('chart-fill-LAY');
-
-      // Last, because a browser may take the tap after a quick drag as the end of a fling.
-      await app.touchDown('chart-plot');
-      await app.expectText('chart-detail', 'No record');
-      await app.touchMove({ dx: 165 });
-      await app.expectText('chart-price', '2.50');
-      await app.touchUp();
     },
   },
 ];

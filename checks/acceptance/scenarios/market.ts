@@ -163,8 +163,7 @@ export const scenarios: Scenario[] = [
       await app.expectText('profit-bands', /\+£10\.00\s*233 or fewer\s*-£10\.00\s*234 or more/);
       await app.touchDown('ladder-lay-23550');
       await app.expectText('profit-bands', /Over 235\.5 for £10\.00.*-£20\.00\s*234 to 235/s);
-      // It slows before it lifts, since a browser swallows the tap that follows a flick.
-      for (const dx of [-30, -1, -1, -1]) await app.touchMove({ dx });
+      await app.touchMove({ dx: -35 });
       await app.expectText('profit-bands', 'before commission');
       await app.touchUp();
       await app.tap('market-cash-out');

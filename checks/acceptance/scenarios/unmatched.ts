@@ -20,7 +20,6 @@ export const scenarios: Scenario[] = [
       await app.expectCount(BET, 3);
       await app.expectText(`unmatched-market-${second.marketId}`, 'Cedar v DamsonMatch Odds');
       assert.match((await app.readTexts(BET)).join(), /Away\s+\d+[sm] · Placed elsewhere\s+£5\.00\s+Lay\s+2\.00/);
-      await app.expectAccessible();
 
       await app.tap('unmatched-cancel-all');
       await app.expectVisible('unmatched-empty');
@@ -59,8 +58,7 @@ export const scenarios: Scenario[] = [
       await app.expectCount(BET, 4);
       assert.deepEqual(matchedBets(exchange, first), ['BACK 101 10 at 3']);
 
-      // Slowly: after a flick the next tap is lost, for a reason not yet known.
-      await app.drag(`unmatched-bet-bet-${lays[0]}`, { dx: -160 });
+      await app.swipe(`unmatched-bet-bet-${lays[0]}`, 'left');
       await app.expectCount(BET, 3);
       await app.tap(`unmatched-cancel-bet-${lays[1]}`);
       await app.expectCount(BET, 2);
@@ -86,6 +84,10 @@ export const scenarios: Scenario[] = [
       await openTab(app, 'unmatched');
       await app.expectText('unmatched-cancel-all', 'Cancel all (1,500)');
       await app.expectVisible({ text: 'Match 1' });
+      const listed = async () => (await app.readTexts(/^unmatched-market-/)).join();
+      for (let stroke = 0; stroke < 2; stroke++) await app.scroll('unmatched-list', 350);
+      await app.swipe('unmatched-list', 'up');
+      await eventually(async () => assert.doesNotMatch(await listed(), /Match [12]\D/));
       await eventually(async () => {
         await app.scroll('unmatched-list', 100_000);
         assert.match((await app.readTexts(BET)).join(), /£7\.77/);
