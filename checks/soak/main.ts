@@ -2,9 +2,10 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { Worker } from 'node:worker_threads';
+import { PLANTED_BUGS, type PlantedBug, plant } from './planted-bugs.ts';
 import type { Outcome } from './run.ts';
 
-const USAGE = 'Usage: npm run soak -- [--seed S] [--runs N] [--workers N] [--trace]';
+const USAGE = 'Usage: npm run soak -- [--seed S] [--runs N] [--workers N] [--trace] [--plant BUG]';
 /** Hundreds of times what a run takes, so that only a loop reaches it. */
 const LONGEST_RUN_MS = 30_000;
 const LARGEST = 2 ** 31 - 1;
@@ -14,13 +15,14 @@ function refuse(message: string): never {
   process.exit(2);
 }
 
-function readOptions(): { seed: number; runs: number; workers: number; trace: boolean } {
+function readOptions(): { seed: number; runs: number; workers: number; trace: boolean; bug: PlantedBug | undefined } {
   const text = (value: number) => ({ type: 'string', default: String(value) }) as const;
   const options = {
     seed: text(1),
     runs: text(3000),
     workers: text(availableParallelism()),
     trace: { type: 'boolean', default: false },
+    plant: { type: 'string' },
   } as const;
   try {
     const { values } = parseArgs({ options });
@@ -30,13 +32,16 @@ function readOptions(): { seed: number; runs: number; workers: number; trace: bo
         ? value
         : refuse(`--${name} takes a whole number from ${least} to ${LARGEST}.`);
     };
-    return { seed: whole('seed', 0), runs: whole('runs', 1), workers: whole('workers', 1), trace: values.trace };
+    const bugs = Object.keys(PLANTED_BUGS) as PlantedBug[];
+    const bug = bugs.find((name) => name === values.plant);
+    if (values.plant !== undefined && !bug) refuse(`--plant takes one of ${bugs.join(', ')}.`);
+    return { bug, seed: whole('seed', 0), runs: whole('runs', 1), workers: whole('workers', 1), trace: values.trace };
   } catch (error) {
     return refuse((error as Error).message);
   }
 }
 
-const { seed, runs, workers, trace } = readOptions();
+const { seed, runs, workers, trace, bug } = readOptions();
 const seenIn = new Map<string, number>();
 let passed = 0;
 let failed = 0;
@@ -54,7 +59,7 @@ function count(runSeed: number, outcome: Outcome): void {
 
 /** One seed at a time, so that a run which never ends can be named, and its worker replaced. */
 async function keepBusy(): Promise<void> {
-  const start = () => new Worker(new URL('./worker.ts', import.meta.url));
+  const start = () => new Worker(new URL('./worker.ts', import.meta.url), { workerData: bug });
   let worker = start();
   while (handedOut < runs) {
     const next = seed + handedOut++;
@@ -75,6 +80,7 @@ async function keepBusy(): Promise<void> {
 }
 
 if (trace) {
+  if (bug) plant(bug);
   const { runOnce } = await import('./run.ts');
   count(seed, await runOnce(seed, console.log));
 } else {

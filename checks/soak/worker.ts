@@ -1,5 +1,9 @@
-import { parentPort } from 'node:worker_threads';
-import { type Outcome, runOnce } from './run.ts';
+import { parentPort, workerData } from 'node:worker_threads';
+import { type PlantedBug, plant } from './planted-bugs.ts';
+import type { Outcome } from './run.ts';
+
+if (workerData) plant(workerData as PlantedBug);
+const { runOnce } = await import('./run.ts');
 
 let escaped: string[] = [];
 
