@@ -51,6 +51,8 @@ module.exports = {
   plugins: [
     ['expo-build-properties', { android: { usesCleartextTraffic: development } }],
     ['expo-dev-client', { addGeneratedScheme: development }],
+    // A mirrored layout would put the Back heading over the painted Lay column.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -74,6 +76,6 @@ module.exports = {
         },
       },
     ],
-    './plugins/with-databases-out-of-backup.js',
+    './plugins/with-private-storage.js',
   ],
 };

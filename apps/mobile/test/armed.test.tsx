@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { isAwake } from 'expo-keep-awake';
 import { keychain } from 'expo-secure-store';
 import { dump } from 'expo-sqlite';
-import { Platform, TurboModuleRegistry } from 'react-native';
+import { Linking, Platform, TurboModuleRegistry } from 'react-native';
 import notifee from 'react-native-notify-kit';
 import { back, signIn, startPhone, tap } from './phone.tsx';
 
@@ -37,17 +38,17 @@ async function armed(settings) {
 }
 
 test('an armed stop keeps the app running where it can, says so where it cannot, and is summed up on return', async () => {
-  const { exchange, market, setAppState } = await armed();
-  expect(activateKeepAwakeAsync).toHaveBeenCalled();
-  expect(notifee.requestPermission).toHaveBeenCalled();
+  const { exchange, market, setAppState, kill } = await armed();
+  expect(isAwake()).toBe(true);
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
   const android = Platform.OS === 'android';
   expect(shown().some((notice) => notice.android.asForegroundService)).toBe(android);
 
   await setAppState('background');
   await act(async () => market.setPrices(0, 320, 325));
   await waitFor(() => expect(exchange.bets().map(({ side }) => side)).toEqual(['BACK', 'LAY']));
-  await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalled());
-  expect(notifee.stopForegroundService).toHaveBeenCalledTimes(android ? 1 : 0);
+  await waitFor(() => expect(isAwake()).toBe(false));
+  await waitFor(() => expect(notifee.stopForegroundService).toHaveBeenCalledTimes(android ? 1 : 0));
 
   const titles = shown().map(({ title }) => title);
   expect(titles.includes('Your stops are not running')).toBe(!android);
@@ -56,6 +57,33 @@ test('an armed stop keeps the app running where it can, says so where it cannot,
 
   await setAppState('active');
   await waitFor(() => expect(screen.getByTestId('toast')).toHaveTextContent(/While you were away: 1 stop fired/));
+  expect(NetInfo.refresh).toHaveBeenCalled();
+
+  // Stopping a service that is not running can crash the app.
+  await kill();
+  expect(notifee.stopForegroundService).toHaveBeenCalledTimes(android ? 1 : 0);
+});
+
+test('refused notifications and a refused service are both told to the trader', async () => {
+  let authorizationStatus = 0;
+  notifee.getNotificationSettings.mockImplementation(async () => ({ authorizationStatus }));
+  notifee.displayNotification.mockImplementation(async ({ android }) => {
+    if (android.asForegroundService) throw new Error('Not allowed');
+  });
+  const { setAppState } = await armed();
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Notifications are off/);
+  await tap('back');
+  await tap('open-alerts');
+  await fireEvent.press(await screen.findByText('Turn on'));
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  authorizationStatus = 1;
+  await setAppState('background');
+  await waitFor(() => expect(shown().map(({ title }) => title)).toContain('Your stops are not running'));
+  notifee.displayNotification.mockImplementation(async () => {});
+  await setAppState('active');
+  await waitFor(() => expect(screen.queryByTestId('notifications-off')).toBeNull());
 });
 
 test('a screen that crashes shows a way out, and the stop still fires', async () => {

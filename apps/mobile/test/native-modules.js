@@ -9,10 +9,14 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-sqlite', () => require('./fake-sqlite.js'));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.' }] }));
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: jest.fn(async () => {}),
-}));
+jest.mock('expo-keep-awake', () => {
+  const tags = new Set();
+  return {
+    isAwake: () => tags.size > 0,
+    activateKeepAwakeAsync: async (tag) => void tags.add(tag),
+    deactivateKeepAwake: async (tag) => void tags.delete(tag),
+  };
+});
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = require('node:crypto');
   return {

@@ -78,3 +78,12 @@ test('secrets and the journal stay out of backups', () => {
   assert.match(transfer, /<exclude domain="sharedpref" path="SecureStore/);
   assert.match(read('ios/Greenbook/AppDelegate.swift'), /didFinishLaunching.*"SQLite".*isExcludedFromBackup = true/s);
 });
+
+test('iOS keeps no copy of a request, which may hold the password', () => {
+  assert.match(read('ios/Greenbook/AppDelegate.swift'), /didFinishLaunching.*URLCache\.shared = .*diskCapacity: 0/s);
+});
+
+test('a right-to-left language does not mirror the Back and Lay headings', () => {
+  assert.match(manifest(), /android:supportsRtl="false"/);
+  assert.match(read('ios/Greenbook/Info.plist'), /ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
+});

@@ -38,7 +38,8 @@ export class SessionController implements SessionControl {
   }
 
   async start(): Promise<void> {
-    this.session = await loadSession();
+    // A keystore can lose its key, and signing in again mends that.
+    this.session = await loadSession().catch(() => undefined);
     await this.reopen();
   }
 

@@ -7,12 +7,18 @@ export interface Notice {
   urgent: boolean;
 }
 
+/** Keeps the app running in the background. */
+export interface Service {
+  /** Rejects if the system refuses, as it may once the app is out of sight. */
+  start(title: string): Promise<void>;
+  stop(): Promise<void>;
+}
+
 export interface Notifier {
-  /** The system asks the trader only once. */
+  isAllowed(): Promise<boolean>;
   askPermission(): Promise<void>;
   show(notice: Notice): Promise<void>;
   withdraw(id: string): Promise<void>;
-  /** Keeps the app running in the background. Resolves false where the system will suspend it all the same. */
-  startService(title: string): Promise<boolean>;
-  stopService(): Promise<void>;
+  /** Undefined where the system suspends the app whatever it does. */
+  service: Service | undefined;
 }

@@ -1,6 +1,6 @@
 import { Platform, TurboModuleRegistry } from 'react-native';
-import notifee, { AndroidImportance } from 'react-native-notify-kit';
-import type { Notifier } from './notifier-type.ts';
+import notifee, { AndroidImportance, AuthorizationStatus } from 'react-native-notify-kit';
+import type { Notifier, Service } from './notifier-type.ts';
 
 const CHANNELS = {
   urgent: { id: 'urgent', name: 'Stops and exits', importance: AndroidImportance.HIGH, sound: 'default' },
@@ -9,18 +9,42 @@ const CHANNELS = {
 };
 const ANDROID = { smallIcon: 'notification_icon', pressAction: { id: 'default' } };
 
+function foregroundService(): Service {
+  let started = false;
+  let endTask: (() => void) | undefined;
+  // React Native keeps its timers running in the background for as long as this task is pending.
+  notifee.registerForegroundService(() => new Promise((resolve) => (started ? (endTask = resolve) : resolve())));
+  return {
+    async start(title) {
+      const channelId = await notifee.createChannel(CHANNELS.service);
+      const wasStarted = started;
+      started = true;
+      await notifee
+        .displayNotification({ id: 'service', title, android: { ...ANDROID, channelId, asForegroundService: true } })
+        .catch((error: unknown) => {
+          started = wasStarted;
+          throw error;
+        });
+    },
+    async stop() {
+      // The library starts a service that is not running in order to stop it, and crashes if Android refuses.
+      if (!started) return;
+      started = false;
+      endTask?.();
+      await notifee.stopForegroundService();
+    },
+  };
+}
+
 /** Undefined in Expo Go, which lacks the native module: alerts then show only inside the app. */
 export function openNotifier(): Notifier | undefined {
   if (TurboModuleRegistry.get('NotifeeApiModule') == null) return undefined;
-  const android = Platform.OS === 'android';
-  let endTask: (() => void) | undefined;
-
-  // React Native keeps its timers running in the background for as long as this task is pending.
-  if (android) notifee.registerForegroundService(() => new Promise((resolve) => (endTask = resolve)));
   // A tap only opens the app, but the library wants a handler.
   notifee.onBackgroundEvent(() => Promise.resolve());
 
   return {
+    isAllowed: async () =>
+      (await notifee.getNotificationSettings()).authorizationStatus >= AuthorizationStatus.AUTHORIZED,
     async askPermission() {
       await notifee.requestPermission();
     },
@@ -29,19 +53,6 @@ export function openNotifier(): Notifier | undefined {
       await notifee.displayNotification({ ...notice, android: { ...ANDROID, channelId }, ios: { sound: 'default' } });
     },
     withdraw: (id) => notifee.cancelNotification(id),
-    async startService(title) {
-      if (!android) return false;
-      const channelId = await notifee.createChannel(CHANNELS.service);
-      await notifee.displayNotification({
-        id: 'service',
-        title,
-        android: { ...ANDROID, channelId, asForegroundService: true },
-      });
-      return true;
-    },
-    async stopService() {
-      endTask?.();
-      if (android) await notifee.stopForegroundService();
-    },
+    service: Platform.OS === 'android' ? foregroundService() : undefined,
   };
 }

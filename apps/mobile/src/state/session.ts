@@ -9,6 +9,10 @@ export interface SessionState {
   expired: boolean;
   online: boolean;
   foreground: boolean;
+  /** Android's foreground service keeps the app running out of sight. */
+  keptRunning: boolean;
+  /** The trader has refused them. */
+  notificationsOff: boolean;
   /** Why no desk could be opened. */
   fault: Fault | undefined;
 }
@@ -19,6 +23,8 @@ const initialState: SessionState = {
   expired: false,
   online: true,
   foreground: true,
+  keptRunning: false,
+  notificationsOff: false,
   fault: undefined,
 };
 

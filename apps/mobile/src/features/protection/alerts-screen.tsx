@@ -2,15 +2,22 @@ import type { Alert } from '@greenbook/engine';
 import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
 import { useDesk } from '../../state/desk.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { useNow } from '../../state/use-now.ts';
-import { Row } from '../../ui/rows.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { useRowStyles } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { Stack } from '../../ui/stack.tsx';
 import { Empty } from '../../ui/states.tsx';
 import { Tag } from '../../ui/tag.tsx';
+import { Tap } from '../../ui/tap.tsx';
+import { Text } from '../../ui/text.tsx';
 import { ALERT_KINDS } from './alert-kinds.ts';
+import { NOTIFICATIONS_OFF } from './notification-permission.ts';
 
 const NO_ANCHOR = { disabled: true };
 
@@ -19,18 +26,32 @@ function AlertRow({ alert: { at, kind, marketId, title, message }, now }: { aler
   const navigator = useNavigator();
   const open =
     marketId === undefined || kind === 'settled' ? undefined : () => navigator.navigate('Market', { marketId });
+  const styles = useRowStyles();
+  const Line = open ? Tap : Stack;
   return (
-    <Row title={title} detail={message} testID={`alert-${kind}`} onPress={open}>
-      <Tag tone={ALERT_KINDS[kind].tone} label={format.when(at, now)} />
-    </Row>
+    <Line testID={`alert-${kind}`} style={[styles.row, styles.block]} {...(open && { onPress: open })}>
+      <Stack row gap="s" justify="space-between" wrap>
+        <Tag tone={ALERT_KINDS[kind].tone} label={title} />
+        <Text size="small" color="muted">
+          {format.when(at, now)}
+        </Text>
+      </Stack>
+      <Text>{message}</Text>
+    </Line>
   );
 }
 
 export function AlertsScreen(): ReactElement {
   const alerts = useAppSelector(({ trading }) => trading.alerts);
+  const notificationsOff = useAppSelector(({ session }) => session.notificationsOff);
   const now = useNow(60_000);
   return (
     <Screen title="Alerts">
+      {notificationsOff && (
+        <Notice tone="warning" message={NOTIFICATIONS_OFF} testID="notifications-off">
+          <Button label="Turn on" onPress={() => void Linking.openSettings()} />
+        </Notice>
+      )}
       {alerts.length === 0 ? (
         <Empty
           glyph={Bell}

@@ -4,10 +4,12 @@ import { keepScreenAwake } from '../../platform/keep-awake.ts';
 import type { Notice, Notifier } from '../../platform/notifier-type.ts';
 import type { Desk } from '../../state/desk.ts';
 import { onChange } from '../../state/on-change.ts';
+import { sessionChanged } from '../../state/session.ts';
 import type { AppStore } from '../../state/store.ts';
 import { toastShown } from '../../state/toasts.ts';
 import { ALERT_KINDS } from './alert-kinds.ts';
 import { awaySummary } from './away-summary.ts';
+import { keepPermission } from './notification-permission.ts';
 
 const STOPS_OFF = 'stops-off';
 
@@ -21,8 +23,7 @@ const ignore = (): void => undefined;
 export function keepWatch(store: AppStore, { engine, mode }: Desk, notifier: Notifier | undefined): () => void {
   /** Gathers from leaving, or from start-up, until the bets have been checked again. */
   let away: { alerts: Alert[]; stopsWereOff: boolean } | undefined = { alerts: [], stopsWereOff: false };
-  let serviceRunning = false;
-  let service = Promise.resolve();
+  let switching = Promise.resolve();
 
   const titled = (title: string): string => (mode === 'practice' ? `Practice: ${title}` : title);
   const notify = (notice: Notice): void =>
@@ -40,21 +41,20 @@ export function keepWatch(store: AppStore, { engine, mode }: Desk, notifier: Not
 
   function setArmed(armed: boolean): void {
     keepScreenAwake(armed);
-    if (!notifier) return;
-    service = service
-      .then(async () => {
-        serviceRunning = false;
-        if (armed) serviceRunning = await notifier.startService(titled('Greenbook is watching your stops'));
-        else await notifier.stopService();
-      })
-      .catch(ignore);
+    const service = notifier?.service;
+    if (!service) return;
+    // Counted on until it is refused, or leaving just after arming would raise a false alarm.
+    store.dispatch(sessionChanged({ keptRunning: armed }));
+    switching = switching
+      .then(() => (armed ? service.start(titled('Greenbook is watching your stops')) : service.stop()))
+      .catch(() => void store.dispatch(sessionChanged({ keptRunning: false })));
   }
 
   /** Why armed stops cannot fire while the app is out of sight. */
   function obstacle(): string | undefined {
     const { session, trading } = store.getState();
     if (session.foreground || trading.armed === 0) return undefined;
-    if (!serviceRunning) return 'They work only while Greenbook is open. Tap to go back.';
+    if (!session.keptRunning) return 'They work only while Greenbook is open. Tap to go back.';
     if (session.expired) return 'Your Betfair session has expired. Tap to sign in.';
     return trading.phase === 'offline' ? 'There is no signal.' : undefined;
   }
@@ -74,12 +74,7 @@ export function keepWatch(store: AppStore, { engine, mode }: Desk, notifier: Not
   const stops = [
     engine.onAlert(pass),
     onChange(store, ({ trading }) => trading.armed > 0, setArmed),
-    // Asking when there is first something to report lets the trader see why.
-    onChange(
-      store,
-      ({ trading }) => trading.armed > 0 || (mode === 'live' && trading.alerts.length > 0),
-      (needed) => void (needed && notifier?.askPermission().catch(ignore)),
-    ),
+    notifier && keepPermission(store, notifier, mode === 'live'),
     onChange(
       store,
       ({ session }) => session.foreground,
@@ -98,7 +93,7 @@ export function keepWatch(store: AppStore, { engine, mode }: Desk, notifier: Not
   ];
 
   return () => {
-    for (const stop of stops) stop();
+    for (const stop of stops) stop?.();
     setArmed(false);
   };
 }
