@@ -13,7 +13,9 @@ import { SafeguardsScreen } from '../features/settings/safeguards-screen.tsx';
 import { useDesk } from '../state/desk.ts';
 import type { Routes } from '../state/routes.ts';
 import { MarketGate } from '../ui/market-gate.tsx';
+import { Stack } from '../ui/stack.tsx';
 import { useTheme } from '../ui/theme.ts';
+import { ToastSlot } from '../ui/toast-view.tsx';
 import { MarketRoute } from './market-route.tsx';
 import { Recoverable } from './recoverable.tsx';
 import { SettingsRoute } from './settings-route.tsx';
@@ -27,49 +29,54 @@ const AT_SETTINGS = { routes: [{ name: 'Tabs' }, { name: 'Settings' }] };
 export function Navigation(): ReactElement {
   const { id } = useDesk();
   const { name, colors } = useTheme();
-  const [atSettings, setAtSettings] = useState(false);
+  const [shown, setShown] = useState({ id, route: 'Tabs' });
+  const atSettings = shown.route === 'Settings';
+  const atTabs = shown.route === 'Tabs' || (shown.id !== id && !atSettings);
   const theme = useMemo(
     () => ({ ...DarkTheme, dark: name === 'dark', colors: { ...DarkTheme.colors, background: colors.ground } }),
     [name, colors],
   );
   return (
-    <NavigationContainer
-      key={id}
-      theme={theme}
-      documentTitle={{ enabled: false }}
-      initialState={atSettings ? AT_SETTINGS : undefined}
-      onStateChange={(state) => setAtSettings(state?.routes.at(-1)?.name === 'Settings')}
-    >
-      <Navigator
-        // A sideways swipe belongs to the ladder, the chart and the rows, so going back starts at the edge.
-        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-        screenLayout={({ children, navigation }) => (
-          <Recoverable onBack={() => navigation.goBack()}>{children}</Recoverable>
-        )}
+    <Stack grow>
+      <NavigationContainer
+        key={id}
+        theme={theme}
+        documentTitle={{ enabled: false }}
+        initialState={atSettings ? AT_SETTINGS : undefined}
+        onStateChange={(state) => setShown({ id, route: state?.routes.at(-1)?.name ?? 'Tabs' })}
       >
-        <Screen name="Tabs" component={Tabs} />
-        <Screen name="Market" component={MarketRoute} />
-        <Screen name="Dutch">
-          {({ route }) => (
-            <MarketGate marketId={route.params.marketId}>{(market) => <DutchScreen market={market} />}</MarketGate>
+        <Navigator
+          // A sideways swipe belongs to the ladder, the chart and the rows, so going back starts at the edge.
+          screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+          screenLayout={({ children, navigation }) => (
+            <Recoverable onBack={() => navigation.goBack()}>{children}</Recoverable>
           )}
-        </Screen>
-        <Screen name="Chart">
-          {({ route: { params } }) => (
-            <MarketGate marketId={params.marketId}>
-              {(market) => <ChartScreen market={market} runner={params.runner} />}
-            </MarketGate>
-          )}
-        </Screen>
-        <Screen name="Scoreline">{({ route }) => <ScorelineScreen {...route.params} />}</Screen>
-        <Screen name="FilterEditor">{({ route }) => <FilterEditorScreen {...route.params} />}</Screen>
-        <Screen name="Settings" component={SettingsRoute} />
-        <Screen name="Safeguards" component={SafeguardsScreen} />
-        <Screen name="Alerts" component={AlertsScreen} />
-        <Screen name="History" component={HistoryScreen} />
-        <Screen name="Account" component={AccountScreen} />
-        <Screen name="Replay" component={ReplayScreen} />
-      </Navigator>
-    </NavigationContainer>
+        >
+          <Screen name="Tabs" component={Tabs} />
+          <Screen name="Market" component={MarketRoute} />
+          <Screen name="Dutch">
+            {({ route }) => (
+              <MarketGate marketId={route.params.marketId}>{(market) => <DutchScreen market={market} />}</MarketGate>
+            )}
+          </Screen>
+          <Screen name="Chart">
+            {({ route: { params } }) => (
+              <MarketGate marketId={params.marketId}>
+                {(market) => <ChartScreen market={market} runner={params.runner} />}
+              </MarketGate>
+            )}
+          </Screen>
+          <Screen name="Scoreline">{({ route }) => <ScorelineScreen {...route.params} />}</Screen>
+          <Screen name="FilterEditor">{({ route }) => <FilterEditorScreen {...route.params} />}</Screen>
+          <Screen name="Settings" component={SettingsRoute} />
+          <Screen name="Safeguards" component={SafeguardsScreen} />
+          <Screen name="Alerts" component={AlertsScreen} />
+          <Screen name="History" component={HistoryScreen} />
+          <Screen name="Account" component={AccountScreen} />
+          <Screen name="Replay" component={ReplayScreen} />
+        </Navigator>
+      </NavigationContainer>
+      <ToastSlot wide={atTabs} />
+    </Stack>
   );
 }

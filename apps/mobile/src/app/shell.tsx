@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
-import { BackHandler, KeyboardAvoidingView, StyleSheet, useColorScheme, View } from 'react-native';
+import { BackHandler, KeyboardAvoidingView, StyleSheet, useColorScheme } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncLoop } from '../features/account/sync-loop.tsx';
 import { PriceRecorder } from '../features/chart/price-recorder.tsx';
@@ -45,12 +45,9 @@ export function Shell({ session }: { session: SessionController }): ReactElement
               {desk.replay && <ReplayBar />}
               {desk.paper && <LineResultPrompt />}
             </Unnoticed>
-            <View style={styles.fill}>
-              <Recoverable>
-                <Navigation />
-              </Recoverable>
-              <ToastSlot />
-            </View>
+            <Recoverable>
+              <Navigation />
+            </Recoverable>
             <Unnoticed key={desk.id}>
               <PriceRecorder />
             </Unnoticed>
@@ -58,7 +55,7 @@ export function Shell({ session }: { session: SessionController }): ReactElement
         ) : (
           <>
             <SignInScreen />
-            <ToastSlot top={top} />
+            <ToastSlot wide top={top} />
           </>
         )}
         <ToastTimer />

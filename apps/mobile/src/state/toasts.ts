@@ -11,6 +11,10 @@ export interface Toast {
   undo?: UnknownAction;
 }
 
+export function isTrouble({ tone }: Toast): boolean {
+  return tone === 'bad' || tone === 'warning';
+}
+
 interface Toasts {
   waiting: Toast[];
   /** The open sheets, lowest first. Each would hide a toast that lay under it. */
@@ -25,7 +29,7 @@ export const toastsSlice = createSlice({
       prepare: (toast: Omit<Toast, 'id'>) => ({ payload: { ...toast, id: nanoid() } }),
       reducer(state, { payload }: PayloadAction<Toast>) {
         // Good news may not push a failure off the screen.
-        if (payload.tone === 'good' && state.waiting.some(({ tone }) => tone === 'bad' || tone === 'warning')) return;
+        if (payload.tone === 'good' && state.waiting.some(isTrouble)) return;
         state.waiting = [
           ...state.waiting.filter(({ urgent, message }) => urgent && message !== payload.message),
           payload,

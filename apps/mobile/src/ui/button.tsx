@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { MOST_IN_CONTROL } from './fonts.ts';
 import { type Glyph, Icon } from './icon.tsx';
 import { Tap, type TapProps } from './tap.tsx';
 import { Text } from './text.tsx';
@@ -65,7 +66,7 @@ export function Button({
       ) : (
         glyph && <Icon glyph={glyph} color={ink} size={18} />
       )}
-      <Text strong color={ink} align="center" style={styles.label}>
+      <Text strong color={ink} align="center" maxFontSizeMultiplier={MOST_IN_CONTROL} style={styles.label}>
         {label}
       </Text>
     </Tap>

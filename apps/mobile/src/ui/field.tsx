@@ -21,6 +21,9 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
+/** A price must fit between two arrows in half of a small screen. */
+const MOST_IN_FIGURE = 1.1;
+
 const useStyles = makeStyles((colors) => ({
   box: {
     flexDirection: 'row',
@@ -39,11 +42,16 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.m,
     color: colors.text,
     fontFamily: fontFamily.regular,
-    fontSize: (enlarged('title', MOST_ENLARGED) ?? typeScale.title).fontSize,
+    fontSize: (enlarged('title', MOST_ENLARGED.title) ?? typeScale.title).fontSize,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  figure: { paddingHorizontal: 0, textAlign: 'center', fontFamily: fontFamily.strong },
+  figure: {
+    paddingHorizontal: 0,
+    textAlign: 'center',
+    fontFamily: fontFamily.strong,
+    fontSize: (enlarged('title', MOST_IN_FIGURE) ?? typeScale.title).fontSize,
+  },
 }));
 
 export function Field({
@@ -76,7 +84,7 @@ export function Field({
           autoCapitalize="none"
           autoCorrect={false}
           keyboardAppearance={theme.name}
-          maxFontSizeMultiplier={MOST_ENLARGED}
+          maxFontSizeMultiplier={figure ? MOST_IN_FIGURE : MOST_ENLARGED.title}
           maxLength={200}
           placeholderTextColor={theme.colors.muted}
           style={[styles.input, figure && styles.figure]}

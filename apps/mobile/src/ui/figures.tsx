@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { MOST_IN_CONTROL } from './fonts.ts';
 import { Stack } from './stack.tsx';
 import { Text } from './text.tsx';
 
@@ -6,7 +7,7 @@ import { Text } from './text.tsx';
 export function Figure({ caption, children }: { caption: string; children: ReactNode }): ReactElement {
   return (
     <Stack grow>
-      <Text size="micro" color="muted" numberOfLines={1}>
+      <Text size="micro" color="muted" numberOfLines={1} maxFontSizeMultiplier={MOST_IN_CONTROL}>
         {caption}
       </Text>
       {children}

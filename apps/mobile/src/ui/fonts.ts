@@ -15,8 +15,10 @@ export const typeScale = {
   large: { fontSize: 22, lineHeight: 28 },
 } as const;
 
-/** Larger text than this would leave no room for prices. */
-export const MOST_ENLARGED = 1.6;
+/** As on the platforms themselves, text that is large already grows less. */
+export const MOST_ENLARGED = { micro: 1.5, small: 1.6, body: 1.5, title: 1.4, large: 1.15 } as const;
+/** For a label inside a control or a bar, whose room is fixed. */
+export const MOST_IN_CONTROL = 1.2;
 
 /** A size as the reader has asked for it, where the platform does not see to that. */
 export function enlarged(

@@ -37,7 +37,7 @@ export const useRowStyles = makeStyles((colors) => ({
 export function Heading({ children }: { children: string }): ReactElement {
   return (
     <View style={useRowStyles().heading}>
-      <Text role="heading" size="small" strong color="muted" numberOfLines={1}>
+      <Text role="heading" size="small" strong color="muted" numberOfLines={2}>
         {children}
       </Text>
     </View>

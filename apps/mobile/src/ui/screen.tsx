@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNavigator } from '../state/routes.ts';
 import { IconButton } from './button.tsx';
+import { MOST_IN_CONTROL } from './fonts.ts';
 import { Stack } from './stack.tsx';
 import { Text } from './text.tsx';
 import { COLUMN_WIDTH, makeStyles, space, TARGET } from './theme.ts';
@@ -36,6 +37,7 @@ const useStyles = makeStyles((colors) => ({
   },
   tabTitle: { paddingLeft: space.m },
   column: { flexGrow: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingBottom: space.xl },
+  centred: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   footer: { backgroundColor: colors.surface, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
 }));
 
@@ -49,11 +51,17 @@ export function Screen({ title, subtitle, actions, tab, scroll, footer, children
       <Stack row style={styles.header}>
         {!tab && <IconButton label="Back" glyph={ArrowLeft} testID="back" onPress={() => navigation.goBack()} />}
         <Stack grow style={tab && styles.tabTitle}>
-          <Text role="heading" size={subtitle === undefined ? 'title' : 'body'} strong numberOfLines={1}>
+          <Text
+            role="heading"
+            size={subtitle === undefined ? 'title' : 'body'}
+            strong
+            numberOfLines={1}
+            maxFontSizeMultiplier={MOST_IN_CONTROL}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text size="small" color="muted" numberOfLines={1}>
+            <Text size="small" color="muted" numberOfLines={1} maxFontSizeMultiplier={MOST_IN_CONTROL}>
               {subtitle}
             </Text>
           )}
@@ -76,9 +84,11 @@ export function Screen({ title, subtitle, actions, tab, scroll, footer, children
         <Stack grow>{children}</Stack>
       )}
       {footer ? (
-        <Stack gap="s" pad="s" style={styles.footer}>
-          {footer}
-        </Stack>
+        <View style={styles.footer}>
+          <Stack gap="s" pad="s" style={styles.centred}>
+            {footer}
+          </Stack>
+        </View>
       ) : null}
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { MOST_IN_CONTROL } from './fonts.ts';
 import { Tap } from './tap.tsx';
 import { Text } from './text.tsx';
 import { makeStyles, radius, space } from './theme.ts';
@@ -59,7 +60,13 @@ export function Segmented<T extends string | number>({
             onPress={() => onChange(option.value)}
             style={[styles.option, chosen && styles[option.side ?? 'chosen']]}
           >
-            <Text size="small" strong align="center" color={chosen ? chosenInk : 'muted'}>
+            <Text
+              size="small"
+              strong
+              align="center"
+              maxFontSizeMultiplier={MOST_IN_CONTROL}
+              color={chosen ? chosenInk : 'muted'}
+            >
               {option.label}
             </Text>
           </Tap>

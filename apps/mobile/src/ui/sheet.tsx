@@ -6,6 +6,7 @@ import { Overlay } from '../platform/overlay.tsx';
 import { useAppDispatch } from '../state/store.ts';
 import { sheetClosed, sheetOpened } from '../state/toasts.ts';
 import { Button, type ButtonTone, IconButton } from './button.tsx';
+import { MOST_IN_CONTROL } from './fonts.ts';
 import { Stack } from './stack.tsx';
 import { Text } from './text.tsx';
 import { COLUMN_WIDTH, makeStyles, radius, space } from './theme.ts';
@@ -40,6 +41,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopRightRadius: radius.sheet,
   },
   header: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs },
+  titles: { paddingVertical: space.xs },
   body: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.m },
   footer: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.m },
 }));
@@ -65,12 +67,12 @@ export function Sheet({ title, subtitle, onClose, children, footer, flush, testI
           <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
           <View testID={testID} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
             <Stack row style={styles.header}>
-              <Stack grow>
-                <Text role="heading" size="title" strong numberOfLines={2}>
+              <Stack grow style={styles.titles}>
+                <Text role="heading" size="title" strong numberOfLines={2} maxFontSizeMultiplier={MOST_IN_CONTROL}>
                   {title}
                 </Text>
                 {subtitle !== undefined && (
-                  <Text size="small" color="muted" numberOfLines={1}>
+                  <Text size="small" color="muted" numberOfLines={2} maxFontSizeMultiplier={MOST_IN_CONTROL}>
                     {subtitle}
                   </Text>
                 )}
@@ -86,7 +88,7 @@ export function Sheet({ title, subtitle, onClose, children, footer, flush, testI
               </Stack>
             ) : null}
           </View>
-          <ToastSlot sheetId={id} />
+          <ToastSlot wide sheetId={id} />
         </View>
       </KeyboardAvoidingView>
     </Overlay>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MOST_IN_CONTROL } from './fonts.ts';
 import { Text } from './text.tsx';
 import { type ColorName, radius, space, useTheme } from './theme.ts';
 
@@ -31,7 +32,7 @@ export function Tag({
   const [fill, ink] = SOFT_TONES[tone];
   return (
     <View testID={testID} style={[styles.tag, { backgroundColor: useTheme().colors[fill] }]}>
-      <Text size="micro" strong color={ink} numberOfLines={1}>
+      <Text size="micro" strong color={ink} numberOfLines={1} maxFontSizeMultiplier={MOST_IN_CONTROL}>
         {label}
       </Text>
     </View>

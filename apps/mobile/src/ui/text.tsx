@@ -28,7 +28,7 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const most = maxFontSizeMultiplier ?? MOST_ENLARGED;
+  const most = maxFontSizeMultiplier ?? MOST_ENLARGED[size];
   return (
     <NativeText
       maxFontSizeMultiplier={most}

@@ -2,12 +2,12 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../state/store.ts';
-import { selectToast, type Toast, toastDismissed, toastKept } from '../state/toasts.ts';
+import { isTrouble, selectToast, type Toast, toastDismissed, toastKept } from '../state/toasts.ts';
 import { Button, IconButton } from './button.tsx';
 import { SOFT_TONES } from './tag.tsx';
 import { Tap } from './tap.tsx';
 import { Text } from './text.tsx';
-import { COLUMN_WIDTH, makeStyles, radius, space, TARGET, useTheme } from './theme.ts';
+import { makeStyles, radius, space, TARGET, useTheme } from './theme.ts';
 
 const UNFOLDED_MS = 10_000;
 
@@ -15,16 +15,12 @@ const useStyles = makeStyles(() => ({
   // Within the header, between its outer buttons: never over a price or a trading control.
   slot: {
     position: 'absolute',
-    left: TARGET + space.xs,
     right: TARGET + space.xs,
-    alignItems: 'center',
     pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
     borderRadius: radius.control,
     borderWidth: 1,
   },
@@ -106,16 +102,23 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-/** Shows the toast at the top of its parent. Trouble shows over the topmost sheet, and good news stays under it. */
-export function ToastSlot({ sheetId, top = 0 }: { sheetId?: string; top?: number }): ReactElement | null {
+interface SlotProps {
+  sheetId?: string;
+  top?: number;
+  /** There is no back button to keep clear. */
+  wide?: boolean;
+}
+
+/** Shows the toast at the top of its parent. Trouble shows over the topmost sheet, and other news stays under it. */
+export function ToastSlot({ sheetId, top = 0, wide }: SlotProps): ReactElement | null {
   const styles = useStyles();
   const toast = useAppSelector((state) => {
     const latest = selectToast(state);
-    return sheetId === (latest?.tone === 'good' ? undefined : state.toasts.sheets.at(-1)) ? latest : undefined;
+    return sheetId === (latest && isTrouble(latest) ? state.toasts.sheets.at(-1) : undefined) ? latest : undefined;
   });
   if (!toast) return null;
   return (
-    <View style={[styles.slot, { top: top + 1 }]}>
+    <View style={[styles.slot, { top: top + 1, left: space.xs + (wide ? 0 : TARGET) }]}>
       <ToastView key={toast.id} toast={toast} />
     </View>
   );

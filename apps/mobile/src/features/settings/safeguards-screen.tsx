@@ -11,23 +11,36 @@ export function SafeguardsScreen(): ReactElement {
   const maxRisk =
     useAppSelector((state) => selectSettings(state).oneClickMaxRiskMultiple) * account.stakeRules.minStake;
   return (
-    <Screen scroll title="Safeguards and slippage">
-      <Heading>One-click opens the slip when</Heading>
+    <Screen scroll title="Safeguards">
+      <Heading>One-click</Heading>
       <NumberSetting
         name="oneClickMaxRiskMultiple"
-        title="It risks over"
-        detail={`minimum stakes: ${format.money(maxRisk)}`}
+        title="Most to risk"
+        detail={`In minimum stakes, so ${format.money(maxRisk)}. More opens the slip.`}
         step={10}
       />
-      <NumberSetting name="oneClickMaxTicksThrough" title="It lies over" detail="ticks through the best price" />
-      <Heading>A stop</Heading>
-      <NumberSetting name="stopMaxSpreadTicks" title="Waits for a spread of" detail="ticks or fewer" />
-      <NumberSetting name="stopPauseAfterSuspensionMs" title="Waits after a suspension" detail="seconds" step={500} />
-      <NumberSetting name="stopAlertAfterWaitingMs" title="Alerts after waiting" detail="seconds" step={1000} />
-      <NumberSetting name="stopSlippageTicks" title="Slips at most" detail="ticks past the market's price" />
-      <NumberSetting name="stopMaxRepricings" title="Is priced afresh" detail="times, then alerts" />
-      <Heading>A cash-out</Heading>
-      <NumberSetting name="cashOutSlippageTicks" title="Goes at most" detail="ticks past the quote" />
+      <NumberSetting
+        name="oneClickMaxTicksThrough"
+        title="Ticks through the best price"
+        detail="More opens the slip."
+      />
+      <Heading>Stops</Heading>
+      <NumberSetting
+        name="stopMaxSpreadTicks"
+        title="Widest spread"
+        detail="In ticks. A stop waits while it is wider."
+      />
+      <NumberSetting
+        name="stopPauseAfterSuspensionMs"
+        title="Pause after a suspension"
+        detail="In seconds, while prices settle."
+        step={500}
+      />
+      <NumberSetting name="stopAlertAfterWaitingMs" title="Alert after waiting" detail="In seconds." step={1000} />
+      <NumberSetting name="stopSlippageTicks" title="Slippage" detail="Ticks past the market's price." />
+      <NumberSetting name="stopMaxRepricings" title="New prices if unfilled" detail="After so many, it alerts you." />
+      <Heading>Cash-out</Heading>
+      <NumberSetting name="cashOutSlippageTicks" title="Cash-out slippage" detail="Ticks past the quote." />
     </Screen>
   );
 }

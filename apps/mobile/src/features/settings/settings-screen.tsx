@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import LogIn from 'lucide-react-native/icons/log-in';
@@ -37,6 +38,13 @@ export function SettingsScreen({ practice, account }: { practice: ReactElement; 
         detail="Settled results, after commission"
         testID="open-history"
         onPress={() => navigator.navigate('History')}
+      />
+      <Row
+        glyph={Bell}
+        title="Alerts"
+        detail="What your bets and stops have done"
+        testID="settings-alerts"
+        onPress={() => navigator.navigate('Alerts')}
       />
       <Heading>Practice</Heading>
       {practice}
