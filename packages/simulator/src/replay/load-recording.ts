@@ -2,7 +2,7 @@ import { MalformedMessage, type MarketChange } from '@greenbook/betfair/decoder'
 import { RECORDING_LIMITS } from './limits.ts';
 import { readMessages, type TimedMessage } from './read-messages.ts';
 import { NotARecording, RecordingError, tooLarge } from './recording-error.ts';
-import { Shelf } from './shelf.ts';
+import { type Overflow, Shelf } from './shelf.ts';
 import { type FileFacts, willPassLimit } from './size-forecast.ts';
 import type { Tape } from './tape.ts';
 import { TapeWriter } from './tape-writer.ts';
@@ -29,11 +29,13 @@ export interface LoadProgress {
 export interface LoadOptions extends FileFacts {
   /** The file's name, for messages. Its format is told from its content. */
   name: string;
+  /** Where a large file's text goes. By default it is deflated and stays in memory. */
+  overflow?: Overflow;
   /** Loading waits for it, so it can let a screen draw; if it throws, loading stops with that error. */
   onProgress?: (progress: LoadProgress) => void | Promise<void>;
 }
 
-/** Each market's last block waits unpacked, and a file of many markets could hold most of its text that way. */
+/** Each market's last block waits in memory, and a file of many markets could hold most of its text that way. */
 const SEAL_ALL_EVERY = 8 * 1024 * 1024;
 
 /** Sorts a file's messages into a tape for each market. */
@@ -41,12 +43,13 @@ class Library {
   readonly writers = new Map<string, TapeWriter>();
   readonly activity = new Activity();
   private readonly name: string;
-  private readonly shelf = new Shelf();
+  private readonly shelf: Shelf;
   private sinceSealed = 0;
   /** For each market of the current file, how far earlier files had recorded it. */
   private readonly recordedUntil = new Map<TapeWriter, number>();
 
-  constructor(name: string) {
+  constructor(name: string, shelf: Shelf) {
+    this.shelf = shelf;
     this.name = name;
   }
 
@@ -116,7 +119,7 @@ function notesOn(writers: TapeWriter[], tapes: Tape[], skipped: NotARecording[])
 /** Reads a Betfair historic or recorded stream file, packed or not. Rejects with a RecordingError. */
 export async function loadRecording(chunks: AsyncIterable<Uint8Array>, options: LoadOptions): Promise<Recording> {
   const { name, size, onProgress } = options;
-  const library = new Library(name);
+  const library = new Library(name, new Shelf(options.overflow));
   const skipped: NotARecording[] = [];
   const cutOff = new Map<string, string>();
   const source = chunks[Symbol.asyncIterator]();

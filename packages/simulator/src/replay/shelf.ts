@@ -1,25 +1,32 @@
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
-/** Packing takes longer than the rest of loading, so a file of the usual size is spared it. */
+/** A file of the usual size is kept as it is. */
 const PLAIN_LENGTH = 16 * 1024 * 1024;
 
-/** Text as it is, or deflated. */
-export type Shelved = string | Uint8Array;
+/** Puts bytes away, and gives the means to fetch them. */
+export type Overflow = (bytes: Uint8Array) => () => Uint8Array;
 
-/** Keeps a recording's text, packing all that comes after the first part. */
+export type Shelved = string | (() => Uint8Array);
+
+/** Quick enough only under a JIT. */
+const deflated: Overflow = (bytes) => inflateSync.bind(undefined, deflateSync(bytes, { level: 1 }), undefined);
+
+/** Keeps a recording's text: the first part in memory, and the rest in the overflow. */
 export class Shelf {
+  private readonly overflow: Overflow;
   private room: number;
 
-  constructor(room = PLAIN_LENGTH) {
+  constructor(overflow = deflated, room = PLAIN_LENGTH) {
+    this.overflow = overflow;
     this.room = room;
   }
 
   keep(text: string): Shelved {
     this.room -= text.length;
-    return this.room >= 0 ? text : deflateSync(strToU8(text), { level: 1, mem: 2 });
+    return this.room >= 0 ? text : this.overflow(strToU8(text));
   }
 }
 
 export function textOf(shelved: Shelved): string {
-  return typeof shelved === 'string' ? shelved : strFromU8(inflateSync(shelved));
+  return typeof shelved === 'string' ? shelved : strFromU8(shelved());
 }

@@ -2,6 +2,7 @@ import { loadRecording, type Recording } from '@greenbook/simulator';
 import { useEffect, useRef, useState } from 'react';
 import { pickFile } from '../../platform/pick-file';
 import type { PickedFile } from '../../platform/picked-file.ts';
+import { scratchFile } from '../../platform/scratch-file';
 import { faultOf } from '../../state/fault.ts';
 
 export type RecordingLoad =
@@ -32,6 +33,7 @@ export function useRecording(): { load: RecordingLoad; choose(): Promise<void>; 
         name,
         size,
         tail,
+        overflow: scratchFile(),
         async onProgress({ bytesRead, unpackedBytes }) {
           if (signal.aborted) throw new Error('Cancelled.');
           if (Date.now() < workUntil) return;
