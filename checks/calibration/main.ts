@@ -6,6 +6,7 @@ import { ManualClock } from '@greenbook/engine/testing';
 import { createGeneratedDay, createReplay, loadRecording, RecordingError } from '@greenbook/simulator';
 import { median } from 'remeda';
 import { BEFORE_OFF_MS, FIGURES, type Figures, measure, type Stage } from './measure.ts';
+import { runsLineTable } from './runs-lines.ts';
 
 const GENERATED_MARKETS = 15;
 const SOME_DAY = Date.UTC(2026, 0, 1, 12);
@@ -73,3 +74,6 @@ for (const row of [...real.keys()].sort()) {
   const cells = FIGURES.map((figure) => `${cell(recorded, figure)} / ${made ? cell(made, figure) : '-'}`);
   console.log(`| ${row} | ${recorded.length} | ${cells.join(' | ')} |`);
 }
+
+const lines = join(folder, '..', 'line-market', 'bbl-line-markets.csv.gz');
+if (existsSync(lines)) console.log(`\n${await runsLineTable(lines, SOME_DAY)}`);

@@ -8,11 +8,11 @@ import {
   type GeneratedMarket,
   listMarkets,
   MINUTE,
+  type Mood,
   type Offering,
   oddsOf,
   type Phase,
   SECOND,
-  scaleMoney,
   winnerAt,
 } from './script.ts';
 
@@ -27,28 +27,43 @@ export const LONGEST_CRICKET_MS = 2 * INNINGS_MS + INTERVAL_MS + SETTLING_MS;
 const SHOTS = [1, 1, 1, 1, 1, 1, 1, 1, 1, 2, 2, 4, 4, 4, 6];
 const SHOT_MEAN = SHOTS.reduce((sum, runs) => sum + runs) / SHOTS.length;
 const BALL_VARIANCE = 2.6;
+/** A side scores up to this share faster or slower than it was expected to. */
+const FORM = 0.27;
+/** The expected rate weighs as much as this many balls seen, which follows from the two figures above. */
+const EXPECTATION_BALLS = 54;
 
 interface Innings {
   start: number;
+  /** As expected before the first ball. */
   runsABall: number;
   /** The total after each ball, from none bowled. */
   totals: number[];
 }
 
 function bat(key: Key, start: number): Innings {
-  const scoring = between(key, 0, 0.6, 0.68);
+  const scoring = between(key, 0, 0.63, 0.73);
+  const onTheDay = scoring * between(key, 2 * BALLS + 1, 1 - FORM, 1 + FORM);
   const totals = [0];
   for (let ball = 1, total = 0; ball <= BALLS; ball++) {
-    if (uniform(key, ball) < scoring) total += pick(key, BALLS + ball, SHOTS);
+    if (uniform(key, ball) < onTheDay) total += pick(key, BALLS + ball, SHOTS);
     totals.push(total);
   }
   return { start, runsABall: scoring * SHOT_MEAN, totals };
 }
 
-/** The runs expected after `balls`, and how many of those are still to be bowled. */
-function forecast({ start, runsABall, totals }: Innings, balls: number, time: number): { runs: number; left: number } {
+interface Forecast {
+  runs: number;
+  variance: number;
+  /** Balls still to be bowled. */
+  left: number;
+}
+
+/** The total after `balls`, judged from what has been bowled so far. */
+function forecast({ start, runsABall, totals }: Innings, balls: number, time: number): Forecast {
   const bowled = Math.max(0, Math.min(balls, Math.floor((time - start) / BALL_MS)));
-  return { runs: (totals[bowled] as number) + (balls - bowled) * runsABall, left: balls - bowled };
+  const [made, left, evidence] = [totals[bowled] as number, balls - bowled, EXPECTATION_BALLS + bowled];
+  const rate = (EXPECTATION_BALLS * runsABall + made) / evidence;
+  return { runs: made + left * rate, variance: left * BALL_VARIANCE * (1 + left / evidence), left };
 }
 
 function runsLine(key: Key, innings: Innings, phases: Phase[], overs: number, marketType: string): Offering {
@@ -61,7 +76,7 @@ function runsLine(key: Key, innings: Innings, phases: Phase[], overs: number, ma
     ladder: { type: 'LINE_RANGE', min: 50, max: 99_950, interval: 100 },
     runners: [{ selectionId: 15316, handicap: 0, name: 'Total Runs' }],
     script: {
-      phases: endingAt(scaleMoney(phases, 0.4), end),
+      phases: endingAt(phases, end),
       closesAt: end + SETTLING_MS,
       betDelaySeconds: 3,
       numberOfWinners: 1,
@@ -90,7 +105,7 @@ function matchOdds(key: Key, teams: string[], [first, second]: [Innings, Innings
       numberOfWinners: 1,
       fairPrices(time) {
         const [set, chase] = [forecast(first, BALLS, time), forecast(second, BALLS, time)];
-        const lead = (set.runs + 0.5 - chase.runs) / Math.sqrt((set.left + chase.left) * BALL_VARIANCE);
+        const lead = (set.runs + 0.5 - chase.runs) / Math.sqrt(set.variance + chase.variance);
         const chance = chanceBelow(lead + 0.004 * wander(key, (time - first.start) / (10 * SECOND)));
         return [oddsOf(chance), oddsOf(1 - chance)];
       },
@@ -106,15 +121,16 @@ export function cricketMatch(billing: Billing): GeneratedMarket[] {
   const teams = [2 * billing.slot, 2 * billing.slot + 1].map(
     (number) => `${placeName(subKey(billing.dayKey, 4), number)} ${CRICKET_ENDINGS[number % CRICKET_ENDINGS.length]}`,
   );
-  const phases = [
-    { from: billing.opensAt, inPlay: false, mood: MOODS.cricketBefore },
+  const phases = (before: Mood, inPlay: Mood): Phase[] => [
+    { from: billing.opensAt, inPlay: false, mood: before },
     { from: startTime, inPlay: false },
-    { from: startTime + 2 * SECOND, inPlay: true, mood: MOODS.cricketInPlay },
+    { from: startTime + 2 * SECOND, inPlay: true, mood: inPlay },
   ];
+  const linePhases = phases(MOODS.runsBefore, MOODS.runsInPlay);
   const event = { id: billing.eventId(billing.slot), name: teams.join(' v '), countryCode: 'GB' };
   return listMarkets(billing, { event, competition: 'Shires Twenty20', sportId: SPORT.cricket, sportName: 'Cricket' }, [
-    matchOdds(subKey(key, 3), teams, [first, second], phases),
-    runsLine(subKey(key, 4), first, phases, 6, '1_INNING_6_OVR_LINE'),
-    runsLine(subKey(key, 5), first, phases, 20, '1ST_INNINGS_RUNS'),
+    matchOdds(subKey(key, 3), teams, [first, second], phases(MOODS.cricketBefore, MOODS.cricketInPlay)),
+    runsLine(subKey(key, 4), first, linePhases, 6, '1_INNING_6_OVR_LINE'),
+    runsLine(subKey(key, 5), first, linePhases, 20, '1ST_INNINGS_RUNS'),
   ]);
 }

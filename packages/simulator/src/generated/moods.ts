@@ -15,4 +15,6 @@ export const MOODS = {
   tennisInPlay: { beatMs: 4000, pulseMs: 750, gap: 4.5, depth: 16_000, volumePerSecond: 7000 },
   cricketBefore: { beatMs: 60_000, pulseMs: 5000, gap: 2, depth: 18_000, volumePerSecond: 220 },
   cricketInPlay: { beatMs: 5000, pulseMs: 2000, gap: 0.5, depth: 17_000, volumePerSecond: 2600 },
+  runsBefore: { beatMs: 60_000, pulseMs: 5000, gap: 0.2, depth: 30_000, volumePerSecond: 700 },
+  runsInPlay: { beatMs: 5000, pulseMs: 2000, gap: 0.5, depth: 30_000, volumePerSecond: 5000 },
 } satisfies Record<string, Mood>;
