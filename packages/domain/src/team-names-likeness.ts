@@ -29,10 +29,10 @@ function wordLikeness(a: string, b: string): number {
   const [short, long] = a.length <= b.length ? [sound(a), sound(b)] : [sound(b), sound(a)];
   if (short === long) return 1;
   const stem = sharedStart(short, long);
-  if (stem === short.length && Math.min(a.length, b.length) >= 3) return 0.8;
+  if (stem === short.length && stem >= 3) return 0.8;
   if (contracts(short, long)) return 0.7;
   // Rennes and Rennais, Wolves and Wolverhampton: one stem, and the shorter has only an ending left.
-  return stem >= 3 && Math.min(a.length, b.length) >= 5 && short.length - stem <= 2 && stem >= 0.6 * short.length
+  return Math.max(stem, sharedStart(a, b)) >= 4 && Math.min(a.length, b.length) >= 5 && short.length - stem <= 2
     ? 0.6
     : 0;
 }
@@ -69,6 +69,13 @@ function shortens(short: TeamName, long: TeamName): boolean {
   return namesTheClub && allFound([...short.own, ...short.common], long);
 }
 
+/** "CA Mineiro" is a Club Atlético, and the exchange writes that word and the state's initials: "Atletico MG". */
+function spellsOutInitials(full: TeamName, short: TeamName): boolean {
+  const [kind, state = ''] = short.words;
+  const sameState = full.own.some((word) => state.length === 2 && word[0] === state[0]);
+  return kind === 'atletico' && ['ca', 'ac'].includes(full.words[0] ?? '') && sameState;
+}
+
 export interface Likeness {
   /** One name is the other or a shortening of it, where otherwise they only share a word. */
   whole: boolean;
@@ -81,7 +88,8 @@ export function teamLikeness(a: TeamName, b: TeamName): Likeness | undefined {
   const all = [...a.own.map((word) => findWord(word, b)), ...b.own.map((word) => findWord(word, a))];
   const sharesCommonWord = a.common.some((word) => b.common.includes(word));
   const leadsAlike = a.words[0] === b.words[0];
-  if (!all.some((likeness) => likeness > 0) && !(sharesCommonWord && leadsAlike)) return undefined;
+  const sameKindOfClub = (sharesCommonWord && leadsAlike) || spellsOutInitials(a, b) || spellsOutInitials(b, a);
+  if (!all.some((likeness) => likeness > 0) && !sameKindOfClub) return undefined;
   return {
     whole: shortens(a, b) || shortens(b, a),
     score: all.reduce((sum, likeness) => sum + likeness, 0) / all.length + (sharesCommonWord ? 0.25 : 0),

@@ -23,7 +23,7 @@ const COMMON = new Set(
 /** The exchange writes towns in English and shortens a few words the same way everywhere. */
 const SPELLINGS = new Map(
   wordsOf(`
-    utd:united wed:wednesday co:county st:saint sankt:saint sint:saint dynamo:dinamo atl:atletico dep:deportivo
+    utd:united wed:wednesday co:county st:saint sankt:saint sint:saint dynamo:dinamo atl:atletico athletico:atletico dep:deportivo
     munchen:munich muenchen:munich cologne:koln koeln:koln nuremberg:nurnberg brunswick:braunschweig wien:vienna
     praha:prague moskva:moscow kyiv:kiev lisboa:lisbon roma:rome torino:turin napoli:naples warszawa:warsaw
     bucuresti:bucharest beograd:belgrade kobenhavn:copenhagen goteborg:gothenburg athina:athens bruges:brugge

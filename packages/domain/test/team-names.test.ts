@@ -30,6 +30,7 @@ const SPELLINGS = {
   'an adjective for the town': ['Stade Brestois 29 - Stade Lavallois', 'Brest v Laval'],
   'a name with no town in it': ['Racing Club - CA Valdemora', 'Racing Torrelago v Valdemora'],
   'a numeral that is part of the name': ['SBV Vitesse - Willem II Tilburg', 'Vitesse Arnhem v Willem II'],
+  'a Club Atlético and its state': ['CA Mineiro - Valdemora EC', 'Atletico MG v Valdemora'],
   'dotted legal forms': ['Tlaxcala FC - Atlante', 'Tlaxcala F.C v Atlante'],
 };
 
@@ -42,6 +43,11 @@ for (const [kind, [fixture, eventName]] of Object.entries(SPELLINGS)) {
     );
   });
 }
+
+test('three letters in common make no likeness', () => {
+  assert.equal(find('Stade Brestois 29 - Ashcombe FC', ['NAC Breda v Ashcombe']), undefined);
+  assert.equal(find('KAA Gent - Ashcombe FC', ['Caen v Ashcombe']), undefined);
+});
 
 test("the women's, youth and reserve sides are never taken for the men's, nor the men's for them", () => {
   const sides = {
