@@ -1,9 +1,11 @@
-import type { Order } from '@greenbook/domain';
+import type { Money, Order } from '@greenbook/domain';
 import type { ClearedOrder, Clock, PaperExchange } from '@greenbook/simulator';
 
 export interface CustomerRefs {
   orderRef: string | undefined;
   strategyRef: string | undefined;
+  /** Only for a starting-price bet. */
+  atTheOff?: { orderType: 'MARKET_ON_CLOSE' | 'LIMIT_ON_CLOSE'; liability: Money };
 }
 
 /** When each of a bet's sizes last grew. */
@@ -76,7 +78,11 @@ export class Ledger {
   }
 }
 
-/** Nothing of it is matched or waiting. */
-export function hasEnded(bet: Bet): boolean {
-  return bet.sizeRemaining + bet.sizeMatched === 0;
+/** A starting-price bet waits with no size. */
+export function isWaiting(bet: Order): boolean {
+  return bet.sizeRemaining > 0 || bet.size === 0;
+}
+
+export function hasEnded(bet: Order): boolean {
+  return !isWaiting(bet) && bet.sizeMatched === 0;
 }

@@ -200,3 +200,36 @@ test('settlement pays out, and commission shows only by market', async () => {
   assert.deepEqual((await call('listCurrentOrders')).currentOrders, []);
   assert.equal((await call('getAccountFunds', {}, { api: 'account' })).availableToBetBalance, 1011.02);
 });
+
+test('a starting-price bet holds its liability, cannot be cancelled, and takes its size at the off', async () => {
+  const { place, call, market, marketId, clock } = await setUp({}, { bspMarket: true });
+  const atTheOff = (side, liability, price) =>
+    price
+      ? { orderType: 'LIMIT_ON_CLOSE', selectionId: 101, side, limitOnCloseOrder: { liability, price } }
+      : { orderType: 'MARKET_ON_CLOSE', selectionId: 101, side, marketOnCloseOrder: { liability } };
+  const orders = async () => (await call('listCurrentOrders')).currentOrders;
+  assert.deepEqual(codes(await place([atTheOff('LAY', 9.99), atTheOff('BACK', 1, 2.01)])).slice(2), [
+    'INVALID_BET_SIZE',
+    'INVALID_ODDS',
+  ]);
+  assert.equal((await place([atTheOff('BACK', 1000.01)])).errorCode, 'INSUFFICIENT_FUNDS');
+
+  await place([atTheOff('LAY', 30), atTheOff('LAY', 10, 3.5)]);
+  await call('cancelOrders', { marketId });
+  assert.partialDeepStrictEqual(await orders(), [
+    { orderType: 'MARKET_ON_CLOSE', status: 'EXECUTABLE', bspLiability: 30, sizeRemaining: 0 },
+    { orderType: 'LIMIT_ON_CLOSE', status: 'EXECUTABLE', bspLiability: 10 },
+  ]);
+  assert.equal((await call('getAccountFunds', {}, { api: 'account' })).exposure, -40);
+
+  market.update((book) => (book.runners[0].startingPrice = 400));
+  market.turnInPlay();
+  assert.partialDeepStrictEqual(await orders(), [
+    { status: 'EXECUTION_COMPLETE', sizeMatched: 10, averagePriceMatched: 4 },
+    { status: 'EXECUTION_COMPLETE', sizeMatched: 0, sizeLapsed: 10 },
+  ]);
+  assert.equal(codes(await place([atTheOff('BACK', 5)]))[2], 'MARKET_NOT_OPEN_FOR_BSP_BETTING');
+  market.close([0]);
+  await clock.advance(0);
+  assert.equal((await call('getAccountFunds', {}, { api: 'account' })).availableToBetBalance, 970);
+});

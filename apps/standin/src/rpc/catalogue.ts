@@ -116,6 +116,20 @@ const listMarketCatalogue = operation(
   },
 );
 
+const GRAIN_MS = { DAYS: 86_400_000, HOURS: 3_600_000, MINUTES: 60_000 };
+
+const listTimeRanges = operation(
+  z.object({ filter: marketFilter, granularity: z.enum(['DAYS', 'HOURS', 'MINUTES']) }),
+  ({ filter, granularity }, call) => {
+    const grainMs = GRAIN_MS[granularity];
+    const starts = sortBy(selectMarkets(filter, call), SORTS.FIRST_TO_START).map(({ summary }) => summary.startTime);
+    return [...Map.groupBy(starts, (at) => at - (at % grainMs))].map(([from, group]) => ({
+      timeRange: { from: isoDate(from), to: isoDate(from + grainMs) },
+      marketCount: group.length,
+    }));
+  },
+);
+
 export const catalogueOperations = {
   listEventTypes: counting(
     (market) => market.sportId,
@@ -138,5 +152,6 @@ export const catalogueOperations = {
     (market) => market.event.venue,
     (market) => ({ venue: market.event.venue }),
   ),
+  listTimeRanges,
   listMarketCatalogue,
 };

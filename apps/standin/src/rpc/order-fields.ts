@@ -1,10 +1,10 @@
 import { type Order, toDecimal } from '@greenbook/domain';
 import type { Exchange } from '../exchange.ts';
-import { type Bet, hasEnded } from '../ledger.ts';
+import { type Bet, hasEnded, isWaiting } from '../ledger.ts';
 import { isoDate } from '../wire.ts';
 
 export function orderStatus(bet: Order): 'EXECUTABLE' | 'EXECUTION_COMPLETE' {
-  return bet.sizeRemaining > 0 ? 'EXECUTABLE' : 'EXECUTION_COMPLETE';
+  return isWaiting(bet) ? 'EXECUTABLE' : 'EXECUTION_COMPLETE';
 }
 
 /** A line is struck at evens, and that is all that its average price says. */
@@ -22,7 +22,7 @@ export function listedBets({ ledger, settings }: Exchange): Bet[] {
 export function betFields(bet: Bet): object {
   return {
     betId: bet.betId,
-    orderType: 'LIMIT',
+    orderType: bet.atTheOff?.orderType ?? 'LIMIT',
     persistenceType: bet.persistence,
     side: bet.side,
     placedDate: isoDate(bet.placedAt),
@@ -35,7 +35,7 @@ export function currentFields(bet: Bet): object {
   return {
     ...betFields(bet),
     status: orderStatus(bet),
-    bspLiability: 0,
+    bspLiability: toDecimal(bet.atTheOff?.liability ?? 0),
     sizeMatched: toDecimal(bet.sizeMatched),
     sizeRemaining: toDecimal(bet.sizeRemaining),
     sizeLapsed: toDecimal(bet.sizeLapsed),

@@ -1,6 +1,7 @@
 import { type Market, toDecimal } from '@greenbook/domain';
 import type { PlaceInstruction, PlaceOutcome } from '@greenbook/simulator';
 import { z } from 'zod';
+import { hasEnded } from '../ledger.ts';
 import { hasPayoutRoute } from '../settings.ts';
 import { decimal, flag, id, integer, isoDate } from '../wire.ts';
 import { ApiError, type Call, operation, side } from './operation.ts';
@@ -17,6 +18,7 @@ import {
   persistenceType,
   reportOf,
 } from './order-report.ts';
+import { placeAtTheOff, startingPriceFault } from './starting-price.ts';
 
 const MAX_ORDER_REF = 32;
 const MAX_STRATEGY_REF = 15;
@@ -52,7 +54,7 @@ const request = z.object({
 });
 
 type LimitOrder = z.output<typeof limitOrder>;
-type Instruction = z.output<typeof instruction>;
+export type Instruction = z.output<typeof instruction>;
 type Request = z.output<typeof request>;
 
 function stakeOf({ size, price, betTargetType, betTargetSize }: LimitOrder): number {
@@ -63,10 +65,10 @@ function stakeOf({ size, price, betTargetType, betTargetSize }: LimitOrder): num
 /** Faults of form. The paper exchange judges runners, prices, sizes and funds. */
 function formFault(each: Instruction, { marketId, customerStrategyRef = '' }: Request, call: Call): string | undefined {
   const order = each.limitOrder;
-  if (each.orderType !== 'LIMIT') return 'MARKET_NOT_OPEN_FOR_BSP_BETTING';
-  if (!order) return 'INVALID_ORDER_TYPE';
   if ((each.customerOrderRef ?? '').length > MAX_ORDER_REF) return 'INVALID_CUSTOMER_ORDER_REF';
   if (customerStrategyRef.length > MAX_STRATEGY_REF) return 'INVALID_CUSTOMER_STRATEGY_REF';
+  if (each.orderType !== 'LIMIT') return startingPriceFault(each, marketId, call);
+  if (!order) return 'INVALID_ORDER_TYPE';
   if (order.timeInForce && (order.persistenceType ?? 'LAPSE') !== 'LAPSE') return 'UNEXPECTED_PERSISTENCE_TYPE';
   if (!order.timeInForce && order.minFillSize !== undefined) return 'UNEXPECTED_MIN_FILL_SIZE';
   if (Number.isNaN(hundredths(order.price))) return 'INVALID_ODDS';
@@ -96,31 +98,41 @@ export function placeReport(outcome: PlaceOutcome, call: Call): InstructionRepor
   if (outcome.status !== 'accepted')
     return { ...reportOf(outcome), betId: 'betId' in outcome ? outcome.betId : undefined };
   const { order } = outcome;
-  const killed = order.sizeMatched + order.sizeRemaining === 0;
   return {
     status: 'SUCCESS',
     betId: order.betId,
     placedDate: isoDate(order.placedAt),
     averagePriceMatched: averagePrice(order, call),
     sizeMatched: toDecimal(order.sizeMatched),
-    orderStatus: killed ? 'EXPIRED' : orderStatus(order),
+    orderStatus: hasEnded(order) ? 'EXPIRED' : orderStatus(order),
   };
 }
 
-async function place(params: Request, call: Call): Promise<InstructionReport[]> {
+/** The limit orders go first, so that their refusal still fails the whole call. */
+async function placeAll(params: Request, call: Call): Promise<PlaceOutcome[]> {
   const { marketId, instructions } = params;
+  const strategyRef = params.customerStrategyRef || undefined;
+  const limits = instructions.filter(({ orderType }) => orderType === 'LIMIT');
+  const placed = await call.paper.venue.place({
+    marketId,
+    marketVersion: params.marketVersion.version,
+    instructions: limits.map((each) => toPaper(each, strategyRef, call)),
+  });
+  const refused = placed.some(({ status }) => status === 'rejected');
+  const atTheOff = (each: Instruction): Promise<PlaceOutcome> | PlaceOutcome =>
+    refused ? { status: 'rejected', code: 'ERROR_IN_ORDER' } : placeAtTheOff(each, marketId, strategyRef, call);
+  return Promise.all(instructions.map(async (each) => placed[limits.indexOf(each)] ?? atTheOff(each)));
+}
+
+async function place(params: Request, call: Call): Promise<InstructionReport[]> {
+  const { instructions } = params;
   const italian = call.settings.countryCode === 'IT';
   const mixed = italian && new Set(instructions.map((each) => each.side)).size > 1;
   const fault = callFault(params, instructions.length, italian ? 50 : 200, call) ?? (mixed && 'INVALID_ORDER');
   if (fault) return instructions.map(() => failed(fault));
   const faults = instructions.map((each) => formFault(each, params, call));
   if (faults.some(Boolean)) return faults.map((code) => failed(code ?? 'ERROR_IN_ORDER'));
-  const placing = call.paper.venue.place({
-    marketId,
-    marketVersion: params.marketVersion.version,
-    instructions: instructions.map((each) => toPaper(each, params.customerStrategyRef || undefined, call)),
-  });
-  const outcomes = await outcomesOf(placing, params.async, call);
+  const outcomes = await outcomesOf(placeAll(params, call), params.async, call);
   return (
     outcomes?.map((outcome) =>
       params.async && outcome.status === 'accepted' ? PENDING : placeReport(outcome, call),

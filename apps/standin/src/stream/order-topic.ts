@@ -2,13 +2,14 @@ import { runnerKey, type Side, toDecimal } from '@greenbook/domain';
 import type { Unsubscribe } from '@greenbook/simulator';
 import { sumBy } from 'remeda';
 import type { Exchange } from '../exchange.ts';
-import type { Bet } from '../ledger.ts';
+import { type Bet, isWaiting } from '../ledger.ts';
 import { averagePrice } from '../rpc/order-fields.ts';
-import { among } from '../wire.ts';
+import { among, optionalDecimal } from '../wire.ts';
 import type { OrderSubscription } from './requests.ts';
 import type { Told, Topic } from './topic.ts';
 
 const PERSISTENCE = { LAPSE: 'L', PERSIST: 'P', MARKET_ON_CLOSE: 'MOC' };
+const ORDER_TYPES = { LIMIT: 'L', LIMIT_ON_CLOSE: 'LOC', MARKET_ON_CLOSE: 'MOC' };
 
 function wireOrder(bet: Bet, exchange: Exchange): object {
   return {
@@ -16,9 +17,10 @@ function wireOrder(bet: Bet, exchange: Exchange): object {
     p: toDecimal(bet.price),
     s: toDecimal(bet.size),
     side: bet.side === 'BACK' ? 'B' : 'L',
-    status: bet.sizeRemaining > 0 ? 'E' : 'EC',
+    status: isWaiting(bet) ? 'E' : 'EC',
     pt: PERSISTENCE[bet.persistence],
-    ot: 'L',
+    ot: ORDER_TYPES[bet.atTheOff?.orderType ?? 'LIMIT'],
+    bsp: optionalDecimal(bet.atTheOff?.liability),
     pd: bet.placedAt,
     md: bet.matchedAt,
     cd: bet.cancelledAt,
@@ -37,7 +39,7 @@ function wireOrder(bet: Bet, exchange: Exchange): object {
 }
 
 function signature(bet: Bet): string {
-  return [bet.sizeRemaining, bet.sizeMatched, bet.averagePriceMatched, bet.price, bet.persistence].join();
+  return [bet.size, bet.sizeRemaining, bet.sizeMatched, bet.averagePriceMatched, bet.price, bet.persistence].join();
 }
 
 /** Each bet is told under its id, a market under its own, and a matched size under its ladder and price. */
@@ -96,7 +98,7 @@ export class OrderTopic implements Topic {
     const wanted = among(this.filter.customerStrategyRefs);
     const chosen = bets.filter((bet) => wanted(bet.strategyRef));
     const uo = chosen
-      .filter((bet) => this.tell(['bet', bet.betId], signature(bet)) && (!image || bet.sizeRemaining > 0))
+      .filter((bet) => this.tell(['bet', bet.betId], signature(bet)) && (!image || isWaiting(bet)))
       .map((bet) => wireOrder(bet, this.exchange));
     const overall = this.filter.includeOverallPosition === false ? undefined : this.matched(runner, bets);
     const strategies = Map.groupBy(

@@ -1,10 +1,11 @@
-import type { Line, Market, Money, Order } from '@greenbook/domain';
+import type { Line, Market, MarketBook, Money, Order, Price, RunnerId, Side } from '@greenbook/domain';
 import type {
   Account,
   CancelOutcome,
   Clock,
   Journal,
   OrderVenue,
+  PlaceOutcome,
   PriceFeed,
   Unsubscribe,
 } from '@greenbook/engine/ports';
@@ -47,6 +48,15 @@ export interface ClearedOrder extends Order {
   profit: Money;
 }
 
+export interface StartingPriceBet extends RunnerId {
+  side: Side;
+  /** A back's stake, or what a lay may lose. */
+  liability: Money;
+  /** The worst starting price that it will take. */
+  limit: Price | undefined;
+  orderRef: string;
+}
+
 export interface PaperExchange {
   /** An empty `orderRef` stands for none. */
   venue: OrderVenue;
@@ -78,6 +88,8 @@ export interface PaperExchange {
   clearedOrders(marketId?: string): ClearedOrder[];
   /** Cancels part of a bet at once, as the exchange's `sizeReduction` does. */
   reduceBet(betId: string, sizeReduction: Money): Promise<CancelOutcome>;
+  /** Its order has no size until the off, and cannot be cancelled. Only funds are checked, and a restart forgets it. */
+  betAtTheOff(market: Market, book: MarketBook, bet: StartingPriceBet): Promise<PlaceOutcome>;
   /** Matches a resting bet at its own price, by default in full. False if it has nothing unmatched. */
   fillBet(betId: string, size?: Money): boolean;
   /** Voids what a bet has matched. False if that is nothing. */

@@ -1,5 +1,5 @@
 import type { Market, MarketBook, Money } from '@greenbook/domain';
-import { Signal, type VenueEvent } from '@greenbook/engine/ports';
+import { type PlaceInstruction, Signal, type VenueEvent } from '@greenbook/engine/ports';
 import type { PaperParts } from './api.ts';
 import type { Bet } from './bet.ts';
 import { Ledger } from './ledger.ts';
@@ -86,6 +86,11 @@ export class Floor {
     let total = 0;
     for (const desk of this.desks.values()) total += desk.exposure();
     return total;
+  }
+
+  affords(desk: MarketDesk, instructions: PlaceInstruction[]): boolean {
+    const rise = desk.exposureWith(instructions) - desk.exposure();
+    return rise <= 0 || rise <= this.ledger.balance - this.exposure();
   }
 
   /** Shows, saves and reports what a call has done to a desk. */

@@ -148,7 +148,7 @@ export class OrderCalls {
 
     this.floor.follow(marketId);
     const desk = this.floor.openDesk(counter.market, counter.book);
-    if (!this.affords(desk, sound)) {
+    if (!this.floor.affords(desk, sound)) {
       if (desk.bets.size === 0 && !desk.isLive()) this.floor.drop(desk);
       return answer(() => rejected('INSUFFICIENT_FUNDS'));
     }
@@ -162,11 +162,6 @@ export class OrderCalls {
     const outcomes = answer((each) => this.enter(desk, each, marketVersion));
     await this.floor.commit(desk);
     return outcomes;
-  }
-
-  private affords(desk: MarketDesk, instructions: PlaceInstruction[]): boolean {
-    const rise = desk.exposureWith(instructions) - desk.exposure();
-    return rise <= 0 || rise <= this.floor.ledger.balance - this.floor.exposure();
   }
 
   private enter(desk: MarketDesk, instruction: PlaceInstruction, marketVersion: number): PlaceOutcome {

@@ -1,6 +1,7 @@
 import type { Money } from '@greenbook/domain';
 import type { PriceFeed } from '@greenbook/engine/ports';
 import type { PaperExchange, PaperParts } from './api.ts';
+import { betAtTheOff } from './at-the-off.ts';
 import { Floor } from './floor.ts';
 import { OrderCalls } from './order-calls.ts';
 import { currentOrders, paperVenue } from './paper-venue.ts';
@@ -72,6 +73,7 @@ export async function openPaperExchange(parts: PaperParts): Promise<PaperExchang
     orders: () => currentOrders(floor),
     clearedOrders: (marketId) => floor.ledger.clearedOrders(marketId),
     reduceBet: (betId, sizeReduction) => calls.reduce(betId, sizeReduction),
+    betAtTheOff: (market, book, bet) => betAtTheOff(floor, parts, market, book, bet),
     fillBet(betId, size = Infinity) {
       const found = floor.findBet(betId);
       const filled = Math.min(size, found?.bet.order.sizeRemaining ?? 0);

@@ -1,0 +1,56 @@
+import { findRunner, type Market, type MarketBook, type Price, stakeFor, takes } from '@greenbook/domain';
+import type { PlaceInstruction, PlaceOutcome } from '@greenbook/engine/ports';
+import type { PaperParts, StartingPriceBet } from './api.ts';
+import { type Bet, newBet } from './bet.ts';
+import type { Floor } from './floor.ts';
+import type { MarketDesk } from './market-desk.ts';
+import { isRemoved } from './sighting.ts';
+
+/** At evens a back and a lay both risk their stake. */
+const EVENS = 200;
+
+/** Undefined is a runner that was withdrawn. A bet that gets no price, or none within its limit, lapses. */
+function strike(
+  desk: MarketDesk,
+  bet: Bet,
+  { side, liability, limit }: StartingPriceBet,
+  price: Price | undefined,
+): void {
+  const taken = price !== undefined && takes(side, limit ?? price, price);
+  const size = taken
+    ? stakeFor({ mode: 'liabilityFixed', amount: liability }, { kind: 'ODDS', side, price }, 0)
+    : liability;
+  Object.assign(bet.order, { size, sizeRemaining: size });
+  if (taken) desk.fill(bet, price, size);
+  else desk.end(bet, 'sizeLapsed');
+}
+
+/** Lists a bet with no size, and sets its liability aside until the starting price gives it one. */
+export async function betAtTheOff(
+  floor: Floor,
+  { source, clock }: PaperParts,
+  market: Market,
+  book: MarketBook,
+  wanted: StartingPriceBet,
+): Promise<PlaceOutcome> {
+  const { marketId } = market;
+  const desk = floor.openDesk(market, book);
+  const held: PlaceInstruction = { ...wanted, price: EVENS, size: wanted.liability, persistence: 'MARKET_ON_CLOSE' };
+  if (!floor.affords(desk, [held])) return { status: 'rejected', code: 'INSUFFICIENT_FUNDS' };
+  const now = clock.now();
+  const bet = newBet({ ...held, price: wanted.limit ?? 0, size: 0 }, floor.ledger.nextBetId(now), marketId, now);
+  desk.hold([held], true);
+  desk.enter(bet, undefined, undefined);
+  const stop = source.subscribe((changed) => {
+    if (floor.desks.get(marketId) !== desk) return stop();
+    const latest = changed === marketId ? source.book(marketId) : undefined;
+    const runner = latest && findRunner(latest, wanted);
+    if (!runner || (runner.startingPrice === undefined && !isRemoved(runner))) return;
+    stop();
+    desk.hold([held], false);
+    strike(desk, bet, wanted, isRemoved(runner) ? undefined : runner.startingPrice);
+    void floor.commit(desk);
+  });
+  await floor.commit(desk);
+  return { status: 'accepted', order: { ...bet.order } };
+}
