@@ -209,7 +209,7 @@ test('a refused key is tried less and less often while polling carries on', asyn
   assert.ok(count('authentication') <= 12);
 });
 
-test("a delayed key's prices say so, and its orders are polled", async (t) => {
+test("a delayed key's prices say so, and they and its orders are polled, since its stream moves once in three minutes", async (t) => {
   for (const stream of [true, false]) {
     const { markets, watch, trade, clock, standIn } = await rig(t, { stream, delayedAppKeys: ['key'] });
     const market = markets.add(PRICED);
@@ -217,9 +217,21 @@ test("a delayed key's prices say so, and its orders are polled", async (t) => {
     const { place, latest } = await trade();
     const [{ order }] = await place(market, {});
     standIn.paper.fillBet(order.betId);
+    market.setPrices(0, 350, 360);
     await clock.advance(2000);
-    assert.equal(feed.freshness(market.marketId).delayed, true);
-    assert.equal(backs(feed, market).prices[0], 300);
+    assert.partialDeepStrictEqual(feed.freshness(market.marketId), { delayed: true, source: 'poll' });
+    assert.equal(backs(feed, market).prices[0], 350);
     assert.equal(latest(order.betId).sizeMatched, 1000);
   }
+});
+
+test('a delayed key lets its stream go, and takes it back once the exchange stops delaying', async (t) => {
+  const { markets, watch, clock, standIn, count } = await rig(t, { delayedAppKeys: ['key'] });
+  const market = markets.add(PRICED);
+  const { feed } = await watch(market);
+  await clock.advance(60_000);
+  assert.deepEqual([standIn.stream.connectionCount, count('marketSubscription')], [0, 1]);
+  standIn.settings.delayedAppKeys = [];
+  await clock.advance(2000);
+  assert.partialDeepStrictEqual(feed.freshness(market.marketId), { delayed: false, source: 'stream' });
 });

@@ -43,6 +43,7 @@ export function createPriceFeed(link: BetfairLink, account: Account): PriceFeed 
       before.freshness.delayed === freshness.delayed &&
       before.freshness.staleAt > freshness.confirmedAt;
     if (book !== before?.book || !asFresh) changed.emit(book.marketId);
+    if (before?.freshness.delayed && !freshness.delayed) stream.undelayed();
   }
 
   /** Takes these markets from the stream where it holds them, and leaves every other watched one to the poller. */

@@ -39,6 +39,8 @@ export class StreamedBooks implements Reader {
   private limit = MARKET_LIMIT;
   private watched: readonly string[] = [];
   private requested = '';
+  /** A delayed key's stream moves once in three minutes, where a poll can be a second old. */
+  private conflated = false;
   private cache = new MarketCache();
   /** A new object each time the stream catches up, so that a book left behind goes on ageing. */
   private freshness: Freshness = { confirmedAt: 0, staleAt: 0, delayed: false, source: 'stream' };
@@ -56,12 +58,12 @@ export class StreamedBooks implements Reader {
 
   /** Whether an image is on its way, so that a poll now would be wasted. */
   get expected(): boolean {
-    return this.link.stream.promising && !this.subscription.settled;
+    return !this.conflated && this.link.stream.promising && !this.subscription.settled;
   }
 
   watch(marketIds: readonly string[]): void {
     this.watched = marketIds;
-    const wanted = this.rate === undefined ? [] : marketIds.slice(0, this.limit).sort();
+    const wanted = this.rate === undefined || this.conflated ? [] : marketIds.slice(0, this.limit).sort();
     const requested = `${this.rate} ${wanted.join()}`;
     if (requested === this.requested) return;
     this.requested = requested;
@@ -80,7 +82,14 @@ export class StreamedBooks implements Reader {
   /** Undefined unless the stream is live and has defined the market. */
   quote(marketId: string): Quote | undefined {
     const market = this.cache.markets.get(marketId);
-    return this.subscription.live && market?.definition ? { book: market.book, freshness: this.freshness } : undefined;
+    const live = this.subscription.live && !this.subscription.delayed;
+    return live && market?.definition ? { book: market.book, freshness: this.freshness } : undefined;
+  }
+
+  /** The exchange has stopped delaying prices, as it does once an account is funded. */
+  undelayed(): void {
+    this.conflated = false;
+    this.watch(this.watched);
   }
 
   clear(): void {
@@ -95,7 +104,9 @@ export class StreamedBooks implements Reader {
   }
 
   caughtUp(): void {
-    this.freshness = { ...this.freshness, delayed: this.subscription.delayed };
+    this.conflated = this.subscription.delayed;
+    if (this.conflated) this.watch(this.watched);
+    this.freshness = { ...this.freshness };
     this.confirm();
     // Polls may have shown other books meanwhile.
     const revision = nextRevision();
