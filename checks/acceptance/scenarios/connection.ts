@@ -36,7 +36,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'a malformed line makes the app subscribe afresh, and a lost stream hands over to polling and back',
+    name: 'a malformed line makes the app subscribe afresh, a lost stream hands over to polling and back, and a late runner appears',
     async run(world) {
       const { app, exchange } = world;
       const market = await openLiveMarket(world);
@@ -63,16 +63,20 @@ export const scenarios: Scenario[] = [
       exchange.inject({ on: 'listMarketBook', drop: true, times: Infinity });
       market.setPrices(0, 360, 370);
       await app.expectText(BEST_BACK, '3.6');
+
+      market.addRunner('Late Entry');
+      market.setPrices(3, 900, 920);
+      await app.expectText('grid-104-back-0', '9');
+      await app.expectVisible({ text: 'Late Entry' });
     },
   },
   {
-    name: 'a delayed key shows DELAYED, and its prices arrive within three minutes',
+    name: 'a delayed key shows DELAYED, and its prices move without waiting for its stream',
     exchange: { delayedAppKeys: ['delayed-key'] },
     async run(world) {
       const market = await openLiveMarket(world, 'delayed-key');
       await world.app.expectVisible('delayed-banner');
       market.setPrices(0, 350, 360);
-      await world.advance(180_000);
       await world.app.expectText(BEST_BACK, '3.5');
       await world.app.expectVisible('delayed-banner');
     },

@@ -45,6 +45,7 @@ export class Automation {
   priced(marketId: string): void {
     const book = this.core.parts.feed.book(marketId);
     this.parts.conditions.observe(marketId, book);
+    if (book) this.core.directory.compare(book);
     if (this.versions.has(marketId)) {
       if (book?.status === 'CLOSED') this.parts.reconciler.closed(marketId);
       if (this.versions.get(marketId) !== book?.version) this.core.changed.emit(marketId);

@@ -1,8 +1,10 @@
 import {
   type Market,
+  type MarketBook,
   type MarketShape,
   marketShape,
   type RunnerId,
+  runnerKey,
   type ShapeMarket,
   sameRunner,
 } from '@greenbook/domain';
@@ -14,6 +16,8 @@ import { backOffMs } from '../timers.ts';
 
 /** Until a market's entry arrives, any number of its runners may win, which cannot understate a loss. */
 const UNLISTED: ShapeMarket = { kind: 'ODDS', bettingType: 'ODDS', marketType: '', runners: [] };
+/** The catalogue can trail the book, so an entry that lacks a runner is asked for again, over about a minute. */
+const RELIST_WAITS_MS = [0, 2000, 10_000, 60_000];
 
 /** Catalogue entries. Those of traded markets are journaled, since the exchange stops naming a market once it closes. */
 export class Directory {
@@ -26,6 +30,8 @@ export class Directory {
   private readonly asked = new Set<string>();
   private readonly kept = new Set<string>();
   private readonly usedAt = new Map<string, number>();
+  /** How many runners each market's book had when it was last held against its entry. */
+  private readonly compared = new Map<string, number>();
   private failures = 0;
 
   constructor(core: Core) {
@@ -74,6 +80,13 @@ export class Directory {
     this.core.store.put('market', marketId, market);
   }
 
+  /** Runners can join a market after its entry was fetched. This is on the price path: mostly one look-up. */
+  compare({ marketId, runners }: MarketBook): void {
+    if (this.compared.get(marketId) === runners.length || !this.get(marketId)) return;
+    this.compared.set(marketId, runners.length);
+    this.relist(marketId, 0);
+  }
+
   /** Drops the entries that nothing uses, and that nothing has asked for since `before`. */
   prune(isUsed: (marketId: string) => boolean, before: number): void {
     const dropped = [...this.usedAt].filter(([marketId, at]) => at <= before && !isUsed(marketId));
@@ -81,7 +94,7 @@ export class Directory {
     this.markets = { ...this.markets };
     for (const [marketId] of dropped) {
       delete this.markets[marketId];
-      for (const index of [this.usedAt, this.asked, this.wanted]) index.delete(marketId);
+      for (const index of [this.usedAt, this.asked, this.wanted, this.compared]) index.delete(marketId);
       if (this.kept.delete(marketId)) this.core.store.put('market', marketId, null);
     }
     this.core.changed.emit();
@@ -108,7 +121,27 @@ export class Directory {
     for (const { marketId } of markets) {
       this.usedAt.set(marketId, this.core.now());
       this.core.changed.emit(marketId);
+      const book = this.core.parts.feed.book(marketId);
+      if (book) this.compare(book);
     }
+  }
+
+  private relist(marketId: string, tries: number): void {
+    const { parts, timers, store } = this.core;
+    const listed = new Set(this.get(marketId)?.runners.map(runnerKey));
+    const lacking = parts.feed
+      .book(marketId)
+      ?.runners.some(({ key, status }) => status === 'ACTIVE' && !listed.has(key));
+    const waitMs = RELIST_WAITS_MS[tries];
+    if (!lacking || waitMs === undefined) return;
+    const ask = async (): Promise<void> => {
+      const [market] = await parts.catalogue.getMarkets([marketId]).catch(() => []);
+      if (!this.get(marketId) || this.core.phase === 'stopped') return;
+      if (market) this.add([market]);
+      if (market && this.kept.has(marketId)) store.put('market', marketId, market);
+      this.relist(marketId, tries + 1);
+    };
+    timers.after(`relist:${marketId}`, waitMs, () => void ask());
   }
 
   private async fetch(): Promise<string | undefined> {

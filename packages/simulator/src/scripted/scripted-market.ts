@@ -53,7 +53,7 @@ const NO_OFFERS: Offers = { back: [], lay: [], virtualBack: [], virtualLay: [] }
 /** One market under a test's control. A runner is named by its index. Each call is one update of the book. */
 export class ScriptedMarket {
   readonly marketId: string;
-  readonly market: Market;
+  market: Market;
   readonly book: MarketBook;
   lineResult: Line | undefined;
   /** What the feed reports in place of "fresh now". */
@@ -132,6 +132,14 @@ export class ScriptedMarket {
 
   turnInPlay(betDelaySeconds = 0): void {
     this.redefine({ status: 'OPEN', suspendReason: undefined, inPlay: true, betDelaySeconds });
+  }
+
+  /** It takes the next selection id. Readers keep the list that they were given, as they would a catalogue's reply. */
+  addRunner(name: string): void {
+    const runner = { selectionId: (this.market.runners.at(-1)?.selectionId ?? 0) + 1, handicap: 0, name };
+    this.market = { ...this.market, runners: [...this.market.runners, runner] };
+    this.book.runners.push(emptyRunnerBook(runner));
+    this.redefine({});
   }
 
   /** `adjustmentFactor` is the percentage that comes off earlier matched prices. */
