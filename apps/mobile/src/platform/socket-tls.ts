@@ -23,7 +23,11 @@ export interface Peer {
   systemChecksHost: boolean;
 }
 
-const CONNECT_TIMEOUT_MS = 10_000;
+/**
+ * The library's own limit ends with the TCP connection. On Android a handshake that stalls after it holds one of the
+ * module's two threads until the socket is destroyed, so this ends before the client tries again.
+ */
+export const SET_UP_MS = 8000;
 
 /** A wildcard stands for exactly one whole label, the first, and never for all of a top-level domain. */
 export function namesHost(commonName: string, host: string): boolean {
@@ -32,6 +36,7 @@ export function namesHost(commonName: string, host: string): boolean {
   return rest.join('.') === hostRest.join('.') && (first === hostFirst || (first === '*' && rest.length >= 2));
 }
 
+/** Android reveals only the common name, and only of an RSA certificate. For any other it rejects, and the app polls. */
 async function checkHost(connection: TlsConnection, { host, systemChecksHost }: Peer): Promise<void> {
   if (systemChecksHost) return;
   const commonName = (await connection.getPeerCertificate())?.subject?.CN;
@@ -42,11 +47,12 @@ async function checkHost(connection: TlsConnection, { host, systemChecksHost }: 
 export function verifiedSocket(connectTLS: (options: TlsOptions) => TlsConnection, peer: Peer): OpenSocket {
   return (handlers) =>
     new Promise((resolve, reject) => {
-      const connection = connectTLS({ host: peer.host, port: peer.port, connectTimeout: CONNECT_TIMEOUT_MS });
+      const connection = connectTLS({ host: peer.host, port: peer.port, connectTimeout: SET_UP_MS });
       // The library decodes each chunk alone, which would break a character that spans two.
       const decoder = new TextDecoder();
       let state: 'checking' | 'open' | 'closed' = 'checking';
       let early = '';
+      const deadline = setTimeout(() => onUnverified(new Error(`${peer.host} did not answer.`)), SET_UP_MS);
 
       function close(): void {
         state = 'closed';
@@ -59,12 +65,14 @@ export function verifiedSocket(connectTLS: (options: TlsOptions) => TlsConnectio
 
       function onVerified(): void {
         if (state === 'closed') return;
+        clearTimeout(deadline);
         state = 'open';
         resolve({ write, close });
         if (early !== '') handlers.onData(early);
       }
 
       function onUnverified(error: Error): void {
+        clearTimeout(deadline);
         reject(error);
         close();
       }
@@ -72,6 +80,7 @@ export function verifiedSocket(connectTLS: (options: TlsOptions) => TlsConnectio
       function onEnded(): void {
         const wasOpen = state === 'open';
         state = 'closed';
+        clearTimeout(deadline);
         if (wasOpen) handlers.onClose();
         else reject(new Error(`The connection to ${peer.host} failed.`));
       }
