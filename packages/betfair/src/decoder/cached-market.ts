@@ -89,7 +89,8 @@ export class CachedMarket {
     }
   }
 
-  private runner(selectionId: number, handicap: number): StreamRunner {
+  private runner(id: number | string, handicap: number): StreamRunner {
+    const selectionId = typeof id === 'string' && /^\d+$/.test(id) ? Number(id) : (id as number);
     if (!Number.isInteger(selectionId) || !Number.isFinite(handicap)) throw new MalformedMessage('runner id');
     const key = handicap === 0 ? selectionId : runnerKey({ selectionId, handicap });
     let runner = this.runners.get(key);
