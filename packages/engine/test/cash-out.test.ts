@@ -162,6 +162,23 @@ test('cash out all does not wait out a bet delay, and a suspended market stops n
   );
 });
 
+test('cash out all reads the orders for all its markets together, and a stuck market holds the rest for 1 s', async () => {
+  const { rig, market: stuck } = await inProfit({ offset: 30 });
+  const others = [];
+  for (let count = 0; count < 20; count++) others.push(await rig.open());
+  for (const market of others) await rig.bet(market, 'BACK', 300, 1000);
+  rig.calls.length = 0;
+  rig.wire.cancel = rig.replyAfter(9000);
+  void rig.engine.cashOutAll([stuck, ...others].map(({ marketId }) => ({ marketId })));
+  await rig.settle(999);
+  assert.deepEqual([rig.sent('listOrders').length, rig.sent('place').length], [2, 0]);
+  await rig.settle(9000);
+  assert.deepEqual(
+    rig.sent('place').map(([, { marketId }]) => marketId),
+    [...others, stuck].map(({ marketId }) => marketId),
+  );
+});
+
 test('a line is closed at a worse line only once the trader has accepted it', async () => {
   const rig = await openRig();
   const market = await rig.open({ kind: 'LINE', offers: [{ back: [[23_350, 5000]], lay: [[23_650, 5000]] }] });

@@ -10,6 +10,8 @@ import { type Attempt, describeOpen, receiptFor, receiptOf } from './receipt.ts'
 
 /** New bets can arrive while the old are being cancelled, but not for ever. */
 const MOST_CLEARINGS = 3;
+/** A market whose exits are already cancelled waits no longer than this for one that is stuck ahead of it. */
+const LONGEST_TURN_MS = 1000;
 
 interface Run {
   request: CashOutRequest;
@@ -56,13 +58,14 @@ export class CashOuts {
     return this.start(request).receipt;
   }
 
-  async cashOutAll(requests: CashOutRequest[]): Promise<CashOutReceipt[]> {
-    const receipts: Promise<CashOutReceipt>[] = [];
-    for (const request of requests) {
-      const run = this.start(request);
-      receipts.push(run.receipt);
-      await run.dispatched;
-    }
+  /** The markets are cleared together, which takes one read of the orders, and then sent in order. */
+  cashOutAll(requests: CashOutRequest[]): Promise<CashOutReceipt[]> {
+    let turn: Promise<unknown> = Promise.resolve();
+    const receipts = requests.map((request) => {
+      const { receipt, dispatched } = this.start(request, turn);
+      turn = Promise.all([turn, dispatched]);
+      return receipt;
+    });
     return Promise.all(receipts);
   }
 
@@ -71,7 +74,7 @@ export class CashOuts {
     this.attempts.delete(marketId);
   }
 
-  private start(request: CashOutRequest): Run {
+  private start(request: CashOutRequest, turn?: Promise<unknown>): Run {
     const { marketId, runner, percent = 100 } = request;
     const running = this.runs.get(marketId);
     if (running) {
@@ -91,7 +94,7 @@ export class CashOuts {
       onDispatched = resolve;
     });
     this.attempts.delete(marketId);
-    const receipt = this.run(request, onDispatched)
+    const receipt = this.run(request, turn, onDispatched)
       .then((ending) => {
         if ('ids' in ending) this.attempts.set(marketId, ending);
         const result = 'ids' in ending ? receiptFor(this.core, ending) : ending;
@@ -113,7 +116,11 @@ export class CashOuts {
     return receiptOf(this.core, { marketId, quoted }, 'notClosed', `Not closed. ${why}`);
   }
 
-  private async run(request: CashOutRequest, onDispatched: () => void): Promise<Attempt | CashOutReceipt> {
+  private async run(
+    request: CashOutRequest,
+    turn: Promise<unknown> | undefined,
+    onDispatched: () => void,
+  ): Promise<Attempt | CashOutReceipt> {
     const { conditions, sender } = this.parts;
     const { marketId, percent = 100 } = request;
     const atPress = conditions.tradable(marketId);
@@ -127,6 +134,7 @@ export class CashOuts {
     const obstacle = this.obstacle(quote, request) ?? (await this.clear(request));
     if (obstacle) return this.notClosed(marketId, quoted, obstacle);
 
+    if (turn) await this.waitFor(turn, marketId);
     const now = conditions.tradable(marketId);
     if ('status' in now) return this.notClosed(marketId, quoted, now.message);
     // The book can go on showing the bets that were just cancelled.
@@ -144,6 +152,13 @@ export class CashOuts {
     void dispatched.then(onDispatched);
     await answered;
     return { marketId, quoted, percent, open: plan.open, ids: bets.map(({ id }) => id) };
+  }
+
+  private async waitFor(turn: Promise<unknown>, marketId: string): Promise<void> {
+    const { timers } = this.core;
+    const name = `turn:${marketId}`;
+    await Promise.race([turn, new Promise<void>((resolve) => timers.after(name, LONGEST_TURN_MS, resolve))]);
+    timers.clear(name);
   }
 
   private obstacle(plan: CashOutPlan, { marketId, acceptWorse }: CashOutRequest): string | undefined {
