@@ -152,14 +152,6 @@ export class Witness {
     for (const placing of placings) this.placings.set(placing.orderRef, placing);
   }
 
-  /** How much of an entry its exits have closed, or will if they all match. */
-  coverOf(entryId: string, bets: Order[], sizeOf: (exit: Order) => number): number {
-    return sumBy(bets, (bet) => {
-      const placing = this.placings.get(bet.orderRef ?? '');
-      return placing?.parentId === entryId ? sizeOf(bet) * placing.leastCover : 0;
-    });
-  }
-
   private sawOrder(order: Order): void {
     const { marketId, betId, side, size, price, sizeMatched, sizeRemaining, sizeVoided, averagePriceMatched } = order;
     this.note(
@@ -179,14 +171,15 @@ export class Witness {
 
   /** A levelling stake is sized at a price that we cannot see, so this takes the one most favourable to the engine. */
   private leastCover({ marketId, purpose, parentId, side, price }: Placing, bets: Order[]): number {
-    if (this.isLine(marketId) || (purpose === 'offset' && this.policy.offsetStake === 'equal')) return 1;
+    if (this.isLine(marketId)) return 1;
     const entries = bets.filter(({ orderRef }) => orderRef === parentId);
     const entryPrice = Math.max(...entries.map(({ betId }) => this.highestAverage.get(betId) ?? 0));
     const slippage = purpose === 'stop' && side === 'LAY' ? 0.8 : 1;
     return Math.min(1, (price * slippage) / entryPrice);
   }
 
-  private checkWithinEntry({ orderRef, purpose, parentId = '', size, leastCover }: Placing, bets: Order[]): void {
+  private checkWithinEntry(exit: Placing, bets: Order[]): void {
+    const { orderRef, purpose, parentId = '', size } = exit;
     const exits = this.taps.get(parentId)?.exits;
     const earlier = [...this.placings.values()].filter((placing) => placing.parentId === parentId).length;
     this.expect(earlier !== MOST_EXITS, () => `Entry ${parentId} has had ${earlier} exits: the engine is churning.`);
@@ -196,7 +189,14 @@ export class Witness {
     );
     // A void may not have reached the engine yet.
     const entered = sumBy(bets, (bet) => (bet.orderRef === parentId ? bet.sizeMatched + bet.sizeVoided : 0));
-    const closing = this.coverOf(parentId, bets, (exit) => exit.sizeMatched + exit.sizeRemaining) + size * leastCover;
+    // Equal offsets add up by stake. A stop also levels the profit that they left on the runner.
+    const byStake = purpose === 'offset' && this.policy.offsetStake === 'equal';
+    const coverOf = (each: Placing) => (byStake && each.purpose === 'offset' ? 1 : each.leastCover);
+    const closed = sumBy(bets, (bet) => {
+      const placing = this.placings.get(bet.orderRef ?? '');
+      return placing?.parentId === parentId ? (bet.sizeMatched + bet.sizeRemaining) * coverOf(placing) : 0;
+    });
+    const closing = closed + size * coverOf(exit);
     this.expect(
       closing <= entered * 1.01 + 3,
       () =>

@@ -163,3 +163,17 @@ test('a bet that was placed elsewhere and settled unheard still reaches the bala
     assert.deepEqual([funds.available, lossLimit.reached], [99_000, true], type);
   }
 });
+
+test('a report that arrives after its market has settled leaves no unmatched bet behind', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  await rig.bet(market, 'BACK', 300, 1000);
+  rig.wire.muted = true;
+  await rig.betElsewhere(market, 'BACK', 400, 500);
+  const late = rig.exchange.orders().at(-1);
+  market.close([0]);
+  await rig.settle(5000);
+  rig.report(late);
+  await rig.settle();
+  assert.deepEqual(rig.shown(market, 'external'), ['BACK 500@400 LAPSED']);
+});

@@ -57,8 +57,6 @@ export function merge(bet: BetRecord, report: Order, current: boolean): BetRecor
     ...progress,
     state,
     betId: report.betId,
-    // A non-runner cuts the price of a kept lay, and nothing raises it.
-    price: bet.side === 'LAY' && report.price > 0 ? Math.min(bet.price, report.price) : bet.price,
     placedAt: first ? report.placedAt : bet.placedAt,
     persistence: first || current ? report.persistence : bet.persistence,
     presumed: overrules ? undefined : bet.presumed,

@@ -45,7 +45,9 @@ export class Reconciler {
     if (event.type === 'orders') {
       for (const order of event.orders) {
         const bet = this.core.ledger.report(order);
-        if (isResting(bet) && bet.persistence !== order.persistence) this.readSoon(bet.marketId, 0);
+        // A report can outlive its market, and no later one would end the bet.
+        const inDoubt = bet.persistence !== order.persistence || this.core.ledger.settledAt.has(bet.marketId);
+        if (isResting(bet) && inDoubt) this.readSoon(bet.marketId, 0);
       }
     } else if (event.type === 'marketClosed') {
       this.closed(event.marketId);
