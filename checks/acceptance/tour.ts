@@ -61,7 +61,7 @@ async function tourTabs({ app }: World, { see, sheet }: Guide, marketId: string)
   await sheet('cash-out-options', `cash-out-options-${marketId}`);
   await sheet('cash-out-all', 'cash-out-all');
   await openTab(app, 'unmatched');
-  await app.tap({ text: '5.00', within: /^unmatched-bet-/ });
+  await app.tap({ text: /^5[.,]00$/, within: /^unmatched-bet-/ });
   await see('unmatched', 'move-send');
   await openTab(app, 'scores');
   await see('scores', /^match-/);

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
-import { placeBet } from '../market-steps.ts';
+import { expectBets, placeBet } from '../market-steps.ts';
+import { betElsewhere, matchedElsewhere } from '../position-steps.ts';
 import type { Scenario } from '../scenario.ts';
 import { eventually, openMarket, openSettings, openTab, signIn } from '../steps.ts';
 
+const HOUR_MS = 3_600_000;
 const OFFERS = [{ back: [[300, 100_000]], lay: [[305, 100_000]] }] as const;
 
 export const scenarios: Scenario[] = [
@@ -37,6 +39,39 @@ export const scenarios: Scenario[] = [
       await app.expectValue('default-offset', '3');
       await app.expectValue('refresh-interval', '0,2');
       await app.expectText('edit-presets', '2,50');
+    },
+  },
+  {
+    name: "figures follow the account's currency and the device's locale, and an urgent toast covers no trading control",
+    locale: 'de-DE',
+    timeZone: 'Asia/Kolkata',
+    textScale: 1.6,
+    exchange: { currency: 'AUD', rate: 2, balance: 200_000 },
+    async run({ app, markets, exchange }) {
+      const halfPastUtc = Math.ceil(Date.now() / HOUR_MS) * HOUR_MS + 1.5 * HOUR_MS;
+      const market = markets.add({
+        event: 'Wolverhampton Wanderers v Borussia Mönchengladbach',
+        startTime: halfPastUtc,
+      });
+      const voided = await matchedElsewhere(exchange, market, 0, 'BACK', 123_450, 300);
+      await betElsewhere(exchange, market, 1, 'BACK', 1000, 500);
+      await app.setViewport(320, 568);
+      await signIn(app);
+      await app.expectText('exposure', /^1\.244,50\sAU\$$/);
+      await app.type('search', 'wolver');
+      const hourInIndia = String((new Date(halfPastUtc).getUTCHours() + 6) % 24).padStart(2, '0');
+      await app.expectText(`market-row-${market.marketId}`, `${hourInIndia}:00`);
+      await openMarket(app, market);
+      await app.expectText('profit-101', /\+2\.469,00\sAU\$/);
+
+      exchange.paper.voidBet(voided);
+      await app.expectText('toast', /1\.234,50\sAU\$/);
+      await app.tap('cancel-all');
+      await expectBets(exchange, ['BACK 123450@300', 'BACK 1000@500 x']);
+      await app.tap('market-menu');
+      await app.tap('toast-words');
+      await app.tap('toast-dismiss');
+      await app.expectGone('toast');
     },
   },
   {

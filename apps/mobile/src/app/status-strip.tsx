@@ -22,12 +22,29 @@ const LOOKS = {
 
 const styles = StyleSheet.create({
   strip: { height: STRIP_HEIGHT, paddingHorizontal: space.m },
+  // A figure with no room wraps out of sight, since one that is cut short would be wrong.
+  funds: { flexShrink: 1, height: STRIP_HEIGHT, overflow: 'hidden' },
+  figure: { height: STRIP_HEIGHT },
   shrinks: { flexShrink: 1 },
+  spinning: { minWidth: 20 },
   fixed: { flexShrink: 0 },
 });
 
 function Word(props: TextProps): ReactElement {
   return <Text size="micro" numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.fixed} {...props} />;
+}
+
+function Sum({ name, amount, ink }: { name: string; amount: string; ink: ColorName }): ReactElement {
+  return (
+    <Stack row style={styles.figure}>
+      <Word color={ink} aria-label={`${name} ${amount}`}>
+        {name.slice(0, 3)}{' '}
+        <Word strong color={ink} testID={name.toLowerCase()}>
+          {amount}
+        </Word>
+      </Word>
+    </Stack>
+  );
 }
 
 /** The mode, the connection and the money, on every screen. Its height never changes, so no row moves under a finger. */
@@ -63,7 +80,7 @@ export function StatusStrip(): ReactElement {
                 DELAYED
               </Word>
             )}
-            <Stack row grow gap="xs">
+            <Stack row grow gap="xs" style={slow && styles.spinning}>
               {slow && (
                 <ActivityIndicator aria-label="Waiting for the exchange" color={colors[ink]} testID="slow-spinner" />
               )}
@@ -74,20 +91,10 @@ export function StatusStrip(): ReactElement {
               )}
             </Stack>
             {funds && (
-              <>
-                <Word color={ink} aria-label={`Exposure ${format.money(funds.exposure)}`}>
-                  Exp{' '}
-                  <Word strong color={ink} testID="exposure">
-                    {format.money(funds.exposure)}
-                  </Word>
-                </Word>
-                <Word color={ink} aria-label={`Balance ${format.money(funds.available)}`}>
-                  Bal{' '}
-                  <Word strong color={ink} testID="balance">
-                    {format.money(funds.available)}
-                  </Word>
-                </Word>
-              </>
+              <Stack row wrap gap="s" justify="flex-end" style={styles.funds}>
+                <Sum name="Exposure" ink={ink} amount={format.money(funds.exposure)} />
+                <Sum name="Balance" ink={ink} amount={format.money(funds.available)} />
+              </Stack>
             )}
           </>
         )}

@@ -64,7 +64,8 @@ const useStyles = makeStyles((colors) => ({
   badge: {
     position: 'absolute',
     top: 2,
-    left: '56%',
+    left: '50%',
+    marginLeft: space.s,
     minWidth: 16,
     paddingHorizontal: space.xs,
     paddingVertical: 1,

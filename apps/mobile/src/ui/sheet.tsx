@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useId } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from '../platform/overlay.tsx';
+import { DeskContext } from '../state/desk.ts';
 import { useAppDispatch } from '../state/store.ts';
 import { sheetClosed, sheetOpened } from '../state/toasts.ts';
 import { Button, type ButtonTone, IconButton } from './button.tsx';
@@ -43,7 +44,13 @@ const useStyles = makeStyles((colors) => ({
   header: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs },
   titles: { paddingVertical: space.xs },
   body: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.m },
-  footer: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.m },
+  footer: {
+    paddingHorizontal: space.l,
+    paddingTop: space.s,
+    paddingBottom: space.m,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+  },
 }));
 
 /** A bottom sheet. It is open while it is rendered. */
@@ -52,6 +59,7 @@ export function Sheet({ title, subtitle, onClose, children, footer, flush, testI
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const id = useId();
+  const underStrip = use(DeskContext) !== undefined;
   useEffect(() => {
     dispatch(sheetOpened(id));
     return () => void dispatch(sheetClosed(id));
@@ -62,8 +70,11 @@ export function Sheet({ title, subtitle, onClose, children, footer, flush, testI
   }, []);
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top + STRIP_HEIGHT }]}>
-        <View style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, underStrip && { paddingTop: insets.top + STRIP_HEIGHT }]}
+      >
+        <View style={[styles.scrim, !underStrip && { paddingTop: insets.top }]}>
           <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
           <View testID={testID} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
             <Stack row style={styles.header}>
@@ -88,7 +99,7 @@ export function Sheet({ title, subtitle, onClose, children, footer, flush, testI
               </Stack>
             ) : null}
           </View>
-          <ToastSlot wide sheetId={id} />
+          <ToastSlot wide sheetId={id} top={underStrip ? 0 : insets.top} />
         </View>
       </KeyboardAvoidingView>
     </Overlay>

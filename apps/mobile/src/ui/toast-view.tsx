@@ -7,7 +7,7 @@ import { Button, IconButton } from './button.tsx';
 import { SOFT_TONES } from './tag.tsx';
 import { Tap } from './tap.tsx';
 import { Text } from './text.tsx';
-import { makeStyles, radius, space, TARGET, useTheme } from './theme.ts';
+import { COLUMN_WIDTH, makeStyles, radius, space, TARGET, useTheme } from './theme.ts';
 
 const UNFOLDED_MS = 10_000;
 
@@ -21,6 +21,7 @@ const useStyles = makeStyles(() => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'flex-start',
+    maxWidth: COLUMN_WIDTH,
     borderRadius: radius.control,
     borderWidth: 1,
   },

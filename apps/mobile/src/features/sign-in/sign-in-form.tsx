@@ -1,4 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -6,7 +8,7 @@ import { appKeySchema } from '../../state/app-key.ts';
 import type { Fault } from '../../state/fault.ts';
 import { useServices } from '../../state/services.ts';
 import { useAppSelector } from '../../state/store.ts';
-import { Button } from '../../ui/button.tsx';
+import { Button, IconButton } from '../../ui/button.tsx';
 import { FormField } from '../../ui/form-field.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Stack } from '../../ui/stack.tsx';
@@ -26,6 +28,7 @@ export function SignInForm(): ReactElement {
   const [jurisdiction, setJurisdiction] = useState(device.jurisdiction);
   const [fault, setFault] = useState<Fault & { codeNeeded?: boolean }>();
   const [askCode, setAskCode] = useState(false);
+  const [revealed, setRevealed] = useState(false);
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { username: '', password: '', appKey: device.appKey || (addresses.standIn ? 'demo' : ''), code: '' },
@@ -55,7 +58,15 @@ export function SignInForm(): ReactElement {
         control={control}
         name="password"
         label="Password"
-        secureTextEntry
+        secureTextEntry={!revealed}
+        after={
+          <IconButton
+            label={revealed ? 'Hide the password' : 'Show the password'}
+            glyph={revealed ? EyeOff : Eye}
+            color="muted"
+            onPress={() => setRevealed(!revealed)}
+          />
+        }
         autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={submit}

@@ -72,7 +72,12 @@ export function SignInScreen(): ReactElement {
       {expired ? (
         <Button label="Sign out" testID="expired-sign-out" onPress={() => void session.signOut()} />
       ) : (
-        <Button label="Practice only" testID="practice-only" onPress={() => void session.startPracticeOnly()} />
+        <Stack gap="xs">
+          <Button label="Practice only" testID="practice-only" onPress={() => void session.startPracticeOnly()} />
+          <Text size="small" color="muted" align="center">
+            Simulated markets, with no account needed.
+          </Text>
+        </Stack>
       )}
     </ScrollView>
   );
