@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 const STEPS = {
   format: 'biome check .',
-  types: 'tsc -p . && tsc -p apps/mobile && tsc -p checks/acceptance/detox',
+  types: 'tsc -p . && tsc -p apps/mobile && tsc -p checks/acceptance/detox && tsc -p checks/bench/app',
   lint: 'eslint . --max-warnings 0',
   layers: 'depcruise packages apps checks',
   unit: 'node --test --test-reporter=spec "packages/*/test/**/*.test.ts" "apps/{server,standin,cli}/test/**/*.test.ts" "checks/*/test/**/*.test.ts"',
