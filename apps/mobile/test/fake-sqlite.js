@@ -14,7 +14,8 @@ async function openDatabaseAsync(name) {
     getAllAsync: async (sql, ...params) => database.prepare(sql).all(...params.flat()),
     async prepareAsync(sql) {
       const statement = database.prepare(sql);
-      return { executeAsync: async (...params) => statement.run(...params.flat()) };
+      const executeSync = (...params) => statement.run(...params.flat());
+      return { executeSync, executeAsync: (...params) => Promise.resolve().then(() => executeSync(...params)) };
     },
   };
 }

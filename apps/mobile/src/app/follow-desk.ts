@@ -9,7 +9,8 @@ import type { OpenDesk } from './open-desk.ts';
 /** Keeps the store and an open desk in step, and starts the engine. The result ends that. */
 export function followDesk(store: AppStore, { desk, link }: OpenDesk, notifier: Notifier | undefined): () => void {
   const { engine, account } = desk;
-  const mirror = (): void => void store.dispatch(tradingChanged(engine.state()));
+  // A render in the tap's own turn would hold up the bet, and many changes need only one. A hidden app has no frames.
+  const mirror = (): void => void store.dispatch(tradingChanged(engine.state(), store.getState().session.foreground));
 
   // Simulated markets need no network.
   function setOnline(online: boolean): void {

@@ -22,8 +22,10 @@ export async function openStorage(): Promise<Storage> {
 
   // SQLite's calls may overtake each other on a phone.
   let last: Promise<unknown> = Promise.resolve();
-  function inTurn<T>(job: () => Promise<T>): Promise<T> {
-    const result = last.then(job, job);
+  let waiting = 0;
+  function inTurn<T>(job: () => T | Promise<T>): Promise<T> {
+    const run = async (): Promise<T> => job();
+    const result = (waiting++ === 0 ? run() : last.then(run, run)).finally(() => waiting--);
     last = result;
     return result;
   }
@@ -36,8 +38,10 @@ export async function openStorage(): Promise<Storage> {
         );
         return new Map(rows.map(({ key, value }) => [key, value]));
       },
-      async write(writes) {
-        await inTurn(() => put.executeAsync(name, JSON.stringify(writes)));
+      async write(writes, options) {
+        const batch = JSON.stringify(writes);
+        // The answer to an asynchronous write would queue behind the render and the frame that show the bet.
+        await inTurn<unknown>(() => (options?.urgent ? put.executeSync(name, batch) : put.executeAsync(name, batch)));
       },
     }),
   };

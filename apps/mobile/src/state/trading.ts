@@ -1,7 +1,11 @@
 import type { EngineState } from '@greenbook/engine';
-import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createAction, SHOULD_AUTOBATCH, type UnknownAction } from '@reduxjs/toolkit';
 
-export const tradingChanged = createAction<EngineState>('trading/changed');
+/** The store has the new state at once. `atNextFrame` holds back only the news of it, and so the render. */
+export const tradingChanged = createAction('trading/changed', (payload: EngineState, atNextFrame: boolean = false) => ({
+  payload,
+  meta: { [SHOULD_AUTOBATCH]: atNextFrame },
+}));
 
 const NO_TRADING: EngineState = {
   phase: 'stopped',

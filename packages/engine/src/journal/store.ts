@@ -17,6 +17,7 @@ export class Store {
   private readonly timers: Timers;
   private unsaved = new Map<string, object | number | null>();
   private scheduled = false;
+  private urgent = false;
   private failures = 0;
 
   constructor(journal: Journal, timers: Timers) {
@@ -47,7 +48,14 @@ export class Store {
     });
   }
 
+  /** A bet is waiting for the next write. */
+  hurry(): void {
+    this.urgent = true;
+  }
+
   private async write(): Promise<boolean> {
+    const { urgent } = this;
+    this.urgent = false;
     if (!this.loaded) return false;
     if (this.unsaved.size === 0) return true;
     const batch = this.unsaved;
@@ -56,7 +64,7 @@ export class Store {
       ([key, record]): JournalWrite => [key, record === null ? null : JSON.stringify(record)],
     );
     try {
-      await this.journal.write(writes);
+      await this.journal.write(writes, { urgent });
       this.failures = 0;
       return true;
     } catch {

@@ -70,6 +70,7 @@ export class Sender {
     for (const bet of bets) {
       core.ledger.put(bet);
     }
+    core.store.hurry();
     if (!(await core.store.commit())) return 'JOURNAL_WRITE_FAILED';
     const obstacle = first && (await first);
     if (obstacle) return obstacle;

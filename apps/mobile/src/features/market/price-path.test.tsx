@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
+import { dump } from 'expo-sqlite';
 import { Dimensions, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { signIn, startPhone, tap } from '../../../test/phone.tsx';
@@ -105,4 +106,25 @@ test('two fingers do not bet, one paints its pending order in the next picture w
   reply.release();
   await fireEvent(await screen.findByLabelText('Cancel unmatched Back £2.00 at 3.15'), 'accessibilityTap');
   await waitFor(() => expect(exchange.bets().map(({ sizeCancelled }) => sizeCancelled)).toEqual([200]));
+});
+
+test('a bet is stored within its tap, and leaves before any screen hears of it', async () => {
+  const { app, market, traffic } = await openMarket(3);
+  const hasLeft = () => traffic.some(({ body }) => body?.includes('placeOrders'));
+  const { engine, feed } = app.session.desk;
+  // Writes take turns, so this waits out any that is under way.
+  await app.storage.store('preferences').load();
+  const heard = [];
+  app.store.subscribe(() => heard.push(hasLeft()));
+
+  const { ids } = engine.place({
+    marketId: market.marketId,
+    marketVersion: feed.book(market.marketId).version,
+    origin: 'oneClick',
+    legs: [{ ...market.runner(0), side: 'BACK', price: 315, sizing: { mode: 'fixed', amount: 200 } }],
+  });
+  expect(dump()).toContain(ids[0]);
+  expect(hasLeft()).toBe(false);
+  await waitFor(() => expect(heard.length).toBeGreaterThan(0));
+  expect(heard[0]).toBe(true);
 });

@@ -99,7 +99,8 @@ export class LadderCanvas implements TouchSurface {
     // A new width is a turn of the device. A new height alone is the keyboard, which must leave the rows as they were.
     if (before?.look.width !== scene.look.width || !sameRunner(before.runner, scene.runner)) this.recentre();
     if (before?.paint !== scene.paint) this.painted = undefined;
-    this.moved();
+    // The render that brought it may be within a frame already, and a new bet must show in that one.
+    if (this.running) this.draw();
   }
 
   recentre(): void {
