@@ -1,5 +1,6 @@
 import { type MarketKind, type Money, type Price, type Side, toDecimal } from '@greenbook/domain';
 import { isSameDay } from 'date-fns/isSameDay';
+import { remembered } from './remembered.ts';
 
 /** Figures and times as text, in the account's currency and the device's locale. */
 export interface Format {
@@ -34,19 +35,21 @@ export function createFormat(locale: string, currency: string): Format {
   const grouped = digits(0, 0);
   const time = new Intl.DateTimeFormat(locale, { timeStyle: 'short' });
   const date = new Intl.DateTimeFormat(locale, { weekday: 'short', day: 'numeric', month: 'short' });
-  const unsigned = (amount: Money): string => money.format(toDecimal(Math.abs(amount)));
+  const unsigned = remembered((amount) => money.format(toDecimal(Math.abs(amount))));
+  const withTwoPlaces = remembered((hundredths) => twoPlaces.format(toDecimal(hundredths)));
+  const withFewestPlaces = remembered((hundredths) => plain.format(toDecimal(hundredths)));
 
   return {
     money: (amount) => (amount < 0 ? '-' : '') + unsigned(amount),
     profit: (amount) => (amount > 0 ? '+' : amount < 0 ? '-' : '') + unsigned(amount),
     size(amount) {
-      if (amount < 100) return twoPlaces.format(toDecimal(amount));
+      if (amount < 100) return withTwoPlaces(amount);
       if (amount < 1_000_000) return String(Math.floor(amount / 100));
       return amount < 1_000_000_000 ? `${Math.floor(amount / 100_000)}k` : `${Math.floor(amount / 100_000_000)}m`;
     },
     volume: (amount) => wholeMoney.format(Math.floor(amount / 100)),
-    price: (price, kind) => (price < 1000 && kind !== 'LINE' ? twoPlaces : plain).format(toDecimal(price)),
-    plain: (hundredths) => plain.format(toDecimal(hundredths)),
+    price: (price, kind) => (price < 1000 && kind !== 'LINE' ? withTwoPlaces : withFewestPlaces)(price),
+    plain: withFewestPlaces,
     count: (value) => grouped.format(value),
     symbol: wholeMoney.format(0).replace(grouped.format(0), '').trim(),
     time: (at) => time.format(at),
