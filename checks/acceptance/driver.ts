@@ -35,6 +35,8 @@ export interface Driver {
   launch(): Promise<void>;
   /** Kills the app and starts it again with its storage kept. */
   relaunch(): Promise<void>;
+  /** Whether a relaunch came back signed in, as a phone does from its keychain. */
+  resumedSession?(): Promise<boolean>;
   /** Leaves the app for a link, as from a mail. `relaunch` returns. */
   openUrl(url: string): Promise<void>;
 

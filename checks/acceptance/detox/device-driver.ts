@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { type Direction, type Driver, HOLD_MS, isOffset, type Offset, type Target } from '../driver.ts';
 import { eventually } from '../steps.ts';
-import { type Found, findAll, findOne, textOf } from './elements.ts';
+import { type Found, findAll, findOne, scrollTo, textOf } from './elements.ts';
 
 /** The scenario needs something that Detox cannot do, so it is skipped. */
 export class BrowserOnly extends Error {}
@@ -21,6 +21,7 @@ function assertHas(actual: string, expected: string | RegExp): void {
 export class DeviceDriver implements Driver {
   gestures = 0;
   private launched = false;
+  private relaunched = false;
   private offline = false;
 
   touchDown = browserOnly('a held touch');
@@ -42,7 +43,15 @@ export class DeviceDriver implements Driver {
     await device.launchApp({ ...LAUNCH, delete: true });
   }
 
+  async resumedSession(): Promise<boolean> {
+    if (!this.relaunched) return false;
+    this.relaunched = false;
+    const first = await findOne(/^(sign-in|tab-markets)$/);
+    return first.attributes.identifier === 'tab-markets';
+  }
+
   relaunch(): Promise<void> {
+    this.relaunched = true;
     return device.launchApp({ ...LAUNCH, newInstance: true });
   }
 
@@ -52,8 +61,9 @@ export class DeviceDriver implements Driver {
   }
 
   async tap(target: Target, { force = false } = {}): Promise<void> {
+    const control = await this.reach(target);
     if (!force) await this.expectEnabled(target);
-    await (await this.reach(target)).tap();
+    await control.tap();
   }
 
   async hold(target: Target, ms = HOLD_MS): Promise<void> {
@@ -165,6 +175,7 @@ export class DeviceDriver implements Driver {
 
   private async reach(target: Target): Promise<Detox.DetoxAny> {
     this.gestures++;
+    await scrollTo(target);
     return (await findOne(target)).element;
   }
 

@@ -20,7 +20,7 @@ function matcherOf(target: Target): Detox.Matchers {
   return full.within ? own.withAncestor(matcherOf(full.within)) : own;
 }
 
-export async function findAll(target: Target): Promise<Found[]> {
+async function findMounted(target: Target): Promise<Found[]> {
   const matcher = matcherOf(target);
   // Detox throws when nothing matches, and wraps the attributes in `elements` when several do.
   const read: unknown = await element(matcher)
@@ -29,11 +29,27 @@ export async function findAll(target: Target): Promise<Found[]> {
       /No (elements|views).* found/i.test(error.message) ? { elements: [] } : Promise.reject(error),
     );
   const { elements = [read as Detox.SharedAttributes] } = read as { elements?: Detox.SharedAttributes[] };
-  const shown = elements
-    .map((attributes, index) => ({ attributes, element: element(matcher).atIndex(index) }))
-    .filter(({ attributes }) => attributes.visible);
+  return elements.map((attributes, index) => ({ attributes, element: element(matcher).atIndex(index) }));
+}
+
+export async function findAll(target: Target): Promise<Found[]> {
+  const shown = (await findMounted(target)).filter(({ attributes }) => attributes.visible);
   const { index } = describeTarget(target);
   return index === undefined ? shown : shown.slice(index, index + 1 || undefined);
+}
+
+const SCROLL_STEP = 200;
+
+/** Detox acts only on what is in view, so a form or a sheet is searched from its top. */
+export async function scrollTo(target: Target): Promise<void> {
+  await eventually(async () => assert.notEqual((await findMounted(target)).length, 0));
+  const inView = async (): Promise<boolean> => (await findAll(target)).length > 0;
+  if (await inView()) return;
+  const scroller = (await findAll(/^(scroller|sign-in)$/)).at(-1)?.element;
+  if (!scroller) return;
+  await scroller.scrollTo('top');
+  // Detox throws at the end of the content.
+  while (!(await inView())) await scroller.scroll(SCROLL_STEP, 'down', 0.5, 0.5);
 }
 
 /** Waits until the target is on screen once, and passes the check. */

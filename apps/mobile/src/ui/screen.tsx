@@ -77,7 +77,12 @@ export function Screen({ title, subtitle, actions, tab, scroll, footer, children
         )}
       </Stack>
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+        <ScrollView
+          testID="scroller"
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.column}
+        >
           {children}
         </ScrollView>
       ) : (

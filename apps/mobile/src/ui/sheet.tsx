@@ -90,7 +90,11 @@ export function Sheet({ title, subtitle, onClose, children, footer, flush, testI
               </Stack>
               <IconButton label="Close" glyph={X} testID="sheet-close" onPress={onClose} />
             </Stack>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.body}>
+            <ScrollView
+              testID="scroller"
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={!flush && styles.body}
+            >
               {children}
             </ScrollView>
             {footer ? (
