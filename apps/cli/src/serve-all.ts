@@ -25,8 +25,12 @@ export async function serveAll(
   const env = { LOG_LEVEL: 'warn', ...process.env };
   // A browser keeps each port's storage apart too, and two copies can then run side by side.
   const ownData = join(dataDir, `port-${port}`);
-  const backend = started(await startServer({ port: port + 1, host: '127.0.0.1', dataDir: ownData, env }));
   const exchange = started(await startStandIn({ port: port + 2, streamPort: port + 3, source }));
+  // The sample's clubs at the stand-in's times, so that a match in Scores leads to its markets.
+  const sampleMatches = () => exchange.source.scores();
+  const backend = started(
+    await startServer({ port: port + 1, host: '127.0.0.1', dataDir: ownData, env, sampleMatches }),
+  );
   const config = { exchange: exchange.url, stream: exchange.streamUrl, backend: backend.url, replayedEventIds };
   const web = started(await startWebServer({ port, folder, config }));
   console.log(`Greenbook is at ${web.url}

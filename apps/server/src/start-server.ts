@@ -1,3 +1,4 @@
+import type { LiveMatch } from '@greenbook/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { accountRoutes } from './account/account-routes.ts';
 import { createAccounts } from './account/accounts.ts';
@@ -30,6 +31,8 @@ export interface ServerOptions {
   /** Takes the place of SMTP and the console. */
   sendMail?: SendMail;
   logStream?: LogStream;
+  /** Takes the place of the bundled sample, where there is no provider. */
+  sampleMatches?: () => LiveMatch[];
 }
 
 export interface RunningServer {
@@ -41,9 +44,9 @@ export interface RunningServer {
 const SMALL_BODY_BYTES = 4096;
 const REQUEST_TIMEOUT_MS = 30_000;
 
-async function addRoutes(app: FastifyInstance, db: Database, config: Config, sendMail: SendMail): Promise<void> {
+async function addRoutes(app: FastifyInstance, db: Database, config: Config, options: ServerOptions): Promise<void> {
   const { log } = app;
-  const outbox = createOutbox(sendMail, log);
+  const outbox = createOutbox(options.sendMail ?? configuredMail(config), log);
   const accounts = await createAccounts({
     db,
     log,
@@ -52,7 +55,10 @@ async function addRoutes(app: FastifyInstance, db: Database, config: Config, sen
     onResetToken: (email, token) => outbox.post(resetMail(email, config.PUBLIC_URL ?? app.listeningOrigin, token)),
   });
   const { FOOTBALL_DATA_URL: url, FOOTBALL_DATA_TOKEN: token } = config;
-  const feed = token === undefined ? sampleFeed() : cachedFeed({ db, log, provider: footballData(url, token) });
+  const feed =
+    token === undefined
+      ? sampleFeed(options.sampleMatches)
+      : cachedFeed({ db, log, provider: footballData(url, token) });
 
   app.addHook('onClose', () => Promise.all([outbox.drain(), feed.close()]));
   app.addHook('onRequest', (_request, reply, done) => {
@@ -84,7 +90,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const close = () => app.close().finally(database.close);
   try {
     await migrate(database.db);
-    await addRoutes(app, database.db, config, options.sendMail ?? configuredMail(config));
+    await addRoutes(app, database.db, config, options);
     await app.listen({ port: options.port, host: options.host ?? '127.0.0.1' });
     return { url: app.listeningOrigin, close };
   } catch (error) {

@@ -14,7 +14,7 @@ export interface ScoresFeed {
   close(): Promise<void>;
 }
 
-export function sampleFeed(): ScoresFeed {
+export function sampleFeed(matchesAt = sampleMatches): ScoresFeed {
   let minute = 0;
   let matches: LiveMatch[] = [];
   return {
@@ -23,7 +23,7 @@ export function sampleFeed(): ScoresFeed {
       const now = Date.now();
       if (minute !== Math.floor(now / 60_000)) {
         minute = Math.floor(now / 60_000);
-        matches = sampleMatches(now);
+        matches = matchesAt(now);
       }
       return Promise.resolve({ matches, fetchedAt: now, delayed: false });
     },

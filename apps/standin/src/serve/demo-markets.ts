@@ -7,8 +7,8 @@ import {
   createGeneratedDay,
   createReplay,
   type Fixture,
+  type GeneratedDay,
   loadRecording,
-  type MarketSource,
   mergeSources,
   type Recording,
   RecordingError,
@@ -27,7 +27,7 @@ async function readRecording(path: string): Promise<Recording> {
 export async function loadDemoMarkets(
   fixtures: readonly Fixture[],
   paths: readonly string[],
-): Promise<{ source(clock: Clock): MarketSource; notes: string[]; replayedEventIds: string[] }> {
+): Promise<{ source(clock: Clock): GeneratedDay; notes: string[]; replayedEventIds: string[] }> {
   const recordings: Recording[] = [];
   for (const path of paths) recordings.push(await readRecording(path));
   return {
@@ -35,7 +35,7 @@ export async function loadDemoMarkets(
     replayedEventIds: [...new Set(recordings.flatMap(({ tapes }) => tapes.map(({ market }) => market.event.id)))],
     source(clock) {
       const day = createGeneratedDay({ clock, seed: SEED, fixtures });
-      return recordings.length > 0 ? mergeSources([createReplay({ recordings, clock }), day]) : day;
+      return recordings.length > 0 ? { ...day, ...mergeSources([createReplay({ recordings, clock }), day]) } : day;
     },
   };
 }

@@ -203,7 +203,7 @@ export function soccerScore(billing: Billing, { competition, home, away }: Fixtu
     homeScore,
     awayScore,
     status,
-    minute: status === 'IN_PLAY' ? minute : null,
+    minute: status === 'IN_PLAY' ? minute : status === 'PAUSED' ? 45 : null,
     kickoff: new Date(match.kickoff).toISOString(),
   };
 }

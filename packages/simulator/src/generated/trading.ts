@@ -33,6 +33,7 @@ export class Trading {
     this.book = {
       ...emptyMarketBook(market.marketId),
       numberOfWinners: script.numberOfWinners,
+      crossMatching: false,
       startTime: market.startTime,
       runners: this.flows.map((flow) => flow.book),
     };
