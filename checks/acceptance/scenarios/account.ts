@@ -132,7 +132,7 @@ export const scenarios: Scenario[] = [
       await enter(app, 'sign-up', bob);
       assert.doesNotMatch(backend.requests.slice(before).join('\n'), /Of Ann/);
       await leaveAccount(app);
-      await app.expectVisible('invite-filter');
+      await app.expectVisible({ text: 'Create a filter' });
       await openAccount(app);
       await app.tap('account-delete');
       await app.type('delete-password', 'a wrong password');

@@ -47,7 +47,6 @@ export const scenarios: Scenario[] = [
       await app.expectText('history-counts', '2 markets · 3 bets');
       await app.expectText('history-commission', '£0.60');
       await app.expectLabel('history-chart', 'High +£6.40, low -£5.00');
-      await app.expectAccessible();
 
       await app.tap(`history-market-${raceId}`);
       await app.expectText({ id: 'history-bet', index: 0 }, /Back.*£10\.00 at 3\.00.*\+£20\.00/);

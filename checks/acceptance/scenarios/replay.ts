@@ -35,10 +35,17 @@ const RACE = [
 export const scenarios: Scenario[] = [
   {
     name: 'a recording is traded in practice to its result, and nothing reaches the exchange',
-    async run({ app, exchange }) {
+    async run({ app, markets, exchange }) {
+      const live = markets.add();
       await signIn(app);
+      await openMarket(app, live);
+      await placeBet(app, { side: 'back', price: '3', stake: '10', stop: 5 });
+      await app.back();
       await openSettings(app);
       await app.tap('open-replay');
+      await app.expectText('replay-armed', 'armed with real money');
+      await app.expectDisabled('replay-choose');
+      live.close([0]);
       await app.pickFile('replay-choose', { name: 'notes.txt', content: `${RACE[0]}\nnot a message\n` });
       await app.expectText('replay-error', 'notes.txt, line 2: this is not a whole JSON message');
 
@@ -63,7 +70,7 @@ export const scenarios: Scenario[] = [
       await app.tap('replay-pause');
       await app.expectText('balance', '£1,019.00');
       await app.expectText('replay-countdown', 'Ended');
-      assert.deepEqual(exchange.requests('placeOrders'), []);
+      assert.equal(exchange.requests('placeOrders').length, 1, 'only the live bet');
 
       await app.tap('replay-end');
       await app.tap('confirm-yes');

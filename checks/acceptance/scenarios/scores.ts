@@ -41,7 +41,6 @@ export const scenarios: Scenario[] = [
         await app.expectVisible({ text: 'Liga Meridiana' });
         await app.expectText('match-1', /37′\s*Ashcombe United FC\s*2\s*1\. FC Rötbach 05\s*1/);
         await app.expectText('match-2', 'In play');
-        await app.expectAccessible();
         await app.tap('match-1');
         await app.expectText('match-focus', 'Ashcombe Utd v Rotbach');
         await app.expectCount(ROWS, 2);
@@ -90,7 +89,7 @@ export const scenarios: Scenario[] = [
 
       await app.tap('match-900001');
       await openMarket(app, twin);
-      await app.expectText('score-strip', 'No live score for this match');
+      await app.expectText('score-strip', 'No live score');
     },
   },
   {

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Children, isValidElement, type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
+import { sumBy } from 'remeda';
 import { space, TARGET } from './theme.ts';
 
 const styles = StyleSheet.create({
@@ -7,17 +8,52 @@ const styles = StyleSheet.create({
   chips: { gap: space.s, paddingHorizontal: space.s },
 });
 
-/** Chips in one row that scrolls sideways. */
+/** Chips in one row that scrolls sideways, and brings the selected one into view. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  const chips = Children.toArray(children).filter(isValidElement<{ selected?: boolean }>);
+  const selected = chips.findIndex(({ props }) => props.selected);
+  const list = useRef<ScrollViewInstance>(null);
+  const view = useRef({ x: 0, width: 0 });
+  // A browser reports a change of size, but not one of place.
+  const widths = useRef(new Map<string | null, number>());
+
+  function reveal(): void {
+    if (selected < 0) return;
+    const edgeAfter = (count: number): number =>
+      sumBy(chips.slice(0, count), ({ key }) => space.s + (widths.current.get(key) ?? 0));
+    const { x, width } = view.current;
+    const nearest = Math.min(edgeAfter(selected), Math.max(x, edgeAfter(selected + 1) + space.s - width));
+    if (width > 0) list.current?.scrollTo({ x: nearest, animated: false });
+  }
+  const onSelected = useEffectEvent(reveal);
+  useEffect(() => onSelected(), [selected]);
+
   return (
     <ScrollView
+      ref={list}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.chips}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => (view.current.x = nativeEvent.contentOffset.x)}
+      onLayout={({ nativeEvent }) => {
+        view.current.width = nativeEvent.layout.width;
+        reveal();
+      }}
     >
-      {children}
+      {chips.map((chip) => (
+        <View
+          key={chip.key}
+          onLayout={({ nativeEvent }) => {
+            widths.current.set(chip.key, nativeEvent.layout.width);
+            reveal();
+          }}
+        >
+          {chip}
+        </View>
+      ))}
     </ScrollView>
   );
 }

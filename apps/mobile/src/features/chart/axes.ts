@@ -1,5 +1,5 @@
 import { addTicks, CLASSIC, type Ladder, type Price, snap } from '@greenbook/domain';
-import { unique } from 'remeda';
+import { clamp, times, unique } from 'remeda';
 import type { Span } from './series.ts';
 
 export interface PriceAxis {
@@ -9,10 +9,10 @@ export interface PriceAxis {
 }
 
 const MARGIN_TICKS = 2;
-const MARK_HEIGHTS = [0.06, 0.26, 0.46, 0.66, 0.86];
+const MARKS = { min: 2, max: 8 };
 
 /** Odds go on a logarithmic scale, as on a ladder, so that 2 to 4 is as tall as 10 to 20. Runs go on a plain one. */
-export function priceAxis(ladder: Ladder, low: Price, high: Price): PriceAxis {
+export function priceAxis(ladder: Ladder, low: Price, high: Price, roomForMarks: number): PriceAxis {
   const runs = ladder.type === 'LINE_RANGE';
   const steps = runs ? ladder : CLASSIC;
   const [scale, unscale] = runs ? [Number, Number] : [Math.log, Math.exp];
@@ -22,7 +22,10 @@ export function priceAxis(ladder: Ladder, low: Price, high: Price): PriceAxis {
   const bottom = lowest - margin;
   const extent = highest + margin - bottom;
   const heightOf = (price: Price): number => (scale(price) - bottom) / extent;
-  const marks = MARK_HEIGHTS.map((height) => snap(steps, Math.round(unscale(bottom + height * extent)), 'BACK'));
+  const count = clamp(roomForMarks, MARKS);
+  const marks = times(count, (index) =>
+    snap(steps, Math.round(unscale(bottom + ((index + 0.3) / count) * extent)), 'BACK'),
+  );
   return { heightOf, marks: unique(marks).filter((price) => heightOf(price) > 0 && heightOf(price) < 1) };
 }
 

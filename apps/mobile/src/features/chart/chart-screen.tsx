@@ -1,7 +1,7 @@
 import { type Market, type MarketBook, type RunnerId, type RunnerKey, runnerKey } from '@greenbook/domain';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, type ScrollViewInstance, StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { firstBy } from 'remeda';
 import { useDesk } from '../../state/desk.ts';
 import { runnerName } from '../../state/runner-name.ts';
@@ -9,12 +9,14 @@ import { useBook } from '../../state/use-book.ts';
 import { useNow } from '../../state/use-now.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
 import { Chip } from '../../ui/chip.tsx';
+import { ChipRow } from '../../ui/chip-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Empty, Loading } from '../../ui/states.tsx';
-import { space, useTheme } from '../../ui/theme.ts';
+import { makeStyles, space, useTheme } from '../../ui/theme.ts';
+import { useLandscape } from '../../ui/use-landscape.ts';
 import { PinButton } from './pin-button.tsx';
 import { PriceChart } from './price-chart.tsx';
 import type { RunnerHistory } from './price-history.ts';
@@ -28,7 +30,12 @@ const RANGES = [
   { value: 'all', label: 'All' },
 ] as const;
 
-const styles = StyleSheet.create({ runners: { gap: space.s } });
+const useStyles = makeStyles((colors) => ({
+  runners: { marginHorizontal: -space.s },
+  volume: { flex: 0.55, borderColor: colors.line },
+  below: { borderTopWidth: StyleSheet.hairlineWidth },
+  beside: { borderLeftWidth: StyleSheet.hairlineWidth },
+}));
 
 function mostTraded(market: Market, book: MarketBook | undefined): RunnerKey {
   const [first] = market.runners;
@@ -86,50 +93,49 @@ function History({ market, runner, range }: { market: Market; runner: RunnerKey;
 export function ChartScreen({ market, runner }: { market: Market; runner: RunnerId | undefined }): ReactElement {
   const { feed } = useDesk();
   const { colors } = useTheme();
-  const [opening] = useState(() => (runner ? runnerKey(runner) : mostTraded(market, feed.book(market.marketId))));
-  const [chosen, setChosen] = useState(opening);
+  const styles = useStyles();
+  const landscape = useLandscape();
+  const [chosen, setChosen] = useState(() =>
+    runner ? runnerKey(runner) : mostTraded(market, feed.book(market.marketId)),
+  );
   const [range, setRange] = useState<ChartRange>('all');
-  const chips = useRef<ScrollViewInstance>(null);
+  const controls = (
+    <Stack gap="xs">
+      <Stack style={styles.runners}>
+        <ChipRow>
+          {market.runners.map((each) => {
+            const key = runnerKey(each);
+            return (
+              <Chip
+                key={key}
+                label={runnerName(market, each)}
+                selected={key === chosen}
+                testID={`chart-runner-${key}`}
+                onPress={() => setChosen(key)}
+              />
+            );
+          })}
+        </ChipRow>
+      </Stack>
+      <Segmented label="Time range" options={RANGES} value={range} onChange={setRange} testID="chart-range" />
+    </Stack>
+  );
   return (
     <Screen
       title={market.event.name}
       subtitle={market.name}
       testID="chart"
       actions={<PinButton marketId={market.marketId} />}
-      footer={
-        <Stack gap="xs">
-          <ScrollView
-            ref={chips}
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.runners}
-          >
-            {market.runners.map((each) => {
-              const key = runnerKey(each);
-              return (
-                <Chip
-                  key={key}
-                  label={runnerName(market, each)}
-                  selected={key === chosen}
-                  testID={`chart-runner-${key}`}
-                  onPress={() => setChosen(key)}
-                  onLayout={
-                    key === opening
-                      ? ({ nativeEvent }) =>
-                          chips.current?.scrollTo({ x: nativeEvent.layout.x - 2 * space.xl, animated: false })
-                      : undefined
-                  }
-                />
-              );
-            })}
-          </ScrollView>
-          <Segmented label="Time range" options={RANGES} value={range} onChange={setRange} testID="chart-range" />
-        </Stack>
-      }
+      footer={!landscape && controls}
     >
-      <Stack grow style={{ backgroundColor: colors.surface }}>
-        <History market={market} runner={chosen} range={range} />
-        <VolumeChart market={market} runner={chosen} />
+      <Stack grow row={landscape} align="stretch" style={{ backgroundColor: colors.surface }}>
+        <Stack grow>
+          <History market={market} runner={chosen} range={range} />
+        </Stack>
+        <Stack style={[styles.volume, landscape ? styles.beside : styles.below]}>
+          <VolumeChart market={market} runner={chosen} />
+          {landscape && <Stack pad="s">{controls}</Stack>}
+        </Stack>
       </Stack>
     </Screen>
   );

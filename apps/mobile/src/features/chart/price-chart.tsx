@@ -6,9 +6,10 @@ import { firstBy } from 'remeda';
 import { useDesk } from '../../state/desk.ts';
 import { counted, sideName } from '../../state/format.ts';
 import { useBets } from '../../state/use-market.ts';
+import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { space } from '../../ui/theme.ts';
+import { space, TARGET } from '../../ui/theme.ts';
 import { priceAxis } from './axes.ts';
 import type { RunnerHistory } from './price-history.ts';
 import { COLUMN_WIDTH, PriceLine } from './price-line.tsx';
@@ -20,8 +21,11 @@ import type { Stretch } from './stretch.ts';
 /** A finger this near a bet, in points, reads it out. */
 const FILL_REACH = 14;
 
+const PRICE_LABEL_PITCH = 40;
+
 const styles = StyleSheet.create({
-  readout: { paddingHorizontal: space.l, paddingVertical: space.s },
+  // Fixed, so that the plot holds still when a bet's details take a second line.
+  readout: { height: TARGET, paddingHorizontal: space.l },
   plot: { flex: 1, marginLeft: space.l, marginRight: PRICE_AXIS_WIDTH, marginBottom: TIME_AXIS_HEIGHT + space.xs },
 });
 
@@ -54,7 +58,7 @@ export function PriceChart({ market, runner, history, range, end }: Props): Reac
   const bets = useBets(market.marketId);
   const [scrub, setScrub] = useState<number>();
   const [size, setSize] = useState(UNMEASURED);
-  const { width } = size;
+  const { width, height } = size;
   const count = Math.floor(width / COLUMN_WIDTH) + 1;
   const start = history.stretches[0]?.from ?? end;
 
@@ -70,9 +74,12 @@ export function PriceChart({ market, runner, history, range, end }: Props): Reac
     const low = Math.min(...recorded.map((column) => column.low));
     const high = Math.max(...recorded.map((column) => column.high));
     const shown = [...(recorded.length > 0 ? [low, high] : []), ...fills.map((fill) => fill.price)];
-    const axis = shown.length > 0 ? priceAxis(market.ladder, Math.min(...shown), Math.max(...shown)) : undefined;
+    const axis =
+      shown.length > 0
+        ? priceAxis(market.ladder, Math.min(...shown), Math.max(...shown), Math.floor(height / PRICE_LABEL_PITCH))
+        : undefined;
     return { window, columns, fills, gaps: gapsIn(stretches, window), low, high, axis };
-  }, [history, bets, runner, range, start, end, count, market.ladder]);
+  }, [history, bets, runner, range, start, end, count, height, market.ladder]);
 
   const priceText = (price: Price): string => format.price(price, market.kind);
   const summary = low > high ? 'No trades recorded in this range' : `Low ${priceText(low)} · High ${priceText(high)}`;
@@ -98,7 +105,14 @@ export function PriceChart({ market, runner, history, range, end }: Props): Reac
           {price === undefined ? '–' : priceText(price)}
         </Text>
         <Stack grow>
-          <Text size="small" color="muted" align="right" numberOfLines={1} testID="chart-detail">
+          <Text
+            size="small"
+            color="muted"
+            align="right"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MOST_IN_CONTROL}
+            testID="chart-detail"
+          >
             {detail()}
           </Text>
         </Stack>

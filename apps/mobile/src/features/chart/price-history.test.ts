@@ -139,7 +139,7 @@ test('axes hold every price, also at the ends of a ladder', () => {
     [{ type: 'FINEST' }, 101, 100_000],
     [line, 50, 50],
   ]) {
-    const { heightOf, marks } = priceAxis(ladder, low, high);
+    const { heightOf, marks } = priceAxis(ladder, low, high, 5);
     expect(heightOf(low)).toBeGreaterThan(0);
     expect(heightOf(high)).toBeLessThan(1);
     expect(marks.length).toBeGreaterThan(1);

@@ -11,12 +11,15 @@ import type { Column } from './series.ts';
 export const COLUMN_WIDTH = 2;
 /** The graph also pads itself by this much. */
 const THICKNESS = 2;
+/** The graph smooths each point with its neighbours, so the line reaches the latest price only if this many hold it. */
+const SMOOTHED_COLUMNS = 3;
 
 /** The graph's own x axis is in tenths of a pixel, which puts each column exactly where it will be drawn. */
 function pointsOf(columns: (Column | undefined)[], axis: PriceAxis): GraphPoint[] {
   const points: GraphPoint[] = [];
   let standing: Column | undefined;
-  columns.forEach((column, index) => {
+  columns.forEach((own, index) => {
+    const column = index >= columns.length - SMOOTHED_COLUMNS ? own && (columns.at(-1) ?? own) : own;
     // The line cannot be broken, so it runs on level through a gap, under the gap's cover.
     standing = column ?? standing;
     if (standing) points.push({ date: new Date(index * COLUMN_WIDTH * 10 + 5), value: axis.heightOf(standing.price) });

@@ -99,7 +99,7 @@ export function Coverage({ plot, start, gaps }: { plot: Plot; start: number; gap
         return (
           <View key={from} testID="chart-gap" style={[styles.gap, { left: xOf(plot, from), width }]}>
             {width > 64 && (
-              <Text size="micro" color="muted" align="center" numberOfLines={1}>
+              <Text size="micro" color="muted" align="center" numberOfLines={1} maxFontSizeMultiplier={1.1}>
                 No record
               </Text>
             )}
@@ -112,6 +112,7 @@ export function Coverage({ plot, start, gaps }: { plot: Plot; start: number; gap
           <Text
             size="micro"
             color="muted"
+            maxFontSizeMultiplier={1.1}
             testID="chart-start"
             style={[styles.startLabel, startX > plot.width / 2 ? { right: plot.width - startX } : { left: startX }]}
           >

@@ -5,9 +5,10 @@ import { StyleSheet } from 'react-native';
 import { firstBy, sumBy } from 'remeda';
 import { useDesk } from '../../state/desk.ts';
 import { useBook } from '../../state/use-book.ts';
+import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { makeStyles, space, useTheme } from '../../ui/theme.ts';
+import { space, useTheme } from '../../ui/theme.ts';
 import { PRICE_AXIS_WIDTH, TIME_AXIS_HEIGHT } from './price-marks.tsx';
 import { ScrubArea, UNMEASURED } from './scrub-area.tsx';
 import { type VolumeBar, volumeBars } from './volume-bars.ts';
@@ -15,17 +16,15 @@ import { type VolumeBar, volumeBars } from './volume-bars.ts';
 const BAR = { narrowest: 4, widest: 44 };
 const LABEL_WIDTH = 44;
 
-const useStyles = makeStyles((colors) => ({
-  panel: { flex: 0.55, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
+const styles = StyleSheet.create({
   readout: { paddingHorizontal: space.l, paddingVertical: space.s },
   plot: { flex: 1, marginLeft: space.l, marginRight: PRICE_AXIS_WIDTH, marginBottom: TIME_AXIS_HEIGHT + space.xs },
   label: { position: 'absolute', top: '100%', width: LABEL_WIDTH, marginLeft: -LABEL_WIDTH / 2, paddingTop: space.xs },
   scale: { position: 'absolute', left: '100%', width: PRICE_AXIS_WIDTH, paddingLeft: space.xs + 2 },
-}));
+});
 
 /** The exchange's own totals for the market's whole life, whatever range the line shows. */
 export function VolumeChart({ market, runner }: { market: Market; runner: RunnerKey }): ReactElement {
-  const styles = useStyles();
   const { colors } = useTheme();
   const { format } = useDesk();
   const [size, setSize] = useState(UNMEASURED);
@@ -54,13 +53,20 @@ export function VolumeChart({ market, runner }: { market: Market; runner: Runner
   const summary = tallest ? `${total}, most at ${pricesOf(tallest)}` : nothing;
 
   return (
-    <Stack style={styles.panel}>
+    <Stack grow>
       <Stack row gap="m" style={styles.readout}>
-        <Text role="heading" size="small" strong>
+        <Text role="heading" size="small" strong maxFontSizeMultiplier={MOST_IN_CONTROL}>
           Volume
         </Text>
         <Stack grow>
-          <Text size="small" color="muted" align="right" numberOfLines={1} testID="volume-detail">
+          <Text
+            size="small"
+            color="muted"
+            align="right"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MOST_IN_CONTROL}
+            testID="volume-detail"
+          >
             {touched ? `${format.volume(touched.volume)} at ${pricesOf(touched)}` : summary}
           </Text>
         </Stack>

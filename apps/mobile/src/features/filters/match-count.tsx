@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useDesk } from '../../state/desk.ts';
 import { type MarketSearch, searchOf, useMarketCountQuery } from '../../state/market-queries.ts';
 import { useDebounced } from '../../state/use-debounced.ts';
+import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Text } from '../../ui/text.tsx';
 import { type FilterForm, filterFormSchema } from './filter-form.ts';
 
@@ -10,7 +11,7 @@ const criteriaSchema = filterFormSchema.omit({ name: true });
 /** How many markets the filter would list now. */
 export function MatchCount({ form }: { form: Partial<FilterForm> }): ReactElement {
   const { format } = useDesk();
-  const { data: criteria } = criteriaSchema.safeParse(form);
+  const { data: criteria, error } = criteriaSchema.safeParse(form);
   const wanted = JSON.stringify(criteria ? searchOf(criteria) : null);
   const asked = useDebounced(wanted, 250);
   const { currentData: count, isError } = useMarketCountQuery(JSON.parse(asked) as MarketSearch, {
@@ -18,14 +19,22 @@ export function MatchCount({ form }: { form: Partial<FilterForm> }): ReactElemen
   });
 
   function words(): string {
-    if (!criteria) return 'Correct the figures to count the markets';
+    // The field's own message may be out of view.
+    if (error) return error.issues[0]?.message ?? '';
     if (asked === wanted && isError) return 'The markets cannot be counted now';
     if (asked !== wanted || count === undefined) return 'Counting the markets';
     return count === 1 ? '1 market matches now' : `${format.count(count)} markets match now`;
   }
 
   return (
-    <Text role="status" size="small" color="muted" align="center" testID="filter-count">
+    <Text
+      role="status"
+      size="small"
+      color="muted"
+      align="center"
+      maxFontSizeMultiplier={MOST_IN_CONTROL}
+      testID="filter-count"
+    >
       {words()}
     </Text>
   );

@@ -21,8 +21,8 @@ export function ResultRow({ title, detail, net, testID, onPress }: Props): React
   return (
     <Tap style={useRowStyles().row} testID={testID} onPress={onPress}>
       <Stack grow>
-        <Text numberOfLines={1}>{title}</Text>
-        <Text size="small" color="muted" numberOfLines={2}>
+        <Text numberOfLines={2}>{title}</Text>
+        <Text size="small" color="muted">
           {detail}
         </Text>
       </Stack>

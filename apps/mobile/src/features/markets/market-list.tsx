@@ -14,19 +14,22 @@ import { Empty, Failed, Loading } from '../../ui/states.tsx';
 import { listItems } from './list-items.ts';
 import { MarketRow } from './market-row.tsx';
 
-const REFRESH_MS = 30_000;
+/** Markets on the device cost no request, and their races are soon over. */
+const REFRESH_MS = { exchange: 30_000, generated: 10_000, replay: 2000 };
 // A refresh that adds a market at the top must show it, not scroll past it.
 const NO_ANCHOR = { disabled: true };
 
 interface Props {
   search: MarketSearch;
+  /** Scrolls away with the rows. */
+  header: ReactElement | undefined;
   /** Shown when nothing matches. */
   empty: ReactElement;
 }
 
 /** Key it by its search, so that each starts at the top with its first page. */
-export function MarketList({ search, empty }: Props): ReactElement {
-  const { format } = useDesk();
+export function MarketList({ search, header, empty }: Props): ReactElement {
+  const { format, prices } = useDesk();
   const sort = useAppSelector(({ device }) => device.marketSort);
   const grouped = useAppSelector(({ device }) => device.groupByEvent);
   const offline = useAppSelector(({ trading }) => trading.phase === 'offline');
@@ -36,7 +39,7 @@ export function MarketList({ search, empty }: Props): ReactElement {
   // `data` is the last result, which stays while a longer or re-sorted one loads.
   const { data, error, isFetching, refetch } = useMarketsQuery(
     { search, sort, all },
-    { refetchOnMountOrArgChange: true, pollingInterval: onScreen && !all && !offline ? REFRESH_MS : 0 },
+    { refetchOnMountOrArgChange: true, pollingInterval: onScreen && !all && !offline ? REFRESH_MS[prices] : 0 },
   );
   const items = useMemo(() => listItems(data?.markets ?? [], sort, grouped), [data, sort, grouped]);
   const fault = isFetching ? undefined : (error as Fault | undefined);
@@ -61,6 +64,7 @@ export function MarketList({ search, empty }: Props): ReactElement {
         <FlashList
           testID="market-list"
           data={items}
+          ListHeaderComponent={header}
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
           renderItem={({ item }) =>

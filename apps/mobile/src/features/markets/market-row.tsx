@@ -1,5 +1,6 @@
 import type { MarketSummary } from '@greenbook/domain';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDesk } from '../../state/desk.ts';
 import { formatDuration } from '../../state/format.ts';
 import { useNavigator } from '../../state/routes.ts';
@@ -9,8 +10,11 @@ import { Stack } from '../../ui/stack.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { Tap } from '../../ui/tap.tsx';
 import { Text } from '../../ui/text.tsx';
+import { space } from '../../ui/theme.ts';
 
 const MINUTE = 60_000;
+
+const styles = StyleSheet.create({ details: { columnGap: space.s } });
 
 function Countdown({ startTime }: { startTime: number }): ReactElement {
   const leftMs = startTime - useNow(1000);
@@ -50,24 +54,24 @@ export const MarketRow = memo(function MarketRow({
       onPress={() => navigator.navigate('Market', { marketId })}
     >
       <Stack grow gap="xs">
-        <Stack row gap="s">
+        <Stack row gap="s" align="baseline">
           <Stack grow>
-            <Text strong numberOfLines={1}>
+            <Text strong numberOfLines={2}>
               {grouped ? name : event.name}
             </Text>
           </Stack>
           <Text size="small">{format.when(market.startTime, now)}</Text>
         </Stack>
-        <Stack row gap="s">
-          <Stack grow>
-            <Text size="small" color="muted" numberOfLines={1}>
-              {grouped ? (market.competition ?? market.sportName) : name}
+        <Stack row wrap justify="space-between" style={styles.details}>
+          <Text size="small" color="muted" numberOfLines={1}>
+            {grouped ? (market.competition ?? market.sportName) : name}
+          </Text>
+          <Stack row gap="s">
+            <StartTag market={market} now={now} />
+            <Text size="small" color="muted" aria-label={`${format.volume(market.totalMatched)} matched`}>
+              {format.volume(market.totalMatched)}
             </Text>
           </Stack>
-          <StartTag market={market} now={now} />
-          <Text size="small" color="muted" aria-label={`${format.volume(market.totalMatched)} matched`}>
-            {format.volume(market.totalMatched)}
-          </Text>
         </Stack>
       </Stack>
     </Tap>

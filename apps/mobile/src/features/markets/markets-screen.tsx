@@ -16,8 +16,10 @@ import { Button, IconButton } from '../../ui/button.tsx';
 import { Row } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
+import { Stack } from '../../ui/stack.tsx';
 import { Empty } from '../../ui/states.tsx';
 import { makeStyles, space } from '../../ui/theme.ts';
+import { useLandscape } from '../../ui/use-landscape.ts';
 import { ListOptionsSheet } from './list-options-sheet.tsx';
 import { MarketList } from './market-list.tsx';
 import { SelectionChips } from './selection-chips.tsx';
@@ -29,6 +31,7 @@ const SEARCH_WAIT_MS = 300;
 const useStyles = makeStyles((colors) => ({
   top: { paddingBottom: space.xs, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
   search: { padding: space.s, paddingBottom: space.xs },
+  searchBeside: { width: 240, paddingTop: space.xs, paddingBottom: 0 },
   focus: { paddingRight: space.xs, paddingVertical: space.xs, backgroundColor: colors.accentSoft },
 }));
 
@@ -39,6 +42,7 @@ function searchFor(match: MatchFocus | undefined, text: string): MarketSearch | 
 
 export function MarketsScreen(): ReactElement {
   const styles = useStyles();
+  const landscape = useLandscape();
   const navigator = useNavigator();
   const tab = useNavigation<BottomTabNavigationProp<TabRoutes, 'Markets'>>();
   const match = useRoute<RouteProp<TabRoutes, 'Markets'>>().params?.match;
@@ -77,29 +81,33 @@ export function MarketsScreen(): ReactElement {
         </>
       }
     >
-      <View style={styles.top}>
-        <View style={styles.search}>
+      <Stack row={landscape} style={styles.top}>
+        <View style={[styles.search, landscape && styles.searchBeside]}>
           <SearchField label="Search events" value={match ? '' : typed} onChange={type} testID="search" />
         </View>
-        <SelectionChips selection={selection} active={!searching} onChoose={() => type('')} />
-      </View>
+        <Stack grow={landscape}>
+          <SelectionChips selection={selection} active={!searching} onChoose={() => type('')} />
+        </Stack>
+      </Stack>
       {match && (
         <Row title={match.label} style={styles.focus} testID="match-focus">
           <IconButton label="Show all markets" glyph={X} testID="match-focus-clear" onPress={() => type('')} />
         </Row>
       )}
-      {!searching && chosen.kind === 'sport' && selection.filters.length === 0 && (
-        <Row
-          glyph={Funnel}
-          title="Create a filter"
-          detail="Keep your markets one tap away."
-          testID="invite-filter"
-          onPress={editFilter}
-        />
-      )}
       <MarketList
         key={JSON.stringify(search)}
         search={search}
+        header={
+          !searching && chosen.kind === 'sport' && selection.filters.length === 0 ? (
+            <Row
+              glyph={Funnel}
+              title="Create a filter"
+              detail="Keep your markets one tap away."
+              testID="invite-filter"
+              onPress={editFilter}
+            />
+          ) : undefined
+        }
         empty={
           searching ? (
             <Empty

@@ -2,7 +2,6 @@ import { inMegabytes, RECORDING_LIMITS, type Recording } from '@greenbook/simula
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Gauge from 'lucide-react-native/icons/gauge';
-import Play from 'lucide-react-native/icons/play';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useDesk } from '../../state/desk.ts';
@@ -97,7 +96,7 @@ export function ReplayScreen(): ReactElement {
         <Button
           grow
           label={load.status === 'loaded' ? 'Another file' : 'Choose a file'}
-          glyph={FolderOpen}
+          glyph={load.status === 'loaded' ? undefined : FolderOpen}
           tone={load.status === 'loaded' ? 'secondary' : 'primary'}
           disabled={armed > 0}
           testID="replay-choose"
@@ -107,7 +106,6 @@ export function ReplayScreen(): ReactElement {
           <Button
             grow
             label="Start replay"
-            glyph={Play}
             tone="primary"
             disabled={armed > 0}
             testID="replay-start"

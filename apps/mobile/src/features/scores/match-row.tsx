@@ -26,8 +26,8 @@ const styles = StyleSheet.create({
 
 function Side({ name, goals, live }: { name: string; goals: number | null; live: boolean }): ReactElement {
   return (
-    <Stack row gap="s">
-      <Text numberOfLines={1} style={styles.name}>
+    <Stack row gap="s" align="baseline">
+      <Text numberOfLines={2} style={styles.name}>
         {name}
       </Text>
       <Text strong color={live ? 'accent' : 'text'}>
@@ -53,7 +53,7 @@ export const MatchRow = memo(function MatchRow({ current, opening, onOpen, ...ma
       <Text size="small" strong={isUnderWay(match)} color={live ? 'accent' : 'muted'} style={styles.stage}>
         {stage}
       </Text>
-      <Stack grow>
+      <Stack grow gap="xs">
         <Side name={match.home} goals={match.homeScore} live={live} />
         <Side name={match.away} goals={match.awayScore} live={live} />
       </Stack>

@@ -1,13 +1,28 @@
 import type { ReactElement } from 'react';
 import { formatDuration } from '../../state/format.ts';
 import { useNow } from '../../state/use-now.ts';
+import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Text } from '../../ui/text.tsx';
 
-export function ScoreAge({ asOf, delayed }: { asOf: number; delayed: boolean }): ReactElement {
+interface Props {
+  asOf: number;
+  delayed: boolean;
+  size?: 'small' | 'micro';
+}
+
+/** The age comes first, since a narrow bar may cut the rest. */
+export function ScoreAge({ asOf, delayed, size = 'small' }: Props): ReactElement {
   const age = formatDuration(useNow(1000) - asOf);
   return (
-    <Text size="small" color={delayed ? 'warning' : 'muted'} numberOfLines={1} testID="score-age">
-      {delayed ? `Delayed, ${age} old` : `${age} ago`}
+    <Text
+      size={size}
+      color={delayed ? 'warning' : 'muted'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MOST_IN_CONTROL}
+      style={{ flexShrink: 1 }}
+      testID="score-age"
+    >
+      {delayed ? `${age} old, delayed` : `${age} ago`}
     </Text>
   );
 }

@@ -2,6 +2,7 @@ import { findMatchOfEvent, type Market } from '@greenbook/domain';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Desk, useDesk } from '../../state/desk.ts';
+import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/theme.ts';
@@ -15,13 +16,15 @@ const SHOWN_FROM_MS = 2 * 3_600_000;
 
 const styles = StyleSheet.create({
   // Fixed, so that no price moves under a finger when the score arrives.
-  strip: { height: 30, paddingHorizontal: space.m },
-  fill: { flex: 1 },
+  strip: { height: 24, paddingHorizontal: space.s },
+  whole: { flexShrink: 0 },
 });
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: MOST_IN_CONTROL };
 
 function whyNoScore({ scores, delayed }: ScoresState): string {
   if (delayed) return 'Scores delayed';
-  return scores ? 'No live score for this match' : 'Loading the score';
+  return scores ? 'No live score' : 'Loading the score';
 }
 
 function Strip({ market, scores, delayed }: { market: Market } & ScoresState): ReactElement {
@@ -35,7 +38,7 @@ function Strip({ market, scores, delayed }: { market: Market } & ScoresState): R
   if (!scores || !match) {
     return (
       <Stack row style={styles.strip} testID="score-strip">
-        <Text size="small" color="muted" numberOfLines={1}>
+        <Text size="micro" color="muted" {...ONE_LINE}>
           {whyNoScore({ scores, delayed })}
         </Text>
       </Stack>
@@ -44,22 +47,22 @@ function Strip({ market, scores, delayed }: { market: Market } & ScoresState): R
   const stage = stageOf(match, format);
   const started = match.homeScore !== null && match.awayScore !== null;
   return (
-    <Stack row gap="s" style={styles.strip} testID="score-strip">
+    <Stack row gap="xs" style={styles.strip} testID="score-strip">
       {started && (
-        <Text strong testID="score">
+        <Text size="small" strong {...ONE_LINE} style={styles.whole} testID="score">
           {match.homeScore}–{match.awayScore}
         </Text>
       )}
       <Text
-        size="small"
+        size="micro"
         strong
         color={isUnderWay(match) && !delayed ? 'accent' : 'muted'}
-        numberOfLines={1}
-        style={styles.fill}
+        {...ONE_LINE}
+        style={styles.whole}
       >
         {match.status === 'SCHEDULED' ? `Kick-off ${stage}` : stage}
       </Text>
-      {scores.source !== 'generated' && <ScoreAge asOf={scores.asOf} delayed={delayed} />}
+      {scores.source !== 'generated' && <ScoreAge size="micro" asOf={scores.asOf} delayed={delayed} />}
     </Stack>
   );
 }
