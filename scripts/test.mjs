@@ -1,14 +1,20 @@
 // `npm test [-- STEP...]`: runs every step, or the named ones, and fails if any of them does.
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
+const root = join(import.meta.dirname, '..');
+
+// Longest first, so that the cores finish together.
 const STEPS = {
-  format: 'biome check .',
-  types: 'tsc -p . && tsc -p apps/mobile && tsc -p checks/acceptance/detox && tsc -p checks/bench/app',
-  lint: 'eslint . --max-warnings 0',
-  layers: 'depcruise packages apps checks',
-  unit: 'node --test --test-reporter=spec "packages/*/test/**/*.test.ts" "apps/{server,standin,cli}/test/**/*.test.ts" "checks/*/test/**/*.test.ts"',
   components: 'jest --config apps/mobile/jest.config.js',
+  lint: 'eslint . --max-warnings 0',
+  web: 'node checks/acceptance/playwright/prepare.ts',
+  unit: 'node --test --test-reporter=spec "packages/*/test/**/*.test.ts" "apps/{server,standin,cli}/test/**/*.test.ts" "checks/*/test/**/*.test.ts"',
+  types: 'tsc -p . && tsc -p apps/mobile && tsc -p checks/acceptance/detox && tsc -p checks/bench/app',
+  layers: 'depcruise packages apps checks',
+  format: 'biome check .',
   browser: 'playwright test --config checks/acceptance/playwright/config.ts',
 };
 
@@ -19,12 +25,35 @@ if (unknown) {
   process.exit(2);
 }
 
-const results = chosen.map((name) => {
-  console.log(`\n== ${name}`);
+const results = [];
+
+/** A step that has company keeps its output until it ends. */
+async function run(name, alone) {
+  console.log(`\n== ${name}${alone ? '' : ': started'}`);
   const started = performance.now();
-  const { status } = spawnSync(STEPS[name], { cwd: join(import.meta.dirname, '..'), shell: true, stdio: 'inherit' });
-  return { name, passed: status === 0, seconds: Math.round((performance.now() - started) / 1000) };
-});
+  const step = spawn(STEPS[name], {
+    cwd: root,
+    shell: true,
+    stdio: alone ? 'inherit' : ['ignore', 'pipe', 'pipe'],
+    // The many short processes would each compile the same libraries.
+    env: { NODE_COMPILE_CACHE: join(root, '.cache/node'), ...process.env },
+  });
+  const output = [];
+  for (const stream of [step.stdout, step.stderr]) stream?.on('data', (chunk) => output.push(chunk));
+  const [status] = await once(step, 'close');
+  if (!alone) console.log(`\n== ${name}\n${Buffer.concat(output)}`);
+  results.push({ name, passed: status === 0, seconds: Math.round((performance.now() - started) / 1000) });
+}
+
+// The scenarios make real gestures, so they get the machine to themselves.
+const waiting = chosen.filter((name) => name !== 'browser');
+const lanes = Math.min(waiting.length, availableParallelism(), 4);
+await Promise.all(
+  Array.from({ length: lanes }, async () => {
+    while (waiting.length > 0) await run(waiting.shift(), lanes === 1);
+  }),
+);
+if (chosen.includes('browser')) await run('browser', true);
 
 console.log();
 for (const { name, passed, seconds } of results) console.log(`${passed ? 'ok  ' : 'FAIL'} ${name} (${seconds} s)`);

@@ -1,4 +1,4 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { delimiter, join } from 'node:path';
@@ -11,17 +11,23 @@ const INSTALLED = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+/** Ubuntu's `chromium-browser` may be a script that only says to install a snap. */
+function runs(path: string): boolean {
+  return existsSync(path) && (!path.endsWith('chromium-browser') || spawnSync(path, ['--version']).status === 0);
+}
+
 function findChromium(): string | undefined {
   const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((dir) => COMMANDS.map((name) => join(dir, name)));
-  return process.env.CHROME_PATH ?? [...onPath, ...INSTALLED, chromium.executablePath()].find(existsSync);
+  return process.env.CHROME_PATH || [...onPath, ...INSTALLED, chromium.executablePath()].find(runs);
 }
 
 /** Debian's own build where it can be had, since that brings its libraries with it. Otherwise Playwright's. */
 function installChromium(): void {
   console.error('Installing Chromium…');
+  const root = process.getuid?.() === 0;
   // Not Ubuntu, whose package of that name only points to a snap.
   if (existsSync('/etc/os-release') && /^ID=debian$/m.test(readFileSync('/etc/os-release', 'utf8'))) {
-    const aptGet = `${process.getuid?.() === 0 ? '' : 'sudo -n '}apt-get -qq`;
+    const aptGet = `${root ? '' : 'sudo -n '}env DEBIAN_FRONTEND=noninteractive apt-get -qq`;
     spawnSync(`${aptGet} update; ${aptGet} install -y --no-install-recommends chromium`, {
       shell: true,
       stdio: 'inherit',
@@ -29,7 +35,10 @@ function installChromium(): void {
     if (findChromium()) return;
   }
   const cli = createRequire(import.meta.url).resolve('@playwright/test/cli');
-  execFileSync(process.execPath, [cli, 'install', '--no-shell', 'chromium'], { stdio: 'inherit' });
+  // A bare container lacks the libraries that Playwright's build needs.
+  const libraries = root && process.platform === 'linux' ? ['--with-deps'] : [];
+  spawnSync(process.execPath, [cli, 'install', ...libraries, '--no-shell', 'chromium'], { stdio: 'inherit' });
+  if (!findChromium()) throw new Error('Chromium could not be installed. Install it or Chrome, or set CHROME_PATH.');
 }
 
 export function launchOptions(): LaunchOptions {

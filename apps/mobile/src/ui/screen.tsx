@@ -35,6 +35,7 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.line,
   },
+  titles: { paddingRight: space.s },
   tabTitle: { paddingLeft: space.m },
   column: { flexGrow: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingBottom: space.xl },
   centred: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
@@ -50,7 +51,7 @@ export function Screen({ title, subtitle, actions, tab, scroll, footer, children
     <View testID={testID} style={[styles.screen, { paddingBottom: tab ? 0 : insets.bottom }]}>
       <Stack row style={styles.header}>
         {!tab && <IconButton label="Back" glyph={ArrowLeft} testID="back" onPress={() => navigation.goBack()} />}
-        <Stack grow style={tab && styles.tabTitle}>
+        <Stack grow style={[styles.titles, tab && styles.tabTitle]}>
           <Text
             role="heading"
             size={subtitle === undefined ? 'title' : 'body'}
