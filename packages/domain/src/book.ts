@@ -44,6 +44,8 @@ export interface MarketBook {
   numberOfWinners: number;
   /** False while runners may still be added. */
   complete: boolean;
+  /** Whether the exchange matches bets across runners, which is what makes virtual offers. */
+  crossMatching: boolean;
   /** The scheduled off, where the feed reports it. It can differ from the catalogue's. */
   startTime: number | undefined;
   totalMatched: Money;
@@ -84,6 +86,7 @@ export function emptyMarketBook(marketId: string): MarketBook {
     version: 0,
     numberOfWinners: 1,
     complete: true,
+    crossMatching: true,
     startTime: undefined,
     totalMatched: 0,
     runners: [],

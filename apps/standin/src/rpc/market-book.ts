@@ -92,7 +92,7 @@ function headerOf(market: Market, book: MarketBook, view: PriceView): object {
     numberOfActiveRunners: activeRunners(book).length,
     totalMatched: view.amount(book.totalMatched),
     totalAvailable: view.amount(available),
-    crossMatching: true,
+    crossMatching: book.crossMatching,
     runnersVoidable: false,
     version: book.version,
     keyLineDescription: line && { keyLine: line },

@@ -124,7 +124,7 @@ function definitionOf(market: Market, book: MarketBook): object {
     bspReconciled: market.bspMarket && book.inPlay,
     complete: book.complete,
     inPlay: book.inPlay,
-    crossMatching: true,
+    crossMatching: book.crossMatching,
     runnersVoidable: false,
     numberOfActiveRunners: activeRunners(book).length,
     betDelay: book.betDelaySeconds,
@@ -168,6 +168,7 @@ function definitionKey(book: MarketBook): string {
     startTime,
     complete,
     numberOfWinners,
+    book.crossMatching,
     runners,
   ].join();
 }

@@ -109,6 +109,7 @@ export function toBook(real: PolledBook, virtual: PolledBook | undefined): Marke
     version: real.version,
     numberOfWinners: real.numberOfWinners,
     complete: real.complete,
+    crossMatching: real.crossMatching,
     totalMatched: real.totalMatched,
     runners: real.runners.map((runner) => toRunner(runner, virtualRunners.get(runnerKey(runner)))),
   };
