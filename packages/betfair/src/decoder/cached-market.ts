@@ -46,46 +46,22 @@ export class CachedMarket {
     if (rc == null) return;
     const { units, runners } = this;
     for (let i = 0; i !== rc.length; i++) {
-      const each = rc[i] as RunnerChange;
-      const { id, hc } = each;
+      const { id, hc, atb, atl, trd, bdatb, bdatl, batb, batl, tv: volume, ltp } = rc[i] as RunnerChange;
       const runner = (hc === undefined && runners.get(id)) || this.runner(id, hc ?? 0);
       runner.revision = revision;
-      // A change has few of its possible fields, and looking for an absent one costs more than listing those present.
-      for (const field in each) {
-        if (field === 'id') continue;
-        const value = each[field as keyof RunnerChange] as never;
-        if (value == null) continue;
-        switch (field) {
-          case 'atb':
-            applyByPrice(runner.availableToBack, value, true, units);
-            break;
-          case 'atl':
-            applyByPrice(runner.availableToLay, value, false, units);
-            break;
-          case 'bdatb':
-            applyByLevel(runner.virtualToBack, value, units);
-            break;
-          case 'bdatl':
-            applyByLevel(runner.virtualToLay, value, units);
-            break;
-          case 'batb':
-            applyByLevel(runner.bestToBack, value, units);
-            break;
-          case 'batl':
-            applyByLevel(runner.bestToLay, value, units);
-            break;
-          case 'trd':
-            // Alone among the ladders, an empty `trd` clears.
-            if ((value as unknown[]).length === 0) runner.traded.prices.length = runner.traded.sizes.length = 0;
-            applyByPrice(runner.traded, value, false, units);
-            break;
-          case 'tv':
-            runner.totalMatched = units.money(value);
-            break;
-          case 'ltp':
-            runner.lastTraded = value === 0 ? undefined : units.price(value);
-        }
+      if (atb != null) applyByPrice(runner.availableToBack, atb, true, units);
+      if (atl != null) applyByPrice(runner.availableToLay, atl, false, units);
+      if (bdatb != null) applyByLevel(runner.virtualToBack, bdatb, units);
+      if (bdatl != null) applyByLevel(runner.virtualToLay, bdatl, units);
+      if (batb != null) applyByLevel(runner.bestToBack, batb, units);
+      if (batl != null) applyByLevel(runner.bestToLay, batl, units);
+      if (trd != null) {
+        // Alone among the ladders, an empty `trd` clears.
+        if (trd.length === 0) runner.traded.prices.length = runner.traded.sizes.length = 0;
+        applyByPrice(runner.traded, trd, false, units);
       }
+      if (volume != null) runner.totalMatched = units.money(volume);
+      if (ltp != null) runner.lastTraded = ltp === 0 ? undefined : units.price(ltp);
     }
   }
 
@@ -119,6 +95,7 @@ export class CachedMarket {
     book.version = definition.version ?? 0;
     book.numberOfWinners = definition.numberOfWinners ?? 1;
     book.complete = definition.complete ?? true;
+    book.crossMatching = definition.crossMatching ?? false;
     book.startTime = Date.parse(definition.marketTime ?? '') || undefined;
     for (const { id, hc, status, adjustmentFactor, bsp } of definition.runners ?? []) {
       const runner = this.runner(id, hc ?? 0);

@@ -3,7 +3,8 @@ import { type LevelPriceSize, MalformedMessage, type PriceSize } from './message
 
 // This is the price path's inner loop, and phones interpret it, where a call costs more than the work on an entry. So
 // each loop handles only the commonest change in line, a new size for an offer that is there, and calls out for the
-// rest. `(x + 0.5) | 0` rounds as Math.round does for the positive 31-bit numbers that it is given.
+// rest. `(x + 0.5) | 0` rounds as Math.round does for the positive 31-bit numbers that it is given. Odds have
+// two decimals, so a factor just over 100 makes them whole in one step.
 // Anything but a list of lists throws a TypeError, which the cache reports as malformed.
 
 /** Beyond any real price or size, and small enough to stay a safe integer once scaled. */
@@ -63,25 +64,30 @@ function insert(prices: number[], sizes: number[], price: number, size: number, 
   sizes.splice(low, 0, size);
 }
 
-export function applyByPrice({ prices, sizes }: Levels, entries: PriceSize[], descending: boolean, units: Units): void {
+export function applyByPrice(ladder: Levels, entries: PriceSize[], descending: boolean, units: Units): void {
+  const { prices } = ladder;
   for (let i = 0; i !== entries.length; i++) {
     const entry = entries[i] as PriceSize;
     const decimal = entry[0];
     const pounds = entry[1];
     const price =
-      typeof decimal === 'number' && decimal > 1 && decimal <= 1000 ? (decimal * 100 + 0.5) | 0 : units.price(decimal);
+      typeof decimal === 'number' && decimal > 1 && decimal <= 1000
+        ? (decimal * 100.0000001) | 0
+        : units.price(decimal);
     const at = prices.indexOf(price);
     if (pounds !== 0) {
-      const small = typeof pounds === 'number' && pounds > 0 && pounds < units.smallSize;
-      const size = small ? (pounds * units.perPound + 0.5) | 0 : units.money(pounds);
-      if (at >= 0) sizes[at] = size;
-      else insert(prices, sizes, price, size, descending);
+      const size =
+        typeof pounds === 'number' && pounds > 0 && pounds < units.smallSize
+          ? (pounds * units.perPound + 0.5) | 0
+          : units.money(pounds);
+      if (at !== -1) ladder.sizes[at] = size;
+      else insert(prices, ladder.sizes, price, size, descending);
     } else if (at === 0) {
       prices.shift();
-      sizes.shift();
-    } else if (at > 0) {
+      ladder.sizes.shift();
+    } else if (at !== -1) {
       prices.splice(at, 1);
-      sizes.splice(at, 1);
+      ladder.sizes.splice(at, 1);
     }
   }
 }
@@ -91,11 +97,13 @@ export function applyByLevel(ladder: LevelLadder, entries: LevelPriceSize[], uni
   for (let i = 0; i !== entries.length; i++) {
     const entry = entries[i] as LevelPriceSize;
     const level = entry[0];
+    // In a list of decimals the level is a float too, and makes a slow index.
+    const at = level | 0;
     const decimal = entry[1];
     const pounds = entry[2];
     if (
-      typeof level === 'number' &&
-      levels[level] === level &&
+      levels[at] === at &&
+      at === level &&
       typeof decimal === 'number' &&
       decimal > 1 &&
       decimal <= 1000 &&
@@ -103,8 +111,8 @@ export function applyByLevel(ladder: LevelLadder, entries: LevelPriceSize[], uni
       pounds > 0 &&
       pounds < units.smallSize
     ) {
-      prices[level] = (decimal * 100 + 0.5) | 0;
-      sizes[level] = (pounds * units.perPound + 0.5) | 0;
+      prices[at] = (decimal * 100.0000001) | 0;
+      sizes[at] = (pounds * units.perPound + 0.5) | 0;
     } else {
       setLevel(ladder, level, decimal, pounds, units);
     }

@@ -15,7 +15,8 @@ export class LineSplitter {
   split(chunk: string): string[] {
     const lines = chunk.split('\n');
     lines[0] = this.partial + lines[0];
-    if (lines.some((line) => line.length > MAX_LINE_LENGTH)) throw new MalformedMessage('length');
+    const long = this.partial.length + chunk.length > MAX_LINE_LENGTH;
+    if (long && lines.some((line) => line.length > MAX_LINE_LENGTH)) throw new MalformedMessage('length');
     this.partial = lines.pop() as string;
     return lines;
   }
