@@ -113,3 +113,17 @@ test('bad replies leave the last good book to turn stale, and a good one revives
     assert.deepEqual(heard, [market.marketId]);
   }
 });
+
+test('starting prices are polled once, and arrive with the book that turns in play', async (t) => {
+  const { markets, watch, clock, standIn } = await rig(t, { stream: false });
+  const market = markets.add({ ...PRICED, bspMarket: true });
+  const { feed } = await watch(market);
+  const seen = [];
+  feed.subscribe((marketId) => seen.push([feed.book(marketId).inPlay, feed.book(marketId).runners[0].startingPrice]));
+  market.book.runners[0].startingPrice = 312;
+  market.turnInPlay();
+  await clock.advance(10_000);
+  assert.deepEqual(seen, [[true, 312]]);
+  const asked = standIn.requests('listMarketBook').map(({ params }) => params.priceProjection.priceData);
+  assert.equal(asked.filter((data) => data.includes('SP_TRADED')).length, 1);
+});

@@ -235,3 +235,24 @@ test('a delayed key lets its stream go, and takes it back once the exchange stop
   await clock.advance(2000);
   assert.partialDeepStrictEqual(feed.freshness(market.marketId), { delayed: false, source: 'stream' });
 });
+
+test('virtual levels are streamed only while a watched market is cross-matched', async (t) => {
+  const { markets, watch, clock, standIn } = await rig(t);
+  const market = markets.add(PRICED);
+  const setCrossMatching = (crossMatching) => market.update((book) => Object.assign(book, { crossMatching }));
+  setCrossMatching(false);
+  const { feed } = await watch(market);
+  await clock.advance(10_000);
+  const asked = () => standIn.requests('marketSubscription').map(({ params }) => params.marketDataFilter.fields);
+  assert.deepEqual(
+    asked().map((fields) => fields.includes('EX_BEST_OFFERS_DISP')),
+    [true, false],
+  );
+  assert.deepEqual(feed.book(market.marketId).runners[0].virtualToBack.prices, []);
+
+  setCrossMatching(true);
+  market.setOffers(0, { virtualBack: [[302, 700]] });
+  await clock.advance(0);
+  assert.equal(asked().length, 3);
+  assert.equal(feed.book(market.marketId).runners[0].virtualToBack.prices[0], 302);
+});

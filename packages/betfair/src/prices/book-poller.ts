@@ -4,7 +4,7 @@ import { sortBy } from 'remeda';
 import type { BetfairLink } from '../link.ts';
 import { backOffMs, Timer } from '../timer.ts';
 import { staleAfter } from './freshness.ts';
-import { CROSS_MATCHED_LEVELS, listMarketBook, toBook } from './market-book.ts';
+import { CROSS_MATCHED_LEVELS, listMarketBook, type PolledBook, toBook } from './market-book.ts';
 
 /** Full depth with traded volume weighs 32 of a request's 200 points. */
 const MARKETS_A_CALL = 6;
@@ -22,6 +22,7 @@ const CROSS_MATCHED = {
 };
 /** A delayed key gets three levels and no more. */
 const DELAYED_DEPTH = { priceData: ['EX_BEST_OFFERS', 'EX_TRADED'], virtualise: false };
+const STARTING_PRICES = { priceData: ['SP_AVAILABLE', 'SP_TRADED'] };
 
 interface Polled {
   marketId: string;
@@ -32,6 +33,8 @@ interface Polled {
   failures: number;
   crossMatching: boolean;
   idle: boolean;
+  /** The reply that holds its starting prices. */
+  atTheOff?: PolledBook;
 }
 
 /** Polls the markets that the stream does not hold. The first few have their own loop, so a long list cannot slow them. */
@@ -97,37 +100,45 @@ export class BookPoller {
     }
   }
 
-  private async ask(markets: Polled[], now: number): Promise<void> {
-    const { link, currencyCode } = this;
-    const list = async (some: Polled[], priceProjection: object) =>
-      some.length === 0
-        ? []
-        : listMarketBook(
-            link,
-            'prices',
-            some.map(({ marketId }) => marketId),
-            { priceProjection, currencyCode },
-          );
-    for (const market of markets) Object.assign(market, { askedAt: now, inFlight: true });
+  private async list(markets: Polled[], priceProjection: object): Promise<Map<string, PolledBook>> {
+    const marketIds = markets.map(({ marketId }) => marketId);
+    const params = { priceProjection, currencyCode: this.currencyCode };
+    const books = marketIds.length === 0 ? [] : await listMarketBook(this.link, 'prices', marketIds, params);
+    return new Map(books.map((book) => [book.marketId, book]));
+  }
+
+  /** Real offers, then virtual ones. Starting prices never change, so each market's are read once. */
+  private async read(markets: Polled[]): Promise<[Map<string, PolledBook>, Map<string, PolledBook>]> {
+    const crossMatched = markets.filter(({ crossMatching }) => crossMatching);
     const replies = await Promise.all([
-      list(markets, this.delayed ? DELAYED_DEPTH : FULL_DEPTH),
-      list(
-        markets.filter(({ crossMatching }) => crossMatching),
-        CROSS_MATCHED,
-      ),
-    ]).catch(() => undefined);
+      this.list(markets, this.delayed ? DELAYED_DEPTH : FULL_DEPTH),
+      this.list(crossMatched, CROSS_MATCHED),
+    ]);
+    const justOff = markets.filter(({ marketId, atTheOff }) => !atTheOff && replies[0].get(marketId)?.bspReconciled);
+    const books = await this.list(justOff, STARTING_PRICES).catch(() => undefined);
+    for (const market of justOff) {
+      const book = books?.get(market.marketId);
+      if (book?.bspReconciled) market.atTheOff = book;
+    }
+    return replies;
+  }
+
+  private async ask(markets: Polled[], now: number): Promise<void> {
+    for (const market of markets) Object.assign(market, { askedAt: now, inFlight: true });
+    const replies = await this.read(markets).catch(() => undefined);
     for (const market of markets)
       Object.assign(market, { inFlight: false, failures: replies ? 0 : market.failures + 1 });
     if (replies === undefined) return;
-    const confirmedAt = link.parts.clock.now();
+    const confirmedAt = this.link.parts.clock.now();
     for (const market of markets) {
-      const [real, virtual] = replies.map((books) => books.find(({ marketId }) => marketId === market.marketId));
+      const [real, virtual] = replies.map((books) => books.get(market.marketId));
       market.idle = !real || (real.status === 'CLOSED' && real.runners.every(({ status }) => status !== 'ACTIVE'));
       if (real === undefined || this.markets.get(market.marketId) !== market) continue;
       market.crossMatching = real.crossMatching;
       this.delayed = real.isMarketDataDelayed;
       const staleAt = staleAfter(confirmedAt, this.gapMs(market));
-      this.onBook(toBook(real, virtual), { confirmedAt, staleAt, delayed: this.delayed, source: 'poll' });
+      const freshness: Freshness = { confirmedAt, staleAt, delayed: this.delayed, source: 'poll' };
+      this.onBook(toBook(real, virtual, market.atTheOff), freshness);
     }
   }
 }

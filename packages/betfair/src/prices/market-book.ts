@@ -40,6 +40,7 @@ const polledBook = z.object({
   suspendReason: z.string().optional(),
   betDelay: z.number().default(0),
   inplay: z.boolean().default(false),
+  bspReconciled: z.boolean().default(false),
   complete: z.boolean().default(true),
   crossMatching: z.boolean().default(false),
   numberOfWinners: z.number().default(1),
@@ -79,8 +80,12 @@ function toLevels(entries: { price: number; size: number }[] | undefined, direct
   return { prices: sorted.map(({ price }) => fromDecimal(price)), sizes: sorted.map(({ size }) => fromDecimal(size)) };
 }
 
-function toRunner(real: PolledRunner, virtual: PolledRunner | undefined): RunnerBook {
-  const startingPrice = real.sp?.actualSP;
+function toRunner(
+  real: PolledRunner,
+  virtual: PolledRunner | undefined,
+  atTheOff: PolledRunner | undefined,
+): RunnerBook {
+  const startingPrice = atTheOff?.sp?.actualSP;
   return {
     ...emptyRunnerBook(real),
     status: real.status,
@@ -96,10 +101,18 @@ function toRunner(real: PolledRunner, virtual: PolledRunner | undefined): Runner
   };
 }
 
-/** One book from the reply with real offers and, for a cross-matched market, the reply with virtual ones. */
-export function toBook(real: PolledBook, virtual: PolledBook | undefined): MarketBook {
-  const crossMatched = real.crossMatching && virtual?.version === real.version ? virtual.runners : [];
-  const virtualRunners = new Map(crossMatched.map((runner) => [runnerKey(runner), runner]));
+function byKey(book: PolledBook | undefined): Map<string, PolledRunner> {
+  return new Map(book?.runners.map((runner) => [runnerKey(runner), runner]));
+}
+
+/** One book from the replies with real offers, with virtual ones, and with starting prices. */
+export function toBook(
+  real: PolledBook,
+  virtual: PolledBook | undefined,
+  atTheOff: PolledBook | undefined,
+): MarketBook {
+  const virtualRunners = byKey(real.crossMatching && virtual?.version === real.version ? virtual : undefined);
+  const startingPrices = byKey(atTheOff);
   return {
     ...emptyMarketBook(real.marketId),
     status: real.status,
@@ -111,7 +124,9 @@ export function toBook(real: PolledBook, virtual: PolledBook | undefined): Marke
     complete: real.complete,
     crossMatching: real.crossMatching,
     totalMatched: real.totalMatched,
-    runners: real.runners.map((runner) => toRunner(runner, virtualRunners.get(runnerKey(runner)))),
+    runners: real.runners.map((runner) =>
+      toRunner(runner, virtualRunners.get(runnerKey(runner)), startingPrices.get(runnerKey(runner))),
+    ),
   };
 }
 

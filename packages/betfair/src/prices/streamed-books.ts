@@ -15,10 +15,8 @@ const HEARTBEAT_MS = 2000;
 const RATE_REFRESH_MS = 3_600_000;
 const RATE_RETRY_MS = 10_000;
 
-const MARKET_DATA_FILTER = {
-  fields: ['EX_MARKET_DEF', 'EX_ALL_OFFERS', 'EX_BEST_OFFERS_DISP', 'EX_TRADED', 'EX_TRADED_VOL', 'EX_LTP'],
-  ladderLevels: CROSS_MATCHED_LEVELS,
-};
+const REAL_OFFERS = { fields: ['EX_MARKET_DEF', 'EX_ALL_OFFERS', 'EX_TRADED', 'EX_TRADED_VOL', 'EX_LTP'] };
+const WITH_VIRTUAL = { fields: [...REAL_OFFERS.fields, 'EX_BEST_OFFERS_DISP'], ladderLevels: CROSS_MATCHED_LEVELS };
 
 export interface StreamEvents {
   onBook(marketId: string): void;
@@ -41,6 +39,8 @@ export class StreamedBooks implements Reader {
   private requested = '';
   /** A delayed key's stream moves once in three minutes, where a poll can be a second old. */
   private conflated = false;
+  /** Markets that are not cross-matched. Their virtual levels only repeat the real ones, at a third of the data. */
+  private unvirtual = new Set<string>();
   private cache = new MarketCache();
   /** A new object each time the stream catches up, so that a book left behind goes on ageing. */
   private freshness: Freshness = { confirmedAt: 0, staleAt: 0, delayed: false, source: 'stream' };
@@ -64,7 +64,8 @@ export class StreamedBooks implements Reader {
   watch(marketIds: readonly string[]): void {
     this.watched = marketIds;
     const wanted = this.rate === undefined || this.conflated ? [] : marketIds.slice(0, this.limit).sort();
-    const requested = `${this.rate} ${wanted.join()}`;
+    const virtual = wanted.some((marketId) => !this.unvirtual.has(marketId));
+    const requested = `${this.rate} ${virtual} ${wanted.join()}`;
     if (requested === this.requested) return;
     this.requested = requested;
     this.subscription.request =
@@ -73,7 +74,7 @@ export class StreamedBooks implements Reader {
         : {
             op: 'marketSubscription',
             marketFilter: { marketIds: wanted },
-            marketDataFilter: MARKET_DATA_FILTER,
+            marketDataFilter: virtual ? WITH_VIRTUAL : REAL_OFFERS,
             heartbeatMs: HEARTBEAT_MS,
           };
     this.link.stream.sync();
@@ -100,12 +101,16 @@ export class StreamedBooks implements Reader {
     const changed = this.cache.apply(message);
     if (!live) return;
     if (this.confirm()) this.events.onCoverage();
-    for (const { book } of changed) this.events.onBook(book.marketId);
+    for (const { book } of changed) {
+      this.events.onBook(book.marketId);
+      if (book.crossMatching && this.unvirtual.size > 0 && this.unvirtual.delete(book.marketId))
+        this.watch(this.watched);
+    }
   }
 
   caughtUp(): void {
     this.conflated = this.subscription.delayed;
-    if (this.conflated) this.watch(this.watched);
+    this.unvirtual = new Set();
     this.freshness = { ...this.freshness };
     this.confirm();
     // Polls may have shown other books meanwhile.
@@ -113,7 +118,9 @@ export class StreamedBooks implements Reader {
     for (const { book } of this.cache.markets.values()) {
       book.revision = revision;
       for (const runner of book.runners) runner.revision = revision;
+      if (!book.crossMatching) this.unvirtual.add(book.marketId);
     }
+    this.watch(this.watched);
     this.events.onCoverage();
   }
 
