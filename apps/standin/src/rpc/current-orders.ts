@@ -42,6 +42,7 @@ export const listCurrentOrders = operation(
   betFilter.extend({
     orderProjection: z.enum(['ALL', 'EXECUTABLE', 'EXECUTION_COMPLETE']).default('ALL'),
     dateRange: timeRange,
+    placedDateRange: timeRange,
     orderBy: z.enum(Object.keys(DATES) as (keyof typeof DATES)[]).default('BY_PLACE_TIME'),
     sortDir: z.enum(['EARLIEST_TO_LATEST', 'LATEST_TO_EARLIEST']).optional(),
     includeItemDescription: flag,
@@ -56,6 +57,7 @@ export const listCurrentOrders = operation(
       (bet) =>
         matches(bet) &&
         (orderProjection === 'ALL' || orderProjection === orderStatus(bet)) &&
+        within(params.placedDateRange, bet.placedAt) &&
         within(params.dateRange, dateOf(bet) ?? Number.NaN),
     );
     const sorted = sortBy(

@@ -146,6 +146,7 @@ export class Connection {
 
   private authenticate(appKey: string | undefined, token: string | undefined, id: unknown): void {
     const { exchange, connections, refusal } = this.shared;
+    if (this.appKey) throw new StreamError('INVALID_REQUEST');
     const fault = refusal ?? exchange.sessions.accessFault({ appKey, token });
     if (fault) throw new StreamError(fault);
     const limit = exchange.sessions.isDelayed(appKey) ? DELAYED.connections : exchange.settings.streamConnectionLimit;
