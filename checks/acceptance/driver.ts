@@ -69,6 +69,8 @@ export interface Driver {
   /** A text field's whole value. */
   expectValue(target: Target, value: string): Promise<void>;
   expectVisible(target: Target): Promise<void>;
+  /** All of it shows, with no scrolling. */
+  expectInView(target: Target): Promise<void>;
   expectGone(target: Target): Promise<void>;
   expectDisabled(target: Target): Promise<void>;
   expectEnabled(target: Target): Promise<void>;

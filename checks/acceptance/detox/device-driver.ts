@@ -118,6 +118,10 @@ export class DeviceDriver implements Driver {
     return eventually(async () => assert.notEqual((await findAll(target)).length, 0));
   }
 
+  async expectInView(target: Target): Promise<void> {
+    await findOne(target);
+  }
+
   expectGone(target: Target): Promise<void> {
     return this.expectCount(target, 0);
   }

@@ -183,6 +183,10 @@ export class BrowserDriver implements Driver {
     return expect(this.locate(target).first()).toBeVisible();
   }
 
+  expectInView(target: Target): Promise<void> {
+    return expect(this.locate(target)).toBeInViewport({ ratio: 0.98 });
+  }
+
   expectGone(target: Target): Promise<void> {
     return this.expectCount(target, 0);
   }

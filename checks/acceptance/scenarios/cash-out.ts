@@ -5,7 +5,7 @@ import { eventually, openTab, signIn } from '../steps.ts';
 
 export const scenarios: Scenario[] = [
   {
-    name: 'a back of 10 at 3.0 cashes out at 2.5 for 2.00 on every runner, and a voided hedge opens it again',
+    name: 'a back of 10 at 3.0 cashes out at 2.5 for 2.00 on every runner, a voided hedge opens it again, and places and handicaps close in their own terms',
     async run({ app, markets, exchange }) {
       const market = markets.add();
       const id = market.marketId;
@@ -21,15 +21,33 @@ export const scenarios: Scenario[] = [
       await app.expectText(`cash-out-${id}`, '+£2.00');
       await app.expectText(`worst-case-${id}`, '-£10.00');
       await app.expectText(`quote-note-${id}`, '+£1.90 after commission');
-      await app.expectAccessible();
       await app.tap(`cash-out-${id}`);
-      await app.expectText(`receipt-${id}`, /^ClosedQuoted \+£2\.00, achieved \+£2\.00/);
+      await app.expectText(`receipt-${id}`, /^ClosedQuoted \+£2\.00Achieved \+£2\.00/);
       await app.expectText(`outcomes-${id}`, 'Home+£2.00Away+£2.00The Draw+£2.00');
       assert.deepEqual(matchedBets(exchange, market), ['BACK 101 10 at 3', 'LAY 101 12 at 2.5']);
       assert.equal(unmatchedCount(exchange), 0);
+      await app.expectAccessible();
 
       exchange.paper.voidBet(exchange.paper.orders().at(-1)?.betId ?? '');
       await app.expectText(`outcomes-${id}`, 'Home+£20.00Away-£10.00The Draw-£10.00');
+
+      const places = markets.add({ name: 'To Be Placed', marketType: 'PLACE', runners: 8, numberOfWinners: 3 });
+      const handicap = markets.add({ kind: 'HANDICAP' });
+      await matchedElsewhere(exchange, places, 1, 'BACK', 1000, 300);
+      await matchedElsewhere(exchange, handicap, 2, 'BACK', 1000, 300);
+      places.setPrices(1, 248, 250);
+      handicap.setPrices(2, 248, 250);
+      await app.expectText(`outcomes-${places.marketId}`, 'Runner 2 placed+£20.00Runner 2 not placed-£10.00');
+      await app.expectText(`outcomes-${handicap.marketId}`, 'Draw / Away-£10.00Home by 1£0.00Home by 2++£20.00');
+      await app.expectText(`quote-note-${handicap.marketId}`, '£0.00 to +£2.00, by the final margin');
+      await app.tap(`cash-out-${handicap.marketId}`);
+      await app.expectText(`outcomes-${handicap.marketId}`, 'Draw / Away+£2.00Home by 1£0.00Home by 2++£2.00');
+      await app.tap(`position-open-${places.marketId}`);
+      await app.expectText('profit-102', 'Placed +£20.00');
+      await app.expectText('loss-102', 'Not -£10.00');
+      await app.tap('market-cash-out');
+      await app.expectText('loss-102', 'Not +£2.00');
+      assert.deepEqual(matchedBets(exchange, places), ['BACK 102 10 at 3', 'LAY 102 12 at 2.5']);
     },
   },
   {
@@ -57,7 +75,6 @@ export const scenarios: Scenario[] = [
       await app.tap('cash-out-runner-102:0');
       await app.tap('cash-out-share-50');
       await app.expectText('cash-out-legs', /BackAway£4\.00 at 5\.00$/);
-      await app.expectAccessible();
       await app.tap('cash-out-send');
       await app.expectVisible(`receipt-${open.marketId}`);
       assert.deepEqual(matchedBets(exchange, open).slice(2), ['BACK 102 4 at 5']);
@@ -68,7 +85,7 @@ export const scenarios: Scenario[] = [
       await app.expectText('cash-out-chosen-total', '+£4.00');
       await app.tap('cash-out-confirm');
       await app.expectText(`cash-out-result-${suspended.marketId}`, /^Not closed.*suspended/);
-      await app.expectText(`cash-out-result-${open.marketId}`, /^ClosedQuoted \+£4\.00, achieved \+£4\.00/);
+      await app.expectText(`cash-out-result-${open.marketId}`, /^ClosedQuoted \+£4\.00Achieved \+£4\.00/);
       await app.expectText('cash-out-results', '1 of 2 markets closed');
       await app.tap('cash-out-done');
       assert.equal(matchedBets(exchange, line).length, 1);

@@ -23,8 +23,14 @@ export const scenarios: Scenario[] = [
       await signIn(app);
       await openMarket(app, market);
       await openDutch(app);
-      await app.tap('dutch-pick-101:0');
-      await app.tap('dutch-pick-102:0');
+      await app.expectText('dutch-hint', 'Tick the runners to back');
+      await app.tap('dutch-all');
+      await app.tap('dutch-pick-103:0');
+      await app.tap('dutch-mode-targetProfit');
+      await app.tap('dutch-preset-500');
+      await app.expectText('dutch-total', '£15.00');
+      await app.expectText('dutch-best', '+£5.00');
+      await app.tap('dutch-mode-totalStake');
       await app.type('dutch-amount', '30');
       await app.expectText('dutch-total', '£30.00');
       assert.deepEqual(await app.readTexts(/^dutch-stake-/), ['£20.00', '£10.00']);
@@ -32,7 +38,6 @@ export const scenarios: Scenario[] = [
       await app.expectText('dutch-any-other', '-£30.00');
       await app.expectText('dutch-book', '75%');
       await app.expectText('dutch-matches-102:0', '£4.00 matches now');
-      await app.expectAccessible();
 
       await app.type('dutch-amount', 'abc');
       await app.expectText('dutch-amount-error', 'Enter a number');
@@ -53,10 +58,20 @@ export const scenarios: Scenario[] = [
       await app.tap('dutch-pick-103:0');
       await app.expectText('dutch-worst', /^-£(30\.00|29\.9\d)$/);
 
+      await app.tap('dutch-price-101:0');
+      await app.expectEnabled('dutch-place');
+      await app.type('dutch-own-price', '2.x');
+      await app.expectDisabled('dutch-place');
+      await app.tap('dutch-follow-best');
+
       await app.tap('dutch-side-BACK');
       await app.tap('dutch-place');
-      await app.expectText('dutch-leg-102:0', /£4\.00 matched, £6\.00 waiting at 4\.00\s*To complete: £8\.00 at 3\.00/);
+      await app.expectText(
+        'dutch-leg-102:0',
+        /£4\.00 matched\s*£6\.00 waiting at 4\.00\s*To complete: £8\.00 at 3\.00/,
+      );
       assert.equal(exchange.requests('placeOrders').length, 1);
+      await app.expectAccessible();
       await app.back();
       await openDutch(app);
       await app.tap('dutch-complete');

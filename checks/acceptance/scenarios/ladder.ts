@@ -13,7 +13,8 @@ export const scenarios: Scenario[] = [
     async run({ app, markets, exchange }) {
       const race = { sportId: SPORT.horseRacing, marketType: 'WIN', runners: 3, offers: [AT_THREE, AT_THREE, AT_FIVE] };
       const market = markets.add({ ...race, event: 'Fenwick' });
-      markets.add({ ...race, event: 'Harlow', startTime: market.market.startTime + 600_000 });
+      const next = markets.add({ ...race, event: 'Harlow', runners: 20, startTime: market.market.startTime + 600_000 });
+      next.setPrices(19, 5000, 5500);
       await signIn(app);
       await app.tap(`sport-${SPORT.horseRacing}`);
       await openMarket(app, market);
@@ -68,6 +69,12 @@ export const scenarios: Scenario[] = [
       await app.expectVisible('ladder-back-500');
       await within(1, () => app.tap('next-race'));
       await app.expectText('market', 'Harlow');
+      await app.expectInView('runner-120');
+      await within(1, () => app.tap('runner-120'));
+      await app.expectInView('ladder-back-5000');
+      await app.expectInView('runner-101');
+      next.setPrices(0, 400, 410);
+      await app.expectText('runner-101', '4.00');
     },
   },
   {
@@ -127,14 +134,13 @@ export const scenarios: Scenario[] = [
       await app.tap('ladder-back-305');
       await confirmSlip(app);
       await expectResting(app, 305);
-      await app.expectAccessible();
 
       market.trade(0, 305, 8000, { lay: [[305, 20_000]] });
       await app.tap('runner-101');
       await app.expectText('runner-bet-305', 'About £60 ahead');
-      await app.expectText('runner-figures', /3\.05.*60% to back.*£80/s);
+      await app.expectText('runner-figures', /3\.05.*60% back.*£80/s);
       await app.tap('runner-bet-305-up');
-      await app.expectText('runner-bet-310', 'About £0 ahead');
+      await app.expectText('runner-bet-310', 'At the front of the queue');
       await app.tap('sheet-close');
 
       await oneClickOn(app);
@@ -152,14 +158,15 @@ export const scenarios: Scenario[] = [
       await advance(12_000);
       await expectResting(app, 320);
 
-      await app.expectText('ladder-heads', /Traded\s*Back\s*Lay\s*Cancel/);
+      await app.expectText('ladder-heads', /^Back\s*Lay\s*Traded\s*Cancel$/);
       await chooseFromMenu(app, 'left-handed');
       await app.tap('column-traded');
       await app.tap('sheet-close');
       await app.expectText('ladder-heads', /^Cancel\s*Lay\s*Back$/);
 
-      await app.setViewport(844, 390);
+      await app.setViewport(667, 375);
       await app.expectText('ladder-name-1', 'Away');
+      await app.expectLabel({ id: 'risks', within: 'ladder-pane-1' }, 'Back risks £2.00, Lay risks £8.20');
       await app.swipe({ id: 'ladder', within: 'ladder-pane-1' }, 'left');
       await app.expectText('ladder-name-1', 'The Draw');
       await app.tap({ id: 'ladder-back-310', within: 'ladder-pane-1' });

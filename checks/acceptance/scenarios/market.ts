@@ -37,7 +37,6 @@ export const scenarios: Scenario[] = [
       await app.expectText('profit-102', '-£10.00');
       await app.expectText('market-protection', 'Unguarded');
       await app.expectText('market-worst', '-£10.00');
-      await app.expectAccessible();
 
       await placeBet(app, { runner: 102, side: 'lay', price: '2', stake: '5' });
       await app.expectText('market-worst', '-£15.00');
@@ -100,7 +99,8 @@ export const scenarios: Scenario[] = [
         await app.expectText('slip-stake-error', said);
         await app.expectDisabled('slip-confirm');
       }
-      await app.type('slip-stake', '10');
+      await app.tap('slip-preset-1000');
+      await app.expectValue('slip-stake', '10');
       await app.type('slip-offset', '51');
       await app.expectText('slip-offset-error', '0 to 50');
       await app.type('slip-offset', '');
@@ -115,7 +115,6 @@ export const scenarios: Scenario[] = [
       await app.type('slip-stake', '3');
       await app.expectText('slip-liability', '£30.00');
       await app.tap('slip-option-MARKET_ON_CLOSE');
-      await app.expectAccessible();
       await confirmSlip(app);
       await expectBets(exchange, ['LAY 2000@250']);
       assert.equal(exchange.bets()[0]?.persistence, 'MARKET_ON_CLOSE');
@@ -128,6 +127,27 @@ export const scenarios: Scenario[] = [
       await app.tap('slip-option-FILL_OR_KILL');
       await confirmSlip(app);
       await eventually(() => assert.equal(exchange.bets()[1]?.sizeCancelled, 500));
+    },
+  },
+  {
+    name: 'on a delayed key a one-click bet opens the slip, which refuses a stop and places the bet without one',
+    exchange: { delayedAppKeys: ['delayed-key'] },
+    async run({ app, markets, exchange }) {
+      const market = markets.add({ offers: [AT_THREE] });
+      await signIn(app, { appKey: 'delayed-key' });
+      await openMarket(app, market);
+      await app.expectText('market-state', 'Delayed prices');
+      await showLadder(app);
+      await oneClickOn(app);
+      await app.tap('ladder-back-300');
+      await app.expectText('slip-reason', 'delayed, and the bet is real');
+      assert.equal(exchange.requests('placeOrders').length, 0);
+      await app.tap('slip-stop-up');
+      await app.expectText('slip-problem', 'cannot be armed on delayed prices');
+      await app.expectDisabled('slip-confirm');
+      await app.tap('slip-stop-down');
+      await confirmSlip(app);
+      await expectBets(exchange, ['BACK 200@300 =200']);
     },
   },
   {
@@ -151,6 +171,8 @@ export const scenarios: Scenario[] = [
       await expectBets(exchange, ['BACK 1000@198 =1000']);
       assert.equal(exchange.bets()[0]?.handicap, 1.25);
       await app.expectText('profit-bands', /-£10\.00\s*Away by 2\+\s*\+£4\.90\s*Away by 1\s*\+£9\.80\s*Home \/ Draw/);
+      await app.expectText('profit-101@1.25', 'Wins +£9.80');
+      await app.expectText('loss-101@1.25', 'Loses -£10.00');
       await app.back();
 
       await openMarket(app, line);

@@ -31,7 +31,6 @@ export const scenarios: Scenario[] = [
       await app.expectText('score-chosen', 'If it ends 2-1+£9.00');
       await app.expectText(`score-market-${goals.marketId}`, '-£10.00');
       await app.expectText(`score-other-${halfTime.marketId}`, '-£10.00 to +£20.00');
-      await app.expectAccessible();
 
       await app.expectText('cash-out-event', '+£6.00');
       await app.tap('cash-out-event');

@@ -13,6 +13,7 @@ import { Receipt } from './cash-out-receipt.tsx';
 import { Profit } from './profit.tsx';
 import { Block, useRowStyles } from './rows.tsx';
 import { Sheet } from './sheet.tsx';
+import { SideBySide } from './side-by-side.tsx';
 import { Stack } from './stack.tsx';
 import { Tap } from './tap.tsx';
 import { Text } from './text.tsx';
@@ -104,7 +105,7 @@ function Confirmation({ title, markets, onClose, onRun }: Props & { onRun(run: R
   };
 
   const footer = (
-    <>
+    <SideBySide>
       <Stack row gap="s">
         <Stack grow>
           <Text strong>Before commission</Text>
@@ -121,7 +122,7 @@ function Confirmation({ title, markets, onClose, onRun }: Props & { onRun(run: R
         disabled={chosen.length === 0}
         onPress={send}
       />
-    </>
+    </SideBySide>
   );
   return (
     <Sheet

@@ -19,13 +19,17 @@ export function Receipt({ receipt, testID }: { receipt: CashOutReceipt; testID: 
   const detail = message.replace(`${OUTCOMES[outcome].label}.`, '').trim();
   const figures =
     quoted === undefined || outcome === 'notClosed'
-      ? `Worst result ${format.profit(achieved)}`
-      : `Quoted ${format.profit(quoted)}, achieved ${format.profit(achieved)}`;
+      ? [`Worst result ${format.profit(achieved)}`]
+      : [`Quoted ${format.profit(quoted)}`, `Achieved ${format.profit(achieved)}`];
   return (
     <Stack gap="xs" role="status" testID={testID}>
       <Stack row wrap gap="s">
         <Tag {...OUTCOMES[outcome]} />
-        <Text size="small">{figures}</Text>
+        {figures.map((figure) => (
+          <Text key={figure} size="small">
+            {figure}
+          </Text>
+        ))}
         <Text size="micro" color="muted">
           {format.time(at)}
         </Text>

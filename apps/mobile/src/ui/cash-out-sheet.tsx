@@ -10,7 +10,7 @@ import {
 import Slider from '@react-native-community/slider';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { tick } from '../platform/haptics';
 import { useCashOutQuote } from '../state/cash-out-quote.ts';
 import { cashOutCaveat } from '../state/cash-out-words.ts';
@@ -30,6 +30,7 @@ import { OutcomeTable } from './outcome-table.tsx';
 import { Profit } from './profit.tsx';
 import { Segmented } from './segmented.tsx';
 import { Sheet } from './sheet.tsx';
+import { SideBySide } from './side-by-side.tsx';
 import { Stack } from './stack.tsx';
 import { Text } from './text.tsx';
 import { space, TARGET, useTheme } from './theme.ts';
@@ -41,6 +42,8 @@ const HEADINGS = {
   total: 'Total',
   runs: 'Runs',
 };
+
+const LOW_SCREEN = 520;
 
 const SHARES = [25, 50, 75, 100].map((value) => ({ value, label: value === 100 ? 'All' : `${value}%` }));
 
@@ -119,6 +122,7 @@ export function CashOutSheet({ market, onClose }: { market: Market; onClose(): v
   const { marketId, event } = market;
   const { engine, format } = useDesk();
   const navigator = useNavigator();
+  const low = useWindowDimensions().height < LOW_SCREEN;
   const [percent, setPercent] = useState(100);
   const [runner, setRunner] = useState<RunnerId>();
   const { plan, hold } = useCashOutQuote(market, { percent, runner });
@@ -139,34 +143,42 @@ export function CashOutSheet({ market, onClose }: { market: Market; onClose(): v
     navigator.navigate('Scoreline', { eventId: event.id, eventName: event.name });
   };
 
-  // The controls sit in the footer, so that they stay put under the thumb while the figures above them change.
-  const footer = (
+  const choices = (
     <>
-      {plan && (
-        <Stack row gap="s">
-          <Figure caption="Worst result after">
-            <Profit size="title" amount={plan.profit} testID="cash-out-quote" />
-          </Figure>
-          <Figure caption="After commission">
-            <Profit size="title" amount={plan.profitAfterCommission} testID="cash-out-net" />
-          </Figure>
-        </Stack>
-      )}
       <RunnerChoice market={market} runner={runner} onChange={setRunner} />
       <ShareChoice percent={percent} onChange={setPercent} />
-      <Button
-        tone={plan?.raisesWorstCase ? 'danger' : 'primary'}
-        label={hold ?? (plan?.status === 'flat' ? 'Nothing to close' : action)}
-        testID="cash-out-send"
-        busy={busy}
-        disabled={hold !== undefined || !plan?.legs.length}
-        onPress={send}
-      />
+    </>
+  );
+  // In the footer the choices stay put under the thumb while the figures change. A low screen has no room for them there.
+  const footer = (
+    <>
+      {!low && choices}
+      <SideBySide>
+        {plan && (
+          <Stack row wrap gap="s">
+            <Figure whole caption="Worst result after">
+              <Profit size="title" amount={plan.profit} testID="cash-out-quote" />
+            </Figure>
+            <Figure whole caption="After commission">
+              <Profit size="title" amount={plan.profitAfterCommission} testID="cash-out-net" />
+            </Figure>
+          </Stack>
+        )}
+        <Button
+          tone={plan?.raisesWorstCase ? 'danger' : 'primary'}
+          label={hold ?? (plan?.status === 'flat' ? 'Nothing to close' : action)}
+          testID="cash-out-send"
+          busy={busy}
+          disabled={hold !== undefined || !plan?.legs.length}
+          onPress={send}
+        />
+      </SideBySide>
     </>
   );
   return (
     <Sheet title={event.name} subtitle={market.name} testID="cash-out-sheet" onClose={onClose} footer={footer}>
       {caveat !== undefined && <Notice tone="warning" message={caveat} testID="cash-out-caveat" />}
+      {low && choices}
       {plan && plan.before.type !== 'unsupported' && (
         <OutcomeTable
           testID="cash-out-outcomes"

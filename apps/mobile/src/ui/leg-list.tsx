@@ -1,6 +1,6 @@
 import type { CashOutPlan, Market } from '@greenbook/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDesk } from '../state/desk.ts';
 import { sideName } from '../state/format.ts';
 import { runnerName } from '../state/runner-name.ts';
@@ -8,7 +8,7 @@ import { Stack } from './stack.tsx';
 import { Tag } from './tag.tsx';
 import { Text } from './text.tsx';
 
-const styles = StyleSheet.create({ label: { flex: 1 } });
+const styles = StyleSheet.create({ side: { minWidth: 44, alignItems: 'flex-start' }, label: { flex: 1 } });
 
 interface Props {
   market: Market;
@@ -27,7 +27,9 @@ export function LegList({ market, plan }: Props): ReactElement {
       </Text>
       {plan.legs.map((leg) => (
         <Stack row gap="s" key={`${leg.selectionId} ${leg.handicap} ${leg.price}`}>
-          <Tag label={sideName(leg.side, market.kind)} tone={leg.side} />
+          <View style={styles.side}>
+            <Tag label={sideName(leg.side, market.kind)} tone={leg.side} />
+          </View>
           <Text size="small" numberOfLines={1} style={styles.label}>
             {runnerName(market, leg)}
           </Text>

@@ -12,6 +12,7 @@ import { useBook } from '../../state/use-book.ts';
 import { IconButton } from '../../ui/button.tsx';
 import { Receipt } from '../../ui/cash-out-receipt.tsx';
 import { Figure } from '../../ui/figures.tsx';
+import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Profit } from '../../ui/profit.tsx';
 import { ProtectionTag } from '../../ui/protection-tag.tsx';
 import { Block } from '../../ui/rows.tsx';
@@ -50,7 +51,7 @@ function Outcomes({ market, position }: { market: Market; position: Position }):
     <Stack row gap="s" testID={`outcomes-${market.marketId}`}>
       {(lines.length > 3 ? ends : lines).map(({ label, profits: [profit = 0] }) => (
         <Figure key={label} caption={label}>
-          <Profit size="small" amount={profit} />
+          <Profit size="small" amount={profit} maxFontSizeMultiplier={1.1} />
         </Figure>
       ))}
     </Stack>
@@ -78,7 +79,9 @@ function QuoteButton({ market, quote: { plan, hold }, busy, onPress }: ButtonPro
         {busy ? (
           <ActivityIndicator aria-hidden color={colors.accent} />
         ) : (
-          plan?.status === 'flat' && <Profit size="title" amount={plan.profit} />
+          plan?.status === 'flat' && (
+            <Profit size="title" amount={plan.profit} maxFontSizeMultiplier={MOST_IN_CONTROL} />
+          )
         )}
       </Stack>
     );
@@ -91,10 +94,10 @@ function QuoteButton({ market, quote: { plan, hold }, busy, onPress }: ButtonPro
       style={[styles.button, plan.profit < 0 ? styles.loss : styles.gain]}
       onPress={onPress}
     >
-      <Text size="micro" strong>
+      <Text size="micro" strong maxFontSizeMultiplier={MOST_IN_CONTROL}>
         {label}
       </Text>
-      <Profit size="title" amount={plan.profit} />
+      <Profit size="title" amount={plan.profit} maxFontSizeMultiplier={MOST_IN_CONTROL} />
     </Tap>
   );
 }
@@ -113,6 +116,7 @@ export const PositionRow = memo(function PositionRow({ market, onOpen }: Props):
   const inPlay = useBook(marketId, (book) => book?.inPlay ?? false);
   const quote = useCashOutQuote(market);
   const { plan } = quote;
+  const worstCase = held?.worstCase ?? 0;
   const note = quoteNote(quote, format);
 
   const cashOut = (): void => {
@@ -129,7 +133,7 @@ export const PositionRow = memo(function PositionRow({ market, onOpen }: Props):
           testID={`position-open-${marketId}`}
           onPress={() => navigator.navigate('Market', { marketId })}
         >
-          <Text strong numberOfLines={1}>
+          <Text strong numberOfLines={2}>
             {market.event.name}
           </Text>
           <Text size="small" color="muted" numberOfLines={1}>
@@ -148,13 +152,25 @@ export const PositionRow = memo(function PositionRow({ market, onOpen }: Props):
       </Stack>
       {plan && <Outcomes market={market} position={plan.before} />}
       <Stack>
-        <Stack row gap="s" justify="space-between" style={styles.status}>
-          <Text size="small" color="muted" numberOfLines={1} testID={`worst-case-${marketId}`}>
-            Worst case {format.profit(held?.worstCase ?? 0)}
+        <Stack row wrap gap="xs" justify="space-between" style={styles.status}>
+          <Text
+            size="small"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MOST_IN_CONTROL}
+            testID={`worst-case-${marketId}`}
+          >
+            {plan && worstCase < plan.before.worst ? 'Worst, with unmatched' : 'Worst case'} {format.profit(worstCase)}
           </Text>
           {held && <ProtectionTag protection={held.protection} testID={`protection-${marketId}`} />}
         </Stack>
-        <Text size="small" color={note.warns ? 'warning' : 'muted'} numberOfLines={1} testID={`quote-note-${marketId}`}>
+        <Text
+          size="small"
+          color={note.warns ? 'warning' : 'muted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          testID={`quote-note-${marketId}`}
+        >
           {note.text}
         </Text>
       </Stack>

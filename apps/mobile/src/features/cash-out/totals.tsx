@@ -5,6 +5,7 @@ import { useCashOutQuotes } from '../../state/cash-out-quote.ts';
 import { useDesk } from '../../state/desk.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { Figure } from '../../ui/figures.tsx';
+import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Profit } from '../../ui/profit.tsx';
 import { useRowStyles } from '../../ui/rows.tsx';
 import { Stack } from '../../ui/stack.tsx';
@@ -24,15 +25,15 @@ export function Totals({ markets }: { markets: Market[] }): ReactElement {
     return { profit: sumBy(results, (each) => each.profit), net: sumBy(results, (each) => each.net) };
   });
   return (
-    <Stack row style={[useRowStyles().row, { backgroundColor: useTheme().colors.ground }]}>
-      <Figure caption="Worst case">
-        <Profit size="title" amount={sumBy(markets, worstOf)} testID="total-worst" />
+    <Stack row wrap style={[useRowStyles().row, { backgroundColor: useTheme().colors.ground }]}>
+      <Figure whole caption="Worst case">
+        <Profit maxFontSizeMultiplier={MOST_IN_CONTROL} amount={sumBy(markets, worstOf)} testID="total-worst" />
       </Figure>
-      <Figure caption="If closed now">
-        <Profit size="title" amount={profit} testID="total-quote" />
+      <Figure whole caption="If closed now">
+        <Profit maxFontSizeMultiplier={MOST_IN_CONTROL} amount={profit} testID="total-quote" />
       </Figure>
-      <Figure caption="After commission">
-        <Profit size="title" amount={net} testID="total-net" />
+      <Figure whole caption="After commission">
+        <Profit maxFontSizeMultiplier={MOST_IN_CONTROL} amount={net} testID="total-net" />
       </Figure>
     </Stack>
   );

@@ -1,6 +1,4 @@
 import {
-  type DutchMode,
-  type DutchPick,
   type DutchPlan,
   dutchPrice,
   dutchSide,
@@ -14,7 +12,7 @@ import {
   runnerKey,
 } from '@greenbook/domain';
 import { type ReactElement, useState } from 'react';
-import { mapValues, omit } from 'remeda';
+import { mapToObj, omit } from 'remeda';
 import { tick, warn } from '../../platform/haptics';
 import { decimalSeparator } from '../../platform/locale.ts';
 import { type Hold, holdOn, pricingInput } from '../../state/cash-out-quote.ts';
@@ -24,27 +22,20 @@ import { toastShown } from '../../state/toasts.ts';
 import { useBook } from '../../state/use-book.ts';
 import { useBets } from '../../state/use-market.ts';
 import { Button } from '../../ui/button.tsx';
-import { Field } from '../../ui/field.tsx';
 import { Figure } from '../../ui/figures.tsx';
+import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { Profit } from '../../ui/profit.tsx';
-import { Block } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { Segmented } from '../../ui/segmented.tsx';
+import { SideBySide } from '../../ui/side-by-side.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
+import type { Draft } from './draft.ts';
 import { dutchIntent } from './dutch-intent.ts';
-import { AMOUNT_LABELS, bookWarning, DEFAULT_MODE, MODES, problemSentence, SIDES } from './modes.ts';
+import { DutchSizing } from './dutch-sizing.tsx';
+import { bookWarning, problemSentence } from './modes.ts';
 import { AnyOtherRow, ColumnHeadings, RunnerRow } from './runner-row.tsx';
 import type { ScreenHeader, SentDutch } from './sent-dutch.ts';
-
-export interface Draft {
-  mode: DutchMode;
-  amount: string;
-  picks: Record<RunnerKey, DutchPick>;
-}
-
-export const EMPTY_DRAFT: Draft = { mode: 'totalStake', amount: '', picks: {} };
 
 interface Priced {
   runners: { runner: RunnerId; best: Price | undefined }[];
@@ -81,21 +72,27 @@ function usePriced(market: Market, { mode, picks }: Draft, amount: Money): Price
 
 function Summary({ plan, sized }: { plan: DutchPlan; sized: boolean }): ReactElement {
   const { format } = useDesk();
-  const worst = Math.min(...plan.legs.map((leg) => leg.profit), plan.anyOther ?? Infinity);
+  const results = sized
+    ? [...plan.legs.map((leg) => leg.profit), ...(plan.anyOther === undefined ? [] : [plan.anyOther])]
+    : [0];
+  const figure = { size: 'small', strong: true, maxFontSizeMultiplier: MOST_IN_CONTROL } as const;
   return (
-    <Stack row gap="s" pad="xs">
-      <Figure caption="Book">
-        <Text strong color={bookWarning(plan) === undefined ? 'text' : 'warning'} testID="dutch-book">
+    <Stack row wrap gap="s" pad="xs">
+      <Figure whole caption="Book">
+        <Text {...figure} color={bookWarning(plan) === undefined ? 'text' : 'warning'} testID="dutch-book">
           {format.plain(Math.round(plan.bookPercent * 100))}%
         </Text>
       </Figure>
-      <Figure caption="Total stake">
-        <Text strong testID="dutch-total">
+      <Figure whole caption="Total stake">
+        <Text {...figure} testID="dutch-total">
           {format.money(plan.totalStake)}
         </Text>
       </Figure>
-      <Figure caption="Worst result">
-        <Profit amount={sized ? worst : 0} testID="dutch-worst" />
+      <Figure whole caption="Best result">
+        <Profit {...figure} amount={Math.max(...results)} testID="dutch-best" />
+      </Figure>
+      <Figure whole caption="Worst result">
+        <Profit {...figure} amount={Math.min(...results)} testID="dutch-worst" />
       </Figure>
     </Stack>
   );
@@ -112,7 +109,7 @@ interface Props {
 export function DutchForm({ header, market, draft, onDraft, onSent }: Props): ReactElement | null {
   const { engine, format } = useDesk();
   const dispatch = useAppDispatch();
-  const [editing, setEditing] = useState<RunnerKey>();
+  const [editing, setEditing] = useState<{ key: RunnerKey; valid: boolean }>();
   // The engine's verdict turns on the balance, so a new balance must ask it again.
   useAppSelector(({ trading }) => trading.funds);
   const parsed = parseHundredths(draft.amount, decimalSeparator);
@@ -129,6 +126,8 @@ export function DutchForm({ header, market, draft, onDraft, onSent }: Props): Re
   const verdict = sized && problem === undefined && hold === undefined ? engine.check(intent) : undefined;
   const refusal = problem ?? (verdict?.status === 'refused' ? verdict.message : undefined);
   const warning = bookWarning(plan);
+  const everyRunner = mapToObj(priced.runners, ({ runner }) => [runnerKey(runner), runner]);
+  const all = Object.keys(everyRunner).every((key) => key in picks);
 
   const place = (): void => {
     const placement = engine.place(intent);
@@ -147,47 +146,32 @@ export function DutchForm({ header, market, draft, onDraft, onSent }: Props): Re
       {refusal === undefined && warning !== undefined && (
         <Notice tone="warning" message={warning} testID="dutch-warning" />
       )}
-      <Summary plan={plan} sized={sized} />
-      <Button
-        tone={plan.side}
-        label={hold ?? 'Place all'}
-        testID="dutch-place"
-        disabled={verdict === undefined || refusal !== undefined}
-        onPress={place}
-      />
+      <SideBySide>
+        {Object.keys(picks).length === 0 ? (
+          <Text size="small" color="muted" align="center" testID="dutch-hint">
+            Tick the runners to {plan.side === 'BACK' ? 'back' : 'lay'}, and give an amount.
+          </Text>
+        ) : (
+          <Summary plan={plan} sized={sized} />
+        )}
+        <Button
+          tone={plan.side}
+          label={hold ?? 'Place all'}
+          testID="dutch-place"
+          disabled={verdict === undefined || refusal !== undefined || editing?.valid === false}
+          onPress={place}
+        />
+      </SideBySide>
     </>
   );
   return (
     <Screen scroll {...header} footer={footer}>
-      <Block>
-        <Segmented
-          label="Back or lay"
-          options={SIDES}
-          value={plan.side}
-          testID="dutch-side"
-          onChange={(side) =>
-            // A price chosen for a back would be a poor one for a lay.
-            side !== plan.side &&
-            onDraft({ ...draft, mode: DEFAULT_MODE[side], picks: mapValues(picks, (pick) => omit(pick, ['ownPrice'])) })
-          }
-        />
-        <Segmented
-          label="Size by"
-          options={MODES[plan.side]}
-          value={mode}
-          testID="dutch-mode"
-          onChange={(next) => onDraft({ ...draft, mode: next })}
-        />
-        <Field
-          label={`${AMOUNT_LABELS[mode]} (${format.symbol})`}
-          inputMode="decimal"
-          testID="dutch-amount"
-          value={draft.amount}
-          error={parsed.ok || draft.amount.trim() === '' ? undefined : parsed.message}
-          onChangeText={(text) => onDraft({ ...draft, amount: text })}
-        />
-      </Block>
-      <ColumnHeadings />
+      <DutchSizing
+        draft={draft}
+        error={parsed.ok || draft.amount.trim() === '' ? undefined : parsed.message}
+        onDraft={onDraft}
+      />
+      <ColumnHeadings all={all} onAll={() => onDraft({ ...draft, picks: all ? {} : { ...everyRunner, ...picks } })} />
       {priced.runners.map(({ runner, best }) => {
         const key = runnerKey(runner);
         return (
@@ -199,8 +183,10 @@ export function DutchForm({ header, market, draft, onDraft, onSent }: Props): Re
             best={best}
             pick={picks[key]}
             leg={sized ? plan.legs.find((leg) => runnerKey(leg) === key) : undefined}
-            editing={editing === key}
-            onEdit={(open) => setEditing(open ? key : undefined)}
+            grey={hold !== undefined}
+            editing={editing?.key === key}
+            onEdit={(open) => setEditing(open ? { key, valid: true } : undefined)}
+            onValid={(valid) => setEditing({ key, valid })}
             onPick={(pick) => onDraft({ ...draft, picks: pick ? { ...picks, [key]: pick } : omit(picks, [key]) })}
           />
         );

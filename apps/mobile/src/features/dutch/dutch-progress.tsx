@@ -27,6 +27,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { OutcomeTable } from '../../ui/outcome-table.tsx';
 import { Block, Heading, Row } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SideBySide } from '../../ui/side-by-side.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { type SoftTone, Tag } from '../../ui/tag.tsx';
 import { dutchIntent } from './dutch-intent.ts';
@@ -80,7 +81,7 @@ function LegRow({
   return (
     <Row
       title={`${sideName(leg.side, market.kind)} ${runnerName(market, leg)}`}
-      detail={[said.join(', '), ...next].join('\n')}
+      detail={[...said, ...next].join('\n')}
       testID={`dutch-leg-${runnerKey(leg)}`}
     >
       <Tag {...legState(bets, next.length > 0)} />
@@ -137,11 +138,11 @@ export function DutchProgress({ header, market, sent, onSent }: Props): ReactEle
   };
 
   const footer = (
-    <>
+    <SideBySide>
       {topUps.length > 0 && (
         <Button
           tone="primary"
-          label={hold ?? 'Complete at today’s prices'}
+          label={hold ?? 'Complete at current prices'}
           testID="dutch-complete"
           busy={busy}
           disabled={hold !== undefined || inDoubt}
@@ -164,7 +165,7 @@ export function DutchProgress({ header, market, sent, onSent }: Props): ReactEle
         )}
         <Button grow label="New dutch" testID="dutch-new" disabled={busy} onPress={() => onSent(undefined)} />
       </Stack>
-    </>
+    </SideBySide>
   );
   const completed = completion && topUps.length > 0 ? [completion.after] : [];
   return (

@@ -5,7 +5,8 @@ import { useBook } from '../../state/use-book.ts';
 import { useBets } from '../../state/use-market.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { Empty, Loading } from '../../ui/states.tsx';
-import { type Draft, DutchForm, EMPTY_DRAFT } from './dutch-form.tsx';
+import { type Draft, EMPTY_DRAFT } from './draft.ts';
+import { DutchForm } from './dutch-form.tsx';
 import { DutchProgress } from './dutch-progress.tsx';
 import { resumableDutch, type SentDutch } from './sent-dutch.ts';
 

@@ -1,4 +1,4 @@
-import type { DutchMode, DutchPlan, DutchProblem, Market, Side } from '@greenbook/domain';
+import type { DutchMode, DutchPlan, DutchProblem, Market, Side, StakingMode } from '@greenbook/domain';
 import type { Format } from '../../state/format.ts';
 import { runnerName } from '../../state/runner-name.ts';
 import type { Option } from '../../ui/segmented.tsx';
@@ -29,6 +29,13 @@ export const AMOUNT_LABELS: Record<DutchMode, string> = {
   layStake: 'Total of backers’ stakes',
   worstLoss: 'Most to lose',
 };
+
+/** A liability or a share of the balance is money at risk, so it never becomes a target or the backers' stakes. */
+export function modeForPreset(mode: DutchMode, staking: StakingMode): DutchMode {
+  if (staking === 'fixed') return mode;
+  if (mode === 'targetProfit') return 'totalStake';
+  return mode === 'layStake' ? 'splitLiability' : mode;
+}
 
 export function problemSentence(problem: DutchProblem, mode: DutchMode, market: Market, format: Format): string {
   if (problem.type === 'bookTooHigh') {

@@ -12,12 +12,14 @@ import { StyleSheet, View } from 'react-native';
 import { useDesk } from '../../state/desk.ts';
 import { runnerName } from '../../state/runner-name.ts';
 import { Button } from '../../ui/button.tsx';
+import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
+import { PRICE_KEY_WIDTH, PriceKey } from '../../ui/price-key.tsx';
 import { PriceStepper } from '../../ui/price-stepper.tsx';
 import { Profit } from '../../ui/profit.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Tap } from '../../ui/tap.tsx';
 import { Text } from '../../ui/text.tsx';
-import { makeStyles, radius, space } from '../../ui/theme.ts';
+import { makeStyles, space } from '../../ui/theme.ts';
 import { TickBox } from '../../ui/tick-box.tsx';
 
 /** Where a price of the trader's own starts, for a runner with none on offer. */
@@ -25,42 +27,39 @@ const EVENS = 200;
 
 const useStyles = makeStyles((colors) => ({
   frame: {
-    paddingHorizontal: space.m,
+    paddingHorizontal: space.l,
     paddingVertical: space.xs,
     backgroundColor: colors.surface,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.line,
   },
-  heading: { paddingTop: space.s, backgroundColor: colors.ground },
+  heading: { paddingVertical: 0, backgroundColor: colors.ground },
   name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s },
   other: { minHeight: 44 },
-  price: {
-    width: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: 'transparent',
-  },
-  BACK: { backgroundColor: colors.backSoft },
-  LAY: { backgroundColor: colors.laySoft },
-  own: { borderColor: colors.text },
-  figures: { minWidth: 84, alignItems: 'flex-end' },
+  price: { width: PRICE_KEY_WIDTH, alignItems: 'center' },
+  figures: { minWidth: 68, alignItems: 'flex-end' },
   editor: { paddingVertical: space.xs },
   half: { flex: 1 },
 }));
 
-export function ColumnHeadings(): ReactElement {
+export function ColumnHeadings({ all, onAll }: { all: boolean; onAll(): void }): ReactElement {
   const styles = useStyles();
+  const heading = { size: 'micro', color: 'muted', maxFontSizeMultiplier: MOST_IN_CONTROL } as const;
   return (
-    <Stack row gap="s" aria-hidden style={[styles.frame, styles.heading]}>
-      {(['Runner', 'Price', 'Stake, if it wins'] as const).map((heading, i) => (
-        <View key={heading} style={[styles.name, styles.price, styles.figures][i]}>
-          <Text size="micro" color="muted">
-            {heading}
-          </Text>
-        </View>
-      ))}
+    <Stack row gap="s" style={[styles.frame, styles.heading]}>
+      <Tap role="checkbox" aria-checked={all} testID="dutch-all" style={styles.name} onPress={onAll}>
+        <TickBox ticked={all} />
+        <Text size="small" color="muted">
+          All runners
+        </Text>
+      </Tap>
+      <View aria-hidden style={styles.price}>
+        <Text {...heading}>Price</Text>
+      </View>
+      <View aria-hidden style={styles.figures}>
+        <Text {...heading}>Stake</Text>
+        <Text {...heading}>If it wins</Text>
+      </View>
     </Stack>
   );
 }
@@ -82,12 +81,17 @@ interface Props {
   best: Price | undefined;
   pick: DutchPick | undefined;
   leg: DutchLeg | undefined;
+  /** The prices on offer are old, or cannot be had. */
+  grey: boolean;
   editing: boolean;
   onPick(pick: DutchPick | undefined): void;
   onEdit(editing: boolean): void;
+  /** Whether the text typed for an own price can be read. */
+  onValid(valid: boolean): void;
 }
 
-export function RunnerRow({ market, runner, side, best, pick, leg, editing, onPick, onEdit }: Props): ReactElement {
+export function RunnerRow(props: Props): ReactElement {
+  const { market, runner, side, best, pick, leg, grey, editing, onPick, onEdit, onValid } = props;
   const styles = useStyles();
   const { format } = useDesk();
   const key = runnerKey(runner);
@@ -109,34 +113,46 @@ export function RunnerRow({ market, runner, side, best, pick, leg, editing, onPi
         >
           <TickBox ticked={pick !== undefined} />
           <Stack grow>
-            <Text numberOfLines={1}>{name}</Text>
+            <Text numberOfLines={1} maxFontSizeMultiplier={MOST_IN_CONTROL}>
+              {name}
+            </Text>
             {leg && (
-              <Text size="micro" color={short ? 'warning' : 'muted'} numberOfLines={1} testID={`dutch-matches-${key}`}>
-                {short ? format.money(leg.matchesNow) : 'All'} matches now
+              <Text
+                size="micro"
+                color={short ? 'warning' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+                testID={`dutch-matches-${key}`}
+              >
+                {short ? `${format.money(leg.matchesNow)} matches now` : 'Matches in full'}
               </Text>
             )}
           </Stack>
         </Tap>
-        <Tap
+        <PriceKey
           aria-label={`Price of ${name}, ${shown}${own ? ', your own' : ''}`}
-          aria-expanded={editing}
           testID={`dutch-price-${key}`}
-          style={[styles.price, styles[side], own && styles.own]}
+          {...{ side, editing }}
+          price={price === undefined ? '–' : shown}
+          caption={own ? 'Own' : undefined}
+          grey={grey && !own}
           onPress={() => {
             if (!editing && price === undefined) onPick({ ...runner, ownPrice: EVENS });
             onEdit(!editing);
           }}
-        >
-          <Text strong>{price === undefined ? '–' : shown}</Text>
-          {own && <Text size="micro">own</Text>}
-        </Tap>
+        />
         <View style={styles.figures}>
           {leg && (
             <>
-              <Text strong testID={`dutch-stake-${key}`}>
+              <Text strong maxFontSizeMultiplier={MOST_IN_CONTROL} testID={`dutch-stake-${key}`}>
                 {format.money(leg.size)}
               </Text>
-              <Profit size="small" amount={leg.profit} testID={`dutch-profit-${key}`} />
+              <Profit
+                size="small"
+                amount={leg.profit}
+                maxFontSizeMultiplier={MOST_IN_CONTROL}
+                testID={`dutch-profit-${key}`}
+              />
             </>
           )}
         </View>
@@ -151,7 +167,10 @@ export function RunnerRow({ market, runner, side, best, pick, leg, editing, onPi
             market={market}
             side={side}
             price={price ?? EVENS}
-            onPrice={(ownPrice) => onPick({ ...runner, ownPrice })}
+            onPrice={(ownPrice, valid) => {
+              onPick({ ...runner, ownPrice });
+              onValid(valid);
+            }}
           />
           <Button
             grow

@@ -3,6 +3,7 @@ import CircleOff from 'lucide-react-native/icons/circle-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useCallback, useState } from 'react';
 import { deviceChanged } from '../../state/device.ts';
+import { runnerName } from '../../state/runner-name.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { Empty, Loading } from '../../ui/states.tsx';
@@ -63,6 +64,8 @@ export function MarketScreen({ market, runner: asked, score, related }: Props): 
     if (market.kind !== 'LINE') dispatch(deviceChanged({ marketView }));
   };
 
+  // The strip may have room for only the start of the runner's name.
+  const onLadder = view === 'ladder' && runner !== undefined && market.runners.length > 3;
   const bars = (
     <>
       <TopBar market={market} related={related} onRules={openRules} />
@@ -77,7 +80,7 @@ export function MarketScreen({ market, runner: asked, score, related }: Props): 
   return (
     <Screen
       title={market.event.name}
-      subtitle={market.name}
+      subtitle={onLadder ? `${runnerName(market, runner)} · ${market.name}` : market.name}
       testID="market"
       actions={
         <HeaderActions {...{ market, runner, view }} onView={changeView} onMenu={() => setSheet({ name: 'menu' })} />

@@ -1,8 +1,8 @@
-import type { Money, Score, ScoreProfit } from '@greenbook/domain';
+import type { Score, ScoreProfit } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDesk } from '../../state/desk.ts';
-import { type Format } from '../../state/format.ts';
+import { shortProfit } from '../../state/short-profit.ts';
 import { profitColor } from '../../ui/profit.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Tap } from '../../ui/tap.tsx';
@@ -28,13 +28,6 @@ const useStyles = makeStyles((colors) => ({
   loss: { backgroundColor: colors.lossSoft },
   chosen: { borderColor: colors.text },
 }));
-
-/** Fits a cell: pennies under 100, then whole units, then thousands. The chosen score shows its figure in full. */
-function cellText(format: Format, profit: Money): string {
-  const size = Math.abs(profit);
-  const digits = size < 10_000 ? format.plain(size) : format.size(size);
-  return profit === 0 ? '0' : `${profit > 0 ? '+' : '-'}${digits}`;
-}
 
 interface Props {
   grid: ScoreProfit[][];
@@ -67,8 +60,8 @@ export function ScoreGrid({ grid, net, chosen, onChoose }: Props): ReactElement 
                 <Text size="micro" color="muted" maxFontSizeMultiplier={1.2}>
                   {home}-{away}
                 </Text>
-                <Text size="micro" strong color={profitColor(amount)} numberOfLines={1} adjustsFontSizeToFit>
-                  {cellText(format, amount)}
+                <Text size="micro" strong color={profitColor(amount)} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+                  {shortProfit(format, amount)}
                 </Text>
               </Tap>
             );

@@ -136,7 +136,7 @@ function EventCashOut({
   return (
     <Button
       tone="primary"
-      label={`${disabled ? 'Locked in' : 'Cash out the event'}${figure}`}
+      label={`${disabled ? 'Locked in' : 'Cash out event'}${figure}`}
       testID="cash-out-event"
       disabled={disabled}
       onPress={onPress}

@@ -10,10 +10,11 @@ import { runnerName } from '../../state/runner-name.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { useReport } from '../../state/use-report.ts';
 import { IconButton } from '../../ui/button.tsx';
+import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
+import { PriceKey } from '../../ui/price-key.tsx';
 import { Stack } from '../../ui/stack.tsx';
-import { Tap } from '../../ui/tap.tsx';
 import { Text } from '../../ui/text.tsx';
-import { makeStyles, radius, space } from '../../ui/theme.ts';
+import { makeStyles, space } from '../../ui/theme.ts';
 import { BetAge } from './bet-age.tsx';
 import { AT_THE_OFF, BetEditor } from './bet-editor.tsx';
 
@@ -30,18 +31,14 @@ const CHANGES = { cancel: 'Cancelling', move: 'Moving', persistence: 'Changing' 
 
 const useStyles = makeStyles((colors) => ({
   frame: { backgroundColor: colors.surface, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
-  row: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs, backgroundColor: colors.surface },
-  price: {
-    width: 60,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: 'transparent',
+  // High enough for two lines of notes, so that a growing age moves no row.
+  row: {
+    minHeight: 56,
+    paddingLeft: space.l,
+    paddingRight: space.xs,
+    paddingVertical: space.xs,
+    backgroundColor: colors.surface,
   },
-  BACK: { backgroundColor: colors.backSoft },
-  LAY: { backgroundColor: colors.laySoft },
-  editing: { borderColor: colors.text },
   behind: { width: 96, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.danger },
 }));
 
@@ -115,20 +112,19 @@ export const OpenRow = memo(function OpenRow({ bet, editing, onEdit }: Props): R
               {notes}
             </Text>
           </Stack>
-          <Text strong>{format.money(bet.sizeRemaining)}</Text>
-          <Tap
+          <Text strong maxFontSizeMultiplier={MOST_IN_CONTROL}>
+            {format.money(bet.sizeRemaining)}
+          </Text>
+          <PriceKey
             aria-label={`Change ${spoken}`}
-            aria-expanded={editing}
             testID={`unmatched-edit-${bet.id}`}
             disabled={bet.state !== 'EXECUTABLE' || market === undefined}
-            style={[styles.price, styles[bet.side], editing && styles.editing]}
+            side={bet.side}
+            caption={side}
+            price={price}
+            editing={editing}
             onPress={() => onEdit(editing ? undefined : bet.id)}
-          >
-            <Text size="micro" color={bet.side === 'BACK' ? 'backText' : 'layText'}>
-              {side}
-            </Text>
-            <Text strong>{price}</Text>
-          </Tap>
+          />
           <IconButton
             label={`Cancel ${spoken}`}
             glyph={X}

@@ -48,7 +48,7 @@ function Quoted({ market, onRead }: { market: Market; onRead(): void }): ReactEl
         tick();
       }}
     >
-      <Caption>{hold ?? action}</Caption>
+      <Caption maxFontSizeMultiplier={1}>{hold ?? action}</Caption>
       <Caption size="small" strong adjustsFontSizeToFit color={profitColor(plan.profit)}>
         {figure}
       </Caption>

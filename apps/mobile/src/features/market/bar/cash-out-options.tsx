@@ -31,8 +31,9 @@ function Share({
   const { engine, format } = useDesk();
   const { plan, hold } = useCashOutQuote(market, { percent });
   const closable = plan !== undefined && plan.status !== 'flat';
+  // The figure comes first, where no line can break between it and its sign.
   const detail = closable
-    ? `Worst result after commission ${format.profit(plan.profitAfterCommission)}`
+    ? `${format.profit(plan.profitAfterCommission)} at worst, after commission`
     : 'Nothing to close';
   return (
     <Row

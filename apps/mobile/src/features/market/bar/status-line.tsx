@@ -1,7 +1,7 @@
 import type { Market } from '@greenbook/domain';
 import type { Bet } from '@greenbook/engine';
 import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDesk } from '../../../state/desk.ts';
 import { counted, formatDuration } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
@@ -19,7 +19,6 @@ const styles = StyleSheet.create({
   state: { flex: 1 },
   shrinks: { flexShrink: 1 },
   whole: { flexShrink: 0 },
-  gone: { display: 'none' },
   score: { flex: 1, minWidth: 96, marginHorizontal: -space.s },
   noScore: { width: 0, marginLeft: -space.s, overflow: 'hidden' },
 });
@@ -123,15 +122,18 @@ export const StatusLine = memo(function StatusLine({ market, score }: Props): Re
   const { colors } = useTheme();
   const { words, everyMs = SECOND, ink, fill } = useSaying(market);
   const [scored, setScored] = useState(false);
-  const showScore = scored && fill === undefined;
-  // On a narrow phone a score stands in for the countdown to the start.
-  const crowded = useWindowDimensions().width < NARROW && ink === 'muted';
+  const [narrow, setNarrow] = useState(false);
+  // A narrow line has room for one of them, and before the start the countdown says more than the score.
+  const showScore = scored && fill === undefined && !(narrow && ink === 'muted');
   return (
-    <View style={[styles.line, { backgroundColor: colors[fill ?? 'ground'] }]}>
+    <View
+      style={[styles.line, { backgroundColor: colors[fill ?? 'ground'] }]}
+      onLayout={({ nativeEvent }) => setNarrow(nativeEvent.layout.width < NARROW)}
+    >
       <Caption
         strong
         color={ink}
-        style={showScore ? (crowded ? styles.gone : styles.shrinks) : styles.state}
+        style={showScore ? styles.shrinks : styles.state}
         testID="market-state"
         aria-live={typeof words === 'string' ? 'polite' : 'off'}
       >

@@ -24,8 +24,8 @@ export function useReceiptToasts(marketId: string): void {
     if (!receipt || !isNews || !onScreen) return;
     const { outcome, quoted, achieved, message } = receipt;
     if (outcome === 'closed') {
-      const figures = `${format.profit(achieved)}${quoted === undefined ? '' : `, quoted ${format.profit(quoted)}`}`;
-      dispatch(toastShown({ tone: 'good', message: `Cashed out at ${figures}.` }));
+      const figures = `${format.profit(achieved)}${quoted === undefined ? '' : `\nQuoted ${format.profit(quoted)}`}`;
+      dispatch(toastShown({ tone: 'good', message: `Cashed out at ${figures}` }));
       return;
     }
     warn();

@@ -149,7 +149,7 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
           </View>
         </GestureDetector>
       </View>
-      <Rail {...{ market, runner, holdings, canvas, top, rowCount, leftHanded }} />
+      <Rail {...{ market, runner, holdings, canvas, top, rowCount, leftHanded, width }} />
     </View>
   );
 });

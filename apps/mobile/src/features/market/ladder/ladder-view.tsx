@@ -1,6 +1,6 @@
 import { findRunner, type Market, type MarketBook, type RunnerId } from '@greenbook/domain';
 import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { tick } from '../../../platform/haptics';
 import { useDesk } from '../../../state/desk.ts';
 import { runnerName } from '../../../state/runner-name.ts';
@@ -13,6 +13,7 @@ import { RunnerStrip } from './runner-strip.tsx';
 import { RunsChart } from './runs-chart.tsx';
 import { StakeStrip } from './stake-strip.tsx';
 import type { Aim } from './touch.ts';
+import { SIDE_WIDTH, useLadderLayout } from './use-ladder-layout.ts';
 
 interface Props {
   market: Market;
@@ -24,12 +25,6 @@ interface Props {
   onTicket(ticket: Ticket): void;
   onDetails(runner: RunnerId): void;
 }
-
-const SIDE_WIDTH = 272;
-/** Five columns of a thumb's width. */
-const NARROWEST_PANE = 228;
-const LOWEST_STACK = 520;
-const TABLET_WIDTH = 640;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -56,7 +51,7 @@ function neighbour(
 
 export function LadderView({ market, index, bars, onIndex, onTicket, onDetails }: Props): ReactElement {
   const { feed } = useDesk();
-  const { width, height } = useWindowDimensions();
+  const { sideways, roomForTwo, strip } = useLadderLayout();
   const leftHanded = useAppSelector(({ device }) => device.leftHanded);
   const runners = useMemo(
     () => market.runners.map(({ selectionId, handicap }) => ({ selectionId, handicap })),
@@ -68,8 +63,6 @@ export function LadderView({ market, index, bars, onIndex, onTicket, onDetails }
     return neighbour(market, book, index, 1) ?? neighbour(market, book, index, -1);
   });
 
-  const sideways = height < LOWEST_STACK && width > height;
-  const roomForTwo = sideways ? width - SIDE_WIDTH >= 2 * NARROWEST_PANE : width >= TABLET_WIDTH;
   const shown = useMemo(
     () => (roomForTwo && second !== undefined ? [index, second] : [index]),
     [roomForTwo, index, second],
@@ -111,7 +104,7 @@ export function LadderView({ market, index, bars, onIndex, onTicket, onDetails }
     <>
       {bars}
       {isLine && <RunsChart market={market} pressed={pressed} />}
-      {runners.length > 1 && <RunnerStrip market={market} shown={shown} vertical={sideways} onChoose={choose} />}
+      {runners.length > 1 && <RunnerStrip market={market} shown={shown} room={strip} onChoose={choose} />}
     </>
   );
   const panes = (

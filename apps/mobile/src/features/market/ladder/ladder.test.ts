@@ -9,6 +9,7 @@ import { holdingsOf } from './holdings.ts';
 import { LadderCanvas } from './ladder-canvas.ts';
 import { paintLadder } from './painter.ts';
 import { QueueEstimates } from './queue.ts';
+import { stripColumns } from './strip-layout.ts';
 
 const RUNNER = { selectionId: 101, handicap: 0 };
 const ROW = 44;
@@ -254,6 +255,19 @@ test('the money ahead falls with half the traded volume and with withdrawals, an
   expect([ahead(12_000, 500), ahead(62_000, 500), ahead(58_000, 8500), ahead(5000, 8500), ahead(1000, 30_000)]).toEqual(
     [10_000, 10_000, 6000, 3000, 0],
   );
+});
+
+test.each([
+  [3, { width: 320, mostRows: 2, beside: false }, 3],
+  [6, { width: 320, mostRows: 2, beside: false }, 6],
+  [12, { width: 390, mostRows: 3, beside: false }, 6],
+  [14, { width: 320, mostRows: 2, beside: false }, 7],
+  [24, { width: 390, mostRows: 3, beside: false }, 8],
+  [25, { width: 390, mostRows: 3, beside: false }, undefined],
+  [3, { width: 272, mostRows: 4, beside: true }, 1],
+  [20, { width: 272, mostRows: 4, beside: true }, 5],
+])('%i runners in %j are all in view at %s to a row, or else scroll', (count, room, columns) => {
+  expect(stripColumns(count, room)).toBe(columns);
 });
 
 test.each([236, 320, 390, 1024])('every cell that can be tapped is a thumb wide on a ladder of %i points', (width) => {

@@ -31,6 +31,7 @@ interface Props extends Subject {
   top: number | undefined;
   rowCount: number;
   leftHanded: boolean;
+  width: number;
 }
 
 const useStyles = makeStyles((colors) => ({
@@ -72,7 +73,7 @@ function CancelSide({ market, runner, holdings, side }: Subject & { holdings: Ho
 }
 
 /** What the chosen stake stands to lose at the best price. */
-function Risk({ market, runner, side }: Subject & { side: Side }): ReactElement {
+function useRisk({ market, runner }: Subject, side: Side): string {
   const { format } = useDesk();
   const { sizing } = useStake();
   const balance = useAppSelector(({ trading }) => trading.funds?.available ?? 0);
@@ -83,11 +84,40 @@ function Risk({ market, runner, side }: Subject & { side: Side }): ReactElement 
     const terms = { kind: market.kind, side, price };
     return liability(terms, stakeFor(sizing, terms, balance));
   });
+  return risk === undefined ? '–' : format.money(risk);
+}
+
+function Risk({ side, ...subject }: Subject & { side: Side }): ReactElement {
   return (
     <View accessible style={useStyles().cell} testID={`risk-${side.toLowerCase()}`}>
-      <Caption color="muted">{`${sideName(side, market.kind)} risks`}</Caption>
+      <Caption color="muted">{`${sideName(side, subject.market.kind)} risks`}</Caption>
       <Caption size="small" strong>
-        {risk === undefined ? '–' : format.money(risk)}
+        {useRisk(subject, side)}
+      </Caption>
+    </View>
+  );
+}
+
+/** Both in one cell, each in its side's colour. */
+function Risks(subject: Subject): ReactElement {
+  const [back, lay] = [useRisk(subject, 'BACK'), useRisk(subject, 'LAY')];
+  const spoken = (side: Side, risk: string): string => `${sideName(side, subject.market.kind)} risks ${risk}`;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${spoken('BACK', back)}, ${spoken('LAY', lay)}`}
+      style={useStyles().cell}
+      testID="risks"
+    >
+      <Caption color="muted" maxFontSizeMultiplier={1}>
+        Risks
+      </Caption>
+      <Caption strong color={SIDE_INK.BACK} maxFontSizeMultiplier={1}>
+        {back}
+      </Caption>
+      <Caption strong color={SIDE_INK.LAY} maxFontSizeMultiplier={1}>
+        {lay}
       </Caption>
     </View>
   );
@@ -123,16 +153,19 @@ function Recentre({ market, runner, canvas, top, rowCount }: Props): ReactElemen
   );
 }
 
+const ROOM_FOR_FIVE = 260;
+
 /** Under the rows, where the thumb rests. */
 export function Rail(props: Props): ReactElement {
-  const { market, runner, holdings, leftHanded } = props;
+  const { market, runner, holdings, leftHanded, width } = props;
+  const tight = width > 0 && width < ROOM_FOR_FIVE;
   const styles = useStyles();
   return (
     <View style={[styles.rail, leftHanded && styles.mirrored]}>
       <CancelSide market={market} runner={runner} holdings={holdings} side="BACK" />
-      <Risk market={market} runner={runner} side="BACK" />
+      {tight ? <Risks market={market} runner={runner} /> : <Risk market={market} runner={runner} side="BACK" />}
       <Recentre {...props} />
-      <Risk market={market} runner={runner} side="LAY" />
+      {!tight && <Risk market={market} runner={runner} side="LAY" />}
       <CancelSide market={market} runner={runner} holdings={holdings} side="LAY" />
     </View>
   );

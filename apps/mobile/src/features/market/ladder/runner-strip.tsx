@@ -1,8 +1,9 @@
 import { bestPrice, type Market, type MarketBook, type Money, type Price, runnerKey } from '@greenbook/domain';
 import { type ComponentRef, memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type DimensionValue, ScrollView, StyleSheet, View } from 'react-native';
 import { isShallowEqual } from 'remeda';
 import { useDesk } from '../../../state/desk.ts';
+import { shortProfit } from '../../../state/short-profit.ts';
 import { useBets } from '../../../state/use-market.ts';
 import { profitColor } from '../../../ui/profit.tsx';
 import { Tap } from '../../../ui/tap.tsx';
@@ -14,12 +15,13 @@ import { statusWord } from '../runner-status.ts';
 import { runnerTag } from '../ticket.ts';
 import { useGlance } from '../use-glance.ts';
 import { usePosition } from '../use-market-state.ts';
+import { type StripRoom, stripColumns, WIDE_TAB } from './strip-layout.ts';
 
 interface Props {
   market: Market;
   /** The indexes of the runners on the ladders. */
   shown: number[];
-  vertical: boolean;
+  room: StripRoom;
   /** `hold` asks for the second ladder. */
   onChoose(index: number, hold: boolean): void;
 }
@@ -27,9 +29,9 @@ interface Props {
 const TAB_WIDTH = 104;
 
 const useStyles = makeStyles((colors) => ({
-  across: { flexGrow: 0, height: TARGET, backgroundColor: colors.surface },
+  across: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.surface },
   down: { flex: 1, backgroundColor: colors.surface },
-  tabs: { flexGrow: 1 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   tab: {
     height: TARGET,
     justifyContent: 'center',
@@ -38,13 +40,15 @@ const useStyles = makeStyles((colors) => ({
     borderRightWidth: StyleSheet.hairlineWidth,
     borderColor: colors.line,
   },
-  sized: { flexGrow: 1, width: TAB_WIDTH },
+  narrow: { paddingLeft: space.xs, paddingRight: 0 },
   chosen: { backgroundColor: colors.accentSoft, borderBottomColor: colors.accent },
   figures: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
-  profit: { flexShrink: 1 },
 }));
 
-interface TabProps extends Pick<Props, 'market' | 'vertical' | 'onChoose'> {
+interface TabProps extends Pick<Props, 'market' | 'onChoose'> {
+  width: DimensionValue;
+  /** Too narrow for the price and the profit to share a line. */
+  narrow: boolean;
   index: number;
   chosen: boolean;
   /** The best back price, or a word for a runner that has stopped trading. */
@@ -52,26 +56,44 @@ interface TabProps extends Pick<Props, 'market' | 'vertical' | 'onChoose'> {
   profit: Money | undefined;
 }
 
-const RunnerTab = memo(function RunnerTab({ market, index, chosen, quote, profit, vertical, onChoose }: TabProps) {
+/** From here the pennies of a profit would push the price out of a wide tab. */
+const TOO_LONG = 100_000;
+
+const RunnerTab = memo(function RunnerTab(props: TabProps) {
+  const { market, index, chosen, quote, profit, width, narrow, onChoose } = props;
   const styles = useStyles();
   const { format } = useDesk();
   const runner = market.runners[index];
   if (!runner) return null;
+  const most = narrow ? 1 : 1.1;
   return (
     <Tap
       role="tab"
       aria-selected={chosen}
       testID={`runner-${runnerTag(runner)}`}
-      style={[styles.tab, !vertical && styles.sized, chosen && styles.chosen]}
+      style={[styles.tab, narrow && styles.narrow, { width }, chosen && styles.chosen]}
       onPress={() => onChoose(index, false)}
       onLongPress={() => onChoose(index, true)}
     >
-      <RunnerLabel market={market} runner={runner} strong={chosen} />
-      <View style={styles.figures}>
-        <Caption color="muted">{typeof quote === 'string' ? quote : format.price(quote, market.kind)}</Caption>
+      {narrow ? (
+        <Caption strong={chosen} maxFontSizeMultiplier={most}>
+          {runner.name}
+        </Caption>
+      ) : (
+        <RunnerLabel market={market} runner={runner} strong={chosen} />
+      )}
+      <View style={!narrow && styles.figures}>
+        <Caption color="muted" maxFontSizeMultiplier={most}>
+          {typeof quote === 'string' ? quote : format.price(quote, market.kind)}
+        </Caption>
         {profit !== undefined && (
-          <Caption strong color={profitColor(profit)} style={styles.profit} testID={`profit-${runnerTag(runner)}`}>
-            {format.profit(profit)}
+          <Caption
+            strong
+            color={profitColor(profit)}
+            maxFontSizeMultiplier={most}
+            testID={`profit-${runnerTag(runner)}`}
+          >
+            {narrow || Math.abs(profit) >= TOO_LONG ? shortProfit(format, profit) : format.profit(profit)}
           </Caption>
         )}
       </View>
@@ -87,37 +109,45 @@ function quotesOf(keys: string[], book: MarketBook | undefined): TabProps['quote
   });
 }
 
-/** Every runner's price and profit, to watch them move and to jump between them. */
-export const RunnerStrip = memo(function RunnerStrip({ market, shown, vertical, onChoose }: Props): ReactElement {
+/** Every runner's price and profit, to watch them move and to jump between them. Only a field too large to wrap scrolls. */
+export const RunnerStrip = memo(function RunnerStrip({ market, shown, room, onChoose }: Props): ReactElement {
   const styles = useStyles();
   const keys = useMemo(() => market.runners.map(runnerKey), [market]);
   const quotes = useGlance(market.marketId, (book) => quotesOf(keys, book), isShallowEqual);
   const [position, bets] = [usePosition(market), useBets(market.marketId)];
   const results = useMemo(() => runnerResults(market, position, bets), [market, position, bets]);
 
+  // A handicap's tabs differ only by a figure after the name, so they are never narrow.
+  const columns = stripColumns(keys.length, room, market.kind === 'HANDICAP' ? WIDE_TAB : TARGET);
+  const narrow = columns !== undefined && room.width / columns < WIDE_TAB;
+  const horizontal = columns === undefined && !room.beside;
+  const width: DimensionValue = horizontal ? TAB_WIDTH : `${Math.floor(10_000 / (columns ?? 1)) / 100}%`;
+
   const list = useRef<ComponentRef<typeof ScrollView>>(null);
   const [length, setLength] = useState(0);
   const [first = 0] = shown;
   useEffect(() => {
-    const offset = Math.max(0, (first + 0.5) * (vertical ? TARGET : TAB_WIDTH) - length / 2);
-    list.current?.scrollTo({ [vertical ? 'y' : 'x']: offset, animated: false });
-  }, [first, length, vertical]);
+    if (columns !== undefined) return;
+    const offset = Math.max(0, (first + 0.5) * (horizontal ? TAB_WIDTH : TARGET) - length / 2);
+    list.current?.scrollTo({ [horizontal ? 'x' : 'y']: offset, animated: false });
+  }, [first, length, horizontal, columns]);
 
   return (
     <ScrollView
       ref={list}
       role="tablist"
       aria-label="Runners"
-      horizontal={!vertical}
+      horizontal={horizontal}
+      alwaysBounceVertical={false}
       showsHorizontalScrollIndicator={false}
-      style={vertical ? styles.down : styles.across}
-      contentContainerStyle={styles.tabs}
-      onLayout={({ nativeEvent: { layout } }) => setLength(vertical ? layout.height : layout.width)}
+      style={room.beside ? styles.down : styles.across}
+      contentContainerStyle={!horizontal && styles.wrapped}
+      onLayout={({ nativeEvent: { layout } }) => setLength(horizontal ? layout.width : layout.height)}
     >
       {keys.map((key, index) => (
         <RunnerTab
           key={key}
-          {...{ market, index, vertical, onChoose }}
+          {...{ market, index, width, narrow, onChoose }}
           chosen={shown.includes(index)}
           quote={quotes[index] ?? ''}
           profit={results.get(key)?.ifWins}

@@ -4,7 +4,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { sumBy } from 'remeda';
+import { sortBy, sumBy } from 'remeda';
 import { useDesk } from '../../../state/desk.ts';
 import { sideName } from '../../../state/format.ts';
 import { runnerName } from '../../../state/runner-name.ts';
@@ -41,7 +41,7 @@ function RunnerFigures({ market, runner }: Subject): ReactElement {
     const weight = live && weightOfMoney(live);
     return [
       ['Last traded', live?.lastTraded === undefined ? '–' : format.price(live.lastTraded, market.kind)],
-      ['Weight of money', weight === undefined ? '–' : `${Math.round(weight * 100)}% to back`],
+      ['Weight of money', weight === undefined ? '–' : `${Math.round(weight * 100)}% back`],
       ['Traded', format.volume(live?.totalMatched ?? 0)],
     ] as const;
   });
@@ -101,7 +101,13 @@ function WorkingRow({ market, bet, own }: { market: Market; bet: Bet; own: numbe
   return (
     <Row
       title={`${sideName(bet.side, market.kind)} ${format.money(bet.sizeRemaining)} at ${format.price(bet.price, market.kind)}`}
-      detail={ahead === undefined ? waiting : `About ${format.volume(ahead)} ahead`}
+      detail={
+        ahead === undefined
+          ? waiting
+          : ahead < 100
+            ? 'At the front of the queue'
+            : `About ${format.volume(ahead)} ahead`
+      }
       testID={`runner-bet-${bet.price}`}
     >
       <Keys
@@ -141,7 +147,8 @@ export function RunnerSheet({ market, runner, onClose }: Subject & { onClose(): 
   const { format } = useDesk();
   const bets = useBets(market.marketId).filter((bet) => sameRunner(bet, runner));
   const stops = useStops(market.marketId).filter((stop) => sameRunner(stop, runner));
-  const working = bets.filter(isWorking);
+  // In the ladder's order. A moved bet is a new one, and by age would jump from under the finger.
+  const working = sortBy(bets.filter(isWorking), (bet) => -bet.price);
   const matched = bets.filter((bet) => bet.sizeMatched > 0).reverse();
   const restingAt = (price: number): number =>
     sumBy(working, (bet) => (bet.price === price && bet.state === 'EXECUTABLE' ? bet.sizeRemaining : 0));

@@ -13,6 +13,7 @@ import { Notice } from '../../../ui/notice.tsx';
 import { PriceStepper } from '../../../ui/price-stepper.tsx';
 import { Segmented } from '../../../ui/segmented.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
+import { SideBySide } from '../../../ui/side-by-side.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { BandsWithBet } from '../bands-with-bet.tsx';
@@ -20,7 +21,7 @@ import type { Ticket } from '../ticket.ts';
 import { useDefinition } from '../use-market-state.ts';
 import { SlipExits } from './slip-exits.tsx';
 import { SlipOptions } from './slip-options.tsx';
-import { StakeField, StakePresets, StakingModes } from './slip-stake.tsx';
+import { SlipPresets, StakeField, StakingModes } from './slip-stake.tsx';
 import { useSlip } from './use-slip.ts';
 
 interface Props {
@@ -41,12 +42,12 @@ function Sums({ market, stake }: { market: Market; stake: Stake | undefined }): 
   const sums = [
     ['Stake', 'slip-size', terms?.size],
     ['Liability', 'slip-liability', terms && liability(terms, terms.size)],
-    ['Win before comm.', 'slip-winnings', terms && winnings(terms, terms.size)],
+    ['Wins, gross', 'slip-winnings', terms && winnings(terms, terms.size)],
   ] as const;
   return (
-    <Stack row gap="s">
+    <Stack row wrap gap="s">
       {sums.map(([caption, testID, amount]) => (
-        <Figure key={caption} caption={caption}>
+        <Figure whole key={caption} caption={caption}>
           <Text strong numberOfLines={1} adjustsFontSizeToFit testID={testID}>
             {amount === undefined ? '–' : format.money(amount)}
           </Text>
@@ -92,17 +93,19 @@ export function BetSlip({ market, ticket, onClose }: Props): ReactElement {
   const footer = (
     <>
       {problem !== undefined && <Notice tone="bad" message={problem} testID="slip-problem" />}
-      <Sums market={market} stake={bet?.stake} />
-      <Button
-        tone={choices.side}
-        label={`Confirm ${sideName(choices.side, kind).toLowerCase()} ${kind === 'LINE' ? '' : 'at '}${format.price(choices.price, kind)}`}
-        testID="slip-confirm"
-        disabled={!bet || refused !== undefined}
-        onPressIn={() => {
-          pressed.current = bet && { marketVersion: bet.intent.marketVersion };
-        }}
-        onPress={confirm}
-      />
+      <SideBySide>
+        <Sums market={market} stake={bet?.stake} />
+        <Button
+          tone={choices.side}
+          label={`Confirm ${sideName(choices.side, kind).toLowerCase()} ${kind === 'LINE' ? '' : 'at '}${format.price(choices.price, kind)}`}
+          testID="slip-confirm"
+          disabled={!bet || refused !== undefined}
+          onPressIn={() => {
+            pressed.current = bet && { marketVersion: bet.intent.marketVersion };
+          }}
+          onPress={confirm}
+        />
+      </SideBySide>
     </>
   );
   return (
@@ -138,7 +141,7 @@ export function BetSlip({ market, ticket, onClose }: Props): ReactElement {
         />
         <StakeField slip={slip} fault={stakeFault} style={styles.half} />
       </Stack>
-      <StakePresets slip={slip} />
+      <SlipPresets slip={slip} />
       {bet && (kind === 'LINE' || market.bettingType === 'ASIAN_HANDICAP_DOUBLE_LINE') && (
         <BandsWithBet market={market} stake={bet.stake} testID="slip-bands" />
       )}

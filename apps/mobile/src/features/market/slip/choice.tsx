@@ -4,12 +4,12 @@ import { Segmented } from '../../../ui/segmented.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
 
-const styles = StyleSheet.create({ label: { minWidth: 72 }, options: { flex: 1 } });
+const styles = StyleSheet.create({ label: { minWidth: 76 }, options: { flexGrow: 1, flexBasis: 240 } });
 
-/** Segments with their name beside them. */
+/** Segments with their name beside them, or above where that would squeeze them. */
 export function Choice<T extends string>(props: ComponentProps<typeof Segmented<T>>): ReactElement {
   return (
-    <Stack row gap="s">
+    <Stack row wrap gap="xs">
       <Text aria-hidden size="small" color="muted" style={styles.label}>
         {props.label}
       </Text>

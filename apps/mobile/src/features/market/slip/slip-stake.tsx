@@ -1,16 +1,13 @@
 import type { StakingMode } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { useDesk } from '../../../state/desk.ts';
-import { STAKING_MODES, useStake } from '../../../state/use-stake.ts';
-import { Chip } from '../../../ui/chip.tsx';
+import { STAKING_MODES } from '../../../state/use-stake.ts';
 import { FormField } from '../../../ui/form-field.tsx';
-import { Stack } from '../../../ui/stack.tsx';
+import { StakePresets } from '../../../ui/stake-presets.tsx';
 import { Choice } from './choice.tsx';
 import type { Slip } from './use-slip.ts';
-
-const styles = StyleSheet.create({ preset: { flexGrow: 1 } });
 
 export function StakeField({
   slip,
@@ -43,26 +40,18 @@ export function StakeField({
 }
 
 /** A preset is an amount in the trader's usual mode, so it brings that mode back. */
-export function StakePresets({ slip: { form, choices, choose } }: { slip: Slip }): ReactElement {
+export function SlipPresets({ slip: { form, choices, choose } }: { slip: Slip }): ReactElement {
   const { format } = useDesk();
-  const { sizing, presets, label } = useStake();
   const typed = useWatch({ control: form.control, name: 'stake' });
   return (
-    <Stack row wrap gap="xs">
-      {presets.map((amount) => (
-        <Chip
-          key={amount}
-          label={label(amount)}
-          selected={choices.mode === sizing.mode && typed === format.plain(amount)}
-          testID={`slip-preset-${amount}`}
-          style={styles.preset}
-          onPress={() => {
-            choose({ mode: sizing.mode });
-            form.setValue('stake', format.plain(amount), { shouldValidate: true });
-          }}
-        />
-      ))}
-    </Stack>
+    <StakePresets
+      testID="slip-preset"
+      isChosen={({ mode, amount }) => choices.mode === mode && typed === format.plain(amount)}
+      onChoose={({ mode, amount }) => {
+        choose({ mode });
+        form.setValue('stake', format.plain(amount), { shouldValidate: true });
+      }}
+    />
   );
 }
 

@@ -1,0 +1,9 @@
+import type { DutchMode, DutchPick, RunnerKey } from '@greenbook/domain';
+
+export interface Draft {
+  mode: DutchMode;
+  amount: string;
+  picks: Record<RunnerKey, DutchPick>;
+}
+
+export const EMPTY_DRAFT: Draft = { mode: 'totalStake', amount: '', picks: {} };
