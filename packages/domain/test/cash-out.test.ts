@@ -64,6 +64,16 @@ test('a hedge too small to place is left open, unless the minimum stake does bet
   assert.deepEqual([told(nearly.legs), nearly.profit, nearly.open[0].reason], [['LAY 1: 1 @ 2'], -20, 'tooSmall']);
 });
 
+test('a lay of 0.13 at 1.06 becomes one minimum stake, which betters the worst result, and is then left alone', () => {
+  const book = [{ back: [[1.05, 500]], lay: [[1.06, 500]] }, {}, {}];
+  const held = [back(1, 10.13, 1.06), lay(1, 10, 1.06)];
+  const first = plan(book, held);
+  assert.deepEqual([told(first.legs), first.open[0].reason], [['LAY 1: 1 @ 1.06'], 'tooSmall']);
+  assert.deepEqual([first.before.worst, first.before.best, first.after.worst, first.after.best], [-13, 1, -5, 87]);
+  const again = plan(book, [...held, lay(1, 1, 1.06)]);
+  assert.deepEqual([again.legs, again.open[0].reason], [[], 'tooSmall']);
+});
+
 test('slippage is given up where it would put a stake under the minimum payout', () => {
   const { legs } = plan([{ back: [[20, 100]] }, {}, {}], [lay(1, 1, 10)], { slippageTicks: 2 });
   assert.deepEqual(told(legs), ['BACK 1: 0.5 @ 20']);
