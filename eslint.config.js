@@ -17,10 +17,28 @@ const hermesLacks = [
     ['Intl', 'ListFormat'],
     ['Intl', 'DisplayNames'],
     ['Intl', 'Segmenter'],
+    ['Intl', 'Locale'],
+    ['Intl', 'DurationFormat'],
+    ['Intl', 'supportedValuesOf'],
+    ['Promise', 'try'],
+    ['RegExp', 'escape'],
     ['AbortSignal', 'timeout'],
     ['AbortSignal', 'any'],
   ].map(([object, property]) => ({ object, property })),
 ].map((ban) => ({ ...ban, message: 'Hermes or React Native lacks it on some phones.' }));
+
+const phonesLack = [
+  'Atomics',
+  'Buffer',
+  'CompressionStream',
+  'crypto',
+  'DecompressionStream',
+  'document',
+  'localStorage',
+  'SharedArrayBuffer',
+  'Temporal',
+  'WebAssembly',
+].map((name) => ({ name, message: 'Hermes and React Native lack it.' }));
 
 const passedIn = 'Time, ids and randomness are passed into the packages, so that a seed replays a run.';
 
@@ -72,12 +90,18 @@ export default defineConfig(
     rules: { 'no-console': 'error', 'no-restricted-properties': ['error', ...hermesLacks] },
   },
   {
+    files: ON_PHONES,
+    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+    rules: { 'no-restricted-globals': ['error', ...phonesLack] },
+  },
+  {
     files: ['packages/*/src/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-globals': [
         'error',
-        ...['setTimeout', 'setInterval', 'performance', 'crypto'].map((name) => ({ name, message: passedIn })),
+        ...phonesLack,
+        ...['setTimeout', 'setInterval', 'performance'].map((name) => ({ name, message: passedIn })),
       ],
       'no-restricted-properties': [
         'error',

@@ -6,13 +6,17 @@ import { join } from 'node:path';
 
 const root = join(import.meta.dirname, '..');
 
+// TypeScript 7 checks four times as fast. ESLint still needs version 6.
+const TSC = 'node node_modules/typescript-native/bin/tsc';
+const PROJECTS = ['.', 'apps/mobile', 'checks/acceptance/detox', 'checks/bench/app'];
+
 // Longest first, so that the cores finish together.
 const STEPS = {
-  components: 'jest --config apps/mobile/jest.config.js',
   lint: 'eslint . --max-warnings 0',
+  components: 'jest --config apps/mobile/jest.config.js',
   web: 'node checks/acceptance/playwright/prepare.ts',
   unit: 'node --test --test-reporter=spec "packages/*/test/**/*.test.ts" "apps/{server,standin,cli}/test/**/*.test.ts" "checks/*/test/**/*.test.ts"',
-  types: 'tsc -p . && tsc -p apps/mobile && tsc -p checks/acceptance/detox && tsc -p checks/bench/app',
+  types: PROJECTS.map((project) => `${TSC} -p ${project}`).join(' && '),
   layers: 'depcruise packages apps checks',
   format: 'biome check .',
   browser: 'playwright test --config checks/acceptance/playwright/config.ts',

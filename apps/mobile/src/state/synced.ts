@@ -13,7 +13,7 @@ import { DEFAULT_POLICY, type Policy } from '@greenbook/engine';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { omit } from 'remeda';
 
-export const DEFAULT_SETTINGS: SyncedSettings = {
+const DEFAULT_SETTINGS: SyncedSettings = {
   ...omit(DEFAULT_POLICY, ['marketCap']),
   stakingMode: 'fixed',
   stakePresets: {},
