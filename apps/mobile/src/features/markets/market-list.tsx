@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useDesk } from '../../state/desk.ts';
 import type { Fault } from '../../state/fault.ts';
 import { type MarketSearch, useMarketsQuery } from '../../state/market-queries.ts';
@@ -11,7 +11,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { Heading } from '../../ui/rows.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Empty, Failed, Loading } from '../../ui/states.tsx';
-import { listItems } from './list-items.ts';
+import { type ListItem, listItems } from './list-items.ts';
 import { MarketRow } from './market-row.tsx';
 
 /** Markets on the device cost no request, and their races are soon over. */
@@ -42,6 +42,15 @@ export function MarketList({ search, header, empty }: Props): ReactElement {
     { refetchOnMountOrArgChange: true, pollingInterval: onScreen && !all && !offline ? REFRESH_MS[prices] : 0 },
   );
   const items = useMemo(() => listItems(data?.markets ?? [], sort, grouped), [data, sort, grouped]);
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) =>
+      item.type === 'event' ? (
+        <Heading>{item.event.name}</Heading>
+      ) : (
+        <MarketRow market={item.market} grouped={grouped} />
+      ),
+    [grouped],
+  );
   const fault = isFetching ? undefined : (error as Fault | undefined);
 
   if (!data) {
@@ -67,13 +76,7 @@ export function MarketList({ search, header, empty }: Props): ReactElement {
           ListHeaderComponent={header}
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
-          renderItem={({ item }) =>
-            item.type === 'event' ? (
-              <Heading>{item.event.name}</Heading>
-            ) : (
-              <MarketRow market={item.market} grouped={grouped} />
-            )
-          }
+          renderItem={renderItem}
           maintainVisibleContentPosition={NO_ANCHOR}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
