@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { registerHooks } from 'node:module';
 
 /** Bugs that show the soak can fail. Each rewrites a line of the engine as it is loaded. */
@@ -35,7 +36,7 @@ export function plant(bug: PlantedBug): void {
     load(url, context, nextLoad) {
       const loaded = nextLoad(url, context);
       if (!url.endsWith(`/engine/src/${file}`)) return loaded;
-      const source = String(loaded.source);
+      const source = readFileSync(new URL(url), 'utf8');
       if (!source.includes(right)) throw new Error(`${bug} cannot be planted: ${file} has changed.`);
       return { ...loaded, source: source.replace(right, wrong) };
     },

@@ -9,7 +9,7 @@ import { type BetRecord, ended, failedBet, holdsMoney, isResting } from './bet.t
 import { KEEP_FINISHED_MS, settleMarket } from './settlement.ts';
 
 /** A bet that timed out can surface at the exchange for this long, plus the bet delay. */
-export const SURFACING_MS = 15_000;
+const SURFACING_MS = 15_000;
 const LOOK_AGAIN_MS = 2000;
 /** By then the exchange's list of ended bets has caught up. */
 const CHECK_GUESSES_MS = 60_000;

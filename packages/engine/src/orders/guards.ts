@@ -46,7 +46,7 @@ export function riskOf({ market, book }: Tradable, bets: readonly BetRecord[], s
 }
 
 /** Such a bet passes every limit. */
-export function lowersWorstCase({ before, matched }: Risk): boolean {
+function lowersWorstCase({ before, matched }: Risk): boolean {
   return matched > before;
 }
 
