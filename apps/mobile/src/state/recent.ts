@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PriceSource } from './desk.ts';
 import { sessionChanged } from './session.ts';
 
-export const MAX_RECENT = 20;
+const MAX_RECENT = 20;
 
 export interface RecentMarket {
   marketId: string;

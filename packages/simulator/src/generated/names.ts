@@ -47,7 +47,7 @@ export const CRICKET_ENDINGS = words('Herons Stags Comets Otters Falcons');
 export const LEAGUES = ['Northern Premier Division', 'Coastal League', 'Lowland Cup'];
 
 /** The same name always has the same selection id, as on the exchange. */
-export function selectionIdOf(name: string): number {
+function selectionIdOf(name: string): number {
   let key = 0;
   for (let index = 0; index < name.length; index++) key = subKey(key, name.charCodeAt(index));
   return 100_000_000 + ((key >>> 0) % 900_000_000);

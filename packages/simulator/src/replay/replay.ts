@@ -5,7 +5,7 @@ import type { MarketSource } from '../market-source.ts';
 import type { Recording } from './load-recording.ts';
 import { type Moment, type Reel, Track } from './track.ts';
 
-export const REPLAY_SPEED = { min: 1, max: 50 } as const;
+const REPLAY_SPEED = { min: 1, max: 50 } as const;
 const JUMP_TO_MS = 5 * 60_000;
 const START_AT_MS = 10 * 60_000;
 /** Messages closer together than this are played in one turn. */

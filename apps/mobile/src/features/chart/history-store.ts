@@ -2,7 +2,7 @@ import type { RunnerKey } from '@greenbook/domain';
 import type { SQLiteDatabase } from 'expo-sqlite';
 import type { Stretch } from './stretch.ts';
 
-export const HISTORY_LIMIT_BYTES = 20 * 1024 * 1024;
+const HISTORY_LIMIT_BYTES = 20 * 1024 * 1024;
 /** What a row and its two index entries take beside their prices. */
 const ROW_BYTES = 160;
 export const REPLAY_SCOPE = 'replay:';

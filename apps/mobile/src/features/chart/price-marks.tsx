@@ -28,9 +28,9 @@ export interface Plot extends Size {
   axis: PriceAxis;
 }
 
-export const xOf = ({ window, width }: Plot, time: number): number =>
+const xOf = ({ window, width }: Plot, time: number): number =>
   (width * (time - window.from)) / (window.to - window.from);
-export const yOf = ({ axis, height }: Plot, price: Price): number => height * (1 - axis.heightOf(price));
+const yOf = ({ axis, height }: Plot, price: Price): number => height * (1 - axis.heightOf(price));
 
 const useStyles = makeStyles((colors) => ({
   level: { position: 'absolute', left: 0, right: 0, height: StyleSheet.hairlineWidth, backgroundColor: colors.line },

@@ -97,7 +97,7 @@ export function VolumeChart({ market, runner }: { market: Market; runner: Runner
         </Canvas>
         {tallest && (
           <Text size="micro" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.scale}>
-            {format.symbol + format.size(tallest.volume)}
+            {format.size(tallest.volume)}
           </Text>
         )}
         {bars.map(

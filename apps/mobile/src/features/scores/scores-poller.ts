@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { backendErrorOf, type CallBackend } from '../../state/backend.ts';
 import { Watched } from '../../state/watched.ts';
 
-export const POLL_MS = 60_000;
+const POLL_MS = 60_000;
 const MAX_BACK_OFF_MS = 10 * 60_000;
 
 export interface Scores {
