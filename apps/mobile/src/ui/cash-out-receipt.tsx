@@ -1,15 +1,19 @@
 import type { CashOutReceipt } from '@greenbook/engine';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDesk } from '../state/desk.ts';
 import { Stack } from './stack.tsx';
 import { Tag } from './tag.tsx';
 import { Text } from './text.tsx';
+import { space } from './theme.ts';
 
 const OUTCOMES = {
   closed: { label: 'Closed', tone: 'good' },
   partlyClosed: { label: 'Partly closed', tone: 'warning' },
   notClosed: { label: 'Not closed', tone: 'bad' },
 } as const;
+
+const styles = StyleSheet.create({ figures: { columnGap: space.s } });
 
 /** How a cash-out ended: quoted against achieved, and what stays open. */
 export function Receipt({ receipt, testID }: { receipt: CashOutReceipt; testID: string }): ReactElement {
@@ -23,7 +27,7 @@ export function Receipt({ receipt, testID }: { receipt: CashOutReceipt; testID: 
       : [`Quoted ${format.profit(quoted)}`, `Achieved ${format.profit(achieved)}`];
   return (
     <Stack gap="xs" role="status" testID={testID}>
-      <Stack row wrap gap="s">
+      <Stack row wrap style={styles.figures}>
         <Tag {...OUTCOMES[outcome]} />
         {figures.map((figure) => (
           <Text key={figure} size="small">

@@ -80,6 +80,7 @@ export function Screen({ title, subtitle, actions, tab, scroll, footer, children
       {scroll ? (
         <ScrollView
           testID="scroller"
+          tabIndex={0}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.column}

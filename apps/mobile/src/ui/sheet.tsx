@@ -92,6 +92,7 @@ export function Sheet({ title, subtitle, onClose, children, footer, flush, testI
             </Stack>
             <ScrollView
               testID="scroller"
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={!flush && styles.body}
             >

@@ -11,7 +11,7 @@ import {
   type RunnerKey,
   runnerKey,
 } from '@greenbook/domain';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { mapToObj, omit } from 'remeda';
 import { tick, warn } from '../../platform/haptics';
 import { decimalSeparator } from '../../platform/locale.ts';
@@ -110,6 +110,8 @@ export function DutchForm({ header, market, draft, onDraft, onSent }: Props): Re
   const { engine, format } = useDesk();
   const dispatch = useAppDispatch();
   const [editing, setEditing] = useState<{ key: RunnerKey; valid: boolean }>();
+  // The version at touch-down, so that a goal before the release lapses the legs.
+  const pressedVersion = useRef<number>(undefined);
   // The engine's verdict turns on the balance, so a new balance must ask it again.
   useAppSelector(({ trading }) => trading.funds);
   const parsed = parseHundredths(draft.amount, decimalSeparator);
@@ -127,10 +129,11 @@ export function DutchForm({ header, market, draft, onDraft, onSent }: Props): Re
   const refusal = problem ?? (verdict?.status === 'refused' ? verdict.message : undefined);
   const warning = bookWarning(plan);
   const everyRunner = mapToObj(priced.runners, ({ runner }) => [runnerKey(runner), runner]);
-  const all = Object.keys(everyRunner).every((key) => key in picks);
+  const all = priced.runners.length > 0 && Object.keys(everyRunner).every((key) => key in picks);
 
   const place = (): void => {
-    const placement = engine.place(intent);
+    const placement = engine.place({ ...intent, marketVersion: pressedVersion.current ?? priced.version });
+    pressedVersion.current = undefined;
     if (placement.status === 'sent') {
       tick();
       onSent({ meant: plan.legs, ids: placement.ids });
@@ -159,6 +162,9 @@ export function DutchForm({ header, market, draft, onDraft, onSent }: Props): Re
           label={hold ?? 'Place all'}
           testID="dutch-place"
           disabled={verdict === undefined || refusal !== undefined || editing?.valid === false}
+          onPressIn={() => {
+            pressedVersion.current = priced.version;
+          }}
           onPress={place}
         />
       </SideBySide>

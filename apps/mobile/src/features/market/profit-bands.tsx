@@ -47,7 +47,7 @@ export function ProfitBands({ market, position, supposing, testID = 'profit-band
   const scale = (position && SCALES[position.type]) ?? 'runs';
   return (
     <View style={styles.chart} testID={testID}>
-      <Caption color="muted" style={styles.title}>
+      <Caption color="muted" maxFontSizeMultiplier={1} style={styles.title}>
         {supposing === undefined ? `Profit by ${scale}, before commission` : `Profit by ${scale} with ${supposing}`}
       </Caption>
       {lines.length === 0 ? (
@@ -69,13 +69,14 @@ export function ProfitBands({ market, position, supposing, testID = 'profit-band
                   <Caption
                     strong
                     align="center"
+                    maxFontSizeMultiplier={1}
                     color={profitColor(profit)}
                     style={[styles.figure, { top: profit > 0 ? HALF + 1 : 0 }]}
                   >
                     {format.profit(profit)}
                   </Caption>
                 </View>
-                <Caption>{label}</Caption>
+                <Caption maxFontSizeMultiplier={1}>{label}</Caption>
               </View>
             );
           })}

@@ -19,7 +19,8 @@ const styles = StyleSheet.create({
   state: { flex: 1 },
   shrinks: { flexShrink: 1 },
   whole: { flexShrink: 0 },
-  score: { flex: 1, minWidth: 96, marginHorizontal: -space.s },
+  score: { flex: 1, marginHorizontal: -space.s, overflow: 'hidden' },
+  kept: { minWidth: 96 },
   noScore: { width: 0, marginLeft: -space.s, overflow: 'hidden' },
 });
 
@@ -123,8 +124,9 @@ export const StatusLine = memo(function StatusLine({ market, score }: Props): Re
   const { words, everyMs = SECOND, ink, fill } = useSaying(market);
   const [scored, setScored] = useState(false);
   const [narrow, setNarrow] = useState(false);
+  const counting = ink === 'muted';
   // A narrow line has room for one of them, and before the start the countdown says more than the score.
-  const showScore = scored && fill === undefined && !(narrow && ink === 'muted');
+  const showScore = scored && fill === undefined && !(narrow && counting);
   return (
     <View
       style={[styles.line, { backgroundColor: colors[fill ?? 'ground'] }]}
@@ -133,13 +135,13 @@ export const StatusLine = memo(function StatusLine({ market, score }: Props): Re
       <Caption
         strong
         color={ink}
-        style={showScore ? styles.shrinks : styles.state}
+        style={showScore ? (counting ? styles.whole : styles.shrinks) : styles.state}
         testID="market-state"
         aria-live={typeof words === 'string' ? 'polite' : 'off'}
       >
         {typeof words === 'string' ? words : <Ticking words={words} everyMs={everyMs} />}
       </Caption>
-      <View aria-hidden={!showScore} style={showScore ? styles.score : styles.noScore}>
+      <View aria-hidden={!showScore} style={showScore ? [styles.score, !counting && styles.kept] : styles.noScore}>
         <View onLayout={({ nativeEvent }) => setScored(nativeEvent.layout.height > 0)}>{score}</View>
       </View>
       <Protection marketId={market.marketId} />

@@ -47,9 +47,9 @@ function RunnerFigures({ market, runner }: Subject): ReactElement {
   });
   return (
     <Block testID="runner-figures">
-      <Stack row gap="s">
+      <Stack row wrap gap="s">
         {figures.map(([caption, figure]) => (
-          <Figure key={caption} caption={caption}>
+          <Figure whole key={caption} caption={caption}>
             <Text strong>{figure}</Text>
           </Figure>
         ))}
