@@ -44,8 +44,8 @@ function restoreDesk(market: Market, { sighting, taken }: DeskRecord, rules: Sta
   desk.saved = true;
   for (const [key, back, lay] of taken) {
     const { queues } = desk.matcher(key);
-    for (const [price, used] of back) queues.BACK.take(price, used.size);
-    for (const [price, used] of lay) queues.LAY.take(price, used.size);
+    for (const [price, used] of back) queues.BACK.taken.set(price, used);
+    for (const [price, used] of lay) queues.LAY.taken.set(price, used);
   }
   return desk;
 }

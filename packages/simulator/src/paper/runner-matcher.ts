@@ -7,7 +7,6 @@ import {
   opposite,
   type Price,
   type RunnerBook,
-  realOffers,
   type Side,
   takes,
 } from '@greenbook/domain';
@@ -56,7 +55,7 @@ export class RunnerMatcher {
     if (plan.reduce((sum, { size }) => sum + size, 0) < (minFill ?? 0)) return;
     for (const { price, size, own } of plan) {
       if (own) this.match(own, price, size);
-      else queue.take(price, size);
+      else queue.take(price, size, false);
       this.match(bet, price, size);
     }
     if (order.sizeRemaining > 0 && minFill === undefined) this.rest(bet, runner);
@@ -77,8 +76,7 @@ export class RunnerMatcher {
     if (this.idle || (runner === this.lastRunner && runner.revision === this.lastRevision)) return;
     const rises = this.readTrades(runner, status);
     if (status !== 'OPEN') {
-      for (const queue of [this.queues.BACK, this.queues.LAY])
-        queue.workThrough(queue.unusedVolume(rises, undefined), this.match);
+      for (const queue of [this.queues.BACK, this.queues.LAY]) queue.workThrough(rises, this.match);
       return;
     }
     this.lastRunner = runner;
@@ -86,10 +84,8 @@ export class RunnerMatcher {
     const shown = { BACK: shownOffers(runner, 'BACK'), LAY: shownOffers(runner, 'LAY') };
     for (const queue of [this.queues.BACK, this.queues.LAY]) {
       const rivalsSide = opposite(queue.side);
-      // Cross-matched prices are published a moment after the trades that change them.
-      const inStep = shown[queue.side] === realOffers(runner, queue.side);
-      queue.workThrough(queue.unusedVolume(rises, inStep ? shown[queue.side] : undefined), this.match);
-      queue.release(shown[queue.side]);
+      queue.release(shown[queue.side], rises);
+      queue.workThrough(rises, this.match);
       queue.moveUp(shown[rivalsSide], rivalsSide);
       queue.meet(shown[queue.side], this.match);
     }

@@ -5,8 +5,8 @@ import { levelIndex, sizeAt } from './levels.ts';
 /** Displayed money that our bets have used. The source never hears of them, so it goes on showing it. */
 export interface Taken {
   size: Money;
-  /** The part that has been reported as traded, though it is still displayed. */
-  traded: Money;
+  /** The part that came to a bet while it rested, and so must not fill it again when it trades. */
+  whileResting: Money;
 }
 
 export type Match = (bet: Bet, price: Price, size: Money) => void;
@@ -42,36 +42,23 @@ export class SideQueue {
     return Math.max(0, (offers.sizes[index] as Money) - (taken?.size ?? 0));
   }
 
-  take(price: Price, size: Money): void {
-    const taken = this.taken.get(price) ?? { size: 0, traded: 0 };
+  take(price: Price, size: Money, whileResting: boolean): void {
+    const taken = this.taken.get(price) ?? { size: 0, whileResting: 0 };
     taken.size += size;
+    if (whileResting) taken.whileResting += size;
     this.taken.set(price, taken);
   }
 
-  /**
-   * The rises in volume less the trades of money that our bets have used already, which must not fill them again.
-   * `offers` is given where it moves in step with the trades: only money that has left it can then have traded.
-   */
-  unusedVolume(rises: Levels, offers: Levels | undefined): Levels {
-    if (this.taken.size === 0) return rises;
-    const sizes = rises.prices.map((price, index) => {
-      const rise = rises.sizes[index] as Money;
-      const taken = this.taken.get(price);
-      if (!taken) return rise;
-      const stillThere = offers ? sizeAt(offers, this.side, price) : 0;
-      const spent = Math.max(0, Math.min(Math.floor(rise / 2), taken.size - taken.traded - stillThere));
-      taken.traded += spent;
-      return rise - 2 * spent;
-    });
-    return { prices: rises.prices, sizes };
-  }
-
-  /** Forgets used money that has left the display. */
-  release(offers: Levels): void {
+  /** Forgets used money that has left the display. Where it left by trading, that volume is struck from `rises`. */
+  release(offers: Levels, rises: Levels): void {
     for (const [price, taken] of this.taken) {
-      const gone = Math.max(0, taken.size - sizeAt(offers, this.side, price));
+      const gone = taken.size - sizeAt(offers, this.side, price);
+      if (gone <= 0) continue;
       taken.size -= gone;
-      taken.traded = Math.max(0, taken.traded - gone);
+      const spent = Math.max(0, taken.whileResting - taken.size);
+      taken.whileResting -= spent;
+      const rise = rises.prices.indexOf(price);
+      if (rise >= 0) rises.sizes[rise] = Math.max(0, (rises.sizes[rise] as Money) - 2 * spent);
       if (taken.size === 0) this.taken.delete(price);
     }
   }
@@ -115,7 +102,7 @@ export class SideQueue {
           index++;
           continue;
         }
-        this.take(offered, size);
+        this.take(offered, size, true);
         bet.volumeAhead = Math.min(bet.volumeAhead, 0);
         match(bet, order.price, size);
       }
