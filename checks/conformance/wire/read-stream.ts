@@ -25,6 +25,8 @@ interface Message extends StreamMessage {
 const BY_PRICE = { atb: 'availableToBack', atl: 'availableToLay', trd: 'traded' } as const;
 const BY_LEVEL = { batb: 'bestToBack', batl: 'bestToLay', bdatb: 'virtualToBack', bdatl: 'virtualToLay' } as const;
 const PLACEHOLDER_MARKET = '1.1';
+/** Cross-matched, so that the client keeps its one subscription whatever the recorded markets are. */
+const OPEN = { status: 'OPEN', crossMatching: true } as const;
 
 /** The exchange's end of a socket. It accepts the client, and answers each subscription with an image. */
 class Server {
@@ -53,7 +55,7 @@ class Server {
     if (op === 'authentication') return;
     const change = op === 'marketSubscription' ? 'mcm' : 'ocm';
     this.ids.set(change, id);
-    const mc = this.marketIds.map((marketId) => ({ id: marketId, marketDefinition: { status: 'OPEN' as const } }));
+    const mc = this.marketIds.map((marketId) => ({ id: marketId, marketDefinition: OPEN }));
     this.send({ op: change, ct: 'SUB_IMAGE', mc: change === 'mcm' ? mc : undefined });
   }
 }
@@ -141,8 +143,7 @@ export async function readStream(messages: Message[]): Promise<void> {
     // The app shows no market until it is defined, and an image may leave one undefined.
     const undefinedByImage =
       message.ct === 'SUB_IMAGE' ? (message.mc ?? []).filter((each) => !each.marketDefinition) : [];
-    for (const { id } of undefinedByImage)
-      server.send({ op: 'mcm', mc: [{ id, marketDefinition: { status: 'OPEN' } }] });
+    for (const { id } of undefinedByImage) server.send({ op: 'mcm', mc: [{ id, marketDefinition: OPEN }] });
     for (const change of new Map(message.mc?.map((each) => [each.id, each])).values()) sameMarket(feed, change);
     sameOrders(reported, closed, message);
   }

@@ -102,8 +102,7 @@ export function applyByLevel(ladder: LevelLadder, entries: LevelPriceSize[], uni
     const decimal = entry[1];
     const pounds = entry[2];
     if (
-      levels[at] === at &&
-      at === level &&
+      levels[at] === level &&
       typeof decimal === 'number' &&
       decimal > 1 &&
       decimal <= 1000 &&
