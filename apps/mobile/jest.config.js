@@ -15,7 +15,17 @@ const UNBUILT = [
   'modern-tar',
 ];
 
+const SCRIPTS = '\\.[jt]sx?$';
+
+function transformFor(os) {
+  const [babelJest, options] = require(`jest-expo/${os}/jest-preset`).transform[SCRIPTS];
+  const transformer = ['<rootDir>/test/shared-transform.js', { babelJest, options }];
+  return { [SCRIPTS]: transformer, '\\.mjs$': transformer };
+}
+
 const project = (os) => ({
+  // One id gives both platforms one cache.
+  id: 'greenbook',
   displayName: os,
   rootDir: __dirname,
   preset: `jest-expo/${os}`,
@@ -27,8 +37,9 @@ const project = (os) => ({
     '@shopify/react-native-skia/jestSetup.js',
     '<rootDir>/test/native-modules.js',
   ],
-  transform: { '\\.mjs$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }] },
+  transform: transformFor(os),
   transformIgnorePatterns: [`/node_modules/(?!(${UNBUILT.join('|')}))`, '/node_modules/@react-native/babel-preset/'],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 2 };
+// A second worker would compile the same files at the same moment.
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 1 };

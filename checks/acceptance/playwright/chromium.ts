@@ -41,11 +41,32 @@ function installChromium(): void {
   if (!findChromium()) throw new Error('Chromium could not be installed. Install it or Chrome, or set CHROME_PATH.');
 }
 
+const FEATURES_OFF = [
+  // Each scenario's window would load the address bar's own pages, which is a quarter of the work.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'FullWebUIOmniboxFrame',
+  // This list takes the place of Playwright's, so it repeats those that matter here.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 export function launchOptions(): LaunchOptions {
   if (!findChromium()) installChromium();
   return {
     executablePath: findChromium(),
     args: [
+      `--disable-features=${FEATURES_OFF.join()}`,
       '--disable-gpu',
       '--disable-quic',
       '--no-proxy-server',
