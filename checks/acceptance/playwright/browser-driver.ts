@@ -139,7 +139,7 @@ export class BrowserDriver implements Driver {
 
   async scroll(target: Target, dy: number): Promise<void> {
     if (Math.abs(dy) < 2000) return this.drag(target, { dy: -dy });
-    // Beyond a finger's reach in one stroke, the wheel stands in for a minute of flicks.
+    // Beyond a finger's reach in one stroke, the wheel stands in for a dozen flicks.
     await this.locate(target).hover();
     await this.page.mouse.wheel(0, dy);
   }
