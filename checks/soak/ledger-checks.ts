@@ -13,7 +13,9 @@ function termsOf({
   persistence,
 }: Order | Bet): string {
   const winnings = Math.round((sizeMatched * averagePriceMatched) / 100);
-  return `${side} at ${price}, matched ${sizeMatched} to return ${winnings}, unmatched ${sizeRemaining} ${sizeRemaining > 0 ? persistence : ''}, void ${sizeVoided}`;
+  // A non-runner can cut the price of a bet as it is cancelled, after which the exchange may never list it.
+  const at = sizeMatched + sizeRemaining > 0 ? ` at ${price}` : '';
+  return `${side}${at}, matched ${sizeMatched} to return ${winnings}, unmatched ${sizeRemaining} ${sizeRemaining > 0 ? persistence : ''}, void ${sizeVoided}`;
 }
 
 function compareBets({ witness }: World, marketId: string, ours: Bet[]): string[] {

@@ -108,6 +108,8 @@ function checkEntry(each: Case, tap: Tap): string[] {
 /** No exit is left resting that would reverse a position. */
 function checkRestingExits({ world: { witness, policy }, bets, book, market }: Case): string[] {
   const isLine = witness.isLine(market.marketId);
+  const coverOf = (bet: Order) =>
+    policy.offsetStake === 'equal' ? 1 : (witness.placings.get(bet.orderRef ?? '')?.leastCover ?? 1);
   return book.runners.flatMap((runner) =>
     (['BACK', 'LAY'] as const).flatMap((side) => {
       const exits = bets.filter(
@@ -119,6 +121,7 @@ function checkRestingExits({ world: { witness, policy }, bets, book, market }: C
       );
       const sign = side === 'LAY' ? 1 : -1;
       const stake = sumBy(exits, (bet) => bet.sizeRemaining);
+      const entryStake = sumBy(exits, (bet) => bet.sizeRemaining * coverOf(bet));
       // An exit keeps its stake when the trader moves it, and an equal stake is sized at its entry's price.
       const lowestOdds = (bet: Order) => {
         const { price = 0, parentId } = witness.placings.get(bet.orderRef ?? '') ?? {};
@@ -130,7 +133,7 @@ function checkRestingExits({ world: { witness, policy }, bets, book, market }: C
       const net = sign * swingOf(bets, runner, isLine);
       const fits =
         stake <= PENNIES_OF_ROUNDING ||
-        (net > 0 && (swing <= net * 1.25 || stake <= sign * netStakeOf(bets, runner) + 3));
+        (net > 0 && (swing <= net * 1.25 || entryStake <= sign * netStakeOf(bets, runner) + 3));
       return fits ? [] : [`Exits for ${stake} rest on ${runner.key}, whose net position is ${Math.round(net)}.`];
     }),
   );
