@@ -64,12 +64,15 @@ export const scenarios: Scenario[] = [
       await openMarket(app, market);
       await app.expectText('profit-101', /\+2\.469,00\sAU\$/);
 
+      await app.tap('market-menu');
+      await app.expectVisible('market-menu-sheet');
       exchange.paper.voidBet(voided);
+      // Unfolded over the sheet, and folded again once that has closed.
+      await app.tap('toast-words');
+      await app.tap('sheet-close');
       await app.expectText('toast', /1\.234,50\sAU\$/);
       await app.tap('cancel-all');
       await expectBets(exchange, ['BACK 123450@300', 'BACK 1000@500 x']);
-      await app.tap('market-menu');
-      await app.tap('toast-words');
       await app.tap('toast-dismiss');
       await app.expectGone('toast');
     },

@@ -9,9 +9,11 @@ export interface Toast {
   /** Stays until it is dismissed. */
   urgent?: boolean;
   undo?: UnknownAction;
+  /** Trouble that comes while a sheet is open shows over that sheet. */
+  sheetId?: string;
 }
 
-export function isTrouble({ tone }: Toast): boolean {
+function isTrouble({ tone }: Toast): boolean {
   return tone === 'bad' || tone === 'warning';
 }
 
@@ -26,13 +28,13 @@ export const toastsSlice = createSlice({
   initialState: (): Toasts => ({ waiting: [], sheets: [] }),
   reducers: {
     toastShown: {
-      prepare: (toast: Omit<Toast, 'id'>) => ({ payload: { ...toast, id: nanoid() } }),
+      prepare: (toast: Omit<Toast, 'id' | 'sheetId'>) => ({ payload: { ...toast, id: nanoid() } }),
       reducer(state, { payload }: PayloadAction<Toast>) {
         // Good news may not push a failure off the screen.
         if (payload.tone === 'good' && state.waiting.some(isTrouble)) return;
         state.waiting = [
           ...state.waiting.filter(({ urgent, message }) => urgent && message !== payload.message),
-          payload,
+          { ...payload, sheetId: isTrouble(payload) ? state.sheets.at(-1) : undefined },
         ];
       },
     },
@@ -46,6 +48,7 @@ export const toastsSlice = createSlice({
     sheetOpened: (state, { payload }: PayloadAction<string>) => void state.sheets.push(payload),
     sheetClosed(state, { payload }: PayloadAction<string>) {
       state.sheets = state.sheets.filter((id) => id !== payload);
+      for (const toast of state.waiting) if (toast.sheetId === payload) toast.sheetId = state.sheets.at(-1);
     },
   },
   selectors: {

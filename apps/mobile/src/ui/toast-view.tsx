@@ -1,15 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../state/store.ts';
-import { isTrouble, selectToast, type Toast, toastDismissed, toastKept } from '../state/toasts.ts';
+import { selectToast, type Toast, toastDismissed, toastKept } from '../state/toasts.ts';
 import { Button, IconButton } from './button.tsx';
 import { SOFT_TONES } from './tag.tsx';
 import { Tap } from './tap.tsx';
 import { Text } from './text.tsx';
 import { COLUMN_WIDTH, makeStyles, radius, space, TARGET, useTheme } from './theme.ts';
-
-const UNFOLDED_MS = 10_000;
 
 const useStyles = makeStyles(() => ({
   // Within the header, between its outer buttons: never over a price or a trading control.
@@ -41,15 +39,11 @@ function Words({ toast: { message, code }, whole }: { toast: Toast; whole?: bool
   );
 }
 
-/** Two lines, and all of it for a while after a tap. */
+/** Two lines until it is tapped. It never folds by itself, or a tap meant for it could land on a price. */
 function FoldingWords({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const [unfolded, setUnfolded] = useState(false);
-  useEffect(() => {
-    const timer = unfolded ? setTimeout(() => setUnfolded(false), UNFOLDED_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [unfolded]);
   return (
     <Tap
       aria-expanded={unfolded}
@@ -110,12 +104,12 @@ interface SlotProps {
   wide?: boolean;
 }
 
-/** Shows the toast at the top of its parent. Trouble shows over the topmost sheet, and other news stays under it. */
+/** Shows the toast at the top of its parent. */
 export function ToastSlot({ sheetId, top = 0, wide }: SlotProps): ReactElement | null {
   const styles = useStyles();
   const toast = useAppSelector((state) => {
     const latest = selectToast(state);
-    return sheetId === (latest && isTrouble(latest) ? state.toasts.sheets.at(-1) : undefined) ? latest : undefined;
+    return sheetId === latest?.sheetId ? latest : undefined;
   });
   if (!toast) return null;
   return (

@@ -1,10 +1,13 @@
 import { type ReactElement, useState } from 'react';
+import { useDesk } from '../../state/desk.ts';
 import { deviceChanged } from '../../state/device.ts';
+import type { Format } from '../../state/format.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { selectSettings, settingsEdited } from '../../state/synced.ts';
 import { STAKING_MODES, useStake } from '../../state/use-stake.ts';
 import { Heading, Row, SwitchRow } from '../../ui/rows.tsx';
+import type { Option } from '../../ui/segmented.tsx';
 import { ChoiceSetting } from './choice-setting.tsx';
 import { NumberSetting } from './number-setting.tsx';
 import { PresetsSheet } from './presets-sheet.tsx';
@@ -26,14 +29,14 @@ const AT_THE_OFF = [
   },
 ] as const;
 
-const DIRECTIONS = [
-  { value: 'profit', label: 'Take profit', detail: 'Back at 3.00 with 2 ticks: the offset lays at 2.96.' },
-  {
-    value: 'higherLay',
-    label: 'Higher lay after a back',
-    detail: 'Back at 3.00 with 2 ticks: the offset lays at 3.10, which takes no profit.',
-  },
-] as const;
+function directions(format: Format): (Option<'profit' | 'higherLay'> & { detail: string })[] {
+  const example = (offset: number): string =>
+    `Back at ${format.price(300)} with 2 ticks: the offset lays at ${format.price(offset)}`;
+  return [
+    { value: 'profit', label: 'Take profit', detail: `${example(296)}.` },
+    { value: 'higherLay', label: 'Higher lay after a back', detail: `${example(310)}, which takes no profit.` },
+  ];
+}
 
 const OFFSET_STAKES = [
   { value: 'equal', label: 'Equal stake', detail: 'The profit lands on the runner that you traded.' },
@@ -41,6 +44,7 @@ const OFFSET_STAKES = [
 ] as const;
 
 export function BettingSettings(): ReactElement {
+  const { format } = useDesk();
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
   const settings = useAppSelector(selectSettings);
@@ -104,7 +108,7 @@ export function BettingSettings(): ReactElement {
       />
       <ChoiceSetting
         title="Offset direction"
-        options={DIRECTIONS}
+        options={directions(format)}
         value={settings.offsetDirection}
         testID="offset-direction"
         onChange={(offsetDirection) => edit({ offsetDirection })}
