@@ -65,7 +65,7 @@ export async function tap(testID) {
   await fireEvent.press(screen.getByTestId(testID));
 }
 
-export async function type(testID, text) {
+async function type(testID, text) {
   await fireEvent.changeText(await screen.findByTestId(testID), text);
 }
 
