@@ -147,6 +147,11 @@ export const scenarios: Scenario[] = [
         await app.tap('confirm-no');
         await app.expectVisible('live-banner');
       }
+      exchange.expireSessions();
+      await app.expectText('session-expired', 'Your stops cannot fire');
+      await app.tap('expired-sign-out');
+      await app.tap('confirm-no');
+      await signIn(app);
       await app.tap('sign-out');
       await app.tap('confirm-yes');
       await app.expectVisible('sign-in-submit');

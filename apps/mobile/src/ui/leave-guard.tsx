@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { useDesk } from '../state/desk.ts';
+import { type ReactElement, use, useState } from 'react';
+import { DeskContext } from '../state/desk.ts';
 import { counted } from '../state/format.ts';
 import { useAppSelector } from '../state/store.ts';
 import { ConfirmSheet } from './sheet.tsx';
@@ -12,8 +12,11 @@ interface LeaveGuard {
 }
 
 export function useLeaveGuard(): LeaveGuard {
-  const { mode } = useDesk();
-  const armed = useAppSelector(({ trading }) => (mode === 'live' ? trading.armed : 0));
+  // The sign-in that covers an expired session lies outside the desk.
+  const desk = use(DeskContext);
+  const armed = useAppSelector(({ trading, device }) =>
+    (desk ? desk.mode === 'live' : !device.practiceMode) ? trading.armed : 0,
+  );
   const [asking, setAsking] = useState<{ confirmLabel: string; leave(): Promise<void> }>();
   return {
     guard: (confirmLabel, leave) => (armed > 0 ? setAsking({ confirmLabel, leave }) : void leave()),

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../state/services.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { Button } from '../../ui/button.tsx';
+import { useLeaveGuard } from '../../ui/leave-guard.tsx';
 import { Logo } from '../../ui/logo.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Stack } from '../../ui/stack.tsx';
@@ -49,6 +50,7 @@ export function SignInScreen(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const { session } = useServices();
   const expired = useAppSelector((state) => state.session.expired);
+  const { guard, question } = useLeaveGuard();
   return (
     <ScrollView
       testID="sign-in"
@@ -70,7 +72,7 @@ export function SignInScreen(): ReactElement {
       <Circumstances />
       <SignInForm />
       {expired ? (
-        <Button label="Sign out" testID="expired-sign-out" onPress={() => void session.signOut()} />
+        <Button label="Sign out" testID="expired-sign-out" onPress={() => guard('Sign out', () => session.signOut())} />
       ) : (
         <Stack gap="xs">
           <Button label="Practice only" testID="practice-only" onPress={() => void session.startPracticeOnly()} />
@@ -79,6 +81,7 @@ export function SignInScreen(): ReactElement {
           </Text>
         </Stack>
       )}
+      {question}
     </ScrollView>
   );
 }
