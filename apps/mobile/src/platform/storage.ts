@@ -8,6 +8,9 @@ const MIGRATIONS = [
    BEGIN DELETE FROM records WHERE store = new.store AND key = new.key; END`,
 ];
 
+/** Writes closer together than this do not block, so that prices and replies get through a burst such as Cash out all. */
+const BURST_MS = 50;
+
 export interface Storage {
   /** Durable keyed records, apart from those of every other name. */
   store(name: string): Journal;
@@ -30,6 +33,15 @@ export async function openStorage(): Promise<Storage> {
     return result;
   }
 
+  let blockedAt = -Infinity;
+  /** It blocks, since the answer to an asynchronous write would queue behind the render and the frame that show the bet. */
+  function putUrgently(name: string, batch: string): unknown {
+    if (performance.now() - blockedAt < BURST_MS) return put.executeAsync(name, batch);
+    put.executeSync(name, batch);
+    blockedAt = performance.now();
+    return undefined;
+  }
+
   return {
     store: (name) => ({
       async load() {
@@ -40,8 +52,7 @@ export async function openStorage(): Promise<Storage> {
       },
       async write(writes, options) {
         const batch = JSON.stringify(writes);
-        // The answer to an asynchronous write would queue behind the render and the frame that show the bet.
-        await inTurn<unknown>(() => (options?.urgent ? put.executeSync(name, batch) : put.executeAsync(name, batch)));
+        await inTurn(() => (options?.urgent ? putUrgently(name, batch) : put.executeAsync(name, batch)));
       },
     }),
   };

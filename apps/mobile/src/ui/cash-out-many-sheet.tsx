@@ -140,7 +140,7 @@ function Confirmation({ title, markets, onClose, onRun }: Props & { onRun(run: R
   );
 }
 
-function ResultRow({
+const ResultRow = memo(function ResultRow({
   market,
   earlier,
   final,
@@ -163,7 +163,7 @@ function ResultRow({
       )}
     </Block>
   );
-}
+});
 
 /** Confirms a cash-out of several markets, then gives each one's result. */
 export function CashOutManySheet({ title, markets, onClose }: Props): ReactElement {
