@@ -19,11 +19,11 @@ export interface BackendGate {
   close(): void;
 }
 
-/** The shared backend takes seconds to start, so it waits for the first request. */
+/** The shared backend is started first: that blocks this process for seconds, and with it the stand-in's heartbeats. */
 export async function openBackendGate(port = 0): Promise<BackendGate> {
   const requests: string[] = [];
   const failures = new Map<string, number | undefined>();
-  let target: string | undefined;
+  let target = await sharedBackend();
   let reachable = true;
 
   async function relay(incoming: IncomingMessage, reply: ServerResponse): Promise<void> {
@@ -36,7 +36,7 @@ export async function openBackendGate(port = 0): Promise<BackendGate> {
     } else if (status && method !== 'OPTIONS') {
       reply.writeHead(status, { 'access-control-allow-origin': '*' }).end();
     } else {
-      const outgoing = request((target ?? (await sharedBackend())) + url, { method, headers }).end(body);
+      const outgoing = request(target + url, { method, headers }).end(body);
       const [answer] = (await once(outgoing, 'response')) as [IncomingMessage];
       answer.pipe(reply.writeHead(answer.statusCode as number, answer.headers));
     }
