@@ -256,3 +256,20 @@ test('virtual levels are streamed only while a watched market is cross-matched',
   assert.equal(asked().length, 3);
   assert.equal(feed.book(market.marketId).runners[0].virtualToBack.prices[0], 302);
 });
+
+test('while the image for a newly opened market is slow to come, the markets already held are polled, never stale', async (t) => {
+  const { markets, watch, clock, standIn } = await rig(t);
+  const [held, opened] = [markets.add(PRICED), markets.add(PRICED)];
+  const { feed } = await watch(held);
+  await clock.advance(1900);
+  standIn.stream.stall();
+  feed.watch([held.marketId, opened.marketId]);
+  held.setPrices(0, 250, 252);
+  for (let passed = 250; passed <= 9000; passed += 250) {
+    await clock.advance(250);
+    assert.ok(isFresh(feed, held, clock), `stale after ${passed} ms`);
+  }
+  assert.deepEqual([source(feed, held), backs(feed, held).prices], ['poll', [250]]);
+  await clock.advance(5000);
+  assert.deepEqual([source(feed, held), source(feed, opened)], ['stream', 'stream']);
+});

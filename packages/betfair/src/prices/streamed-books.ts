@@ -12,6 +12,8 @@ import { CROSS_MATCHED_LEVELS } from './market-book.ts';
 const MARKET_LIMIT = 200;
 /** Two missed heartbeats hand over to polling before a price turns stale. */
 const HEARTBEAT_MS = 2000;
+/** A new request ends the old one's heartbeats. Books unconfirmed for this long are polled until its image is whole. */
+const IMAGE_OVERDUE_MS = 3000;
 const RATE_REFRESH_MS = 3_600_000;
 const RATE_RETRY_MS = 10_000;
 
@@ -33,6 +35,8 @@ export class StreamedBooks implements Reader {
   private readonly events: StreamEvents;
   private readonly subscription: Subscription;
   private readonly rateTimer: Timer;
+  private readonly imageTimer: Timer;
+  private imageOverdue = false;
   private rate: number | undefined;
   private limit = MARKET_LIMIT;
   private watched: readonly string[] = [];
@@ -51,14 +55,17 @@ export class StreamedBooks implements Reader {
     this.events = events;
     this.subscription = link.stream.add('mcm', this);
     this.rateTimer = new Timer(link.parts.clock);
-    link.stirred.on(() => link.closed && this.rateTimer.clear());
+    this.imageTimer = new Timer(link.parts.clock);
+    link.stirred.on(() => {
+      if (link.closed) for (const timer of [this.rateTimer, this.imageTimer]) timer.clear();
+    });
     if (currency === 'GBP') this.rate = 1;
     else if (link.parts.openSocket) void this.readRate();
   }
 
   /** Whether an image is on its way, so that a poll now would be wasted. */
   get expected(): boolean {
-    return !this.conflated && this.link.stream.promising && !this.subscription.settled;
+    return !this.conflated && !this.imageOverdue && this.link.stream.promising && !this.subscription.settled;
   }
 
   watch(marketIds: readonly string[]): void {
@@ -77,13 +84,14 @@ export class StreamedBooks implements Reader {
             marketDataFilter: virtual ? WITH_VIRTUAL : REAL_OFFERS,
             heartbeatMs: HEARTBEAT_MS,
           };
+    if (this.subscription.live) this.awaitImage();
     this.link.stream.sync();
   }
 
   /** Undefined unless the stream is live and has defined the market. */
   quote(marketId: string): Quote | undefined {
     const market = this.cache.markets.get(marketId);
-    const live = this.subscription.live && !this.subscription.delayed;
+    const live = this.subscription.live && !this.subscription.delayed && !this.imageOverdue;
     return live && market?.definition ? { book: market.book, freshness: this.freshness } : undefined;
   }
 
@@ -109,6 +117,7 @@ export class StreamedBooks implements Reader {
   }
 
   caughtUp(): void {
+    this.imageOverdue = false;
     this.conflated = this.subscription.delayed;
     this.unvirtual = new Set();
     this.freshness = { ...this.freshness };
@@ -133,6 +142,16 @@ export class StreamedBooks implements Reader {
     this.limit = Math.floor(Math.min(this.limit, this.watched.length) / 2);
     this.watch(this.watched);
     this.events.onCoverage();
+  }
+
+  private awaitImage(): void {
+    const leftMs = (): number => this.freshness.confirmedAt + IMAGE_OVERDUE_MS - this.link.parts.clock.now();
+    this.imageTimer.set(leftMs(), () => {
+      if (this.subscription.settled || this.subscription.request === undefined) return;
+      if (leftMs() > 0) return this.awaitImage();
+      this.imageOverdue = true;
+      this.events.onCoverage();
+    });
   }
 
   /** True if the books have turned stale, or fresh again. */
