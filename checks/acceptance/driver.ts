@@ -81,6 +81,8 @@ export interface Driver {
   expectAccessible(): Promise<void>;
   /** The text of every match, at once and in order. */
   readTexts(target: Target): Promise<string[]>;
+  /** How many of the target's points show this `#rrggbb`, for what is painted and has no text. */
+  countColor(target: Target, color: string): Promise<number>;
 
   setOffline(offline: boolean): Promise<void>;
   background(): Promise<void>;

@@ -16,6 +16,7 @@ import {
 import { PATIENCE_MS } from '../steps.ts';
 import { seriousFaults } from './axe.ts';
 import { Finger, type Point } from './finger.ts';
+import { countColor } from './pixels.ts';
 
 const expect = impatientExpect.configure({ timeout: PATIENCE_MS });
 
@@ -249,6 +250,10 @@ export class BrowserDriver implements Driver {
   advanceClock(ms: number): Promise<void> {
     assert.ok(this.options.movesClock, "To move a device's clock, give the scenario `movesClock: true`.");
     return this.page.clock.fastForward(ms);
+  }
+
+  countColor(target: Target, color: string): Promise<number> {
+    return countColor(this.locate(target), color);
   }
 
   async screenshot(name: string): Promise<string> {

@@ -6,6 +6,8 @@ import { eventually, openMarket, signIn } from '../steps.ts';
 
 const AT_THREE = { back: [[300, 100_000]], lay: [[305, 100_000]] } as const;
 const AT_FIVE = { back: [[500, 100_000]], lay: [[510, 100_000]] } as const;
+/** The dark theme's colours: a volume bar, a resting back, and the back column behind a sheet. */
+const [BAR, OWN_BACK, DIMMED_BACK] = ['#26332F', '#7CC0F8', '#08131D'];
 
 export const scenarios: Scenario[] = [
   {
@@ -135,7 +137,26 @@ export const scenarios: Scenario[] = [
       await confirmSlip(app);
       await expectResting(app, 305);
 
+      // One full bar covers about 2,000 points, less its figure.
+      const bars = async () => Math.round((await app.countColor('ladder', BAR)) / 2000);
+      assert.equal(await bars(), 0);
       market.trade(0, 305, 8000, { lay: [[305, 20_000]] });
+      await eventually(async () => assert.equal(await bars(), 1));
+      // The queue's figure is a second line of ink on the bet.
+      const blank = await app.countColor('ladder-mine-305', OWN_BACK);
+      await chooseFromMenu(app, 'column-queue');
+      await app.tap('open-rules');
+      await app.expectVisible('rules-sheet');
+      assert.ok(
+        (await app.countColor({ id: /^ladder-back-/, index: 0 }, DIMMED_BACK)) > 1000,
+        'blank behind the sheet',
+      );
+      await app.tap('sheet-close');
+      await app.expectGone('rules-sheet');
+      await eventually(async () => {
+        const inked = blank - (await app.countColor('ladder-mine-305', OWN_BACK));
+        assert.ok(inked > 50 && inked < 400, `${inked} points of new ink`);
+      });
       await app.tap('runner-101');
       await app.expectText('runner-bet-305', 'About £60 ahead');
       await app.expectText('runner-figures', /3\.05.*60% back.*£80/s);

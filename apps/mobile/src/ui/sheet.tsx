@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, use, useEffect, useId } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from '../platform/overlay.tsx';
 import { DeskContext } from '../state/desk.ts';
@@ -40,6 +40,8 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    // Chromium without a GPU skips the part of a canvas that an opaque layer hides, but upside down, which blanks the rest.
+    opacity: Platform.OS === 'web' ? 0.999 : 1,
   },
   header: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs },
   titles: { paddingVertical: space.xs },

@@ -39,7 +39,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 /** Six rows, from 3.15 down to 2.96, on a book at 3.00 / 3.05. */
-function openLadder({ ladder = CLASSIC, bets = [], stops = [], offers = {} } = {}) {
+function openLadder({ ladder = CLASSIC, bets = [], stops = [], offers = {}, showQueue = false } = {}) {
   const market = { marketId: '1.1', kind: 'ODDS', ladder };
   const runner = Object.assign(emptyRunnerBook(RUNNER), {
     availableToBack: levels([300, 10_000], [298, 20_000], [150, 500]),
@@ -72,7 +72,7 @@ function openLadder({ ladder = CLASSIC, bets = [], stops = [], offers = {} } = {
     colors: themes.dark.colors,
     grey: false,
   };
-  const scene = { runner: RUNNER, look, rowCount: 6, showQueue: false, canBet: true, paint };
+  const scene = { runner: RUNNER, look, rowCount: 6, showQueue, canBet: true, paint };
   canvas.setActions(actions);
   canvas.setScene({ ...scene, holdings: holdingsOf(market, RUNNER, bets, stops, stakeRules('GBP')) });
   const stop = canvas.start();
@@ -108,6 +108,16 @@ describe('rows', () => {
   test('show cross-matched money in place of the real offers, never added to them', () => {
     const { rows } = openLadder({ offers: { virtualToBack: levels([300, 15_000]) } });
     expect(rows().map(({ back }) => back)).toEqual(['', '', '', '150', '200', '']);
+  });
+
+  test('show the money ahead of a bet, falling as it trades, until the bet is at the front', () => {
+    const { rows, change } = openLadder({ showQueue: true, bets: [bet('BACK', 305, 1000)] });
+    const note = () => rows().find(({ price }) => price === '3.05').ownNote;
+    expect(note()).toBe('Q 40');
+    change({ availableToLay: levels([305, 3500]), traded: levels([305, 3000]) });
+    expect(note()).toBe('Q 25');
+    change({ availableToLay: levels([305, 1000]), traded: levels([305, 8000]) });
+    expect(note()).toBe('front');
   });
 
   test('count a bet delay down', () => {
