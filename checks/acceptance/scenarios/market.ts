@@ -123,6 +123,7 @@ export const scenarios: Scenario[] = [
       await app.expectText('market-state', 'In play');
       await fillSlip(app, { side: 'back', price: '4', stake: '5' });
       await app.expectVisible('slip-option-PERSIST');
+      await app.expectText('slip', 'It lapses at a goal');
       await app.expectGone('slip-option-MARKET_ON_CLOSE');
       await app.tap('slip-option-FILL_OR_KILL');
       await confirmSlip(app);

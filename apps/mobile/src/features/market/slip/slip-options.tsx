@@ -7,15 +7,19 @@ import type { Slip } from './use-slip.ts';
 
 type Handling = Persistence | 'FILL_OR_KILL';
 
-const HANDLINGS: Record<Handling, { label: string; meaning: string }> = {
-  LAPSE: { label: 'Lapse', meaning: 'It lapses at the off.' },
+const HANDLINGS: Record<Handling, { label: string; meaning: string; meaningInPlay?: string }> = {
+  LAPSE: {
+    label: 'Lapse',
+    meaning: 'It lapses at the off.',
+    meaningInPlay: 'It lapses at a goal or other material event.',
+  },
   PERSIST: { label: 'Keep', meaning: 'It is kept in play.' },
   MARKET_ON_CLOSE: { label: 'Take SP', meaning: 'It takes the starting price.' },
   FILL_OR_KILL: { label: 'Fill or kill', meaning: 'It matches in full at once, or not at all.' },
 };
 
 /** What becomes of the unmatched part. Only what the market allows is offered. */
-export function SlipOptions({ slip: { allowed, choices, choose } }: { slip: Slip }): ReactElement | null {
+export function SlipOptions({ slip: { allowed, inPlay, choices, choose } }: { slip: Slip }): ReactElement | null {
   const offered: Handling[] = allowed.fillOrKill ? [...allowed.persistences, 'FILL_OR_KILL'] : allowed.persistences;
   const chosen = choices.fillOrKill ? 'FILL_OR_KILL' : choices.persistence;
   if (offered.length < 2) return null;
@@ -31,7 +35,7 @@ export function SlipOptions({ slip: { allowed, choices, choose } }: { slip: Slip
         }
       />
       <Text size="micro" color="muted" align="right">
-        {HANDLINGS[chosen].meaning}
+        {(inPlay && HANDLINGS[chosen].meaningInPlay) || HANDLINGS[chosen].meaning}
       </Text>
     </Stack>
   );

@@ -25,6 +25,7 @@ export interface Slip {
   choices: Choices;
   choose(change: Partial<Choices>): void;
   allowed: OrderOptions;
+  inPlay: boolean;
   /** Undefined while a field cannot be read. */
   bet: { intent: BetIntent & BetOptions; stake: Stake; verdict: Verdict } | undefined;
 }
@@ -66,6 +67,7 @@ export function useSlip(market: Market, ticket: Ticket): Slip {
     form,
     choices,
     allowed,
+    inPlay,
     choose: (change: Partial<Choices>) => setChosen((old) => ({ ...old, ...change })),
   };
 
