@@ -90,6 +90,12 @@ function openLadder({ ladder = CLASSIC, bets = [], stops = [], offers = {}, show
 }
 
 describe('rows', () => {
+  test('call a stop fired only once it is closing', () => {
+    const wordFor = (status) =>
+      openLadder({ stops: [{ ...RUNNER, id: 'stop', side: 'BACK', trigger: 315, status }] }).rows()[0].stop;
+    expect(['armed', 'waiting', 'closing', 'stillOpen'].map(wordFor)).toEqual(['STOP', 'WAITS', 'FIRED', 'OPEN!']);
+  });
+
   test('show the offers, the last trade, the volume and the profit from closing at each price', () => {
     const offers = { lastTraded: 300, traded: levels([298, 50_000], [300, 100_000]) };
     const { rows } = openLadder({ offers, bets: [matched('BACK', 300, 1000), bet('LAY', 296, 1000)] });

@@ -75,7 +75,8 @@ function addOwn(row: LadderRow, price: Price, input: RowsInput): void {
 function stopWord(stop: Stop | undefined): string {
   if (stop === undefined) return '';
   if (stop.status === 'stillOpen') return 'OPEN!';
-  if (stop.status === 'waiting' || stop.status === 'closing') return 'FIRED';
+  if (stop.status === 'waiting') return 'WAITS';
+  if (stop.status === 'closing') return 'FIRED';
   return stop.trailing ? 'TRAIL' : 'STOP';
 }
 

@@ -139,7 +139,7 @@ function AlertForm({ market, first, add }: FormProps & { first: RunnerId }): Rea
       />
       <PriceStepper
         key={runnerKey(runner)}
-        label="Last traded price"
+        label={market.kind === 'LINE' ? 'Last traded line' : 'Last traded price'}
         testID="rule-price"
         side="BACK"
         market={market}
