@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { isAwake } from 'expo-keep-awake';
 import { keychain } from 'expo-secure-store';
-import { dump } from 'expo-sqlite';
+import { disk, dump } from 'expo-sqlite';
 import { Linking, Platform, TurboModuleRegistry } from 'react-native';
 import notifee from 'react-native-notify-kit';
 import { back, signIn, startPhone, tap } from './phone.tsx';
@@ -62,6 +62,22 @@ test('an armed stop keeps the app running where it can, says so where it cannot,
   // Stopping a service that is not running can crash the app.
   await kill();
   expect(notifee.stopForegroundService).toHaveBeenCalledTimes(android ? 1 : 0);
+});
+
+test('the summary counts what happened even if the return is quicker than the disk', async () => {
+  const { market, store, setAppState } = await armed();
+  const freeing = Promise.withResolvers();
+  disk.free = freeing.promise;
+  try {
+    await setAppState('background');
+    await act(async () => market.close([0]));
+    await waitFor(() => expect(store.getState().trading.alerts[0].kind).toBe('settled'));
+    await setAppState('active');
+    await waitFor(() => expect(store.getState().trading.phase).toBe('ready'));
+  } finally {
+    await act(async () => freeing.resolve());
+  }
+  expect(screen.getByTestId('toast')).toHaveTextContent(/While you were away: 1 market settled/);
 });
 
 test('refused notifications and a refused service are both told to the trader', async () => {

@@ -3,6 +3,8 @@ const { DatabaseSync } = require('node:sqlite');
 
 /** By file name. They outlive a relaunch. */
 const databases = new Map();
+/** Asynchronous writes wait for `free`, which a test can hold back. */
+const disk = { free: Promise.resolve() };
 
 async function openDatabaseAsync(name) {
   if (!databases.has(name)) databases.set(name, new DatabaseSync(':memory:'));
@@ -15,7 +17,7 @@ async function openDatabaseAsync(name) {
     async prepareAsync(sql) {
       const statement = database.prepare(sql);
       const executeSync = (...params) => statement.run(...params.flat());
-      return { executeSync, executeAsync: (...params) => Promise.resolve().then(() => executeSync(...params)) };
+      return { executeSync, executeAsync: (...params) => disk.free.then(() => executeSync(...params)) };
     },
   };
 }
@@ -32,4 +34,4 @@ function dump() {
   );
 }
 
-module.exports = { openDatabaseAsync, databases, dump };
+module.exports = { openDatabaseAsync, databases, disk, dump };

@@ -29,6 +29,8 @@ export class Alerts {
   /** Newest first. */
   list: Alert[] = [];
   readonly raised = new Signal<[Alert]>();
+  /** The latest alert's announcement. Writes end in order, so the earlier ones come first. */
+  told = Promise.resolve();
   private readonly core: Core;
 
   constructor(core: Core) {
@@ -68,7 +70,7 @@ export class Alerts {
     store.put('alert', alert.id, alert);
     this.core.changed.emit();
     // The write waits for the rest of this turn's changes. If it fails, the trader must still hear.
-    void Promise.resolve()
+    this.told = Promise.resolve()
       .then(store.commit)
       .then(() => {
         if (this.core.phase !== 'stopped') this.raised.emit(alert);

@@ -76,6 +76,7 @@ export function createEngine(parts: EngineParts): Engine {
     state: () => publisher.state(),
     subscribe: (listener) => publisher.published.on(listener),
     onAlert: (listener) => core.alerts.raised.on(listener),
+    alertsTold: () => core.alerts.told,
     recover: () => shown(recovery.recover()),
     setOnline: (online) => shown(recovery.setOnline(online)),
     setPolicy(policy) {

@@ -36,6 +36,8 @@ export interface Engine {
   subscribe(listener: () => void): Unsubscribe;
   /** Each alert once, also across restarts. */
   onAlert(listener: (alert: Alert) => void): Unsubscribe;
+  /** An alert is stored before `onAlert` tells it, so it can trail the state. Resolves once all so far have been told. */
+  alertsTold(): Promise<void>;
 
   /**
    * Reads the journal and the venue, and only then allows placing. Call it at start-up, on each return to the foreground

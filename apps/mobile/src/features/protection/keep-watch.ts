@@ -5,7 +5,7 @@ import type { Notice, Notifier } from '../../platform/notifier-type.ts';
 import type { Desk } from '../../state/desk.ts';
 import { onChange } from '../../state/on-change.ts';
 import { sessionChanged } from '../../state/session.ts';
-import type { AppStore } from '../../state/store.ts';
+import type { AppState, AppStore } from '../../state/store.ts';
 import { toastShown } from '../../state/toasts.ts';
 import { ALERT_KINDS } from './alert-kinds.ts';
 import { awaySummary } from './away-summary.ts';
@@ -15,6 +15,8 @@ const STOPS_OFF = 'stops-off';
 
 // A notification that cannot be shown is still in the app's own list.
 const ignore = (): void => undefined;
+
+const isCaughtUp = ({ session, trading }: AppState): boolean => session.foreground && trading.phase === 'ready';
 
 /**
  * Passes on the engine's alerts, keeps the app running while anything is armed, and says so when it cannot.
@@ -65,7 +67,9 @@ export function keepWatch(store: AppStore, { engine, mode }: Desk, notifier: Not
     notify({ id: STOPS_OFF, title: 'Your stops are not running', body, urgent: true });
   }
 
-  function summarise(): void {
+  async function summarise(): Promise<void> {
+    await engine.alertsTold();
+    if (!isCaughtUp(store.getState())) return;
     const message = away && awaySummary(away.alerts, away.stopsWereOff);
     away = undefined;
     if (message) store.dispatch(toastShown({ tone: 'neutral', message }));
@@ -85,15 +89,12 @@ export function keepWatch(store: AppStore, { engine, mode }: Desk, notifier: Not
       },
     ),
     onChange(store, obstacle, warnOf),
-    onChange(
-      store,
-      ({ session, trading }) => session.foreground && trading.phase === 'ready',
-      (caughtUp) => caughtUp && summarise(),
-    ),
+    onChange(store, isCaughtUp, (caughtUp) => caughtUp && void summarise()),
   ];
 
   return () => {
     for (const stop of stops) stop?.();
+    away = undefined;
     setArmed(false);
   };
 }
