@@ -102,6 +102,8 @@ export interface Driver {
 export interface DeviceOptions {
   /** Lets the scenario move the device's clock. */
   movesClock?: boolean;
+  /** With `movesClock`, the device's time at first. The generated day follows the clock, so this makes it the same in every run. */
+  startsAt?: string;
   /** Such as `de-DE`. The default is `en-GB`. */
   locale?: string;
   /** The default is `Europe/London`. */

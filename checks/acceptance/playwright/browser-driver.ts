@@ -51,7 +51,7 @@ export class BrowserDriver implements Driver {
       timezoneId: options.timeZone ?? 'Europe/London',
     });
     context.setDefaultTimeout(PATIENCE_MS);
-    if (options.movesClock) await context.clock.install();
+    if (options.movesClock) await context.clock.install({ time: options.startsAt });
     const page = await context.newPage();
     const session = await context.newCDPSession(page);
     await session.send('Page.setFontSizes', { fontSizes: { standard: Math.round(16 * (options.textScale ?? 1)) } });

@@ -10,7 +10,6 @@ const DELAYED_KEY = 'delayed-key-0001';
 const ORDER_CALLS = ['placeOrders', 'cancelOrders', 'replaceOrders', 'updateOrders'];
 const OFFERS = [{ back: [[300, 10_000]], lay: [[305, 10_000]] }] as const;
 const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 
 /** From a tab to a tab. */
 async function switchMode(app: Driver, to: 'practice' | 'live'): Promise<void> {
@@ -77,14 +76,12 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'with every server stopped, "Practice only" trades a race from the first bet to settlement',
+    // By day there is always a race to come, and the generated greyhounds have no non-runners to void the bet.
     movesClock: true,
+    startsAt: '2027-01-06T12:00Z',
     async run({ app, exchange, backend }) {
       await exchange.close();
       backend.close();
-      await app.launch();
-      await app.expectVisible('practice-only');
-      // By day there is always a race to come, and the generated greyhounds have no non-runners to void the bet.
-      await app.advanceClock(DAY_MS - (Date.now() % DAY_MS) + 12 * HOUR_MS);
       await startPracticeOnly(app);
       await app.tap(`sport-${SPORT.greyhounds}`);
       await app.expectGone({ text: 'Match Odds' });

@@ -94,6 +94,9 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'signed-out practice has the scores of its own generated matches, with no server',
+    // A suspension takes the score's place, and no match has one for three minutes from here.
+    movesClock: true,
+    startsAt: '2027-01-06T12:00Z',
     async run({ app, backend }) {
       await startPracticeOnly(app);
       await openTab(app, 'scores');
