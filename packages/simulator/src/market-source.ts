@@ -24,5 +24,7 @@ export interface MarketSource {
   feed: PriceFeed;
   /** A closed line market's runs, in hundredths, where the source knows them. */
   lineResult?(marketId: string): number | undefined;
+  /** When a market closes, where the source knows. */
+  closesAt?(marketId: string): number | undefined;
   stop(): void;
 }

@@ -88,6 +88,7 @@ async function venueFor(plan: DeskPlan, { account, catalogue, feed, source, stor
     source: feed,
     market: async (marketId) => source?.market(marketId) ?? (await catalogue.getMarkets([marketId]))[0],
     lineResult: (marketId) => source?.lineResult?.(marketId),
+    closesAt: (marketId) => source?.closesAt?.(marketId),
     clock,
     journal: store('paper'),
     account,

@@ -75,6 +75,7 @@ export function createGeneratedDay({ clock, seed, fixtures = [] }: GeneratedDayP
       const script = schedule.find(marketId, clock.now())?.script;
       return script && script.closesAt <= clock.now() ? script.line : undefined;
     },
+    closesAt: (marketId) => schedule.find(marketId, clock.now())?.script.closesAt,
     scores: () => schedule.scoresAt(clock.now()),
     stop: () => watch([]),
   };

@@ -108,8 +108,8 @@ export class Floor {
     for (const bet of bets) desk.end(bet, 'sizeLapsed');
     if (result === VOID_RESULT) for (const bet of bets) desk.void(bet);
     const orders = desk.takeChanges().map(({ order }) => ({ ...order }));
-    if (bets.length > 0)
-      this.ledger.post(settle(desk.market, bets, result, this.parts.account, this.parts.clock.now()));
+    const settledAt = Math.min(this.parts.clock.now(), this.parts.closesAt?.(marketId) ?? Infinity);
+    if (bets.length > 0) this.ledger.post(settle(desk.market, bets, result, this.parts.account, settledAt));
     this.drop(desk);
     await this.flush();
     if (orders.length > 0) this.reported.emit({ type: 'orders', orders });

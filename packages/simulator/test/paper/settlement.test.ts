@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 import { stakeRules } from '@greenbook/domain';
-import { rig } from './rig.ts';
+import { ManualClock } from '@greenbook/engine/testing';
+import { createGeneratedDay } from '../../src/generated/index.ts';
+import { ANY_VERSION } from '../../src/paper/index.ts';
+import { rig, START } from './rig.ts';
 
 const EVER = { from: 0, to: Infinity };
 
@@ -166,6 +169,22 @@ test('a market that closed while the app was shut is settled once, with its non-
   await self.restart();
   assert.deepEqual([back().profit, resting().sizeLapsed, self.exchange.balance()], [2000, 1000, 101_900]);
   assert.equal((await self.venue.listSettledMarkets(EVER)).length, 1);
+});
+
+test('a generated race that ran while the app was shut counts on its own day', async () => {
+  const clock = new ManualClock(START, setImmediate);
+  const day = createGeneratedDay({ clock, seed: 1 });
+  const parts = { clock, source: day.feed, market: async (marketId) => day.market(marketId), closesAt: day.closesAt };
+  const self = await rig({}, parts);
+  const { market } = day.list().find(({ market }) => market.marketType === 'WIN' && market.startTime > START + 60_000);
+  const on = { marketId: market.marketId, runner: (index) => market.runners[index] };
+  await self.bet('BACK', 1000, 101, { on, marketVersion: ANY_VERSION });
+  self.exchange.stop();
+  day.stop();
+  await clock.advance(3 * 86_400_000);
+  await self.restart();
+  const [{ settledAt }] = await self.venue.listSettledMarkets(EVER);
+  assert.ok(settledAt > market.startTime && settledAt < market.startTime + 20 * 60_000, new Date(settledAt).toJSON());
 });
 
 test('a restart keeps the queue and the used money, and lapses what a missed goal would have', async () => {
