@@ -45,7 +45,7 @@ export const scenarios: Scenario[] = [
 
       await app.tap('new-filter');
       await app.type('filter-name', 'Busy');
-      await app.type('filter-min-matched', '£6,000');
+      await app.type('filter-min-matched', '£6k');
       await app.tap('filter-save');
       await app.expectText('empty', 'No markets match; edit filter');
       await app.tap('edit-filter');

@@ -4,6 +4,7 @@ export type TypedNumber = { ok: true; value: number } | { ok: false; message: st
 
 /** Under ten million, so that a stake times the highest odds stays an exact integer. */
 const MAX_WHOLE_DIGITS = 7;
+const TOO_LARGE = 'That is too large. Enter a number under ten million.';
 const MAX_LENGTH = 40;
 
 const UNIT = String.raw`(?:[a-z]{0,2}\$|[£€₾%]|kr\.?|lei|ft|s/|gbp|eur|usd|aud|cad|nzd|sgd|hkd|dkk|nok|sek|ron|brl|mxn|pen|huf|isk|ars|gel)`;
@@ -36,6 +37,15 @@ export function parseHundredths(text: string, decimalSeparator: DecimalSeparator
   }
   if (/[1-9]/.test(fraction.slice(2))) return refused('Use at most two decimal places.');
   const units = Number(whole.replace(/\D/g, ''));
-  if (units >= 10 ** MAX_WHOLE_DIGITS) return refused('That is too large. Enter a number under ten million.');
+  if (units >= 10 ** MAX_WHOLE_DIGITS) return refused(TOO_LARGE);
   return { ok: true, value: units * 100 + Number(fraction.slice(0, 2).padEnd(2, '0')) };
+}
+
+/** Matched volume, which traders also write as "10k" or "1.5m". A stake may not be: one stray key would multiply it. */
+export function parseVolume(text: string, decimalSeparator: DecimalSeparator): TypedNumber {
+  const [, number, suffix] = /^(.*\d) ?([km])$/.exec(text.trim().toLowerCase()) ?? [];
+  const parsed = parseHundredths(number ?? text, decimalSeparator);
+  if (!parsed.ok || suffix === undefined) return parsed;
+  const value = parsed.value * (suffix === 'k' ? 1000 : 1_000_000);
+  return value < 100 * 10 ** MAX_WHOLE_DIGITS ? { ok: true, value } : refused(TOO_LARGE);
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { foldText, matchesText, parseHundredths } from '../src/index.ts';
+import { foldText, matchesText, parseHundredths, parseVolume } from '../src/index.ts';
 
 test('names fold to plain words', () => {
   assert.equal(foldText('  Atlético-Madrid v. Bodø/Glimt '), 'atletico madrid v bodo glimt');
@@ -43,6 +43,14 @@ test('three digits after one separator are read by the locale', () => {
   assert.equal(parseHundredths('1,000', ',').value, 100);
   assert.equal(parseHundredths('1.000', ',').value, 100_000);
   assert.equal(parseHundredths('1.000', '.').value, 100);
+});
+
+test('a volume may be in thousands or millions', () => {
+  const typed = { '10k': 1_000_000, ' £2,5 K ': 250_000, '1.5m': 150_000_000, '6,000': 600_000, '10 DKK': 1000 };
+  for (const [text, value] of Object.entries(typed))
+    assert.deepEqual(parseVolume(text, '.'), { ok: true, value }, text);
+  const refused = { '10m': /too large/, '-1k': /negative/, k: /Enter a number/, '1kk': /Enter a number/ };
+  for (const [text, message] of Object.entries(refused)) assert.match(parseVolume(text, '.').message, message, text);
 });
 
 test('bad input gets a sentence that names the cause', () => {

@@ -2,7 +2,7 @@ import { type Filter, filterSchema } from '@greenbook/contract';
 import { toDecimal } from '@greenbook/domain';
 import type { z } from 'zod';
 import type { Format } from '../../state/format.ts';
-import { optionalAmount } from '../../state/typed-amount.ts';
+import { optionalAmount, optionalVolume } from '../../state/typed-amount.ts';
 
 const { startWithinHours, minMatched } = filterSchema.shape;
 
@@ -11,7 +11,7 @@ export const filterFormSchema = filterSchema.omit({ id: true, sortOrder: true })
   startWithinHours: optionalAmount
     .transform((typed) => (typed === null ? null : toDecimal(typed)))
     .pipe(startWithinHours),
-  minMatched: optionalAmount.transform((typed) => typed ?? 0).pipe(minMatched),
+  minMatched: optionalVolume.transform((typed) => typed ?? 0).pipe(minMatched),
 });
 
 export type FilterForm = z.input<typeof filterFormSchema>;
