@@ -2,7 +2,7 @@ import { legFor, type Reach, reachOf } from './cash-out-offers.ts';
 import type { CashOutInput, CashOutLeg, Closing, OpenPart } from './cash-out-types.ts';
 import { minimumStake } from './currency.ts';
 import { fillStake, stakeForPayout } from './depth.ts';
-import type { RunnerId } from './market.ts';
+import { type RunnerId, sameRunner } from './market.ts';
 import { stakeProfit } from './settlement.ts';
 import type { Money } from './units.ts';
 
@@ -42,8 +42,17 @@ export const ROUNDING = 1.5;
 /** The longest run of stakes that the profit ratio refuses is 34, at 1.01. */
 const SEARCH = 40;
 
-function withinRounding({ reach }: Need, gap: Money, leg?: CashOutLeg): boolean {
-  return Math.abs(gap) * 100 <= ROUNDING * (leg?.deepestPrice ?? reach.offers.prices[0] ?? 200);
+function highestMatched({ orders }: CashOutInput, runner: RunnerId): number {
+  return orders.reduce(
+    (most, order) => (sameRunner(order, runner) ? Math.max(most, order.averagePriceMatched) : most),
+    200,
+  );
+}
+
+function withinRounding(input: CashOutInput, { runner, reach }: Need, gap: Money, leg?: CashOutLeg): boolean {
+  return (
+    Math.abs(gap) * 100 <= ROUNDING * (leg?.deepestPrice ?? reach.offers.prices[0] ?? highestMatched(input, runner))
+  );
 }
 
 function validBelow(input: CashOutInput, { reach, stake }: Need): CashOutLeg | undefined {
@@ -107,7 +116,7 @@ function bestOptions(options: Option[][], anchored: boolean): { chosen: Option[]
 }
 
 function openPart(input: CashOutInput, need: Need, { gap, leg }: Option): OpenPart[] {
-  if (withinRounding(need, gap, leg)) return [];
+  if (withinRounding(input, need, gap, leg)) return [];
   const valid = legFor(input, need.reach, Math.round(need.stake)) !== undefined;
   const reason = need.short ? 'noMoney' : valid ? 'noGain' : 'tooSmall';
   return [{ selectionId: need.runner.selectionId, handicap: need.runner.handicap, reason, swing: Math.abs(gap) }];

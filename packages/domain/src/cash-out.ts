@@ -1,20 +1,27 @@
-import { sumBy } from 'remeda';
+import { isDeepEqual, sumBy } from 'remeda';
 import { bestLevel } from './cash-out-best-level.ts';
 import { type Gap, levelOut } from './cash-out-level.ts';
 import { closeLine } from './cash-out-line.ts';
 import type { CashOutInput, CashOutPlan, Chosen, Closing } from './cash-out-types.ts';
-import { runnerKey } from './market.ts';
+import { type RunnerKey, runnerKey } from './market.ts';
 import { type MarketShape, marketShape } from './market-shape.ts';
-import { asMatched, netPosition, positionOf, runnerPositions } from './position.ts';
+import { asMatched, closedByOtherSide, netPosition, type Position, positionOf, runnerPositions } from './position.ts';
 import { afterCommission, commissionRate } from './settlement.ts';
+import type { Money } from './units.ts';
 
 /** The net position of each runner to be closed. Closing a part is closing a smaller position in full. */
-function netsToClose({ market, orders, runner, percent = 100 }: CashOutInput, shape: MarketShape): Gap[] {
+function netsToClose(
+  { market, orders, runner, percent = 100 }: CashOutInput,
+  shape: MarketShape,
+  pairSides = false,
+): Gap[] {
   const share = Math.max(0, Math.min(100, percent)) / 100;
   const only = runner === undefined ? undefined : runnerKey(runner);
-  return [...runnerPositions(market.kind, orders).values()]
+  const all = runnerPositions(market.kind, orders);
+  const closed = (key: RunnerKey): Money => (pairSides ? closedByOtherSide(shape, all, key) : 0);
+  return [...all.values()]
     .filter(({ key }) => !shape.removed.has(key) && !shape.beaten.has(key) && (only === undefined || key === only))
-    .map((held) => ({ runner: held, gap: Math.round(netPosition(held) * share) }))
+    .map((held) => ({ runner: held, gap: Math.round((netPosition(held) - closed(held.key)) * share) }))
     .filter(({ gap }) => gap !== 0);
 }
 
@@ -30,6 +37,19 @@ function runnerByRunner(input: CashOutInput, nets: Gap[]): Chosen {
   };
 }
 
+function positionAfter({ orders }: CashOutInput, shape: MarketShape, { legs }: Closing): Position {
+  return positionOf(shape, [...orders, ...legs.map((leg) => asMatched(leg, leg.averagePrice))]);
+}
+
+/** The two sides of a line close each other, and closing each by itself would pay the spread twice for nothing. */
+function lineByLine(input: CashOutInput, shape: MarketShape, nets: Gap[]): Chosen {
+  const apart = runnerByRunner(input, nets);
+  const left = netsToClose(input, shape, true);
+  if (isDeepEqual(left, nets)) return apart;
+  const paired = runnerByRunner(input, left);
+  return positionAfter(input, shape, apart).worst > positionAfter(input, shape, paired).worst ? apart : paired;
+}
+
 function choose(input: CashOutInput, shape: MarketShape): Chosen {
   const nets = netsToClose(input, shape);
   if (shape.type === 'unsupported') {
@@ -41,9 +61,9 @@ function choose(input: CashOutInput, shape: MarketShape): Chosen {
     }));
     return { method: 'perRunner', legs: [], open, swing: sumBy(open, (part) => part.swing) };
   }
-  return shape.type === 'oneWinner' && input.runner === undefined
-    ? bestLevel(input, shape, nets)
-    : runnerByRunner(input, nets);
+  if (input.runner !== undefined) return runnerByRunner(input, nets);
+  if (shape.type === 'oneWinner') return bestLevel(input, shape, nets);
+  return shape.kind === 'HANDICAP' ? lineByLine(input, shape, nets) : runnerByRunner(input, nets);
 }
 
 function statusOf({ legs, open }: Closing): CashOutPlan['status'] {
@@ -62,8 +82,7 @@ export function planCashOut(input: CashOutInput): CashOutPlan {
   const shape = marketShape(market, book);
   const chosen = choose(input, shape);
   const before = positionOf(shape, orders);
-  const fills = chosen.legs.map((leg) => asMatched(leg, leg.averagePrice));
-  const after = fills.length === 0 ? before : positionOf(shape, [...orders, ...fills]);
+  const after = chosen.legs.length === 0 ? before : positionAfter(input, shape, chosen);
   return {
     status: statusOf(chosen),
     method: chosen.method,

@@ -200,6 +200,23 @@ export function netPosition({ ifWins, ifLoses }: RunnerPosition): Money {
   return ifWins - ifLoses;
 }
 
+/** Of runners of which exactly one wins, the net position that they all have. It is no position at all. */
+export function commonNet(nets: Money[]): Money {
+  return nets.length > 1 ? Math.max(0, Math.min(...nets)) + Math.min(0, Math.max(...nets)) : 0;
+}
+
+/** How much of a runner's net position the other side of its handicap or goal line has closed. */
+export function closedByOtherSide(
+  shape: MarketShape,
+  held: ReadonlyMap<RunnerKey, KeyedRunner & RunnerPosition>,
+  key: RunnerKey,
+): Money {
+  const runner = held.get(key);
+  if (!runner || (shape.type !== 'margin' && shape.type !== 'total')) return 0;
+  const line = turningPoint(shape, runner, 0);
+  return commonNet([...held.values()].filter((each) => turningPoint(shape, each, 0) === line).map(netPosition));
+}
+
 /** A stake as if it had matched in full, to see a position before the tap. */
 export function asMatched(
   { selectionId, handicap, side, price, size }: Stake,

@@ -1,5 +1,7 @@
 import {
   asMatched,
+  closedByOtherSide,
+  commonNet,
   type MarketShape,
   type Money,
   netPosition,
@@ -28,7 +30,7 @@ export function withFilled(bets: readonly BetRecord[], isChosen: (bet: BetRecord
 
 /**
  * The net position by runner. Where exactly one runner wins, backing all the others closes a back as well as a lay
- * does, so whatever every runner has in common is no position.
+ * does, so whatever every runner has in common is no position. The same goes for the two sides of a handicap line.
  */
 export function netsOf(shape: MarketShape, orders: readonly PositionOrder[]): NetOf {
   const held = runnerPositions(shape.kind, orders);
@@ -37,9 +39,10 @@ export function netsOf(shape: MarketShape, orders: readonly PositionOrder[]): Ne
   const swings = exhaustive
     ? shape.runners.filter(({ key }) => !shape.beaten.has(key)).map(({ key }) => swingOf(key))
     : [];
-  const common = swings.length > 1 ? Math.max(0, Math.min(...swings)) + Math.min(0, Math.max(...swings)) : 0;
+  const commonToAll = commonNet(swings);
   return (key, side) => {
     if (shape.removed.has(key) || shape.beaten.has(key)) return { swing: 0, stake: 0 };
+    const common = commonToAll + closedByOtherSide(shape, held, key);
     const sign = againstEntry(side);
     const swing = Math.max(0, sign * (swingOf(key) - common));
     return { swing, stake: common === 0 ? Math.max(0, -sign * (held.get(key)?.ifLoses ?? 0)) : 0 };
