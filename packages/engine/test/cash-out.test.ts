@@ -188,3 +188,42 @@ test('a line is closed at a worse line only once the trader has accepted it', as
   const { outcome, achieved } = await rig.engine.cashOut({ marketId, acceptWorse: true });
   assert.deepEqual([outcome, achieved, rig.trading(market).protection], ['closed', -2000, 'flat']);
 });
+
+test('a handicap that is level through its other side is reopened by neither its stop nor a cash-out', async () => {
+  const rig = await openRig();
+  const market = await rig.open({ kind: 'HANDICAP' });
+  await rig.prices(market, 210, 212);
+  await rig.bet(market, 'BACK', 210, 10_000, { stop: 10 });
+  market.setPrices(1, 210, 212);
+  await rig.prices(market, 189, 191);
+  await rig.bet(market, 'BACK', 210, 10_000, { runner: 1 });
+  market.setPrices(1, 165, 170);
+  await rig.prices(market, 250, 252);
+  const receipt = await rig.outcome(rig.engine.cashOut({ marketId: market.marketId }), 5000);
+  assert.deepEqual([receipt.outcome, receipt.achieved, rig.bets(market).length], ['closed', 1000, 2]);
+});
+
+test('a cash-out takes the money that others offer at the price of a bet that it has cancelled', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  market.setOffers(0, { back: [[300, 100_000]], lay: [[305, 5000]] });
+  await rig.bet(market, 'BACK', 300, 2000);
+  for (const size of [2000, 3000]) {
+    await rig.settle(1000);
+    await rig.bet(market, 'BACK', 305, size);
+  }
+  const receipt = await rig.outcome(rig.engine.cashOut({ marketId: market.marketId }), 2000);
+  assert.deepEqual([receipt.outcome, receipt.quoted, receipt.achieved], ['closed', -33, -33]);
+});
+
+test('the pennies that a cash-out rounds off are not an open position once the offers have gone', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  await rig.prices(market, 1200, 1250);
+  await rig.bet(market, 'BACK', 1200, 1000);
+  await rig.prices(market, 1100, 1150);
+  const cashOut = () => rig.outcome(rig.engine.cashOut({ marketId: market.marketId }), 2000);
+  await cashOut();
+  market.setOffers(0, { back: [], lay: [] });
+  assert.equal((await cashOut()).message, 'There was nothing left to close.');
+});

@@ -7,6 +7,7 @@ import type { ExitParts } from '../exits/exit-parts.ts';
 import { explain } from '../explain.ts';
 import type { Tradable } from '../markets/conditions.ts';
 import { type Attempt, describeOpen, receiptFor, receiptOf } from './receipt.ts';
+import { stillShown } from './still-shown.ts';
 
 /** New bets can arrive while the old are being cancelled, but not for ever. */
 const MOST_CLEARINGS = 3;
@@ -129,7 +130,7 @@ export class CashOuts {
     const quote = this.quote(atPress, request);
     const quoted = quote.profit;
     const marketVersion = atPress.book.version;
-    const cancelled = this.unmatched(request);
+    const cancelledIn = stillShown(atPress.book, this.unmatched(request));
     // Nothing is cancelled for a cash-out that could not go ahead.
     const obstacle = this.obstacle(quote, request) ?? (await this.clear(request));
     if (obstacle) return this.notClosed(marketId, quoted, obstacle);
@@ -137,8 +138,7 @@ export class CashOuts {
     if (turn) await this.waitFor(turn, marketId);
     const now = conditions.tradable(marketId);
     if ('status' in now) return this.notClosed(marketId, quoted, now.message);
-    // The book can go on showing the bets that were just cancelled.
-    const resting = [...cancelled, ...this.core.ledger.inMarket(marketId).filter(isResting)];
+    const resting = [...cancelledIn(now.book), ...this.core.ledger.inMarket(marketId).filter(isResting)];
     const plan = this.quote(now, request, { within: quote.legs, resting });
     const lateObstacle = this.obstacle(plan, request);
     if (lateObstacle) return this.notClosed(marketId, quoted, lateObstacle);
