@@ -18,6 +18,7 @@ const KINDS: Record<Alert['kind'], readonly [title: string, urgent: boolean]> = 
   stopWaiting: ['Stop is waiting', true],
   stopUnfilled: ['Position still open', true],
   ruleFired: ['Automatic cash-out', true],
+  ruleWaiting: ['Cash-out is waiting', true],
   ruleMissed: ['Rule missed', true],
   priceAlert: ['Price reached', false],
   settled: ['Market settled', false],

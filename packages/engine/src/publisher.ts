@@ -97,7 +97,10 @@ export class Publisher {
     const shape = directory.shape(marketId);
     const watchful = conditions.isWatchful(marketId);
     const guardedByRule =
-      watchful && liveRules.some(({ type }) => type === 'cashOutAtLoss' || type === 'cashOutBeforeOff');
+      watchful &&
+      liveRules.some(
+        ({ type, status }) => (type === 'cashOutAtLoss' && status !== 'waiting') || type === 'cashOutBeforeOff',
+      );
     const next: MarketTrading = {
       ...{ marketId, bets, rules, settled },
       stops: before && isDeepEqual(before.stops, stops) ? before.stops : stops,

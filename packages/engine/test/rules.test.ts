@@ -34,6 +34,43 @@ test('a loss limit guards, and is not set off by an empty or a wide book', async
   assert.deepEqual(rig.result(market), [-200, -200]);
 });
 
+test('a loss limit that is held up says so once, and guards nothing until it can act', async () => {
+  const { rig, market } = await withRule({ type: 'cashOutAtLoss', loss: 200 });
+  const standing = () => [rig.told('ruleWaiting').length, rig.trading(market).protection];
+  await rig.prices(market, 400, 2000);
+  await rig.settle(9000);
+  assert.deepEqual(standing(), [0, 'guarded']);
+  await rig.settle(1000);
+  assert.deepEqual(standing(), [1, 'unguarded']);
+  await rig.start();
+  await rig.settle(20_000);
+  assert.deepEqual(standing(), [1, 'unguarded']);
+  await rig.prices(market, 300, 305);
+  assert.deepEqual(standing(), [1, 'guarded']);
+  market.setOffers(0, { back: [], lay: [] });
+  await rig.settle(11_000);
+  assert.deepEqual(standing(), [2, 'unguarded']);
+  await rig.prices(market, 370, 375);
+  assert.deepEqual(rig.result(market), [-200, -200]);
+});
+
+for (const side of ['BACK', 'LAY'])
+  test(`a ${side} on a score that can no longer happen does not hold up a loss limit`, async () => {
+    const rig = await openRig();
+    const market = await rig.open({ runners: 6, marketType: 'CORRECT_SCORE' });
+    market.setPrices(1, 1150, 1200);
+    await rig.bet(market, side, side === 'BACK' ? 1150 : 1200, 200, { runner: 1 });
+    await rig.bet(market, 'BACK', 300, 10_000);
+    await rig.engine.addRule({ marketId: market.marketId, type: 'cashOutAtLoss', loss: 1000 });
+    market.setOffers(1, { back: [[100_000, 5000]], lay: [] });
+    await rig.settle(20_000);
+    assert.deepEqual([rig.told('ruleFired'), rig.told('ruleWaiting')], [[], []]);
+    await rig.prices(market, 580, 600);
+    assert.equal(rig.told('ruleFired').length, 1);
+    const lay = rig.bets(market, 'cashOut').find((bet) => bet.selectionId === market.runner(0).selectionId);
+    assert.equal(lay.sizeMatched, 5000);
+  });
+
 test('a timed cash-out follows an off that is put back', async () => {
   const { rig, market } = await withRule({ type: 'cashOutBeforeOff', seconds: 10 });
   market.update((book) => (book.startTime = START + 120_000));

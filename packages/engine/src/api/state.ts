@@ -33,7 +33,8 @@ export interface Stop extends RunnerId {
   status: 'pending' | 'armed' | 'waiting' | 'closing' | 'stillOpen' | 'suspended';
 }
 
-export type Rule = RuleRequest & { id: string; status: 'armed' | 'firing' | 'missed' };
+/** `waiting` is past its amount, and has been held up by unfit prices for so long that the trader was told. */
+export type Rule = RuleRequest & { id: string; status: 'armed' | 'waiting' | 'firing' | 'missed' };
 
 /** `flat` has no position that could still move. */
 export type Protection = 'guarded' | 'exitResting' | 'unguarded' | 'flat';
@@ -87,6 +88,7 @@ export interface Alert {
     | 'stopWaiting'
     | 'stopUnfilled'
     | 'ruleFired'
+    | 'ruleWaiting'
     | 'ruleMissed'
     | 'priceAlert'
     | 'settled'

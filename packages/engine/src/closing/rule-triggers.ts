@@ -32,10 +32,11 @@ export function hasReachedPrice({ runner, direction, price }: RuleOf<'priceAlert
   return traded !== undefined && (direction === 'atOrAbove' ? traded >= price : traded <= price);
 }
 
-/** A quote that leaves money at risk for want of offers is not a price, and triggers nothing. */
+/** A loss that cannot be closed for want of offers counts, so that the trader hears of it. */
 export function hasReachedAmount(rule: RuleOf<'cashOutAtProfit' | 'cashOutAtLoss'>, quote: CashOutPlan): boolean {
-  if (quote.legs.length === 0 || quote.open.some(({ reason }) => reason === 'noMoney')) return false;
-  return rule.type === 'cashOutAtProfit' ? quote.profit >= rule.profit : quote.profit <= -rule.loss;
+  if (rule.type === 'cashOutAtProfit') return quote.legs.length > 0 && quote.profit >= rule.profit;
+  const isOpen = quote.legs.length > 0 || quote.open.some(({ reason }) => reason === 'noMoney');
+  return isOpen && quote.profit <= -rule.loss;
 }
 
 export function describeRule({ parts: { format }, directory }: Core, rule: RuleRequest): string {

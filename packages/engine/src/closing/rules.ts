@@ -7,9 +7,12 @@ import type { ExitParts } from '../exits/exit-parts.ts';
 import type { Tradable } from '../markets/conditions.ts';
 import { DONE, failure, refusal } from '../outcomes.ts';
 import type { CashOuts } from './cash-outs.ts';
-import { describeRule, dueAt, hasReachedAmount, hasReachedPrice, isValidRule } from './rule-triggers.ts';
+import { kindestBook } from './kindest-book.ts';
+import { describeRule, dueAt, hasReachedAmount, hasReachedPrice, isValidRule, type RuleOf } from './rule-triggers.ts';
 
 const RETRY_MS = 1000;
+/** The share of a quote that wide spreads and missing offers may account for. */
+const MOST_IN_DOUBT = 0.1;
 const MOST_PER_MARKET = 50;
 const NONE: StoredRule[] = [];
 
@@ -31,6 +34,7 @@ export class Rules {
   /** Rules whose cash-out has not reported back. */
   private readonly firing = new Set<string>();
   private readonly notBefore = new Map<string, number>();
+  private readonly waitingSince = new Map<string, number>();
 
   constructor(core: Core, parts: ExitParts, cashOuts: CashOuts) {
     this.core = core;
@@ -110,7 +114,7 @@ export class Rules {
 
   private holds(rule: StoredRule, tradable: Tradable, quote: () => CashOutPlan): boolean {
     const { conditions, wake } = this.parts;
-    const { market, book } = tradable;
+    const { book } = tradable;
     if (rule.type === 'priceAlert') return conditions.isWatchful(rule.marketId) && hasReachedPrice(rule, tradable);
     const notBefore = Math.max(
       this.notBefore.get(rule.id) ?? 0,
@@ -123,11 +127,38 @@ export class Rules {
     if (rule.type === 'cashOutBeforeOff') return true;
     // A loss limit that has fired sees the job through, whereas a profit must still be there to take.
     const committed = rule.status === 'firing' && rule.type === 'cashOutAtLoss';
-    if (!committed && !hasReachedAmount(rule, quote())) return false;
-    return quote().legs.every((leg) => {
-      const runner = findRunner(book, leg);
-      return runner !== undefined && conditions.hasSaneSpread(market, runner);
-    });
+    const reached = committed || hasReachedAmount(rule, quote());
+    if (reached && !this.isFair(rule, tradable, committed ? { ...quote(), open: [] } : quote())) {
+      this.wait(rule);
+      return false;
+    }
+    this.waitingSince.delete(rule.id);
+    if (!reached && rule.status === 'waiting') this.put({ ...rule, status: 'armed' });
+    return reached;
+  }
+
+  /** A runner with no proper market, such as a score that can no longer happen, holds a rule up only if it matters. */
+  private isFair(
+    rule: RuleOf<'cashOutAtProfit' | 'cashOutAtLoss'>,
+    { market, book }: Tradable,
+    quote: CashOutPlan,
+  ): boolean {
+    const kindest = kindestBook(book, quote, (runner) => this.parts.conditions.hasSaneSpread(market, runner));
+    if (!kindest) return true;
+    const atBest = this.cashOuts.quote({ market, book: kindest }, { marketId: rule.marketId }).profit;
+    return atBest - quote.profit <= Math.abs(quote.profit) * MOST_IN_DOUBT;
+  }
+
+  private wait(rule: StoredRule): void {
+    const { core } = this;
+    if (rule.status === 'waiting') return;
+    const since = this.waitingSince.get(rule.id) ?? core.now();
+    this.waitingSince.set(rule.id, since);
+    const alertAt = since + core.policy.stopAlertAfterWaitingMs;
+    if (core.now() < alertAt) return this.parts.wake(rule.marketId, alertAt);
+    this.put({ ...rule, status: 'waiting' });
+    const news = 'is waiting: the spread is too wide, or too little is on offer. The position is still open.';
+    core.alerts.raise('ruleWaiting', rule.marketId, `${describeRule(core, rule)} ${news}`);
   }
 
   private async fire(rule: StoredRule): Promise<void> {
@@ -180,6 +211,7 @@ export class Rules {
     if (rules.length > 0) this.byMarket.set(marketId, rules);
     else this.byMarket.delete(marketId);
     this.notBefore.delete(id);
+    this.waitingSince.delete(id);
     this.core.store.put('rule', id, null);
     this.core.changed.emit(marketId);
   }

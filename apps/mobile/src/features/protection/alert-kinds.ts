@@ -9,6 +9,7 @@ export const ALERT_KINDS: Record<Alert['kind'], { tone: Toast['tone']; noun: str
   exitLapsed: { tone: 'warning', noun: 'exit', happened: 'lapsed' },
   stopFired: { tone: 'warning', noun: 'stop', happened: 'fired' },
   ruleMissed: { tone: 'bad', noun: 'rule', happened: 'missed its moment' },
+  ruleWaiting: { tone: 'warning', noun: 'rule', happened: 'had to wait' },
   ruleFired: { tone: 'neutral', noun: 'rule', happened: 'fired' },
   voided: { tone: 'warning', noun: 'bet', happened: 'voided' },
   betFailed: { tone: 'bad', noun: 'bet', happened: 'failed' },

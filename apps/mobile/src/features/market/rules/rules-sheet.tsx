@@ -14,6 +14,7 @@ import { RuleForm } from './rule-form.tsx';
 
 const STATES: Record<Rule['status'], string> = {
   armed: 'Armed',
+  waiting: 'Waiting for prices fit to close on',
   firing: 'Cashing out now',
   missed: 'Missed: it did not close the position',
 };
