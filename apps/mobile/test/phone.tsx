@@ -3,7 +3,7 @@ import { createScriptedMarkets } from '@greenbook/simulator';
 import { act, cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { keychain } from 'expo-secure-store';
 import { databases } from 'expo-sqlite';
-import { AppState } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import { createStandIn } from '../../standin/src/stand-in.ts';
 import { AppView } from '../src/app/app.tsx';
 import { boot } from '../src/app/boot.ts';
@@ -65,8 +65,15 @@ export async function tap(testID) {
   await fireEvent.press(screen.getByTestId(testID));
 }
 
-async function type(testID, text) {
+export async function type(testID, text) {
   await fireEvent.changeText(await screen.findByTestId(testID), text);
+}
+
+/** How many are showing. On iOS each would hide a picker or share sheet that the system opened. */
+export function windowOverlays() {
+  return screen.container
+    .queryAll(({ type }) => type === 'RNSFullWindowOverlay')
+    .filter(({ children }) => StyleSheet.flatten(children[0].props.style).display !== 'none').length;
 }
 
 export async function signIn(password = 'demo') {

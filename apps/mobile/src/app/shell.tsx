@@ -7,7 +7,7 @@ import { PriceRecorder } from '../features/chart/price-recorder.tsx';
 import { LineResultPrompt } from '../features/practice/line-result-prompt.tsx';
 import { ReplayBar } from '../features/replay/replay-bar.tsx';
 import { SignInScreen } from '../features/sign-in/sign-in-screen.tsx';
-import { Overlay } from '../platform/overlay.tsx';
+import { Cover, CoveredContext } from '../platform/overlay.tsx';
 import { tellSystemOfTheme } from '../platform/system-theme';
 import { DeskContext } from '../state/desk.ts';
 import { useAppSelector } from '../state/store.ts';
@@ -40,17 +40,19 @@ export function Shell({ session }: { session: SessionController }): ReactElement
       >
         {desk ? (
           <DeskContext value={desk}>
-            <StatusStrip />
-            <Unnoticed key={`practice-${desk.id}`}>
-              {desk.replay && <ReplayBar />}
-              {desk.paper && <LineResultPrompt />}
-            </Unnoticed>
-            <Recoverable>
-              <Navigation />
-            </Recoverable>
-            <Unnoticed key={desk.id}>
-              <PriceRecorder />
-            </Unnoticed>
+            <CoveredContext value={expired}>
+              <StatusStrip />
+              <Unnoticed key={`practice-${desk.id}`}>
+                {desk.replay && <ReplayBar />}
+                {desk.paper && <LineResultPrompt />}
+              </Unnoticed>
+              <Recoverable>
+                <Navigation />
+              </Recoverable>
+              <Unnoticed key={desk.id}>
+                <PriceRecorder />
+              </Unnoticed>
+            </CoveredContext>
           </DeskContext>
         ) : (
           <>
@@ -61,11 +63,11 @@ export function Shell({ session }: { session: SessionController }): ReactElement
         <ToastTimer />
       </KeyboardAvoidingView>
       {expired && (
-        <Overlay label="Sign in" onClose={() => BackHandler.exitApp()}>
+        <Cover label="Sign in" onClose={() => BackHandler.exitApp()}>
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>
             <SignInScreen />
           </KeyboardAvoidingView>
-        </Overlay>
+        </Cover>
       )}
     </ThemeContext>
   );

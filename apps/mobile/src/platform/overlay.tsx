@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -10,14 +10,23 @@ interface Props {
 }
 
 const keepTouch = (): boolean => true;
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
 
-/** Covers the whole window. A later one lies over an earlier one. */
+/** True for the screens under a `Cover`. On iOS their overlays hide meanwhile, and keep their state. */
+export const CoveredContext = createContext(false);
+
+/** Covers the whole window. A later one lies over an earlier one, and on iOS over the system's pickers too. */
 export function Overlay({ label, onClose, children }: Props): ReactElement {
-  // iOS silently refuses a second Modal, so a session that expired under the bet slip would show no sign-in.
+  const covered = use(CoveredContext);
+  // iOS silently refuses a second Modal.
   if (Platform.OS === 'ios') {
     return (
-      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
-        <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose} onStartShouldSetResponder={keepTouch}>
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!covered}>
+        <View
+          style={[StyleSheet.absoluteFill, covered && styles.hidden]}
+          onAccessibilityEscape={onClose}
+          onStartShouldSetResponder={keepTouch}
+        >
           {children}
         </View>
       </FullWindowOverlay>
@@ -27,5 +36,15 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
       {children}
     </Modal>
+  );
+}
+
+/** An overlay that the system's password picker can open over. Render it last, at the root. */
+export function Cover(props: Props): ReactElement {
+  if (Platform.OS !== 'ios') return <Overlay {...props} />;
+  return (
+    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+      {props.children}
+    </View>
   );
 }

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { Heading, Row } from '../../ui/rows.tsx';
 import { Tag } from '../../ui/tag.tsx';
-import { DeleteAccountSheet } from './delete-account-sheet.tsx';
+import { DeleteAccountForm } from './delete-account-form.tsx';
 import type { SyncAccount } from './sync-account.ts';
 import type { SyncStatus } from './syncer.ts';
 import { useSyncWords } from './use-sync-words.ts';
@@ -14,6 +14,7 @@ import { useSyncWords } from './use-sync-words.ts';
 export function SignedInRows({ account, sync }: { account: SyncAccount; sync: SyncStatus }): ReactElement {
   const [deleting, setDeleting] = useState(false);
   const { label, tone, detail } = useSyncWords(sync);
+  if (deleting) return <DeleteAccountForm account={account} onClose={() => setDeleting(false)} />;
   return (
     <>
       <Heading>Sync</Heading>
@@ -35,7 +36,6 @@ export function SignedInRows({ account, sync }: { account: SyncAccount; sync: Sy
         testID="account-sign-out"
       />
       <Row glyph={Trash} title="Delete account" onPress={() => setDeleting(true)} testID="account-delete" />
-      {deleting && <DeleteAccountSheet account={account} onClose={() => setDeleting(false)} />}
     </>
   );
 }
