@@ -1,8 +1,9 @@
 import type { Jurisdiction } from '@greenbook/betfair';
-import type { Account } from '@greenbook/engine';
+import type { Account, Journal } from '@greenbook/engine';
 import { readSecret, writeSecret } from '../platform/secrets';
 
 const KEY = 'exchange-session.v1';
+const SIGNED_IN = 'v1/account';
 
 /** Enough to open the desk with no signal. It holds the token, so it goes only to secure storage. */
 export interface SavedSession {
@@ -13,11 +14,20 @@ export interface SavedSession {
   account: Account;
 }
 
-export async function loadSession(): Promise<SavedSession | undefined> {
-  const text = await readSecret(KEY);
-  return text === null ? undefined : (JSON.parse(text) as SavedSession);
+/** An iPhone's keychain outlives the app's storage, practice mode and all, so a session counts only beside its record. */
+export async function loadSession(records: Journal): Promise<SavedSession | undefined> {
+  const [text, held] = await Promise.all([readSecret(KEY), records.load()]);
+  if (text === null) return undefined;
+  const session = JSON.parse(text) as SavedSession;
+  return session.accountId === held.get(SIGNED_IN) ? session : undefined;
 }
 
-export function saveSession(session: SavedSession | undefined): Promise<void> {
-  return writeSecret(KEY, session ? JSON.stringify(session) : null);
+export async function saveSession(records: Journal, session: SavedSession): Promise<void> {
+  await writeSecret(KEY, JSON.stringify(session));
+  await records.write([[SIGNED_IN, session.accountId]]);
+}
+
+/** Tries both halves, since erasing either keeps the next start signed out. */
+export async function forgetSession(records: Journal): Promise<void> {
+  await Promise.all([records.write([[SIGNED_IN, null]]), writeSecret(KEY, null)]);
 }

@@ -1,4 +1,5 @@
 import { type BetfairLink, signIn } from '@greenbook/betfair';
+import type { Journal } from '@greenbook/engine';
 import type { Addresses } from '../platform/addresses-type.ts';
 import { accountId } from '../platform/ids.ts';
 import { openNotifier } from '../platform/notifier';
@@ -11,15 +12,17 @@ import type { Recordings, SessionControl, SignInForm } from '../state/services.t
 import { sessionChanged } from '../state/session.ts';
 import type { AppStore } from '../state/store.ts';
 import { policyOf, selectSettings } from '../state/synced.ts';
+import { toastShown, urgentToastsDropped } from '../state/toasts.ts';
 import { linkTo, transportTo } from './exchange.ts';
 import { followDesk } from './follow-desk.ts';
 import { type DeskPlan, type OpenDesk, openDesk } from './open-desk.ts';
-import { loadSession, type SavedSession, saveSession } from './saved-session.ts';
+import { forgetSession, loadSession, type SavedSession, saveSession } from './saved-session.ts';
 
 /** Decides which desk is open. There is never more than one, so no two engines share a journal. */
 export class SessionController implements SessionControl {
   private readonly store: AppStore;
   private readonly storage: Storage;
+  private readonly records: Journal;
   private readonly addresses: Addresses;
   private readonly notifier = openNotifier();
   private session: SavedSession | undefined;
@@ -30,6 +33,7 @@ export class SessionController implements SessionControl {
   constructor(store: AppStore, storage: Storage, addresses: Addresses) {
     this.store = store;
     this.storage = storage;
+    this.records = storage.store('session');
     this.addresses = addresses;
   }
 
@@ -39,7 +43,7 @@ export class SessionController implements SessionControl {
 
   async start(): Promise<void> {
     // A keystore can lose its key, and signing in again mends that.
-    this.session = await loadSession().catch(() => undefined);
+    this.session = await loadSession(this.records).catch(() => undefined);
     await this.reopen();
   }
 
@@ -68,7 +72,9 @@ export class SessionController implements SessionControl {
     const { session } = this;
     this.session = undefined;
     this.recordings = undefined;
-    await saveSession(undefined);
+    await forgetSession(this.records).catch(() =>
+      this.store.dispatch(toastShown({ tone: 'bad', message: 'Your sign-in could not be erased from this device.' })),
+    );
     await this.reopenWith({ practiceOnly: false });
     // With no signal the exchange cannot be told, and the token is forgotten all the same.
     if (session)
@@ -113,7 +119,7 @@ export class SessionController implements SessionControl {
 
   private async adopt(session: SavedSession): Promise<void> {
     const before = this.session;
-    await saveSession(session);
+    await saveSession(this.records, session);
     this.session = session;
     const { appKey, jurisdiction } = session;
     this.store.dispatch(deviceChanged({ appKey, jurisdiction, practiceOnly: false }));
@@ -153,6 +159,7 @@ export class SessionController implements SessionControl {
       try {
         if (this.open) await beforeClosing?.(this.open);
         this.stop();
+        this.store.dispatch(urgentToastsDropped());
         this.show(await this.openPlanned());
       } catch (error) {
         this.stop();

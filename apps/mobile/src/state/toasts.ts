@@ -45,6 +45,10 @@ export const toastsSlice = createSlice({
     toastDismissed(state, { payload }: PayloadAction<string>) {
       state.waiting = state.waiting.filter(({ id }) => id !== payload);
     },
+    /** Their desk has closed, and a practice alert must not be read as one about real money. */
+    urgentToastsDropped(state) {
+      state.waiting = state.waiting.filter(({ urgent }) => !urgent);
+    },
     sheetOpened: (state, { payload }: PayloadAction<string>) => void state.sheets.push(payload),
     sheetClosed(state, { payload }: PayloadAction<string>) {
       state.sheets = state.sheets.filter((id) => id !== payload);
@@ -57,5 +61,6 @@ export const toastsSlice = createSlice({
   },
 });
 
-export const { toastShown, toastKept, toastDismissed, sheetOpened, sheetClosed } = toastsSlice.actions;
+export const { toastShown, toastKept, toastDismissed, urgentToastsDropped, sheetOpened, sheetClosed } =
+  toastsSlice.actions;
 export const { selectToast } = toastsSlice.selectors;
