@@ -133,7 +133,10 @@ export const scenarios: Scenario[] = [
       assert.doesNotMatch(backend.requests.slice(before).join('\n'), /Of Ann/);
       await leaveAccount(app);
       await app.expectVisible({ text: 'Create a filter' });
+      await addFilter(app, 'Of Bob');
       await openAccount(app);
+      await app.tap('account-delete');
+      await app.tap('delete-cancel');
       await app.tap('account-delete');
       await app.type('delete-password', 'a wrong password');
       await app.tap('delete-submit');

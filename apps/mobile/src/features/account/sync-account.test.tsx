@@ -13,6 +13,7 @@ async function setUp() {
   const records = new MemoryJournal();
   const server = { documents: {}, syncedAt: [], fault: undefined, held: undefined };
   let token = null;
+  const keychain = { read: async () => token, write: async (value) => void (token = value) };
 
   async function call(path, { body, token: user }) {
     if (path !== '/sync') return { body: { token: body.email, email: body.email } };
@@ -28,11 +29,12 @@ async function setUp() {
     clock,
     server,
     records,
+    keychain,
     told: [],
     edit: (changes) => copy.set(editSettings(copy.get(), changes, clock.now())),
     refreshMs: () => copy.get().settings.refreshMs?.value,
-    async signIn(email) {
-      await phone.account.enter('sign-in', { email, password: '' });
+    async signIn(email, way = 'sign-in') {
+      await phone.account.enter(way, { email, password: '' });
       await clock.advance(0);
     },
     async launch() {
@@ -42,7 +44,7 @@ async function setUp() {
         clock,
         records,
         copy: { get: copy.get, replace: (document) => copy.set(document), subscribe: copy.subscribe },
-        token: { read: async () => token, write: async (value) => void (token = value) },
+        token: keychain,
         tell: (message) => phone.told.push(message),
       });
       phone.account.setConditions(true, true);
@@ -112,6 +114,28 @@ test("one user's late reply and unsent edits never reach the next user, and wait
   await account.signOut();
   await signIn('ann');
   expect(server.documents.ann.settings.refreshMs.value).toBe(400);
+});
+
+test.each([
+  ['sign-in', 'ann', 400],
+  ['sign-in', 'cat', undefined],
+  ['sign-up', 'robert', 900],
+])("a deleted account's settings pass only to a new account: %s as %s", async (way, email, refreshMs) => {
+  const { server, edit, account, signIn } = await setUp();
+  edit({ refreshMs: 400 });
+  await account.signOut();
+  await signIn('bob');
+  edit({ refreshMs: 900 });
+  await account.remove('');
+  await signIn(email, way);
+  expect(server.documents[email].settings.refreshMs?.value).toBe(refreshMs);
+});
+
+test('a sign-out that the keychain refuses says so', async () => {
+  const { account, keychain, told } = await setUp();
+  keychain.write = () => Promise.reject(new Error());
+  await account.signOut();
+  expect(told).toEqual([expect.stringContaining('could not be erased')]);
 });
 
 test("a crash while users change leaves neither with the other's copy", async () => {

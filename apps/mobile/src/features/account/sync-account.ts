@@ -2,7 +2,7 @@ import { type BackendSession, backendSessionSchema } from '@greenbook/contract';
 import type { Clock, Journal } from '@greenbook/engine';
 import type { CallBackend } from '../../state/backend.ts';
 import { Watched } from '../../state/watched.ts';
-import { claimLocalCopy, disownLocalCopy, type LocalCopy, readOwner } from './local-copy.ts';
+import { claimLocalCopy, type LocalCopy, orphanLocalCopy, readOwner } from './local-copy.ts';
 import { Syncer, type SyncStatus } from './syncer.ts';
 
 export type AccountState =
@@ -53,7 +53,7 @@ export class SyncAccount {
     const reply = await call(`/account/${way}`, { body: credentials });
     const { token, email }: BackendSession = backendSessionSchema.parse(reply.body);
     await this.parts.token.write(null);
-    const switched = await claimLocalCopy(records, copy, email);
+    const switched = await claimLocalCopy(records, copy, email, way === 'sign-up');
     await this.parts.token.write(token);
     if (switched) this.parts.tell(`Settings and filters are now those of ${email}.`);
     this.begin(token, email);
@@ -78,7 +78,7 @@ export class SyncAccount {
   async remove(password: string): Promise<void> {
     await this.parts.call('/account/delete', { body: { password }, token: this.session?.token });
     await this.end({});
-    await disownLocalCopy(this.parts.records);
+    await orphanLocalCopy(this.parts.records);
     this.parts.tell('Your account is deleted. This device keeps its settings and filters.');
   }
 
@@ -89,7 +89,7 @@ export class SyncAccount {
       token,
       onStatus: (sync) => this.state.set({ phase: 'signedIn', email, sync }),
       onSettingsArrived: () => this.parts.tell('Settings were updated from your other device.'),
-      onSignedOut: () => void this.end({ email, ended: true }).catch(() => undefined),
+      onSignedOut: () => void this.end({ email, ended: true }),
     });
     this.session = { token, email, syncer };
     this.state.set({ phase: 'signedIn', email, sync: { busy: false, unsent: true } });
@@ -100,6 +100,8 @@ export class SyncAccount {
     this.session?.syncer.stop();
     this.session = undefined;
     this.state.set({ phase: 'signedOut', ...state });
-    await this.parts.token.write(null);
+    await this.parts.token
+      .write(null)
+      .catch(() => this.parts.tell('Your sync sign-in could not be erased from this device.'));
   }
 }
