@@ -84,6 +84,20 @@ export function accountCases(backend) {
       assert.ok(!log.includes(secret));
   });
 
+  test("a reset ends the user's other links, and nobody else's", async () => {
+    const [user, other] = await Promise.all([signedUp(backend.a), signedUp(backend.a)]);
+    const tokens = [];
+    for (const { email } of [user, user, other]) {
+      await user.send('/account/forgot-password', { email });
+      tokens.push(backend.mails.findLast(({ to }) => to === email).text.match(/#(\S+)/)[1]);
+    }
+    const [older, newer, others] = tokens;
+    const reset = (token) => user.send('/account/reset-password', { token, password: 'a fresh password' });
+    assert.equal((await reset(newer)).status, 204);
+    assert.equal((await reset(older)).body.code, 'LINK_EXPIRED');
+    assert.equal((await reset(others)).status, 204);
+  });
+
   test('a reset for an unknown address looks the same and sends nothing', async () => {
     const user = caller(backend.a);
     assert.equal((await user.send('/account/forgot-password', { email: user.email })).status, 204);

@@ -79,6 +79,10 @@ export async function createAccounts({ db, secret, log, onResetToken }: Options)
       maxPasswordLength: MAX_PASSWORD_LENGTH,
       revokeSessionsOnPasswordReset: true,
       sendResetPassword: ({ user, token }) => Promise.resolve(onResetToken(user.email, token)),
+      // better-auth spends only the link that was used.
+      async onPasswordReset({ user }) {
+        await db.deleteFrom('verification').where('value', '=', user.id).execute();
+      },
     },
     telemetry: { enabled: false },
     logger: { level: 'error', log: (_level, message) => log.error(message) },

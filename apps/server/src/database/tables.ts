@@ -5,6 +5,8 @@ interface Tables {
   user_settings: { user_id: string; settings: string };
   /** A deleted filter keeps its row, with the time of deletion in place of its fields. */
   filter: { user_id: string; id: string; fields: string | null; deleted_at: number | null };
+  /** better-auth's. A reset link's `value` is its user's id. */
+  verification: { value: string };
   secret: { name: string; value: string };
   rate_limit: { key: string; hits: number; resets_at: number };
   scores_cache: {
