@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { isDeepEqual, pickBy } from 'remeda';
 import { newUuid } from '../../platform/ids.ts';
 import { useDesk } from '../../state/desk.ts';
 import { deviceChanged } from '../../state/device.ts';
@@ -28,10 +29,11 @@ export function FilterEditorScreen({ filterId }: { filterId?: string }): ReactEl
   const navigator = useNavigator();
   const filters = useAppSelector(selectFilters);
   const saved = filters.find(({ id }) => id === filterId);
+  const [opened] = useState(saved);
   const [finished, setFinished] = useState(false);
   const { control, handleSubmit, setValue, setError, formState } = useForm({
     resolver: zodResolver(filterFormSchema),
-    defaultValues: formOf(saved, format),
+    defaultValues: formOf(opened, format),
     mode: 'onTouched',
   });
   const form = useWatch({ control }) as FilterForm;
@@ -50,7 +52,9 @@ export function FilterEditorScreen({ filterId }: { filterId?: string }): ReactEl
       );
     }
     const { id, sortOrder } = saved ?? { id: newUuid(), sortOrder: (filters.at(-1)?.sortOrder ?? -1) + 1 };
-    dispatch(filtersSaved([{ ...fields, id, sortOrder }]));
+    // Another device may have changed the other fields since the form was filled.
+    const edited = pickBy(fields, (value, key) => !isDeepEqual(value, opened?.[key]));
+    dispatch(filtersSaved([{ ...fields, ...saved, ...edited, id, sortOrder }]));
     dispatch(deviceChanged({ filterId: id }));
     setFinished(true);
   });

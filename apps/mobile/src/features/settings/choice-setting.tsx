@@ -12,12 +12,12 @@ interface Props<T> {
   testID: string;
 }
 
-export function ChoiceSetting<T extends string>({ title, ...choice }: Props<T>): ReactElement {
+export function ChoiceSetting<T extends string>({ title, onChange, ...choice }: Props<T>): ReactElement {
   const detail = choice.options.find(({ value }) => value === choice.value)?.detail;
   return (
     <Block>
       <Text>{title}</Text>
-      <Segmented label={title} {...choice} />
+      <Segmented label={title} {...choice} onChange={(next) => next !== choice.value && onChange(next)} />
       {detail !== undefined && (
         <Text size="small" color="muted">
           {detail}

@@ -16,20 +16,22 @@ interface Props {
   detail: string;
   explanation: string;
   limit: Money | undefined;
-  onChange(limit: Money | undefined): void;
+  /** Called for an untouched figure too, since saving the loss limit as it is calls off a rise. */
+  onSave(limit: Money | undefined, edited: boolean): void;
   testID: string;
 }
 
 const schema = z.object({ amount: positiveAmount });
 
-function LimitSheet({ title, explanation, limit, onChange, onClose }: Props & { onClose(): void }): ReactElement {
+function LimitSheet({ title, explanation, limit, onSave, onClose }: Props & { onClose(): void }): ReactElement {
   const { format } = useDesk();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { amount: limit === undefined ? '' : format.plain(limit) },
   });
+  const { isDirty } = formState;
   const save = handleSubmit(({ amount }) => {
-    onChange(amount ?? undefined);
+    onSave(amount ?? undefined, isDirty);
     onClose();
   });
   return (

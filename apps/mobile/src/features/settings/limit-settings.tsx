@@ -35,7 +35,7 @@ export function LimitSettings(): ReactElement {
         explanation="Once today's settled losses reach it, you can place only bets that lower your worst case. A tighter limit applies at once; a looser one after 24 hours."
         limit={lossLimit.limit}
         testID="loss-limit"
-        onChange={(limit) => void engine.setLossLimit(limit).then(report)}
+        onSave={(limit) => void engine.setLossLimit(limit).then(report)}
       />
       <LimitRow
         title="Cap per market"
@@ -43,7 +43,7 @@ export function LimitSettings(): ReactElement {
         explanation="A bet that would take a market's worst case past the cap is refused. Cancelling, and bets that lower the worst case, always go through."
         limit={cap ?? undefined}
         testID="market-cap"
-        onChange={(limit) => dispatch(settingsEdited({ marketCaps: { [currency]: limit ?? null } }))}
+        onSave={(limit, edited) => edited && dispatch(settingsEdited({ marketCaps: { [currency]: limit ?? null } }))}
       />
       <Row
         role="link"

@@ -1,11 +1,12 @@
 import { type SyncedSettings, syncedSettingsSchema } from '@greenbook/contract';
 import { toDecimal } from '@greenbook/domain';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDesk } from '../../state/desk.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { selectSettings, settingsEdited } from '../../state/synced.ts';
 import { optionalAmount } from '../../state/typed-amount.ts';
+import { useOnScreen } from '../../state/use-on-screen.ts';
 import { Block } from '../../ui/rows.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Stepper } from '../../ui/stepper.tsx';
@@ -26,31 +27,47 @@ interface Props {
 
 const styles = StyleSheet.create({ stepper: { width: 140 } });
 
-/** A number that is saved as soon as it is valid. One stored in milliseconds is shown in seconds. */
+/** A number that is saved when it is stepped or left. One stored in milliseconds is shown in seconds. */
 export function NumberSetting({ name, title, detail, step = 1, testID = name }: Props): ReactElement {
   const { format } = useDesk();
   const dispatch = useAppDispatch();
   const value = useAppSelector((state) => selectSettings(state)[name]);
-  const [draft, setDraft] = useState<{ text: string; before: number; error?: string }>();
+  const [draft, setDraft] = useState<{ text: string; refused: boolean }>();
   const schema = syncedSettingsSchema.shape[name];
   const scale = name.endsWith('Ms') ? 1000 : 1;
   const shown = (stored: number): string => format.plain((stored * 100) / scale);
   const min = schema.minValue ?? 0;
   const max = schema.maxValue ?? Infinity;
 
+  // Saved only at the end, or the 5 on the way to a refused 55 would reach armed stops and other devices.
+  const unsaved = useRef<number>(undefined);
+  const save = useCallback(() => {
+    if (unsaved.current !== undefined) dispatch(settingsEdited({ [name]: unsaved.current }));
+    unsaved.current = undefined;
+  }, [dispatch, name]);
+  // Leaving the screen or the app does not blur the field.
+  const onScreen = useOnScreen();
+  useEffect(() => (onScreen ? save : undefined), [onScreen, save]);
+
+  function propose(next: number | undefined): void {
+    unsaved.current = next === value ? undefined : next;
+  }
+
   function type(text: string): void {
     const typed = optionalAmount.safeParse(text).data;
     const { data } = schema.safeParse(typed == null ? undefined : toDecimal(typed * scale));
-    // On the way to an invalid 55 the trader typed a valid 5, which must not stay.
-    const before = draft?.before ?? value;
-    dispatch(settingsEdited({ [name]: data ?? before }));
-    const error = `Enter a ${scale === 1 ? 'whole ' : ''}number from ${shown(min)} to ${shown(max)}. It is still ${shown(before)}.`;
-    setDraft({ text, before, error: data === undefined ? error : undefined });
+    propose(data);
+    setDraft({ text, refused: data === undefined });
+  }
+
+  function finish(): void {
+    save();
+    setDraft(undefined);
   }
 
   function stepBy(direction: number): void {
-    dispatch(settingsEdited({ [name]: Math.min(max, Math.max(min, value + direction * step)) }));
-    setDraft(undefined);
+    propose(Math.min(max, Math.max(min, (unsaved.current ?? value) + direction * step)));
+    finish();
   }
 
   return (
@@ -70,14 +87,14 @@ export function NumberSetting({ name, title, detail, step = 1, testID = name }: 
           value={draft?.text ?? shown(value)}
           onChangeText={type}
           onStep={stepBy}
-          onBlur={() => draft?.error === undefined && setDraft(undefined)}
+          onBlur={() => !draft?.refused && finish()}
           style={styles.stepper}
           testID={testID}
         />
       </Stack>
-      {draft?.error !== undefined && (
+      {draft?.refused && (
         <Text role="alert" size="small" color="loss" testID={`${testID}-error`}>
-          {draft.error}
+          {`Enter a ${scale === 1 ? 'whole ' : ''}number from ${shown(min)} to ${shown(max)}. It is still ${shown(value)}.`}
         </Text>
       )}
     </Block>

@@ -32,14 +32,14 @@ export function PresetsSheet({ onClose }: { onClose(): void }): ReactElement {
   const dispatch = useAppDispatch();
   const { sizing, presets, presetKey } = useStake();
   const percent = sizing.mode === 'percentBalance';
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(presetsSchema(percent)),
     defaultValues: { amounts: SLOTS.map((slot) => (presets[slot] === undefined ? '' : format.plain(presets[slot]))) },
   });
+  const { isDirty } = formState;
   const save = handleSubmit(({ amounts }) => {
-    dispatch(
-      settingsEdited({ stakePresets: { [presetKey]: unique(amounts.filter(isNonNull)).sort((a, b) => a - b) } }),
-    );
+    const sorted = unique(amounts.filter(isNonNull)).sort((a, b) => a - b);
+    if (isDirty) dispatch(settingsEdited({ stakePresets: { [presetKey]: sorted } }));
     onClose();
   });
 
