@@ -4,6 +4,8 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { shareFile } from '../../platform/share-file';
 import { useDesk } from '../../state/desk.ts';
 import { type Fault, faultOf } from '../../state/fault.ts';
+import { useAppDispatch } from '../../state/store.ts';
+import { toastShown } from '../../state/toasts.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { Row } from '../../ui/rows.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
@@ -21,6 +23,7 @@ interface Props {
 /** Exports the markets that History is showing. Closing the sheet abandons an export under way. */
 export function ExportSheet({ results, onClose }: Props): ReactElement {
   const { ledger, account, mode, format } = useDesk();
+  const dispatch = useAppDispatch();
   const { currency } = account.stakeRules;
   const [marketsRead, setMarketsRead] = useState<number>();
   const [fault, setFault] = useState<Fault>();
@@ -52,8 +55,12 @@ export function ExportSheet({ results, onClose }: Props): ReactElement {
     try {
       const csv = rows === 'markets' ? marketsCsv(results, currency) : betsCsv(await readBets(), currency);
       if (!open.current) return;
-      await shareFile(`greenbook-${mode}-${rows}-${lightFormat(Date.now(), 'yyyy-MM-dd')}.csv`, 'text/csv', csv);
+      // On iOS the share sheet would open under this one.
       onClose();
+      const name = `greenbook-${mode}-${rows}-${lightFormat(Date.now(), 'yyyy-MM-dd')}.csv`;
+      await shareFile(name, 'text/csv', csv).catch((error: unknown) =>
+        dispatch(toastShown({ tone: 'bad', message: `Nothing was exported. ${faultOf(error).message}` })),
+      );
     } catch (error) {
       setFault(faultOf(error));
       setMarketsRead(undefined);

@@ -39,9 +39,11 @@ export function useHistory(period: Period, { day, sport }: Narrowing): History {
   const lastSettled = useAppSelector(selectSettlementMark);
   const seen = useRef(lastSettled);
   useEffect(() => {
-    if (seen.current !== lastSettled) void refetch();
+    // A read under way may have missed it, and would swallow the request for another.
+    if (isFetching || seen.current === lastSettled) return;
     seen.current = lastSettled;
-  }, [lastSettled, refetch]);
+    void refetch();
+  }, [isFetching, lastSettled, refetch]);
 
   const results = useMemo(() => {
     const [start, end] = day === undefined ? [0, Infinity] : [day, addDays(day, 1).getTime()];
