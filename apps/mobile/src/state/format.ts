@@ -30,14 +30,18 @@ export function createFormat(locale: string, currency: string): Format {
     new Intl.NumberFormat(locale, { minimumFractionDigits: min, maximumFractionDigits: max, ...more });
   const money = digits(2, 2, { style: 'currency', currency });
   const wholeMoney = digits(0, 0, { style: 'currency', currency });
-  const twoPlaces = digits(2, 2, { useGrouping: false });
-  const plain = digits(0, 2, { useGrouping: false });
+  const separator = digits(1, 1).format(0.5).includes(',') ? ',' : '.';
   const grouped = digits(0, 0);
   const time = new Intl.DateTimeFormat(locale, { timeStyle: 'short' });
   const date = new Intl.DateTimeFormat(locale, { weekday: 'short', day: 'numeric', month: 'short' });
   const unsigned = remembered((amount) => money.format(toDecimal(Math.abs(amount))));
-  const withTwoPlaces = remembered((hundredths) => twoPlaces.format(toDecimal(hundredths)));
-  const withFewestPlaces = remembered((hundredths) => plain.format(toDecimal(hundredths)));
+  // These fill text fields, which read only the digits 0 to 9, whatever the locale's own are.
+  const withTwoPlaces = remembered((hundredths) =>
+    toDecimal(Math.round(hundredths)).toFixed(2).replace('.', separator),
+  );
+  const withFewestPlaces = remembered((hundredths) =>
+    String(toDecimal(Math.round(hundredths))).replace('.', separator),
+  );
 
   return {
     money: (amount) => (amount < 0 ? '-' : '') + unsigned(amount),
