@@ -67,8 +67,12 @@ export async function runCommand(defaults: Installation): Promise<void> {
     .description('run the backend alone')
     .addOption(portOption("the backend's port", 8401, HIGHEST_PORT))
     .addOption(new Option('--host <address>', 'the address to listen on').env('HOST').default('127.0.0.1'))
-    .action(async (address: { port: number; host: string }) => {
-      const { url } = started(await startServer({ ...address, dataDir: installation.dataDir, env: process.env }));
+    .action(async ({ host }: { host: string }, server: Command) => {
+      // Options before the word `server` are parsed as the main command's.
+      if (program.opts().replay) throw new Error('The backend alone plays no recordings. Leave out --replay.');
+      const given = [server, program].find((command) => command.getOptionValueSource('port') === 'cli');
+      const { port } = (given ?? server).opts<{ port: number }>();
+      const { url } = started(await startServer({ port, host, dataDir: installation.dataDir, env: process.env }));
       console.log(`The Greenbook backend is at ${url}`);
     });
 

@@ -9,10 +9,10 @@ import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { startWebServer } from '../src/index.ts';
 
-function greenbook(env) {
+function greenbook(env, ...args) {
   return new Promise((resolve) => {
     const main = join(import.meta.dirname, '../src/main.ts');
-    execFile(process.execPath, [main], { env }, (error, _stdout, stderr) => resolve([error?.code, stderr]));
+    execFile(process.execPath, [main, ...args], { env }, (error, _stdout, stderr) => resolve([error?.code, stderr]));
   });
 }
 
@@ -24,6 +24,16 @@ test('a port that is in use, or is no port, gets one line', async (t) => {
   const [inUse, invalid] = await Promise.all([greenbook({ PORT: String(port) }), greenbook({ PORT: '80a' })]);
   assert.deepEqual(inUse, [1, `Port ${port} is in use. Set PORT to choose another.\n`]);
   assert.match(invalid.join(), /^1,.*A port is a whole number from 1 to 65532\.\n$/);
+});
+
+test('an option before `server` is used or refused, never ignored', async (t) => {
+  const taken = [1, 2].map(() => createServer().listen(0, '127.0.0.1'));
+  await Promise.all(taken.map((server) => once(server.unref(), 'listening')));
+  const [PORT, asked] = taken.map((server) => String(server.address().port));
+  const env = { PORT, DATA_DIR: await mkdtemp(join(tmpdir(), 'greenbook-')) };
+  t.after(() => rm(env.DATA_DIR, { recursive: true }));
+  assert.match((await greenbook(env, '--port', asked, 'server')).join(), new RegExp(`^1,Port ${asked} is in use`));
+  assert.match((await greenbook(env, '--replay=day.json', 'server')).join(), /^1,.*--replay/);
 });
 
 test('the web build is served isolated and compressed, and only hashed files are cached', async (t) => {
