@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { request } from 'node:http';
@@ -85,6 +86,17 @@ test('on PGlite, acknowledged writes and sessions survive a kill, and a clean st
   await user.send('/account/forgot-password', { email: user.email }, { to: second.url });
   assert.deepEqual(await stopDuringRequest(second, user), { status: 200, exitCode: 0 });
   assert.match(smtp.mails[0], new RegExp(`To: ${user.email}.*https://a.example/reset-password#\\w+`, 's'));
+});
+
+test('on PGlite, a kill while the database is first being made does not stop the next start', async (t) => {
+  const folder = mkdtempSync(join(tmpdir(), 'greenbook-'));
+  t.after(() => rmSync(folder, { recursive: true }));
+  const first = fork(join(import.meta.dirname, 'killed-first-start.ts'), [folder]);
+  assert.deepEqual(await once(first, 'exit'), [null, 'SIGKILL']);
+
+  const second = openEmbedded(folder);
+  assert.deepEqual(await second.db.introspection.getTables(), []);
+  await second.close();
 });
 
 test('on PostgreSQL, what a killed copy acknowledged is on the other', {
