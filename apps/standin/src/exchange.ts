@@ -37,7 +37,7 @@ export async function openExchange(clock: Clock, source: MarketSource, settings:
     source,
     paper,
     books: new Books(paper.feed, source, clock),
-    ledger: new Ledger(paper, clock),
+    ledger: new Ledger(paper, clock, settings),
     sessions: new Sessions(settings, clock),
   };
 }

@@ -1,5 +1,6 @@
 import type { Money, Order } from '@greenbook/domain';
 import type { ClearedOrder, Clock, PaperExchange } from '@greenbook/simulator';
+import type { Settings } from './settings.ts';
 
 export interface CustomerRefs {
   orderRef: string | undefined;
@@ -16,8 +17,8 @@ interface Dates {
   voidedAt?: number;
 }
 
-/** An order with what the wire says of it besides. */
-export type Bet = Order & CustomerRefs & Dates;
+/** An order with what the wire says of it besides. `shownRef` is `orderRef`, unless a move has lost it. */
+export type Bet = Order & CustomerRefs & Dates & { shownRef?: string | undefined };
 export type ClearedBet = ClearedOrder & Bet;
 
 const DATED_SIZES = [
@@ -31,12 +32,16 @@ const DATED_SIZES = [
 export class Ledger {
   private readonly paper: PaperExchange;
   private readonly clock: Clock;
+  private readonly settings: Settings;
+  /** The bet that each reference was first placed as. */
+  private readonly firstBetIds = new Map<string | undefined, string>();
   private readonly refs = new Map<string, CustomerRefs>();
   private readonly seen = new Map<string, Bet>();
 
-  constructor(paper: PaperExchange, clock: Clock) {
+  constructor(paper: PaperExchange, clock: Clock, settings: Settings) {
     this.paper = paper;
     this.clock = clock;
+    this.settings = settings;
     paper.venue.subscribe((event) => {
       if (event.type === 'orders') for (const order of event.orders) this.describe(order);
     });
@@ -69,6 +74,9 @@ export class Ledger {
   describe<T extends Order>(order: T): T & Bet {
     const last = this.seen.get(order.betId);
     const bet: T & Bet = { ...order, strategyRef: undefined, ...this.refs.get(order.orderRef ?? '') };
+    if (!this.firstBetIds.has(order.orderRef)) this.firstBetIds.set(order.orderRef, order.betId);
+    const isMoved = this.firstBetIds.get(order.orderRef) !== order.betId;
+    bet.shownRef = isMoved && this.settings.movedRefs === 'lost' ? undefined : bet.orderRef;
     const dates: Dates = bet;
     for (const [size, date] of DATED_SIZES) {
       dates[date] = order[size] > (last?.[size] ?? 0) ? this.clock.now() : last?.[date];

@@ -24,6 +24,8 @@ export interface Settings {
   discountPercent: number;
   /** Whether a wholly cancelled or lapsed bet stays in listCurrentOrders. Betfair does not say. */
   endedBets: 'stay' | 'vanish';
+  /** Whether the new bet of a move shows the old one's order reference. Betfair does not say. */
+  movedRefs: 'kept' | 'lost';
   /** How long a cancelled, lapsed or voided bet takes to reach listClearedOrders. */
   clearingMs: number;
   /** How long order calls take. None by default. Fixed at start. */
@@ -51,6 +53,7 @@ export function withDefaults(settings: StandInSettings): Settings {
     balance: settings.balance ?? 100_000,
     discountPercent: settings.discountPercent ?? 0,
     endedBets: settings.endedBets ?? 'stay',
+    movedRefs: settings.movedRefs ?? 'kept',
     clearingMs: settings.clearingMs ?? 0,
     latency: settings.latency,
     streamMarketLimit: settings.streamMarketLimit ?? 200,

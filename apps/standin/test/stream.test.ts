@@ -170,6 +170,22 @@ test('the order stream holds executable orders in its image, then each change, v
   assert.deepEqual(await change(), { id: marketId, closed: true });
 });
 
+test('a snapshot gives matched totals in place of the order, and a move can lose its reference', async () => {
+  const { connect, bet, exchange, market, marketId } = await setUp({ movedRefs: 'lost' });
+  const betId = await bet('BACK', 4, 5, { customerOrderRef: 'mine' });
+  const client = await connect();
+  await client.send(ORDERS);
+  await exchange.paper.venue.replace(marketId, market.book.version, [{ betId, newPrice: 500 }]);
+  const orders = (await client.next()).flatMap(({ oc }) => oc[0].orc[0].uo);
+  assert.deepEqual(
+    orders.map(({ rfo }) => rfo),
+    ['mine', ''],
+  );
+  exchange.stream.setSnapshots('runner');
+  exchange.paper.fillBet(orders[1].id);
+  assert.deepEqual((await client.next())[0].oc, [{ id: marketId, orc: [{ id: 101, fullImage: true, mb: [[5, 5]] }] }]);
+});
+
 test('a resumed order stream tells what was sent but never read', async () => {
   const { connect, bet, exchange } = await setUp();
   const betId = await bet('BACK', 4, 5);

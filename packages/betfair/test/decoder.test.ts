@@ -117,11 +117,28 @@ test('a starting-price bet is left out until the off gives it a size and a price
   assert.deepEqual([order.size, order.price, order.averagePriceMatched], [1000, 457, 456.7]);
 });
 
-test("a runner's new image that lacks an unmatched order means that a report was missed", () => {
-  const cache = new OrderCache();
-  const resting = ocm({ fullImage: true, uo: [{ id: '7', side: 'L', p: 2, sr: 5, pd: 1 }] });
-  const missed = [resting, resting, ocm({ fullImage: true })].map((message) => cache.apply(message).missedReports);
-  assert.deepEqual(missed, [false, false, true]);
+test('an image means that reports were missed, unless it brings a new bet and accounts for all the money', () => {
+  const bet = (id, sizes) => ({ id, side: 'B', p: 2, pd: 1, ...sizes });
+  const first = { uo: [bet('8', { sm: 5 })], mb: [[2, 5]] };
+  for (const [before, image, missed] of [
+    [{}, first, false],
+    [{ uo: [bet('7', { sc: 5 })] }, first, false],
+    [{ id: 2, uo: [bet('7', { sr: 5 })] }, first, false],
+    [{ uo: [bet('7', { sr: 5 })] }, first, true],
+    [{ uo: [bet('7', { sm: 5 })] }, first, true],
+    [{}, { ...first, ml: [[3, 1]] }, true],
+    [{ mb: [[2, 5]] }, {}, true],
+  ]) {
+    const cache = new OrderCache();
+    cache.apply(ocm(before));
+    assert.equal(
+      cache.apply(ocm({ ...image, fullImage: true })).missedReports,
+      missed,
+      JSON.stringify([before, image]),
+    );
+  }
+  const [fromReply] = new OrderCache().apply(ocm({ uo: [bet('7', { sr: 5 })] })).orders;
+  assert.ok(new OrderCache().apply(ocm({ ...first, fullImage: true }), new Map([['7', fromReply]])).missedReports);
 });
 
 test('lines are the same however the text is cut into chunks', async () => {

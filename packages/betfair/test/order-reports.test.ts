@@ -85,6 +85,29 @@ test('orders are polled while the stream is down or late, and a new image asks f
   assert.ok(count('listCurrentOrders') > polls);
 });
 
+for (const level of ['market', 'runner']) {
+  test(`a ${level} image asks for a resync where it hides a fill, a void or a bet, and so does resuming`, async (t) => {
+    const { markets, trade, standIn, clock } = await rig(t);
+    const market = markets.add(PRICED);
+    const { place, events } = await trade();
+    standIn.stream.setSnapshots(level);
+    const resyncs = [];
+    for (const act of [
+      () => place(market, {}),
+      () => standIn.paper.fillBet(standIn.bets()[0].betId),
+      () => standIn.paper.voidBet(standIn.bets()[0].betId),
+      () => elsewhere(standIn, market, { price: 300 }),
+      () => standIn.stream.break(),
+    ]) {
+      events.length = 0;
+      await act();
+      await clock.advance(2000);
+      resyncs.push(events.some(({ type }) => type === 'resync'));
+    }
+    assert.deepEqual(resyncs, [false, true, true, true, true]);
+  });
+}
+
 test('a reply of another shape is an error, never an empty list of orders', async (t) => {
   const { trade, standIn } = await rig(t);
   const { venue } = await trade();

@@ -35,7 +35,7 @@ export function betMatcher(filter: z.output<typeof betFilter>): (bet: Bet) => bo
   const marketId = among(filter.marketIds);
   const orderRef = among(filter.customerOrderRefs);
   const strategyRef = among(filter.customerStrategyRefs);
-  return (bet) => betId(bet.betId) && marketId(bet.marketId) && orderRef(bet.orderRef) && strategyRef(bet.strategyRef);
+  return (bet) => betId(bet.betId) && marketId(bet.marketId) && orderRef(bet.shownRef) && strategyRef(bet.strategyRef);
 }
 
 export const listCurrentOrders = operation(

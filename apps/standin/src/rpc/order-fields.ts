@@ -26,7 +26,7 @@ export function betFields(bet: Bet): object {
     persistenceType: bet.persistence,
     side: bet.side,
     placedDate: isoDate(bet.placedAt),
-    customerOrderRef: bet.orderRef,
+    customerOrderRef: bet.shownRef,
     customerStrategyRef: bet.strategyRef,
   };
 }

@@ -5,7 +5,7 @@ import type { LoggedRequest, RequestLog } from '../request-log.ts';
 import { parseJson } from '../wire.ts';
 import type { MarketState } from './market-change.ts';
 import { MarketTopic, subscribedMarkets } from './market-topic.ts';
-import { OrderTopic } from './order-topic.ts';
+import { OrderTopic, type Snapshots } from './order-topic.ts';
 import { type MarketSubscription, type OrderSubscription, type StreamRequest, streamRequest } from './requests.ts';
 import type { ResumePoints } from './resume-points.ts';
 import { Subscription } from './subscription.ts';
@@ -24,6 +24,7 @@ export interface Shared {
   resumePoints: ResumePoints;
   connections: Set<Connection>;
   late: boolean;
+  snapshots?: Snapshots;
   /** The code that authentication fails with. */
   refusal: string | undefined;
 }
@@ -168,7 +169,7 @@ export class Connection {
     if (!told) throw new StreamError('INVALID_CLOCK');
     const topic = ofMarkets
       ? new MarketTopic(exchange, request, told as Told<MarketState>)
-      : new OrderTopic(exchange, request, told as Told<string>);
+      : new OrderTopic(exchange, request.orderFilter, told as Told<string>, () => this.shared.snapshots);
     this.succeed(id);
     // The new one opens first, so that markets in both are watched throughout.
     const replaced = this.subscriptions.get(request.op);

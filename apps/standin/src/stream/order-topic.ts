@@ -6,7 +6,7 @@ import { type Bet, isWaiting } from '../ledger.ts';
 import { averagePrice } from '../rpc/order-fields.ts';
 import { among, optionalDecimal } from '../wire.ts';
 import type { OrderSubscription } from './requests.ts';
-import type { Told, Topic } from './topic.ts';
+import { Told, type Topic } from './topic.ts';
 
 const PERSISTENCE = { LAPSE: 'L', PERSIST: 'P', MARKET_ON_CLOSE: 'MOC' };
 const ORDER_TYPES = { LIMIT: 'L', LIMIT_ON_CLOSE: 'LOC', MARKET_ON_CLOSE: 'MOC' };
@@ -33,7 +33,7 @@ function wireOrder(bet: Bet, exchange: Exchange): object {
     sv: toDecimal(bet.sizeVoided),
     rac: '',
     rc: 'REG_GGC',
-    rfo: bet.orderRef ?? '',
+    rfo: bet.shownRef ?? '',
     rfs: bet.strategyRef ?? '',
   };
 }
@@ -42,20 +42,30 @@ function signature(bet: Bet): string {
   return [bet.size, bet.sizeRemaining, bet.sizeMatched, bet.averagePriceMatched, bet.price, bet.persistence].join();
 }
 
+/** How much an image replaces, when one is sent in place of a change. */
+export type Snapshots = 'market' | 'runner' | undefined;
+
 /** Each bet is told under its id, a market under its own, and a matched size under its ladder and price. */
 export class OrderTopic implements Topic {
   readonly told: Told<string>;
   private readonly exchange: Exchange;
   private readonly filter: OrderSubscription['orderFilter'];
+  private readonly snapshots: () => Snapshots;
   /** The prices ever told for each matched ladder. */
   private readonly ladderPrices = new Map<string, Set<number>>();
   private readonly pending = new Set<string>();
   private unsubscribe: Unsubscribe | undefined;
 
-  constructor(exchange: Exchange, request: OrderSubscription, told: Told<string>) {
+  constructor(
+    exchange: Exchange,
+    filter: OrderSubscription['orderFilter'],
+    told: Told<string>,
+    snapshots: () => Snapshots,
+  ) {
     this.exchange = exchange;
-    this.filter = request.orderFilter;
+    this.filter = filter;
     this.told = told;
+    this.snapshots = snapshots;
   }
 
   open(onChange: () => void): void {
@@ -81,15 +91,28 @@ export class OrderTopic implements Topic {
     return marketIds.flatMap((id) => {
       const closed = !current.has(id);
       const byRunner = Map.groupBy(current.get(id) ?? ledger.cleared(id), runnerKey);
-      const orc = [...byRunner.values()].flatMap((bets) => this.runnerChange(bets, image) ?? []);
+      const snapshots = image || closed ? undefined : this.snapshots();
+      const orc = [...byRunner.values()].flatMap((bets) => {
+        const change = this.runnerChange(bets, image);
+        return change && snapshots ? this.runnerImage(bets) : (change ?? []);
+      });
       const newlyClosed = closed && this.tell(['closed', id], 'closed');
       if (closed ? image || !newlyClosed : orc.length === 0) return [];
+      if (snapshots === 'market')
+        return { id, orc: [...byRunner.values()].map((bets) => this.runnerImage(bets)), fullImage: true };
       return { id, orc: orc.length > 0 ? orc : undefined, closed: closed || undefined, fullImage: image || undefined };
     });
   }
 
   close(): void {
     this.unsubscribe?.();
+  }
+
+  /** What a new subscriber would be told. An empty image means no position. */
+  private runnerImage(bets: Bet[]): object {
+    const { selectionId, handicap } = bets[0] as Bet;
+    const untold = new OrderTopic(this.exchange, this.filter, new Told(), this.snapshots);
+    return untold.runnerChange(bets, true) ?? { id: selectionId, hc: handicap || undefined, fullImage: true };
   }
 
   private runnerChange(bets: Bet[], image: boolean): object | undefined {

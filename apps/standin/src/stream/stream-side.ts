@@ -1,6 +1,7 @@
 import type { Exchange } from '../exchange.ts';
 import type { RequestLog } from '../request-log.ts';
 import { Connection, type Peer, type Shared } from './connection.ts';
+import type { Snapshots } from './order-topic.ts';
 import { ResumePoints } from './resume-points.ts';
 
 /** The exchange's stream with no transport, and the ways to make it go wrong. */
@@ -59,6 +60,11 @@ export class StreamSide {
   setLate(late: boolean): void {
     this.shared.late = late;
     for (const connection of this.shared.connections) connection.heartbeat();
+  }
+
+  /** Sends each change to the orders, on resuming too, as an image: unmatched orders and matched totals only. */
+  setSnapshots(snapshots: Snapshots): void {
+    this.shared.snapshots = snapshots;
   }
 
   /** The next attempt to resume gets INVALID_CLOCK. */

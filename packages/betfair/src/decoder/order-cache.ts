@@ -1,4 +1,5 @@
 import type { Order } from '@greenbook/domain';
+import { sumBy } from 'remeda';
 import { z } from 'zod';
 import { type ChangeMessage, MalformedMessage } from './messages.ts';
 import { amount, optionalPrice, toOrders } from './orders.ts';
@@ -21,12 +22,21 @@ const streamOrder = z.object({
   rfo: z.string().nullish(),
 });
 
+/** A ladder of matched sizes by price, as its total. */
+const matchedTotal = z
+  .array(z.tuple([optionalPrice, amount]))
+  .nullish()
+  .transform((ladder) => sumBy(ladder ?? [], ([, size]) => size));
+
 const runnerChange = z.object({
   id: z.number(),
   hc: z.number().nullish(),
   fullImage: z.boolean().nullish(),
   uo: z.array(streamOrder).nullish(),
+  mb: matchedTotal,
+  ml: matchedTotal,
 });
+type RunnerChange = z.output<typeof runnerChange>;
 
 const marketChanges = z.array(
   z.object({
@@ -37,7 +47,7 @@ const marketChanges = z.array(
   }),
 );
 
-function ordersOf(marketId: string, { id, hc, uo }: z.output<typeof runnerChange>): Order[] {
+function ordersOf(marketId: string, { id, hc, uo }: RunnerChange): Order[] {
   return (uo ?? []).flatMap((order) =>
     toOrders({
       betId: order.id,
@@ -59,10 +69,14 @@ function ordersOf(marketId: string, { id, hc, uo }: z.output<typeof runnerChange
   );
 }
 
+function hasUnlistedMatches({ uo, mb, ml }: RunnerChange): boolean {
+  return mb + ml > sumBy(uo ?? [], ({ sm }) => sm);
+}
+
 export interface OrderChanges {
   orders: Order[];
   closedMarketIds: string[];
-  /** An image holds only unmatched orders, so one that ended unseen is simply gone: read the orders again. */
+  /** An image holds only unmatched orders, so it hides a fill, a cancel or a void: read the orders again. */
   missedReports: boolean;
 }
 
@@ -72,8 +86,8 @@ export class OrderCache {
   readonly markets = new Map<string, Map<string, Order>>();
   private readonly imageParts = new Segments();
 
-  /** Throws MalformedMessage, having changed nothing. */
-  apply(message: ChangeMessage): OrderChanges {
+  /** `known` holds the orders learnt in other ways, which an image may also lack. Throws MalformedMessage, having changed nothing. */
+  apply(message: ChangeMessage, known?: ReadonlyMap<string, Order>): OrderChanges {
     const parsed = marketChanges.safeParse(message.oc ?? []);
     if (!parsed.success) throw new MalformedMessage('order');
     if (message.ct === 'SUB_IMAGE' && this.imageParts.starts(message)) this.markets.clear();
@@ -81,18 +95,28 @@ export class OrderCache {
     for (const { id, closed, fullImage, orc } of parsed.data) {
       const held = this.markets.get(id) ?? new Map<string, Order>();
       this.markets.set(id, held);
-      const replaced = (order: Order): boolean =>
-        fullImage === true ||
-        (orc ?? []).some(
-          (each) => each.fullImage && each.id === order.selectionId && (each.hc ?? 0) === order.handicap,
+      const orders = (orc ?? []).flatMap((runner) => ordersOf(id, runner));
+      const images = (orc ?? []).filter((runner) => fullImage || runner.fullImage);
+      if (fullImage || images.length > 0) {
+        const isCovered = (order: Order): boolean =>
+          order.marketId === id &&
+          (fullImage || images.some((each) => each.id === order.selectionId && (each.hc ?? 0) === order.handicap));
+        const listed = new Set(orders.map(({ betId }) => betId));
+        const dropped = [...new Map([...(known ?? []), ...held]).values()].filter(
+          (order) => isCovered(order) && !listed.has(order.betId),
         );
-      const dropped = fullImage || orc?.some((each) => each.fullImage) ? [...held.values()].filter(replaced) : [];
-      for (const order of dropped) held.delete(order.betId);
-      for (const order of (orc ?? []).flatMap((runner) => ordersOf(id, runner))) {
+        // The first bet on a runner comes as an image too, and is the only kind that tells everything.
+        const isFirstBet =
+          orders.some((order) => isCovered(order) && !held.has(order.betId)) &&
+          dropped.every((order) => order.sizeRemaining + order.sizeMatched === 0) &&
+          !images.some(hasUnlistedMatches);
+        if (!isFirstBet) changes.missedReports = true;
+        for (const { betId } of dropped) held.delete(betId);
+      }
+      for (const order of orders) {
         held.set(order.betId, order);
         changes.orders.push(order);
       }
-      if (dropped.some((order) => order.sizeRemaining > 0 && !held.has(order.betId))) changes.missedReports = true;
       if (closed) changes.closedMarketIds.push(id);
     }
     return changes;

@@ -64,17 +64,19 @@ export class OrderReports implements Reader {
     this.cache = new OrderCache();
   }
 
-  apply(message: ChangeMessage): void {
-    const { orders, closedMarketIds, missedReports } = this.cache.apply(message);
+  apply(message: ChangeMessage, live: boolean): void {
+    const { orders, closedMarketIds, missedReports } = this.cache.apply(message, this.known);
+    // The gap is told first, so that no exit acts on half the news.
+    if (missedReports && live) this.report({ type: 'resync' });
     if (orders.length > 0) this.report({ type: 'orders', orders });
-    if (missedReports) this.report({ type: 'resync' });
     for (const marketId of closedMarketIds) this.report({ type: 'marketClosed', marketId });
     this.schedule();
   }
 
-  caughtUp(fromImage: boolean): void {
+  /** Resuming can bring images too, which say nothing of a bet that began and ended during the break. */
+  caughtUp(): void {
     this.schedule();
-    if (fromImage) this.report({ type: 'resync' });
+    this.report({ type: 'resync' });
   }
 
   lost(): void {
