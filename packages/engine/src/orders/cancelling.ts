@@ -61,8 +61,8 @@ export class Cancelling {
    */
   confirm(id: string, sizeCancelled: Money): boolean {
     const bet = this.core.ledger.get(id);
-    if (!bet || !isResting(bet)) return true;
-    if (bet.sizeRemaining !== sizeCancelled) return false;
+    if (bet && !isResting(bet)) return true;
+    if (bet?.sizeRemaining !== sizeCancelled) return false;
     this.core.ledger.put({ ...ended(bet, 'sizeCancelled'), changing: undefined });
     return true;
   }
@@ -113,7 +113,7 @@ export class Cancelling {
     this.mark(resting, 'trader');
     const outcome = await this.calls.track(this.core.parts.venue.cancelAll(scope));
     const fault = await this.reconciler.read(scope === 'account' ? 'all' : [scope.marketId]);
-    const gone = this.unmark(resting);
-    return gone && !fault ? DONE : resultOf(outcome);
+    this.unmark(resting);
+    return fault || this.betsIn(scope).some(isResting) ? resultOf(outcome) : DONE;
   }
 }
