@@ -64,6 +64,18 @@ test('cancel all shows each bet CANCELLED even where the exchange just forgets i
   assert.deepEqual(rig.shown(market), ['BACK 1000@400 CANCELLED', 'LAY 500@200 CANCELLED']);
 });
 
+test('a cancel all that did not go through is not done, though the bet that it leaves was unheard of', async () => {
+  for (const [status, shown] of [
+    ['rejected', 'failed'],
+    ['unknown', 'unknown'],
+  ]) {
+    const rig = await openRig();
+    Object.assign(rig.wire, { muted: true, cancelAll: () => ({ status, code: 'SERVICE_BUSY' }) });
+    await rig.betElsewhere(await rig.open(), 'BACK', 400, 1000);
+    assert.equal((await rig.engine.cancel('account')).status, shown);
+  }
+});
+
 test('a cancel that meets a fill not yet heard of learns the fill', async () => {
   const rig = await openRig();
   const id = await rig.bet(await rig.open(), 'BACK', 400, 1000);
@@ -125,6 +137,81 @@ test('a move whose reply is lost is found, also for a bet that has no reference'
     'LAY 500@220 EXECUTABLE',
   ]);
   assert.equal(rig.sent('replace').length, 2);
+});
+
+/** An entry with exits, on an exchange that hides the reference of a bet moved to 3.05. Reports go only by `tell`. */
+async function entryThatLosesItsRef() {
+  const rig = await openRig();
+  const market = await rig.open();
+  const id = await rig.bet(market, 'BACK', 320, 1000, { offset: 2, stop: 3 });
+  const listOrders = () =>
+    rig.exchange.orders().map((order) => ({ ...order, ...(order.price === 305 && { orderRef: undefined }) }));
+  Object.assign(rig.wire, { muted: true, listOrders });
+  return { rig, market, id, tell: () => rig.report(...listOrders()) };
+}
+
+test('a moved bet that loses its reference keeps its exits, whether its reply is slow or lost or it surfaces late', async () => {
+  for (const reply of ['slow', 'lost', 'late']) {
+    const { rig, market, id, tell } = await entryThatLosesItsRef();
+    const late = (send) => (rig.clock.after(20_000, () => send().then(tell)), [{ status: 'unknown', code: 'TIMEOUT' }]);
+    rig.wire.replace = { slow: rig.replyAfter(1000), lost: rig.loseReply, late }[reply];
+    void rig.engine.move(id, 305);
+    await rig.settle();
+    if (reply === 'slow') {
+      tell();
+      await rig.settle();
+      assert.equal(
+        (await rig.outcome(rig.engine.move(rig.bets(market, 'external')[0].id, 310), 1000)).code,
+        'BET_PENDING',
+      );
+    }
+    await rig.settle(20_000);
+    await rig.fill(rig.bets(market).at(-1).id);
+    tell();
+    await rig.settle();
+    assert.deepEqual(
+      rig.shown(market),
+      ['BACK 1000@320 CANCELLED', 'BACK 1000@305 EXECUTION_COMPLETE', 'LAY 1000@298 EXECUTABLE'],
+      reply,
+    );
+    assert.equal(rig.trading(market).stops[0].status, 'armed');
+  }
+});
+
+test('a moved bet that matches before it is known to be ours is announced once', async () => {
+  const { rig, market, id, tell } = await entryThatLosesItsRef();
+  rig.wire.replace = rig.replyAfter(1000);
+  void rig.engine.move(id, 305);
+  await rig.settle().then(tell);
+  await rig.settle();
+  await rig.fill(rig.bets(market, 'external')[0].id).then(tell);
+  await rig.settle(1000);
+  assert.deepEqual([rig.told('matched').length, rig.bets(market, 'offset').length], [1, 1]);
+});
+
+test("a moved offset's fill counts once, though it came with no reference, so the stop guards the rest", async () => {
+  const { rig, market, id, tell } = await entryThatLosesItsRef();
+  await rig.prices(market, 300, 320);
+  await rig.fill(id).then(tell);
+  await rig.settle();
+  rig.wire.replace = rig.replyAfter(5000);
+  void rig.engine.move(rig.bets(market, 'offset')[0].id, 305);
+  await rig.settle();
+  rig.exchange.fillBet(rig.exchange.orders().at(-1).betId, 500);
+  tell();
+  await rig.settle(10_000);
+  await rig.prices(market, 400, 410);
+  const [ifWins, ifLoses] = rig.result(market);
+  assert.ok(Math.abs(ifWins - ifLoses) < 5, `${ifWins} or ${ifLoses}`);
+});
+
+test('a bet from elsewhere with the terms of a move that never arrived is not taken for it', async () => {
+  const { rig, market, id } = await entryThatLosesItsRef();
+  rig.wire.replace = () => [{ status: 'unknown', code: 'TIMEOUT' }];
+  await rig.engine.move(id, 305);
+  await rig.betElsewhere(market, 'BACK', 305, 1000);
+  await rig.settle(20_000);
+  assert.deepEqual(rig.shown(market, 'external'), ['BACK 1000@305 EXECUTABLE']);
 });
 
 test('keeping a bet in play survives a late report of how it was', async () => {

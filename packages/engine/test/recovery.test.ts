@@ -33,13 +33,43 @@ test('a timed-out bet is UNKNOWN until a look-up, over 15 s plus the bet delay l
   assert.deepEqual([rig.find(id).state, rig.trading(market).worstCase, rig.sent('place').length], ['FAILED', 0, 1]);
 });
 
-test('a bet that surfaces after it was given up is still ours, with its offset', async () => {
+test('a bet that surfaces after it was given up is announced, and is still ours, with its offset', async () => {
   const rig = await openRig();
   const market = await rig.open();
   rig.wire.place = (send) => (rig.clock.after(40_000, send), delete rig.wire.place, timedOut());
   await rig.bet(market, 'BACK', 300, 1000, { offset: 2 });
   await rig.settle(40_000);
   assert.deepEqual(rig.shown(market), ['BACK 1000@300 EXECUTION_COMPLETE', 'LAY 1000@296 EXECUTABLE']);
+  assert.deepEqual(
+    rig.alerts.filter(({ urgent }) => urgent).map(({ title }) => title),
+    ['Bet not placed', 'Bet placed after all'],
+  );
+});
+
+test('an exit is not replaced until 15 s after its call timed out, or would have but for a kill', async () => {
+  for (const purpose of ['stop', 'offset', 'cashOut']) {
+    for (const ending of ['surfaces', 'surfaces after a kill', 'is lost']) {
+      const rig = await openRig();
+      const market = await rig.open();
+      const id = await rig.bet(market, 'BACK', 305, 1000, {
+        stop: purpose === 'stop' ? 3 : 0,
+        offset: purpose === 'offset' ? 4 : 0,
+      });
+      if (purpose === 'cashOut')
+        await rig.engine.addRule({ type: 'cashOutAtLoss', marketId: market.marketId, loss: 100 });
+      rig.wire.place = (send) => {
+        delete rig.wire.place;
+        if (ending !== 'is lost') rig.clock.after(23_000, send);
+        return rig.replyAfter(9000)(async () => timedOut());
+      };
+      await rig.fill(id);
+      await rig.prices(market, 340, 345);
+      await rig.settle(1000);
+      if (ending === 'surfaces after a kill') await rig.start();
+      await rig.settle(28_000);
+      assert.equal(rig.exchange.orders().length, 2, `${purpose} ${ending}`);
+    }
+  }
 });
 
 test('killed on either side of a send, the app finds out and does not send again', async () => {
@@ -114,6 +144,24 @@ test('bets from elsewhere are adopted without old news, and a non-runner cuts th
   assert.equal(rig.bets(market)[0].averagePriceMatched, 270);
 });
 
+test("a reinstated runner's prices are read back, and a late report of the cut does not last", async () => {
+  const rig = await openRig();
+  const id = await rig.bet(await rig.open(), 'LAY', 200, 1000);
+  await rig.fill(id, 400);
+  const whole = { ...rig.exchange.orders()[0] };
+  for (const cut of [{ averagePriceMatched: 180 }, { price: 180 }].map((prices) => ({ ...whole, ...prices }))) {
+    rig.wire.listOrders = () => [cut];
+    rig.report(cut);
+    await rig.settle(5000);
+    delete rig.wire.listOrders;
+    for (const report of [whole, cut]) {
+      rig.report(report);
+      await rig.settle(5000);
+      assert.deepEqual([rig.find(id).price, rig.find(id).averagePriceMatched], [200, 200]);
+    }
+  }
+});
+
 test('a market that settled while the app was away is no longer a position, and keeps its name', async () => {
   const rig = await openRig();
   const market = await rig.open();
@@ -176,4 +224,19 @@ test('a report that arrives after its market has settled leaves no unmatched bet
   rig.report(late);
   await rig.settle();
   assert.deepEqual(rig.shown(market, 'external'), ['BACK 500@400 LAPSED']);
+});
+
+test('a reply that was overtaken by a close, or by a gap in the reports, leaves no unmatched bet behind', async () => {
+  for (const type of ['marketClosed', 'resync']) {
+    const rig = await openRig();
+    const market = await rig.open();
+    const [listOrders, listEndedOrders] = [() => [], () => [...rig.exchange.orders(), ...rig.exchange.clearedOrders()]];
+    Object.assign(rig.wire, { muted: true, place: rig.replyAfter(5000), listOrders, listEndedOrders });
+    await rig.bet(market, 'BACK', 400, 1000);
+    if (type === 'resync') market.turnInPlay();
+    else market.close([0]);
+    rig.signal({ type, marketId: market.marketId });
+    await rig.settle(5000);
+    assert.deepEqual(rig.shown(market), ['BACK 1000@400 LAPSED'], type);
+  }
 });

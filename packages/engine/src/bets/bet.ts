@@ -3,6 +3,8 @@ import type { Bet, BetPurpose, BetState } from '../api/state.ts';
 
 /** A bet that was held up for longer than this is dropped unsent: its price is no longer the one that was seen. */
 export const LONGEST_HOLD_MS = 2000;
+/** The venue gives up on an order call after this long, plus the bet delay. */
+export const LONGEST_CALL_MS = 10_000;
 
 /** A bet with what the engine remembers about it. Immutable. */
 export interface BetRecord extends Bet {
@@ -10,6 +12,10 @@ export interface BetRecord extends Bet {
   sentAt: number;
   /** The market's bet delay when it was sent. */
   delayMs: number;
+  /** When its call ended with no answer. The request may have reached the exchange only then. */
+  unknownAt?: number;
+  /** For the new bet of a move: the bet that it replaces. */
+  movedFrom?: string;
   /** When it ceased to hold any money. */
   endedAt?: number;
   /** For an exit: how much of the entry's stake each unit of this bet's stake closes. */
@@ -74,8 +80,8 @@ export function failedBet(bet: BetRecord, errorCode: string): BetRecord {
   return { ...bet, state: 'FAILED', errorCode, sizeRemaining: 0, delayEndsAt: undefined };
 }
 
-export function unknownBet(bet: BetRecord, errorCode: string, sentAt: number): BetRecord {
-  return { ...bet, state: 'UNKNOWN', errorCode, sentAt, delayEndsAt: undefined };
+export function unknownBet(bet: BetRecord, errorCode: string, sentAt: number, unknownAt: number): BetRecord {
+  return { ...bet, state: 'UNKNOWN', errorCode, sentAt, unknownAt, delayEndsAt: undefined };
 }
 
 type Sizes = Pick<Order, 'sizeMatched' | 'sizeRemaining' | 'sizeCancelled' | 'sizeLapsed' | 'sizeVoided'>;

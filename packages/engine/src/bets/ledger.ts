@@ -3,7 +3,15 @@ import { sortBy } from 'remeda';
 import type { Core } from '../core.ts';
 import type { Saved } from '../journal/records.ts';
 import { Signal } from '../ports/index.ts';
-import { type BetRecord, holdsMoney, isInDoubt, LONGEST_HOLD_MS, pendingBet, unknownBet } from './bet.ts';
+import {
+  type BetRecord,
+  holdsMoney,
+  isInDoubt,
+  LONGEST_CALL_MS,
+  LONGEST_HOLD_MS,
+  pendingBet,
+  unknownBet,
+} from './bet.ts';
 import { merge } from './merge.ts';
 
 /** Where moves of bets that have no reference are indexed. */
@@ -54,9 +62,10 @@ export class Ledger {
     for (const bet of sortBy(saved.bet, ({ sentAt }) => sentAt)) {
       // The app died between the write and the reply, so it may have been sent.
       const interrupted = bet.state === 'PENDING';
-      this.index(
-        interrupted ? unknownBet(bet, 'INTERRUPTED', bet.sentAt + LONGEST_HOLD_MS) : { ...bet, changing: undefined },
-      );
+      const sentBy = bet.sentAt + LONGEST_HOLD_MS;
+      // A request can outlive the app that sent it.
+      const timedOutBy = sentBy + LONGEST_CALL_MS + bet.delayMs;
+      this.index(interrupted ? unknownBet(bet, 'INTERRUPTED', sentBy, timedOutBy) : { ...bet, changing: undefined });
     }
   }
 
@@ -86,11 +95,7 @@ export class Ledger {
 
   put(next: BetRecord): void {
     const before = this.get(next.id);
-    if (before && isSame(before, next)) return;
-    const bet = holdsMoney(next) || (before && !holdsMoney(before)) ? next : { ...next, endedAt: this.core.now() };
-    this.index(bet);
-    this.core.store.put('bet', bet.id, bet);
-    this.betChanged.emit(bet, before);
+    if (!before || !isSame(before, next)) this.write(next, before);
   }
 
   /** Changes a bet as it stands now, which after an await is not as it was. */
@@ -129,6 +134,21 @@ export class Ledger {
     const bet = merge(known ?? this.adopt(order), order, current);
     this.put(bet);
     return this.get(bet.id) as BetRecord;
+  }
+
+  /** An order that was adopted turns out to be this unanswered bet, so the two become one. */
+  claim(bet: BetRecord, adopted: BetRecord): void {
+    const { cancelledBy, presumed, sizeMatched, sizeVoided } = adopted;
+    this.remove(adopted);
+    // Its fills and voids are not news a second time.
+    this.write({ ...merge(bet, adopted as Order, true), cancelledBy, presumed }, { ...bet, sizeMatched, sizeVoided });
+  }
+
+  private write(next: BetRecord, before: BetRecord | undefined): void {
+    const bet = holdsMoney(next) || (before && !holdsMoney(before)) ? next : { ...next, endedAt: this.core.now() };
+    this.index(bet);
+    this.core.store.put('bet', bet.id, bet);
+    this.betChanged.emit(bet, before);
   }
 
   /** A bet from the exchange's own site has no reference, so when we move one, only its terms tell the new bet. */

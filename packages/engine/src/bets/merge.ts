@@ -42,6 +42,14 @@ function join(known: Progress, report: Progress): Progress {
   return joined;
 }
 
+/** A non-runner cuts prices and its return restores them, and neither changes a size that could say which came last. */
+export function isRepriced(bet: BetRecord, report: Order): boolean {
+  if (bet.betId === undefined) return false;
+  if (bet.sizeRemaining > 0 && bet.price !== report.price) return true;
+  // Some reports round the average to two decimals.
+  return bet.sizeMatched === report.sizeMatched && Math.abs(bet.averagePriceMatched - report.averagePriceMatched) > 0.5;
+}
+
 /**
  * The bet after a report, which may be late or repeated. A `current` report was asked for after the bet last changed,
  * so it also settles what the sizes cannot put in order: the persistence, a price that went back up, and our guesses.
@@ -51,6 +59,7 @@ export function merge(bet: BetRecord, report: Order, current: boolean): BetRecor
   const overrules = first || (bet.presumed === true && (current || report.sizeRemaining === 0));
   const progress = overrules ? progressOf(report) : join(bet, report);
   if (current && report.sizeMatched === progress.sizeMatched) progress.averagePriceMatched = report.averagePriceMatched;
+  if (current && report.sizeRemaining > 0) progress.price = report.price;
   const state = stateOf(progress);
   return {
     ...bet,

@@ -1,7 +1,7 @@
 import { opposite } from '@greenbook/domain';
 import type { Core } from '../core.ts';
 import { explain } from '../explain.ts';
-import { type BetRecord, isResting } from './bet.ts';
+import { type BetRecord, holdsMoney, isResting } from './bet.ts';
 
 const SIDE_WORDS = { BACK: ['back', 'under'], LAY: ['lay', 'over'] } as const;
 
@@ -26,6 +26,10 @@ export function tellNews(core: Core, bet: BetRecord, before: BetRecord | undefin
   const { alerts } = core;
   const { marketId, sizeMatched, sizeVoided, averagePriceMatched } = bet;
   const { sizeMatched: matchedBefore = 0, sizeVoided: voidedBefore = 0, sizeLapsed: lapsedBefore = 0 } = before ?? {};
+  if (before?.state === 'FAILED' && holdsMoney(bet)) {
+    const message = `Placed after all: ${describe(core, bet, bet.size, bet.price)}. It was shown as failed. Check your position.`;
+    alerts.raise('betFailed', marketId, message, 'Bet placed after all');
+  }
   // A cash-out's receipt says what matched on arrival.
   const hasReceipt = bet.purpose === 'cashOut' && before?.state === 'PENDING';
   if (!hasReceipt && sizeMatched > matchedBefore && (matchedBefore === 0 || bet.sizeRemaining === 0)) {

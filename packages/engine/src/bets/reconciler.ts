@@ -6,6 +6,8 @@ import { codeOf } from '../outcomes.ts';
 import type { VenueEvent } from '../ports/index.ts';
 import { backOffMs } from '../timers.ts';
 import { type BetRecord, ended, failedBet, holdsMoney, isResting } from './bet.ts';
+import { isRepriced } from './merge.ts';
+import { claimLostMove, hasUnclaimedExit } from './moves.ts';
 import { KEEP_FINISHED_MS, settleMarket } from './settlement.ts';
 
 /** A bet that timed out can surface at the exchange for this long, plus the bet delay. */
@@ -32,6 +34,7 @@ export class Reconciler {
   /** Gaps in the reports that have been announced, and how many of them a read has since filled. */
   private gaps = 0;
   private gapsFilled = 0;
+  private lastGapAt = -Infinity;
   /** Markets in which a matched bet is missing from the exchange's lists, and since when. */
   private readonly missingSince = new Map<string, number>();
 
@@ -44,15 +47,17 @@ export class Reconciler {
     if (!this.core.store.loaded) return;
     if (event.type === 'orders') {
       for (const order of event.orders) {
-        const bet = this.core.ledger.report(order);
+        const bet = this.report(order, 0);
         // A report can outlive its market, and no later one would end the bet.
         const inDoubt = bet.persistence !== order.persistence || this.core.ledger.settledAt.has(bet.marketId);
         if (isResting(bet) && inDoubt) this.readSoon(bet.marketId, 0);
       }
+      this.claimLostMoves(unique(event.orders.map(({ marketId }) => marketId)));
     } else if (event.type === 'marketClosed') {
       this.closed(event.marketId);
     } else if (event.type === 'resync') {
       this.gaps++;
+      this.lastGapAt = this.core.now();
       void this.read('all');
     }
   }
@@ -61,9 +66,18 @@ export class Reconciler {
     if (settleMarket(this.core, marketId)) this.readSoon(marketId, 0);
   }
 
+  /** A read asks nothing about a bet that awaits its reply, so a reply that was out during a gap or a close may be stale. */
+  checkReply(marketId: string, sentAt: number): void {
+    if (this.lastGapAt >= sentAt || this.core.ledger.settledAt.has(marketId)) this.readSoon(marketId, 0);
+  }
+
   /** False while the ledger is known to be behind in this market. */
   isSure(marketId: string): boolean {
-    return this.gaps === this.gapsFilled && !this.missingSince.has(marketId);
+    return (
+      this.gaps === this.gapsFilled &&
+      !this.missingSince.has(marketId) &&
+      !hasUnclaimedExit(this.core.ledger.inMarket(marketId))
+    );
   }
 
   /** Resolves with the fault's code, or with nothing once the ledger is as new as this call. A failed read retries. */
@@ -122,12 +136,25 @@ export class Reconciler {
     this.takeAll(endings.orders, reading);
     for (const marketId of endings.closed) settleMarket(this.core, marketId);
     this.account(scope, absent, new Set(endings.orders.map((order) => ledger.find(order)?.id)), reading);
+    this.claimLostMoves(scope);
+  }
+
+  /** Takes in an order, and reads again after `checkMs` if its prices differ from ours. */
+  private report(order: Order, checkMs: number, askedAt?: number): BetRecord {
+    const known = this.core.ledger.find(order);
+    if (known && isRepriced(known, order)) this.readSoon(order.marketId, checkMs);
+    return this.core.ledger.report(order, askedAt);
+  }
+
+  private claimLostMoves(marketIds: string[]): void {
+    const { ledger } = this.core;
+    for (const marketId of marketIds) for (const bet of ledger.inMarket(marketId)) claimLostMove(ledger, bet);
   }
 
   private takeAll(orders: Order[], { askedAt, startedAt }: Reading): void {
     for (const order of orders) {
       const forgotten = !holdsMoney(order) && order.placedAt < startedAt - KEEP_FINISHED_MS;
-      if (!forgotten || this.core.ledger.find(order)) this.core.ledger.report(order, askedAt);
+      if (!forgotten || this.core.ledger.find(order)) this.report(order, LOOK_AGAIN_MS, askedAt);
     }
   }
 
@@ -159,6 +186,7 @@ export class Reconciler {
       if (explained.has(bet.id)) {
         if (settled) ledger.put({ ...bet, final: true });
       } else if (bet.state === 'UNKNOWN') {
+        if (claimLostMove(ledger, bet)) continue;
         if (isOverdue(bet, reading)) ledger.put(failedBet(bet, 'NOT_RECEIVED'));
         else this.readSoon(bet.marketId, LOOK_AGAIN_MS);
       } else if (asked.betId === undefined) {
@@ -199,7 +227,11 @@ export class Reconciler {
 
 /** Only a look-up that began after the bet could last surface can say that it never will. */
 function isOverdue(bet: BetRecord, { startedAt }: Reading): boolean {
-  return bet.state === 'UNKNOWN' && startedAt > bet.sentAt + bet.delayMs + SURFACING_MS;
+  const { state, purpose, sentAt, unknownAt = sentAt, delayMs } = bet;
+  // The engine replaces a failed exit unasked, so it allows for a request that arrived as late as it could have.
+  const isOwnExit = purpose === 'stop' || purpose === 'offset' || purpose === 'cashOut';
+  const arrivedBy = isOwnExit ? Math.max(sentAt, unknownAt) : sentAt;
+  return state === 'UNKNOWN' && startedAt > arrivedBy + delayMs + SURFACING_MS;
 }
 
 /** The exchange lists a bet's settled, cancelled and lapsed parts apart, and not all at once. */

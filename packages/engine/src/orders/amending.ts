@@ -2,6 +2,7 @@ import { type Persistence, type Price, snap } from '@greenbook/domain';
 import type { DailyLimit } from '../account/loss-limit.ts';
 import type { ActionResult, Refusal } from '../api/intents.ts';
 import { type BetRecord, isInDoubt, isResting, pendingBet } from '../bets/bet.ts';
+import { resemblesMove } from '../bets/moves.ts';
 import type { Reconciler } from '../bets/reconciler.ts';
 import type { Core } from '../core.ts';
 import { explain } from '../explain.ts';
@@ -38,13 +39,17 @@ export class Amending {
     const { core } = this;
     const bet = this.amendable(id);
     if ('status' in bet) return bet;
+    // Until it is known whose bet this is, moving it could leave its exits behind.
+    if (core.ledger.inMarket(bet.marketId).some((move) => isInDoubt(move) && resemblesMove(bet, move)))
+      return refusal('BET_PENDING');
     const tradable = this.parts.conditions.tradable(bet.marketId);
     if ('status' in tradable) return tradable;
     if (!Number.isFinite(newPrice)) return refusal('INVALID_ODDS');
     const price = snap(tradable.market.ladder, Math.round(newPrice), bet.side);
     if (price === bet.price) return DONE;
     const delayMs = tradable.book.betDelaySeconds * 1000;
-    const moved = pendingBet({ ...bet, id: core.parts.newId(), price, size: bet.sizeRemaining }, core.now(), delayMs);
+    const draft = { ...bet, id: core.parts.newId(), price, size: bet.sizeRemaining };
+    const moved = { ...pendingBet(draft, core.now(), delayMs), movedFrom: id };
     const overLimit = this.limitRefusal(tradable, bet, moved);
     if (overLimit) return overLimit;
 

@@ -94,13 +94,17 @@ export class Sender {
     if (phase === 'stopped' || !bet) return this.release(id);
     if (outcome.status === 'accepted') {
       // If its report came first and was not recognised, the order is in the ledger already.
-      if (ledger.report({ ...outcome.order, orderRef: bet.orderRef }).id !== id) this.withdraw(id);
+      const placed = ledger.report({ ...outcome.order, orderRef: bet.orderRef });
+      if (placed.orderRef !== bet.orderRef && bet.betId === undefined) ledger.claim(bet, placed);
+      else if (placed.id !== id) this.withdraw(id);
+      this.reconciler.checkReply(bet.marketId, sentAt);
     } else if (outcome.status === 'rejected' && outcome.betId !== undefined) {
       const lapsed = ledger.report({ ...ended(bet, 'sizeLapsed'), betId: outcome.betId });
       ledger.put({ ...lapsed, errorCode: outcome.code });
     } else if (isInDoubt(bet)) {
-      ledger.put(outcome.status === 'rejected' ? failedBet(bet, outcome.code) : unknownBet(bet, outcome.code, sentAt));
-      faulted.emit(outcome.code);
+      const { status, code } = outcome;
+      ledger.put(status === 'rejected' ? failedBet(bet, code) : unknownBet(bet, code, sentAt, this.core.now()));
+      faulted.emit(code);
     }
     if (ledger.get(id)?.state === 'UNKNOWN') this.reconciler.readSoon(bet.marketId, 0);
   }
