@@ -109,6 +109,10 @@ export const PHONE_EVENTS: Happenings<Scene> = {
   streamBreaks: [1, ({ world }) => world.exchange.stream.break()],
   streamStalls: [1, ({ world }) => world.exchange.stream.stall()],
   streamForgets: [1, ({ world: { exchange } }) => [exchange.stream.forgetClocks(), exchange.stream.break()]],
+  streamSnapshots: [
+    2,
+    ({ world }) => world.exchange.stream.setSnapshots(world.dice.pick(['market', 'runner', undefined])),
+  ],
   streamRefuses: [
     1,
     ({ world }) =>

@@ -29,6 +29,8 @@ function compareBets({ witness }: World, marketId: string, ours: Bet[]): string[
       faults.push(`Bet ${order.betId} is ${termsOf(order)}, but we have ${termsOf(bet)}.`);
     else if (!bet && order.sizeMatched + order.sizeRemaining > 0)
       faults.push(`Bet ${order.betId} is lost: ${termsOf(order)}.`);
+    if (witness.replaced.has(order.orderRef ?? '') && order.sizeLapsed < order.size)
+      faults.push(`Exit ${order.orderRef} was replaced, and then surfaced.`);
   }
   for (const bet of ours) {
     const real = theirs.some(({ betId }) => betId === bet.betId);

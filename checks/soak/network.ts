@@ -19,7 +19,7 @@ function sleep({ clock }: World, ms: number): Promise<void> {
   return new Promise((resolve) => clock.after(ms, resolve));
 }
 
-/** A request is never held so long that, with the exchange's own slowness, its bet could surface after the 15 s that the exchange promises. */
+/** A request arrives before the client gives up on it, and its bet surfaces within the 15 s that the exchange promises from then. */
 async function carry(world: World, request: HttpRequest): Promise<HttpReply> {
   const { dice, exchange, hazards } = world;
   const operation = ORDER_CALL.exec(request.body)?.[0];
@@ -28,7 +28,8 @@ async function carry(world: World, request: HttpRequest): Promise<HttpReply> {
   if (!world.online || trouble === 'lostRequest') return 'dropped';
   if (trouble === 'slowRequest') await sleep(world, dice.int(100, 4000));
   if (trouble === 'timeout' && operation) {
-    exchange.inject({ on: operation, report: 'TIMEOUT', ...(dice.chance(60) && { actsAfterMs: dice.int(0, 9000) }) });
+    if (dice.chance(50)) await sleep(world, dice.int(4000, 9900));
+    exchange.inject({ on: operation, report: 'TIMEOUT', ...(dice.chance(60) && { actsAfterMs: dice.int(0, 14_000) }) });
   }
   let reply = await exchange.handle(request);
   // Android's HTTP client sends a request again when its connection fails.

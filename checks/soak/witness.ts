@@ -55,6 +55,10 @@ export function netStakeOf(orders: readonly Order[], runner: RunnerId): number {
   );
 }
 
+function isExit({ purpose }: { purpose?: BetPurpose } = {}): boolean {
+  return purpose === 'cashOut' || purpose === 'offset' || purpose === 'stop';
+}
+
 /** Watches a run from outside the engine, and checks each bet against the exchange's truth as it leaves. */
 export class Witness {
   readonly faults: string[] = [];
@@ -66,6 +70,8 @@ export class Witness {
   readonly removed = new Set<string>();
   /** Markets in which the trader, here or elsewhere, may have cancelled or moved an exit. */
   readonly meddled = new Set<string>();
+  /** Exits that stood as failed when another was sent in their market. */
+  readonly replaced = new Set<string>();
   storageFailed = false;
   private readonly clock: Clock;
   private readonly exchange: StandIn;
@@ -150,6 +156,9 @@ export class Witness {
       if (purpose === 'stop') this.checkWithinNet(placing);
     }
     for (const placing of placings) this.placings.set(placing.orderRef, placing);
+    if (!placings.some(isExit)) return;
+    for (const bet of state.trading[marketId]?.bets ?? [])
+      if (bet.state === 'FAILED' && isExit(bet)) this.replaced.add(bet.id);
   }
 
   private sawOrder(order: Order): void {
@@ -221,14 +230,9 @@ export class Witness {
   }
 
   private checkCashOut(leg: Placing, bets: Order[]): void {
-    const rival = bets.find((bet) => {
-      const purpose = this.placings.get(bet.orderRef ?? '')?.purpose;
-      return (
-        bet.sizeRemaining > 0 &&
-        sameRunner(bet, leg) &&
-        (purpose === 'cashOut' || purpose === 'offset' || purpose === 'stop')
-      );
-    });
+    const rival = bets.find(
+      (bet) => bet.sizeRemaining > 0 && sameRunner(bet, leg) && isExit(this.placings.get(bet.orderRef ?? '')),
+    );
     this.expect(!rival, () => `Cash-out ${leg.orderRef} was sent while exit ${rival?.orderRef} was unmatched.`);
   }
 }

@@ -48,6 +48,7 @@ export async function createWorld(seed: number, trace: ((line: string) => void) 
     source,
     balance: dice.pick([100_000, 100_000, 100_000, 6000]),
     endedBets: dice.pick(['stay', 'vanish']),
+    movedRefs: dice.pick(['kept', 'kept', 'lost']),
     clearingMs: dice.pick([0, 0, 5000]),
     latency: dice.pick([NO_LATENCY, TYPICAL_LATENCY]),
   });
@@ -68,7 +69,8 @@ export async function createWorld(seed: number, trace: ((line: string) => void) 
   const journal = new MemoryJournal();
   let ids = 0;
   const streams = dice.chance(85);
-  note(() => JSON.stringify({ hazards, streams, policy, endedBets: exchange.settings.endedBets }));
+  const { endedBets, movedRefs } = exchange.settings;
+  note(() => JSON.stringify({ hazards, streams, policy, endedBets, movedRefs }));
   return {
     dice,
     clock,
