@@ -15,6 +15,16 @@ function refused(message: string): TypedNumber {
   return { ok: false, message };
 }
 
+/** Keypads in Arabic, Persian, Devanagari, Bengali and Burmese type their own digits, which count up from these. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
+
+function withPlainDigits(text: string): string {
+  return text.replace(/\u066b/g, '.').replace(/[\u0660-\u1049]/g, (sign) => {
+    const digit = ZEROS.map((zero) => sign.charCodeAt(0) - zero).find((value) => value >= 0 && value <= 9);
+    return String(digit ?? sign);
+  });
+}
+
 /** The last point or comma is the decimal one, unless the text reads as thousands in the device's locale. */
 function splitAtDecimal(text: string, separator: DecimalSeparator): [whole: string, fraction: string] {
   const at = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
@@ -28,7 +38,7 @@ export function parseHundredths(text: string, decimalSeparator: DecimalSeparator
   const trimmed = text.trim();
   if (trimmed === '') return refused('Enter a number.');
   if (trimmed.length > MAX_LENGTH) return refused('That is too long to be a number.');
-  const bare = trimmed.normalize('NFKC').replace(AROUND_THE_NUMBER, '');
+  const bare = withPlainDigits(trimmed.normalize('NFKC')).replace(AROUND_THE_NUMBER, '');
   if (/^[-−–].*\d/.test(bare)) return refused('The number cannot be negative.');
 
   const [whole, fraction] = splitAtDecimal(bare, decimalSeparator);

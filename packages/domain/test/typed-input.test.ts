@@ -31,6 +31,9 @@ test('what people type is read as meant, in either locale', () => {
     '1\u00a0000': 100_000,
     '1,000,000': 100_000_000,
     '１０': 1000,
+    '২.৫': 250,
+    '١٠٫٥': 1050,
+    '۱۹': 1900,
     '0': 0,
   };
   for (const separator of ['.', ','])
