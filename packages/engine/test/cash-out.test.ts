@@ -179,6 +179,17 @@ test('cash out all reads the orders for all its markets together, and a stuck ma
   );
 });
 
+test('cash out all on a slow device sends one market at a time, so that none is held too long', async () => {
+  const rig = await openRig();
+  const markets = [];
+  for (let count = 0; count < 30; count++) markets.push(await rig.open());
+  for (const market of markets) await rig.bet(market, 'BACK', 300, 1000);
+  const write = rig.journal.write.bind(rig.journal);
+  rig.journal.write = (writes) => rig.replyAfter(100 * writes.length)(() => write(writes));
+  const receipts = await rig.outcome(rig.engine.cashOutAll(markets.map(({ marketId }) => ({ marketId }))), 30_000);
+  assert.deepEqual(new Set(receipts.map(({ message }) => message)), new Set(['Closed.']));
+});
+
 test('a line is closed at a worse line only once the trader has accepted it', async () => {
   const rig = await openRig();
   const market = await rig.open({ kind: 'LINE', offers: [{ back: [[23_350, 5000]], lay: [[23_650, 5000]] }] });

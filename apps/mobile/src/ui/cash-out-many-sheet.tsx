@@ -1,7 +1,7 @@
 import type { Market } from '@greenbook/domain';
 import type { CashOutReceipt } from '@greenbook/engine';
 import { memo, type ReactElement, useCallback, useState } from 'react';
-import { sumBy } from 'remeda';
+import { sortBy, sumBy } from 'remeda';
 import { tick } from '../platform/haptics';
 import { useCashOutQuote, useCashOutQuotes } from '../state/cash-out-quote.ts';
 import { cashOutCaveat } from '../state/cash-out-words.ts';
@@ -12,7 +12,7 @@ import { Button } from './button.tsx';
 import { Receipt } from './cash-out-receipt.tsx';
 import { Profit } from './profit.tsx';
 import { Block, useRowStyles } from './rows.tsx';
-import { Sheet } from './sheet.tsx';
+import { ListSheet } from './sheet.tsx';
 import { SideBySide } from './side-by-side.tsx';
 import { Stack } from './stack.tsx';
 import { Tap } from './tap.tsx';
@@ -125,8 +125,7 @@ function Confirmation({ title, markets, onClose, onRun }: Props & { onRun(run: R
     </SideBySide>
   );
   return (
-    <Sheet
-      flush
+    <ListSheet
       title={title}
       subtitle="Their unmatched bets are cancelled first"
       testID="cash-out-many"
@@ -136,7 +135,7 @@ function Confirmation({ title, markets, onClose, onRun }: Props & { onRun(run: R
       {markets.map((market) => (
         <ChoiceRow key={market.marketId} market={market} choice={choices[market.marketId]} onChoose={choose} />
       ))}
-    </Sheet>
+    </ListSheet>
   );
 }
 
@@ -172,18 +171,18 @@ export function CashOutManySheet({ title, markets, onClose }: Props): ReactEleme
   const [run, setRun] = useState<Run>();
   if (!run) return <Confirmation title={title} markets={listed} onClose={onClose} onRun={setRun} />;
   const closed = run.receipts?.filter((receipt) => receipt.outcome === 'closed').length;
+  const stillOpenFirst = sortBy([...run.markets.entries()], ([i]) => run.receipts?.[i]?.outcome === 'closed');
   return (
-    <Sheet
-      flush
+    <ListSheet
       title={closed === undefined ? 'Cashing out' : `${closed} of ${counted(run.markets.length, 'market')} closed`}
       subtitle="Before commission"
       testID="cash-out-results"
       onClose={onClose}
       footer={<Button label="Done" testID="cash-out-done" onPress={onClose} />}
     >
-      {run.markets.map((market, i) => (
+      {stillOpenFirst.map(([i, market]) => (
         <ResultRow key={market.marketId} market={market} earlier={run.earlier[i]} final={run.receipts?.[i]} />
       ))}
-    </Sheet>
+    </ListSheet>
   );
 }

@@ -1,6 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, use, useEffect, useId } from 'react';
-import { Keyboard, KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from '../platform/overlay.tsx';
 import { DeskContext } from '../state/desk.ts';
@@ -55,8 +64,7 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-/** A bottom sheet. It is open while it is rendered. */
-export function Sheet({ title, subtitle, onClose, children, footer, flush, testID }: SheetProps): ReactElement {
+function Frame({ title, subtitle, onClose, children, footer, testID }: Omit<SheetProps, 'flush'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
@@ -92,14 +100,7 @@ export function Sheet({ title, subtitle, onClose, children, footer, flush, testI
               </Stack>
               <IconButton label="Close" glyph={X} testID="sheet-close" onPress={onClose} />
             </Stack>
-            <ScrollView
-              testID="scroller"
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={!flush && styles.body}
-            >
-              {children}
-            </ScrollView>
+            {children}
             {footer ? (
               <Stack gap="s" style={styles.footer}>
                 {footer}
@@ -110,6 +111,32 @@ export function Sheet({ title, subtitle, onClose, children, footer, flush, testI
         </View>
       </KeyboardAvoidingView>
     </Overlay>
+  );
+}
+
+const SCROLLER = { testID: 'scroller', tabIndex: 0, keyboardShouldPersistTaps: 'handled' } as const;
+
+/** A bottom sheet. It is open while it is rendered. */
+export function Sheet({ children, flush, ...frame }: SheetProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Frame {...frame}>
+      <ScrollView {...SCROLLER} contentContainerStyle={!flush && styles.body}>
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+/** A sheet of keyed rows that draws only those near the view. FlashList would not size the sheet to a few of them. */
+export function ListSheet({
+  children,
+  ...frame
+}: Omit<SheetProps, 'flush' | 'children'> & { children: ReactElement[] }): ReactElement {
+  return (
+    <Frame {...frame}>
+      <FlatList {...SCROLLER} data={children} renderItem={({ item }) => item} initialNumToRender={12} windowSize={3} />
+    </Frame>
   );
 }
 

@@ -61,10 +61,18 @@ export class CashOuts {
 
   /** The markets are cleared together, which takes one read of the orders, and then sent in order. */
   cashOutAll(requests: CashOutRequest[]): Promise<CashOutReceipt[]> {
-    let turn: Promise<unknown> = Promise.resolve();
+    let earlier: Promise<unknown> = Promise.resolve();
+    let sending: Promise<void> | undefined;
     const receipts = requests.map((request) => {
-      const { receipt, dispatched } = this.start(request, turn);
-      turn = Promise.all([turn, dispatched]);
+      const ahead = earlier;
+      const { receipt, dispatched }: Run = this.start(request, async () => {
+        await this.waitFor(ahead, request.marketId);
+        // Those that stop waiting still go singly: all at once, a slow phone would hold them until they were dropped.
+        const last = sending;
+        sending = dispatched;
+        await last;
+      });
+      earlier = Promise.all([earlier, dispatched]);
       return receipt;
     });
     return Promise.all(receipts);
@@ -75,7 +83,7 @@ export class CashOuts {
     this.attempts.delete(marketId);
   }
 
-  private start(request: CashOutRequest, turn?: Promise<unknown>): Run {
+  private start(request: CashOutRequest, turn?: () => Promise<void>): Run {
     const { marketId, runner, percent = 100 } = request;
     const running = this.runs.get(marketId);
     if (running) {
@@ -119,7 +127,7 @@ export class CashOuts {
 
   private async run(
     request: CashOutRequest,
-    turn: Promise<unknown> | undefined,
+    turn: (() => Promise<void>) | undefined,
     onDispatched: () => void,
   ): Promise<Attempt | CashOutReceipt> {
     const { conditions, sender } = this.parts;
@@ -135,7 +143,7 @@ export class CashOuts {
     const obstacle = this.obstacle(quote, request) ?? (await this.clear(request));
     if (obstacle) return this.notClosed(marketId, quoted, obstacle);
 
-    if (turn) await this.waitFor(turn, marketId);
+    if (turn) await turn();
     const now = conditions.tradable(marketId);
     if ('status' in now) return this.notClosed(marketId, quoted, now.message);
     const resting = [...cancelledIn(now.book), ...this.core.ledger.inMarket(marketId).filter(isResting)];
