@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { range } from 'remeda';
 import { betElsewhere, matchedBets, matchedElsewhere, unmatchedCount } from '../position-steps.ts';
 import type { Scenario } from '../scenario.ts';
 import { eventually, openTab, signIn } from '../steps.ts';
@@ -95,6 +96,26 @@ export const scenarios: Scenario[] = [
       await app.expectText('cash-out-send', 'Cash out anyway');
       await app.tap('cash-out-send');
       await eventually(() => assert.deepEqual(matchedBets(exchange, line).slice(1), ['BACK 101 10 at 230.5']));
+    },
+  },
+  {
+    name: 'Cash out all draws only some of 40 markets, closes them all, and lists the one that stays open first',
+    async run({ app, markets, exchange }) {
+      const all = range(1, 41).map((n) => markets.add({ event: `Match ${n}`, startTime: Date.now() + n * 600_000 }));
+      for (const market of all) {
+        await matchedElsewhere(exchange, market, 0, 'BACK', 1000, 300);
+        market.setPrices(0, 248, 250);
+      }
+      all.at(-1)?.suspend();
+      await signIn(app);
+      await openTab(app, 'cash-out');
+      await app.expectText('total-quote', '+£68.00');
+      await app.tap('cash-out-all');
+      await app.expectText('cash-out-chosen-total', '+£78.00');
+      assert.ok((await app.readTexts(/^cash-out-choice-/)).length < 35);
+      await app.tap('cash-out-confirm');
+      await app.expectText('cash-out-results', '39 of 40 markets closed');
+      await app.expectText({ id: /^cash-out-result-/, index: 0 }, /^Not closed.*suspended/);
     },
   },
 ];

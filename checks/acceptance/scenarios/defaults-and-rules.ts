@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { chooseFromMenu, expectBets, expectResting, showLadder } from '../market-steps.ts';
 import { matchedBets, matchedElsewhere } from '../position-steps.ts';
 import type { Scenario } from '../scenario.ts';
-import { openMarket, openSettings, signIn } from '../steps.ts';
+import { eventually, openMarket, openSettings, signIn } from '../steps.ts';
 
 const AT_THREE = { back: [[300, 100_000]], lay: [[305, 100_000]] } as const;
 
@@ -47,6 +47,12 @@ export const scenarios: Scenario[] = [
       await matchedElsewhere(exchange, market, 1, 'BACK', 1000, 300);
       await app.expectText('market-protection', 'Unguarded');
       await arm('cashOutAtLoss', '2');
+      market.setPrices(1, 395, 2000);
+      await eventually(async () => {
+        await advance(3000);
+        assert.match(String(await app.readTexts('rule-cashOutAtLoss')), /Waiting/);
+      });
+      await app.expectText('market-protection', 'Unguarded');
       market.setPrices(1, 395, 400);
       await app.expectGone('rule-cashOutAtLoss');
       await app.expectText('profit-102', '-£2.36');
