@@ -32,9 +32,10 @@ export function claimLostMove(ledger: Ledger, move: BetRecord): boolean {
   if (!old || old.sizeRemaining > 0) return false;
   const size = Math.min(move.size, old.sizeCancelled + old.sizeLapsed);
   const placedBy = (move.endedAt ?? Infinity) + LONGEST_CALL_MS + move.delayMs;
+  // Of two alike, the earlier was there before the old bet was seen to go.
   const adopted = ledger
     .inMarket(move.marketId)
-    .find((bet) => resemblesMove(bet, move) && bet.size === size && Math.min(bet.sentAt, bet.placedAt) <= placedBy);
+    .findLast((bet) => resemblesMove(bet, move) && bet.size === size && Math.min(bet.sentAt, bet.placedAt) <= placedBy);
   if (adopted) ledger.claim(move, adopted);
   return adopted !== undefined;
 }
