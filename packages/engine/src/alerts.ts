@@ -12,6 +12,7 @@ const KINDS: Record<Alert['kind'], readonly [title: string, urgent: boolean]> = 
   matched: ['Bet matched', false],
   voided: ['Bet voided', true],
   betFailed: ['Bet not placed', true],
+  betSurfaced: ['Bet placed after all', true],
   exitLapsed: ['Exit lapsed', true],
   exitFailed: ['Exit not placed', true],
   stopFired: ['Stop fired', true],

@@ -8,7 +8,7 @@ export interface Reader {
   /** Throws MalformedMessage. `live` is false for the parts of an image or of a catch-up. */
   apply(message: ChangeMessage, live: boolean): void;
   /** The cache is whole and current, from an image or by resuming. */
-  caughtUp(fromImage: boolean): void;
+  caughtUp(): void;
   /** The stream cannot be had for now. If `corrupt`, the cache may be wrong. */
   lost(corrupt: boolean): void;
   /** The exchange refused the number of markets, and kept the connection. */
@@ -102,10 +102,9 @@ export class Subscription {
     if (this.segments.open) return;
     if (typeof message.clk === 'string') this.clocks.clk = message.clk;
     if (this.live || id !== this.activeId) return;
-    const fromImage = this.imageOpen;
     this.live = true;
     this.imageOpen = false;
-    this.reader.caughtUp(fromImage);
+    this.reader.caughtUp();
   }
 
   /** The next request brings a whole image. */

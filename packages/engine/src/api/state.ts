@@ -82,6 +82,7 @@ export interface Alert {
     | 'matched'
     | 'voided'
     | 'betFailed'
+    | 'betSurfaced'
     | 'exitLapsed'
     | 'exitFailed'
     | 'stopFired'

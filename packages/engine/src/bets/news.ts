@@ -28,7 +28,7 @@ export function tellNews(core: Core, bet: BetRecord, before: BetRecord | undefin
   const { sizeMatched: matchedBefore = 0, sizeVoided: voidedBefore = 0, sizeLapsed: lapsedBefore = 0 } = before ?? {};
   if (before?.state === 'FAILED' && holdsMoney(bet)) {
     const message = `Placed after all: ${describe(core, bet, bet.size, bet.price)}. It was shown as failed. Check your position.`;
-    alerts.raise('betFailed', marketId, message, 'Bet placed after all');
+    alerts.raise('betSurfaced', marketId, message);
   }
   // A cash-out's receipt says what matched on arrival.
   const hasReceipt = bet.purpose === 'cashOut' && before?.state === 'PENDING';

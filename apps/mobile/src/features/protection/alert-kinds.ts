@@ -13,6 +13,7 @@ export const ALERT_KINDS: Record<Alert['kind'], { tone: Toast['tone']; noun: str
   ruleFired: { tone: 'neutral', noun: 'rule', happened: 'fired' },
   voided: { tone: 'warning', noun: 'bet', happened: 'voided' },
   betFailed: { tone: 'bad', noun: 'bet', happened: 'failed' },
+  betSurfaced: { tone: 'bad', noun: 'bet', happened: 'placed after all' },
   matched: { tone: 'good', noun: 'bet', happened: 'matched' },
   priceAlert: { tone: 'neutral', noun: 'price alert', happened: 'went off' },
   settled: { tone: 'neutral', noun: 'market', happened: 'settled' },
