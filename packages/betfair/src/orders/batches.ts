@@ -1,11 +1,9 @@
-import type { Rejected, Unknown } from '@greenbook/engine/ports';
+import { ORDER_TIMEOUT_MS, type Rejected, type Unknown } from '@greenbook/engine/ports';
 import type { z } from 'zod';
 import type { BetfairLink } from '../link.ts';
 import { codeOf } from '../rpc/http.ts';
 import { type CallReport, failedCall, failure, type Verdict } from './reports.ts';
 
-/** The exchange gives up after 5 s of its own, and the rest is for a poor signal. */
-export const ORDER_TIMEOUT_MS = 10_000;
 const LONGEST_BET_DELAY_SECONDS = 12;
 
 export const NO_MARKET: Rejected = { status: 'rejected', code: 'INVALID_MARKET_ID' };

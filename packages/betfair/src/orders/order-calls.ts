@@ -1,17 +1,18 @@
 import { type Order, toDecimal } from '@greenbook/domain';
-import type {
-  CancelOutcome,
-  OrderVenue,
-  Outcome,
-  PlaceInstruction,
-  PlaceOutcome,
-  ReplaceOutcome,
-  Unknown,
+import {
+  type CancelOutcome,
+  ORDER_TIMEOUT_MS,
+  type OrderVenue,
+  type Outcome,
+  type PlaceInstruction,
+  type PlaceOutcome,
+  type ReplaceOutcome,
+  type Unknown,
 } from '@greenbook/engine/ports';
 import { chunk, partition } from 'remeda';
 import type { BetfairLink } from '../link.ts';
 import { codeOf } from '../rpc/http.ts';
-import { NO_MARKET, ORDER_TIMEOUT_MS, sendBatch } from './batches.ts';
+import { NO_MARKET, sendBatch } from './batches.ts';
 import { withLines } from './line-markets.ts';
 import {
   type BetReport,

@@ -3,8 +3,6 @@ import type { Bet, BetPurpose, BetState } from '../api/state.ts';
 
 /** A bet that was held up for longer than this is dropped unsent: its price is no longer the one that was seen. */
 export const LONGEST_HOLD_MS = 2000;
-/** The venue gives up on an order call after this long, plus the bet delay. */
-export const LONGEST_CALL_MS = 10_000;
 
 /** A bet with what the engine remembers about it. Immutable. */
 export interface BetRecord extends Bet {

@@ -2,16 +2,8 @@ import { type Order, sameRunner } from '@greenbook/domain';
 import { sortBy } from 'remeda';
 import type { Core } from '../core.ts';
 import type { Saved } from '../journal/records.ts';
-import { Signal } from '../ports/index.ts';
-import {
-  type BetRecord,
-  holdsMoney,
-  isInDoubt,
-  LONGEST_CALL_MS,
-  LONGEST_HOLD_MS,
-  pendingBet,
-  unknownBet,
-} from './bet.ts';
+import { ORDER_TIMEOUT_MS, Signal } from '../ports/index.ts';
+import { type BetRecord, holdsMoney, isInDoubt, LONGEST_HOLD_MS, pendingBet, unknownBet } from './bet.ts';
 import { merge } from './merge.ts';
 
 /** Where moves of bets that have no reference are indexed. */
@@ -64,7 +56,7 @@ export class Ledger {
       const interrupted = bet.state === 'PENDING';
       const sentBy = bet.sentAt + LONGEST_HOLD_MS;
       // A request can outlive the app that sent it.
-      const timedOutBy = sentBy + LONGEST_CALL_MS + bet.delayMs;
+      const timedOutBy = sentBy + ORDER_TIMEOUT_MS + bet.delayMs;
       this.index(interrupted ? unknownBet(bet, 'INTERRUPTED', sentBy, timedOutBy) : { ...bet, changing: undefined });
     }
   }

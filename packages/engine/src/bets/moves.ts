@@ -1,5 +1,6 @@
 import { sameRunner } from '@greenbook/domain';
-import { type BetRecord, isInDoubt, LONGEST_CALL_MS } from './bet.ts';
+import { ORDER_TIMEOUT_MS } from '../ports/index.ts';
+import { type BetRecord, isInDoubt } from './bet.ts';
 import type { Ledger } from './ledger.ts';
 
 /** The exchange does not promise that a moved bet keeps its reference, so its new order can pass for a bet from elsewhere. */
@@ -31,7 +32,7 @@ export function claimLostMove(ledger: Ledger, move: BetRecord): boolean {
   const old = isLost && ledger.get(move.movedFrom ?? '');
   if (!old || old.sizeRemaining > 0) return false;
   const size = Math.min(move.size, old.sizeCancelled + old.sizeLapsed);
-  const placedBy = (move.endedAt ?? Infinity) + LONGEST_CALL_MS + move.delayMs;
+  const placedBy = (move.endedAt ?? Infinity) + ORDER_TIMEOUT_MS + move.delayMs;
   // Of two alike, the earlier was there before the old bet was seen to go.
   const adopted = ledger
     .inMarket(move.marketId)

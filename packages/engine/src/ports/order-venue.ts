@@ -1,6 +1,9 @@
 import type { Money, Order, Persistence, Price, SettledBet, SettledMarket, Stake } from '@greenbook/domain';
 import type { Unsubscribe } from './clock.ts';
 
+/** An order call ends after this, plus the bet delay: the exchange's own 5 s, and the rest for a poor signal. */
+export const ORDER_TIMEOUT_MS = 10_000;
+
 export interface PlaceInstruction extends Stake {
   /** Unique, and 32 characters at most. */
   orderRef: string;
