@@ -35,7 +35,7 @@ export function createFormat(locale: string, currency: string): Format {
   const time = new Intl.DateTimeFormat(locale, { timeStyle: 'short' });
   const date = new Intl.DateTimeFormat(locale, { weekday: 'short', day: 'numeric', month: 'short' });
   const unsigned = remembered((amount) => money.format(toDecimal(Math.abs(amount))));
-  // These fill text fields, which read only the digits 0 to 9, whatever the locale's own are.
+  // These fill text fields, and not every locale's own digits can be read back.
   const withTwoPlaces = remembered((hundredths) =>
     toDecimal(Math.round(hundredths)).toFixed(2).replace('.', separator),
   );
