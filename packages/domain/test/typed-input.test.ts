@@ -49,7 +49,14 @@ test('three digits after one separator are read by the locale', () => {
 });
 
 test('a volume may be in thousands or millions', () => {
-  const typed = { '10k': 1_000_000, ' £2,5 K ': 250_000, '1.5m': 150_000_000, '6,000': 600_000, '10 DKK': 1000 };
+  const typed = {
+    '10k': 1_000_000,
+    ' £2,5 K ': 250_000,
+    '1.5m': 150_000_000,
+    '6,000': 600_000,
+    '£6,000': 600_000,
+    '10 DKK': 1000,
+  };
   for (const [text, value] of Object.entries(typed))
     assert.deepEqual(parseVolume(text, '.'), { ok: true, value }, text);
   const refused = { '10m': /too large/, '-1k': /negative/, k: /Enter a number/, '1kk': /Enter a number/ };

@@ -65,7 +65,8 @@ export class OrderReports implements Reader {
   }
 
   apply(message: ChangeMessage, live: boolean): void {
-    const { orders, closedMarketIds, missedReports } = this.cache.apply(message, this.known);
+    // Catching up ends in a resync anyway, so its images need no comparing with every known order.
+    const { orders, closedMarketIds, missedReports } = this.cache.apply(message, live ? this.known : undefined);
     // The gap is told first, so that no exit acts on half the news.
     if (missedReports && live) this.report({ type: 'resync' });
     if (orders.length > 0) this.report({ type: 'orders', orders });

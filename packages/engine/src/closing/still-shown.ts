@@ -1,11 +1,20 @@
-import { findRunner, type MarketBook, type Money, type PositionOrder, runnerKey } from '@greenbook/domain';
+import {
+  findRunner,
+  type MarketBook,
+  type Money,
+  opposite,
+  type PositionOrder,
+  realOffers,
+  runnerKey,
+} from '@greenbook/domain';
 
 function levelOf(order: PositionOrder): string {
   return `${runnerKey(order)} ${order.side} ${order.price}`;
 }
 
 function sizeAtLevel(book: MarketBook, order: PositionOrder): Money {
-  const offers = findRunner(book, order)?.[order.side === 'BACK' ? 'availableToLay' : 'availableToBack'];
+  const runner = findRunner(book, order);
+  const offers = runner && realOffers(runner, opposite(order.side));
   return offers?.sizes[offers.prices.indexOf(order.price)] ?? 0;
 }
 
