@@ -38,7 +38,7 @@ function estimate(input: CashOutInput, field: Standing[], level: Money, maxLegs:
  */
 export function bestLevel(input: CashOutInput, shape: MarketShape & { type: 'oneWinner' }, nets: Gap[]): Chosen {
   const held = new Set(nets.map((net) => runnerKey(net.runner)));
-  const unbacked = shape.runners.filter(({ key }) => !held.has(key) && !shape.beaten.has(key));
+  const unbacked = shape.runners.filter(({ key }) => !held.has(key) && !shape.decided.has(key));
   const field: Standing[] = [...nets.map((net) => ({ ...net })), ...unbacked.map((runner) => ({ runner, gap: 0 }))];
   const anchored = unbacked.length > 0 || nets.length === 0 || !shape.complete;
   let best = levelOut(input, nets, { alone: nets.length === 1, anchored });

@@ -20,7 +20,7 @@ function netsToClose(
   const all = runnerPositions(market.kind, orders);
   const closed = (key: RunnerKey): Money => (pairSides ? closedByOtherSide(shape, all, key) : 0);
   return [...all.values()]
-    .filter(({ key }) => !shape.removed.has(key) && !shape.beaten.has(key) && (only === undefined || key === only))
+    .filter(({ key }) => !shape.removed.has(key) && !shape.decided.has(key) && (only === undefined || key === only))
     .map((held) => ({ runner: held, gap: Math.round((netPosition(held) - closed(held.key)) * share) }))
     .filter(({ gap }) => gap !== 0);
 }

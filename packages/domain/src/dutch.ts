@@ -61,9 +61,9 @@ function stakeProblem({ rules }: DutchMarket, leg: Stake): DutchProblem[] {
 }
 
 function coversTheField({ market, book }: DutchMarket, picks: readonly RunnerId[]): boolean {
-  const { runners, beaten } = marketShape(market, book);
+  const { runners, decided } = marketShape(market, book);
   const picked = new Set(picks.map(runnerKey));
-  return book.complete && runners.every(({ key }) => picked.has(key) || beaten.has(key));
+  return book.complete && runners.every(({ key }) => picked.has(key) || decided.has(key));
 }
 
 export function planDutch(input: DutchMarket, picks: readonly DutchPick[], mode: DutchMode, amount: Money): DutchPlan {

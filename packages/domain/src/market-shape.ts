@@ -22,8 +22,8 @@ export type MarketShape = Outcomes & {
   /** Those still in the market, in its order. */
   runners: KeyedRunner[];
   removed: Set<RunnerKey>;
-  /** Those of `runners` that are out of a one-winner market which still trades, as a team knocked out of a cup is. */
-  beaten: Set<RunnerKey>;
+  /** Those of `runners` whose result is known while the market still trades: a team knocked out, or one sure of a place. */
+  decided: Map<RunnerKey, 'WON' | 'LOST'>;
 };
 
 export type ShapeMarket = Pick<Market, 'kind' | 'bettingType' | 'marketType' | 'runners'>;
@@ -67,8 +67,10 @@ function outcomesOf(market: ShapeMarket, book: ShapeBook | undefined): Outcomes 
 /** Pass the book wherever there is one: it knows the non-runners and the number of winners. */
 export function marketShape(market: ShapeMarket, book?: ShapeBook): MarketShape {
   const known = book !== undefined && book.runners.length > 0 ? book : undefined;
+  const outcomes = outcomesOf(market, known);
+  const decidesEarly = market.kind === 'ODDS' && known?.status !== 'CLOSED';
   const removed = new Set<RunnerKey>();
-  const beaten = new Set<RunnerKey>();
+  const decided: MarketShape['decided'] = new Map();
   const runners: KeyedRunner[] = [];
   if (known === undefined) {
     for (const runner of market.runners) {
@@ -78,9 +80,10 @@ export function marketShape(market: ShapeMarket, book?: ShapeBook): MarketShape 
   for (const { selectionId, handicap, key, status } of known?.runners ?? []) {
     if (status === 'REMOVED' || status === 'REMOVED_VACANT') removed.add(key);
     else runners.push({ selectionId, handicap, key });
-    if (status === 'LOSER' && known?.numberOfWinners === 1 && known.status !== 'CLOSED') beaten.add(key);
+    if (decidesEarly && status === 'LOSER') decided.set(key, 'LOST');
+    if (decidesEarly && status === 'WINNER' && outcomes.type === 'severalWinners') decided.set(key, 'WON');
   }
-  return { ...outcomesOf(market, known), kind: market.kind, runners, removed, beaten };
+  return { ...outcomes, kind: market.kind, runners, removed, decided };
 }
 
 /** The score around which a bet turns from a win to a loss. */

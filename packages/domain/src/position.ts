@@ -87,7 +87,7 @@ function range(profits: Money[]): { worst: Money; best: Money } {
 
 function oneWinner(
   held: (KeyedRunner & RunnerPosition)[],
-  { complete, beaten }: MarketShape & { type: 'oneWinner' },
+  { complete, decided }: MarketShape & { type: 'oneWinner' },
 ): Position {
   const allLose = total(held.map((runner) => runner.ifLoses));
   const runners = held.map(({ selectionId, handicap, key, ifWins, ifLoses }) => ({
@@ -96,17 +96,31 @@ function oneWinner(
     key,
     profit: allLose + ifWins - ifLoses,
   }));
-  const profits = runners.filter((runner) => !beaten.has(runner.key)).map((runner) => runner.profit);
+  const profits = runners.filter((runner) => !decided.has(runner.key)).map((runner) => runner.profit);
   if (!complete) profits.push(allLose);
   return { type: 'oneWinner', runners, anyOther: complete ? undefined : allLose, ...range(profits) };
 }
 
-function severalWinners(runners: (KeyedRunner & RunnerPosition)[], winners: number | undefined): Position {
+function severalWinners(
+  held: (KeyedRunner & RunnerPosition)[],
+  { winners, decided }: MarketShape & { type: 'severalWinners' },
+): Position {
+  const isThrough = ({ key }: KeyedRunner): boolean => decided.get(key) === 'WON';
+  const runners = held.map((runner) => {
+    const result = isThrough(runner) ? runner.ifWins : runner.ifLoses;
+    return decided.has(runner.key) ? { ...runner, ifWins: result, ifLoses: result } : runner;
+  });
+  const places = winners === undefined ? undefined : Math.max(0, winners - held.filter(isThrough).length);
   const allLose = total(runners.map((runner) => runner.ifLoses));
-  const swings = runners.map(netPosition).sort((a, b) => a - b);
-  const worst = winners === undefined ? swings.filter((swing) => swing < 0) : swings.slice(0, winners);
-  const best = winners === undefined ? swings.filter((swing) => swing > 0) : swings.slice(-winners);
-  return { type: 'severalWinners', runners, worst: allLose + total(worst), best: allLose + total(best) };
+  const swings = runners.filter(({ key }) => !decided.has(key)).map(netPosition);
+  const most = (amounts: Money[]): Money =>
+    total(places === undefined ? amounts.filter((each) => each > 0) : amounts.sort((a, b) => b - a).slice(0, places));
+  return {
+    type: 'severalWinners',
+    runners,
+    worst: allLose - most(swings.map((swing) => -swing)),
+    best: allLose + most(swings),
+  };
 }
 
 /** The scores at which some bet's result differs from the score before. */
@@ -143,7 +157,7 @@ function valued(shape: MarketShape, all: readonly PositionOrder[], value: Valuat
     case 'oneWinner':
       return oneWinner(everyRunner(shape, orders, value), shape);
     case 'severalWinners':
-      return severalWinners(everyRunner(shape, orders, value), shape.winners);
+      return severalWinners(everyRunner(shape, orders, value), shape);
     case 'unsupported': {
       // An each-way bet is two bets, and its place half never pays more than its win half.
       const ends = orders.map((order) => range([value(order, won), value(order, lost)]));

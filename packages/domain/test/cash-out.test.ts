@@ -115,6 +115,9 @@ test('non-runners and knocked-out runners need no closing', () => {
   const runners = [{ lay: [[2.5, 100]] }, {}, {}, { status: 'REMOVED' }, { status: 'LOSER' }];
   const { status, profit } = plan(runners, [...backed, back(4, 50, 9), back(5, 1, 9)]);
   assert.deepEqual([status, profit], ['full', 100]);
+  const decided = [...backed, lay(5, 1, 9), back(6, 1, 9)];
+  const places = plan([...runners, { status: 'WINNER' }], decided, {}, {}, { numberOfWinners: 2 });
+  assert.deepEqual([places.status, places.profit], ['full', 1100]);
 });
 
 test('place and handicap markets close runner by runner', () => {

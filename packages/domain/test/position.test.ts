@@ -56,6 +56,17 @@ test('in a place market several laid runners can all be placed', () => {
   assert.equal(positionOf(marketShape(market), orders).worst, -6000, 'with no book, all of them');
 });
 
+test('with several winners, a runner that is already through or out has one result, and takes or frees a place', () => {
+  const orders = [back(1, 10, 3), lay(2, 10, 5), back(3, 10, 2), back(4, 10, 4)];
+  const field = [{ status: 'WINNER' }, { status: 'LOSER' }, {}, {}];
+  const { shape } = marketOf(field, {}, { numberOfWinners: 2 });
+  const { worst, best, runners } = positionOf(shape, orders);
+  assert.deepEqual([worst, best, worstCase(shape, orders)], [3000, 5000, 3000]);
+  assert.deepEqual([runners[0].ifLoses, runners[1].ifWins], [2000, 1000]);
+  const full = marketOf([{ status: 'WINNER' }, { status: 'WINNER' }, {}, {}], {}, { numberOfWinners: 2 });
+  assert.equal(positionOf(full.shape, orders).best, -4000);
+});
+
 test('handicaps pay by winning margin, with pushes and quarter lines', () => {
   const { shape } = marketOf(
     [

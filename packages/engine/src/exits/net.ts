@@ -37,11 +37,11 @@ export function netsOf(shape: MarketShape, orders: readonly PositionOrder[]): Ne
   const swingOf = (key: RunnerKey) => netPosition(held.get(key) ?? { ifWins: 0, ifLoses: 0 });
   const exhaustive = shape.type === 'oneWinner' && shape.complete;
   const swings = exhaustive
-    ? shape.runners.filter(({ key }) => !shape.beaten.has(key)).map(({ key }) => swingOf(key))
+    ? shape.runners.filter(({ key }) => !shape.decided.has(key)).map(({ key }) => swingOf(key))
     : [];
   const commonToAll = commonNet(swings);
   return (key, side) => {
-    if (shape.removed.has(key) || shape.beaten.has(key)) return { swing: 0, stake: 0 };
+    if (shape.removed.has(key) || shape.decided.has(key)) return { swing: 0, stake: 0 };
     const common = commonToAll + closedByOtherSide(shape, held, key);
     const sign = againstEntry(side);
     const swing = Math.max(0, sign * (swingOf(key) - common));
