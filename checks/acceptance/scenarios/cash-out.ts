@@ -32,6 +32,11 @@ export const scenarios: Scenario[] = [
       exchange.paper.voidBet(exchange.paper.orders().at(-1)?.betId ?? '');
       await app.expectText(`outcomes-${id}`, 'Home+£20.00Away-£10.00The Draw-£10.00');
 
+      market.setPrices(0, 258, 260);
+      await matchedElsewhere(exchange, market, 0, 'LAY', 1200, 260);
+      await app.expectText(`quote-note-${id}`, 'Minimum stake: leaves +£1.00 to +£2.38');
+      await app.expectText(`cash-out-${id}`, /^Cash out\+£1\.00$/);
+
       const places = markets.add({ name: 'To Be Placed', marketType: 'PLACE', runners: 8, numberOfWinners: 3 });
       const handicap = markets.add({ kind: 'HANDICAP' });
       await matchedElsewhere(exchange, places, 1, 'BACK', 1000, 300);

@@ -42,6 +42,21 @@ test('pressed again after its lay went unmatched, it cancels that lay and places
   );
 });
 
+test('a closing bet that matches at another price than was quoted says how uneven it leaves the result', async () => {
+  for (const [price, achieved, gap] of [
+    [254, 152, '0.48'],
+    [240, 200, '1.20'],
+  ]) {
+    const { rig, market, cashOut } = await inProfit();
+    rig.wire.place = (send) => (market.setPrices(0, price - 2, price), send());
+    const receipt = await cashOut();
+    assert.deepEqual(
+      [receipt.quoted, receipt.achieved, receipt.message],
+      [200, achieved, `Closed. The price moved as it matched, so the results differ by up to ${gap}.`],
+    );
+  }
+});
+
 test('a receipt follows its bet as that matches later', async () => {
   const { rig, market, cashOut } = await inProfit();
   rig.wire.place = (send) => (market.setPrices(0, 258, 260), send());

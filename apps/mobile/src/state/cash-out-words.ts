@@ -14,6 +14,12 @@ function inWords(profit: Money, format: Format): string {
   return `a ${profit > 0 ? 'profit' : 'loss'} of ${format.money(Math.abs(profit))}`;
 }
 
+/** How much of the position a thin book lets a plan close. A minimum stake can overshoot, and so has no share. */
+export function closableShare({ open, legs, closedPercent }: CashOutPlan): string | undefined {
+  if (open.every(({ reason }) => reason !== 'noMoney')) return undefined;
+  return closedPercent === 0 && legs.length > 0 ? '<1%' : `${closedPercent}%`;
+}
+
 /** What the trader should know before a cash-out that will not simply close the position. */
 export function cashOutCaveat(market: Market, plan: CashOutPlan, format: Format): string | undefined {
   if (market.kind === 'UNSUPPORTED') return 'This kind of market cannot be traded here. Close it on Betfair.';
@@ -24,7 +30,8 @@ export function cashOutCaveat(market: Market, plan: CashOutPlan, format: Format)
       `Closing now takes the worst case from ${inWords(before.worst, format)} to ${inWords(after.worst, format)}.`,
     );
   }
-  if (status === 'partial') said.push(`${plan.closedPercent}% can be closed.`);
+  const share = closableShare(plan);
+  if (status === 'partial' && share) said.push(`${share} can be closed.`);
   for (const reason of new Set(open.map((part) => part.reason))) {
     const names = open.filter((part) => part.reason === reason).map((part) => runnerName(market, part));
     said.push(WHY_OPEN[reason](names.length > 2 ? `${names.length} runners` : names.join(' and ')));

@@ -105,8 +105,8 @@ export class CashOuts {
     this.attempts.delete(marketId);
     const receipt = this.run(request, turn, onDispatched)
       .then((ending) => {
-        if ('ids' in ending) this.attempts.set(marketId, ending);
-        const result = 'ids' in ending ? receiptFor(this.core, ending) : ending;
+        if ('legs' in ending) this.attempts.set(marketId, ending);
+        const result = 'legs' in ending ? receiptFor(this.core, ending) : ending;
         if (this.core.ledger.inMarket(marketId).length > 0) this.receipts.set(marketId, result);
         return result;
       })
@@ -159,7 +159,7 @@ export class CashOuts {
     const { dispatched, answered } = sender.send(bets, { book: now.book, marketVersion });
     void dispatched.then(onDispatched);
     await answered;
-    return { marketId, quoted, percent, open: plan.open, ids: bets.map(({ id }) => id) };
+    return { marketId, quoted, percent, open: plan.open, legs: bets };
   }
 
   private async waitFor(turn: Promise<unknown>, marketId: string): Promise<void> {

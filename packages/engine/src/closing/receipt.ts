@@ -1,8 +1,9 @@
-import { type CashOutPlan, type Money, type OpenPart, positionOf } from '@greenbook/domain';
+import { type CashOutLeg, type CashOutPlan, type Money, type OpenPart, positionOf } from '@greenbook/domain';
 import { sumBy } from 'remeda';
 import type { CashOutReceipt } from '../api/state.ts';
 import { type BetRecord, isInDoubt, totalMatched } from '../bets/bet.ts';
 import type { Core } from '../core.ts';
+import { ROUNDING } from '../exits/holdings.ts';
 import { explain } from '../explain.ts';
 
 /** What a cash-out set out to do, from which its receipt can be written again as its bets match. */
@@ -12,7 +13,7 @@ export interface Attempt {
   /** What the trader asked to close, as a percentage. */
   percent: number;
   open: CashOutPlan['open'];
-  ids: string[];
+  legs: (CashOutLeg & { id: string })[];
 }
 
 const OPEN_REASONS: Record<OpenPart['reason'], string> = {
@@ -48,14 +49,26 @@ function describeShortfall({ parts: { format } }: Core, bets: BetRecord[]): stri
   return code ? explain(code) : 'The closing bet ended before it matched in full.';
 }
 
+/** A stake sized for one price does not level the position at another. */
+function describeClosed({ ledger, directory, parts }: Core, { marketId, percent, legs }: Attempt): string {
+  if (percent < 100) return `Closed ${percent}% of the position.`;
+  const uneven = sumBy(legs, ({ id, size, averagePrice }) => {
+    const paid = sumBy(ledger.withOrderRef(id), (bet) => bet.sizeMatched * bet.averagePriceMatched);
+    const missed = Math.abs(paid - size * averagePrice);
+    return missed > ROUNDING * averagePrice ? Math.round(missed / 100) : 0;
+  });
+  return uneven === 0 || directory.get(marketId)?.kind === 'LINE'
+    ? 'Closed.'
+    : `Closed. The price moved as it matched, so the results differ by up to ${parts.format.money(uneven)}.`;
+}
+
 /** Judged by what has matched, never by what was sent. */
 export function receiptFor(core: Core, attempt: Attempt): CashOutReceipt {
-  const { ids, open, marketId, percent } = attempt;
-  const bets = ids.flatMap((id) => core.ledger.withOrderRef(id));
+  const { legs, open, marketId } = attempt;
+  const bets = legs.flatMap(({ id }) => core.ledger.withOrderRef(id));
   const matched = totalMatched(bets);
   const filled = matched >= sumBy(bets, (bet) => (bet.id === bet.orderRef ? bet.size : 0));
-  if (filled && open.length === 0)
-    return receiptOf(core, attempt, 'closed', percent < 100 ? `Closed ${percent}% of the position.` : 'Closed.');
+  if (filled && open.length === 0) return receiptOf(core, attempt, 'closed', describeClosed(core, attempt));
   const sentences = [
     matched > 0 ? 'Partly closed.' : 'Not closed.',
     filled ? '' : describeShortfall(core, bets),

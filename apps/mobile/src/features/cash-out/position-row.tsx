@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { tick } from '../../platform/haptics';
 import { type CashOutQuote, useCashOutQuote } from '../../state/cash-out-quote.ts';
+import { closableShare } from '../../state/cash-out-words.ts';
 import { useDesk } from '../../state/desk.ts';
 import { outcomeLines } from '../../state/outcome-lines.ts';
 import { useNavigator } from '../../state/routes.ts';
@@ -86,7 +87,8 @@ function QuoteButton({ market, quote: { plan, hold }, busy, onPress }: ButtonPro
       </Stack>
     );
   }
-  const label = plan.status === 'partial' ? `Cash out ${plan.closedPercent}%` : 'Cash out';
+  const share = closableShare(plan);
+  const label = share ? `Cash out ${share}` : 'Cash out';
   return (
     <Tap
       aria-label={`${label} ${format.profit(plan.profit)} before commission, ${market.event.name}, ${market.name}`}
