@@ -47,12 +47,12 @@ test('a bet that surfaces after it was given up is announced, and is still ours,
 });
 
 test('an exit is not replaced until 15 s after its call timed out, or would have but for a kill', async () => {
-  for (const purpose of ['stop', 'offset', 'cashOut']) {
+  for (const purpose of ['stop', 'offset', 'cashOut', 'hedge']) {
     for (const ending of ['surfaces', 'surfaces after a kill', 'is lost']) {
       const rig = await openRig();
       const market = await rig.open();
       const id = await rig.bet(market, 'BACK', 305, 1000, {
-        stop: purpose === 'stop' ? 3 : 0,
+        stop: purpose === 'stop' || purpose === 'hedge' ? 3 : 0,
         offset: purpose === 'offset' ? 4 : 0,
       });
       if (purpose === 'cashOut')
@@ -63,6 +63,7 @@ test('an exit is not replaced until 15 s after its call timed out, or would have
         return rig.replyAfter(9000)(async () => timedOut());
       };
       await rig.fill(id);
+      if (purpose === 'hedge') await rig.bet(market, 'LAY', 345, 884, { origin: 'hedge' });
       await rig.prices(market, 340, 345);
       await rig.settle(1000);
       if (ending === 'surfaces after a kill') await rig.start();

@@ -5,7 +5,7 @@ import type { Core } from '../core.ts';
 import { codeOf } from '../outcomes.ts';
 import type { VenueEvent } from '../ports/index.ts';
 import { backOffMs } from '../timers.ts';
-import { type BetRecord, ended, failedBet, holdsMoney, isResting } from './bet.ts';
+import { type BetRecord, ended, failedBet, holdsMoney, isCloser, isResting } from './bet.ts';
 import { isRepriced } from './merge.ts';
 import { claimLostMove, hasUnclaimedExit } from './moves.ts';
 import { KEEP_FINISHED_MS, settleMarket } from './settlement.ts';
@@ -229,8 +229,8 @@ export class Reconciler {
 function isOverdue(bet: BetRecord, { startedAt }: Reading): boolean {
   const { state, purpose, sentAt, unknownAt = sentAt, delayMs } = bet;
   // The engine replaces a failed exit unasked, so it allows for a request that arrived as late as it could have.
-  const isOwnExit = purpose === 'stop' || purpose === 'offset' || purpose === 'cashOut';
-  const arrivedBy = isOwnExit ? Math.max(sentAt, unknownAt) : sentAt;
+  const isExit = purpose === 'stop' || purpose === 'offset' || isCloser(bet);
+  const arrivedBy = isExit ? Math.max(sentAt, unknownAt) : sentAt;
   return state === 'UNKNOWN' && startedAt > arrivedBy + delayMs + SURFACING_MS;
 }
 
