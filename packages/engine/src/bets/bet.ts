@@ -1,4 +1,4 @@
-import type { Money, Order, Persistence, Stake } from '@greenbook/domain';
+import { type Money, type Order, type Persistence, type Stake, sameRunner } from '@greenbook/domain';
 import type { Bet, BetPurpose, BetState } from '../api/state.ts';
 
 /** A bet that was held up for longer than this is dropped unsent: its price is no longer the one that was seen. */
@@ -118,4 +118,10 @@ export function totalMatched(bets: readonly Sizes[]): Money {
 /** Sent to close a position, by the trader's own hand or by a rule. */
 export function isCloser({ purpose }: Bet): boolean {
   return purpose === 'cashOut' || purpose === 'hedge';
+}
+
+type Terms = Pick<Order, 'marketId' | 'selectionId' | 'handicap' | 'side' | 'price'>;
+
+export function sameTerms(a: Terms, b: Terms): boolean {
+  return a.marketId === b.marketId && sameRunner(a, b) && a.side === b.side && a.price === b.price;
 }

@@ -1,9 +1,9 @@
-import { type Order, sameRunner } from '@greenbook/domain';
+import type { Order } from '@greenbook/domain';
 import { sortBy } from 'remeda';
 import type { Core } from '../core.ts';
 import type { Saved } from '../journal/records.ts';
 import { ORDER_TIMEOUT_MS, Signal } from '../ports/index.ts';
-import { type BetRecord, holdsMoney, isInDoubt, LONGEST_HOLD_MS, pendingBet, unknownBet } from './bet.ts';
+import { type BetRecord, holdsMoney, isInDoubt, LONGEST_HOLD_MS, pendingBet, sameTerms, unknownBet } from './bet.ts';
 import { merge } from './merge.ts';
 
 /** Where moves of bets that have no reference are indexed. */
@@ -145,15 +145,7 @@ export class Ledger {
 
   /** A bet from the exchange's own site has no reference, so when we move one, only its terms tell the new bet. */
   private findMoved(order: Order): BetRecord | undefined {
-    const awaited = this.byOrderRef.get(NO_REF);
-    return this.all(awaited).find(
-      (bet) =>
-        isInDoubt(bet) &&
-        bet.marketId === order.marketId &&
-        sameRunner(bet, order) &&
-        bet.side === order.side &&
-        bet.price === order.price,
-    );
+    return this.all(this.byOrderRef.get(NO_REF)).find((bet) => isInDoubt(bet) && sameTerms(bet, order));
   }
 
   /** A bet placed elsewhere, or one of ours that was moved elsewhere and so keeps its part. */

@@ -1,6 +1,5 @@
-import { sameRunner } from '@greenbook/domain';
 import { ORDER_TIMEOUT_MS } from '../ports/index.ts';
-import { type BetRecord, isInDoubt } from './bet.ts';
+import { type BetRecord, isInDoubt, sameTerms } from './bet.ts';
 import type { Ledger } from './ledger.ts';
 
 /** The exchange does not promise that a moved bet keeps its reference, so its new order can pass for a bet from elsewhere. */
@@ -10,9 +9,7 @@ export function resemblesMove(adopted: BetRecord, move: BetRecord): boolean {
     adopted.movedFrom === undefined &&
     adopted.orderRef === undefined &&
     adopted.sentAt >= move.placedAt &&
-    sameRunner(adopted, move) &&
-    adopted.side === move.side &&
-    adopted.price === move.price
+    sameTerms(adopted, move)
   );
 }
 
