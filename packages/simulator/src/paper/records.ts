@@ -1,5 +1,5 @@
 import type { Market, Money, Price, RunnerKey, StakeRules } from '@greenbook/domain';
-import type { Journal } from '@greenbook/engine/ports';
+import type { Journal, JournalWrite } from '@greenbook/engine/ports';
 import type { Bet } from './bet.ts';
 import { MarketDesk } from './market-desk.ts';
 import type { MarketResult } from './settlement.ts';
@@ -85,26 +85,23 @@ export async function loadSaved(journal: Journal, rules: StakeRules): Promise<Sa
   return { account, desks: [...desks.values()], results, cleared: ofKind('cleared') };
 }
 
-/** Gathers changes into one write. What the journal refuses goes again with the next. */
+/**
+ * Gathers changes into one write. Each carries all that the journal has yet to confirm, so that a balance is never saved
+ * without the result that made it.
+ */
 export class RecordWriter {
+  failing = false;
   private readonly journal: Journal;
   /** Each key's newest value, until the journal has it. */
-  private readonly pending = new Map<string, string | null>();
-  private readonly fresh = new Set<string>();
-  private readonly refused = new Set<string>();
+  private readonly pending = new Map<string, JournalWrite>();
 
   constructor(journal: Journal) {
     this.journal = journal;
   }
 
-  get failing(): boolean {
-    return this.refused.size > 0;
-  }
-
   put(kind: RecordKind, id: string, text: string | null): void {
     const key = `${PREFIX}${kind}/${id}`;
-    this.pending.set(key, text);
-    this.fresh.add(key);
+    this.pending.set(key, [key, text]);
   }
 
   putAccount(account: AccountRecord): void {
@@ -113,18 +110,14 @@ export class RecordWriter {
 
   /** Never rejects. */
   async flush(): Promise<void> {
-    const keys = [...new Set([...this.refused, ...this.fresh])].filter((key) => this.pending.has(key));
-    const writes = keys.map((key) => [key, this.pending.get(key) ?? null] as const);
-    this.fresh.clear();
+    const writes = [...this.pending.values()];
     if (writes.length === 0) return;
     try {
       await this.journal.write(writes);
-      for (const [key, text] of writes) {
-        if (this.pending.get(key) === text) this.pending.delete(key);
-        this.refused.delete(key);
-      }
+      for (const write of writes) if (this.pending.get(write[0]) === write) this.pending.delete(write[0]);
+      this.failing = false;
     } catch {
-      for (const key of keys) this.refused.add(key);
+      this.failing = this.pending.size > 0;
     }
   }
 }

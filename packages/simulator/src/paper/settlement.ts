@@ -8,11 +8,15 @@ import {
   type Market,
   type MarketBook,
   type MarketKind,
+  type MarketShape,
+  marketShape,
   type Order,
   type RunnerBook,
+  type RunnerId,
   type SettledMarket,
   settledProfit,
   toDecimal,
+  turningPoint,
 } from '@greenbook/domain';
 import type { Account } from '@greenbook/engine/ports';
 import type { ClearedOrder } from './api.ts';
@@ -34,10 +38,20 @@ export function runsResult(runs: Line): Result {
   return ({ price }) => lineResult(price as Line, toDecimal(runs));
 }
 
+/** The exchange can mark both sides of a pushed line as losers. */
+function lineStatus(book: MarketBook, shape: MarketShape, id: RunnerId): BetResult | undefined {
+  const result = byStatus(findRunner(book, id));
+  if (result !== 'LOST' || (shape.type !== 'margin' && shape.type !== 'total')) return result;
+  const otherSide = book.runners.find(
+    (runner) => runner.selectionId !== id.selectionId && turningPoint(shape, runner, 0) === turningPoint(shape, id, 0),
+  );
+  return Number.isInteger(id.handicap) && otherSide?.status === 'LOSER' ? 'VOID' : result;
+}
+
 /** A quarter line is half a bet on each line beside it, and one of those may be a push. */
-function handicapResult(book: MarketBook): Result {
+function handicapResult(book: MarketBook, shape: MarketShape): Result {
   return ({ selectionId, handicap }) => {
-    const at = (step: number) => byStatus(findRunner(book, { selectionId, handicap: handicap + step }));
+    const at = (step: number) => lineStatus(book, shape, { selectionId, handicap: handicap + step });
     const halves = Number.isInteger(handicap * 2) ? [] : [at(-0.25), at(0.25)];
     if (!halves.includes('VOID')) return at(0);
     return halves.includes('WON') ? 'HALF_WON' : halves.includes('LOST') ? 'HALF_LOST' : at(0);
@@ -54,9 +68,9 @@ function oddsResult(book: MarketBook, places: number): Result {
 }
 
 /** What a closed book says. A line market's runner wins whatever the score, so it decides nothing. */
-export function bookResult({ kind }: Market, book: MarketBook, places: number): Result {
-  if (kind === 'LINE') return () => undefined;
-  return kind === 'HANDICAP' ? handicapResult(book) : oddsResult(book, places);
+export function bookResult(market: Market, book: MarketBook, places: number): Result {
+  if (market.kind === 'LINE') return () => undefined;
+  return market.kind === 'HANDICAP' ? handicapResult(book, marketShape(market)) : oddsResult(book, places);
 }
 
 export interface MarketResult extends SettledMarket {

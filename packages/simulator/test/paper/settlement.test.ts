@@ -126,6 +126,32 @@ test('a handicap can push, and a quarter line is half a bet on each side', async
   );
 });
 
+test('a whole line on which both sides are marked as losers is a push', async () => {
+  const statuses = ['LOSER', 'WINNER', 'LOSER', 'WINNER', 'LOSER', 'LOSER', 'WINNER', 'LOSER', 'WINNER', 'LOSER'];
+  // A draw, a home win by one, and a total of two goals.
+  for (const [marketType, level, sign] of [
+    ['ASIAN_HANDICAP', 0, -1],
+    ['ASIAN_HANDICAP', -1, -1],
+    ['ALT_TOTAL_GOALS', 2, 1],
+  ]) {
+    const runners = [-0.5, -0.25, 0, 0.25, 0.5].flatMap((step) => [
+      { selectionId: 101, handicap: level + step },
+      { selectionId: 102, handicap: sign * (level + step) + 0 },
+    ]);
+    const { market, matched } = await table({ kind: 'HANDICAP', marketType, runners });
+    const bets = [];
+    for (const runner of runners.keys()) bets.push(await matched('BACK', 1000, 300, { runner }));
+    market.update((book) => {
+      statuses.forEach((status, index) => (book.runners[index].status = status));
+      book.status = 'CLOSED';
+    });
+    assert.deepEqual(
+      bets.map((each) => each().profit),
+      [-1000, 2000, -500, 1000, 0, 0, 1000, -500, 2000, -1000],
+    );
+  }
+});
+
 test('a line pays evens, with a back as the under', async () => {
   const { market, matched, venue } = await table({ kind: 'LINE' });
   const [under, over] = [await matched('BACK', 1000, 23_350), await matched('LAY', 500, 24_050)];
@@ -225,6 +251,22 @@ test('what the journal refuses is written with the next change', async () => {
   assert.equal(self.exchange.unsaved(), false);
   await self.restart();
   assert.equal(self.exchange.orders().length, 2);
+});
+
+test('a result that the journal refused is not paid twice because the next write got through', async () => {
+  const self = await table();
+  const other = self.markets.add();
+  await self.matched('BACK', 1000, 300);
+  await setImmediate();
+  const { write } = self.journal;
+  const refusal = Promise.withResolvers();
+  self.journal.write = () => refusal.promise;
+  self.market.close([0]);
+  self.journal.write = write;
+  await self.bet('BACK', 1000, 300, { on: other });
+  refusal.reject(new Error('disk full'));
+  await self.restart();
+  assert.equal(self.exchange.balance(), 101_900);
 });
 
 test('records of another version, or damaged ones, are refused and left as they are', async () => {
