@@ -29,14 +29,15 @@ export function createGeneratedDay({ clock, seed, fixtures = [] }: GeneratedDayP
   const watched = new Map<string, Watched>();
   const feed = localFeed(clock, { watch, book: (marketId) => watched.get(marketId)?.trading.book });
 
-  /** Brings a market up to now and sets its next turn. True if it changed. */
-  function advance(marketId: string, entry: Watched): boolean {
+  /** Brings a market up to a time and sets its next turn. True if it changed. */
+  function advance(marketId: string, entry: Watched, time: number): boolean {
     const { trading } = entry;
-    const now = clock.now();
-    const changed = trading.advanceTo(now);
+    const changed = trading.advanceTo(time);
     if (trading.book.status === 'CLOSED') return changed;
-    entry.cancel = clock.after(trading.nextChangeAfter(now) - now, () => {
-      if (advance(marketId, entry)) feed.notify(marketId);
+    entry.cancel = clock.after(Math.max(0, trading.nextChangeAfter(time) - clock.now()), () => {
+      const now = clock.now();
+      // A suspension that the phone slept through is still shown, since it lapses bets.
+      if (advance(marketId, entry, trading.suspensionBetween(time, now) ?? now)) feed.notify(marketId);
     });
     return changed;
   }
@@ -54,7 +55,7 @@ export function createGeneratedDay({ clock, seed, fixtures = [] }: GeneratedDayP
       if (!generated) continue;
       const entry = { trading: new Trading(generated) };
       watched.set(marketId, entry);
-      advance(marketId, entry);
+      advance(marketId, entry, clock.now());
       changed.push(marketId);
     }
     for (const marketId of changed) feed.notify(marketId);

@@ -54,6 +54,11 @@ export class Trading {
     return changed;
   }
 
+  /** The start of the first suspension after one time and up to another. */
+  suspensionBetween(after: number, until: number): number | undefined {
+    return this.script.phases.find(({ from, mood }) => !mood && from > after && from <= until)?.from;
+  }
+
   /** When the book may next change. */
   nextChangeAfter(time: number): number {
     const { phases, closesAt } = this.script;

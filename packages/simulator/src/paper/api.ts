@@ -31,7 +31,7 @@ export interface PaperParts {
   market(marketId: string): Promise<Market | undefined>;
   /** A closed line market's runs, where the source knows them. */
   lineResult?: ((marketId: string) => Line | undefined) | undefined;
-  /** Dates a result that came while the app was shut. Without it, a result is dated when it is first seen. */
+  /** Dates a result that came while the app was shut. Without it, the date is an estimate. */
   closesAt?: ((marketId: string) => number | undefined) | undefined;
   clock: Clock;
   /** Every key written starts with `paper/`. */

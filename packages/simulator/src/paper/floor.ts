@@ -6,7 +6,7 @@ import { Ledger } from './ledger.ts';
 import { MarketDesk } from './market-desk.ts';
 import { deskRecord, RecordWriter, type Saved } from './records.ts';
 import { bookResult, decides, type Result, runsResult, settle, VOID_RESULT } from './settlement.ts';
-import { resight, type Sighting, sight } from './sighting.ts';
+import { noteTime, resight, type Sighting, sight } from './sighting.ts';
 import { WatchList } from './watch-list.ts';
 
 const KEEP_ENDED_BETS_MS = 86_400_000;
@@ -49,12 +49,16 @@ export class Floor {
 
   /** Applies the source's present book. Doing so twice changes nothing. */
   follow(marketId: string): void {
-    const book = this.parts.source.book(marketId);
+    const { source, clock } = this.parts;
+    const book = source.book(marketId);
     if (!book) return this.loseSight(marketId);
     const last = this.sightings.get(marketId);
+    // A whole suspension can fall between two polls.
+    if (last?.version !== book.version && source.freshness(marketId)?.source === 'poll') this.loseSight(marketId);
+    const desk = this.desks.get(marketId);
+    if (desk) noteTime(desk.sighting, desk.market, book, clock.now());
     const happenings = last && resight(last, book);
     if (!last) this.sightings.set(marketId, sight(book));
-    const desk = this.desks.get(marketId);
     if (!desk) {
       if (book.status === 'CLOSED') this.sightings.delete(marketId);
       return;
@@ -69,6 +73,7 @@ export class Floor {
     const { marketId } = market;
     const sighting = this.sightings.get(marketId) ?? sight(book);
     this.sightings.set(marketId, sighting);
+    noteTime(sighting, market, book, this.parts.clock.now());
     const desk = this.desks.get(marketId) ?? new MarketDesk(market, sighting, this.parts.account.stakeRules);
     this.desks.set(marketId, desk);
     return desk;
@@ -108,7 +113,8 @@ export class Floor {
     for (const bet of bets) desk.end(bet, 'sizeLapsed');
     if (result === VOID_RESULT) for (const bet of bets) desk.void(bet);
     const orders = desk.takeChanges().map(({ order }) => ({ ...order }));
-    const settledAt = Math.min(this.parts.clock.now(), this.parts.closesAt?.(marketId) ?? Infinity);
+    const closedAt = this.parts.closesAt?.(marketId) ?? desk.sighting.closedAt ?? Infinity;
+    const settledAt = Math.min(this.parts.clock.now(), closedAt);
     if (bets.length > 0) this.ledger.post(settle(desk.market, bets, result, this.parts.account, settledAt));
     this.drop(desk);
     await this.flush();
@@ -144,6 +150,7 @@ export class Floor {
     void this.commit(desk);
     if (market.kind !== 'LINE' || desk.awaitsResult) return;
     desk.awaitsResult = true;
+    void this.save(desk, []);
     this.accountChanged.emit();
   }
 

@@ -162,6 +162,8 @@ export class MarketDesk {
     const { numberOfWinners } = this.sighting;
     const reduce = (price: Price) => reducedPrice(price, adjustmentFactor, numberOfWinners);
     const lapsesLays = cancelsLays(adjustmentFactor, numberOfWinners);
+    // Old volume has moved to reduced prices, in a suspension that may not have been seen.
+    for (const matcher of this.matchers.values()) matcher.forgetVolume();
     for (const bet of this.bets.values()) {
       if (runnerKey(bet.order) === key) {
         this.void(bet);

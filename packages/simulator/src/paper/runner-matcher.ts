@@ -91,6 +91,12 @@ export class RunnerMatcher {
     }
   }
 
+  /** The next traded ladder is then a starting point, and holds no trades. */
+  forgetVolume(): void {
+    this.traded = undefined;
+    this.lastRunner = undefined;
+  }
+
   /** Call it after any of the runner's bets has changed. */
   tidy(): void {
     this.queues.BACK.dropFinished();

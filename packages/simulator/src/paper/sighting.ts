@@ -21,6 +21,9 @@ export interface Sighting {
   materialVersion: number;
   /** The market has been out of sight, so a suspension may have come and gone. */
   interrupted: boolean;
+  /** When a book last showed it unclosed. */
+  openAt?: number;
+  closedAt?: number;
 }
 
 export interface Happenings {
@@ -63,6 +66,16 @@ export function resight(last: Sighting, book: MarketBook): Happenings | undefine
   const materialVersion = material ? book.version : Math.min(last.materialVersion, book.version);
   Object.assign(last, sight(book), { numberOfWinners, materialVersion });
   return { lapses, nonRunners };
+}
+
+/** A closed book has no time, so a close that was missed is put at the start or the last sight, whichever is later. */
+export function noteTime(sighting: Sighting, market: Market, book: MarketBook, now: number): void {
+  if (book.status !== 'CLOSED') {
+    sighting.openAt = now;
+    return;
+  }
+  const earliest = Math.max(sighting.openAt ?? now, book.startTime ?? market.startTime);
+  sighting.closedAt ??= sighting.interrupted ? Math.min(now, earliest) : now;
 }
 
 export function shapeAsSighted(market: Market, { numberOfWinners, complete, removed }: Sighting): MarketShape {

@@ -136,6 +136,9 @@ export function createReplay({ recordings, clock }: ReplayParts): Replay {
       const target = jumpTarget(subject(marketId, played), played);
       if (target === undefined) return;
       anchor = { played: target, now };
+      // Dropping the books tells practice that a suspension may have come and gone.
+      for (const track of watched) track.close();
+      for (const track of watched) feed.notify(track.marketId);
       for (const track of watched) track.seek(anchor);
       schedule();
       for (const track of watched) feed.notify(track.marketId);
