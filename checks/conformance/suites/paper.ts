@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fromDecimal } from '@greenbook/domain';
+import { gunzipSync } from 'node:zlib';
+import type { ChangeMessage, MarketDefinition } from '@greenbook/betfair/decoder';
+import { fromDecimal, type Order } from '@greenbook/domain';
 import { type PaperOrder, type Played, playOrders } from '../paper-replay.ts';
 import type { Suite } from '../suite.ts';
 
@@ -11,17 +13,56 @@ interface Expected extends PaperOrder {
   matchedOnArrival: number;
   sizeMatched: number;
   profit: number;
-  fills: unknown[];
+  fills: [pt: number, price: number, size: number][];
 }
 
-function compare(want: Expected, { matchedOnArrival, order, endedByNonRunner, numberOfWinners, profit }: Played): void {
+interface Defined extends MarketDefinition {
+  marketId: string;
+  pt: number;
+}
+
+function readDefinitions(file: string): Defined[] {
+  const lines = gunzipSync(readFileSync(file)).toString().split('\n');
+  return lines
+    .filter((line) => line.includes('"marketDefinition"'))
+    .map((line) => JSON.parse(line.trim()) as ChangeMessage)
+    .flatMap(({ pt = 0, mc = [] }) =>
+      mc.flatMap(({ id, marketDefinition }) => (marketDefinition ? { ...marketDefinition, marketId: id, pt } : [])),
+    );
+}
+
+/**
+ * When the exchange took an order from its price and flumine left it there: at an off with no suspension, which lapses
+ * it, or as the market stopped for a non-runner that repriced it. Infinity if neither happened.
+ */
+function withdrawnAt(want: Expected, order: Order, definitions: Defined[]): number {
+  const removals = ({ runners = [] }: Defined) => runners.filter(({ status }) => status === 'REMOVED').length;
+  const repriced = order.price !== fromDecimal(want.price);
+  let before: Defined | undefined;
+  let suspendedAt: number | undefined;
+  for (const now of definitions.filter(({ marketId }) => marketId === want.marketId)) {
+    if (before && now.pt > order.placedAt) {
+      if (order.persistence === 'LAPSE' && now.inPlay && !before.inPlay && !suspendedAt) return now.pt;
+      if (repriced && removals(now) > removals(before)) return suspendedAt ?? now.pt;
+    }
+    suspendedAt = now.status === 'SUSPENDED' ? (suspendedAt ?? now.pt) : undefined;
+    before = now;
+  }
+  return Infinity;
+}
+
+function compare(want: Expected, played: Played, definitions: Defined[]): void {
+  const { matchedOnArrival, order, endedByNonRunner, numberOfWinners, profit } = played;
   assert.equal(matchedOnArrival, fromDecimal(want.matchedOnArrival), 'matched on arrival');
   const size = fromDecimal(want.size);
   const matched = order?.sizeMatched ?? 0;
-  if (!endedByNonRunner) {
-    const least = fromDecimal(want.sizeMatched) - want.fills.length;
+  assert.ok(matched <= size, `matched ${matched} of ${size}`);
+  const onlyRepriced = order?.sizeVoided === 0 && order.price !== fromDecimal(want.price);
+  if (!endedByNonRunner || onlyRepriced) {
+    const until = order ? withdrawnAt(want, order, definitions) : Infinity;
+    const later = want.fills.reduce((sum, [pt, , filled]) => sum + (pt >= until ? fromDecimal(filled) : 0), 0);
+    const least = fromDecimal(want.sizeMatched) - later - want.fills.filter(([pt]) => pt < until).length;
     assert.ok(matched >= least, `matched ${matched} in the end, where flumine's figure requires ${least}`);
-    assert.ok(matched <= size, `matched ${matched} of ${size}`);
   }
   if (matchedOnArrival !== size || numberOfWinners !== 1) return;
   // A recording that stops before the result has no profit, and flumine then gives 0.
@@ -36,13 +77,17 @@ export const suite: Suite = function* (dir) {
   const { orders } = JSON.parse(readFileSync(file, 'utf8')) as { orders: Expected[] };
   for (const recording of new Set(orders.map((order) => order.recording))) {
     const ofRecording = orders.filter((order) => order.recording === recording);
+    const path = join(dir, 'recordings', recording);
     let playing: Promise<Played[]> | undefined;
+    let definitions: Defined[] | undefined;
     for (const [index, want] of ofRecording.entries()) {
       yield {
         name: `${recording}: ${want.side} ${want.size} at ${want.price} after line ${want.line}`,
         async run() {
-          playing ??= playOrders(join(dir, 'recordings', recording), ofRecording);
-          compare(want, (await playing)[index] as Played);
+          playing ??= playOrders(path, ofRecording);
+          const played = (await playing)[index] as Played;
+          definitions ??= readDefinitions(path);
+          compare(want, played, definitions);
         },
       };
     }
