@@ -64,7 +64,9 @@ export function resight(last: Sighting, book: MarketBook): Happenings | undefine
   // The number of places is the one that bets were struck at, whatever a closed book counts.
   const { numberOfWinners } = book.status === 'CLOSED' ? last : book;
   const materialVersion = material ? book.version : Math.min(last.materialVersion, book.version);
-  Object.assign(last, sight(book), { numberOfWinners, materialVersion });
+  // An older book reinstates no runner, whose removal would then cut prices a second time.
+  const kept = book.version < last.version && { removed: [...last.removed, ...nonRunners.map(({ key }) => key)] };
+  Object.assign(last, sight(book), { numberOfWinners, materialVersion }, kept);
   return { lapses, nonRunners };
 }
 

@@ -135,3 +135,21 @@ test('old volume moved for a non-runner fills nothing, though the suspension was
   ]);
   assert.equal(sizeRemaining, 1000);
 });
+
+test('an older book, as when a lagging stream takes over from polling, does not reduce a price twice', async () => {
+  const { market, bet } = await rig(OFFERED);
+  const back = await bet('BACK', 1000, 300);
+  const before = market.book.version;
+  market.removeRunner(2, 20);
+  const after = market.book.version;
+  for (const [version, status] of [
+    [before, 'ACTIVE'],
+    [after, 'REMOVED'],
+  ]) {
+    market.update((book) => {
+      book.version = version;
+      book.runners[2].status = status;
+    });
+  }
+  assert.equal(back().averagePriceMatched, 240);
+});
