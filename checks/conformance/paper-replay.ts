@@ -130,8 +130,7 @@ async function send(sent: PaperOrder, feed: RecordedFeed, clock: ManualClock): P
       order,
       numberOfWinners,
       profit,
-      // A kept lay is withdrawn from its price too, though it is offered again at a lower one.
-      endedByNonRunner: endedByNonRunner || !!order?.sizeVoided || (!!order && order.price !== terms.price),
+      endedByNonRunner: endedByNonRunner || !!order?.sizeVoided,
     };
   };
 }

@@ -31,20 +31,13 @@ function readDefinitions(file: string): Defined[] {
     );
 }
 
-/**
- * When the exchange took an order from its price and flumine left it there: at an off with no suspension, which lapses
- * it, or as the market stopped for a non-runner that repriced it. Infinity if neither happened.
- */
-function withdrawnAt(want: Expected, order: Order, definitions: Defined[]): number {
+/** When the market stopped for the non-runner that repriced a kept lay, which flumine leaves at its old price. */
+function repricedAt(want: Expected, order: Order, definitions: Defined[]): number {
   const removals = ({ runners = [] }: Defined) => runners.filter(({ status }) => status === 'REMOVED').length;
-  const repriced = order.price !== fromDecimal(want.price);
   let before: Defined | undefined;
   let suspendedAt: number | undefined;
   for (const now of definitions.filter(({ marketId }) => marketId === want.marketId)) {
-    if (before && now.pt > order.placedAt) {
-      if (order.persistence === 'LAPSE' && now.inPlay && !before.inPlay && !suspendedAt) return now.pt;
-      if (repriced && removals(now) > removals(before)) return suspendedAt ?? now.pt;
-    }
+    if (before && now.pt > order.placedAt && removals(now) > removals(before)) return suspendedAt ?? now.pt;
     suspendedAt = now.status === 'SUSPENDED' ? (suspendedAt ?? now.pt) : undefined;
     before = now;
   }
@@ -57,9 +50,8 @@ function compare(want: Expected, played: Played, definitions: Defined[]): void {
   const size = fromDecimal(want.size);
   const matched = order?.sizeMatched ?? 0;
   assert.ok(matched <= size, `matched ${matched} of ${size}`);
-  const onlyRepriced = order?.sizeVoided === 0 && order.price !== fromDecimal(want.price);
-  if (!endedByNonRunner || onlyRepriced) {
-    const until = order ? withdrawnAt(want, order, definitions) : Infinity;
+  if (!endedByNonRunner) {
+    const until = order && order.price !== fromDecimal(want.price) ? repricedAt(want, order, definitions) : Infinity;
     const later = want.fills.reduce((sum, [pt, , filled]) => sum + (pt >= until ? fromDecimal(filled) : 0), 0);
     const least = fromDecimal(want.sizeMatched) - later - want.fills.filter(([pt]) => pt < until).length;
     assert.ok(matched >= least, `matched ${matched} in the end, where flumine's figure requires ${least}`);
