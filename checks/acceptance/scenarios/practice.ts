@@ -86,11 +86,15 @@ export const scenarios: Scenario[] = [
       await app.tap(`sport-${SPORT.greyhounds}`);
       await app.expectGone({ text: 'Match Odds' });
       await app.tap({ id: /^market-row-/, index: 2 });
+      await app.setOffline(true);
+      await app.expectText('offline-bar', 'You can still bet');
       await app.tap({ id: /^grid-.*-back-0$/, index: 0 });
       await app.type('slip-price', '1.01');
       await app.type('slip-stake', '2');
       await confirmSlip(app);
       await app.expectText('balance', '£998.00');
+      await app.setOffline(false);
+      await app.expectGone('offline-bar');
 
       await app.relaunch();
       await app.expectText('exposure', '£2.00');

@@ -60,7 +60,9 @@ export function StatusStrip(): ReactElement {
   const funds = useAppSelector(({ trading }) => trading.funds);
   const delayed = usePricesDelayed();
   const down = offline || (recovering && unreachable);
-  const [fill, ink] = LOOKS[down ? 'offline' : delayed && mode === 'live' ? 'delayed' : mode];
+  // Simulated markets need no signal, so betting on them carries on.
+  const carryingOn = useAppSelector(({ session }) => !session.online) && prices !== 'exchange';
+  const [fill, ink] = LOOKS[down || carryingOn ? 'offline' : delayed && mode === 'live' ? 'delayed' : mode];
   const note = recovering ? 'Checking your bets' : (SOURCE_NAMES[prices] ?? (standIn && 'Stand-in'));
 
   return (
@@ -84,7 +86,12 @@ export function StatusStrip(): ReactElement {
               {slow && (
                 <ActivityIndicator aria-label="Waiting for the exchange" color={colors[ink]} testID="slow-spinner" />
               )}
-              {note !== undefined && (
+              {carryingOn && (
+                <Word strong role="alert" color={ink} style={styles.shrinks} testID="offline-bar">
+                  Offline. You can still bet.
+                </Word>
+              )}
+              {!carryingOn && note !== undefined && (
                 <Word color={ink} style={styles.shrinks} testID={recovering ? 'recovering' : 'price-source'}>
                   {note}
                 </Word>
