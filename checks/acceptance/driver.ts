@@ -71,6 +71,8 @@ export interface Driver {
   expectVisible(target: Target): Promise<void>;
   /** All of it shows, with no scrolling. */
   expectInView(target: Target): Promise<void>;
+  /** The text of every match is on one line, with nothing cut off. */
+  expectUncut(target: Target): Promise<void>;
   expectGone(target: Target): Promise<void>;
   expectDisabled(target: Target): Promise<void>;
   expectEnabled(target: Target): Promise<void>;

@@ -34,6 +34,7 @@ export class DeviceDriver implements Driver {
   setColorScheme = browserOnly('another colour scheme');
   advanceClock = browserOnly("to move the device's clock");
   expectAccessible = browserOnly('axe');
+  expectUncut = browserOnly("the text's own size");
   countColor = browserOnly("the screen's pixels");
 
   async launch(): Promise<void> {

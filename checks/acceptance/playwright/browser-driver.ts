@@ -15,6 +15,7 @@ import {
 } from '../driver.ts';
 import { PATIENCE_MS } from '../steps.ts';
 import { seriousFaults } from './axe.ts';
+import { cutTexts } from './cut-texts.ts';
 import { Finger, type Point } from './finger.ts';
 import { countColor } from './pixels.ts';
 
@@ -186,6 +187,11 @@ export class BrowserDriver implements Driver {
 
   expectInView(target: Target): Promise<void> {
     return expect(this.locate(target)).toBeInViewport({ ratio: 0.98 });
+  }
+
+  async expectUncut(target: Target): Promise<void> {
+    await this.expectVisible(target);
+    await expect.poll(() => cutTexts(this.locate(target)), { intervals: [50] }).toEqual([]);
   }
 
   expectGone(target: Target): Promise<void> {

@@ -32,7 +32,7 @@ export const scenarios: Scenario[] = [
       await app.tap('ladder-back-300');
       await expectResting(app, 296);
       await expectBets(exchange, ['BACK 1000@300 =1000', 'LAY 1000@296']);
-      await app.expectText('market-protection', 'Exit resting at the exchange');
+      await app.expectText('market-protection', 'Exit resting');
 
       await app.back();
       await openSettings(app);
@@ -72,6 +72,7 @@ export const scenarios: Scenario[] = [
 
       market.setPrices(0, 350, 355);
       await app.expectText('profit-102', '-£1.55');
+      await app.expectText('toast', /^Stop fired\. /);
       await app.expectGone('ladder-stop-320');
       await app.expectGone('market-protection');
       const closed = ['BACK 1000@300 =1000', 'LAY 1000@296 x', 'LAY 845@380 =845'];

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { startServer } from '@greenbook/server';
 import { startFakeProvider } from '@greenbook/server/testing';
+import { matchedElsewhere } from '../position-steps.ts';
 import type { Scenario } from '../scenario.ts';
 import { openMarket, openTab, signIn, startPracticeOnly } from '../steps.ts';
 
@@ -9,8 +10,8 @@ const ROWS = /^market-row-/;
 
 export const scenarios: Scenario[] = [
   {
-    name: 'check 10: tapping a live match opens its own markets, and its market shows the score, minute and age',
-    async run({ app, markets, backend }) {
+    name: 'check 10: tapping a live match opens its own markets, and its market shows the score, minute and age, even in a suspension',
+    async run({ app, markets, exchange, backend }) {
       const startTime = Date.now() - 40 * MINUTE;
       const provider = await startFakeProvider([
         { id: 1, kickoff: startTime, home: 'Ashcombe United FC', away: '1. FC Rötbach 05', goals: [2, 1], minute: 37 },
@@ -46,7 +47,11 @@ export const scenarios: Scenario[] = [
         await app.expectCount(ROWS, 2);
 
         await openMarket(app, men);
-        await app.expectText('score-strip', /2–1\s*37′\s*\d+s ago/);
+        await app.expectText('market-news', /2–1\s*37′\s*\d+s ago/);
+        await matchedElsewhere(exchange, men, 0, 'BACK', 1000, 300);
+        men.suspend('Goal');
+        await app.expectText('market-state', 'Suspended: Goal');
+        for (const figure of ['score', 'score-age', 'market-worst']) await app.expectInView(figure);
         await app.back();
 
         // No event fits this one, so it is searched for by name.
@@ -89,12 +94,11 @@ export const scenarios: Scenario[] = [
 
       await app.tap('match-900001');
       await openMarket(app, twin);
-      await app.expectText('score-strip', 'No live score');
+      await app.expectText('market-news', 'No live score');
     },
   },
   {
     name: 'signed-out practice has the scores of its own generated matches, with no server',
-    // A suspension takes the score's place, and no match has one for three minutes from here.
     movesClock: true,
     startsAt: '2027-01-06T12:00Z',
     async run({ app, backend }) {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { expectBets, placeBet } from '../market-steps.ts';
+import { confirmSlip, expectBets, fillSlip, placeBet, showLadder } from '../market-steps.ts';
 import { betElsewhere, matchedElsewhere } from '../position-steps.ts';
 import type { Scenario } from '../scenario.ts';
 import { eventually, openMarket, openSettings, openTab, signIn } from '../steps.ts';
@@ -42,7 +42,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: "figures follow the account's currency and the device's locale, and an urgent toast covers no trading control",
+    name: "figures follow the account's currency and the device's locale, an urgent toast covers no trading control, and no figure is cut",
     locale: 'de-DE',
     timeZone: 'Asia/Kolkata',
     textScale: 1.6,
@@ -75,6 +75,15 @@ export const scenarios: Scenario[] = [
       await expectBets(exchange, ['BACK 123450@300', 'BACK 1000@500 x']);
       await app.tap('toast-dismiss');
       await app.expectGone('toast');
+
+      market.setPrices(0, 300, 305);
+      await fillSlip(app, { side: 'back', price: '3', stake: '100', offset: 2 });
+      await app.expectUncut(/^slip-preset-/);
+      await confirmSlip(app);
+      await app.expectText('market-protection', 'Exit resting');
+      await app.expectInView({ text: /^Worst -100,00/ });
+      await showLadder(app);
+      await app.expectUncut(/^stake-\d/);
     },
   },
   {

@@ -10,6 +10,9 @@ export const STAKING_MODES = [
   { value: 'percentBalance', label: '% of balance' },
 ] as const;
 
+/** The characters that fit a key of a thumb's width, in large text. */
+const KEY_LENGTH = 4;
+
 function defaultPresets(mode: StakingMode, { minStake }: StakeRules): number[] {
   return mode === 'percentBalance' ? [50, 100, 200, 500, 1000] : [2, 5, 10, 25, 50].map((times) => times * minStake);
 }
@@ -23,6 +26,8 @@ export interface StakeChoice {
   choose(amount: number): void;
   /** An amount as this mode shows it: £10, 2.5%. */
   label(amount: number): string;
+  /** The same on a preset's key, where the currency's symbol gives way before a figure is cut. */
+  keyLabel(amount: number): string;
 }
 
 /** The current stake, shared by everything that sizes a bet. */
@@ -34,15 +39,18 @@ export function useStake(): StakeChoice {
   const presetKey = `${mode}:${account.stakeRules.currency}`;
   const presets = stakePresets[presetKey] ?? defaultPresets(mode, account.stakeRules);
   const chosen = stakes[presetKey];
+  const label = (amount: number): string => {
+    if (mode === 'percentBalance') return `${format.plain(amount)}%`;
+    return amount % 100 === 0 ? format.volume(amount) : format.money(amount);
+  };
+  const bare = mode !== 'percentBalance' && presets.some((amount) => label(amount).length > KEY_LENGTH);
   return {
     // A stake that is no longer a preset would be used without showing anywhere.
     sizing: { mode, amount: chosen !== undefined && presets.includes(chosen) ? chosen : Math.min(...presets) },
     presets,
     presetKey,
     choose: (amount) => dispatch(deviceChanged({ stakes: { ...stakes, [presetKey]: amount } })),
-    label(amount) {
-      if (mode === 'percentBalance') return `${format.plain(amount)}%`;
-      return amount % 100 === 0 ? format.volume(amount) : format.money(amount);
-    },
+    label,
+    keyLabel: bare ? format.plain : label,
   };
 }

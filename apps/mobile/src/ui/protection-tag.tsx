@@ -8,12 +8,15 @@ const TAGS = {
   unguarded: { label: 'Unguarded', tone: 'warning' },
 } as const;
 
-export function ProtectionTag({
-  protection,
-  testID,
-}: {
+const BRIEF_TAGS = { ...TAGS, exitResting: { ...TAGS.exitResting, label: 'Exit resting' } };
+
+interface Props {
   protection: Protection;
+  /** For a line that it shares with figures. */
+  brief?: boolean;
   testID?: string;
-}): ReactElement | null {
-  return protection === 'flat' ? null : <Tag {...TAGS[protection]} testID={testID} />;
+}
+
+export function ProtectionTag({ protection, brief, testID }: Props): ReactElement | null {
+  return protection === 'flat' ? null : <Tag {...(brief ? BRIEF_TAGS : TAGS)[protection]} testID={testID} />;
 }

@@ -15,13 +15,13 @@ export function StakePresets({ isChosen, onChoose, testID }: Props): ReactElemen
   const {
     sizing: { mode },
     presets,
-    label,
+    keyLabel,
   } = useStake();
   return (
     <Segmented
       label="Stake presets"
       testID={testID}
-      options={presets.map((value) => ({ value, label: label(value) }))}
+      options={presets.map((value) => ({ value, label: keyLabel(value) }))}
       value={presets.find((amount) => isChosen({ mode, amount })) ?? 0}
       onChange={(amount) => onChoose({ mode, amount })}
     />

@@ -20,3 +20,20 @@ export const ALERT_KINDS: Record<Alert['kind'], { tone: Toast['tone']; noun: str
   lossLimit: { tone: 'warning', noun: 'loss limit', happened: 'reached' },
   storage: { tone: 'bad', noun: 'save', happened: 'failed' },
 };
+
+/** Their messages name the runner and the market before they say what happened. */
+const NAMES_FIRST: Alert['kind'][] = [
+  'stopUnfilled',
+  'stopWaiting',
+  'stopFired',
+  'exitFailed',
+  'ruleMissed',
+  'ruleWaiting',
+  'ruleFired',
+  'settled',
+];
+
+/** An alert's words for a toast, whose two lines long names could fill. */
+export function newsFirst({ kind, title, message }: Alert): string {
+  return NAMES_FIRST.includes(kind) ? `${title}. ${message}` : message;
+}

@@ -7,7 +7,7 @@ import { onChange } from '../../state/on-change.ts';
 import { sessionChanged } from '../../state/session.ts';
 import type { AppState, AppStore } from '../../state/store.ts';
 import { toastShown } from '../../state/toasts.ts';
-import { ALERT_KINDS } from './alert-kinds.ts';
+import { ALERT_KINDS, newsFirst } from './alert-kinds.ts';
 import { awaySummary } from './away-summary.ts';
 import { keepPermission } from './notification-permission.ts';
 
@@ -32,12 +32,12 @@ export function keepWatch(store: AppStore, { engine, mode }: Desk, notifier: Not
     void notifier?.show({ ...notice, title: titled(notice.title) }).catch(ignore);
 
   function pass(alert: Alert): void {
-    const { id, kind, title, message, urgent } = alert;
+    const { id, kind, title, urgent } = alert;
     const { foreground } = store.getState().session;
     away?.alerts.push(alert);
     if (!foreground) notify({ id, title, urgent });
     if (away && !urgent) return;
-    store.dispatch(toastShown({ tone: ALERT_KINDS[kind].tone, message, urgent }));
+    store.dispatch(toastShown({ tone: ALERT_KINDS[kind].tone, message: newsFirst(alert), urgent }));
     if (foreground) (urgent ? warn : tick)();
   }
 

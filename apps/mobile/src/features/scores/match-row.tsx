@@ -20,7 +20,7 @@ interface Props extends LiveMatch {
 
 const styles = StyleSheet.create({
   stage: { minWidth: 56 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   end: { width: 20, alignItems: 'center' },
 });
 

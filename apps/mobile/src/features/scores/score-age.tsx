@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
 import { formatDuration } from '../../state/format.ts';
 import { useNow } from '../../state/use-now.ts';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
@@ -8,10 +9,11 @@ interface Props {
   asOf: number;
   delayed: boolean;
   size?: 'small' | 'micro';
+  style?: StyleProp<TextStyle>;
 }
 
 /** The age comes first, since a narrow bar may cut the rest. */
-export function ScoreAge({ asOf, delayed, size = 'small' }: Props): ReactElement {
+export function ScoreAge({ asOf, delayed, size = 'small', style }: Props): ReactElement {
   const age = formatDuration(useNow(1000) - asOf);
   return (
     <Text
@@ -19,7 +21,7 @@ export function ScoreAge({ asOf, delayed, size = 'small' }: Props): ReactElement
       color={delayed ? 'warning' : 'muted'}
       numberOfLines={1}
       maxFontSizeMultiplier={MOST_IN_CONTROL}
-      style={{ flexShrink: 1 }}
+      style={[{ flexShrink: 1 }, style]}
       testID="score-age"
     >
       {delayed ? `${age} old, delayed` : `${age} ago`}

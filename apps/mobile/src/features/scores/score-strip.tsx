@@ -3,9 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Desk, useDesk } from '../../state/desk.ts';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
-import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { space } from '../../ui/theme.ts';
 import { isUnderWay, stageOf } from './match-words.ts';
 import { ScoreAge } from './score-age.tsx';
 import type { ScoresState } from './scores-poller.ts';
@@ -14,11 +12,8 @@ import { useBackendScores, useGeneratedScores, useScoresOrigin } from './use-sco
 /** A market opened further ahead of its start than this has no strip, and causes no polling. */
 const SHOWN_FROM_MS = 2 * 3_600_000;
 
-const styles = StyleSheet.create({
-  // Fixed, so that no price moves under a finger when the score arrives.
-  strip: { height: 24, paddingHorizontal: space.s },
-  whole: { flexShrink: 0 },
-});
+/** The age shows wherever its figure fits, and the words after that may be cut. */
+const styles = StyleSheet.create({ age: { flexGrow: 1, flexBasis: 40 } });
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: MOST_IN_CONTROL };
 
@@ -37,33 +32,27 @@ function Strip({ market, scores, delayed }: { market: Market } & ScoresState): R
 
   if (!scores || !match) {
     return (
-      <Stack row style={styles.strip} testID="score-strip">
-        <Text size="micro" color="muted" {...ONE_LINE}>
-          {whyNoScore({ scores, delayed })}
-        </Text>
-      </Stack>
+      <Text size="micro" color="muted" {...ONE_LINE}>
+        {whyNoScore({ scores, delayed })}
+      </Text>
     );
   }
   const stage = stageOf(match, format);
   const started = match.homeScore !== null && match.awayScore !== null;
   return (
-    <Stack row gap="xs" style={styles.strip} testID="score-strip">
+    <>
       {started && (
-        <Text size="small" strong {...ONE_LINE} style={styles.whole} testID="score">
+        <Text size="small" strong {...ONE_LINE} testID="score">
           {match.homeScore}–{match.awayScore}
         </Text>
       )}
-      <Text
-        size="micro"
-        strong
-        color={isUnderWay(match) && !delayed ? 'accent' : 'muted'}
-        {...ONE_LINE}
-        style={styles.whole}
-      >
+      <Text size="micro" strong color={isUnderWay(match) && !delayed ? 'accent' : 'muted'} {...ONE_LINE}>
         {match.status === 'SCHEDULED' ? `Kick-off ${stage}` : stage}
       </Text>
-      {scores.source !== 'generated' && <ScoreAge size="micro" asOf={scores.asOf} delayed={delayed} />}
-    </Stack>
+      {scores.source !== 'generated' && (
+        <ScoreAge size="micro" asOf={scores.asOf} delayed={delayed} style={styles.age} />
+      )}
+    </>
   );
 }
 
@@ -76,7 +65,10 @@ function GeneratedStrip({ market, day }: { market: Market; day: NonNullable<Desk
   return <Strip market={market} scores={useGeneratedScores(day)} delayed={false} />;
 }
 
-/** A soccer market's score. The sample's scores are never shown here, nor today's beside a replay. */
+/**
+ * A soccer market's score, minute and age, as separate items for a row that drops what it has no room for.
+ * The sample's scores are never shown here, nor today's beside a replay.
+ */
 export function ScoreStrip({ market }: { market: Market }): ReactElement | null {
   const origin = useScoresOrigin();
   const { prices } = useDesk();

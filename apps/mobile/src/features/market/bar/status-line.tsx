@@ -1,7 +1,7 @@
 import type { Market } from '@greenbook/domain';
 import type { Bet } from '@greenbook/engine';
 import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDesk } from '../../../state/desk.ts';
 import { counted, formatDuration } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
@@ -10,21 +10,23 @@ import { useBets } from '../../../state/use-market.ts';
 import { useNow } from '../../../state/use-now.ts';
 import { profitColor } from '../../../ui/profit.tsx';
 import { ProtectionTag } from '../../../ui/protection-tag.tsx';
+import { Stack } from '../../../ui/stack.tsx';
 import { type ColorName, space, useTheme } from '../../../ui/theme.ts';
 import { Caption } from '../caption.tsx';
 import { useMarketState } from '../use-market-state.ts';
 
+const HEIGHT = 24;
+
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.s, height: 24, paddingHorizontal: space.s },
-  state: { flex: 1 },
-  shrinks: { flexShrink: 1 },
+  line: { height: HEIGHT, paddingHorizontal: space.s },
+  // What has no room wraps out of sight, last first, since a figure that is cut short would be wrong.
+  news: { height: HEIGHT, overflow: 'hidden' },
+  state: { height: HEIGHT, maxWidth: '100%', paddingRight: space.xs },
   whole: { flexShrink: 0 },
-  score: { flex: 1, marginHorizontal: -space.s, overflow: 'hidden' },
-  kept: { minWidth: 96 },
-  noScore: { width: 0, marginLeft: -space.s, overflow: 'hidden' },
 });
 
-const NARROW = 360;
+/** The width that the state, the bet delay and a score with its age need together. */
+const ROOMY = 190;
 const SECOND = 1000;
 const MINUTE = 60_000;
 
@@ -32,6 +34,8 @@ const MINUTE = 60_000;
 interface Saying {
   words: string | ((now: number) => string);
   everyMs?: number;
+  /** For where the words would crowd out the score. */
+  brief?: string;
   ink: ColorName;
   fill?: ColorName;
 }
@@ -82,7 +86,7 @@ function useSaying(market: Market): Saying {
       ink: 'warning',
     };
   }
-  if (inPlay) return { words: delay > 0 ? `In play · ${delay}s delay` : 'In play', ink: 'accent' };
+  if (inPlay) return { words: delay > 0 ? `In play · ${delay}s delay` : 'In play', brief: 'In play', ink: 'accent' };
   const soon = offAt - minute < 12 * MINUTE && offAt > minute;
   return { words: soon ? (now) => beforeTheOff(offAt, now) : beforeTheOff(offAt, minute), ink: 'muted' };
 }
@@ -97,7 +101,7 @@ function Protection({ marketId }: { marketId: string }): ReactElement | null {
   if (!held || held.settled || (held.protection === 'flat' && held.worstCase === 0)) return null;
   return (
     <>
-      <ProtectionTag protection={held.protection} testID="market-protection" />
+      <ProtectionTag brief protection={held.protection} testID="market-protection" />
       <Caption
         color="muted"
         style={styles.whole}
@@ -121,30 +125,28 @@ interface Props {
 /** The market's state, the score and the position's protection. It changes colour and never size, so no price moves. */
 export const StatusLine = memo(function StatusLine({ market, score }: Props): ReactElement {
   const { colors } = useTheme();
-  const { words, everyMs = SECOND, ink, fill } = useSaying(market);
-  const [scored, setScored] = useState(false);
-  const [narrow, setNarrow] = useState(false);
-  const counting = ink === 'muted';
-  // A narrow line has room for one of them, and before the start the countdown says more than the score.
-  const showScore = scored && fill === undefined && !(narrow && counting);
+  const { words: inFull, brief, everyMs = SECOND, ink, fill } = useSaying(market);
+  const [crowded, setCrowded] = useState(false);
+  const words = (crowded && score && brief) || inFull;
   return (
-    <View
-      style={[styles.line, { backgroundColor: colors[fill ?? 'ground'] }]}
-      onLayout={({ nativeEvent }) => setNarrow(nativeEvent.layout.width < NARROW)}
-    >
-      <Caption
-        strong
-        color={ink}
-        style={showScore ? (counting ? styles.whole : styles.shrinks) : styles.state}
-        testID="market-state"
-        aria-live={typeof words === 'string' ? 'polite' : 'off'}
+    <Stack row gap="s" style={[styles.line, { backgroundColor: colors[fill ?? 'ground'] }]}>
+      <Stack
+        row
+        grow
+        wrap
+        gap="xs"
+        style={styles.news}
+        testID="market-news"
+        onLayout={({ nativeEvent }) => setCrowded(nativeEvent.layout.width < ROOMY)}
       >
-        {typeof words === 'string' ? words : <Ticking words={words} everyMs={everyMs} />}
-      </Caption>
-      <View aria-hidden={!showScore} style={showScore ? [styles.score, !counting && styles.kept] : styles.noScore}>
-        <View onLayout={({ nativeEvent }) => setScored(nativeEvent.layout.height > 0)}>{score}</View>
-      </View>
+        <Stack justify="center" style={styles.state}>
+          <Caption strong color={ink} testID="market-state" aria-live={typeof words === 'string' ? 'polite' : 'off'}>
+            {typeof words === 'string' ? words : <Ticking words={words} everyMs={everyMs} />}
+          </Caption>
+        </Stack>
+        {score}
+      </Stack>
       <Protection marketId={market.marketId} />
-    </View>
+    </Stack>
   );
 });

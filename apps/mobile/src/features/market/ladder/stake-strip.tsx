@@ -87,7 +87,7 @@ function Defaults(): ReactElement | null {
 export const StakeStrip = memo(function StakeStrip(): ReactElement {
   const styles = useStyles();
   const leftHanded = useAppSelector(({ device }) => device.leftHanded);
-  const { sizing, presets, choose, label } = useStake();
+  const { sizing, presets, choose, keyLabel } = useStake();
   const note = MODE_NOTES[sizing.mode];
   return (
     <View style={[styles.strip, leftHanded && styles.mirrored]}>
@@ -106,7 +106,7 @@ export const StakeStrip = memo(function StakeStrip(): ReactElement {
               onPress={() => choose(amount)}
             >
               <Caption size="small" strong adjustsFontSizeToFit color={chosen ? 'surface' : 'text'}>
-                {label(amount)}
+                {keyLabel(amount)}
               </Caption>
               {chosen && note !== undefined && <Caption color="surface">{note}</Caption>}
             </Tap>
