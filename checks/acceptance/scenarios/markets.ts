@@ -116,12 +116,12 @@ export const scenarios: Scenario[] = [
         await app.expectLabel('next-race', new RegExp(`Course ${next}$`));
         await app.tap('next-race');
       }
-      await app.expectVisible({ text: 'Course 20' });
+      await app.expectVisible({ text: /^\d\d:\d\d Course 20$/ });
       await app.back();
       await openTab(app, 'recent');
       await app.expectCount(/^recent-row-/, 20);
       await app.expectGone(`recent-row-${first}`);
-      await app.expectText(`recent-row-${second}`, 'Course 1');
+      await app.expectText(`recent-row-${second}`, /^\d\d:\d\d Course 1\D.*opened /);
 
       await app.tap(`recent-row-${third}`);
       await app.back();

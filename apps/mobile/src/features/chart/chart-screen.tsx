@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { firstBy } from 'remeda';
 import { useDesk } from '../../state/desk.ts';
+import { eventTitle } from '../../state/event-title.ts';
 import { runnerName } from '../../state/runner-name.ts';
 import { useBook } from '../../state/use-book.ts';
 import { useNow } from '../../state/use-now.ts';
@@ -91,7 +92,7 @@ function History({ market, runner, range }: { market: Market; runner: RunnerKey;
 }
 
 export function ChartScreen({ market, runner }: { market: Market; runner: RunnerId | undefined }): ReactElement {
-  const { feed } = useDesk();
+  const { feed, format } = useDesk();
   const { colors } = useTheme();
   const styles = useStyles();
   const landscape = useLandscape();
@@ -122,7 +123,7 @@ export function ChartScreen({ market, runner }: { market: Market; runner: Runner
   );
   return (
     <Screen
-      title={market.event.name}
+      title={eventTitle(market, format)}
       subtitle={market.name}
       testID="chart"
       actions={<PinButton marketId={market.marketId} />}

@@ -1,6 +1,8 @@
 import { canDutch, type Market } from '@greenbook/domain';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import { type ReactElement, useState } from 'react';
+import { useDesk } from '../../state/desk.ts';
+import { eventTitle } from '../../state/event-title.ts';
 import { useBook } from '../../state/use-book.ts';
 import { useBets } from '../../state/use-market.ts';
 import { Screen } from '../../ui/screen.tsx';
@@ -11,11 +13,16 @@ import { DutchProgress } from './dutch-progress.tsx';
 import { resumableDutch, type SentDutch } from './sent-dutch.ts';
 
 export function DutchScreen({ market }: { market: Market }): ReactElement {
+  const { format } = useDesk();
   const allowed = useBook(market.marketId, (book) => book && canDutch({ market, book }));
   const bets = useBets(market.marketId);
   const [draft, setDraft] = useState<Draft>(EMPTY_DRAFT);
   const [sent, setSent] = useState<SentDutch | undefined>(() => resumableDutch(bets));
-  const header = { title: 'Dutch / Book', subtitle: `${market.event.name} · ${market.name}`, testID: 'dutch-screen' };
+  const header = {
+    title: 'Dutch / Book',
+    subtitle: `${eventTitle(market, format)} · ${market.name}`,
+    testID: 'dutch-screen',
+  };
 
   if (sent) return <DutchProgress header={header} market={market} sent={sent} onSent={setSent} />;
   if (allowed) return <DutchForm header={header} market={market} draft={draft} onDraft={setDraft} onSent={setSent} />;

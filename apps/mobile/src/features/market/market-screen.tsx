@@ -2,7 +2,9 @@ import { type Market, type RunnerId, sameRunner } from '@greenbook/domain';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useCallback, useState } from 'react';
+import { useDesk } from '../../state/desk.ts';
 import { deviceChanged } from '../../state/device.ts';
+import { eventTitle } from '../../state/event-title.ts';
 import { runnerName } from '../../state/runner-name.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { Screen } from '../../ui/screen.tsx';
@@ -37,6 +39,7 @@ function NoPrices(): ReactElement {
 }
 
 export function MarketScreen({ market, runner: asked, score, related }: Props): ReactElement {
+  const { format } = useDesk();
   const dispatch = useAppDispatch();
   const usualView = useAppSelector(({ device }) => device.marketView);
   const [view, setView] = useState(asked || market.kind === 'LINE' ? 'ladder' : usualView);
@@ -79,7 +82,7 @@ export function MarketScreen({ market, runner: asked, score, related }: Props): 
   };
   return (
     <Screen
-      title={market.event.name}
+      title={eventTitle(market, format)}
       subtitle={onLadder ? `${runnerName(market, runner)} · ${market.name}` : market.name}
       testID="market"
       actions={

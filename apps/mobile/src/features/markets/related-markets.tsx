@@ -1,7 +1,8 @@
-import { type Market, SPORT } from '@greenbook/domain';
+import type { Market } from '@greenbook/domain';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { useDesk } from '../../state/desk.ts';
+import { isRace } from '../../state/event-title.ts';
 import { useMarketsQuery, useNextRaceQuery } from '../../state/market-queries.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
@@ -15,7 +16,7 @@ export function RelatedMarkets({ market }: { market: Market }): ReactElement {
   const { format } = useDesk();
   const navigator = useNavigator();
   const { marketId, sportId, startTime } = market;
-  const racing = sportId === SPORT.horseRacing || sportId === SPORT.greyhounds;
+  const racing = isRace(market);
   const pollingInterval = useOnScreen() ? REFRESH_MS : 0;
   const { data: next } = useNextRaceQuery({ marketId, sportId, after: startTime }, { skip: !racing, pollingInterval });
   const { data } = useMarketsQuery(

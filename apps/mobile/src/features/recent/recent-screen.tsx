@@ -11,7 +11,6 @@ import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Empty } from '../../ui/states.tsx';
-import { Text } from '../../ui/text.tsx';
 
 export function RecentScreen(): ReactElement {
   const { prices, format } = useDesk();
@@ -43,14 +42,10 @@ export function RecentScreen(): ReactElement {
             <Row
               key={marketId}
               title={eventName}
-              detail={marketName}
+              detail={`${marketName} · opened ${format.when(openedAt, now)}`}
               testID={`recent-row-${marketId}`}
               onPress={() => navigator.navigate('Market', { marketId })}
-            >
-              <Text size="small" color="muted">
-                {format.when(openedAt, now)}
-              </Text>
-            </Row>
+            />
           ))}
         </ScrollView>
       )}

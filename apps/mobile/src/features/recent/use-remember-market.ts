@@ -1,11 +1,14 @@
 import type { Market } from '@greenbook/domain';
 import { useEffect } from 'react';
 import { useDesk } from '../../state/desk.ts';
+import { eventTitle } from '../../state/event-title.ts';
 import { marketOpened } from '../../state/recent.ts';
 import { useAppDispatch } from '../../state/store.ts';
 
-export function useRememberMarket({ marketId, name: marketName, event: { name: eventName } }: Market): void {
-  const { prices } = useDesk();
+export function useRememberMarket(market: Market): void {
+  const { prices, format } = useDesk();
+  const { marketId, name: marketName } = market;
+  const eventName = eventTitle(market, format);
   const dispatch = useAppDispatch();
   useEffect(() => {
     dispatch(marketOpened({ prices, market: { marketId, eventName, marketName, openedAt: Date.now() } }));
