@@ -26,6 +26,7 @@ export const scenarios: Scenario[] = [
       await app.expectText('dutch-hint', 'Tick the runners to back');
       await app.tap('dutch-all');
       await app.tap('dutch-pick-103:0');
+      await app.expectText('dutch-place', 'Enter an amount');
       await app.tap('dutch-mode-targetProfit');
       await app.tap('dutch-preset-500');
       await app.expectText('dutch-total', '£15.00');

@@ -159,7 +159,7 @@ export function DutchForm({ header, market, draft, onDraft, onSent }: Props): Re
         )}
         <Button
           tone={plan.side}
-          label={hold ?? 'Place all'}
+          label={hold ?? (plan.legs.length > 0 && amount === 0 ? 'Enter an amount' : 'Place all')}
           testID="dutch-place"
           disabled={verdict === undefined || refusal !== undefined || editing?.valid === false}
           onPressIn={() => {
