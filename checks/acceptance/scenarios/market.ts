@@ -152,7 +152,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'a handicap opens at its main line and is sent with the bet, a line shows its bands before the tap, and each-way is view only',
+    name: 'a handicap opens at its main line and is sent with the bet, a line shows its bands before the tap, each-way is view only, and the other correct scores can be told apart',
     async run({ app, markets, exchange }) {
       const handicap = markets.add({ kind: 'HANDICAP', runners: HANDICAPS });
       handicap.setPrices(0, 900, 1200);
@@ -163,6 +163,7 @@ export const scenarios: Scenario[] = [
         offers: [{ back: [[23_350, 10_000]], lay: [[23_550, 10_000]] }],
       });
       const eachWay = markets.add({ kind: 'UNSUPPORTED', sportId: SPORT.soccer, offers: [AT_THREE] });
+      const scores = markets.add({ runners: ['0 - 0', '0 - 1', '1 - 0', 'Any Other Home Win', 'Any Other Away Win'] });
       await signIn(app);
 
       await openMarket(app, handicap);
@@ -203,6 +204,8 @@ export const scenarios: Scenario[] = [
       await app.tap('ladder-back-300', { force: true });
       await chooseFromMenu(app, 'sheet-close');
       assert.equal(exchange.requests('placeOrders').length, 2);
+      await app.tap(`related-${scores.marketId}`);
+      await app.expectText('runner-105', /^Away/);
     },
   },
 ];

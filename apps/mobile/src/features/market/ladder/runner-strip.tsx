@@ -59,6 +59,9 @@ interface TabProps extends Pick<Props, 'market' | 'onChoose'> {
 /** From here the pennies of a profit would push the price out of a wide tab. */
 const TOO_LONG = 100_000;
 
+/** A narrow tab would show only the words that these three correct scores share. */
+const ANY_OTHER_SCORE = /^Any Other (Home|Away|Draw)\b.*/i;
+
 const RunnerTab = memo(function RunnerTab(props: TabProps) {
   const { market, index, chosen, quote, profit, width, narrow, onChoose } = props;
   const styles = useStyles();
@@ -77,7 +80,7 @@ const RunnerTab = memo(function RunnerTab(props: TabProps) {
     >
       {narrow ? (
         <Caption strong={chosen} maxFontSizeMultiplier={most}>
-          {runner.name}
+          {runner.name.replace(ANY_OTHER_SCORE, '$1')}
         </Caption>
       ) : (
         <RunnerLabel market={market} runner={runner} strong={chosen} />
