@@ -188,6 +188,8 @@ export const scenarios: Scenario[] = [
       await app.setViewport(667, 375);
       await app.expectText('ladder-name-1', 'Away');
       await app.expectLabel({ id: 'risks', within: 'ladder-pane-1' }, 'Back risks £2.00, Lay risks £8.20');
+      market.trade(1, 500, 1000, { back: [[100_000, 1000]], lay: [] });
+      await app.expectLabel({ id: 'risks', within: 'ladder-pane-1' }, 'Lay risks £1,998.00');
       await app.swipe({ id: 'ladder', within: 'ladder-pane-1' }, 'left');
       await app.expectText('ladder-name-1', 'The Draw');
       await app.tap({ id: 'ladder-back-310', within: 'ladder-pane-1' });

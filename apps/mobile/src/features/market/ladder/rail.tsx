@@ -1,4 +1,13 @@
-import { bestPrice, findRunner, liability, type Market, type RunnerId, type Side, stakeFor } from '@greenbook/domain';
+import {
+  bestPrice,
+  findRunner,
+  liability,
+  type Market,
+  opposite,
+  type RunnerId,
+  type Side,
+  stakeFor,
+} from '@greenbook/domain';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -79,7 +88,8 @@ function useRisk({ market, runner }: Subject, side: Side): string {
   const balance = useAppSelector(({ trading }) => trading.funds?.available ?? 0);
   const risk = useGlance(market.marketId, (book) => {
     const live = book && findRunner(book, runner);
-    const price = live && (bestPrice(live, side) ?? live.lastTraded);
+    // After a goal one side can be empty, and the last trade far from any price that is left.
+    const price = live && (bestPrice(live, side) ?? bestPrice(live, opposite(side)) ?? live.lastTraded);
     if (price === undefined) return undefined;
     const terms = { kind: market.kind, side, price };
     return liability(terms, stakeFor(sizing, terms, balance));
