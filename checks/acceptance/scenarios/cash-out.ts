@@ -17,6 +17,10 @@ export const scenarios: Scenario[] = [
       await openTab(app, 'cash-out');
       await app.expectText(`cash-out-${id}`, 'Cash out 50%');
       await app.expectText(`quote-note-${id}`, 'Thin market: leaves -£4.00 to +£11.00');
+      await app.expectText('total-quote', '-£4.00');
+      market.suspend();
+      await app.expectText('total-quote', 'No quote');
+      market.reopen();
 
       market.setPrices(0, 248, 250);
       await app.expectText(`cash-out-${id}`, '+£2.00');

@@ -1,4 +1,4 @@
-import { afterCommission, commissionRate, type Market } from '@greenbook/domain';
+import { afterCommission, commissionRate, type Market, type Money } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { sumBy } from 'remeda';
 import { useCashOutQuotes } from '../../state/cash-out-quote.ts';
@@ -9,31 +9,44 @@ import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Profit } from '../../ui/profit.tsx';
 import { useRowStyles } from '../../ui/rows.tsx';
 import { Stack } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
 import { useTheme } from '../../ui/theme.ts';
+
+function Total({ amount, testID }: { amount: Money | undefined; testID: string }): ReactElement {
+  const text = { testID, maxFontSizeMultiplier: MOST_IN_CONTROL };
+  if (amount !== undefined) return <Profit amount={amount} {...text} />;
+  return (
+    <Text strong color="muted" {...text}>
+      No quote
+    </Text>
+  );
+}
 
 /** A market that cannot be closed just now counts at its worst result, so the total never promises too much. */
 export function Totals({ markets }: { markets: Market[] }): ReactElement {
   const { account } = useDesk();
   const held = useAppSelector(({ trading }) => trading.trading);
   const worstOf = ({ marketId }: Market): number => held[marketId]?.worstCase ?? 0;
-  const { profit, net } = useCashOutQuotes(markets, (quotes) => {
+  const { profit, net, unquoted } = useCashOutQuotes(markets, (quotes) => {
     const results = markets.map((market, i) => {
       const { plan, hold } = quotes[i] ?? {};
       const profit = plan && hold === undefined ? plan.profit : (plan?.before.worst ?? worstOf(market));
       return { profit, net: afterCommission(profit, commissionRate(market, account.discountPercent)) };
     });
-    return { profit: sumBy(results, (each) => each.profit), net: sumBy(results, (each) => each.net) };
+    const open = quotes.filter(({ plan }) => plan?.status !== 'flat');
+    const unquoted = open.length > 0 && open.every(({ hold }) => hold !== undefined);
+    return { profit: sumBy(results, (each) => each.profit), net: sumBy(results, (each) => each.net), unquoted };
   });
   return (
     <Stack row wrap style={[useRowStyles().row, { backgroundColor: useTheme().colors.ground }]}>
       <Figure whole caption="Worst case">
-        <Profit maxFontSizeMultiplier={MOST_IN_CONTROL} amount={sumBy(markets, worstOf)} testID="total-worst" />
+        <Total amount={sumBy(markets, worstOf)} testID="total-worst" />
       </Figure>
       <Figure whole caption="If closed now">
-        <Profit maxFontSizeMultiplier={MOST_IN_CONTROL} amount={profit} testID="total-quote" />
+        <Total amount={unquoted ? undefined : profit} testID="total-quote" />
       </Figure>
       <Figure whole caption="After commission">
-        <Profit maxFontSizeMultiplier={MOST_IN_CONTROL} amount={net} testID="total-net" />
+        <Total amount={unquoted ? undefined : net} testID="total-net" />
       </Figure>
     </Stack>
   );

@@ -4,6 +4,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useState } from 'react';
 import { tick } from '../../../platform/haptics';
 import { useCashOutQuote } from '../../../state/cash-out-quote.ts';
+import { closableShare } from '../../../state/cash-out-words.ts';
 import { useDesk } from '../../../state/desk.ts';
 import { useAppSelector } from '../../../state/store.ts';
 import { IconButton } from '../../../ui/button.tsx';
@@ -32,9 +33,8 @@ function Quoted({ market, onRead }: { market: Market; onRead(): void }): ReactEl
   const { plan, hold } = useCashOutQuote(market);
   if (!plan || plan.status === 'flat') return <Idle label="–" />;
   const read = needsReading(plan);
-  const action = plan.open.some(({ reason }) => reason === 'noMoney')
-    ? `Close ${plan.closedPercent}%`
-    : 'Cash out, gross';
+  const share = closableShare(plan);
+  const action = share ? `Close ${share}` : 'Cash out, gross';
   const figure = format.profit(plan.profit);
   return (
     <Tap
