@@ -87,7 +87,7 @@ export const scenarios: Scenario[] = [
       await app.expectGone({ text: 'Match Odds' });
       await app.tap({ id: /^market-row-/, index: 2 });
       await app.setOffline(true);
-      await app.expectText('offline-bar', 'You can still bet');
+      await app.expectText('offline-bar', 'Offline · Simulated');
       await app.tap({ id: /^grid-.*-back-0$/, index: 0 });
       await app.type('slip-price', '1.01');
       await app.type('slip-stake', '2');

@@ -88,7 +88,7 @@ export function StatusStrip(): ReactElement {
               )}
               {carryingOn && (
                 <Word strong role="alert" color={ink} style={styles.shrinks} testID="offline-bar">
-                  Offline. You can still bet.
+                  Offline · {SOURCE_NAMES[prices]}
                 </Word>
               )}
               {!carryingOn && note !== undefined && (
