@@ -51,7 +51,7 @@ export class App implements Caller {
       venue: this.watchedVenue(createOrderVenue(this.link)),
       journal: this.unreliableJournal(),
       startOfDay: (time) => time - (time % DAY_MS),
-      format: { money: String, price: String },
+      format: { money: String, price: String, time: String },
     });
     this.engine.onAlert((alert) => this.alive && witness.sawAlert(alert));
     this.engine.setOnline(world.online);

@@ -77,7 +77,7 @@ test('the summary counts what happened even if the return is quicker than the di
   } finally {
     await act(async () => freeing.resolve());
   }
-  expect(screen.getByTestId('toast')).toHaveTextContent(/While you were away: 1 market settled/);
+  expect(screen.getByTestId('toast')).toHaveTextContent(/While you were away: 1 market closed/);
 });
 
 test('refused notifications and a refused service are both told to the trader', async () => {

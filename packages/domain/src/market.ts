@@ -84,3 +84,12 @@ export interface Market extends MarketHeading {
   persistenceEnabled: boolean;
   bspMarket: boolean;
 }
+
+export function isRace({ sportId }: Market): boolean {
+  return sportId === SPORT.horseRacing || sportId === SPORT.greyhounds;
+}
+
+/** A racing event is a whole meeting, so only the time says which race this is. */
+export function eventTitle(market: Market, format: { time(at: number): string }): string {
+  return isRace(market) ? `${format.time(market.startTime)} ${market.event.name}` : market.event.name;
+}

@@ -22,7 +22,7 @@ const KINDS: Record<Alert['kind'], readonly [title: string, urgent: boolean]> = 
   ruleWaiting: ['Cash-out is waiting', true],
   ruleMissed: ['Rule missed', true],
   priceAlert: ['Price reached', false],
-  settled: ['Market settled', false],
+  settled: ['Market closed', false],
   lossLimit: ['Daily loss limit reached', true],
   storage: ['Storage problem', true],
 };

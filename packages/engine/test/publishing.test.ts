@@ -98,3 +98,21 @@ test('every code gets a sentence that says what to do, an unheard-of one too', (
   }
   assert.equal(explain('constructor'), fallback);
 });
+
+test('an alert says which race of the meeting it is about', async () => {
+  const rig = await openRig();
+  const race = await rig.open({
+    sportId: '7',
+    event: 'Alder Park',
+    name: '1m Hcap',
+    startTime: Date.UTC(2030, 0, 1, 14, 35),
+  });
+  await rig.bet(race, 'BACK', 300, 1000);
+  race.close([0]);
+  await rig.settle(5000);
+  const { title, message } = rig.alerts.at(-1);
+  assert.deepEqual(
+    [title, message],
+    ['Market closed', 'The result of 14:35 Alder Park, 1m Hcap goes to History once it is settled.'],
+  );
+});

@@ -104,7 +104,11 @@ export async function openRig({ policy = {}, balance = 100_000, latency = NO_LAT
         clock,
         newId: () => `id${++ids}`,
         startOfDay: (time) => time - (time % DAY_MS),
-        format: { money: (amount) => (amount / 100).toFixed(2), price: (price) => String(price / 100) },
+        format: {
+          money: (amount) => (amount / 100).toFixed(2),
+          price: (price) => String(price / 100),
+          time: (at) => new Date(at).toISOString().slice(11, 16),
+        },
         policy: { ...DEFAULT_POLICY, ...policy },
         distrustDelayedPrices: true,
         ...changes,

@@ -1,4 +1,4 @@
-import type { Market } from '@greenbook/domain';
+import { eventTitle, type Market } from '@greenbook/domain';
 import type { CashOutReceipt } from '@greenbook/engine';
 import { memo, type ReactElement, useCallback, useState } from 'react';
 import { sortBy, sumBy } from 'remeda';
@@ -40,9 +40,10 @@ function isTicked(choice: Choice | undefined, raisesWorstCase = false): boolean 
 }
 
 function MarketName({ market }: { market: Market }): ReactElement {
+  const { format } = useDesk();
   return (
     <Stack>
-      <Text numberOfLines={1}>{market.event.name}</Text>
+      <Text numberOfLines={1}>{eventTitle(market, format)}</Text>
       <Text size="small" color="muted" numberOfLines={1}>
         {market.name}
       </Text>

@@ -1,4 +1,5 @@
 import {
+  eventTitle,
   type Market,
   netPosition,
   type RunnerId,
@@ -176,7 +177,13 @@ export function CashOutSheet({ market, onClose }: { market: Market; onClose(): v
     </>
   );
   return (
-    <Sheet title={event.name} subtitle={market.name} testID="cash-out-sheet" onClose={onClose} footer={footer}>
+    <Sheet
+      title={eventTitle(market, format)}
+      subtitle={market.name}
+      testID="cash-out-sheet"
+      onClose={onClose}
+      footer={footer}
+    >
       {caveat !== undefined && <Notice tone="warning" message={caveat} testID="cash-out-caveat" />}
       {low && choices}
       {plan && plan.before.type !== 'unsupported' && (

@@ -24,7 +24,7 @@ export interface EngineParts {
   /** The start of the trader's day that holds this time. */
   startOfDay(time: number): number;
   /** For the amounts and prices in messages. */
-  format: { money(amount: Money): string; price(price: Price): string };
+  format: { money(amount: Money): string; price(price: Price): string; time(at: number): string };
   policy: Policy;
   /** Whether a delayed price is a reason to hold back: true where the money is real. */
   distrustDelayedPrices: boolean;

@@ -12,7 +12,7 @@ export function settleMarket(core: Core, marketId: string): boolean {
   ledger.settledAt.set(marketId, at);
   store.put('settled', marketId, { marketId, at });
   if (bets.some((bet) => bet.sizeMatched > 0)) {
-    const message = `${core.directory.marketName(marketId)} has closed. Its result goes to History once it is settled.`;
+    const message = `The result of ${core.directory.marketName(marketId)} goes to History once it is settled.`;
     core.alerts.raise('settled', marketId, message);
   }
   ledger.marketSettled.emit(marketId);

@@ -1,4 +1,5 @@
 import {
+  eventTitle,
   type Market,
   type MarketBook,
   type MarketShape,
@@ -106,7 +107,7 @@ export class Directory {
 
   marketName(marketId: string): string {
     const market = this.get(marketId);
-    return market ? `${market.event.name}, ${market.name}` : `Market ${marketId}`;
+    return market ? `${eventTitle(market, this.core.parts.format)}, ${market.name}` : `Market ${marketId}`;
   }
 
   runnerName(marketId: string, id: RunnerId): string {

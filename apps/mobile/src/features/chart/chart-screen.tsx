@@ -1,10 +1,9 @@
-import { type Market, type MarketBook, type RunnerId, type RunnerKey, runnerKey } from '@greenbook/domain';
+import { eventTitle, type Market, type MarketBook, type RunnerId, type RunnerKey, runnerKey } from '@greenbook/domain';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { firstBy } from 'remeda';
 import { useDesk } from '../../state/desk.ts';
-import { eventTitle } from '../../state/event-title.ts';
 import { runnerName } from '../../state/runner-name.ts';
 import { useBook } from '../../state/use-book.ts';
 import { useNow } from '../../state/use-now.ts';

@@ -1,8 +1,7 @@
-import { canDutch, type Market } from '@greenbook/domain';
+import { canDutch, eventTitle, type Market } from '@greenbook/domain';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import { type ReactElement, useState } from 'react';
 import { useDesk } from '../../state/desk.ts';
-import { eventTitle } from '../../state/event-title.ts';
 import { useBook } from '../../state/use-book.ts';
 import { useBets } from '../../state/use-market.ts';
 import { Screen } from '../../ui/screen.tsx';

@@ -1,10 +1,9 @@
-import { type Market, type RunnerId, sameRunner } from '@greenbook/domain';
+import { eventTitle, type Market, type RunnerId, sameRunner } from '@greenbook/domain';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useDesk } from '../../state/desk.ts';
 import { deviceChanged } from '../../state/device.ts';
-import { eventTitle } from '../../state/event-title.ts';
 import { runnerName } from '../../state/runner-name.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { Screen } from '../../ui/screen.tsx';

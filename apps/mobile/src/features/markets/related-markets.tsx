@@ -1,8 +1,7 @@
-import type { Market } from '@greenbook/domain';
+import { isRace, type Market } from '@greenbook/domain';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { useDesk } from '../../state/desk.ts';
-import { isRace } from '../../state/event-title.ts';
 import { useMarketsQuery, useNextRaceQuery } from '../../state/market-queries.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';

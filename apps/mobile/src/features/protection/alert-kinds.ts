@@ -16,7 +16,7 @@ export const ALERT_KINDS: Record<Alert['kind'], { tone: Toast['tone']; noun: str
   betSurfaced: { tone: 'bad', noun: 'bet', happened: 'placed after all' },
   matched: { tone: 'good', noun: 'bet', happened: 'matched' },
   priceAlert: { tone: 'neutral', noun: 'price alert', happened: 'went off' },
-  settled: { tone: 'neutral', noun: 'market', happened: 'settled' },
+  settled: { tone: 'neutral', noun: 'market', happened: 'closed' },
   lossLimit: { tone: 'warning', noun: 'loss limit', happened: 'reached' },
   storage: { tone: 'bad', noun: 'save', happened: 'failed' },
 };

@@ -1,7 +1,6 @@
-import type { Market } from '@greenbook/domain';
+import { eventTitle, type Market } from '@greenbook/domain';
 import { useEffect } from 'react';
 import { useDesk } from '../../state/desk.ts';
-import { eventTitle } from '../../state/event-title.ts';
 import { marketOpened } from '../../state/recent.ts';
 import { useAppDispatch } from '../../state/store.ts';
 
