@@ -76,6 +76,11 @@ function closedPercent({ legs, open, swing }: Closing): number {
   return legs.length === 0 ? 0 : Math.max(0, Math.floor(100 - (100 * sumBy(open, (part) => part.swing)) / swing));
 }
 
+/** Too little is on offer to close all of it. */
+export function isShortOfOffers({ open }: Pick<CashOutPlan, 'open'>): boolean {
+  return open.some(({ reason }) => reason === 'noMoney');
+}
+
 /** The best way out of a position on the book as it stands, whatever the market's status. Quote and orders both come from here. */
 export function planCashOut(input: CashOutInput): CashOutPlan {
   const { market, book, orders } = input;

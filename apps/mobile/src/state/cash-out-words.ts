@@ -1,4 +1,4 @@
-import type { CashOutPlan, Market, Money, OpenReason } from '@greenbook/domain';
+import { type CashOutPlan, isShortOfOffers, type Market, type Money, type OpenReason } from '@greenbook/domain';
 import type { Format } from './format.ts';
 import { runnerName } from './runner-name.ts';
 
@@ -15,9 +15,9 @@ function inWords(profit: Money, format: Format): string {
 }
 
 /** How much of the position a thin book lets a plan close. A minimum stake can overshoot, and so has no share. */
-export function closableShare({ open, legs, closedPercent }: CashOutPlan): string | undefined {
-  if (open.every(({ reason }) => reason !== 'noMoney')) return undefined;
-  return closedPercent === 0 && legs.length > 0 ? '<1%' : `${closedPercent}%`;
+export function closableShare(plan: CashOutPlan): string | undefined {
+  if (!isShortOfOffers(plan)) return undefined;
+  return plan.closedPercent === 0 && plan.legs.length > 0 ? '<1%' : `${plan.closedPercent}%`;
 }
 
 /** What the trader should know before a cash-out that will not simply close the position. */

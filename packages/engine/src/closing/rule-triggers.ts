@@ -1,4 +1,4 @@
-import { type CashOutPlan, findRunner } from '@greenbook/domain';
+import { type CashOutPlan, findRunner, isShortOfOffers } from '@greenbook/domain';
 import type { RuleRequest } from '../api/intents.ts';
 import type { Core } from '../core.ts';
 import type { Tradable } from '../markets/conditions.ts';
@@ -35,7 +35,7 @@ export function hasReachedPrice({ runner, direction, price }: RuleOf<'priceAlert
 /** A loss that cannot be closed for want of offers counts, so that the trader hears of it. */
 export function hasReachedAmount(rule: RuleOf<'cashOutAtProfit' | 'cashOutAtLoss'>, quote: CashOutPlan): boolean {
   if (rule.type === 'cashOutAtProfit') return quote.legs.length > 0 && quote.profit >= rule.profit;
-  const isOpen = quote.legs.length > 0 || quote.open.some(({ reason }) => reason === 'noMoney');
+  const isOpen = quote.legs.length > 0 || isShortOfOffers(quote);
   return isOpen && quote.profit <= -rule.loss;
 }
 

@@ -1,4 +1,4 @@
-import type { CashOutPlan } from '@greenbook/domain';
+import { type CashOutPlan, isShortOfOffers } from '@greenbook/domain';
 import { useEffect, useRef } from 'react';
 import { warn } from '../../../platform/haptics';
 import { useDesk } from '../../../state/desk.ts';
@@ -7,8 +7,8 @@ import { toastShown } from '../../../state/toasts.ts';
 import { useOnScreen } from '../../../state/use-on-screen.ts';
 
 /** A plan that adds risk, or that the book cannot fill, is read before it is sent. */
-export function needsReading({ legs, raisesWorstCase, open }: CashOutPlan): boolean {
-  return legs.length === 0 || raisesWorstCase || open.some(({ reason }) => reason === 'noMoney');
+export function needsReading(plan: CashOutPlan): boolean {
+  return plan.legs.length === 0 || plan.raisesWorstCase || isShortOfOffers(plan);
 }
 
 /** Tells how each cash-out ended. It is a toast, since a sheet that opened by itself could land under a finger. */
