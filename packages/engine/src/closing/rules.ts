@@ -3,7 +3,7 @@ import { once } from 'remeda';
 import type { ActionResult, Refusal, RuleRequest } from '../api/intents.ts';
 import type { Rule } from '../api/state.ts';
 import type { Core } from '../core.ts';
-import type { ExitParts } from '../exits/exit-parts.ts';
+import { type ExitParts, hasWaitedTooLong } from '../exits/exit-parts.ts';
 import type { Tradable } from '../markets/conditions.ts';
 import { DONE, failure, refusal } from '../outcomes.ts';
 import type { CashOuts } from './cash-outs.ts';
@@ -154,8 +154,7 @@ export class Rules {
     if (rule.status === 'waiting') return;
     const since = this.waitingSince.get(rule.id) ?? core.now();
     this.waitingSince.set(rule.id, since);
-    const alertAt = since + core.policy.stopAlertAfterWaitingMs;
-    if (core.now() < alertAt) return this.parts.wake(rule.marketId, alertAt);
+    if (!hasWaitedTooLong(core, this.parts, rule.marketId, since)) return;
     this.put({ ...rule, status: 'waiting' });
     const news = 'is waiting: the spread is too wide, or too little is on offer. The position is still open.';
     core.alerts.raise('ruleWaiting', rule.marketId, `${describeRule(core, rule)} ${news}`);

@@ -1,4 +1,5 @@
 import type { Reconciler } from '../bets/reconciler.ts';
+import type { Core } from '../core.ts';
 import type { Conditions } from '../markets/conditions.ts';
 import type { Cancelling } from '../orders/cancelling.ts';
 import type { Sender } from '../orders/sender.ts';
@@ -18,4 +19,12 @@ export interface ExitParts {
 /** The exchange will refuse the same stake again, so it is never retried. */
 export function isStakeFault(code: string | undefined): boolean {
   return code === 'INVALID_BET_SIZE' || code === 'INVALID_PROFIT_RATIO';
+}
+
+/** Whether the trader should now be told of a wait that began at `since`. If not yet, the market is woken for it. */
+export function hasWaitedTooLong(core: Core, parts: ExitParts, marketId: string, since: number): boolean {
+  const alertAt = since + core.policy.stopAlertAfterWaitingMs;
+  if (core.now() >= alertAt) return true;
+  parts.wake(marketId, alertAt);
+  return false;
 }

@@ -1,7 +1,7 @@
 import type { Market, Price } from '@greenbook/domain';
 import type { Alert, Stop } from '../api/state.ts';
 import type { Core } from '../core.ts';
-import type { ExitParts } from './exit-parts.ts';
+import { type ExitParts, hasWaitedTooLong } from './exit-parts.ts';
 import type { Holding } from './holdings.ts';
 import { type StopMachine, ticksAgainst } from './plan.ts';
 
@@ -90,9 +90,8 @@ export class StopRun {
     const { marketId } = this.holding.plan;
     if (this.waitingSince === undefined) core.changed.emit(marketId);
     this.waitingSince ??= core.now();
-    const alertAt = this.waitingSince + core.policy.stopAlertAfterWaitingMs;
-    if (core.now() < alertAt) this.parts.wake(marketId, alertAt);
-    else this.tell('stopWaiting', `is waiting: ${reason}. The position is still open.`);
+    if (hasWaitedTooLong(core, this.parts, marketId, this.waitingSince))
+      this.tell('stopWaiting', `is waiting: ${reason}. The position is still open.`);
   }
 
   stopWaiting(): void {
