@@ -1,3 +1,4 @@
+import { takeLast } from 'remeda';
 import { type MarketKind, type RunnerId, type RunnerKey, runnerKey, sameRunner } from './market.ts';
 import { type KeyedRunner, type MarketShape, resultAt, type Scale, turningPoint } from './market-shape.ts';
 import type { Order, Stake } from './order.ts';
@@ -112,15 +113,11 @@ function severalWinners(
   });
   const places = winners === undefined ? undefined : Math.max(0, winners - held.filter(isThrough).length);
   const allLose = total(runners.map((runner) => runner.ifLoses));
-  const swings = runners.filter(({ key }) => !decided.has(key)).map(netPosition);
-  const most = (amounts: Money[]): Money =>
-    total(places === undefined ? amounts.filter((each) => each > 0) : amounts.sort((a, b) => b - a).slice(0, places));
-  return {
-    type: 'severalWinners',
-    runners,
-    worst: allLose - most(swings.map((swing) => -swing)),
-    best: allLose + most(swings),
-  };
+  const undecided = runners.filter(({ key }) => !decided.has(key));
+  const swings = undecided.map(netPosition).sort((a, b) => a - b);
+  const worst = places === undefined ? swings.filter((swing) => swing < 0) : swings.slice(0, places);
+  const best = places === undefined ? swings.filter((swing) => swing > 0) : takeLast(swings, places);
+  return { type: 'severalWinners', runners, worst: allLose + total(worst), best: allLose + total(best) };
 }
 
 /** The scores at which some bet's result differs from the score before. */
