@@ -36,6 +36,8 @@ export interface Played {
   matchedOnArrival: Money;
   order: Order | undefined;
   endedByNonRunner: boolean;
+  /** When the market stopped for the first non-runner after the order arrived. Infinity if there was none. */
+  nonRunnerAt: number;
   numberOfWinners: number | undefined;
   profit: Money | undefined;
 }
@@ -56,10 +58,12 @@ function asTheOracleSees(book: StreamBook): MarketBook {
 /** A recording as a feed that any number of exchanges can share. */
 class RecordedFeed implements PriceFeed {
   readonly cache = new MarketCache();
+  publishedAt = 0;
   private readonly books = new Map<string, MarketBook>();
   private readonly changed = new Signal<[marketId: string]>();
 
   play(message: ChangeMessage): void {
+    this.publishedAt = message.pt ?? 0;
     for (const { book } of this.cache.apply(message)) {
       this.books.set(book.marketId, asTheOracleSees(book));
       this.changed.emit(book.marketId);
@@ -110,11 +114,15 @@ async function send(sent: PaperOrder, feed: RecordedFeed, clock: ManualClock): P
   const latest = () => exchange.orders()[0] ?? exchange.clearedOrders()[0];
   let matchedOnArrival = 0;
   let endedByNonRunner = false;
+  let nonRunnerAt: number | undefined;
+  let suspendedAt: number | undefined;
   let before = { removals: removals(), ended: 0 };
   feed.subscribe(() => {
     const order = exchange.orders()[0];
     const now = { removals: removals(), ended: order ? order.sizeLapsed + order.sizeVoided : before.ended };
     if (now.removals !== before.removals && now.ended > before.ended) endedByNonRunner = true;
+    if (order && (now.removals ?? 0) > (before.removals ?? 0)) nonRunnerAt ??= suspendedAt ?? feed.publishedAt;
+    suspendedAt = feed.book(marketId)?.status === 'SUSPENDED' ? (suspendedAt ?? feed.publishedAt) : undefined;
     before = now;
   });
   const terms = { selectionId, handicap, side, price: fromDecimal(sent.price), size: fromDecimal(sent.size) };
@@ -130,6 +138,7 @@ async function send(sent: PaperOrder, feed: RecordedFeed, clock: ManualClock): P
       order,
       numberOfWinners,
       profit,
+      nonRunnerAt: nonRunnerAt ?? Infinity,
       endedByNonRunner: endedByNonRunner || !!order?.sizeVoided,
     };
   };
