@@ -10,7 +10,7 @@ import {
   showLadder,
 } from '../market-steps.ts';
 import type { Scenario } from '../scenario.ts';
-import { openMarket, openSettings, signIn } from '../steps.ts';
+import { openMarket, openSettings, openTab, signIn } from '../steps.ts';
 
 const AT_THREE = { back: [[300, 100_000]], lay: [[305, 100_000]] } as const;
 
@@ -35,6 +35,9 @@ export const scenarios: Scenario[] = [
       await app.expectText('market-protection', 'Exit resting');
 
       await app.back();
+      await openTab(app, 'cash-out');
+      await app.expectText(`protection-${market.marketId}`, 'Exit resting at the exchange');
+      await openTab(app, 'markets');
       await openSettings(app);
       await app.tap('offset-direction-higherLay');
       await app.back();
