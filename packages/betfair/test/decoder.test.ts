@@ -107,6 +107,32 @@ test('an empty level ladder changes nothing, but an empty traded ladder clears',
   assert.deepEqual([pairs(runner.virtualToBack), pairs(runner.traded)], [[[200, 500]], []]);
 });
 
+test('matched volume is the same whether the stream states it, states a part of it, or leaves it out', () => {
+  const volumes = (...changes) => {
+    const { book } = play(...changes.map((change) => mcm(change))).get('1.1');
+    return [book.totalMatched, ...book.runners.map((runner) => runner.totalMatched)];
+  };
+  const trades = [
+    { id: 1, trd: [[2, 10]], runner: 10, market: 10 },
+    { id: 1, trd: [[3, 5]], runner: 15, market: 15 },
+    { id: 2, trd: [[4, 7]], runner: 7, market: 22 },
+    { id: 1, trd: [[2, 12]], runner: 17, market: 24 },
+    { id: 1, trd: [[2.5, 1]], runner: 18, market: 25 },
+    { id: 1, trd: [[3, 0]], runner: 13, market: 20 },
+    { id: 1, trd: [[2, 0]], runner: 1, market: 8 },
+    { id: 1, trd: [[5, 2]], runner: 3, market: 10 },
+  ];
+  const forms = {
+    live: ({ id, trd, runner, market }) => ({ tv: market, rc: [{ id, trd, tv: runner }] }),
+    historic: ({ id, trd }) => ({ rc: [{ id, trd, tv: trd[0][1] }] }),
+    'no volumes': ({ id, trd }) => ({ rc: [{ id, trd }] }),
+    'no ladder': ({ id, runner }) => ({ rc: [{ id, tv: runner }] }),
+  };
+  for (const [name, form] of Object.entries(forms))
+    assert.deepEqual(volumes(...trades.map(form)), [1000, 300, 700], name);
+  assert.deepEqual(volumes(...trades.map(forms.historic), { rc: [{ id: 1, trd: [] }] }), [700, 0, 700]);
+});
+
 const ocm = (runner) => ({ op: 'ocm', oc: [{ id: '1.1', orc: [{ id: 1, ...runner }] }] });
 
 test('a starting-price bet is left out until the off gives it a size and a price', () => {

@@ -3,12 +3,19 @@ import {
   emptyRunnerBook,
   fromDecimal,
   type MarketBook,
+  type Money,
   type RunnerBook,
   runnerKey,
 } from '@greenbook/domain';
 import { checkDefinition } from './definition.ts';
 import { applyByLevel, applyByPrice, emptyLevelLadder, type LevelLadder, TOO_LARGE, Units } from './ladders.ts';
-import { MalformedMessage, type MarketChange, type MarketDefinition, type RunnerChange } from './messages.ts';
+import {
+  MalformedMessage,
+  type MarketChange,
+  type MarketDefinition,
+  type PriceSize,
+  type RunnerChange,
+} from './messages.ts';
 
 const LOWEST_ODDS = 100;
 
@@ -18,6 +25,8 @@ export interface StreamRunner extends RunnerBook {
   bestToLay: LevelLadder;
   virtualToBack: LevelLadder;
   virtualToLay: LevelLadder;
+  /** The sum of `traded`. */
+  tradedSum: Money;
 }
 
 export interface StreamBook extends MarketBook {
@@ -28,6 +37,8 @@ export interface StreamBook extends MarketBook {
 export class CachedMarket {
   readonly book: StreamBook;
   definition: MarketDefinition | undefined = undefined;
+  /** Whether the stream gives the market's volume. Otherwise it is the sum of the runners'. */
+  statesVolume = false;
   private readonly units: Units;
   /** By selection id alone where there is no handicap, which saves making a key for each change. */
   private readonly runners = new Map<number | string, StreamRunner>();
@@ -42,7 +53,10 @@ export class CachedMarket {
     const { marketDefinition, rc, tv } = change;
     this.book.revision = revision;
     if (marketDefinition != null) this.define(marketDefinition, revision);
-    if (tv != null) this.book.totalMatched = this.units.money(tv);
+    if (tv != null) {
+      this.statesVolume = true;
+      this.book.totalMatched = this.units.money(tv);
+    }
     if (rc == null) return;
     const { units, runners } = this;
     for (let i = 0; i !== rc.length; i++) {
@@ -55,14 +69,23 @@ export class CachedMarket {
       if (bdatl != null) applyByLevel(runner.virtualToLay, bdatl, units);
       if (batb != null) applyByLevel(runner.bestToBack, batb, units);
       if (batl != null) applyByLevel(runner.bestToLay, batl, units);
-      if (trd != null) {
-        // Alone among the ladders, an empty `trd` clears.
-        if (trd.length === 0) runner.traded.prices.length = runner.traded.sizes.length = 0;
-        applyByPrice(runner.traded, trd, false, units);
-      }
-      if (volume != null) runner.totalMatched = units.money(volume);
+      if (trd != null || volume != null) this.trade(runner, trd, volume);
       if (ltp != null) runner.lastTraded = ltp === 0 ? undefined : units.price(ltp);
     }
+  }
+
+  /**
+   * A runner's volume is the sum of its traded ladder, unless `tv` states more, as in a recording with no such ladder.
+   * In the exchange's historic files it states less: only the prices in its own message.
+   */
+  private trade(runner: StreamRunner, trd: PriceSize[] | undefined, tv: number | undefined): void {
+    const { traded } = runner;
+    // Alone among the ladders, an empty `trd` clears.
+    if (trd?.length === 0) runner.tradedSum = traded.prices.length = traded.sizes.length = 0;
+    else if (trd != null) runner.tradedSum += applyByPrice(traded, trd, false, this.units);
+    const matched = tv == null ? runner.tradedSum : Math.max(this.units.money(tv), runner.tradedSum);
+    if (!this.statesVolume) this.book.totalMatched += matched - runner.totalMatched;
+    runner.totalMatched = matched;
   }
 
   private runner(id: number | string, handicap: number): StreamRunner {
@@ -76,6 +99,7 @@ export class CachedMarket {
         virtualToLay: emptyLevelLadder(),
         bestToBack: emptyLevelLadder(),
         bestToLay: emptyLevelLadder(),
+        tradedSum: 0,
       });
       this.runners.set(key, runner);
       this.book.runners.push(runner);

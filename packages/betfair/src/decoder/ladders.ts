@@ -1,4 +1,4 @@
-import type { Levels } from '@greenbook/domain';
+import type { Levels, Money } from '@greenbook/domain';
 import { type LevelPriceSize, MalformedMessage, type PriceSize } from './messages.ts';
 
 // This is the price path's inner loop, and phones interpret it, where a call costs more than the work on an entry. So
@@ -64,8 +64,10 @@ function insert(prices: number[], sizes: number[], price: number, size: number, 
   sizes.splice(low, 0, size);
 }
 
-export function applyByPrice(ladder: Levels, entries: PriceSize[], descending: boolean, units: Units): void {
-  const { prices } = ladder;
+/** Gives what the ladder has gained in all. */
+export function applyByPrice(ladder: Levels, entries: PriceSize[], descending: boolean, units: Units): Money {
+  const { prices, sizes } = ladder;
+  let gained = 0;
   for (let i = 0; i !== entries.length; i++) {
     const entry = entries[i] as PriceSize;
     const decimal = entry[0];
@@ -80,16 +82,23 @@ export function applyByPrice(ladder: Levels, entries: PriceSize[], descending: b
         typeof pounds === 'number' && pounds > 0 && pounds < units.smallSize
           ? (pounds * units.perPound + 0.5) | 0
           : units.money(pounds);
-      if (at !== -1) ladder.sizes[at] = size;
-      else insert(prices, ladder.sizes, price, size, descending);
+      if (at !== -1) {
+        gained += size - (sizes[at] as Money);
+        sizes[at] = size;
+      } else {
+        gained += size;
+        insert(prices, sizes, price, size, descending);
+      }
     } else if (at === 0) {
       prices.shift();
-      ladder.sizes.shift();
+      gained -= sizes.shift() as Money;
     } else if (at !== -1) {
+      gained -= sizes[at] as Money;
       prices.splice(at, 1);
-      ladder.sizes.splice(at, 1);
+      sizes.splice(at, 1);
     }
   }
+  return gained;
 }
 
 export function applyByLevel(ladder: LevelLadder, entries: LevelPriceSize[], units: Units): void {

@@ -17,7 +17,8 @@ const IMAGE_OVERDUE_MS = 3000;
 const RATE_REFRESH_MS = 3_600_000;
 const RATE_RETRY_MS = 10_000;
 
-const REAL_OFFERS = { fields: ['EX_MARKET_DEF', 'EX_ALL_OFFERS', 'EX_TRADED', 'EX_TRADED_VOL', 'EX_LTP'] };
+/** Volumes are summed from the traded ladder, which spares the bytes of EX_TRADED_VOL. */
+const REAL_OFFERS = { fields: ['EX_MARKET_DEF', 'EX_ALL_OFFERS', 'EX_TRADED', 'EX_LTP'] };
 const WITH_VIRTUAL = { fields: [...REAL_OFFERS.fields, 'EX_BEST_OFFERS_DISP'], ladderLevels: CROSS_MATCHED_LEVELS };
 
 export interface StreamEvents {

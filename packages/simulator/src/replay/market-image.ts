@@ -10,12 +10,12 @@ function byLevel(ladder: LevelLadder): LevelPriceSize[] {
 }
 
 /** The one change that rebuilds a market as it stands. */
-export function imageOf({ book, definition }: CachedMarket): MarketChange {
+export function imageOf({ book, definition, statesVolume }: CachedMarket): MarketChange {
   return {
     id: book.marketId,
     img: true,
     marketDefinition: definition,
-    tv: toDecimal(book.totalMatched),
+    tv: statesVolume ? toDecimal(book.totalMatched) : undefined,
     rc: book.runners.map((runner) => ({
       id: runner.selectionId,
       hc: runner.handicap,

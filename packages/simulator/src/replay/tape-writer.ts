@@ -5,7 +5,7 @@ import { imageOf } from './market-image.ts';
 import type { TimedMessage } from './read-messages.ts';
 import { recordedMarket } from './recorded-market.ts';
 import type { Shelf } from './shelf.ts';
-import { type Block, matchedIn, type Tape } from './tape.ts';
+import { type Block, type Tape } from './tape.ts';
 
 /** Opening a market decodes one block at most. */
 const BLOCK_LENGTH = 128 * 1024;
@@ -62,7 +62,7 @@ export class TapeWriter {
       }
     }
     if (market && at - (this.volumes.at(-1)?.at ?? 0) >= VOLUME_EVERY_MS) {
-      this.volumes.push({ at, totalMatched: matchedIn(market) });
+      this.volumes.push({ at, totalMatched: market.book.totalMatched });
     }
   }
 

@@ -29,11 +29,6 @@ export interface Tape {
   volumes: { at: number; totalMatched: Money }[];
 }
 
-/** Some recordings give the runners' volumes and not the market's. */
-export function matchedIn({ book }: CachedMarket): Money {
-  return book.totalMatched || book.runners.reduce((sum, runner) => sum + runner.totalMatched, 0);
-}
-
 /** Plays a tape forwards. */
 export class TapeReader {
   private readonly tape: Tape;

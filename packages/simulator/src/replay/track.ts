@@ -1,6 +1,6 @@
 import { emptyMarketBook, type Market, type MarketBook } from '@greenbook/domain';
 import { type Listing, listing } from '../market-source.ts';
-import { matchedIn, type Tape, TapeReader } from './tape.ts';
+import { type Tape, TapeReader } from './tape.ts';
 import type { Timeline } from './timeline.ts';
 
 /** A recording as it plays. `start` is the position on its timeline at which the replay begins. */
@@ -116,7 +116,6 @@ export class Track {
     this.book = Object.assign(this.book ?? emptyMarketBook(this.marketId), market.book, {
       status: this.status(reader, moment.played),
       startTime: this.startTime(moment),
-      totalMatched: matchedIn(market),
       revision: ++this.revision,
     });
   }
