@@ -36,7 +36,7 @@ export class Ledger {
   /** The bet that each reference was first placed as. */
   private readonly firstBetIds = new Map<string | undefined, string>();
   private readonly refs = new Map<string, CustomerRefs>();
-  private readonly seen = new Map<string, Bet>();
+  private readonly seen = new Map<string, Bet | ClearedBet>();
 
   constructor(paper: PaperExchange, clock: Clock, settings: Settings) {
     this.paper = paper;
@@ -63,7 +63,11 @@ export class Ledger {
   }
 
   cleared(marketId?: string): ClearedBet[] {
-    return this.paper.clearedOrders(marketId).map((order) => this.describe(order));
+    return this.paper.clearedOrders(marketId).map((order) => {
+      // A cleared bet never changes, and every page of a history asks for them all.
+      const last = this.seen.get(order.betId);
+      return last && 'settledAt' in last ? last : this.describe(order);
+    });
   }
 
   /** The bet as last reported. */

@@ -67,7 +67,16 @@ function selectRows(params: Request, call: Call): Row[] {
   return sortBy(rows, [({ at }) => at, 'desc']);
 }
 
-const LEVELS = ['EVENT_TYPE', 'EVENT', 'MARKET', 'SIDE', 'BET'];
+/** Coarsest first. Every page groups every bet again, so a key must be cheap. */
+const GROUP_KEYS: Record<Request['groupBy'], (row: Row) => string> = {
+  EVENT_TYPE: ({ market }) => market.sportId,
+  EVENT: ({ market }) => market.event.id,
+  MARKET: ({ bet }) => bet.marketId,
+  SIDE: ({ bet }) => `${bet.marketId} ${runnerKey(bet)} ${bet.side}`,
+  BET: ({ bet }) => bet.betId,
+};
+
+const LEVELS = Object.keys(GROUP_KEYS);
 
 /** The ids and names that all the rows of a group at this level share. */
 function placeOf({ bet, market }: Row, level: string): { ids: object; names: object } {
@@ -112,7 +121,7 @@ export const listClearedOrders = operation(request, async (params, call) => {
   const charged = level !== 'BET' && level !== 'SIDE';
   const markets = charged ? await call.paper.venue.listSettledMarkets({ from: 0, to: Infinity }) : [];
   const commissions = new Map(markets.map(({ marketId, commission }) => [marketId, commission]));
-  const groups = Map.groupBy(selectRows(params, call), (row) => JSON.stringify(placeOf(row, level).ids));
+  const groups = Map.groupBy(selectRows(params, call), GROUP_KEYS[level]);
   const { rows, moreAvailable } = pageOf([...groups.values()], params);
   const clearedOrders = rows.map((group) => {
     const latest = group[0] as Row;
