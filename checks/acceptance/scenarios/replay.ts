@@ -64,6 +64,7 @@ export const scenarios: Scenario[] = [
       await app.expectDisabled('replay-jump');
       await placeBet(app, { side: 'back', price: '3', stake: '10' });
       await app.expectText('profit-101', '+£20.00');
+      await app.expectText('market-state', 'Starts in 5m 0s');
 
       for (let step = 0; step < 5; step++) await app.tap('replay-faster');
       await app.expectText('replay-speed', '50×');

@@ -10,6 +10,8 @@ const JUMP_TO_MS = 5 * 60_000;
 const START_AT_MS = 10 * 60_000;
 /** Messages closer together than this are played in one turn. */
 const SHORTEST_WAIT_MS = 25;
+/** A pause keeps putting the off back, or a rule that is timed from it would fire early. */
+const PUT_BACK_MS = 1000;
 
 export interface ReplayPosition {
   paused: boolean;
@@ -84,8 +86,8 @@ export function createReplay({ recordings, clock }: ReplayParts): Replay {
     cancel?.();
     const { played } = moment();
     const next = Math.min(...[...watched].map((track) => track.nextChange(played)));
-    if (paused || next === Infinity) return;
-    cancel = clock.after(Math.max(SHORTEST_WAIT_MS, Math.ceil((next - played) / speed)), play);
+    if (next === Infinity) return;
+    cancel = clock.after(paused ? PUT_BACK_MS : Math.max(SHORTEST_WAIT_MS, Math.ceil((next - played) / speed)), play);
   }
 
   function watch(marketIds: readonly string[]): void {

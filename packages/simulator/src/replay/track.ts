@@ -75,11 +75,12 @@ export class Track {
 
   /** Plays the next message if it is due. False if nothing changed. */
   step(moment: Moment): boolean {
-    const { reader } = this;
+    const { reader, book } = this;
     if (!reader) return false;
     const due = reader.nextAt <= this.timeAt(moment.played);
     if (due) reader.step();
-    else if (this.book?.status === this.status(reader, moment.played)) return false;
+    else if (book?.status === this.status(reader, moment.played) && book.startTime === this.startTime(moment))
+      return false;
     this.show(reader, moment);
     return true;
   }

@@ -41,6 +41,16 @@ test('pauses, and at 50 times the speed still publishes every message', async ()
   );
 });
 
+test('a pause puts the off back, so that nothing timed from it falls due', async () => {
+  const { clock, replay, book } = await play(race());
+  const left = [];
+  replay.feed.subscribe(() => left.push(book().startTime - clock.now()));
+  replay.setPaused(true);
+  await clock.advance(20 * MINUTE);
+  assert.deepEqual(new Set(left), new Set([10 * MINUTE]));
+  assert.equal(book().startTime, NOW + 30 * MINUTE);
+});
+
 test('jumps to five minutes before the off, and never back', async () => {
   const { clock, replay, seconds } = await play(race());
   replay.jumpToOff();

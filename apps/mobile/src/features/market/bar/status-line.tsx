@@ -42,8 +42,7 @@ interface Saying {
 
 const warning = (words: Saying['words']): Saying => ({ words, ink: 'warning', fill: 'warningSoft' });
 
-function beforeTheOff(offAt: number, now: number): string {
-  const left = offAt - now;
+function beforeTheOff(left: number): string {
   if (left <= 0) return 'Due to start';
   const seconds = Math.floor(left / SECOND) % 60;
   return `Starts in ${formatDuration(left)}${left >= MINUTE && left < 10 * MINUTE ? ` ${seconds}s` : ''}`;
@@ -56,7 +55,7 @@ function delayEnd(bets: Bet[]): number {
 /** The one thing that the trader most needs to know about the market now. */
 function useSaying(market: Market): Saying {
   const { marketId } = market;
-  const { feed } = useDesk();
+  const { feed, replay } = useDesk();
   const { status, inPlay, stale, delayed } = useMarketState(market);
   const offline = useAppSelector(({ trading }) => trading.phase === 'offline');
   const bets = useBets(marketId);
@@ -88,7 +87,9 @@ function useSaying(market: Market): Saying {
   }
   if (inPlay) return { words: delay > 0 ? `In play · ${delay}s delay` : 'In play', brief: 'In play', ink: 'accent' };
   const soon = offAt - minute < 12 * MINUTE && offAt > minute;
-  return { words: soon ? (now) => beforeTheOff(offAt, now) : beforeTheOff(offAt, minute), ink: 'muted' };
+  // A replay keeps its own time, which can stand still.
+  const countdown = (now: number): string => beforeTheOff(replay?.position(marketId).msToOff ?? offAt - now);
+  return { words: soon ? countdown : countdown(minute), ink: 'muted' };
 }
 
 function Ticking({ words, everyMs }: { words(now: number): string; everyMs: number }): string {
