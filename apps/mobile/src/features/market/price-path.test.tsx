@@ -63,6 +63,16 @@ test("in a grid of 40 runners in play, one runner's change renders one row", asy
   expect(mockRenders).toEqual(['Runner 3']);
 });
 
+test('a runner shows its last traded price only while it has no offers', async () => {
+  const { market } = await openMarket(3);
+  market.trade(0, 320, 1000, { back: [], lay: [] });
+  await screen.findByText('Last 3.20');
+  market.trade(0, 330, 1000);
+  await screen.findByText('Last 3.30');
+  market.setOffers(0, { lay: [[340, 1000]] });
+  await waitFor(() => expect(screen.queryByText(/^Last /)).toBeNull());
+});
+
 test('a size on the ladder is painted with no render, and a price never renders the touch targets', async () => {
   const { market } = await openLadder();
   mockRenders.length = 0;

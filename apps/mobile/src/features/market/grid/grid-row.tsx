@@ -55,6 +55,8 @@ interface Shown {
   status: RunnerStatus | undefined;
   prices: (Price | undefined)[];
   sizes: string[];
+  /** Only while nothing is on offer, as in a recording with no depth. */
+  lastTraded?: Price;
 }
 
 function shownOf(book: MarketBook | undefined, runner: Runner, format: Format): Shown {
@@ -68,20 +70,27 @@ function shownOf(book: MarketBook | undefined, runner: Runner, format: Format): 
       const size = offers[side].sizes[level];
       return size === undefined ? '' : format.size(size);
     }),
+    lastTraded: offers.BACK.prices.length + offers.LAY.prices.length === 0 ? live.lastTraded : undefined,
   };
 }
 
 function looksTheSame(a: Shown, b: Shown): boolean {
-  return a.status === b.status && isShallowEqual(a.prices, b.prices) && isShallowEqual(a.sizes, b.sizes);
+  return (
+    a.status === b.status &&
+    a.lastTraded === b.lastTraded &&
+    isShallowEqual(a.prices, b.prices) &&
+    isShallowEqual(a.sizes, b.sizes)
+  );
 }
 
 const Name = memo(function Name(
   props: Pick<Props, 'market' | 'runner' | 'index' | 'ifWins' | 'ifLoses' | 'onLadder'> & {
     above: boolean;
     out: boolean;
+    lastTraded: Price | undefined;
   },
 ) {
-  const { market, runner, index, ifWins, ifLoses, above, out, onLadder } = props;
+  const { market, runner, index, ifWins, ifLoses, above, out, lastTraded, onLadder } = props;
   const styles = useGridStyles();
   const { format } = useDesk();
   const ink = out ? 'muted' : 'text';
@@ -93,16 +102,20 @@ const Name = memo(function Name(
   );
   const [yes, no] = market.marketType.includes('PLACE') ? ['Placed', 'Not'] : ['Wins', 'Loses'];
   const twoWay = ifWins !== undefined && ifLoses !== undefined;
+  const alone = ifWins === undefined && lastTraded === undefined;
   const content = (
     <>
       {above || twoWay || handicapped || UNBREAKABLE.test(runner.name) ? (
         <View style={above && styles.grows}>
-          <RunnerLabel strong stacked={!above && ifWins === undefined} market={market} runner={runner} color={ink} />
+          <RunnerLabel strong stacked={!above && alone} market={market} runner={runner} color={ink} />
         </View>
       ) : (
         <Caption size="small" strong color={ink} numberOfLines={2}>
           {runner.name}
         </Caption>
+      )}
+      {ifWins === undefined && lastTraded !== undefined && (
+        <Caption color="muted">{`Last ${format.price(lastTraded, market.kind)}`}</Caption>
       )}
       {ifWins !== undefined && (
         <Caption color="muted" testID={`profit-${runnerTag(runner)}`}>
@@ -136,12 +149,21 @@ export const GridRow = memo(function GridRow({ cellWidth, canBet, grey, onTicket
   const { market, runner } = named;
   const styles = useGridStyles();
   const { format } = useDesk();
-  const { status, prices, sizes } = useBook(market.marketId, (book) => shownOf(book, runner, format), looksTheSame);
+  const { status, prices, sizes, lastTraded } = useBook(
+    market.marketId,
+    (book) => shownOf(book, runner, format),
+    looksTheSame,
+  );
   const word = status && statusWord(status);
   const won = status === 'WINNER' || status === 'PLACED';
   return (
     <View style={[styles.row, cellWidth === undefined && styles.stacked]} testID={`grid-row-${runnerTag(runner)}`}>
-      <Name {...named} above={cellWidth === undefined} out={word !== undefined && !won} />
+      <Name
+        {...named}
+        above={cellWidth === undefined}
+        out={word !== undefined && !won}
+        lastTraded={word === undefined ? lastTraded : undefined}
+      />
       <View style={[styles.cells, cellWidth !== undefined && { width: 6 * cellWidth }]}>
         {word === undefined ? (
           CELLS.map(([side, level], cell) => (
