@@ -11,8 +11,8 @@ export type Scale = { type: 'margin'; homeId: number } | { type: 'total'; underI
 
 type Outcomes =
   | { type: 'oneWinner'; complete: boolean }
-  /** `winners` is undefined where any number of runners can win. */
-  | { type: 'severalWinners'; winners: number | undefined }
+  /** At most `winners` of the listed runners win. Unless it is `exact`, fewer may. */
+  | { type: 'severalWinners'; winners: number; exact: boolean }
   | Scale
   | { type: 'unsupported' };
 
@@ -31,19 +31,20 @@ export type ShapeBook = Pick<MarketBook, 'numberOfWinners' | 'complete' | 'runne
   Partial<Pick<MarketBook, 'status'>>;
 
 const ONE_WINNER_TYPES = /^(WIN|MATCH_ODDS|OVER_UNDER_\d+|BOTH_TEAMS_TO_SCORE|CORRECT_SCORE)$/;
+const ANY_WINNERS: Outcomes = { type: 'severalWinners', winners: Infinity, exact: false };
 
 function oddsOutcomes(market: ShapeMarket, book: ShapeBook | undefined): Outcomes {
   // Until the book tells, any number of winners is the assumption that cannot understate a loss.
   const winners = book?.numberOfWinners ?? (ONE_WINNER_TYPES.test(market.marketType) ? 1 : 0);
   const complete = book?.complete ?? true;
   if (winners === 1) return { type: 'oneWinner', complete };
-  return { type: 'severalWinners', winners: winners > 1 && complete ? winners : undefined };
+  return winners > 1 ? { type: 'severalWinners', winners, exact: complete } : ANY_WINNERS;
 }
 
 function handicapOutcomes({ bettingType, marketType, runners }: ShapeMarket): Outcomes {
   const [first, ...others] = new Set(runners.map((runner) => runner.selectionId));
   if (bettingType !== 'ASIAN_HANDICAP_DOUBLE_LINE' || first === undefined || others.length !== 1) {
-    return { type: 'severalWinners', winners: undefined };
+    return ANY_WINNERS;
   }
   const under = runners.find((runner) => /^under\b/i.test(runner.name));
   if (under !== undefined || marketType.includes('TOTAL'))

@@ -104,19 +104,19 @@ function oneWinner(
 
 function severalWinners(
   held: (KeyedRunner & RunnerPosition)[],
-  { winners, decided }: MarketShape & { type: 'severalWinners' },
+  { winners, exact, decided }: MarketShape & { type: 'severalWinners' },
 ): Position {
   const isThrough = ({ key }: KeyedRunner): boolean => decided.get(key) === 'WON';
   const runners = held.map((runner) => {
     const result = isThrough(runner) ? runner.ifWins : runner.ifLoses;
     return decided.has(runner.key) ? { ...runner, ifWins: result, ifLoses: result } : runner;
   });
-  const places = winners === undefined ? undefined : Math.max(0, winners - held.filter(isThrough).length);
+  const places = Math.max(0, winners - held.filter(isThrough).length);
   const allLose = total(runners.map((runner) => runner.ifLoses));
   const undecided = runners.filter(({ key }) => !decided.has(key));
   const swings = undecided.map(netPosition).sort((a, b) => a - b);
-  const worst = places === undefined ? swings.filter((swing) => swing < 0) : swings.slice(0, places);
-  const best = places === undefined ? swings.filter((swing) => swing > 0) : takeLast(swings, places);
+  const worst = swings.slice(0, places).filter((swing) => exact || swing < 0);
+  const best = takeLast(swings, places).filter((swing) => exact || swing > 0);
   return { type: 'severalWinners', runners, worst: allLose + total(worst), best: allLose + total(best) };
 }
 

@@ -56,6 +56,16 @@ test('in a place market several laid runners can all be placed', () => {
   assert.equal(positionOf(marketShape(market), orders).worst, -6000, 'with no book, all of them');
 });
 
+test('in an incomplete place market fewer of the listed runners can be placed, but never more', () => {
+  const { shape } = marketOf([{}, {}, {}], { marketType: 'PLACE' }, { numberOfWinners: 2, complete: false });
+  const ends = (bet) => {
+    const { worst, best } = positionOf(shape, [bet(1, 10, 2), bet(2, 10, 3), bet(3, 10, 4)]);
+    return [worst, best];
+  };
+  assert.deepEqual(ends(lay), [-4000, 3000]);
+  assert.deepEqual(ends(back), [-3000, 4000]);
+});
+
 test('with several winners, a runner that is already through or out has one result, and takes or frees a place', () => {
   const orders = [back(1, 10, 3), lay(2, 10, 5), back(3, 10, 2), back(4, 10, 4)];
   const field = [{ status: 'WINNER' }, { status: 'LOSER' }, {}, {}];
