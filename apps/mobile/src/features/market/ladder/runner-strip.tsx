@@ -1,6 +1,6 @@
 import { bestPrice, type Market, type MarketBook, type Money, type Price, runnerKey } from '@greenbook/domain';
-import { type ComponentRef, memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import { type DimensionValue, ScrollView, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type DimensionValue, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { isShallowEqual } from 'remeda';
 import { useDesk } from '../../../state/desk.ts';
 import { shortProfit } from '../../../state/short-profit.ts';
@@ -112,6 +112,38 @@ function quotesOf(keys: string[], book: MarketBook | undefined): TabProps['quote
   });
 }
 
+const TAB_LIST = {
+  role: 'tablist',
+  'aria-label': 'Runners',
+  alwaysBounceVertical: false,
+  showsHorizontalScrollIndicator: false,
+} as const;
+
+/** One line of tabs, drawn only near the view, since a market can have hundreds of runners. */
+function LongStrip(props: { tabs: ReactElement[]; horizontal: boolean; centred: number }): ReactElement {
+  const { tabs, horizontal, centred } = props;
+  const styles = useStyles();
+  const list = useRef<FlatList<ReactElement>>(null);
+  const [room, setRoom] = useState(0);
+  const length = horizontal ? TAB_WIDTH : TARGET;
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: Math.max(0, (centred + 0.5) * length - room / 2), animated: false });
+  }, [centred, length, room]);
+
+  return (
+    <FlatList
+      {...TAB_LIST}
+      ref={list}
+      horizontal={horizontal}
+      style={horizontal ? styles.across : styles.down}
+      data={tabs}
+      renderItem={({ item }) => item}
+      getItemLayout={(_, index) => ({ index, length, offset: index * length })}
+      onLayout={({ nativeEvent: { layout } }) => setRoom(horizontal ? layout.width : layout.height)}
+    />
+  );
+}
+
 /** Every runner's price and profit, to watch them move and to jump between them. Only a field too large to wrap scrolls. */
 export const RunnerStrip = memo(function RunnerStrip({ market, shown, room, onChoose }: Props): ReactElement {
   const styles = useStyles();
@@ -126,36 +158,20 @@ export const RunnerStrip = memo(function RunnerStrip({ market, shown, room, onCh
   const horizontal = columns === undefined && !room.beside;
   const width: DimensionValue = horizontal ? TAB_WIDTH : `${Math.floor(10_000 / (columns ?? 1)) / 100}%`;
 
-  const list = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [length, setLength] = useState(0);
-  const [first = 0] = shown;
-  useEffect(() => {
-    if (columns !== undefined) return;
-    const offset = Math.max(0, (first + 0.5) * (horizontal ? TAB_WIDTH : TARGET) - length / 2);
-    list.current?.scrollTo({ [horizontal ? 'x' : 'y']: offset, animated: false });
-  }, [first, length, horizontal, columns]);
+  const tabs = keys.map((key, index) => (
+    <RunnerTab
+      key={key}
+      {...{ market, index, width, narrow, onChoose }}
+      chosen={shown.includes(index)}
+      quote={quotes[index] ?? ''}
+      profit={results.get(key)?.ifWins}
+    />
+  ));
 
+  if (columns === undefined) return <LongStrip tabs={tabs} horizontal={horizontal} centred={shown[0] ?? 0} />;
   return (
-    <ScrollView
-      ref={list}
-      role="tablist"
-      aria-label="Runners"
-      horizontal={horizontal}
-      alwaysBounceVertical={false}
-      showsHorizontalScrollIndicator={false}
-      style={room.beside ? styles.down : styles.across}
-      contentContainerStyle={!horizontal && styles.wrapped}
-      onLayout={({ nativeEvent: { layout } }) => setLength(horizontal ? layout.width : layout.height)}
-    >
-      {keys.map((key, index) => (
-        <RunnerTab
-          key={key}
-          {...{ market, index, width, narrow, onChoose }}
-          chosen={shown.includes(index)}
-          quote={quotes[index] ?? ''}
-          profit={results.get(key)?.ifWins}
-        />
-      ))}
+    <ScrollView {...TAB_LIST} style={room.beside ? styles.down : styles.across} contentContainerStyle={styles.wrapped}>
+      {tabs}
     </ScrollView>
   );
 });
