@@ -55,7 +55,7 @@ interface Shown {
   status: RunnerStatus | undefined;
   prices: (Price | undefined)[];
   sizes: string[];
-  /** Only while nothing is on offer, as in a recording with no depth. */
+  /** Only while it trades with nothing on offer, as in a recording with no depth. */
   lastTraded?: Price;
 }
 
@@ -63,6 +63,7 @@ function shownOf(book: MarketBook | undefined, runner: Runner, format: Format): 
   const live = book && findRunner(book, runner);
   if (!live) return { status: undefined, prices: [], sizes: [] };
   const offers = { BACK: displayedOffers(live, 'BACK', 3), LAY: displayedOffers(live, 'LAY', 3) };
+  const unpriced = live.status === 'ACTIVE' && offers.BACK.prices.length + offers.LAY.prices.length === 0;
   return {
     status: live.status,
     prices: CELLS.map(([side, level]) => offers[side].prices[level]),
@@ -70,7 +71,7 @@ function shownOf(book: MarketBook | undefined, runner: Runner, format: Format): 
       const size = offers[side].sizes[level];
       return size === undefined ? '' : format.size(size);
     }),
-    lastTraded: offers.BACK.prices.length + offers.LAY.prices.length === 0 ? live.lastTraded : undefined,
+    lastTraded: unpriced ? live.lastTraded : undefined,
   };
 }
 
@@ -158,12 +159,7 @@ export const GridRow = memo(function GridRow({ cellWidth, canBet, grey, onTicket
   const won = status === 'WINNER' || status === 'PLACED';
   return (
     <View style={[styles.row, cellWidth === undefined && styles.stacked]} testID={`grid-row-${runnerTag(runner)}`}>
-      <Name
-        {...named}
-        above={cellWidth === undefined}
-        out={word !== undefined && !won}
-        lastTraded={word === undefined ? lastTraded : undefined}
-      />
+      <Name {...named} above={cellWidth === undefined} out={word !== undefined && !won} lastTraded={lastTraded} />
       <View style={[styles.cells, cellWidth !== undefined && { width: 6 * cellWidth }]}>
         {word === undefined ? (
           CELLS.map(([side, level], cell) => (
