@@ -5,9 +5,10 @@ const PORTS = 'packages/engine/src/ports';
 /** What each workspace's source may import from the others. */
 const MAY_IMPORT = {
   'packages/domain': [],
+  'packages/text': [],
   'packages/engine': ['packages/domain'],
-  'packages/betfair': ['packages/domain', PORTS],
-  'packages/simulator': ['packages/domain', PORTS, 'packages/betfair/src/decoder'],
+  'packages/betfair': ['packages/domain', 'packages/text', PORTS],
+  'packages/simulator': ['packages/domain', 'packages/text', PORTS, 'packages/betfair/src/decoder'],
   'packages/contract': [],
   'apps/mobile': ['packages'],
   'apps/server': ['packages/contract'],
@@ -30,14 +31,14 @@ module.exports = {
     ),
     rule(
       'features-stand-alone',
-      'What two features share belongs in ui or state; app puts them together.',
+      'What two features share belongs in trading, state or ui; app puts them together.',
       { path: '^apps/mobile/src/features/([^/]+)/', pathNot: TESTS },
       { path: app('features|app'), pathNot: '^apps/mobile/src/features/$1/' },
     ),
     rule(
       'shared-code-knows-no-feature',
       'Shared code that reaches upwards ties every feature to every other.',
-      { path: app('ui|state|platform'), pathNot: TESTS },
+      { path: app('trading|ui|state|platform'), pathNot: TESTS },
       { path: app('features|app') },
     ),
     rule(

@@ -1,4 +1,4 @@
-import { parseHundredths } from '@greenbook/domain';
+import { parseHundredths } from '@greenbook/text';
 import { createFormat } from '../src/state/format.ts';
 
 test.each(['en-GB', 'de-DE', 'ar-EG', 'bn-BD', 'fa-IR'])('in %s a field accepts what the app filled in', (locale) => {

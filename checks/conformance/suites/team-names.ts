@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { findEventOfMatch } from '@greenbook/domain';
+import { findEventOfMatch } from '@greenbook/text';
 import type { Suite } from '../suite.ts';
 
 interface Cases {

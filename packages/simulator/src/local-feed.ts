@@ -18,6 +18,7 @@ export function localFeed(clock: Clock, books: Pick<PriceFeed, 'watch' | 'book'>
       const now = clock.now();
       return { confirmedAt: now, staleAt: now + FRESH_FOR_MS, delayed: false, source: 'simulated' };
     },
+    timeOfDay: () => clock.now(),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

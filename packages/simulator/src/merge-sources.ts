@@ -30,6 +30,7 @@ export function mergeSources(sources: readonly MarketSource[]): MarketSource {
       },
       book: (marketId) => feedOf(marketId)?.book(marketId),
       freshness: (marketId) => feedOf(marketId)?.freshness(marketId),
+      timeOfDay: () => (sources[0] as MarketSource).feed.timeOfDay(),
       subscribe(listener) {
         const stops = sources.map((source) => source.feed.subscribe(listener));
         return () => {

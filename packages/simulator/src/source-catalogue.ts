@@ -1,5 +1,5 @@
-import { matchesText } from '@greenbook/domain';
 import type { Catalogue, Choice, MarketQuery } from '@greenbook/engine/ports';
+import { matchesText } from '@greenbook/text';
 import { sortBy } from 'remeda';
 import type { Listing, MarketSource } from './market-source.ts';
 

@@ -1,12 +1,12 @@
 import { type Market, type RunnerId, SPORT } from '@greenbook/domain';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { RelatedMarkets } from '../features/find-markets/related-markets.tsx';
 import { MarketScreen } from '../features/market/market-screen.tsx';
-import { RelatedMarkets } from '../features/markets/related-markets.tsx';
 import { useRememberMarket } from '../features/recent/use-remember-market.ts';
 import { ScoreStrip } from '../features/scores/score-strip.tsx';
 import type { Routes } from '../state/routes.ts';
-import { MarketGate } from '../ui/market-gate.tsx';
+import { MarketGate } from '../trading/markets/market-gate.tsx';
 
 function OpenMarket({ market, runner }: { market: Market; runner: RunnerId | undefined }): ReactElement {
   useRememberMarket(market);

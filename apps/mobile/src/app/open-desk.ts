@@ -23,10 +23,10 @@ import { systemClock as clock } from '../platform/clock.ts';
 import { newId } from '../platform/ids.ts';
 import { locale } from '../platform/locale.ts';
 import type { Storage } from '../platform/storage.ts';
-import type { Desk } from '../state/desk.ts';
 import { createFormat } from '../state/format.ts';
-import { PriceFrames } from '../state/price-frames.ts';
 import type { Recordings } from '../state/services.ts';
+import type { Desk } from '../trading/desk.ts';
+import { PriceFrames } from '../trading/prices/price-frames.ts';
 
 const PRACTICE_BALANCE = 100_000;
 const GENERATED_DAY_SEED = 1;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDesk } from '../state/desk.ts';
 import { useServices } from '../state/services.ts';
 import { useAppSelector } from '../state/store.ts';
-import { usePricesDelayed } from '../state/use-prices-delayed.ts';
+import { useDesk } from '../trading/desk.ts';
+import { usePricesDelayed } from '../trading/prices/use-prices-delayed.ts';
 import { STRIP_HEIGHT } from '../ui/sheet.tsx';
 import { Stack } from '../ui/stack.tsx';
 import { Text, type TextProps } from '../ui/text.tsx';

@@ -10,7 +10,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CashOutScreen } from '../features/cash-out/cash-out-screen.tsx';
-import { MarketsScreen } from '../features/markets/markets-screen.tsx';
+import { MarketsScreen } from '../features/find-markets/markets-screen.tsx';
 import { RecentScreen } from '../features/recent/recent-screen.tsx';
 import { ScoresScreen } from '../features/scores/scores-screen.tsx';
 import { UnmatchedScreen } from '../features/unmatched/unmatched-screen.tsx';

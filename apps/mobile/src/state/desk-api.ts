@@ -1,5 +1,5 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
-import type { Desk } from './desk.ts';
+import type { Desk } from '../trading/desk.ts';
 import { type Fault, faultOf } from './fault.ts';
 
 export interface ThunkExtra {

@@ -12,9 +12,9 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from '../platform/overlay.tsx';
-import { DeskContext } from '../state/desk.ts';
 import { useAppDispatch } from '../state/store.ts';
 import { sheetClosed, sheetOpened } from '../state/toasts.ts';
+import { DeskContext } from '../trading/desk.ts';
 import { Button, type ButtonTone, IconButton } from './button.tsx';
 import { MOST_IN_CONTROL } from './fonts.ts';
 import { Stack } from './stack.tsx';

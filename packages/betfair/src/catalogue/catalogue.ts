@@ -1,5 +1,6 @@
-import { foldText, type Market, type MarketSummary, matchesText } from '@greenbook/domain';
+import { type Market, type MarketSummary } from '@greenbook/domain';
 import type { Catalogue, Choice, MarketQuery, MarketSort } from '@greenbook/engine/ports';
+import { foldText, matchesText } from '@greenbook/text';
 import { chunk, groupBy, sortBy, sumBy, unique, uniqueBy } from 'remeda';
 import { z } from 'zod';
 import type { BetfairLink } from '../link.ts';

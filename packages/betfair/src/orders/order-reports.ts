@@ -43,6 +43,12 @@ export class OrderReports implements Reader {
     });
   }
 
+  get streaming(): boolean {
+    const { live, late, delayed } = this.subscription;
+    // A delayed key's stream holds reports back for minutes, though its bets are real.
+    return live && !late && !delayed;
+  }
+
   subscribe(listener: (event: VenueEvent) => void): Unsubscribe {
     const stop = this.events.on(listener);
     // Gives the stream a moment to answer before the first poll.
@@ -121,10 +127,7 @@ export class OrderReports implements Reader {
   }
 
   private schedule(): void {
-    const { live, late, delayed } = this.subscription;
-    // A delayed key's stream holds reports back for minutes, though its bets are real.
-    const streaming = live && !late && !delayed;
-    if (streaming || this.polling || this.link.closed || !this.events.listened) return this.timer.clear();
+    if (this.streaming || this.polling || this.link.closed || !this.events.listened) return this.timer.clear();
     const unmatched = [...this.known.values()].some((order) => order.sizeRemaining > 0);
     const gapMs = Math.max(
       this.link.refreshMs,

@@ -20,6 +20,7 @@ export function createOrderVenue(link: BetfairLink): OrderVenue {
     funds: () => link.read('lookUp', accountFunds),
     listSettledMarkets: (range) => listSettledMarkets(link, range),
     listSettledBets: (marketId) => listSettledBets(link, marketId),
+    isReporting: () => reports.streaming,
     subscribe: (listener) => reports.subscribe(listener),
   };
 }

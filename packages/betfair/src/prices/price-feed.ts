@@ -73,6 +73,7 @@ export function createPriceFeed(link: BetfairLink, account: Account): PriceFeed 
       drop((marketId) => !watched.has(marketId));
     },
     book: (marketId) => quotes.get(marketId)?.book,
+    timeOfDay: () => link.parts.clock.now(),
     freshness(marketId) {
       const freshness = quotes.get(marketId)?.freshness;
       return freshness && { ...freshness };

@@ -48,6 +48,8 @@ export type Outcome = { status: 'accepted' } | Rejected | Unknown;
 export interface OrderQuery {
   marketIds?: string[];
   orderRefs?: string[];
+  /** A close is waiting for it, so it goes ahead of other reads. */
+  urgent?: boolean;
 }
 
 export type VenueEvent =
@@ -92,6 +94,8 @@ export interface OrderVenue {
   listSettledMarkets(range: { from: number; to: number }): Promise<SettledMarket[]>;
   listSettledBets(marketId: string): Promise<SettledBet[]>;
 
+  /** Whether every change is being reported as it happens, so that a close need not read the orders first. */
+  isReporting(): boolean;
   /** Order reports, from the stream or from polling. */
   subscribe(listener: (event: VenueEvent) => void): Unsubscribe;
 }

@@ -18,6 +18,8 @@ export interface PriceFeed {
   /** Undefined until the first whole image, and after a fault until the next. A new image may be a new object. */
   book(marketId: string): MarketBook | undefined;
   freshness(marketId: string): Freshness | undefined;
+  /** The exchange's time, in epoch milliseconds. It rules countdowns, timed rules and the trader's day. */
+  timeOfDay(): number;
   /** Called at once when a book changes, appears or is dropped, or its freshness changes other than by time passing. */
   subscribe(listener: (marketId: string) => void): Unsubscribe;
 }

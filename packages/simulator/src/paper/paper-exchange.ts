@@ -16,6 +16,7 @@ function tradersFeed(source: PriceFeed, floor: Floor): PriceFeed {
       return (book && floor.desks.get(marketId)?.view(book)) ?? book;
     },
     freshness: (marketId) => source.freshness(marketId),
+    timeOfDay: () => source.timeOfDay(),
     subscribe: (listener) => floor.bookChanged.on(listener),
   };
 }

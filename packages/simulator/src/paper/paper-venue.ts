@@ -49,6 +49,7 @@ export function paperVenue(floor: Floor, calls: OrderCalls): OrderVenue {
       const onLine = floor.ledger.kindOf(marketId) === 'LINE';
       return Promise.resolve(matched.map((order) => ({ ...toSettledBet(order), ...(onLine && { kind: 'LINE' }) })));
     },
+    isReporting: () => true,
     subscribe: (listener) => floor.reported.on(listener),
   };
 }

@@ -70,6 +70,7 @@ export function createScriptedMarkets(clock: Clock): ScriptedMarkets {
           }
         );
       },
+      timeOfDay: () => clock.now(),
       subscribe(listener) {
         listeners.add(listener);
         return () => listeners.delete(listener);

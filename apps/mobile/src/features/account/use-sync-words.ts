@@ -1,6 +1,6 @@
-import { useDesk } from '../../state/desk.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { useNow } from '../../state/use-now.ts';
+import { useDesk } from '../../trading/desk.ts';
 import type { SoftTone } from '../../ui/tag.tsx';
 import type { SyncStatus } from './syncer.ts';
 

@@ -3,13 +3,17 @@ import { FlashList } from '@shopify/flash-list';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { type ReactElement, useMemo, useState } from 'react';
 import { counted } from '../../state/format.ts';
-import { selectOpenPositionMarkets, selectPositionIds, selectPositionMarkets } from '../../state/positions.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
+import { CashOutManySheet } from '../../trading/cash-out/cash-out-many-sheet.tsx';
+import { CashOutSheet } from '../../trading/cash-out/cash-out-sheet.tsx';
+import {
+  selectOpenPositionMarkets,
+  selectPositionIds,
+  selectPositionMarkets,
+} from '../../trading/position/positions.ts';
 import { Button } from '../../ui/button.tsx';
-import { CashOutManySheet } from '../../ui/cash-out-many-sheet.tsx';
-import { CashOutSheet } from '../../ui/cash-out-sheet.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Heading } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';

@@ -1,5 +1,5 @@
-import type { CashOutQuote, Hold } from '../../state/cash-out-quote.ts';
 import type { Format } from '../../state/format.ts';
+import type { CashOutQuote, Hold } from '../../trading/cash-out/cash-out-quote.ts';
 
 const HOLDS: Record<Hold, string> = {
   Offline: 'No quote until you are back online',

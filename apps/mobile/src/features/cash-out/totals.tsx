@@ -1,12 +1,12 @@
 import { afterCommission, commissionRate, type Market, type Money } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { sumBy } from 'remeda';
-import { useCashOutQuotes } from '../../state/cash-out-quote.ts';
-import { useDesk } from '../../state/desk.ts';
 import { useAppSelector } from '../../state/store.ts';
+import { useCashOutQuotes } from '../../trading/cash-out/cash-out-quote.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { Profit } from '../../trading/position/profit.tsx';
 import { Figure } from '../../ui/figures.tsx';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
-import { Profit } from '../../ui/profit.tsx';
 import { useRowStyles } from '../../ui/rows.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';

@@ -2,7 +2,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { useAppDispatch } from '../../state/store.ts';
 import { toastShown } from '../../state/toasts.ts';
-import { useBook } from '../../state/use-book.ts';
+import { useBook } from '../../trading/prices/use-book.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { MAX_PINS } from './pins.ts';
 import { useCharting } from './use-charting.ts';

@@ -1,7 +1,7 @@
 import type { Price, Side } from '@greenbook/domain';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDesk } from '../../state/desk.ts';
+import { useDesk } from '../../trading/desk.ts';
 import { Text } from '../../ui/text.tsx';
 import { makeStyles, space } from '../../ui/theme.ts';
 import { DAY_MS, type PriceAxis, timeMarks } from './axes.ts';

@@ -5,27 +5,27 @@ import {
   type Market,
   type Money,
   type Price,
-  parseHundredths,
   planDutch,
   type RunnerId,
   type RunnerKey,
   runnerKey,
 } from '@greenbook/domain';
+import { parseHundredths } from '@greenbook/text';
 import { type ReactElement, useRef, useState } from 'react';
 import { mapToObj, omit } from 'remeda';
 import { tick, warn } from '../../platform/haptics';
 import { decimalSeparator } from '../../platform/locale.ts';
-import { type Hold, holdOn, pricingInput } from '../../state/cash-out-quote.ts';
-import { useDesk } from '../../state/desk.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { toastShown } from '../../state/toasts.ts';
-import { useBook } from '../../state/use-book.ts';
-import { useBets } from '../../state/use-market.ts';
+import { type Hold, holdOn, pricingInput } from '../../trading/cash-out/cash-out-quote.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { useBets } from '../../trading/markets/use-market.ts';
+import { Profit } from '../../trading/position/profit.tsx';
+import { useBook } from '../../trading/prices/use-book.ts';
 import { Button } from '../../ui/button.tsx';
 import { Figure } from '../../ui/figures.tsx';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Notice } from '../../ui/notice.tsx';
-import { Profit } from '../../ui/profit.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SideBySide } from '../../ui/side-by-side.tsx';
 import { Stack } from '../../ui/stack.tsx';

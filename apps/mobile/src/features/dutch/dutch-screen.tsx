@@ -1,9 +1,9 @@
 import { canDutch, eventTitle, type Market } from '@greenbook/domain';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import { type ReactElement, useState } from 'react';
-import { useDesk } from '../../state/desk.ts';
-import { useBook } from '../../state/use-book.ts';
-import { useBets } from '../../state/use-market.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { useBets } from '../../trading/markets/use-market.ts';
+import { useBook } from '../../trading/prices/use-book.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { Empty, Loading } from '../../ui/states.tsx';
 import { type Draft, EMPTY_DRAFT } from './draft.ts';

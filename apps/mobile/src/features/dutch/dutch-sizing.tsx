@@ -1,13 +1,13 @@
 import { dutchSide, type Side, type Sizing, stakeFor } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { mapValues, omit } from 'remeda';
-import { useDesk } from '../../state/desk.ts';
 import { useAppSelector } from '../../state/store.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { StakePresets } from '../../trading/staking/stake-presets.tsx';
 import { Field } from '../../ui/field.tsx';
 import { Block } from '../../ui/rows.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
 import { SideBySide } from '../../ui/side-by-side.tsx';
-import { StakePresets } from '../../ui/stake-presets.tsx';
 import type { Draft } from './draft.ts';
 import { AMOUNT_LABELS, DEFAULT_MODE, MODES, modeForPreset, SIDES } from './modes.ts';
 

@@ -1,6 +1,6 @@
 import type { DutchMode, DutchPlan, DutchProblem, Market, Side, StakingMode } from '@greenbook/domain';
 import type { Format } from '../../state/format.ts';
-import { runnerName } from '../../state/runner-name.ts';
+import { runnerName } from '../../trading/markets/runner-name.ts';
 import type { Option } from '../../ui/segmented.tsx';
 
 export const SIDES: Option<Side>[] = [

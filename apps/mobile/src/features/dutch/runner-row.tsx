@@ -9,13 +9,13 @@ import {
 } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDesk } from '../../state/desk.ts';
-import { runnerName } from '../../state/runner-name.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { runnerName } from '../../trading/markets/runner-name.ts';
+import { Profit } from '../../trading/position/profit.tsx';
+import { PRICE_KEY_WIDTH, PriceKey } from '../../trading/prices/price-key.tsx';
+import { PriceStepper } from '../../trading/prices/price-stepper.tsx';
 import { Button } from '../../ui/button.tsx';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
-import { PRICE_KEY_WIDTH, PriceKey } from '../../ui/price-key.tsx';
-import { PriceStepper } from '../../ui/price-stepper.tsx';
-import { Profit } from '../../ui/profit.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Tap } from '../../ui/tap.tsx';
 import { Text } from '../../ui/text.tsx';

@@ -1,12 +1,12 @@
-import { matchesText } from '@greenbook/domain';
 import type { Choice } from '@greenbook/engine';
+import { matchesText } from '@greenbook/text';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactElement, useState } from 'react';
 import { sortBy } from 'remeda';
-import { useDesk } from '../../state/desk.ts';
 import type { Fault } from '../../state/fault.ts';
-import { useChoicesQuery } from '../../state/market-queries.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { useChoicesQuery } from '../../trading/markets/market-queries.ts';
 import { Button } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { Icon } from '../../ui/icon.tsx';

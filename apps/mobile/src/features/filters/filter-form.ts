@@ -2,7 +2,7 @@ import { type Filter, filterSchema } from '@greenbook/contract';
 import { toDecimal } from '@greenbook/domain';
 import type { z } from 'zod';
 import type { Format } from '../../state/format.ts';
-import { optionalAmount, optionalVolume } from '../../state/typed-amount.ts';
+import { optionalAmount, optionalVolume } from '../../trading/staking/typed-amount.ts';
 
 const { startWithinHours, minMatched } = filterSchema.shape;
 

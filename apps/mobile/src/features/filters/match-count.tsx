@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useDesk } from '../../state/desk.ts';
-import { type MarketSearch, searchOf, useMarketCountQuery } from '../../state/market-queries.ts';
 import { useDebounced } from '../../state/use-debounced.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { type MarketSearch, searchOf, useMarketCountQuery } from '../../trading/markets/market-queries.ts';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Text } from '../../ui/text.tsx';
 import { type FilterForm, filterFormSchema } from './filter-form.ts';

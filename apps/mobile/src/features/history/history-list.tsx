@@ -1,8 +1,8 @@
 import type { SettledMarket } from '@greenbook/domain';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useDesk } from '../../state/desk.ts';
 import { useNow } from '../../state/use-now.ts';
+import { useDesk } from '../../trading/desk.ts';
 import { Block } from '../../ui/rows.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
 import { betCount, countsOf, HistorySummary } from './history-summary.tsx';

@@ -2,7 +2,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { useDesk } from '../../state/desk.ts';
+import { useDesk } from '../../trading/desk.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { Notice } from '../../ui/notice.tsx';

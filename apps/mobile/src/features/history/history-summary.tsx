@@ -1,8 +1,8 @@
 import type { SettledMarket } from '@greenbook/domain';
 import { type ReactElement, useMemo } from 'react';
-import { useDesk } from '../../state/desk.ts';
 import type { Format } from '../../state/format.ts';
-import { Profit } from '../../ui/profit.tsx';
+import { useDesk } from '../../trading/desk.ts';
+import { Profit } from '../../trading/position/profit.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ProfitChart } from './profit-chart.tsx';

@@ -1,11 +1,11 @@
 import type { Money, SettledBet, SettledMarket } from '@greenbook/domain';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { useDesk } from '../../state/desk.ts';
 import type { Fault } from '../../state/fault.ts';
 import { sideName } from '../../state/format.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { Profit } from '../../trading/position/profit.tsx';
 import { Button } from '../../ui/button.tsx';
-import { Profit } from '../../ui/profit.tsx';
 import { useRowStyles } from '../../ui/rows.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Stack } from '../../ui/stack.tsx';

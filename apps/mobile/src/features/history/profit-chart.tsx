@@ -2,7 +2,7 @@ import type { SettledMarket } from '@greenbook/domain';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Line, Path, Rect } from 'react-native-svg';
-import { useDesk } from '../../state/desk.ts';
+import { useDesk } from '../../trading/desk.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useTheme } from '../../ui/theme.ts';

@@ -1,8 +1,8 @@
 import type { Money } from '@greenbook/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { Profit } from '../../trading/position/profit.tsx';
 import { Icon } from '../../ui/icon.tsx';
-import { Profit } from '../../ui/profit.tsx';
 import { useRowStyles } from '../../ui/rows.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Tap } from '../../ui/tap.tsx';

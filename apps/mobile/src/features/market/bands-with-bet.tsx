@@ -1,8 +1,8 @@
 import { asMatched, type Market, marketShape, positionOf, type Stake } from '@greenbook/domain';
 import type { ReactElement } from 'react';
-import { useDesk } from '../../state/desk.ts';
 import { sideName } from '../../state/format.ts';
-import { useBets } from '../../state/use-market.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { useBets } from '../../trading/markets/use-market.ts';
 import { ProfitBands } from './profit-bands.tsx';
 
 /** The chart as it would be once a bet had matched, so that the band where both bets win or lose shows beforehand. */

@@ -2,10 +2,10 @@ import { eventTitle, type Market, type RunnerId, sameRunner } from '@greenbook/d
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useCallback, useState } from 'react';
-import { useDesk } from '../../state/desk.ts';
 import { deviceChanged } from '../../state/device.ts';
-import { runnerName } from '../../state/runner-name.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { runnerName } from '../../trading/markets/runner-name.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { Empty, Loading } from '../../ui/states.tsx';
 import { HeaderActions } from './bar/header-actions.tsx';

@@ -1,9 +1,9 @@
 import type { Market, Position } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useDesk } from '../../state/desk.ts';
-import { outcomeLines } from '../../state/outcome-lines.ts';
-import { profitColor } from '../../ui/profit.tsx';
+import { useDesk } from '../../trading/desk.ts';
+import { outcomeLines } from '../../trading/position/outcome-lines.ts';
+import { profitColor } from '../../trading/position/profit.tsx';
 import { makeStyles, space, useTheme } from '../../ui/theme.ts';
 import { Caption } from './caption.tsx';
 

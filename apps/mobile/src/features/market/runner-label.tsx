@@ -1,7 +1,7 @@
 import type { Market, Runner } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { runnerName } from '../../state/runner-name.ts';
+import { runnerName } from '../../trading/markets/runner-name.ts';
 import type { TextProps } from '../../ui/text.tsx';
 import { space } from '../../ui/theme.ts';
 import { Caption } from './caption.tsx';

@@ -1,8 +1,8 @@
 import type { MarketBook } from '@greenbook/domain';
 import { useCallback, useRef } from 'react';
 import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
-import { useDesk } from '../../state/desk.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
+import { useDesk } from '../../trading/desk.ts';
 
 const GLANCE_MS = 400;
 

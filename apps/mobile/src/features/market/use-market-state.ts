@@ -8,10 +8,10 @@ import {
 } from '@greenbook/domain';
 import type { Bet, Stop } from '@greenbook/engine';
 import { useMemo } from 'react';
-import { useDesk } from '../../state/desk.ts';
 import { useAppSelector } from '../../state/store.ts';
-import { useBook } from '../../state/use-book.ts';
-import { useBets } from '../../state/use-market.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { useBets } from '../../trading/markets/use-market.ts';
+import { useBook } from '../../trading/prices/use-book.ts';
 
 export interface MarketState {
   inPlay: boolean;

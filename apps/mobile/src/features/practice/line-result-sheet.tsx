@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useDesk } from '../../state/desk.ts';
+import { useDesk } from '../../trading/desk.ts';
 import { Button } from '../../ui/button.tsx';
 import { FormField } from '../../ui/form-field.tsx';
 import { ConfirmSheet, Sheet } from '../../ui/sheet.tsx';

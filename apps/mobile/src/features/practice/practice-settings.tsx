@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useDesk } from '../../state/desk.ts';
 import { useServices } from '../../state/services.ts';
 import { useAppSelector } from '../../state/store.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { useLeaveGuard } from '../../trading/leave-guard.tsx';
 import { Button } from '../../ui/button.tsx';
-import { useLeaveGuard } from '../../ui/leave-guard.tsx';
 import { Row, SwitchRow } from '../../ui/rows.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
 import { LineResultSheet } from './line-result-sheet.tsx';

@@ -1,6 +1,6 @@
 import type { Market } from '@greenbook/domain';
 import { useMemo, useSyncExternalStore } from 'react';
-import { type Desk, useDesk } from '../../state/desk.ts';
+import { type Desk, useDesk } from '../../trading/desk.ts';
 
 export type Paper = NonNullable<Desk['paper']>;
 

@@ -1,12 +1,12 @@
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { useDesk } from '../../state/desk.ts';
 import { recentReplaced } from '../../state/recent.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { toastShown } from '../../state/toasts.ts';
 import { useNow } from '../../state/use-now.ts';
+import { useDesk } from '../../trading/desk.ts';
 import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';

@@ -1,8 +1,8 @@
 import { eventTitle, type Market } from '@greenbook/domain';
 import { useEffect } from 'react';
-import { useDesk } from '../../state/desk.ts';
 import { marketOpened } from '../../state/recent.ts';
 import { useAppDispatch } from '../../state/store.ts';
+import { useDesk } from '../../trading/desk.ts';
 
 export function useRememberMarket(market: Market): void {
   const { prices, format } = useDesk();

@@ -1,9 +1,9 @@
 import type { Score, ScoreProfit } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDesk } from '../../state/desk.ts';
-import { shortProfit } from '../../state/short-profit.ts';
-import { profitColor } from '../../ui/profit.tsx';
+import { useDesk } from '../../trading/desk.ts';
+import { profitColor } from '../../trading/position/profit.tsx';
+import { shortProfit } from '../../trading/position/short-profit.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { Tap } from '../../ui/tap.tsx';
 import { Text } from '../../ui/text.tsx';

@@ -1,6 +1,7 @@
 import type { LiveMatch } from '@greenbook/contract';
-import { findEventOfMatch, KICKOFF_TOLERANCE_MS, SPORT, teamSearches } from '@greenbook/domain';
+import { SPORT } from '@greenbook/domain';
 import type { Catalogue } from '@greenbook/engine';
+import { findEventOfMatch, KICKOFF_TOLERANCE_MS, teamSearches } from '@greenbook/text';
 import type { MatchFocus } from '../../state/routes.ts';
 
 const sportIds = [SPORT.soccer];

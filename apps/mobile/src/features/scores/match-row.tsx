@@ -2,7 +2,7 @@ import type { LiveMatch } from '@greenbook/contract';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useDesk } from '../../state/desk.ts';
+import { useDesk } from '../../trading/desk.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { useRowStyles } from '../../ui/rows.tsx';
 import { Stack } from '../../ui/stack.tsx';

@@ -1,7 +1,8 @@
-import { findMatchOfEvent, type Market } from '@greenbook/domain';
+import { type Market } from '@greenbook/domain';
+import { findMatchOfEvent } from '@greenbook/text';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Desk, useDesk } from '../../state/desk.ts';
+import { type Desk, useDesk } from '../../trading/desk.ts';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Text } from '../../ui/text.tsx';
 import { isUnderWay, stageOf } from './match-words.ts';

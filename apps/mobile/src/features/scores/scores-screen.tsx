@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useState } from 'react';
-import type { Desk } from '../../state/desk.ts';
 import { useAppSelector } from '../../state/store.ts';
+import type { Desk } from '../../trading/desk.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';

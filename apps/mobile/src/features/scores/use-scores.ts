@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { systemClock } from '../../platform/clock.ts';
 import { backendAt } from '../../state/backend.ts';
-import { type Desk, useDesk } from '../../state/desk.ts';
 import { type Services, useServices } from '../../state/services.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { useNow } from '../../state/use-now.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
+import { type Desk, useDesk } from '../../trading/desk.ts';
 import { ScoresPoller, type ScoresState } from './scores-poller.ts';
 
 const GENERATED_STEP_MS = 2000;

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useDesk } from '../../state/desk.ts';
 import { deviceChanged } from '../../state/device.ts';
 import type { Format } from '../../state/format.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { selectSettings, settingsEdited } from '../../state/synced.ts';
-import { STAKING_MODES, useStake } from '../../state/use-stake.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { STAKING_MODES, useStake } from '../../trading/staking/use-stake.ts';
 import { Heading, Row, SwitchRow } from '../../ui/rows.tsx';
 import type { Option } from '../../ui/segmented.tsx';
 import { ChoiceSetting } from './choice-setting.tsx';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useDesk } from '../../state/desk.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { selectSettings } from '../../state/synced.ts';
+import { useDesk } from '../../trading/desk.ts';
 import { Heading } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { NumberSetting } from './number-setting.tsx';

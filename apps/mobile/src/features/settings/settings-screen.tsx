@@ -8,7 +8,7 @@ import { deviceChanged } from '../../state/device.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useServices } from '../../state/services.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
-import { useLeaveGuard } from '../../ui/leave-guard.tsx';
+import { useLeaveGuard } from '../../trading/leave-guard.tsx';
 import { Heading, Row } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { BettingSettings } from './betting-settings.tsx';

@@ -1,9 +1,9 @@
 import { type Bet, explain } from '@greenbook/engine';
 import { memo, type ReactElement } from 'react';
-import { useDesk } from '../../state/desk.ts';
 import { sideName } from '../../state/format.ts';
-import { runnerName } from '../../state/runner-name.ts';
 import { useAppSelector } from '../../state/store.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { runnerName } from '../../trading/markets/runner-name.ts';
 import { useRowStyles } from '../../ui/rows.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Tag } from '../../ui/tag.tsx';

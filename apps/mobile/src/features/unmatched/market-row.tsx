@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { tick } from '../../platform/haptics';
-import { useDesk } from '../../state/desk.ts';
 import { counted } from '../../state/format.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useAppSelector } from '../../state/store.ts';
-import { useBook } from '../../state/use-book.ts';
-import { useReport } from '../../state/use-report.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { useBook } from '../../trading/prices/use-book.ts';
+import { useReport } from '../../trading/use-report.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { Tap } from '../../ui/tap.tsx';
 import { Text } from '../../ui/text.tsx';

@@ -1,10 +1,10 @@
 import { type CashOutPlan, isShortOfOffers } from '@greenbook/domain';
 import { useEffect, useRef } from 'react';
 import { warn } from '../../../platform/haptics';
-import { useDesk } from '../../../state/desk.ts';
 import { useAppDispatch, useAppSelector } from '../../../state/store.ts';
 import { toastShown } from '../../../state/toasts.ts';
 import { useOnScreen } from '../../../state/use-on-screen.ts';
+import { useDesk } from '../../../trading/desk.ts';
 
 /** A plan that adds risk, or that the book cannot fill, is read before it is sent. */
 export function needsReading(plan: CashOutPlan): boolean {

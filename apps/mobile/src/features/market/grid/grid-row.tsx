@@ -12,10 +12,10 @@ import {
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { isShallowEqual } from 'remeda';
-import { useDesk } from '../../../state/desk.ts';
 import type { Format } from '../../../state/format.ts';
-import { useBook } from '../../../state/use-book.ts';
-import { profitColor } from '../../../ui/profit.tsx';
+import { useDesk } from '../../../trading/desk.ts';
+import { profitColor } from '../../../trading/position/profit.tsx';
+import { useBook } from '../../../trading/prices/use-book.ts';
 import { Tag } from '../../../ui/tag.tsx';
 import { Tap } from '../../../ui/tap.tsx';
 import { Caption } from '../caption.tsx';

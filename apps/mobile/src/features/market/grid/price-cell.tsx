@@ -11,9 +11,9 @@ import {
 } from '@greenbook/domain';
 import { memo, type ReactElement, useRef } from 'react';
 import { Pressable } from 'react-native';
-import { useDesk } from '../../../state/desk.ts';
 import { sideName } from '../../../state/format.ts';
-import { runnerName } from '../../../state/runner-name.ts';
+import { useDesk } from '../../../trading/desk.ts';
+import { runnerName } from '../../../trading/markets/runner-name.ts';
 import { useTheme } from '../../../ui/theme.ts';
 import { Caption } from '../caption.tsx';
 import { runnerTag, type Ticket } from '../ticket.ts';

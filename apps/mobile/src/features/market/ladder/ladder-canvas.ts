@@ -13,7 +13,7 @@ import {
   weightOfMoney,
 } from '@greenbook/domain';
 import { isShallowEqual } from 'remeda';
-import type { Desk } from '../../../state/desk.ts';
+import type { Desk } from '../../../trading/desk.ts';
 import type { ColumnName } from './columns.ts';
 import type { Holdings } from './holdings.ts';
 import type { Frame, Look } from './painter.ts';

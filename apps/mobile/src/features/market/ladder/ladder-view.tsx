@@ -2,9 +2,9 @@ import { findRunner, type Market, type MarketBook, type RunnerId } from '@greenb
 import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tick } from '../../../platform/haptics';
-import { useDesk } from '../../../state/desk.ts';
-import { runnerName } from '../../../state/runner-name.ts';
 import { useAppSelector } from '../../../state/store.ts';
+import { useDesk } from '../../../trading/desk.ts';
+import { runnerName } from '../../../trading/markets/runner-name.ts';
 import { space } from '../../../ui/theme.ts';
 import { Caption } from '../caption.tsx';
 import type { Ticket } from '../ticket.ts';

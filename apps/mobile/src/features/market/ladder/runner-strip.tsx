@@ -2,10 +2,10 @@ import { bestPrice, type Market, type MarketBook, type Money, type Price, runner
 import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { type DimensionValue, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { isShallowEqual } from 'remeda';
-import { useDesk } from '../../../state/desk.ts';
-import { shortProfit } from '../../../state/short-profit.ts';
-import { useBets } from '../../../state/use-market.ts';
-import { profitColor } from '../../../ui/profit.tsx';
+import { useDesk } from '../../../trading/desk.ts';
+import { useBets } from '../../../trading/markets/use-market.ts';
+import { profitColor } from '../../../trading/position/profit.tsx';
+import { shortProfit } from '../../../trading/position/short-profit.ts';
 import { Tap } from '../../../ui/tap.tsx';
 import { makeStyles, space, TARGET } from '../../../ui/theme.ts';
 import { Caption } from '../caption.tsx';

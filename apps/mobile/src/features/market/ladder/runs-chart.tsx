@@ -1,7 +1,7 @@
 import { type Market, type Stake, stakeFor } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../../state/store.ts';
-import { useStake } from '../../../state/use-stake.ts';
+import { useStake } from '../../../trading/staking/use-stake.ts';
 import { BandsWithBet } from '../bands-with-bet.tsx';
 import { ProfitBands } from '../profit-bands.tsx';
 import { usePosition } from '../use-market-state.ts';

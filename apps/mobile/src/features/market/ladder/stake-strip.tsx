@@ -6,7 +6,7 @@ import { tick } from '../../../platform/haptics';
 import { deviceChanged } from '../../../state/device.ts';
 import { useAppDispatch, useAppSelector } from '../../../state/store.ts';
 import { selectSettings } from '../../../state/synced.ts';
-import { useStake } from '../../../state/use-stake.ts';
+import { useStake } from '../../../trading/staking/use-stake.ts';
 import { Icon } from '../../../ui/icon.tsx';
 import { Tap } from '../../../ui/tap.tsx';
 import { makeStyles, radius, space } from '../../../ui/theme.ts';

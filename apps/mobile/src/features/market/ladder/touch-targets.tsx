@@ -1,8 +1,8 @@
 import { type Market, type Price, priceAt } from '@greenbook/domain';
 import { memo, type ReactElement } from 'react';
 import { type GestureResponderEvent, type LayoutRectangle, StyleSheet, View } from 'react-native';
-import { useDesk } from '../../../state/desk.ts';
 import { type Format, sideName } from '../../../state/format.ts';
+import { useDesk } from '../../../trading/desk.ts';
 import type { Column, ColumnName } from './columns.ts';
 import type { Holdings } from './holdings.ts';
 

@@ -1,11 +1,11 @@
 import type { Market, Price, Side, Sizing } from '@greenbook/domain';
 import type { BetIntent } from '@greenbook/engine';
 import { tick } from '../../../platform/haptics';
-import { useDesk } from '../../../state/desk.ts';
 import { useAppSelector } from '../../../state/store.ts';
 import { selectSettings } from '../../../state/synced.ts';
-import { useReport } from '../../../state/use-report.ts';
-import { useStake } from '../../../state/use-stake.ts';
+import { useDesk } from '../../../trading/desk.ts';
+import { useStake } from '../../../trading/staking/use-stake.ts';
+import { useReport } from '../../../trading/use-report.ts';
 import { defaultOptions, type Ticket } from '../ticket.ts';
 import type { Aim } from './touch.ts';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { optionalAmount } from '../../../state/typed-amount.ts';
+import { optionalAmount } from '../../../trading/staking/typed-amount.ts';
 
 export const MOST_TICKS = 50;
 

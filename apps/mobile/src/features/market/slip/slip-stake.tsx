@@ -2,10 +2,10 @@ import type { StakingMode } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { type StyleProp, type ViewStyle } from 'react-native';
-import { useDesk } from '../../../state/desk.ts';
-import { STAKING_MODES } from '../../../state/use-stake.ts';
+import { useDesk } from '../../../trading/desk.ts';
+import { StakePresets } from '../../../trading/staking/stake-presets.tsx';
+import { STAKING_MODES } from '../../../trading/staking/use-stake.ts';
 import { FormField } from '../../../ui/form-field.tsx';
-import { StakePresets } from '../../../ui/stake-presets.tsx';
 import { Choice } from './choice.tsx';
 import type { Slip } from './use-slip.ts';
 

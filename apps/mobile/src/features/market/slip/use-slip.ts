@@ -3,10 +3,10 @@ import { type BetIntent, type OrderOptions, orderOptions, type Verdict } from '@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type UseFormReturn, useForm, useWatch } from 'react-hook-form';
-import { useDesk } from '../../../state/desk.ts';
 import { useAppSelector } from '../../../state/store.ts';
 import { selectSettings } from '../../../state/synced.ts';
-import { useStake } from '../../../state/use-stake.ts';
+import { useDesk } from '../../../trading/desk.ts';
+import { useStake } from '../../../trading/staking/use-stake.ts';
 import { type BetOptions, defaultOptions, type Ticket } from '../ticket.ts';
 import { useDefinition, useMarketState } from '../use-market-state.ts';
 import { type SlipText, type SlipValues, slipSchema } from './slip-form.ts';

@@ -1,0 +1,105 @@
+import { FlashList } from '@shopify/flash-list';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import type { Fault } from '../../state/fault.ts';
+import { useAppSelector } from '../../state/store.ts';
+import { useOnScreen } from '../../state/use-on-screen.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { type MarketSearch, useMarketsQuery } from '../../trading/markets/market-queries.ts';
+import { Button } from '../../ui/button.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Heading } from '../../ui/rows.tsx';
+import { Stack } from '../../ui/stack.tsx';
+import { Empty, Failed, Loading } from '../../ui/states.tsx';
+import { type ListItem, listItems } from './list-items.ts';
+import { MarketRow } from './market-row.tsx';
+
+/** Markets on the device cost no request, and their races are soon over. */
+const REFRESH_MS = { exchange: 30_000, generated: 10_000, replay: 2000 };
+// A refresh that adds a market at the top must show it, not scroll past it.
+const NO_ANCHOR = { disabled: true };
+
+interface Props {
+  search: MarketSearch;
+  /** Scrolls away with the rows. */
+  header: ReactElement | undefined;
+  /** Shown when nothing matches. */
+  empty: ReactElement;
+}
+
+/** Key it by its search, so that each starts at the top with its first page. */
+export function MarketList({ search, header, empty }: Props): ReactElement {
+  const { format, prices } = useDesk();
+  const sort = useAppSelector(({ device }) => device.marketSort);
+  const grouped = useAppSelector(({ device }) => device.groupByEvent);
+  const offline = useAppSelector(({ trading }) => trading.phase === 'offline');
+  const onScreen = useOnScreen();
+  const [all, setAll] = useState(false);
+  const [pulled, setPulled] = useState(false);
+  // `data` is the last result, which stays while a longer or re-sorted one loads.
+  const { data, error, isFetching, refetch } = useMarketsQuery(
+    { search, sort, all },
+    { refetchOnMountOrArgChange: true, pollingInterval: onScreen && !all && !offline ? REFRESH_MS[prices] : 0 },
+  );
+  const items = useMemo(() => listItems(data?.markets ?? [], sort, grouped), [data, sort, grouped]);
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) =>
+      item.type === 'event' ? (
+        <Heading>{item.event.name}</Heading>
+      ) : (
+        <MarketRow market={item.market} grouped={grouped} />
+      ),
+    [grouped],
+  );
+  const fault = isFetching ? undefined : (error as Fault | undefined);
+
+  if (!data) {
+    if (offline)
+      return <Empty glyph={WifiOff} title="You are offline" detail="Markets will load when the signal returns." />;
+    if (fault) return <Failed title="Markets did not load" fault={fault} onRetry={() => void refetch()} />;
+    return <Loading label="Finding markets" />;
+  }
+
+  function pull(): void {
+    setPulled(true);
+    void refetch().then(() => setPulled(false));
+  }
+
+  return (
+    <Stack grow>
+      {items.length === 0 ? (
+        empty
+      ) : (
+        <FlashList
+          testID="market-list"
+          data={items}
+          ListHeaderComponent={header}
+          keyExtractor={({ key }) => key}
+          getItemType={({ type }) => type}
+          renderItem={renderItem}
+          maintainVisibleContentPosition={NO_ANCHOR}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          refreshing={pulled}
+          onRefresh={pull}
+        />
+      )}
+      {fault && !offline && (
+        <Notice tone="warning" message={`This list may be out of date. ${fault.message}`} code={fault.code} />
+      )}
+      {data.cut && (
+        <Notice
+          testID="list-cut"
+          message={`The exchange cut this list short at ${format.count(data.markets.length)} markets.`}
+        >
+          <Button
+            label="Load the rest"
+            testID="load-rest"
+            busy={all && isFetching}
+            onPress={() => (all ? void refetch() : setAll(true))}
+          />
+        </Notice>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,51 @@
+import { isRace, type Market } from '@greenbook/domain';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { ReactElement } from 'react';
+import { useNavigator } from '../../state/routes.ts';
+import { useOnScreen } from '../../state/use-on-screen.ts';
+import { useDesk } from '../../trading/desk.ts';
+import { useMarketsQuery, useNextRaceQuery } from '../../trading/markets/market-queries.ts';
+import { Chip } from '../../ui/chip.tsx';
+import { ChipRow } from '../../ui/chip-row.tsx';
+
+const REFRESH_MS = 60_000;
+
+/** The next race, then the event's other markets, busiest first. */
+export function RelatedMarkets({ market }: { market: Market }): ReactElement {
+  const { format } = useDesk();
+  const navigator = useNavigator();
+  const { marketId, sportId, startTime } = market;
+  const racing = isRace(market);
+  const pollingInterval = useOnScreen() ? REFRESH_MS : 0;
+  const { data: next } = useNextRaceQuery({ marketId, sportId, after: startTime }, { skip: !racing, pollingInterval });
+  const { data } = useMarketsQuery(
+    { search: { eventIds: [market.event.id] }, sort: 'volume' },
+    { refetchOnMountOrArgChange: 60 },
+  );
+  // A racing event is a whole meeting, of which only this race's markets belong here.
+  const others = data?.markets.filter(
+    (other) => other.marketId !== marketId && (!racing || other.startTime === startTime),
+  );
+
+  return (
+    <ChipRow>
+      {next && (
+        <Chip
+          glyph={SkipForward}
+          label={`${format.time(next.startTime)} ${next.event.venue ?? next.event.name}`}
+          aria-label={`Next race: ${format.time(next.startTime)} ${next.event.name}`}
+          testID="next-race"
+          onPress={() => navigator.replace('Market', { marketId: next.marketId })}
+        />
+      )}
+      {others?.map((other) => (
+        <Chip
+          key={other.marketId}
+          label={other.name}
+          testID={`related-${other.marketId}`}
+          onPress={() => navigator.replace('Market', { marketId: other.marketId })}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,48 @@
+import type { CashOutReceipt } from '@greenbook/engine';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Stack } from '../../ui/stack.tsx';
+import { Tag } from '../../ui/tag.tsx';
+import { Text } from '../../ui/text.tsx';
+import { space } from '../../ui/theme.ts';
+import { useDesk } from '../desk.ts';
+
+const OUTCOMES = {
+  closed: { label: 'Closed', tone: 'good' },
+  partlyClosed: { label: 'Partly closed', tone: 'warning' },
+  notClosed: { label: 'Not closed', tone: 'bad' },
+} as const;
+
+const styles = StyleSheet.create({ figures: { columnGap: space.s } });
+
+/** How a cash-out ended: quoted against achieved, and what stays open. */
+export function Receipt({ receipt, testID }: { receipt: CashOutReceipt; testID: string }): ReactElement {
+  const { format } = useDesk();
+  const { outcome, quoted, achieved, at, message } = receipt;
+  // The tag already says the message's first words.
+  const detail = message.replace(`${OUTCOMES[outcome].label}.`, '').trim();
+  const figures =
+    quoted === undefined || outcome === 'notClosed'
+      ? [`Worst result ${format.profit(achieved)}`]
+      : [`Quoted ${format.profit(quoted)}`, `Achieved ${format.profit(achieved)}`];
+  return (
+    <Stack gap="xs" role="status" testID={testID}>
+      <Stack row wrap style={styles.figures}>
+        <Tag {...OUTCOMES[outcome]} />
+        {figures.map((figure) => (
+          <Text key={figure} size="small">
+            {figure}
+          </Text>
+        ))}
+        <Text size="micro" color="muted">
+          {format.time(at)}
+        </Text>
+      </Stack>
+      {detail !== '' && (
+        <Text size="small" color="muted">
+          {detail}
+        </Text>
+      )}
+    </Stack>
+  );
+}

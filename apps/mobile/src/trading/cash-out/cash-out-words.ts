@@ -1,0 +1,42 @@
+import { type CashOutPlan, isShortOfOffers, type Market, type Money, type OpenReason } from '@greenbook/domain';
+import type { Format } from '../../state/format.ts';
+import { runnerName } from '../markets/runner-name.ts';
+
+const WHY_OPEN: Record<OpenReason, (runners: string) => string> = {
+  noMoney: (runners) => `There is too little on offer for ${runners}.`,
+  tooSmall: (runners) => `What is left on ${runners} is too small to close.`,
+  noGain: (runners) => `Closing ${runners} as well would raise the worst case.`,
+};
+
+/** In running text a line can break between a sign and its amount, and a loss would then read as a profit. */
+function inWords(profit: Money, format: Format): string {
+  if (profit === 0) return 'breaking even';
+  return `a ${profit > 0 ? 'profit' : 'loss'} of ${format.money(Math.abs(profit))}`;
+}
+
+/** How much of the position a thin book lets a plan close. A minimum stake can overshoot, and so has no share. */
+export function closableShare(plan: CashOutPlan): string | undefined {
+  if (!isShortOfOffers(plan)) return undefined;
+  return plan.closedPercent === 0 && plan.legs.length > 0 ? '<1%' : `${plan.closedPercent}%`;
+}
+
+/** What the trader should know before a cash-out that will not simply close the position. */
+export function cashOutCaveat(market: Market, plan: CashOutPlan, format: Format): string | undefined {
+  if (market.kind === 'UNSUPPORTED') return 'This kind of market cannot be traded here. Close it on Betfair.';
+  const { before, after, open, status } = plan;
+  const said = [];
+  if (plan.raisesWorstCase) {
+    said.push(
+      `Closing now takes the worst case from ${inWords(before.worst, format)} to ${inWords(after.worst, format)}.`,
+    );
+  }
+  const share = closableShare(plan);
+  if (status === 'partial' && share) said.push(`${share} can be closed.`);
+  for (const reason of new Set(open.map((part) => part.reason))) {
+    const names = open.filter((part) => part.reason === reason).map((part) => runnerName(market, part));
+    said.push(WHY_OPEN[reason](names.length > 2 ? `${names.length} runners` : names.join(' and ')));
+  }
+  if (open.length > 0)
+    said.push(`The result stays between ${inWords(after.worst, format)} and ${inWords(after.best, format)}.`);
+  return said.length === 0 ? undefined : said.join(' ');
+}

@@ -1,0 +1,56 @@
+import type { MarketKind } from '../markets/market.ts';
+import { minimumStake, type StakeRules, stakeFault } from '../money/currency.ts';
+import type { Money, Price, Side } from '../money/units.ts';
+import { netPosition, type RunnerPosition } from '../positions/position.ts';
+import { stakeProfit } from '../positions/settlement.ts';
+
+/** The bet that closes a runner at one price, and what the runner's bets then make. */
+export interface ClosingBet extends RunnerPosition {
+  side: Side;
+  /** Zero where no valid stake is better than none. */
+  size: Money;
+  /** The lower of the two results. Undefined on a line market, where a close locks no one figure. */
+  profit: Money | undefined;
+}
+
+/** The stakes that the exchange would accept on either side of the exact one. Zero stands for no bet. */
+function validStakesAround(
+  exact: number,
+  kind: MarketKind,
+  price: Price,
+  rules: StakeRules | undefined,
+): [Money, Money] {
+  let below = Math.floor(exact);
+  let above = Math.ceil(exact);
+  if (rules === undefined) return [below, above];
+  const least = minimumStake(rules, kind, price);
+  while (below >= least && stakeFault(rules, kind, below, price) !== undefined) below--;
+  above = Math.max(above, least);
+  while (stakeFault(rules, kind, above, price) !== undefined) above++;
+  return [below < least ? 0 : below, above];
+}
+
+/**
+ * Rounded to the penny that leaves the better worst result. With `rules` the stake is one that the exchange accepts,
+ * or zero. Undefined where the runner has nothing to close.
+ */
+export function closingBet(
+  kind: MarketKind,
+  held: RunnerPosition,
+  price: Price,
+  rules?: StakeRules,
+): ClosingBet | undefined {
+  const net = netPosition(held);
+  if (net === 0) return undefined;
+  const side = net > 0 ? 'LAY' : 'BACK';
+  const closedWith = (size: Money): ClosingBet => {
+    const ifWins = held.ifWins + stakeProfit(kind, side, size, price, 'WON');
+    const ifLoses = held.ifLoses + stakeProfit(kind, side, size, price, 'LOST');
+    return { side, size, ifWins, ifLoses, profit: kind === 'LINE' ? undefined : Math.min(ifWins, ifLoses) };
+  };
+  const exact = (Math.abs(net) * 100) / (kind === 'LINE' ? 200 : price);
+  const [below, above] = validStakesAround(exact, kind, price, rules);
+  const [less, more] = [closedWith(below), closedWith(above)];
+  const gain = Math.min(more.ifWins, more.ifLoses) - Math.min(less.ifWins, less.ifLoses);
+  return gain > 0 || (gain === 0 && above - exact <= exact - below) ? more : less;
+}

@@ -1,0 +1,110 @@
+import { isDeepEqual, sumBy } from 'remeda';
+import { type RunnerKey, runnerKey } from '../markets/market.ts';
+import { type MarketShape, marketShape } from '../markets/market-shape.ts';
+import type { Money } from '../money/units.ts';
+import {
+  asMatched,
+  closedByOtherSide,
+  netPosition,
+  type Position,
+  positionOf,
+  runnerPositions,
+} from '../positions/position.ts';
+import { afterCommission, commissionRate } from '../positions/settlement.ts';
+import { bestLevel } from './best-level.ts';
+import { type Gap, levelOut } from './level.ts';
+import { closeLine } from './line.ts';
+import type { CashOutInput, CashOutPlan, Chosen, Closing } from './types.ts';
+
+/** The net position of each runner to be closed. Closing a part is closing a smaller position in full. */
+function netsToClose(
+  { market, orders, runner, percent = 100 }: CashOutInput,
+  shape: MarketShape,
+  pairSides = false,
+): Gap[] {
+  const share = Math.max(0, Math.min(100, percent)) / 100;
+  const only = runner === undefined ? undefined : runnerKey(runner);
+  const all = runnerPositions(market.kind, orders);
+  const closed = (key: RunnerKey): Money => (pairSides ? closedByOtherSide(shape, all, key) : 0);
+  return [...all.values()]
+    .filter(({ key }) => !shape.removed.has(key) && !shape.decided.has(key) && (only === undefined || key === only))
+    .map((held) => ({ runner: held, gap: Math.round((netPosition(held) - closed(held.key)) * share) }))
+    .filter(({ gap }) => gap !== 0);
+}
+
+function runnerByRunner(input: CashOutInput, nets: Gap[]): Chosen {
+  const parts = nets.map((net) =>
+    input.market.kind === 'LINE' ? closeLine(input, net) : levelOut(input, [net], { alone: nets.length === 1 }),
+  );
+  return {
+    method: 'perRunner',
+    legs: parts.flatMap((part) => part.legs),
+    open: parts.flatMap((part) => part.open),
+    swing: sumBy(parts, (part) => part.swing),
+  };
+}
+
+function positionAfter({ orders }: CashOutInput, shape: MarketShape, { legs }: Closing): Position {
+  return positionOf(shape, [...orders, ...legs.map((leg) => asMatched(leg, leg.averagePrice))]);
+}
+
+/** The two sides of a line close each other, and closing each by itself would pay the spread twice for nothing. */
+function lineByLine(input: CashOutInput, shape: MarketShape, nets: Gap[]): Chosen {
+  const apart = runnerByRunner(input, nets);
+  const left = netsToClose(input, shape, true);
+  if (isDeepEqual(left, nets)) return apart;
+  const paired = runnerByRunner(input, left);
+  return positionAfter(input, shape, apart).worst > positionAfter(input, shape, paired).worst ? apart : paired;
+}
+
+function choose(input: CashOutInput, shape: MarketShape): Chosen {
+  const nets = netsToClose(input, shape);
+  if (shape.type === 'unsupported') {
+    const open = nets.map(({ runner: { selectionId, handicap }, gap }) => ({
+      selectionId,
+      handicap,
+      reason: 'noMoney' as const,
+      swing: Math.abs(gap),
+    }));
+    return { method: 'perRunner', legs: [], open, swing: sumBy(open, (part) => part.swing) };
+  }
+  if (input.runner !== undefined) return runnerByRunner(input, nets);
+  if (shape.type === 'oneWinner') return bestLevel(input, shape, nets);
+  return shape.kind === 'HANDICAP' ? lineByLine(input, shape, nets) : runnerByRunner(input, nets);
+}
+
+function statusOf({ legs, open }: Closing): CashOutPlan['status'] {
+  if (legs.length === 0) return open.length === 0 ? 'flat' : 'none';
+  return open.length === 0 ? 'full' : 'partial';
+}
+
+function closedPercent({ legs, open, swing }: Closing): number {
+  if (open.length === 0) return 100;
+  return legs.length === 0 ? 0 : Math.max(0, Math.floor(100 - (100 * sumBy(open, (part) => part.swing)) / swing));
+}
+
+/** Too little is on offer to close all of it. */
+export function isShortOfOffers({ open }: Pick<CashOutPlan, 'open'>): boolean {
+  return open.some(({ reason }) => reason === 'noMoney');
+}
+
+/** The best way out of a position on the book as it stands, whatever the market's status. Quote and orders both come from here. */
+export function planCashOut(input: CashOutInput): CashOutPlan {
+  const { market, book, orders } = input;
+  const shape = marketShape(market, book);
+  const chosen = choose(input, shape);
+  const before = positionOf(shape, orders);
+  const after = chosen.legs.length === 0 ? before : positionAfter(input, shape, chosen);
+  return {
+    status: statusOf(chosen),
+    method: chosen.method,
+    legs: chosen.legs,
+    open: chosen.open,
+    closedPercent: closedPercent(chosen),
+    before,
+    after,
+    profit: after.worst,
+    profitAfterCommission: afterCommission(after.worst, commissionRate(market, input.discountPercent)),
+    raisesWorstCase: after.worst < before.worst,
+  };
+}

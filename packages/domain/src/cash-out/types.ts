@@ -1,0 +1,72 @@
+import type { Market, RunnerId } from '../markets/market.ts';
+import type { ShapeMarket } from '../markets/market-shape.ts';
+import type { StakeRules } from '../money/currency.ts';
+import type { Money, Price } from '../money/units.ts';
+import type { Stake } from '../positions/order.ts';
+import type { Position, PositionOrder } from '../positions/position.ts';
+import type { MarketBook } from '../prices/book.ts';
+
+export interface CashOutInput {
+  market: ShapeMarket & Pick<Market, 'ladder' | 'commissionPercent' | 'discountAllowed'>;
+  book: MarketBook;
+  /** Every order in the market. Unmatched parts are taken to be cancelled first. */
+  orders: readonly PositionOrder[];
+  rules: StakeRules;
+  /** The trader's orders whose unmatched money shows in the book. All of `orders` by default. */
+  resting?: readonly PositionOrder[];
+  /** Close this runner alone. */
+  runner?: RunnerId;
+  /** 100 by default. */
+  percent?: number;
+  /** How far each leg's limit lies beyond the last price that the quote reaches. A line market's legs have none. */
+  slippageTicks?: number;
+  /** Take nothing further than this from the best price, as a stop must. */
+  maxTicksFromBest?: number;
+  /** The legs of the quote that was accepted. Priced afresh, no leg goes past their limits. */
+  within?: readonly Stake[];
+  /** The account's discount on commission. */
+  discountPercent?: number;
+}
+
+/** Ready to send: `price` is the limit, and the whole `size` matches on the book as it stands. */
+export interface CashOutLeg extends Stake {
+  averagePrice: number;
+  /** The last price that the leg reaches. */
+  deepestPrice: Price;
+}
+
+/** `noGain`: while another runner stays open, closing this one would lower the worst case. */
+export type OpenReason = 'noMoney' | 'tooSmall' | 'noGain';
+
+export interface OpenPart extends RunnerId {
+  reason: OpenReason;
+  /** How much the result still turns on this runner. */
+  swing: Money;
+}
+
+export interface CashOutPlan {
+  /** `flat` has nothing to close. `full` closes all that was asked, `partial` some of it, and `none` cannot close any. */
+  status: 'flat' | 'full' | 'partial' | 'none';
+  /** `level` brings every runner to one runner's profit, where that pays more than closing each by itself. */
+  method: 'perRunner' | 'level';
+  legs: CashOutLeg[];
+  open: OpenPart[];
+  /** Of what was asked, rounded down. */
+  closedPercent: number;
+  before: Position;
+  after: Position;
+  /** The quote: the market's worst outcome once the legs have matched. */
+  profit: Money;
+  profitAfterCommission: Money;
+  /** True of a line market closed at a worse line, where both bets can lose. */
+  raisesWorstCase: boolean;
+}
+
+/** The legs for some of a position, with how much of it they were meant to close. */
+export interface Closing {
+  legs: CashOutLeg[];
+  open: OpenPart[];
+  swing: Money;
+}
+
+export type Chosen = Closing & Pick<CashOutPlan, 'method'>;

@@ -1,0 +1,95 @@
+import type { Money } from '../money/units.ts';
+import type { Ladder } from '../prices/ladder.ts';
+
+/** A handicap market repeats one selection at many handicaps, so both are needed. */
+export interface RunnerId {
+  selectionId: number;
+  /** As the exchange gives it: -0.25. Zero where the market has none. */
+  handicap: number;
+}
+
+/** A runner's key within its market. */
+export type RunnerKey = string;
+
+export function runnerKey({ selectionId, handicap }: RunnerId): RunnerKey {
+  return `${selectionId}:${handicap}`;
+}
+
+export function sameRunner(a: RunnerId, b: RunnerId): boolean {
+  return a.selectionId === b.selectionId && a.handicap === b.handicap;
+}
+
+export type MarketStatus = 'INACTIVE' | 'OPEN' | 'SUSPENDED' | 'CLOSED';
+
+/** Which maths a market needs. An UNSUPPORTED one can be viewed but not traded. */
+export type MarketKind = 'ODDS' | 'LINE' | 'HANDICAP' | 'UNSUPPORTED';
+
+export function marketKind(bettingType: string, marketType: string): MarketKind {
+  switch (bettingType) {
+    case 'ODDS':
+      return marketType === 'EACH_WAY' ? 'UNSUPPORTED' : 'ODDS';
+    case 'LINE':
+      return 'LINE';
+    case 'ASIAN_HANDICAP_DOUBLE_LINE':
+    case 'ASIAN_HANDICAP_SINGLE_LINE':
+      return 'HANDICAP';
+    default:
+      return 'UNSUPPORTED';
+  }
+}
+
+/** The exchange's event type ids for the sports that the app treats specially. */
+export const SPORT = { soccer: '1', tennis: '2', cricket: '4', horseRacing: '7', greyhounds: '4339' } as const;
+
+export interface SportEvent {
+  id: string;
+  name: string;
+  countryCode?: string;
+  venue?: string;
+}
+
+/** What a list needs to name a market. Times are epoch milliseconds throughout. */
+export interface MarketHeading {
+  marketId: string;
+  name: string;
+  event: SportEvent;
+  sportId: string;
+  sportName: string;
+  competition?: string;
+  startTime: number;
+}
+
+export interface MarketSummary extends MarketHeading {
+  inPlay: boolean;
+  totalMatched: Money;
+}
+
+export interface Runner extends RunnerId {
+  name: string;
+}
+
+/** A catalogue entry: all that stays fixed while a market trades. */
+export interface Market extends MarketHeading {
+  marketType: string;
+  bettingType: string;
+  kind: MarketKind;
+  ladder: Ladder;
+  /** In the exchange's sort order. */
+  runners: Runner[];
+  /** The base rate, as a percentage of net winnings. */
+  commissionPercent: number;
+  discountAllowed: boolean;
+  turnsInPlay: boolean;
+  /** Whether an unmatched bet may be kept in play. */
+  persistenceEnabled: boolean;
+  bspMarket: boolean;
+}
+
+export function isRace({ sportId }: Market): boolean {
+  return sportId === SPORT.horseRacing || sportId === SPORT.greyhounds;
+}
+
+/** A racing event is a whole meeting, so only the time says which race this is. */
+export function eventTitle(market: Market, format: { time(at: number): string }): string {
+  return isRace(market) ? `${format.time(market.startTime)} ${market.event.name}` : market.event.name;
+}

@@ -1,0 +1,3 @@
+export * from './search.ts';
+export * from './team-names/match.ts';
+export * from './typed-number.ts';
