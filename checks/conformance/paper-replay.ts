@@ -78,6 +78,10 @@ class RecordedFeed implements PriceFeed {
 
   freshness(): undefined {}
 
+  timeOfDay(): number {
+    return this.publishedAt;
+  }
+
   subscribe(listener: (marketId: string) => void): () => void {
     return this.changed.on(listener);
   }

@@ -8,6 +8,7 @@ export * from './markets/market-shape.ts';
 export * from './money/currency.ts';
 export * from './money/staking.ts';
 export * from './money/units.ts';
+export * from './positions/matched-totals.ts';
 export * from './positions/order.ts';
 export * from './positions/position.ts';
 export * from './positions/scoreline.ts';

@@ -48,13 +48,15 @@ test('a thin book says how much closes and what stays at risk', () => {
 
 test('a stop takes nothing past its slippage, and a second pricing nothing past the first', () => {
   const runners = layAt([2.5, 6], [2.62, 100]);
-  assert.deepEqual(told(plan(runners, backed, { maxTicksFromBest: 5 }).legs), ['LAY 1: 6 @ 2.6']);
-  assert.deepEqual(told(plan(runners, backed, { within: [stake('LAY', 1, 12, 2.54)] }).legs), ['LAY 1: 6 @ 2.54']);
+  assert.deepEqual(told(plan(runners, backed, { maxTicksFromBest: 5, slippageTicks: 5 }).legs), ['LAY 1: 6 @ 2.6']);
+  assert.deepEqual(told(plan(runners, backed, { slippageTicks: 5, within: [stake('LAY', 1, 12, 2.54)] }).legs), [
+    'LAY 1: 6 @ 2.54',
+  ]);
 });
 
 test('a second pricing does not get round the limit through another runner', () => {
   const moved = [{ lay: [[5, 100]] }, { back: [[1.2, 100]] }];
-  assert.equal(plan(moved, backed, { within: [stake('LAY', 1, 12, 2.54)] }).status, 'none');
+  assert.equal(plan(moved, backed, { slippageTicks: 5, within: [stake('LAY', 1, 12, 2.54)] }).status, 'none');
 });
 
 test('a hedge too small to place is left open, unless the minimum stake does better', () => {

@@ -93,6 +93,7 @@ export async function openRig({ policy = {}, balance = 100_000, latency = NO_LAT
         feed: {
           book: (marketId) => exchange.feed.book(marketId),
           freshness: (marketId) => exchange.feed.freshness(marketId),
+          timeOfDay: () => exchange.feed.timeOfDay(),
           subscribe: (listener) => exchange.feed.subscribe(listener),
           watch: (marketIds) => exchange.feed.watch((rig.watched = marketIds)),
         },

@@ -14,7 +14,7 @@ export interface ClosingBet extends RunnerPosition {
 }
 
 /** The stakes that the exchange would accept on either side of the exact one. Zero stands for no bet. */
-function validStakesAround(
+export function validStakesAround(
   exact: number,
   kind: MarketKind,
   price: Price,

@@ -1,17 +1,17 @@
 import { type RunnerId, sameRunner } from '../markets/market.ts';
 import { stakeFault } from '../money/currency.ts';
 import type { Money, Price, Side } from '../money/units.ts';
-import { displayedOffers, emptyLevels, findRunner, type Levels, realOffers } from '../prices/book.ts';
-import { fillStake, offersWithin, othersOffers } from '../prices/depth.ts';
+import { emptyLevels, findRunner, type Levels, takes } from '../prices/book.ts';
+import { fillStake, offersWithin, othersMoney } from '../prices/depth.ts';
 import { addTicks } from '../prices/ladder.ts';
-import type { CashOutInput, CashOutLeg } from './types.ts';
+import type { CashOutInput, CashOutLeg, PriceLimit } from './types.ts';
 
 /** The money that one closing leg may take. */
 export interface Reach {
   runner: RunnerId;
   side: Side;
   offers: Levels;
-  /** A limit fixed beforehand, in place of slippage from the quote. */
+  /** A limit fixed beforehand, which slippage may not pass. */
   limit: Price | undefined;
 }
 
@@ -28,20 +28,23 @@ function wasQuoted({ within = [], resting = [] }: CashOutInput, runner: RunnerId
   return resting.some((order) => sameRunner(order, runner));
 }
 
-/**
- * Cross-matched money is other runners' money, so it counts only for a leg that goes `alone`, with none of the
- * trader's own bets behind it, or where there are no real offers.
- */
+/** More than any stake. */
+const PLENTY: Money = 100_000_000_000;
+
+function limited(offers: Levels, side: Side, { price, rests }: PriceLimit): Levels {
+  const { prices, sizes } = offersWithin(offers, side, price);
+  return rests ? { prices: [...prices, price], sizes: [...sizes, PLENTY] } : { prices, sizes };
+}
+
+/** `alone` says that no other leg goes with this one. */
 export function reachOf(input: CashOutInput, runner: RunnerId, side: Side, alone: boolean): Reach {
   const book = findRunner(input.book, runner);
-  if (book?.status !== 'ACTIVE' || !wasQuoted(input, runner, side))
+  const given = input.limitFor?.(runner, side);
+  if (book?.status !== 'ACTIVE' || !wasQuoted(input, runner, side) || (input.limitFor && !given))
     return { runner, side, offers: emptyLevels(), limit: undefined };
   const resting = (input.resting ?? input.orders).filter((order) => order.sizeRemaining > 0);
-  let offers = othersOffers(realOffers(book, side), runner, side, resting);
-  const mayCross = offers.prices.length === 0 || (alone && resting.every((order) => sameRunner(order, runner)));
-  if (mayCross && (side === 'BACK' ? book.virtualToBack : book.virtualToLay).prices.length > 0) {
-    offers = othersOffers(displayedOffers(book, side), runner, side, resting);
-  }
+  const offers = othersMoney(book, side, resting, alone);
+  if (given) return { runner, side, offers: limited(offers, side, given), limit: given.price };
 
   const best = offers.prices[0];
   let limit = input.within?.findLast((leg) => leg.side === side && sameRunner(leg, runner))?.price;
@@ -62,7 +65,8 @@ export function legFor(
   const { size: matched, payout, deepest } = fillStake(offers, size);
   if (deepest === undefined || matched < size) return undefined;
   const slippage = input.slippageTicks ?? 0;
-  let price = limit ?? (slippage === 0 ? deepest : worseBy(input, side, deepest, slippage));
+  let price = slippage === 0 ? deepest : worseBy(input, side, deepest, slippage);
+  if (limit !== undefined && !takes(side, limit, price)) price = limit;
   while (stakeFault(input.rules, input.market.kind, size, price) !== undefined) {
     if (side === 'BACK' ? price >= deepest : price <= deepest) return undefined;
     const nearer = worseBy(input, side, price, -1);

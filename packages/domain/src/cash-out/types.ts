@@ -1,10 +1,16 @@
 import type { Market, RunnerId } from '../markets/market.ts';
 import type { ShapeMarket } from '../markets/market-shape.ts';
 import type { StakeRules } from '../money/currency.ts';
-import type { Money, Price } from '../money/units.ts';
+import type { Money, Price, Side } from '../money/units.ts';
 import type { Stake } from '../positions/order.ts';
 import type { Position, PositionOrder } from '../positions/position.ts';
 import type { MarketBook } from '../prices/book.ts';
+
+export interface PriceLimit {
+  price: Price;
+  /** What is not on offer within the limit is sized to wait there. */
+  rests?: boolean;
+}
 
 export interface CashOutInput {
   market: ShapeMarket & Pick<Market, 'ladder' | 'commissionPercent' | 'discountAllowed'>;
@@ -24,6 +30,8 @@ export interface CashOutInput {
   maxTicksFromBest?: number;
   /** The legs of the quote that was accepted. Priced afresh, no leg goes past their limits. */
   within?: readonly Stake[];
+  /** The worst price that a leg may take. With none for a runner's side, it gets no leg. */
+  limitFor?: (runner: RunnerId, side: Side) => PriceLimit | undefined;
   /** The account's discount on commission. */
   discountPercent?: number;
 }

@@ -3,13 +3,16 @@ import { type MarketKind, type RunnerId, type RunnerKey, runnerKey, sameRunner }
 import { type KeyedRunner, type MarketShape, resultAt, type Scale, turningPoint } from '../markets/market-shape.ts';
 import type { Money } from '../money/units.ts';
 import type { Order, Stake } from './order.ts';
-import { type BetResult, settledProfit, stakeProfit } from './settlement.ts';
+import { type BetResult, type PlainResult, settledProfit, stakeProfit } from './settlement.ts';
 
 /** What the maths reads of an order. A pending bet has its whole size remaining. */
 export type PositionOrder = Pick<
   Order,
   'selectionId' | 'handicap' | 'side' | 'price' | 'sizeMatched' | 'sizeRemaining' | 'averagePriceMatched'
->;
+> & {
+  /** For several matched bets taken together: what they make, each rounded by itself. */
+  profits?: Record<PlainResult, Money>;
+};
 
 /** What the bets on one runner make by themselves. On a line market, `ifWins` is under every line and `ifLoses` over. */
 export interface RunnerPosition {
@@ -170,7 +173,10 @@ function valued(shape: MarketShape, all: readonly PositionOrder[], value: Valuat
 }
 
 function matchedValue(kind: MarketKind): Valuation {
-  return (order, resultFor) => settledProfit(kind, order, resultFor(order.averagePriceMatched));
+  return (order, resultFor) => {
+    const result = resultFor(order.averagePriceMatched);
+    return order.profits && typeof result === 'string' ? order.profits[result] : settledProfit(kind, order, result);
+  };
 }
 
 /** What the matched bets make in each outcome. Bets on non-runners are left out. */

@@ -2,8 +2,12 @@ import type { MarketKind } from '../markets/market.ts';
 import type { Line, Money, Side } from '../money/units.ts';
 import type { Order } from './order.ts';
 
+export const PLAIN_RESULTS = ['WON', 'HALF_WON', 'VOID', 'HALF_LOST', 'LOST'] as const;
+
+export type PlainResult = (typeof PLAIN_RESULTS)[number];
+
 /** How a bet ends for its backer. In a dead heat, that share of the stake wins at full odds and the rest loses. */
-export type BetResult = 'WON' | 'HALF_WON' | 'VOID' | 'HALF_LOST' | 'LOST' | { deadHeatShare: number };
+export type BetResult = PlainResult | { deadHeatShare: number };
 
 /** To the nearest penny, halves away from zero. The nudge absorbs the float noise of an average price. */
 function toPenny(amount: number): Money {

@@ -1,7 +1,7 @@
 import { type RunnerId, sameRunner } from '../markets/market.ts';
 import type { Money, Price, Side } from '../money/units.ts';
 import type { PositionOrder } from '../positions/position.ts';
-import { type Levels, takes } from './book.ts';
+import { displayedOffers, type Levels, type RunnerBook, realOffers, takes } from './book.ts';
 
 /** What a stake takes from the offers, best price first. */
 export interface DepthFill {
@@ -60,4 +60,16 @@ export function othersOffers(offers: Levels, runner: RunnerId, side: Side, resti
     others.sizes.push(size);
   });
   return others;
+}
+
+/**
+ * Other people's money for a bet on this side. Cross-matched money is other runners' money, so it counts only for a bet
+ * that goes `alone`, with none of the trader's own bets behind it, or where there are no real offers.
+ */
+export function othersMoney(runner: RunnerBook, side: Side, resting: readonly PositionOrder[], alone: boolean): Levels {
+  const real = othersOffers(realOffers(runner, side), runner, side, resting);
+  const virtual = side === 'BACK' ? runner.virtualToBack : runner.virtualToLay;
+  if (virtual.prices.length === 0) return real;
+  const mayCross = real.prices.length === 0 || (alone && resting.every((order) => sameRunner(order, runner)));
+  return mayCross ? othersOffers(displayedOffers(runner, side), runner, side, resting) : real;
 }
