@@ -3,7 +3,7 @@ import { type Clock, type MarketSource, NO_LATENCY, openPaperExchange, type Pape
 import { Books } from './books.ts';
 import { Ledger } from './ledger.ts';
 import { Sessions } from './sessions.ts';
-import { hasPayoutRoute, type Settings } from './settings.ts';
+import { type Settings } from './settings.ts';
 
 /** The state that every protocol of the stand-in works on. */
 export interface Exchange {
@@ -18,7 +18,7 @@ export interface Exchange {
 }
 
 export async function openExchange(clock: Clock, source: MarketSource, settings: Settings): Promise<Exchange> {
-  const rules = stakeRules(settings.currency, hasPayoutRoute(settings));
+  const rules = stakeRules(settings.currency, settings.countryCode);
   const paper = await openPaperExchange({
     source: source.feed,
     market: (marketId) => Promise.resolve(source.market(marketId)),

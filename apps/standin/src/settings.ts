@@ -61,8 +61,3 @@ export function withDefaults(settings: StandInSettings): Settings {
     segmentSize: settings.segmentSize ?? 50,
   };
 }
-
-/** Whether the account may stake under the minimum for a large enough payout, and name a bet by its payout. */
-export function hasPayoutRoute({ countryCode }: Settings): boolean {
-  return !['IT', 'ES', 'DK', 'SE'].includes(countryCode);
-}

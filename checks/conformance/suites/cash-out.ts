@@ -101,7 +101,11 @@ function check(each: CashOutCase): void {
   const { legs, profit } = plan(each);
   for (const leg of legs)
     assert.equal(stakeFault(GBP, 'ODDS', leg.size, leg.price), undefined, 'a leg would be refused');
-  assert.equal(new Set(legs.map((leg) => leg.selectionId)).size, legs.length, 'two legs take the same money');
+  assert.equal(
+    new Set(legs.map((leg) => `${leg.selectionId} ${leg.side}`)).size,
+    legs.length,
+    'two legs take the same money',
+  );
   const held = matchedStakes(each).map((bet) => ({
     ...bet,
     stake: bet.size,

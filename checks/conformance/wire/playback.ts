@@ -48,7 +48,7 @@ export function playBack({ operation, reply, identity = SESSION, openSocket }: S
     asked,
     expired: () => expired,
     async watch(marketIds) {
-      const feed = createPriceFeed(link, { stakeRules: stakeRules('GBP', true), discountPercent: 0 });
+      const feed = createPriceFeed(link, { stakeRules: stakeRules('GBP'), discountPercent: 0 });
       feed.watch(marketIds);
       await clock.advance(0);
       return feed;

@@ -34,10 +34,11 @@ export const currencyRates: Call<{ currencyCode: string; rate: number }[]> = {
   result: z.array(z.object({ currencyCode: z.string(), rate: z.number() })),
 };
 
-/** Accounts that cannot go under the minimum stake by way of the payout. Denmark's sign in as international. */
-const WITHOUT_PAYOUT_ROUTE = ['italy', 'spain', 'sweden', 'DK', 'SE'];
+const NATIONAL_RULES: Partial<Record<Jurisdiction, string>> = { italy: 'IT', spain: 'ES', sweden: 'SE' };
+/** Countries whose accounts have rules of their own though they can sign in as international. */
+const RULES_BY_RESIDENCE = ['DK', 'SE'];
 
 export function toAccount(reply: z.output<typeof details>, jurisdiction: Jurisdiction): Account {
-  const payoutRoute = !WITHOUT_PAYOUT_ROUTE.some((place) => place === jurisdiction || place === reply.countryCode);
-  return { stakeRules: stakeRules(reply.currencyCode, payoutRoute), discountPercent: reply.discountRate };
+  const country = NATIONAL_RULES[jurisdiction] ?? RULES_BY_RESIDENCE.find((code) => code === reply.countryCode);
+  return { stakeRules: stakeRules(reply.currencyCode, country), discountPercent: reply.discountRate };
 }

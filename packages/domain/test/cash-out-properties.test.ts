@@ -117,15 +117,17 @@ test('the quote is never below the per-runner formula’s, nor below doing nothi
     const { legs, profit } = planCashOut(input);
     assert.ok(profit >= worstAfter(input, perRunnerFormula(input)));
     assert.ok(profit >= worstAfter(input, []));
-    assert.ok(legs.length <= new Set(input.orders.map((order) => order.selectionId)).size);
+    assert.ok(
+      legs.filter((leg) => !leg.follows).length <= new Set(input.orders.map((order) => order.selectionId)).size,
+    );
   };
   await fc.assert(fc.property(position, holds), RUNS);
 });
 
 test('a plan that says it closes in full leaves only rounding between the outcomes', async () => {
   const holds = (input) => {
-    const { status, after } = planCashOut(input);
-    fc.pre(status === 'full');
+    const { status, after, remainders } = planCashOut(input);
+    fc.pre(status === 'full' && remainders.length === 0);
     const highestOdds = Math.max(
       ...input.book.runners.flatMap((each) => [...each.availableToBack.prices, ...each.availableToLay.prices]),
       200,

@@ -70,7 +70,7 @@ test('a line is not checked as odds, and its liability is its stake', () => {
 test('a stake under the minimum is valid if it pays enough', () => {
   assert.equal(stakeFault(GBP, 'ODDS', 10, 10_000), undefined);
   assert.equal(stakeFault(GBP, 'ODDS', 9, 10_000), 'INVALID_BET_SIZE');
-  assert.equal(minimumStake(stakeRules('EUR', false), 'ODDS', 10_000), 100);
+  assert.equal(minimumStake(stakeRules('EUR', 'ES'), 'ODDS', 10_000), 100);
   assert.equal(minimumStake(stakeRules('SEK'), 'ODDS', 200), 1500);
   assert.equal(stakeFault(stakeRules('USD'), 'ODDS', 100, 200), undefined);
   for (const size of [NaN, Infinity, 100.5]) assert.equal(stakeFault(GBP, 'ODDS', size, 200), 'INVALID_BET_SIZE');

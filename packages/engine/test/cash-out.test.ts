@@ -122,7 +122,7 @@ test('a remainder too small to close is called so, with no retry and no stray be
   await rig.bet(market, 'LAY', 106, 1013);
   await rig.prices(market, 106, 107);
   await rig.bet(market, 'BACK', 106, 1000);
-  assert.match((await rig.engine.cashOut({ marketId: market.marketId })).message, /too small to close/);
+  assert.match((await rig.engine.cashOut({ marketId: market.marketId })).message, /nothing left to close/);
   assert.equal(rig.sent('place').length, 2);
 
   const refused = await inProfit();

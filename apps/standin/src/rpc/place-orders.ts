@@ -2,7 +2,6 @@ import { type Market, toDecimal } from '@greenbook/domain';
 import type { PlaceInstruction, PlaceOutcome } from '@greenbook/simulator';
 import { z } from 'zod';
 import { hasEnded } from '../ledger.ts';
-import { hasPayoutRoute } from '../settings.ts';
 import { decimal, flag, id, integer, isoDate } from '../wire.ts';
 import { ApiError, type Call, operation, side } from './operation.ts';
 import { averagePrice, orderStatus } from './order-fields.ts';
@@ -72,7 +71,7 @@ function formFault(each: Instruction, { marketId, customerStrategyRef = '' }: Re
   if (order.timeInForce && (order.persistenceType ?? 'LAPSE') !== 'LAPSE') return 'UNEXPECTED_PERSISTENCE_TYPE';
   if (!order.timeInForce && order.minFillSize !== undefined) return 'UNEXPECTED_MIN_FILL_SIZE';
   if (Number.isNaN(hundredths(order.price))) return 'INVALID_ODDS';
-  const mayTarget = hasPayoutRoute(call.settings) && (call.source.market(marketId) as Market).kind !== 'LINE';
+  const mayTarget = call.rules.minPayout !== undefined && (call.source.market(marketId) as Market).kind !== 'LINE';
   if (order.betTargetType && (!mayTarget || order.size !== undefined)) return 'INVALID_BET_SIZE';
   return Number.isSafeInteger(stakeOf(order)) ? undefined : 'INVALID_BET_SIZE';
 }

@@ -19,14 +19,15 @@ export function validStakesAround(
   kind: MarketKind,
   price: Price,
   rules: StakeRules | undefined,
+  side: Side,
 ): [Money, Money] {
   let below = Math.floor(exact);
   let above = Math.ceil(exact);
   if (rules === undefined) return [below, above];
-  const least = minimumStake(rules, kind, price);
-  while (below >= least && stakeFault(rules, kind, below, price) !== undefined) below--;
+  const least = minimumStake(rules, kind, price, side);
+  while (below >= least && stakeFault(rules, kind, below, price, side) !== undefined) below--;
   above = Math.max(above, least);
-  while (stakeFault(rules, kind, above, price) !== undefined) above++;
+  while (stakeFault(rules, kind, above, price, side) !== undefined) above++;
   return [below < least ? 0 : below, above];
 }
 
@@ -49,7 +50,7 @@ export function closingBet(
     return { side, size, ifWins, ifLoses, profit: kind === 'LINE' ? undefined : Math.min(ifWins, ifLoses) };
   };
   const exact = (Math.abs(net) * 100) / (kind === 'LINE' ? 200 : price);
-  const [below, above] = validStakesAround(exact, kind, price, rules);
+  const [below, above] = validStakesAround(exact, kind, price, rules, side);
   const [less, more] = [closedWith(below), closedWith(above)];
   const gain = Math.min(more.ifWins, more.ifLoses) - Math.min(less.ifWins, less.ifLoses);
   return gain > 0 || (gain === 0 && above - exact <= exact - below) ? more : less;

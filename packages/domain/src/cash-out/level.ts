@@ -1,10 +1,13 @@
+import { firstBy } from 'remeda';
 import { type RunnerId, sameRunner } from '../markets/market.ts';
 import { minimumStake } from '../money/currency.ts';
 import type { Money } from '../money/units.ts';
 import { stakeProfit } from '../positions/settlement.ts';
-import { fillStake, stakeForPayout } from '../prices/depth.ts';
-import { legFor, type Reach, reachOf } from './offers.ts';
-import type { CashOutInput, CashOutLeg, Closing, OpenPart } from './types.ts';
+import { stakeForPayout } from '../prices/depth.ts';
+import { type Reach, reachOf } from './offers.ts';
+import { twoBetCloses } from './remainder.ts';
+import type { CashOutLeg, Closing, OpenPart, Pricing } from './types.ts';
+import { legsAround } from './valid-legs.ts';
 
 /** How far a runner's profit lies above the level (so it is laid) or below it (so it is backed). */
 export interface Gap {
@@ -17,9 +20,9 @@ export interface Levelling extends Closing {
   gain: Money;
 }
 
-/** One way to deal with a gap: what is left of it, and what the leg makes when another runner wins. */
+/** One way to deal with a gap: what is left of it, and what the legs make when another runner wins. */
 interface Option {
-  leg: CashOutLeg | undefined;
+  legs: CashOutLeg[];
   gap: Money;
   ifLoses: Money;
 }
@@ -39,55 +42,42 @@ interface Need extends Gap {
 
 /** What a stake rounded to the penny can leave behind, in pennies of stake. It is not an open position. */
 export const ROUNDING = 1.5;
-/** The longest run of stakes that the profit ratio refuses is 34, at 1.01. */
-const SEARCH = 40;
 
-function highestMatched({ orders }: CashOutInput, runner: RunnerId): number {
+function highestMatched({ orders }: Pricing, runner: RunnerId): number {
   return orders.reduce(
     (most, order) => (sameRunner(order, runner) ? Math.max(most, order.averagePriceMatched) : most),
     200,
   );
 }
 
-function withinRounding(input: CashOutInput, { runner, reach }: Need, gap: Money, leg?: CashOutLeg): boolean {
-  return (
-    Math.abs(gap) * 100 <= ROUNDING * (leg?.deepestPrice ?? reach.offers.prices[0] ?? highestMatched(input, runner))
-  );
+function optionOf(gap: Money, legs: CashOutLeg[]): Option {
+  const option = { legs, gap, ifLoses: 0 };
+  for (const { side, size, averagePrice } of legs) {
+    const ifLoses = side === 'LAY' ? size : -size;
+    option.gap += stakeProfit('ODDS', side, size, averagePrice, 'WON') - ifLoses;
+    option.ifLoses += ifLoses;
+  }
+  return option;
 }
 
-function validBelow(input: CashOutInput, { reach, stake }: Need): CashOutLeg | undefined {
-  const from = Math.floor(stake);
-  const { deepest } = fillStake(reach.offers, from);
-  if (deepest === undefined) return undefined;
-  const least = Math.max(from - SEARCH, Math.min(from, minimumStake(input.rules, input.market.kind, deepest)));
-  for (let size = from; size >= least; size--) {
-    const leg = legFor(input, reach, size);
-    if (leg !== undefined) return leg;
-  }
-  return undefined;
+function worstOf({ gap, ifLoses }: Option): Money {
+  return ifLoses + Math.min(0, gap);
 }
 
-function validAbove(input: CashOutInput, { reach, stake }: Need): CashOutLeg | undefined {
-  for (let size = Math.ceil(stake), tries = 0; tries < SEARCH; tries++) {
-    const leg = legFor(input, reach, size);
-    if (leg !== undefined) return leg;
-    const { size: matched, deepest } = fillStake(reach.offers, size);
-    if (deepest === undefined || matched < size) break;
-    size = Math.max(size + 1, minimumStake(input.rules, input.market.kind, deepest));
-  }
-  return undefined;
-}
-
-/** No bet, and the nearest valid stake on each side of the exact one: from the lowest profit on this runner to the highest. */
-function optionsFor(input: CashOutInput, need: Need): Option[] {
-  const options: Option[] = [{ leg: undefined, gap: need.gap, ifLoses: 0 }];
-  for (const leg of [validBelow(input, need), validAbove(input, need)]) {
-    if (leg === undefined) continue;
-    const ifWins = stakeProfit('ODDS', leg.side, leg.size, leg.averagePrice, 'WON');
-    const ifLoses = leg.side === 'LAY' ? leg.size : -leg.size;
-    options.push({ leg, gap: need.gap + ifWins - ifLoses, ifLoses });
-  }
-  return need.gap > 0 ? options.reverse() : options;
+/**
+ * No bet, the nearest valid stake on each side of the exact one, and two bets where the exact one is under the minimum
+ * and they beat the rest: from the lowest profit on this runner to the highest.
+ */
+function optionsFor(input: Pricing, { gap, reach, stake }: Need, alone: boolean): Option[] {
+  const around = legsAround(input, reach, stake);
+  const options = [optionOf(gap, []), ...around.map((leg) => optionOf(gap, [leg]))];
+  if (gap > 0) options.reverse();
+  if (!input.twoBets || stake <= ROUNDING || around.some((leg) => leg.size <= stake + ROUNDING)) return options;
+  const pairs = twoBetCloses(input, reach, Math.abs(gap), alone).map((legs) => optionOf(gap, legs));
+  const pair = firstBy(pairs, [worstOf, 'desc']);
+  if (pair === undefined || options.some((option) => worstOf(option) >= worstOf(pair))) return options;
+  const others = options.filter((option) => option.gap > pair.gap || option.ifLoses > pair.ifLoses);
+  return [...others, pair].sort((a, b) => a.gap - b.gap);
 }
 
 /**
@@ -115,24 +105,28 @@ function bestOptions(options: Option[][], anchored: boolean): { chosen: Option[]
   }
 }
 
-function openPart(input: CashOutInput, need: Need, { gap, leg }: Option): OpenPart[] {
-  if (withinRounding(input, need, gap, leg)) return [];
-  const valid = legFor(input, need.reach, Math.round(need.stake)) !== undefined;
-  const reason = need.short ? 'noMoney' : valid ? 'noGain' : 'tooSmall';
-  return [{ selectionId: need.runner.selectionId, handicap: need.runner.handicap, reason, swing: Math.abs(gap) }];
+function openPart(input: Pricing, { runner, reach, short }: Need, { gap, legs }: Option): OpenPart[] {
+  const offered = legs.at(-1)?.deepestPrice ?? reach.offers.prices[0];
+  const swing = Math.abs(gap);
+  if (swing * 100 <= ROUNDING * (offered ?? highestMatched(input, runner))) return [];
+  const price = offered ?? reach.limit;
+  const side = gap > 0 ? 'LAY' : 'BACK';
+  const tooSmall = price !== undefined && swing * 100 < price * minimumStake(input.rules, 'ODDS', price, side);
+  const reason = tooSmall ? 'tooSmall' : short ? 'noMoney' : 'noGain';
+  return [{ selectionId: runner.selectionId, handicap: runner.handicap, reason, swing }];
 }
 
 /** Brings each runner to the level, through the depth. */
-export function levelOut(input: CashOutInput, gaps: Gap[], { alone, anchored = true }: Terms): Levelling {
+export function levelOut(input: Pricing, gaps: Gap[], { alone, anchored = true }: Terms): Levelling {
   const needs = gaps.map(({ runner, gap }): Need => {
     const reach = reachOf(input, runner, gap > 0 ? 'LAY' : 'BACK', alone);
     return { runner, gap, reach, ...stakeForPayout(reach.offers, Math.abs(gap)) };
   });
   const { chosen, gain } = bestOptions(
-    needs.map((need) => optionsFor(input, need)),
+    needs.map((need) => optionsFor(input, need, alone)),
     anchored,
   );
-  const legs = chosen.flatMap((option) => option.leg ?? []);
+  const legs = chosen.flatMap((option) => option.legs);
   const open = needs.flatMap((need, i) => openPart(input, need, chosen[i] as Option));
   return { legs, open, gain, swing: gaps.reduce((sum, { gap }) => sum + Math.abs(gap), 0) };
 }

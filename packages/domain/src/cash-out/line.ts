@@ -10,7 +10,7 @@ import type { CashOutInput, CashOutLeg, Closing } from './types.ts';
 export function closeLine(input: CashOutInput, { runner, gap }: Gap): Closing {
   const { selectionId, handicap } = runner;
   const { side, offers } = reachOf(input, runner, gap > 0 ? 'LAY' : 'BACK', false);
-  const { minStake } = input.rules;
+  const { least: minStake, step } = input.rules.sides[side];
   const legs: CashOutLeg[] = [];
   let left = Math.round(Math.abs(gap) / 2);
   let available = 0;
@@ -18,7 +18,7 @@ export function closeLine(input: CashOutInput, { runner, gap }: Gap): Closing {
     available += offers.sizes[i] as Money;
     // A remainder under the minimum could not be placed, so this order leaves enough for the next, if there is one.
     const spare = i + 1 < offers.prices.length && left >= minStake ? minStake : 0;
-    const size = available >= left ? left : Math.min(available, left - spare);
+    const size = Math.floor((available >= left ? left : Math.min(available, left - spare)) / step) * step;
     if (size < minStake) return;
     legs.push({ selectionId, handicap, side, price, size, averagePrice: price, deepestPrice: price });
     left -= size;

@@ -67,7 +67,7 @@ export function legFor(
   const slippage = input.slippageTicks ?? 0;
   let price = slippage === 0 ? deepest : worseBy(input, side, deepest, slippage);
   if (limit !== undefined && !takes(side, limit, price)) price = limit;
-  while (stakeFault(input.rules, input.market.kind, size, price) !== undefined) {
+  while (stakeFault(input.rules, input.market.kind, size, price, side) !== undefined) {
     if (side === 'BACK' ? price >= deepest : price <= deepest) return undefined;
     const nearer = worseBy(input, side, price, -1);
     if (nearer === price) return undefined;

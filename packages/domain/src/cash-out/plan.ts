@@ -1,4 +1,4 @@
-import { isDeepEqual, sumBy } from 'remeda';
+import { isDeepEqual, partition, sumBy } from 'remeda';
 import { type RunnerKey, runnerKey } from '../markets/market.ts';
 import { type MarketShape, marketShape } from '../markets/market-shape.ts';
 import type { Money } from '../money/units.ts';
@@ -14,7 +14,7 @@ import { afterCommission, commissionRate } from '../positions/settlement.ts';
 import { bestLevel } from './best-level.ts';
 import { type Gap, levelOut } from './level.ts';
 import { closeLine } from './line.ts';
-import type { CashOutInput, CashOutPlan, Chosen, Closing } from './types.ts';
+import type { CashOutInput, CashOutPlan, Chosen, Closing, Pricing } from './types.ts';
 
 /** The net position of each runner to be closed. Closing a part is closing a smaller position in full. */
 function netsToClose(
@@ -57,7 +57,7 @@ function lineByLine(input: CashOutInput, shape: MarketShape, nets: Gap[]): Chose
   return positionAfter(input, shape, apart).worst > positionAfter(input, shape, paired).worst ? apart : paired;
 }
 
-function choose(input: CashOutInput, shape: MarketShape): Chosen {
+function choose(input: Pricing, shape: MarketShape): Chosen {
   const nets = netsToClose(input, shape);
   if (shape.type === 'unsupported') {
     const open = nets.map(({ runner: { selectionId, handicap }, gap }) => ({
@@ -71,6 +71,15 @@ function choose(input: CashOutInput, shape: MarketShape): Chosen {
   if (input.runner !== undefined) return runnerByRunner(input, nets);
   if (shape.type === 'oneWinner') return bestLevel(input, shape, nets);
   return shape.kind === 'HANDICAP' ? lineByLine(input, shape, nets) : runnerByRunner(input, nets);
+}
+
+/** Two bets are for when a remainder is all that there is to close. Beside other legs they would add orders for pennies. */
+function chooseWithRemainders(input: CashOutInput, shape: MarketShape): Chosen {
+  const plain = choose(input, shape);
+  const onlyRemainders =
+    plain.open.some(({ reason }) => reason === 'tooSmall') &&
+    (plain.legs.length === 0 || netsToClose(input, shape).length === 1);
+  return onlyRemainders && input.maxTicksFromBest === undefined ? choose({ ...input, twoBets: true }, shape) : plain;
 }
 
 function statusOf({ legs, open }: Closing): CashOutPlan['status'] {
@@ -92,14 +101,17 @@ export function isShortOfOffers({ open }: Pick<CashOutPlan, 'open'>): boolean {
 export function planCashOut(input: CashOutInput): CashOutPlan {
   const { market, book, orders } = input;
   const shape = marketShape(market, book);
-  const chosen = choose(input, shape);
+  const found = chooseWithRemainders(input, shape);
+  const [remainders, open] = partition(found.open, ({ reason }) => reason === 'tooSmall');
+  const chosen = { ...found, open };
   const before = positionOf(shape, orders);
   const after = chosen.legs.length === 0 ? before : positionAfter(input, shape, chosen);
   return {
     status: statusOf(chosen),
     method: chosen.method,
     legs: chosen.legs,
-    open: chosen.open,
+    open,
+    remainders,
     closedPercent: closedPercent(chosen),
     before,
     after,

@@ -36,11 +36,19 @@ export interface CashOutInput {
   discountPercent?: number;
 }
 
+/** One pass over a cash-out. `twoBets` lets a remainder be closed with two. */
+export type Pricing = CashOutInput & { twoBets?: boolean };
+
 /** Ready to send: `price` is the limit, and the whole `size` matches on the book as it stands. */
 export interface CashOutLeg extends Stake {
   averagePrice: number;
   /** The last price that the leg reaches. */
   deepestPrice: Price;
+  /**
+   * The second of two bets that close a remainder. Send it in a later call, once the first has ended: a back and a lay
+   * that both take the market overlap, and the exchange refuses such a call.
+   */
+  follows?: boolean;
 }
 
 /** `noGain`: while another runner stays open, closing this one would lower the worst case. */
@@ -59,6 +67,8 @@ export interface CashOutPlan {
   method: 'perRunner' | 'level';
   legs: CashOutLeg[];
   open: OpenPart[];
+  /** What no valid bets can better, for `tooSmall`. It counts as closed, and is not in `open`. */
+  remainders: OpenPart[];
   /** Of what was asked, rounded down. */
   closedPercent: number;
   before: Position;

@@ -1,6 +1,7 @@
 import { sumBy } from 'remeda';
-import { legFor, reachOf } from '../cash-out/offers.ts';
+import { reachOf } from '../cash-out/offers.ts';
 import type { CashOutInput, CashOutLeg } from '../cash-out/types.ts';
+import { nearestLeg } from '../cash-out/valid-legs.ts';
 import { type RunnerId, runnerKey, sameRunner } from '../markets/market.ts';
 import { marketShape } from '../markets/market-shape.ts';
 import { minimumStake, stakeFault } from '../money/currency.ts';
@@ -54,10 +55,12 @@ export function dutchPrice(input: DutchMarket, runner: RunnerId, side: Side): Pr
 }
 
 function stakeProblem({ rules }: DutchMarket, leg: Stake): DutchProblem[] {
-  const fault = stakeFault(rules, 'ODDS', leg.size, leg.price);
+  const fault = stakeFault(rules, 'ODDS', leg.size, leg.price, leg.side);
   if (fault === undefined) return [];
   if (fault === 'INVALID_PROFIT_RATIO') return [{ type: 'unfairRounding', runner: leg, size: leg.size }];
-  return [{ type: 'underMinimum', runner: leg, size: leg.size, minimum: minimumStake(rules, 'ODDS', leg.price) }];
+  return [
+    { type: 'underMinimum', runner: leg, size: leg.size, minimum: minimumStake(rules, 'ODDS', leg.price, leg.side) },
+  ];
 }
 
 function coversTheField({ market, book }: DutchMarket, picks: readonly RunnerId[]): boolean {
@@ -74,6 +77,7 @@ export function planDutch(input: DutchMarket, picks: readonly DutchPick[], mode:
   const unpriced = picks[wanted.indexOf(undefined)];
   if (unpriced !== undefined) return { ...empty, problem: { type: 'noPrice', runner: unpriced } };
   const sizes = dutchStakes(mode, amount, prices);
+  const { step } = input.rules.sides[side];
   if (sizes === undefined) return { ...empty, problem: { type: 'bookTooHigh' } };
 
   const stakes = picks.map(({ selectionId, handicap }, i) => ({
@@ -81,7 +85,7 @@ export function planDutch(input: DutchMarket, picks: readonly DutchPick[], mode:
     handicap,
     side,
     price: prices[i] as Price,
-    size: sizes[i] as Money,
+    size: Math.floor((sizes[i] as Money) / step) * step,
   }));
   const allLose = sumBy(stakes, ({ size, price }) => stakeProfit('ODDS', side, size, price, 'LOST'));
   const legs = stakes.map((stake) => {
@@ -128,7 +132,7 @@ export function completeDutch(
       continue;
     const reach = reachOf(input, runner, side, false);
     const found = stakeForPayout(reach.offers, missing / 100);
-    const leg = legFor(input, reach, Math.round(found.stake));
+    const leg = nearestLeg(input, reach, found.stake);
     if (leg !== undefined) legs.push(leg);
     if (found.short) short.push({ ...runner, reason: 'noMoney' });
     else if (leg === undefined && found.stake >= 1) short.push({ ...runner, reason: 'tooSmall' });

@@ -52,7 +52,7 @@ function minFillFault({ market, rules }: Counter, { fillOrKill, price, size }: P
 function instructionFault(counter: Counter, instruction: PlaceInstruction): string | undefined {
   return (
     priceFault(counter, instruction) ??
-    stakeFault(counter.rules, counter.market.kind, instruction.size, instruction.price) ??
+    stakeFault(counter.rules, counter.market.kind, instruction.size, instruction.price, instruction.side) ??
     (instruction.orderRef.length > MAX_ORDER_REF ? 'INVALID_CUSTOMER_ORDER_REF' : undefined) ??
     (instruction.fillOrKill ? minFillFault(counter, instruction) : persistenceFault(counter, instruction.persistence))
   );
