@@ -1,12 +1,11 @@
 import type { Order } from '@greenbook/domain';
 import type { Unsubscribe, VenueEvent } from '@greenbook/engine/ports';
-import { Signal } from '@greenbook/engine/ports';
+import { backOffMs, Signal, Timer } from '@greenbook/engine/ports';
 import { isShallowEqual, unique } from 'remeda';
 import type { ChangeMessage } from '../decoder/messages.ts';
 import { OrderCache } from '../decoder/order-cache.ts';
 import type { BetfairLink } from '../link.ts';
 import type { Reader, Subscription, SubscriptionRequest } from '../stream/subscription.ts';
-import { backOffMs, Timer } from '../timer.ts';
 import { listCurrentOrders } from './current-orders.ts';
 import { learnKinds, listHeaders, unknownKinds, withLine } from './line-markets.ts';
 

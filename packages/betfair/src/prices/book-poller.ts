@@ -1,8 +1,8 @@
 import type { MarketBook } from '@greenbook/domain';
 import type { Freshness } from '@greenbook/engine/ports';
+import { backOffMs, Timer } from '@greenbook/engine/ports';
 import { sortBy } from 'remeda';
 import type { BetfairLink } from '../link.ts';
-import { backOffMs, Timer } from '../timer.ts';
 import { staleAfter } from './freshness.ts';
 import { CROSS_MATCHED_LEVELS, listMarketBook, type PolledBook, toBook } from './market-book.ts';
 

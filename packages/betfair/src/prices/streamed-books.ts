@@ -1,11 +1,11 @@
 import type { Freshness } from '@greenbook/engine/ports';
+import { Timer } from '@greenbook/engine/ports';
 import { currencyRates } from '../account.ts';
 import { MarketCache } from '../decoder/market-cache.ts';
 import type { ChangeMessage } from '../decoder/messages.ts';
 import { nextRevision } from '../decoder/revision.ts';
 import type { BetfairLink } from '../link.ts';
 import type { Reader, Subscription } from '../stream/subscription.ts';
-import { Timer } from '../timer.ts';
 import { type Quote, staleAfter } from './freshness.ts';
 import { CROSS_MATCHED_LEVELS } from './market-book.ts';
 

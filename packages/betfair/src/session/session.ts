@@ -1,5 +1,5 @@
+import { Timer } from '@greenbook/engine/ports';
 import type { LinkParts } from '../api.ts';
-import { Timer } from '../timer.ts';
 import { keepAlive } from './identity.ts';
 
 /** Under half of the shortest life that a session can have, 20 minutes. */

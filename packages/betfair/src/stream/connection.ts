@@ -1,7 +1,7 @@
+import { backOffMs, Timer } from '@greenbook/engine/ports';
 import type { LinkParts, OpenSocket, StreamSocket } from '../api.ts';
 import { MalformedMessage, parseLine, type StreamMessage } from '../decoder/messages.ts';
 import { endsSession, type Session } from '../session/session.ts';
-import { backOffMs, Timer } from '../timer.ts';
 import { LineSplitter } from './lines.ts';
 import { type Reader, Subscription } from './subscription.ts';
 

@@ -1,4 +1,5 @@
 export * from './account.ts';
+export * from './back-off.ts';
 export * from './catalogue.ts';
 export * from './clock.ts';
 export * from './errors.ts';
@@ -6,3 +7,5 @@ export * from './journal.ts';
 export * from './order-venue.ts';
 export * from './price-feed.ts';
 export * from './signal.ts';
+export * from './steady-clock.ts';
+export * from './timer.ts';

@@ -52,6 +52,8 @@ export interface OrderQuery {
   urgent?: boolean;
 }
 
+export type EndedOrderQuery = ({ betIds: string[] } | { orderRefs: string[] }) & Pick<OrderQuery, 'urgent'>;
+
 export type VenueEvent =
   /** Whole orders, possibly late or repeated. */
   | { type: 'orders'; orders: Order[] }
@@ -66,6 +68,8 @@ export interface Funds {
   available: Money;
   /** Positive: what the account stands to lose. */
   exposure: Money;
+  /** The most that the exchange lets the account stand to lose. It refuses a bet past it as INSUFFICIENT_FUNDS. */
+  exposureLimit?: Money;
 }
 
 /**
@@ -89,7 +93,7 @@ export interface OrderVenue {
   /** Orders of unsettled markets, every page. A wholly cancelled or lapsed one may be missing. */
   listOrders(query: OrderQuery): Promise<Order[]>;
   /** How bets that have left `listOrders` ended. One that the venue cannot yet account for is left out. */
-  listEndedOrders(query: { betIds: string[] } | { orderRefs: string[] }): Promise<Order[]>;
+  listEndedOrders(query: EndedOrderQuery): Promise<Order[]>;
   funds(): Promise<Funds>;
   listSettledMarkets(range: { from: number; to: number }): Promise<SettledMarket[]>;
   listSettledBets(marketId: string): Promise<SettledBet[]>;

@@ -1,4 +1,4 @@
-import type { Clock, Unsubscribe } from '@greenbook/engine/ports';
+import type { Clock, Unsubscribe } from './clock.ts';
 
 /** One pending run at most: setting it again replaces the last. */
 export class Timer {
@@ -25,9 +25,4 @@ export class Timer {
     this.cancel?.();
     this.cancel = undefined;
   }
-}
-
-/** The wait after this many failures in a row: half a second, doubling up to a limit. */
-export function backOffMs(failures: number, limitMs: number): number {
-  return failures <= 0 ? 0 : Math.min(limitMs, 500 * 2 ** (failures - 1));
 }
