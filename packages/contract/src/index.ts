@@ -6,4 +6,5 @@ export * from './sample-matches.ts';
 export * from './settings.ts';
 export * from './sync-document.ts';
 export * from './sync-edits.ts';
-export { acceptReply, acceptUpload, mergeDocuments, sameDocuments } from './sync-merge.ts';
+export { acceptReply, acceptUpload, leftOut, mergeDocuments, sameDocuments } from './sync-merge.ts';
+export type { PresetsEdit } from './sync-presets.ts';

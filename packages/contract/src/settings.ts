@@ -9,7 +9,8 @@ function whole(min: number, max: number): z.ZodInt {
 
 /**
  * The settings that follow a trader between devices. Practice mode, one-click and credentials are not here, so that
- * another device can never switch this one to real money.
+ * another device can never switch this one to real money. A `z.record` is merged entry by entry; to let an entry be
+ * removed, make its value nullable.
  */
 export const syncedSettingsSchema = z.object({
   stakingMode: z.enum(['fixed', 'liabilityFixed', 'percentBalance']),

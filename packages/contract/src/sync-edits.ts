@@ -1,17 +1,17 @@
 import type { Filter } from './filter.ts';
 import type { SyncedSettings } from './settings.ts';
-import type { Stamped, SyncDocument } from './sync-document.ts';
+import { isKeyedSetting, KEYED_SETTINGS, type Stamped, type SyncDocument } from './sync-document.ts';
 import { withoutDeleted } from './sync-merge.ts';
+import { editedPresets, type PresetsEdit, stampAfter } from './sync-presets.ts';
 
 type Fields = Record<string, Stamped | undefined>;
 
-/** An edit always outranks the value that it replaces, however slow this device's clock is. */
 function stampChanges<Group extends Fields>(group: Group | undefined, changes: object, now: number): Group {
   const next: Fields = { ...group };
   for (const [key, value] of Object.entries(changes)) {
     const held = next[key];
     if (value === undefined || JSON.stringify(held?.value) === JSON.stringify(value)) continue;
-    next[key] = { value, at: Math.max(now, (held?.at ?? -1) + 1) };
+    next[key] = { value, at: stampAfter(held, now) };
   }
   return next as Group;
 }
@@ -20,15 +20,19 @@ function valuesOf(group: Fields): Record<string, unknown> {
   return Object.fromEntries(Object.entries(group).map(([key, field]) => [key, field?.value]));
 }
 
-/** `stakePresets` and `marketCaps` change only the keys that they name. */
+/** A keyed setting changes only in the keys that are named. */
 export function editSettings(document: SyncDocument, changes: Partial<SyncedSettings>, now: number): SyncDocument {
-  const { stakePresets = {}, marketCaps = {}, ...plain } = changes;
-  return {
-    ...document,
-    settings: stampChanges(document.settings, plain, now),
-    stakePresets: stampChanges(document.stakePresets, stakePresets, now),
-    marketCaps: stampChanges(document.marketCaps, marketCaps, now),
-  };
+  const next = { ...document };
+  for (const [name, value] of Object.entries(changes)) {
+    if (!isKeyedSetting(name)) next.settings = stampChanges(next.settings, { [name]: value }, now);
+    else Object.assign(next, { [name]: stampChanges<Fields>(next[name], changes[name] ?? {}, now) });
+  }
+  return next;
+}
+
+export function editPresets(document: SyncDocument, edit: PresetsEdit, now: number): SyncDocument {
+  const presets = editedPresets(document.stakePresets[edit.key], edit, now);
+  return { ...document, stakePresets: { ...document.stakePresets, [edit.key]: presets } };
 }
 
 /** Adds the filter, or stamps the fields that differ. A deleted id stays deleted: undo saves under a new one. */
@@ -45,8 +49,7 @@ export function settingsOf(document: SyncDocument, defaults: SyncedSettings): Sy
   return {
     ...defaults,
     ...valuesOf(document.settings),
-    stakePresets: { ...defaults.stakePresets, ...valuesOf(document.stakePresets) },
-    marketCaps: { ...defaults.marketCaps, ...valuesOf(document.marketCaps) },
+    ...Object.fromEntries(KEYED_SETTINGS.map((name) => [name, { ...defaults[name], ...valuesOf(document[name]) }])),
   } as SyncedSettings;
 }
 

@@ -1,9 +1,11 @@
 import {
   deleteFilter,
   EMPTY_SYNC_DOCUMENT,
+  editPresets,
   editSettings,
   type Filter,
   filtersOf,
+  type PresetsEdit,
   type SyncDocument,
   type SyncedSettings,
   saveFilter,
@@ -39,6 +41,10 @@ export const syncedSlice = createSlice({
       reducer: (document, { payload, meta }: Edit<Partial<SyncedSettings>>) =>
         editSettings(document, payload, meta.now),
     },
+    presetsEdited: {
+      prepare: stamped<PresetsEdit>,
+      reducer: (document, { payload, meta }: Edit<PresetsEdit>) => editPresets(document, payload, meta.now),
+    },
     filtersSaved: {
       prepare: stamped<Filter[]>,
       reducer: (document, { payload, meta }: Edit<Filter[]>) =>
@@ -52,7 +58,7 @@ export const syncedSlice = createSlice({
   },
 });
 
-export const { settingsEdited, filtersSaved, filterDeleted, documentReplaced } = syncedSlice.actions;
+export const { settingsEdited, presetsEdited, filtersSaved, filterDeleted, documentReplaced } = syncedSlice.actions;
 
 export const selectDocument: (state: { synced: SyncDocument }) => SyncDocument = syncedSlice.selectSlice;
 export const selectSettings = createSelector(selectDocument, (document) => settingsOf(document, DEFAULT_SETTINGS));

@@ -16,8 +16,8 @@ interface FilterRow {
   deleted_at: number | null;
 }
 
-function settingsText({ settings, stakePresets, marketCaps }: SyncDocument): string {
-  return JSON.stringify({ settings, stakePresets, marketCaps });
+function settingsText(document: SyncDocument): string {
+  return JSON.stringify({ ...document, version: undefined, filters: undefined, deletedFilters: undefined });
 }
 
 function filterRows({ filters, deletedFilters }: SyncDocument): FilterRow[] {

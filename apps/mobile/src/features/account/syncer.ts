@@ -1,5 +1,14 @@
-import { acceptReply, type SyncDocument, sameDocuments, syncDocumentSchema } from '@greenbook/contract';
+import {
+  acceptReply,
+  leftOut,
+  type SyncDocument,
+  type SyncedSettings,
+  sameDocuments,
+  settingsOf,
+  syncDocumentSchema,
+} from '@greenbook/contract';
 import type { Clock } from '@greenbook/engine';
+import { isDeepEqual } from 'remeda';
 import { type BackendError, backendErrorOf, type CallBackend } from '../../state/backend.ts';
 import type { LocalCopy } from './local-copy.ts';
 
@@ -7,6 +16,7 @@ import type { LocalCopy } from './local-copy.ts';
 const AFTER_EDIT_MS = 800;
 const LOOK_FOR_OTHERS_MS = 5 * 60_000;
 const FIRST_RETRY_MS = 5000;
+const OLD_SERVER = 'The server is older than this app, so it cannot hold the newest settings until it is updated.';
 
 export interface SyncStatus {
   busy: boolean;
@@ -28,11 +38,8 @@ interface Parts {
 }
 
 function sameSettings(a: SyncDocument, b: SyncDocument): boolean {
-  const values = ({ settings, stakePresets, marketCaps }: SyncDocument): string[] =>
-    Object.entries({ ...settings, ...stakePresets, ...marketCaps }).map(
-      ([key, { value }]) => `${key}=${String(value)}`,
-    );
-  return values(a).sort().join() === values(b).sort().join();
+  const values = (document: SyncDocument): SyncedSettings => settingsOf(document, {} as SyncedSettings);
+  return isDeepEqual(values(a), values(b));
 }
 
 /** Keeps the local copy and one signed-in user's rows in step, one request at a time. */
@@ -114,9 +121,10 @@ export class Syncer {
     this.seen = merged;
     if (merged !== before) copy.replace(merged);
     if (!sameSettings(before, merged)) this.parts.onSettingsArrived();
-    const unsent = !sameDocuments(merged, reply);
+    const unsent = !sameDocuments(before, sent);
+    const fault = leftOut(sent, reply).length > 0 ? OLD_SERVER : undefined;
     this.failures = 0;
-    this.report({ busy: false, unsent, syncedAt: clock.now(), fault: undefined });
+    this.report({ busy: false, unsent, syncedAt: clock.now(), fault });
     this.after(unsent ? AFTER_EDIT_MS : LOOK_FOR_OTHERS_MS);
   }
 

@@ -1,12 +1,12 @@
 import { MAX_PRESETS } from '@greenbook/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { chunk, isNonNull, range, unique } from 'remeda';
+import { chunk, isNonNull, range } from 'remeda';
 import { z } from 'zod';
 import { useAppDispatch } from '../../state/store.ts';
-import { settingsEdited } from '../../state/synced.ts';
+import { presetsEdited } from '../../state/synced.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { positiveAmount } from '../../trading/staking/typed-amount.ts';
 import { useStake } from '../../trading/staking/use-stake.ts';
@@ -31,6 +31,7 @@ export function PresetsSheet({ onClose }: { onClose(): void }): ReactElement {
   const { format } = useDesk();
   const dispatch = useAppDispatch();
   const { sizing, presets, presetKey } = useStake();
+  const [shown] = useState(presets);
   const percent = sizing.mode === 'percentBalance';
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(presetsSchema(percent)),
@@ -38,8 +39,7 @@ export function PresetsSheet({ onClose }: { onClose(): void }): ReactElement {
   });
   const { isDirty } = formState;
   const save = handleSubmit(({ amounts }) => {
-    const sorted = unique(amounts.filter(isNonNull)).sort((a, b) => a - b);
-    if (isDirty) dispatch(settingsEdited({ stakePresets: { [presetKey]: sorted } }));
+    if (isDirty) dispatch(presetsEdited({ key: presetKey, shown, amounts: amounts.filter(isNonNull) }));
     onClose();
   });
 
