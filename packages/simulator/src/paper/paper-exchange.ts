@@ -2,98 +2,101 @@ import type { Money } from '@greenbook/domain';
 import type { PriceFeed } from '@greenbook/engine/ports';
 import type { PaperExchange, PaperParts } from './api.ts';
 import { betAtTheOff } from './at-the-off.ts';
-import { Floor } from './floor.ts';
+import { ExchangeState } from './exchange-state.ts';
 import { OrderCalls } from './order-calls.ts';
 import { currentOrders, paperVenue } from './paper-venue.ts';
 import { loadSaved } from './records.ts';
 import { runsResult, VOID_RESULT } from './settlement.ts';
 
-function tradersFeed(source: PriceFeed, floor: Floor): PriceFeed {
+function tradersFeed(source: PriceFeed, state: ExchangeState): PriceFeed {
   return {
-    watch: (marketIds) => floor.watchList.ask(marketIds),
+    watch: (marketIds) => state.watchList.ask(marketIds),
     book(marketId) {
       const book = source.book(marketId);
-      return (book && floor.desks.get(marketId)?.view(book)) ?? book;
+      return (book && state.markets.get(marketId)?.view(book)) ?? book;
     },
     freshness: (marketId) => source.freshness(marketId),
     timeOfDay: () => source.timeOfDay(),
-    subscribe: (listener) => floor.bookChanged.on(listener),
+    subscribe: (listener) => state.bookChanged.on(listener),
   };
 }
 
-async function reset(floor: Floor, balance: Money): Promise<void> {
-  const desks = [...floor.desks.values()];
-  for (const desk of desks) floor.drop(desk);
-  floor.ledger.clear(balance);
-  await floor.flush();
-  for (const { market } of desks) {
-    floor.bookChanged.emit(market.marketId);
-    floor.reported.emit({ type: 'marketClosed', marketId: market.marketId });
+async function reset(state: ExchangeState, balance: Money): Promise<void> {
+  const markets = [...state.markets.values()];
+  for (const paperMarket of markets) state.drop(paperMarket);
+  state.statement.clear(balance);
+  await state.flush();
+  for (const { market } of markets) {
+    state.bookChanged.emit(market.marketId);
+    state.reported.emit({ type: 'marketClosed', marketId: market.marketId });
   }
-  floor.reported.emit({ type: 'resync' });
-  floor.accountChanged.emit();
+  state.reported.emit({ type: 'resync' });
+  state.accountChanged.emit();
 }
 
 /** An exchange for one trader, who bets against the source's books without ever changing them. */
 export async function openPaperExchange(parts: PaperParts): Promise<PaperExchange> {
-  const floor = new Floor(parts, await loadSaved(parts.journal, parts.account.stakeRules));
-  const calls = new OrderCalls(parts, floor);
+  const state = new ExchangeState(parts, await loadSaved(parts.journal, parts.account.stakeRules));
+  const calls = new OrderCalls(parts, state);
   const unsubscribe = parts.source.subscribe((marketId) => {
-    floor.follow(marketId);
-    floor.bookChanged.emit(marketId);
+    state.follow(marketId);
+    state.bookChanged.emit(marketId);
   });
-  floor.resume();
-  await floor.flush();
+  state.resume();
+  await state.flush();
 
   return {
-    venue: paperVenue(floor, calls),
-    feed: tradersFeed(parts.source, floor),
-    balance: () => floor.ledger.balance,
+    venue: paperVenue(state, calls),
+    feed: tradersFeed(parts.source, state),
+    balance: () => state.statement.balance,
     reset() {
       calls.interrupt();
-      return reset(floor, parts.startingBalance);
+      return reset(state, parts.startingBalance);
     },
-    awaitingResult: () => [...floor.desks.values()].filter((desk) => desk.awaitsResult).map((desk) => desk.market),
+    awaitingResult: () =>
+      [...state.markets.values()]
+        .filter((paperMarket) => paperMarket.awaitsResult)
+        .map((paperMarket) => paperMarket.market),
     async settleLine(marketId, runs) {
-      const desk = floor.desks.get(marketId);
+      const paperMarket = state.markets.get(marketId);
       if (!Number.isSafeInteger(runs)) throw new RangeError('The runs must be a whole number of hundredths.');
-      if (desk?.awaitsResult) await floor.settle(desk, runsResult(runs));
+      if (paperMarket?.awaitsResult) await state.settle(paperMarket, runsResult(runs));
     },
     async voidMarket(marketId) {
-      const desk = floor.desks.get(marketId);
-      if (desk) await floor.settle(desk, VOID_RESULT);
-      floor.bookChanged.emit(marketId);
+      const paperMarket = state.markets.get(marketId);
+      if (paperMarket) await state.settle(paperMarket, VOID_RESULT);
+      state.bookChanged.emit(marketId);
     },
-    unsaved: () => floor.writer.failing,
-    subscribe: (listener) => floor.accountChanged.on(listener),
+    unsaved: () => state.writer.failing,
+    subscribe: (listener) => state.accountChanged.on(listener),
     stop() {
       calls.stop();
       unsubscribe();
     },
 
-    orders: () => currentOrders(floor),
-    clearedOrders: (marketId) => floor.ledger.clearedOrders(marketId),
+    orders: () => currentOrders(state),
+    clearedOrders: (marketId) => state.statement.clearedOrders(marketId),
     reduceBet: (betId, sizeReduction) => calls.reduce(betId, sizeReduction),
-    betAtTheOff: (market, book, bet) => betAtTheOff(floor, parts, market, book, bet),
+    betAtTheOff: (market, book, bet) => betAtTheOff(state, parts, market, book, bet),
     fillBet(betId, size = Infinity) {
-      const found = floor.findBet(betId);
+      const found = state.findBet(betId);
       const filled = Math.min(size, found?.bet.order.sizeRemaining ?? 0);
       if (!found || filled <= 0) return false;
-      found.desk.fill(found.bet, found.bet.order.price, filled);
-      void floor.commit(found.desk);
+      found.paperMarket.fill(found.bet, found.bet.order.price, filled);
+      void state.commit(found.paperMarket);
       return true;
     },
     voidBet(betId) {
-      const found = floor.findBet(betId);
+      const found = state.findBet(betId);
       if (!found?.bet.order.sizeMatched) return false;
-      found.desk.void(found.bet);
-      void floor.commit(found.desk);
+      found.paperMarket.void(found.bet);
+      void state.commit(found.paperMarket);
       return true;
     },
     setBalance(balance) {
-      floor.ledger.setBalance(balance);
-      void floor.flush();
-      floor.accountChanged.emit();
+      state.statement.setBalance(balance);
+      void state.flush();
+      state.accountChanged.emit();
     },
   };
 }

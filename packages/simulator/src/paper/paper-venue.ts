@@ -1,12 +1,14 @@
 import type { Order, SettledBet } from '@greenbook/domain';
 import type { OrderVenue } from '@greenbook/engine/ports';
 import type { ClearedOrder } from './api.ts';
-import type { Floor } from './floor.ts';
+import type { ExchangeState } from './exchange-state.ts';
 import type { OrderCalls } from './order-calls.ts';
 
-export function currentOrders(floor: Floor, marketIds?: string[]): Order[] {
-  const desks = marketIds ? [...new Set(marketIds)].map((id) => floor.desks.get(id)) : [...floor.desks.values()];
-  const orders = desks.flatMap((desk) => [...(desk?.bets.values() ?? [])].map(({ order }) => ({ ...order })));
+export function currentOrders(state: ExchangeState, marketIds?: string[]): Order[] {
+  const markets = marketIds ? [...new Set(marketIds)].map((id) => state.markets.get(id)) : [...state.markets.values()];
+  const orders = markets.flatMap((paperMarket) =>
+    [...(paperMarket?.bets.values() ?? [])].map(({ order }) => ({ ...order })),
+  );
   return orders.sort((a, b) => Number(a.betId) - Number(b.betId));
 }
 
@@ -16,14 +18,14 @@ function toSettledBet(order: ClearedOrder): SettledBet {
   return { betId, marketId, selectionId, handicap, side, price, size: order.sizeMatched, runnerName, placedAt, profit };
 }
 
-function endedOrders(floor: Floor, field: 'betId' | 'orderRef', values: string[]): Order[] {
+function endedOrders(state: ExchangeState, field: 'betId' | 'orderRef', values: string[]): Order[] {
   const wanted = new Set(values);
-  const current = currentOrders(floor).filter((order) => wanted.has(order[field] ?? ''));
+  const current = currentOrders(state).filter((order) => wanted.has(order[field] ?? ''));
   for (const order of current) wanted.delete(order[field] ?? '');
-  return [...current.filter((order) => order.sizeRemaining === 0), ...floor.ledger.findCleared(field, wanted)];
+  return [...current.filter((order) => order.sizeRemaining === 0), ...state.statement.findCleared(field, wanted)];
 }
 
-export function paperVenue(floor: Floor, calls: OrderCalls): OrderVenue {
+export function paperVenue(state: ExchangeState, calls: OrderCalls): OrderVenue {
   return {
     place: (request) => calls.place(request),
     cancel: (marketId, betIds) => calls.cancel(marketId, betIds),
@@ -32,24 +34,24 @@ export function paperVenue(floor: Floor, calls: OrderCalls): OrderVenue {
     setPersistence: (marketId, betIds, persistence) => calls.setPersistence(marketId, betIds, persistence),
     listOrders({ marketIds, orderRefs }) {
       const refs = new Set(orderRefs);
-      const orders = currentOrders(floor, marketIds);
+      const orders = currentOrders(state, marketIds);
       return Promise.resolve(orderRefs ? orders.filter(({ orderRef = '' }) => refs.has(orderRef)) : orders);
     },
     listEndedOrders: (query) =>
       Promise.resolve(
-        'betIds' in query ? endedOrders(floor, 'betId', query.betIds) : endedOrders(floor, 'orderRef', query.orderRefs),
+        'betIds' in query ? endedOrders(state, 'betId', query.betIds) : endedOrders(state, 'orderRef', query.orderRefs),
       ),
     funds() {
-      const exposure = floor.exposure();
-      return Promise.resolve({ available: floor.ledger.balance - exposure, exposure });
+      const exposure = state.exposure();
+      return Promise.resolve({ available: state.statement.balance - exposure, exposure });
     },
-    listSettledMarkets: ({ from, to }) => Promise.resolve(floor.ledger.settledMarkets(from, to)),
+    listSettledMarkets: ({ from, to }) => Promise.resolve(state.statement.settledMarkets(from, to)),
     listSettledBets(marketId) {
-      const matched = floor.ledger.clearedOrders(marketId).filter((order) => order.sizeMatched > 0);
-      const onLine = floor.ledger.kindOf(marketId) === 'LINE';
+      const matched = state.statement.clearedOrders(marketId).filter((order) => order.sizeMatched > 0);
+      const onLine = state.statement.kindOf(marketId) === 'LINE';
       return Promise.resolve(matched.map((order) => ({ ...toSettledBet(order), ...(onLine && { kind: 'LINE' }) })));
     },
     isReporting: () => true,
-    subscribe: (listener) => floor.reported.on(listener),
+    subscribe: (listener) => state.reported.on(listener),
   };
 }

@@ -1,10 +1,10 @@
 import type { Market, Money, Price, RunnerKey, StakeRules } from '@greenbook/domain';
 import type { Journal, JournalWrite } from '@greenbook/engine/ports';
 import type { Bet } from './bet.ts';
-import { MarketDesk } from './market-desk.ts';
+import type { LastSeen } from './last-seen.ts';
+import { PaperMarket } from './paper-market.ts';
 import type { MarketResult } from './settlement.ts';
 import type { Taken } from './side-queue.ts';
-import type { Sighting } from './sighting.ts';
 
 const VERSION = 1;
 const PREFIX = 'paper/';
@@ -17,37 +17,38 @@ export interface AccountRecord {
   lastBetId: number;
 }
 
-interface DeskRecord {
-  sighting: Sighting;
+/** Stored under `desk`. The stored names are part of the version. */
+interface MatchingRecord {
+  sighting: LastSeen;
   taken: [RunnerKey, back: [Price, Taken][], lay: [Price, Taken][]][];
 }
 
 export interface Saved {
   account: AccountRecord | undefined;
-  desks: MarketDesk[];
+  markets: PaperMarket[];
   results: MarketResult[];
   /** Each settled market's orders, left as text until they are asked for. */
   cleared: Map<string, string>;
 }
 
-export function deskRecord({ sighting, matchers }: MarketDesk): DeskRecord {
-  const taken: DeskRecord['taken'] = [];
+export function matchingRecord({ lastSeen, matchers }: PaperMarket): MatchingRecord {
+  const taken: MatchingRecord['taken'] = [];
   for (const [key, { queues }] of matchers) {
     if (queues.BACK.taken.size + queues.LAY.taken.size > 0)
       taken.push([key, [...queues.BACK.taken], [...queues.LAY.taken]]);
   }
-  return { sighting, taken };
+  return { sighting: lastSeen, taken };
 }
 
-function restoreDesk(market: Market, { sighting, taken }: DeskRecord, rules: StakeRules): MarketDesk {
-  const desk = new MarketDesk(market, { ...sighting, interrupted: true }, rules);
-  desk.saved = true;
+function restoreMarket(market: Market, { sighting: lastSeen, taken }: MatchingRecord, rules: StakeRules): PaperMarket {
+  const paperMarket = new PaperMarket(market, { ...lastSeen, interrupted: true }, rules);
+  paperMarket.saved = true;
   for (const [key, back, lay] of taken) {
-    const { queues } = desk.matcher(key);
+    const { queues } = paperMarket.matcher(key);
     for (const [price, used] of back) queues.BACK.taken.set(price, used);
     for (const [price, used] of lay) queues.LAY.taken.set(price, used);
   }
-  return desk;
+  return paperMarket;
 }
 
 function parse<T>(text: string | undefined, what: string): T {
@@ -72,17 +73,17 @@ export async function loadSaved(journal: Journal, rules: StakeRules): Promise<Sa
   if (account && account.version !== VERSION) {
     throw new Error('The practice bets were saved by a newer version of the app. Update it to open them.');
   }
-  const deskTexts = ofKind('desk');
-  const desks = new Map<string, MarketDesk>();
+  const matchingTexts = ofKind('desk');
+  const markets = new Map<string, PaperMarket>();
   for (const [id, text] of ofKind('market')) {
-    desks.set(id, restoreDesk(parse(text, `market ${id}`), parse(deskTexts.get(id), `market ${id}`), rules));
+    markets.set(id, restoreMarket(parse(text, `market ${id}`), parse(matchingTexts.get(id), `market ${id}`), rules));
   }
   const bets = [...ofKind('bet')].map(([id, text]) => parse<Bet>(text, `bet ${id}`));
   bets.sort((a, b) => Number(a.order.betId) - Number(b.order.betId));
-  for (const bet of bets) desks.get(bet.order.marketId)?.restore(bet);
+  for (const bet of bets) markets.get(bet.order.marketId)?.restore(bet);
   const results = [...ofKind('result')].map(([id, text]) => parse<MarketResult>(text, `result of ${id}`));
   results.sort((a, b) => a.settledAt - b.settledAt);
-  return { account, desks: [...desks.values()], results, cleared: ofKind('cleared') };
+  return { account, markets: [...markets.values()], results, cleared: ofKind('cleared') };
 }
 
 /**

@@ -21,7 +21,7 @@ import {
 import type { Account } from '@greenbook/engine/ports';
 import type { ClearedOrder } from './api.ts';
 import type { Bet } from './bet.ts';
-import { isRemoved } from './sighting.ts';
+import { isRemoved } from './last-seen.ts';
 
 /** Undefined for a bet that the result does not decide. */
 export type Result = (order: Order) => BetResult | undefined;

@@ -10,23 +10,23 @@ import {
   stakeFault,
 } from '@greenbook/domain';
 import type { PlaceInstruction } from '@greenbook/engine/ports';
-import { isRemoved } from './sighting.ts';
+import { isRemoved } from './last-seen.ts';
 
 const MAX_ORDER_REF = 32;
 
-export interface Counter {
+export interface OrderContext {
   market: Market;
   book: MarketBook;
   rules: StakeRules;
 }
 
-export function marketFault({ market, book }: Counter): string | undefined {
+export function marketFault({ market, book }: OrderContext): string | undefined {
   if (market.kind === 'UNSUPPORTED') return 'INVALID_ORDER';
   if (book.status === 'OPEN') return undefined;
   return book.status === 'SUSPENDED' ? 'MARKET_SUSPENDED' : 'MARKET_NOT_OPEN_FOR_BETTING';
 }
 
-export function persistenceFault({ market, book }: Counter, persistence: Persistence): string | undefined {
+export function persistenceFault({ market, book }: OrderContext, persistence: Persistence): string | undefined {
   const allowed = {
     LAPSE: true,
     PERSIST: market.turnsInPlay && market.persistenceEnabled,
@@ -36,25 +36,28 @@ export function persistenceFault({ market, book }: Counter, persistence: Persist
 }
 
 /** All that a moved bet must pass: its remainder may be under the minimum stake. */
-export function priceFault({ market, book }: Counter, instruction: PlaceInstruction): string | undefined {
+export function priceFault({ market, book }: OrderContext, instruction: PlaceInstruction): string | undefined {
   const runner = findRunner(book, instruction);
   if (runner && isRemoved(runner)) return 'RUNNER_REMOVED';
   if (runner?.status !== 'ACTIVE') return 'INVALID_RUNNER';
   return isOnLadder(market.ladder, instruction.price) ? undefined : 'INVALID_ODDS';
 }
 
-function minFillFault({ market, rules }: Counter, { fillOrKill, price, size }: PlaceInstruction): string | undefined {
+function minFillFault(
+  { market, rules }: OrderContext,
+  { fillOrKill, price, size }: PlaceInstruction,
+): string | undefined {
   const minFill = fillOrKill?.minFill;
   if (minFill === undefined) return undefined;
   return minFill >= minimumStake(rules, market.kind, price) && minFill <= size ? undefined : 'INVALID_MIN_FILL_SIZE';
 }
 
-function instructionFault(counter: Counter, instruction: PlaceInstruction): string | undefined {
+function instructionFault(context: OrderContext, instruction: PlaceInstruction): string | undefined {
   return (
-    priceFault(counter, instruction) ??
-    stakeFault(counter.rules, counter.market.kind, instruction.size, instruction.price, instruction.side) ??
+    priceFault(context, instruction) ??
+    stakeFault(context.rules, context.market.kind, instruction.size, instruction.price, instruction.side) ??
     (instruction.orderRef.length > MAX_ORDER_REF ? 'INVALID_CUSTOMER_ORDER_REF' : undefined) ??
-    (instruction.fillOrKill ? minFillFault(counter, instruction) : persistenceFault(counter, instruction.persistence))
+    (instruction.fillOrKill ? minFillFault(context, instruction) : persistenceFault(context, instruction.persistence))
   );
 }
 
@@ -69,12 +72,12 @@ function crossing(instructions: PlaceInstruction[]): (instruction: PlaceInstruct
 }
 
 /** A code for each instruction, or undefined if all are sound: one bad instruction fails the whole call. */
-export function placeFaults(counter: Counter, instructions: PlaceInstruction[]): string[] | undefined {
-  const ofMarket = marketFault(counter);
+export function placeFaults(context: OrderContext, instructions: PlaceInstruction[]): string[] | undefined {
+  const ofMarket = marketFault(context);
   const crosses = crossing(instructions);
   const faults = instructions.map(
     (each) =>
-      ofMarket ?? instructionFault(counter, each) ?? (crosses(each) ? 'INVALID_BACK_LAY_COMBINATION' : undefined),
+      ofMarket ?? instructionFault(context, each) ?? (crosses(each) ? 'INVALID_BACK_LAY_COMBINATION' : undefined),
   );
   return faults.some(Boolean) ? faults.map((code) => code ?? 'ERROR_IN_ORDER') : undefined;
 }

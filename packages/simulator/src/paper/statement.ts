@@ -5,7 +5,7 @@ import type { RecordWriter, Saved } from './records.ts';
 import type { MarketResult, Settlement } from './settlement.ts';
 
 /** The balance, and every settled market. */
-export class Ledger {
+export class Statement {
   balance: Money;
   private lastBetId: number;
   private readonly results: Map<string, MarketResult>;

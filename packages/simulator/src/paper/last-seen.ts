@@ -9,7 +9,7 @@ import {
 } from '@greenbook/domain';
 
 /** What was last known of a market: enough to tell what has happened to it since. */
-export interface Sighting {
+export interface LastSeen {
   version: number;
   inPlay: boolean;
   suspended: boolean;
@@ -26,7 +26,7 @@ export interface Sighting {
   closedAt?: number;
 }
 
-export interface Happenings {
+export interface MarketEvents {
   /** The off, or an event in play such as a goal. */
   lapses: boolean;
   nonRunners: RunnerBook[];
@@ -36,7 +36,7 @@ export function isRemoved({ status }: RunnerBook): boolean {
   return status === 'REMOVED' || status === 'REMOVED_VACANT';
 }
 
-export function sight(book: MarketBook): Sighting {
+export function lastSeenOf(book: MarketBook): LastSeen {
   return {
     version: book.version,
     inPlay: book.inPlay,
@@ -50,8 +50,8 @@ export function sight(book: MarketBook): Sighting {
   };
 }
 
-/** Brings the sighting up to date. Undefined when only prices have moved. */
-export function resight(last: Sighting, book: MarketBook): Happenings | undefined {
+/** Brings it up to date. Undefined when only prices have moved. */
+export function updateLastSeen(last: LastSeen, book: MarketBook): MarketEvents | undefined {
   const suspended = book.status === 'SUSPENDED';
   const newVersion = book.version !== last.version;
   const sameState = book.inPlay === last.inPlay && suspended === last.suspended && book.status !== 'CLOSED';
@@ -66,21 +66,21 @@ export function resight(last: Sighting, book: MarketBook): Happenings | undefine
   const materialVersion = material ? book.version : Math.min(last.materialVersion, book.version);
   // An older book reinstates no runner, whose removal would then cut prices a second time.
   const kept = book.version < last.version && { removed: [...last.removed, ...nonRunners.map(({ key }) => key)] };
-  Object.assign(last, sight(book), { numberOfWinners, materialVersion }, kept);
+  Object.assign(last, lastSeenOf(book), { numberOfWinners, materialVersion }, kept);
   return { lapses, nonRunners };
 }
 
 /** A closed book has no time, so a close that was missed is put at the start or the last sight, whichever is later. */
-export function noteTime(sighting: Sighting, market: Market, book: MarketBook, now: number): void {
+export function noteTime(lastSeen: LastSeen, market: Market, book: MarketBook, now: number): void {
   if (book.status !== 'CLOSED') {
-    sighting.openAt = now;
+    lastSeen.openAt = now;
     return;
   }
-  const earliest = Math.max(sighting.openAt ?? now, book.startTime ?? market.startTime);
-  sighting.closedAt ??= sighting.interrupted ? Math.min(now, earliest) : now;
+  const earliest = Math.max(lastSeen.openAt ?? now, book.startTime ?? market.startTime);
+  lastSeen.closedAt ??= lastSeen.interrupted ? Math.min(now, earliest) : now;
 }
 
-export function shapeAsSighted(market: Market, { numberOfWinners, complete, removed }: Sighting): MarketShape {
+export function shapeLastSeen(market: Market, { numberOfWinners, complete, removed }: LastSeen): MarketShape {
   const runners = market.runners.map(emptyRunnerBook);
   for (const runner of runners) if (removed.includes(runner.key)) runner.status = 'REMOVED';
   return marketShape(market, { numberOfWinners, complete, runners });

@@ -19,18 +19,18 @@ import {
 } from '@greenbook/domain';
 import type { PlaceInstruction } from '@greenbook/engine/ports';
 import { addFill, type Bet, type Ending, endRemainder, repriceFills, voidFills } from './bet.ts';
+import { type LastSeen, type MarketEvents, shapeLastSeen } from './last-seen.ts';
 import { cancelsLays, reducedPrice } from './non-runner.ts';
 import { Overlay } from './overlay.ts';
 import { RunnerMatcher } from './runner-matcher.ts';
-import { type Happenings, type Sighting, shapeAsSighted } from './sighting.ts';
 import { takeStartingPrice } from './starting-price.ts';
 
 /** Every bet that the trader has in one unsettled market, and all that can happen to them there. */
-export class MarketDesk {
+export class PaperMarket {
   readonly market: Market;
   readonly bets = new Map<string, Bet>();
   readonly matchers = new Map<RunnerKey, RunnerMatcher>();
-  readonly sighting: Sighting;
+  readonly lastSeen: LastSeen;
   /** A closed line market whose runs are not known. */
   awaitsResult = false;
   /** Whether the journal has the market. */
@@ -45,10 +45,10 @@ export class MarketDesk {
   private edits = 0;
   private knownExposure: Money | undefined;
 
-  constructor(market: Market, sighting: Sighting, rules: StakeRules) {
+  constructor(market: Market, lastSeen: LastSeen, rules: StakeRules) {
     this.market = market;
-    this.sighting = sighting;
-    this.shape = shapeAsSighted(market, sighting);
+    this.lastSeen = lastSeen;
+    this.shape = shapeLastSeen(market, lastSeen);
     this.rules = rules;
   }
 
@@ -127,8 +127,8 @@ export class MarketDesk {
   }
 
   /** Applies one change of the source's book. */
-  update(book: MarketBook, happenings: Happenings | undefined): void {
-    if (happenings) this.react(book, happenings);
+  update(book: MarketBook, events: MarketEvents | undefined): void {
+    if (events) this.react(book, events);
     if (this.market.bspMarket) this.reconcile(book);
     for (const runner of book.runners) this.matchers.get(runner.key)?.update(runner, book.status);
   }
@@ -148,9 +148,9 @@ export class MarketDesk {
     this.knownExposure = undefined;
   }
 
-  private react(book: MarketBook, { lapses, nonRunners }: Happenings): void {
+  private react(book: MarketBook, { lapses, nonRunners }: MarketEvents): void {
     this.knownExposure = undefined;
-    this.shape = shapeAsSighted(this.market, this.sighting);
+    this.shape = shapeLastSeen(this.market, this.lastSeen);
     // A handicap market marks a push as removed, and that is for settlement to read.
     const pushes = this.market.kind === 'HANDICAP' && book.status === 'CLOSED';
     for (const runner of pushes ? [] : nonRunners) this.removeRunner(runner, book);
@@ -159,7 +159,7 @@ export class MarketDesk {
   }
 
   private removeRunner({ key, adjustmentFactor = 0 }: RunnerBook, book: MarketBook): void {
-    const { numberOfWinners } = this.sighting;
+    const { numberOfWinners } = this.lastSeen;
     const reduce = (price: Price) => reducedPrice(price, adjustmentFactor, numberOfWinners);
     const lapsesLays = cancelsLays(adjustmentFactor, numberOfWinners);
     // Old volume has moved to reduced prices, in a suspension that may not have been seen.
