@@ -25,13 +25,13 @@ function add(results: Results, market: Market, stages: Map<Stage, Figures>): voi
 
 async function measureFile(path: string, results: Results, kinds: Set<string>): Promise<void> {
   const recording = await loadRecording(createReadStream(path), { name: path });
-  for (const tape of recording.tapes) {
-    if (tape.depth === 'none' || tape.lastPriceAt < tape.off - BEFORE_OFF_MS) continue;
+  for (const recorded of recording.markets) {
+    if (recorded.depth === 'none' || recorded.lastPriceAt < recorded.market.startTime - BEFORE_OFF_MS) continue;
     const clock = clockAt(SOME_DAY);
-    const replay = createReplay({ recordings: [{ ...recording, tapes: [tape] }], clock });
-    const stages = await measure(replay, clock, tape.market, () => replay.position().ended);
-    if (stages.size > 0) kinds.add(kindOf(tape.market));
-    add(results, tape.market, stages);
+    const replay = createReplay({ recordings: [{ ...recording, markets: [recorded] }], clock });
+    const stages = await measure(replay, clock, recorded.market, () => replay.position().ended);
+    if (stages.size > 0) kinds.add(kindOf(recorded.market));
+    add(results, recorded.market, stages);
   }
 }
 

@@ -9,14 +9,14 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   if (!asset) return undefined;
   const copy = new File(asset.uri);
   const handle = copy.open(FileMode.ReadOnly);
-  handle.offset = Math.max(0, copy.size - 4);
-  const tail = await handle.readBytes(4);
-  handle.offset = 0;
   return {
-    tail,
     name: asset.name,
     size: copy.size,
-    read: (length) => handle.readBytes(length),
+    // It blocks, so that two readers cannot move each other's offset.
+    async read(offset, length) {
+      handle.offset = offset;
+      return handle.readBytesSync(length);
+    },
     close() {
       handle.close();
       copy.delete();

@@ -5,12 +5,10 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
   if (!asset?.file) return undefined;
   const { file, uri } = asset;
-  let offset = 0;
   return {
     name: file.name,
     size: file.size,
-    tail: new Uint8Array(await file.slice(-4).arrayBuffer()),
-    read: async (length) => new Uint8Array(await file.slice(offset, (offset += length)).arrayBuffer()),
+    read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
     close: () => URL.revokeObjectURL(uri),
   };
 }

@@ -1,10 +1,5 @@
-export interface PickedFile {
-  name: string;
-  /** In bytes. */
-  size: number;
-  /** The last four bytes. */
-  tail: Uint8Array;
-  /** The next bytes, and none at the end. */
-  read(length: number): Promise<Uint8Array>;
+import type { RecordingFile } from '@greenbook/simulator';
+
+export interface PickedFile extends RecordingFile {
   close(): void;
 }

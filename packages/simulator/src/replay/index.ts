@@ -1,5 +1,10 @@
+export { type ArchiveEntry, type ArchiveList, listArchive, type RecordingFile, visitEntries } from './archive.ts';
+export * from './archive-days.ts';
 export { inMegabytes, RECORDING_LIMITS } from './limits.ts';
 export * from './load-recording.ts';
-export { RecordingError } from './recording-error.ts';
+export { type StreamHandlers, streamMessages, type TimedMessage } from './read-messages.ts';
+export { recordedMarket } from './recorded-market.ts';
+export { NotARecording, RecordingError } from './recording-error.ts';
 export * from './replay.ts';
-export type { Overflow } from './shelf.ts';
+export type { Overflow } from './text-store.ts';
+export type { Member as PackedFile } from './unpack/bytes.ts';

@@ -5,6 +5,8 @@ export const RECORDING_LIMITS = {
   lineLength: 8 * MEGABYTE,
   markets: 2000,
   files: 10_000,
+  /** Of an archive that is only listed, to pick from. */
+  listedFiles: 500_000,
   /** A zip of a tar of .bz2 files is three. */
   nesting: 4,
 } as const;

@@ -1,7 +1,8 @@
 import { type ChangeMessage, MalformedMessage } from '@greenbook/betfair/decoder';
 import { inMegabytes, RECORDING_LIMITS } from './limits.ts';
 import { NotARecording, RecordingError } from './recording-error.ts';
-import type { Pull } from './unpack/bytes.ts';
+import type { Member, Pull } from './unpack/bytes.ts';
+import { NO_TOTALS, unpack } from './unpack/unpack.ts';
 
 /** A market change, with the time that it was published. */
 export type TimedMessage = ChangeMessage & Required<Pick<ChangeMessage, 'pt' | 'mc'>>;
@@ -131,4 +132,23 @@ export async function readMessages(name: string, pull: Pull, handlers: MessageHa
       'this records the order stream, which has bets but no prices. Open a market stream file.',
     );
   }
+}
+
+export interface StreamHandlers extends Pick<MessageHandlers, 'onMessage'> {
+  /** Awaited before each 64 KB of text. */
+  onPause?(): void | Promise<void>;
+  onCutOff?(): void;
+}
+
+/** Unpacks one file of any size and passes its messages on, keeping none. Rejects with a RecordingError. */
+export function streamMessages(member: Member, handlers: StreamHandlers): Promise<void> {
+  const onCutOff = (): void => handlers.onCutOff?.();
+  function onFile(name: string, pull: Pull): Promise<void> {
+    const pausing: Pull = async () => {
+      await handlers.onPause?.();
+      return pull();
+    };
+    return readMessages(name, pausing, { onMessage: handlers.onMessage, onCutOffLine: onCutOff });
+  }
+  return unpack(member, { onFile, onCutOff }, NO_TOTALS);
 }

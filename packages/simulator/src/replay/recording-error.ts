@@ -11,7 +11,9 @@ export class RecordingError extends Error {
 /** A file that is not a recording at all, such as the readme of an archive. */
 export class NotARecording extends RecordingError {}
 
+export class OverLimit extends RecordingError {}
+
 export function tooLarge(name: string): RecordingError {
   const limit = inMegabytes(RECORDING_LIMITS.unpackedBytes);
-  return new RecordingError(name, `it is over the limit of ${limit} unpacked. Open fewer markets at a time.`);
+  return new OverLimit(name, `it is over the limit of ${limit} unpacked. Open fewer markets at a time.`);
 }

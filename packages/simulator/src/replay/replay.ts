@@ -3,7 +3,7 @@ import { clamp, firstBy } from 'remeda';
 import { localFeed } from '../local-feed.ts';
 import type { MarketSource } from '../market-source.ts';
 import type { Recording } from './load-recording.ts';
-import { type Moment, type Reel, Track } from './track.ts';
+import { MarketPlayer, type Moment, type Playback } from './market-player.ts';
 
 const REPLAY_SPEED = { min: 1, max: 50 } as const;
 const JUMP_TO_MS = 5 * 60_000;
@@ -21,7 +21,7 @@ export interface ReplayPosition {
   progress: number;
   /** The date and time in the recording. */
   recordedTime: number;
-  /** Negative after the scheduled off. */
+  /** Negative after the off. */
   msToOff: number;
   canJump: boolean;
 }
@@ -42,28 +42,31 @@ export interface ReplayParts {
 }
 
 /** Ten minutes before the first off, unless the prices stop about then or sooner: then from the top. */
-function reelOf({ tapes, timeline }: Recording): Reel {
-  const lively = tapes.filter((tape) => tape.lastPriceAt > tape.off - JUMP_TO_MS);
-  const top = Math.min(...tapes.map((tape) => tape.from));
-  const first = firstBy(lively, (tape) => tape.off);
-  return { timeline, start: timeline.positionOf(first ? Math.max(first.from, first.off - START_AT_MS) : top) };
+function playbackOf({ markets, timeline }: Recording): Playback {
+  const lively = markets.filter((recorded) => recorded.lastPriceAt > recorded.market.startTime - JUMP_TO_MS);
+  const top = Math.min(...markets.map((recorded) => recorded.from));
+  const first = firstBy(lively, (recorded) => recorded.market.startTime);
+  return {
+    timeline,
+    start: timeline.positionOf(first ? Math.max(first.from, first.market.startTime - START_AT_MS) : top),
+  };
 }
 
 /** Plays recordings as if they were happening now. */
 export function createReplay({ recordings, clock }: ReplayParts): Replay {
-  const tracks = new Map<string, Track>();
+  const players = new Map<string, MarketPlayer>();
   let length = 0;
   for (const recording of recordings) {
-    const reel = reelOf(recording);
-    length = Math.max(length, reel.timeline.length - reel.start);
-    for (const tape of recording.tapes) {
-      const { marketId } = tape.market;
-      if (!tracks.has(marketId)) tracks.set(marketId, new Track(tape, reel));
+    const playback = playbackOf(recording);
+    length = Math.max(length, playback.timeline.length - playback.start);
+    for (const recorded of recording.markets) {
+      const { marketId } = recorded.market;
+      if (!players.has(marketId)) players.set(marketId, new MarketPlayer(recorded, playback));
     }
   }
 
-  const feed = localFeed(clock, { watch, book: (marketId) => tracks.get(marketId)?.book });
-  let watched = new Set<Track>();
+  const feed = localFeed(clock, { watch, book: (marketId) => players.get(marketId)?.book });
+  let watched = new Set<MarketPlayer>();
   let anchor: Moment = { played: 0, now: clock.now() };
   let paused = false;
   let speed = 1;
@@ -78,50 +81,50 @@ export function createReplay({ recordings, clock }: ReplayParts): Replay {
   // Every message is published, at any speed, so that a practice bet meets each price and suspension.
   function play(): void {
     const at = moment();
-    for (const track of watched) while (track.step(at)) feed.notify(track.marketId);
+    for (const player of watched) while (player.step(at)) feed.notify(player.marketId);
     schedule();
   }
 
   function schedule(): void {
     cancel?.();
     const { played } = moment();
-    const next = Math.min(...[...watched].map((track) => track.nextChange(played)));
+    const next = Math.min(...[...watched].map((player) => player.nextChange(played)));
     if (next === Infinity) return;
     cancel = clock.after(paused ? PUT_BACK_MS : Math.max(SHORTEST_WAIT_MS, Math.ceil((next - played) / speed)), play);
   }
 
   function watch(marketIds: readonly string[]): void {
     const before = watched;
-    watched = new Set(marketIds.flatMap((marketId) => tracks.get(marketId) ?? []));
-    const dropped = [...before].filter((track) => !watched.has(track));
-    const added = [...watched].filter((track) => !before.has(track));
-    for (const track of dropped) track.close();
-    for (const track of added) track.seek(moment());
+    watched = new Set(marketIds.flatMap((marketId) => players.get(marketId) ?? []));
+    const dropped = [...before].filter((player) => !watched.has(player));
+    const added = [...watched].filter((player) => !before.has(player));
+    for (const player of dropped) player.close();
+    for (const player of added) player.seek(moment());
     schedule();
-    for (const track of [...dropped, ...added]) feed.notify(track.marketId);
+    for (const player of [...dropped, ...added]) feed.notify(player.marketId);
   }
 
-  function jumpTarget(track: Track, played: number): number | undefined {
-    const target = track.playedBeforeOff(JUMP_TO_MS);
+  function jumpTarget(player: MarketPlayer, played: number): number | undefined {
+    const target = player.playedBeforeOff(JUMP_TO_MS);
     return target !== undefined && target > played ? target : undefined;
   }
 
-  function subject(marketId: string | undefined, played: number): Track {
-    const named = tracks.get(marketId ?? '');
+  function subject(marketId: string | undefined, played: number): MarketPlayer {
+    const named = players.get(marketId ?? '');
     if (named && !named.isClosed(played)) return named;
-    const all = [...tracks.values()];
-    const open = all.filter((track) => !track.isClosed(played));
-    const toCome = open.filter((track) => track.msToOff(played) > 0);
-    return firstBy(toCome, (track) => track.msToOff(played)) ?? open[0] ?? (all[0] as Track);
+    const all = [...players.values()];
+    const open = all.filter((player) => !player.isClosed(played));
+    const toCome = open.filter((player) => player.msToOff(played) > 0);
+    return firstBy(toCome, (player) => player.msToOff(played)) ?? open[0] ?? (all[0] as MarketPlayer);
   }
 
   return {
     feed,
     list() {
       const at = moment();
-      return [...tracks.values()].filter((track) => !track.isClosed(at.played)).map((track) => track.listing(at));
+      return [...players.values()].filter((player) => !player.isClosed(at.played)).map((player) => player.listing(at));
     },
-    market: (marketId) => tracks.get(marketId)?.market(moment()),
+    market: (marketId) => players.get(marketId)?.market(moment()),
     stop: () => watch([]),
     setPaused(value) {
       anchor = moment();
@@ -139,23 +142,23 @@ export function createReplay({ recordings, clock }: ReplayParts): Replay {
       if (target === undefined) return;
       anchor = { played: target, now };
       // Dropping the books tells practice that a suspension may have come and gone.
-      for (const track of watched) track.close();
-      for (const track of watched) feed.notify(track.marketId);
-      for (const track of watched) track.seek(anchor);
+      for (const player of watched) player.close();
+      for (const player of watched) feed.notify(player.marketId);
+      for (const player of watched) player.seek(anchor);
       schedule();
-      for (const track of watched) feed.notify(track.marketId);
+      for (const player of watched) feed.notify(player.marketId);
     },
     position(marketId) {
       const { played } = moment();
-      const track = subject(marketId, played);
+      const player = subject(marketId, played);
       return {
         paused,
         speed,
         ended: played >= length,
         progress: played / length,
-        recordedTime: track.timeAt(played),
-        msToOff: track.msToOff(played),
-        canJump: jumpTarget(track, played) !== undefined,
+        recordedTime: player.timeAt(played),
+        msToOff: player.msToOff(played),
+        canJump: jumpTarget(player, played) !== undefined,
       };
     },
   };

@@ -3,22 +3,11 @@ import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import * as fc from 'fast-check';
 import { zipSync } from 'fflate';
-import { packTar } from 'modern-tar';
 import { loadRecording, RECORDING_LIMITS, RecordingError } from '../../src/index.ts';
-import { Shelf, textOf } from '../../src/replay/shelf.ts';
 import { willPassLimit } from '../../src/replay/size-forecast.ts';
-import { change, definition, fileOf, load, OFF, race } from './stream-files.ts';
+import { TextStore, textOf } from '../../src/replay/text-store.ts';
+import { BZ2, change, definition, fileOf, LINES, load, OFF, PLAIN, race, tar } from './stream-files.ts';
 
-const LINES = race('1.100', 3);
-const PLAIN = fileOf(LINES);
-/** PLAIN through the bzip2 command, since Node has no encoder. */
-const BZ2 = Buffer.from(
-  'QlpoOTFBWSZTWeFD45cAAcVfgBAQEAd/kC4l3Zo/r98qMAGZbWwCUSTT9KNA0DQxAAHlAASSap5JoAAABoAAAFSSJplT9JPU9TTJobTKDQ09TT01HlMOkdqzWt18Ivm52/Kq7IeMfdT0iyuMXDlHMunlxrRSnAaVefozHdJ0iVJLRaLQUqqFSVxqRUWdQpyg4ClRGYVkl1JrXZKrzaSEiJBLS4jsydDBaGnerNToGCYmVA0hiLkBpi69642Z3xhiOCos0WYy7Sp6oyjCYMki7qd3aEUWUTlIgiCIzjSsOJEiRBCRuNWkgQhydFMRoOs3Yme6SBG6FkcYx5YEYZJygChIbZOzu7/jqu762o01wTx6jWiro/xUco2KF0/N79OdOLo8nNM3gxtE3K5tbqMVItfPOKDXOjBZrZrNEUcTCMZyNELT8F50TFYv0Mk1LI64wXFGpmmRqV/ZjN9yXmMzTJRsPnI/jpGTam94WN1b5a3/F3JFOFCQ4UPjlw==',
-  'base64',
-);
-
-const tar = (files) =>
-  packTar(Object.entries(files).map(([name, body]) => ({ header: { name, size: body.length }, body })));
 const refuses = (bytes, message) => assert.rejects(load(Buffer.from(bytes)), { name: 'RecordingError', message });
 
 const FORMS = {
@@ -38,7 +27,7 @@ const FORMS = {
 
 for (const [form, bytes] of Object.entries(FORMS)) {
   test(`reads ${form}, however the bytes arrive`, async () => {
-    const linesOf = ({ tapes }) => tapes.map(({ blocks }) => blocks.map((block) => block.lines).join('\n'));
+    const linesOf = ({ markets }) => markets.map(({ blocks }) => blocks.map((block) => block.lines).join('\n'));
     for (const piece of [1, 37, 100_000]) {
       const recording = await load(bytes, { piece });
       assert.deepEqual(linesOf(recording), linesOf(await load(PLAIN)));
@@ -48,7 +37,7 @@ for (const [form, bytes] of Object.entries(FORMS)) {
 }
 
 test('a file with no names gets plain ones, and a historic file keeps its own', async () => {
-  const [{ market }] = (await load(PLAIN)).tapes;
+  const [{ market }] = (await load(PLAIN)).markets;
   assert.deepEqual([market.name, market.sportName, market.runners[1].name], ['Win', 'Horse Racing', 'Runner 2']);
   const runners = [{ id: 1, status: 'ACTIVE', name: 'Étoile' }];
   const named = await load(
@@ -59,15 +48,15 @@ test('a file with no names gets plain ones, and a historic file keeps its own', 
     name,
     event,
     runners: [first],
-  } = named.tapes[0].market;
+  } = named.markets[0].market;
   assert.deepEqual([name, event.name, first.name], ['5f Hcap', 'Horse Racing event 1.1', 'Étoile']);
 });
 
 test('names that come only with the last definition are used', async () => {
   const runners = [{ id: 12, status: 'WINNER', name: 'Late' }];
-  const { tapes } = await load(fileOf([LINES[0], change(OFF, '1.100', definition({ runners }))]));
+  const { markets } = await load(fileOf([LINES[0], change(OFF, '1.100', definition({ runners }))]));
   assert.deepEqual(
-    tapes[0].market.runners.map(({ name }) => name),
+    markets[0].market.runners.map(({ name }) => name),
     ['Runner 1', 'Late'],
   );
 });
@@ -76,9 +65,9 @@ test('a cut-off file plays what is whole, and says so', async () => {
   const whole = fileOf(race('1.100', 3000));
   assert.match((await load(PLAIN.subarray(0, -20))).notes[0], /^race, line 5 is cut off/);
   for (const packed of [gzipSync(whole), zipSync({ a: whole }), await tar({ a: whole })]) {
-    const { tapes, notes } = await load(packed.subarray(0, packed.length >> 1));
+    const { markets, notes } = await load(packed.subarray(0, packed.length >> 1));
     assert.match(notes[0], /is cut off/);
-    assert.ok(tapes[0].lastPriceAt > tapes[0].from + 1_000_000);
+    assert.ok(markets[0].lastPriceAt > markets[0].from + 1_000_000);
   }
   await refuses(BZ2.subarray(0, 100), /cut off before its first whole market/);
 });
@@ -116,7 +105,7 @@ test('damage anywhere gives a recording or a message, and never a crash', async 
       const damaged = Buffer.from(bytes);
       damaged[at % bytes.length] = value;
       const outcome = await load(damaged).catch((error) => error);
-      assert.ok(outcome instanceof RecordingError || outcome.tapes.length > 0);
+      assert.ok(outcome instanceof RecordingError || outcome.markets.length > 0);
     }),
     { numRuns: 400, seed: 3 },
   );
@@ -140,7 +129,7 @@ test('input past a limit is refused, even if it never ends', async () => {
 test('a large packed file is refused from its start, but not one that is only cut off', () => {
   const MB = 2 ** 20;
   const stating = (bytes) => new Uint8Array(new Uint32Array([bytes]).buffer);
-  const verdict = (size, tail, read = MB / 2) => willPassLimit({ size, tail }, read, 10 * read);
+  const verdict = (size, tail, read = MB / 2) => willPassLimit({ size, gzipTail: tail }, read, 10 * read);
   assert.equal(verdict(13 * MB, stating(129 * MB)), true);
   assert.equal(verdict(13 * MB, stating(127 * MB)), false);
   assert.equal(verdict(12 * MB, stating(3000 * MB)), false, 'noise at the end');
@@ -151,8 +140,8 @@ test('a large packed file is refused from its start, but not one that is only cu
 
 test('text beyond the plain part is kept packed, and reads back the same', () => {
   const text = `Étoile ${race().join('\n')}`;
-  const shelf = new Shelf(undefined, text.length);
-  const [plain, packed] = [shelf.keep(text), shelf.keep(text)];
+  const texts = new TextStore(undefined, text.length);
+  const [plain, packed] = [texts.keep(text), texts.keep(text)];
   assert.deepEqual([plain, typeof packed], [text, 'function']);
   assert.equal(textOf(packed), text);
 });

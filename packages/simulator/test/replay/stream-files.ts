@@ -1,3 +1,4 @@
+import { packTar } from 'modern-tar';
 import { loadRecording } from '../../src/index.ts';
 
 export const OFF = Date.UTC(2021, 5, 1, 15);
@@ -33,4 +34,29 @@ export function load(bytes, { piece = 4096, ...options } = {}) {
     for (let at = 0; at < bytes.length; at += piece) yield bytes.subarray(at, at + piece);
   }
   return loadRecording(chunks(), { name: 'race', ...options });
+}
+
+export const LINES = race('1.100', 3);
+export const PLAIN = fileOf(LINES);
+/** PLAIN through the bzip2 command, since Node has no encoder. */
+export const BZ2 = Buffer.from(
+  'QlpoOTFBWSZTWeFD45cAAcVfgBAQEAd/kC4l3Zo/r98qMAGZbWwCUSTT9KNA0DQxAAHlAASSap5JoAAABoAAAFSSJplT9JPU9TTJobTKDQ09TT01HlMOkdqzWt18Ivm52/Kq7IeMfdT0iyuMXDlHMunlxrRSnAaVefozHdJ0iVJLRaLQUqqFSVxqRUWdQpyg4ClRGYVkl1JrXZKrzaSEiJBLS4jsydDBaGnerNToGCYmVA0hiLkBpi69642Z3xhiOCos0WYy7Sp6oyjCYMki7qd3aEUWUTlIgiCIzjSsOJEiRBCRuNWkgQhydFMRoOs3Yme6SBG6FkcYx5YEYZJygChIbZOzu7/jqu762o01wTx6jWiro/xUco2KF0/N79OdOLo8nNM3gxtE3K5tbqMVItfPOKDXOjBZrZrNEUcTCMZyNELT8F50TFYv0Mk1LI64wXFGpmmRqV/ZjN9yXmMzTJRsPnI/jpGTam94WN1b5a3/F3JFOFCQ4UPjlw==',
+  'base64',
+);
+
+export const tar = (files) =>
+  packTar(Object.entries(files).map(([name, body]) => ({ header: { name, size: body.length }, body })));
+
+/** `read` counts the bytes that were asked for. */
+export function onDisk(bytes, name = 'data.tar') {
+  const file = {
+    name,
+    size: bytes.length,
+    bytesRead: 0,
+    async read(offset, length) {
+      file.bytesRead += length;
+      return bytes.subarray(offset, offset + length);
+    },
+  };
+  return file;
 }

@@ -57,7 +57,7 @@ function Progress({ name, share, unpackedBytes }: Extract<RecordingLoad, { statu
   );
 }
 
-function Contents({ recording: { name, tapes, notes } }: { recording: Recording }): ReactElement {
+function Contents({ recording: { name, markets, notes } }: { recording: Recording }): ReactElement {
   const { format } = useDesk();
   return (
     <>
@@ -68,8 +68,8 @@ function Contents({ recording: { name, tapes, notes } }: { recording: Recording 
           ))}
         </Stack>
       )}
-      <Heading>{`${counted(tapes.length, 'market')} in ${name}`}</Heading>
-      {tapes.slice(0, MARKETS_NAMED).map(({ market }) => (
+      <Heading>{`${counted(markets.length, 'market')} in ${name}`}</Heading>
+      {markets.slice(0, MARKETS_NAMED).map(({ market }) => (
         <Row
           key={market.marketId}
           testID={`replay-market-${market.marketId}`}
@@ -77,7 +77,7 @@ function Contents({ recording: { name, tapes, notes } }: { recording: Recording 
           detail={`${market.name} · ${format.date(market.startTime)} ${format.time(market.startTime)}`}
         />
       ))}
-      {tapes.length > MARKETS_NAMED && <Row title={`And ${tapes.length - MARKETS_NAMED} more`} />}
+      {markets.length > MARKETS_NAMED && <Row title={`And ${markets.length - MARKETS_NAMED} more`} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { loadRecording, type Recording } from '@greenbook/simulator';
+import { loadFile, type Recording } from '@greenbook/simulator';
 import { useEffect, useRef, useState } from 'react';
 import { pickFile } from '../../platform/pick-file';
 import type { PickedFile } from '../../platform/picked-file.ts';
@@ -11,13 +11,8 @@ export type RecordingLoad =
   | { status: 'loaded'; recording: Recording }
   | { status: 'failed'; message: string };
 
-const READ_BYTES = 65_536;
 /** Loading stands aside this often, so that the screen draws. */
 const WORK_MS = 40;
-
-async function* chunksOf(file: PickedFile): AsyncGenerator<Uint8Array> {
-  for (let bytes = await file.read(READ_BYTES); bytes.length > 0; bytes = await file.read(READ_BYTES)) yield bytes;
-}
 
 /** Picks a file and loads it. Cancelling, or leaving the screen, stops the work. */
 export function useRecording(): { load: RecordingLoad; choose(): Promise<void>; cancel(): void } {
@@ -26,13 +21,10 @@ export function useRecording(): { load: RecordingLoad; choose(): Promise<void>; 
   useEffect(() => () => running.current?.abort(), []);
 
   async function read(file: PickedFile, signal: AbortSignal): Promise<Recording> {
-    const { name, size, tail } = file;
+    const { name, size } = file;
     let workUntil = 0;
     try {
-      return await loadRecording(chunksOf(file), {
-        name,
-        size,
-        tail,
+      return await loadFile(file, {
         overflow: scratchFile(),
         async onProgress({ bytesRead, unpackedBytes }) {
           if (signal.aborted) throw new Error('Cancelled.');

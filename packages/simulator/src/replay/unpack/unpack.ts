@@ -9,9 +9,14 @@ export interface UnpackHandlers {
   /** Takes each plain file in turn. What it leaves unread is skipped. */
   onFile(name: string, pull: Pull): Promise<void>;
   onCutOff(name: string): void;
+  /** Is offered each file of an archive as it is packed. Resolves with true if it has dealt with that one. */
+  onMember?(member: Member): Promise<boolean>;
 }
 
-const HEAD_BYTES = 512;
+/** For work that keeps nothing, and so can take a file of any size. */
+export const NO_TOTALS = { unpackedBytes: Infinity, files: Infinity };
+
+export const HEAD_BYTES = 512;
 const PIECE = 65_536;
 
 const SIGNATURES = [
@@ -26,17 +31,21 @@ const SIGNATURES = [
 ] as const;
 
 /** By content, since people rename files and Betfair's own have no extension. */
-function formatOf(head: Uint8Array): (typeof SIGNATURES)[number]['format'] | undefined {
+export function formatOf(head: Uint8Array): (typeof SIGNATURES)[number]['format'] | undefined {
   return SIGNATURES.find(({ at, text }) => String.fromCharCode(...head.subarray(at, at + text.length)) === text)
     ?.format;
 }
 
 /** What macOS adds to an archive for each file and folder. */
-const FINDER_FILE = /(^|\/)(\._[^/]*|\.DS_Store)$/;
+export const FINDER_FILE = /(^|\/)(\._[^/]*|\.DS_Store)$/;
 
 /** Opens a file and whatever is packed in it, within the limits. */
-export async function unpack(file: Member, handlers: UnpackHandlers): Promise<void> {
-  const { unpackedBytes, files, nesting } = RECORDING_LIMITS;
+export async function unpack(
+  file: Member,
+  handlers: UnpackHandlers,
+  { unpackedBytes, files }: typeof NO_TOTALS = RECORDING_LIMITS,
+): Promise<void> {
+  const { nesting } = RECORDING_LIMITS;
   const bytesAtDepth: number[] = [];
   let fileCount = 0;
 
@@ -54,8 +63,12 @@ export async function unpack(file: Member, handlers: UnpackHandlers): Promise<vo
   }
 
   async function openMember(member: Member, depth: number): Promise<void> {
-    if (++fileCount > files) throw new RecordingError(file.name, `it holds more than the limit of ${files} files.`);
-    if (FINDER_FILE.test(member.name)) await drain(counted(member, depth));
+    if (++fileCount > files)
+      throw new RecordingError(
+        file.name,
+        `it holds more than the limit of ${files} files. Pick some of them in the app.`,
+      );
+    if (FINDER_FILE.test(member.name) || (await handlers.onMember?.(member))) await drain(counted(member, depth));
     else await open(member, depth);
   }
 

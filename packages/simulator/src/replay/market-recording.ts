@@ -1,27 +1,29 @@
 import { type CachedMarket, type ChangeMessage, MarketCache, type MarketChange } from '@greenbook/betfair/decoder';
 import type { Market, Money } from '@greenbook/domain';
-import { type Shelved, textOf } from './shelf.ts';
+import { type StoredText, textOf } from './text-store.ts';
 
 /** A stretch of one market's messages, which can be played without those before it. */
 export interface Block {
   /** The time of its first message. */
   from: number;
   /** The market as it stood before that, as JSON. Absent from the first block. */
-  image: Shelved | undefined;
+  image: StoredText | undefined;
   /** Each line is a time, a space and a message. Text is far smaller than the objects that it parses to. */
-  lines: Shelved;
+  lines: StoredText;
 }
 
 /** One market's part of a recording. Times are the recording's own. */
-export interface Tape {
+export interface MarketRecording {
+  /** Its start time is the scheduled off, or the real one if that came sooner. */
   market: Market;
   blocks: Block[];
   /** When the market was first defined. */
   from: number;
-  /** The scheduled off, or the real one if that came sooner. */
-  off: number;
   inPlayAt: number | undefined;
+  /** Undefined if the recording stops before the result. */
   closedAt: number | undefined;
+  /** When it closes in a replay: with no result, soon after its file ends, and void. */
+  endsAt: number;
   lastPriceAt: number;
   /** The fullest real offers that it holds: every level, the best few, or none. */
   depth: 'full' | 'best' | 'none';
@@ -29,26 +31,26 @@ export interface Tape {
   volumes: { at: number; totalMatched: Money }[];
 }
 
-/** Plays a tape forwards. */
-export class TapeReader {
-  private readonly tape: Tape;
+/** Plays a recording forwards. */
+export class MarketReader {
+  private readonly recorded: MarketRecording;
   private readonly cache = new MarketCache();
   private blockIndex = -1;
   private lines: string[] = [];
   private lineIndex = 0;
 
-  constructor(tape: Tape) {
-    this.tape = tape;
+  constructor(recorded: MarketRecording) {
+    this.recorded = recorded;
   }
 
   get market(): CachedMarket | undefined {
-    return this.cache.markets.get(this.tape.market.marketId);
+    return this.cache.markets.get(this.recorded.market.marketId);
   }
 
   /** The time of the next message; Infinity at the end. */
   get nextAt(): number {
     const line = this.lines[this.lineIndex];
-    return line === undefined ? (this.tape.blocks[this.blockIndex + 1]?.from ?? Infinity) : parseInt(line, 10);
+    return line === undefined ? (this.recorded.blocks[this.blockIndex + 1]?.from ?? Infinity) : parseInt(line, 10);
   }
 
   step(): void {
@@ -59,8 +61,8 @@ export class TapeReader {
 
   /** Goes to a time by way of the nearest image, so the cost does not grow with the distance. */
   seek(time: number): void {
-    const index = this.tape.blocks.findLastIndex((block) => block.from <= time);
-    const image = this.tape.blocks[index]?.image;
+    const index = this.recorded.blocks.findLastIndex((block) => block.from <= time);
+    const image = this.recorded.blocks[index]?.image;
     if (index > this.blockIndex && image !== undefined) {
       this.cache.apply({ op: 'mcm', mc: [JSON.parse(textOf(image)) as MarketChange] });
       this.open(index);
@@ -69,7 +71,7 @@ export class TapeReader {
   }
 
   private open(index: number): void {
-    this.lines = textOf((this.tape.blocks[index] as Block).lines).split('\n');
+    this.lines = textOf((this.recorded.blocks[index] as Block).lines).split('\n');
     this.blockIndex = index;
     this.lineIndex = 0;
   }

@@ -2,36 +2,40 @@ import { MarketCache, type MarketDefinition, type RunnerDefinition } from '@gree
 import { runnerKey } from '@greenbook/domain';
 import { sortBy } from 'remeda';
 import { imageOf } from './market-image.ts';
+import { type Block, type MarketRecording } from './market-recording.ts';
 import type { TimedMessage } from './read-messages.ts';
 import { recordedMarket } from './recorded-market.ts';
-import type { Shelf } from './shelf.ts';
-import { type Block, type Tape } from './tape.ts';
+import type { TextStore } from './text-store.ts';
 
 /** Opening a market decodes one block at most. */
 const BLOCK_LENGTH = 128 * 1024;
 const VOLUME_EVERY_MS = 60_000;
+/** No longer than a timeline runs on after its last message. */
+const VOID_AFTER_MS = 10_000;
 
 /** Takes one market's messages as a file is read. It applies each, so that a bad one is found now and not in play. */
-export class TapeWriter {
+export class MarketRecorder {
   /** The time of the latest message. */
   until = 0;
+  /** The time of the last message, for any market, in the files that hold this one. */
+  fileEnd = 0;
   /** False for a file of last traded prices. */
   hasOffers = false;
   private readonly marketId: string;
-  private readonly shelf: Shelf;
+  private readonly texts: TextStore;
   private readonly cache = new MarketCache();
   private readonly runners = new Map<string, RunnerDefinition>();
   private readonly blocks: Block[] = [];
-  private readonly volumes: Tape['volumes'] = [];
+  private readonly volumes: MarketRecording['volumes'] = [];
   private open: (Omit<Block, 'lines'> & { lines: string[]; length: number }) | undefined;
   private defined: { at: number; definition: MarketDefinition } | undefined;
   private inPlayAt: number | undefined;
   private closedAt: number | undefined;
   private lastPriceAt = 0;
-  private depth: Tape['depth'] = 'none';
+  private depth: MarketRecording['depth'] = 'none';
 
-  constructor(marketId: string, shelf: Shelf) {
-    this.shelf = shelf;
+  constructor(marketId: string, texts: TextStore) {
+    this.texts = texts;
     this.marketId = marketId;
   }
 
@@ -44,7 +48,7 @@ export class TapeWriter {
     const at = (this.until = Math.max(this.until, Math.round(message.pt)));
     if (!this.open) {
       const before = this.cache.markets.get(this.marketId);
-      this.open = { from: at, image: before && this.shelf.keep(JSON.stringify(imageOf(before))), lines: [], length: 0 };
+      this.open = { from: at, image: before && this.texts.keep(JSON.stringify(imageOf(before))), lines: [], length: 0 };
     }
     const [market] = this.cache.apply(message);
     this.open.lines.push(`${at} ${json}`);
@@ -80,19 +84,20 @@ export class TapeWriter {
   seal(): void {
     if (!this.open) return;
     const { from, image, lines } = this.open;
-    this.blocks.push({ from, image, lines: this.shelf.keep(lines.join('\n')) });
+    this.blocks.push({ from, image, lines: this.texts.keep(lines.join('\n')) });
     this.open = undefined;
   }
 
   /** Undefined for a market that was never defined, of which too little is known to trade it. */
-  finish(): Tape | undefined {
+  finish(): MarketRecording | undefined {
     if (!this.defined) return undefined;
     this.seal();
     const { at: from, definition } = this.defined;
     const { blocks, inPlayAt, closedAt, lastPriceAt, depth, volumes } = this;
-    const startTime = Date.parse(definition.marketTime ?? '') || (inPlayAt ?? from);
-    const market = recordedMarket(this.marketId, definition, [...this.runners.values()], startTime);
-    const off = Math.min(startTime, inPlayAt ?? Infinity);
-    return { market, blocks, from, off, inPlayAt, closedAt, lastPriceAt, depth, volumes };
+    const scheduled = Date.parse(definition.marketTime ?? '') || (inPlayAt ?? from);
+    const off = Math.min(scheduled, inPlayAt ?? Infinity);
+    const market = recordedMarket(this.marketId, definition, [...this.runners.values()], off);
+    const endsAt = closedAt ?? this.fileEnd + VOID_AFTER_MS;
+    return { market, blocks, from, inPlayAt, closedAt, endsAt, lastPriceAt, depth, volumes };
   }
 }

@@ -6,13 +6,13 @@ const PLAIN_LENGTH = 16 * 1024 * 1024;
 /** Puts bytes away, and gives the means to fetch them. */
 export type Overflow = (bytes: Uint8Array) => () => Uint8Array;
 
-export type Shelved = string | (() => Uint8Array);
+export type StoredText = string | (() => Uint8Array);
 
 /** Quick enough only under a JIT. */
 const deflated: Overflow = (bytes) => inflateSync.bind(undefined, deflateSync(bytes, { level: 1 }), undefined);
 
 /** Keeps a recording's text: the first part in memory, and the rest in the overflow. */
-export class Shelf {
+export class TextStore {
   private readonly overflow: Overflow;
   private room: number;
 
@@ -21,12 +21,12 @@ export class Shelf {
     this.room = room;
   }
 
-  keep(text: string): Shelved {
+  keep(text: string): StoredText {
     this.room -= text.length;
     return this.room >= 0 ? text : this.overflow(strToU8(text));
   }
 }
 
-export function textOf(shelved: Shelved): string {
-  return typeof shelved === 'string' ? shelved : strFromU8(shelved());
+export function textOf(stored: StoredText): string {
+  return typeof stored === 'string' ? stored : strFromU8(stored());
 }
