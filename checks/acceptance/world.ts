@@ -35,8 +35,9 @@ export async function openWorld(
     backend,
     newDevice,
     async advance(ms) {
-      await exchange.clock.advance(ms);
+      // Devices first: one that had already learnt the exchange's new time would move twice as far.
       if (setting.movesClock) await Promise.all(devices.map((device) => device.advanceClock(ms)));
+      await exchange.clock.advance(ms);
     },
     async close() {
       backend.close();

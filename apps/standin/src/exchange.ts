@@ -3,7 +3,7 @@ import { type Clock, type MarketSource, NO_LATENCY, openPaperExchange, type Pape
 import { Books } from './books.ts';
 import { Ledger } from './ledger.ts';
 import { Sessions } from './sessions.ts';
-import { type Settings } from './settings.ts';
+import { onAccountTerms, type Settings } from './settings.ts';
 
 /** The state that every protocol of the stand-in works on. */
 export interface Exchange {
@@ -21,7 +21,10 @@ export async function openExchange(clock: Clock, source: MarketSource, settings:
   const rules = stakeRules(settings.currency, settings.countryCode);
   const paper = await openPaperExchange({
     source: source.feed,
-    market: (marketId) => Promise.resolve(source.market(marketId)),
+    market(marketId) {
+      const market = source.market(marketId);
+      return Promise.resolve(market && onAccountTerms(market, settings));
+    },
     lineResult: (marketId) => source.lineResult?.(marketId),
     clock,
     // The account starts afresh with each stand-in.

@@ -26,6 +26,11 @@ export interface Received {
   done?(): void;
 }
 
+export interface DatedReply extends HttpReply {
+  /** The `Date` header. */
+  date: string;
+}
+
 export const BODY_LIMIT = 1024 * 1024;
 
 const IDENTITY_PATH = /^\/api\/(login|keepAlive|logout)\/?$/;
@@ -63,7 +68,12 @@ export class HttpSide {
     this.rpc = new JsonRpc(exchange, log);
   }
 
-  async handle(request: HttpRequest): Promise<HttpReply | 'dropped'> {
+  async handle(request: HttpRequest): Promise<DatedReply | 'dropped'> {
+    const reply = await this.route(request);
+    return reply === 'dropped' ? reply : { ...reply, date: new Date(this.exchange.clock.now()).toUTCString() };
+  }
+
+  private async route(request: HttpRequest): Promise<HttpReply | 'dropped'> {
     const identityCall = IDENTITY_PATH.exec(request.path)?.[1];
     const api = RPC_PATH.exec(request.path)?.[1];
     if (!identityCall && !api) return page(404);

@@ -16,7 +16,13 @@ export function inMemoryFetch(http: HttpSide): typeof fetch {
       };
       http.handle(request).then((reply) => {
         if (reply === 'dropped') reject(new TypeError('fetch failed'));
-        else resolve(new Response(reply.body, { status: reply.status, headers: { 'content-type': reply.type } }));
+        else
+          resolve(
+            new Response(reply.body, {
+              status: reply.status,
+              headers: { 'content-type': reply.type, date: reply.date },
+            }),
+          );
       }, reject);
     });
 }

@@ -39,14 +39,16 @@ export class Sessions {
   }
 
   login(appKey: string | undefined, form: URLSearchParams): IdentityReply {
-    const { username, password, twoStepCode = '', loginRefusal } = this.settings;
+    const { username, email, password, twoStepCode = '', loginRefusal } = this.settings;
     const now = this.clock.now();
     const given = form.get('password');
     if (!appKey || !form.get('username') || !given) return reply(appKey, 'FAIL', 'INPUT_VALIDATION_ERROR');
     if (now < this.bannedUntil) return reply(appKey, 'FAIL', 'TEMPORARY_BAN_TOO_MANY_REQUESTS');
-    const known = form.get('username') === username;
+    const known = [username, email].includes(form.get('username') ?? '');
     if (known && twoStepCode && given === password)
       return reply(appKey, 'LOGIN_RESTRICTED', 'STRONG_AUTH_CODE_REQUIRED');
+    if (known && twoStepCode && given.startsWith(password) && given !== password + twoStepCode)
+      return reply(appKey, 'FAIL', 'STRONG_CODE_FAIL');
     if (!known || given !== password + twoStepCode) return reply(appKey, 'FAIL', 'INVALID_USERNAME_OR_PASSWORD');
     const limited = loginRefusal?.status === 'LIMITED_ACCESS';
     if (loginRefusal && !limited) return reply(appKey, loginRefusal.status, loginRefusal.error);

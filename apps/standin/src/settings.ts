@@ -1,9 +1,11 @@
-import type { Money } from '@greenbook/domain';
+import type { Market, Money } from '@greenbook/domain';
 import type { Latency } from '@greenbook/simulator';
 
 /** The one account and its keys. A running stand-in reads most of them afresh, so a test may change those. */
 export interface Settings {
   username: string;
+  /** Signs in to the same account as the username. */
+  email: string;
   password: string;
   /** Once set, it must follow the password. */
   twoStepCode: string | undefined;
@@ -22,6 +24,8 @@ export interface Settings {
   balance: Money;
   /** Fixed at start. */
   discountPercent: number;
+  /** The account's own commission rate, in place of each market's base rate. Fixed at start. */
+  commissionPercent: number | undefined;
   /** Whether a wholly cancelled or lapsed bet stays in listCurrentOrders. Betfair does not say. */
   endedBets: 'stay' | 'vanish';
   /** Whether the new bet of a move shows the old one's order reference. Betfair does not say. */
@@ -42,6 +46,7 @@ export type StandInSettings = Partial<Settings>;
 export function withDefaults(settings: StandInSettings): Settings {
   return {
     username: settings.username ?? 'demo',
+    email: settings.email ?? 'demo@example.com',
     password: settings.password ?? 'demo',
     twoStepCode: settings.twoStepCode,
     loginRefusal: settings.loginRefusal,
@@ -52,6 +57,7 @@ export function withDefaults(settings: StandInSettings): Settings {
     rate: settings.rate ?? 1,
     balance: settings.balance ?? 100_000,
     discountPercent: settings.discountPercent ?? 0,
+    commissionPercent: settings.commissionPercent,
     endedBets: settings.endedBets ?? 'stay',
     movedRefs: settings.movedRefs ?? 'kept',
     clearingMs: settings.clearingMs ?? 0,
@@ -60,4 +66,9 @@ export function withDefaults(settings: StandInSettings): Settings {
     streamConnectionLimit: settings.streamConnectionLimit ?? 10,
     segmentSize: settings.segmentSize ?? 50,
   };
+}
+
+/** The market on the terms that this account has. */
+export function onAccountTerms(market: Market, { commissionPercent }: Settings): Market {
+  return commissionPercent === undefined ? market : { ...market, commissionPercent, discountAllowed: false };
 }

@@ -2,7 +2,7 @@ import type { Persistence, Stake } from '@greenbook/domain';
 import { ANY_VERSION, type Clock, type MarketSource, type PaperExchange } from '@greenbook/simulator';
 import { openExchange } from './exchange.ts';
 import { type Fault, Faults, type InjectedFault } from './faults.ts';
-import { type HttpReply, type HttpRequest, HttpSide } from './http.ts';
+import { type DatedReply, type HttpRequest, HttpSide } from './http.ts';
 import { inMemoryFetch, inMemorySockets, type OpenSocket } from './in-memory.ts';
 import type { Bet } from './ledger.ts';
 import { type LoggedRequest, RequestLog } from './request-log.ts';
@@ -13,7 +13,7 @@ export interface StandIn {
   fetch: typeof fetch;
   openSocket: OpenSocket;
   /** For a transport. */
-  handle(request: HttpRequest): Promise<HttpReply | 'dropped'>;
+  handle(request: HttpRequest): Promise<DatedReply | 'dropped'>;
   stream: StreamSide;
 
   settings: Settings;

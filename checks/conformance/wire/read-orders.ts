@@ -129,10 +129,14 @@ export const ORDER_READERS = {
     }
   },
 
-  async getAccountFunds(funds: { availableToBetBalance: number; exposure?: number }, { link }: Playback) {
+  async getAccountFunds(
+    funds: { availableToBetBalance: number; exposure?: number; exposureLimit?: number },
+    { link }: Playback,
+  ) {
     assert.deepEqual(await createOrderVenue(link).funds(), {
       available: hundredths(funds.availableToBetBalance),
       exposure: Math.abs(hundredths(funds.exposure)),
+      ...(funds.exposureLimit ? { exposureLimit: Math.abs(hundredths(funds.exposureLimit)) } : {}),
     });
   },
 

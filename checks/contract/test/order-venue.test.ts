@@ -37,7 +37,7 @@ const CONTRACT = {
       [[800, 200, 0, 0, 0], 305, market.marketId],
     );
     assert.deepEqual(await call('listOrders', { orderRefs: ['mine'] }), [order]);
-    assert.deepEqual(await call('funds'), { available: 99_000, exposure: 1000 });
+    assert.partialDeepStrictEqual(await call('funds'), { available: 99_000, exposure: 1000 });
   },
 
   async 'an empty list of markets has no orders'(open) {
@@ -89,7 +89,7 @@ const CONTRACT = {
     assert.deepEqual(await call('cancelAll', { marketId: market.marketId }), { status: 'accepted' });
     assert.equal((await read(elsewhere.betId)).sizeRemaining, 1000);
     assert.deepEqual(await call('cancelAll', 'account'), { status: 'accepted' });
-    assert.deepEqual(await call('funds'), { available: 100_000, exposure: 0 });
+    assert.partialDeepStrictEqual(await call('funds'), { available: 100_000, exposure: 0 });
   },
 
   async 'a list too long for one call is still answered in order'(open) {
@@ -170,7 +170,7 @@ const CONTRACT = {
     market.close([0]);
     assert.deepEqual(await call('listOrders', {}), []);
     assert.equal((await read(betId)).sizeMatched, 800);
-    assert.deepEqual(await call('funds'), { available: 101_558, exposure: 0 });
+    assert.partialDeepStrictEqual(await call('funds'), { available: 101_558, exposure: 0 });
     const [result, ...others] = await call('listSettledMarkets', { from: settledAt - 1, to: settledAt + 1 });
     const names = { marketName: 'Match Odds', eventName: 'Home v Away', sportId: '1', sportName: 'Soccer' };
     assert.deepEqual(

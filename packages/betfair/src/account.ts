@@ -2,6 +2,7 @@ import { fromDecimal, stakeRules } from '@greenbook/domain';
 import type { Account, Funds } from '@greenbook/engine/ports';
 import { z } from 'zod';
 import type { Jurisdiction } from './api.ts';
+import { listOf } from './rpc/fields.ts';
 import type { Call } from './rpc/json-rpc.ts';
 
 const details = z.object({
@@ -21,10 +22,27 @@ export const accountFunds: Call<Funds> = {
   api: 'account',
   method: 'getAccountFunds',
   params: {},
-  result: z.object({ availableToBetBalance: z.number(), exposure: z.number().default(0) }).transform((funds) => ({
-    available: fromDecimal(funds.availableToBetBalance),
-    exposure: fromDecimal(Math.abs(funds.exposure)),
-  })),
+  result: z
+    .object({
+      availableToBetBalance: z.number(),
+      exposure: z.number().default(0),
+      exposureLimit: z.number().optional(),
+    })
+    .transform((funds) => ({
+      available: fromDecimal(funds.availableToBetBalance),
+      exposure: fromDecimal(Math.abs(funds.exposure)),
+      ...(funds.exposureLimit ? { exposureLimit: fromDecimal(Math.abs(funds.exposureLimit)) } : {}),
+    })),
+};
+
+/** An account that uses a vendor's key may have none of its own. */
+export const keyOwner: Call<string | undefined> = {
+  api: 'account',
+  method: 'getDeveloperAppKeys',
+  params: {},
+  result: listOf(z.object({ appVersions: listOf(z.object({ owner: z.string().min(1) })) })).transform(
+    (apps) => apps.flatMap(({ appVersions }) => appVersions)[0]?.owner,
+  ),
 };
 
 export const currencyRates: Call<{ currencyCode: string; rate: number }[]> = {

@@ -1,4 +1,5 @@
-import type { Account, Clock } from '@greenbook/engine/ports';
+import type { Account, Clock, Unsubscribe } from '@greenbook/engine/ports';
+import type { StreamStatus } from './stream/status.ts';
 
 export type Jurisdiction = 'international' | 'australia' | 'newZealand' | 'italy' | 'spain' | 'romania' | 'sweden';
 
@@ -20,7 +21,10 @@ export interface StreamSocket {
   close(): void;
 }
 
-/** Resolves only once the peer is verified, since the token is the first thing written. */
+/**
+ * Resolves only once the peer is verified, since the token is the first thing written. It may reject with an
+ * ExchangeError whose code is CERTIFICATE_UNREADABLE or CERTIFICATE_WRONG_HOST.
+ */
 export type OpenSocket = (handlers: SocketHandlers) => Promise<StreamSocket>;
 
 export interface Transport {
@@ -29,6 +33,8 @@ export interface Transport {
   jurisdiction: Jurisdiction;
   endpoints: Endpoints;
   appKey: string;
+  /** Hears the `Date` header of each reply that is the exchange's, before the reply is handed on. */
+  onDate?: (date: number, sentAt: number) => void;
 }
 
 export interface Credentials {
@@ -56,6 +62,11 @@ export interface LinkParts extends Transport {
 /** A signed-in connection: the session, the request budget and the stream. */
 export interface Link {
   readAccount(): Promise<Account>;
+  /** The account's username, whichever name it signed in with. Undefined if the exchange will not say. */
+  readOwner(): Promise<string | undefined>;
+  /** The same object until it changes. */
+  streamStatus(): StreamStatus;
+  onStreamStatus(listener: () => void): Unsubscribe;
   /** Carries on after a fresh sign-in to the same account. */
   setToken(token: string): void;
   setRefreshMs(refreshMs: number): void;

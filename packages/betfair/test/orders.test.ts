@@ -18,7 +18,7 @@ test('a bet matches at the best prices, rests, moves, changes persistence and is
     [12_000, 3000, 300],
   );
   assert.deepEqual(standIn.requests('placeOrders')[0].params.marketVersion, { version: 1 });
-  assert.deepEqual(await venue.funds(), { available: 100_000_000 - 15_000, exposure: 15_000 });
+  assert.partialDeepStrictEqual(await venue.funds(), { available: 100_000_000 - 15_000, exposure: 15_000 });
   assert.equal((await listProfitAndLoss(link, [marketId]))[0].profitAndLosses[1].ifWin, -12_000);
 
   const [moved] = await venue.replace(marketId, 1, [{ betId: order.betId, newPrice: 500 }]);

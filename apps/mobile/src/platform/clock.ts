@@ -1,9 +1,12 @@
-import type { Clock } from '@greenbook/engine';
+import { type Clock, createSteadyClock } from '@greenbook/engine';
+import { AppState } from 'react-native';
 
-export const systemClock: Clock = {
-  now: () => Date.now(),
-  after(delayMs, run) {
-    const timer = setTimeout(run, delayMs);
-    return () => clearTimeout(timer);
-  },
-};
+/** For durations. The time of day is the exchange's: see `PriceFeed.timeOfDay`. */
+export const systemClock: Clock = createSteadyClock({
+  wall: () => Date.now(),
+  monotonic: () => performance.now(),
+  mayBeAsleep: () => AppState.currentState === 'background',
+});
+
+// A reading at each change tells the clock which stretches were spent out of sight.
+AppState.addEventListener('change', () => void systemClock.now());

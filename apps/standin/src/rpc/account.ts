@@ -30,6 +30,23 @@ export const accountOperations = {
     countryCode: settings.countryCode,
   })),
 
+  getDeveloperAppKeys: operation(z.object({}), (_, { settings: { username, appKeys = ['any'], delayedAppKeys } }) => [
+    {
+      appName: 'Greenbook',
+      appId: 1,
+      appVersions: [...appKeys, ...delayedAppKeys].map((applicationKey, index) => ({
+        owner: username,
+        versionId: index + 1,
+        version: `${index + 1}.0`,
+        applicationKey,
+        delayData: delayedAppKeys.includes(applicationKey),
+        subscriptionRequired: false,
+        ownerManaged: false,
+        active: true,
+      })),
+    },
+  ]),
+
   listCurrencyRates: operation(z.object({ fromCurrency: z.string().default('GBP') }), (params, { settings }) => {
     if (params.fromCurrency !== 'GBP') throw new ApiError('INVALID_INPUT_DATA', 'Rates are from GBP only');
     return settings.currency === 'GBP' ? [] : [{ currencyCode: settings.currency, rate: settings.rate }];

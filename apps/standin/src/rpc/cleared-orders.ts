@@ -5,7 +5,7 @@ import type { Bet } from '../ledger.ts';
 import { among, flag, ids, integer, isoDate } from '../wire.ts';
 import { betFilter, betMatcher } from './current-orders.ts';
 import { type Call, operation, pageOf, paging, side, timeRange, within } from './operation.ts';
-import { averagePrice, betFields } from './order-fields.ts';
+import { betFields } from './order-fields.ts';
 
 const DEFAULT_SPAN_MS = 90 * 86_400_000;
 
@@ -103,13 +103,13 @@ function placeOf({ bet, market }: Row, level: string): { ids: object; names: obj
   };
 }
 
-function betDetail({ bet, size, profit }: Row, status: Request['betStatus'], call: Call): object {
+function betDetail({ bet, size, profit }: Row, status: Request['betStatus']): object {
   const shared = { ...betFields(bet), priceRequested: toDecimal(bet.price), lastMatchedDate: isoDate(bet.matchedAt) };
   if (status !== 'SETTLED') return { ...shared, sizeCancelled: toDecimal(size) };
   return {
     ...shared,
     betOutcome: profit < 0 ? 'LOST' : 'WON',
-    priceMatched: averagePrice(bet, call),
+    priceMatched: toDecimal(bet.averagePriceMatched),
     priceReduced: bet.side === 'BACK' && bet.averagePriceMatched < bet.price,
     sizeSettled: toDecimal(size),
   };
@@ -130,7 +130,7 @@ export const listClearedOrders = operation(request, async (params, call) => {
     return {
       ...ids,
       placedDate: isoDate(firstBy(group, [({ bet }) => bet.placedAt, 'desc'])?.bet.placedAt),
-      ...(level === 'BET' && betDetail(latest, params.betStatus, call)),
+      ...(level === 'BET' && betDetail(latest, params.betStatus)),
       settledDate: isoDate(latest.at),
       betCount: group.length,
       profit: settled ? toDecimal(sumBy(group, ({ profit }) => profit)) : undefined,

@@ -10,6 +10,7 @@ import {
 import { sortBy, sumBy } from 'remeda';
 import { z } from 'zod';
 import type { Bet } from '../ledger.ts';
+import { onAccountTerms } from '../settings.ts';
 import { activeRunners, among, flag, id, ids, isoDate, REGULATOR } from '../wire.ts';
 import { ApiError, checkMarketIds, checkWeight, operation, pageOf, paging, timeRange, within } from './operation.ts';
 import { averagePrice, currentFields, listedBets, orderStatus } from './order-fields.ts';
@@ -102,7 +103,7 @@ export const listMarketProfitAndLoss = operation(
     checkWeight(PROFIT_AND_LOSS_WEIGHT, marketIds.length);
     const bets = Map.groupBy(call.ledger.current(), ({ marketId }) => marketId);
     return call.books.poll(marketIds).flatMap((book) => {
-      const market = call.source.market(book.marketId) as Market;
+      const market = onAccountTerms(call.source.market(book.marketId) as Market, call.settings);
       if (market.bettingType !== 'ODDS' || book.status === 'CLOSED') return [];
       const commissionApplied = netOfCommission ? commissionRate(market, call.settings.discountPercent) : undefined;
       const profitAndLosses = profitsOf(book, bets.get(book.marketId) ?? [], commissionApplied ?? 0);

@@ -27,7 +27,7 @@ function serveStream(standIn: StandIn, socket: WebSocket): void {
 /** Identity and JSON-RPC, and the stream over a WebSocket, since a browser cannot open a TLS socket. */
 export async function startHttpServer(standIn: StandIn, port: number): Promise<Listener> {
   const server = Fastify({ bodyLimit: BODY_LIMIT, keepAliveTimeout: IDLE_MS, forceCloseConnections: true });
-  await server.register(cors, { origin: LOOPBACK_ORIGIN, methods: ['POST'], maxAge: 7200 });
+  await server.register(cors, { origin: LOOPBACK_ORIGIN, methods: ['POST'], exposedHeaders: ['Date'], maxAge: 7200 });
   await server.register(compress, { encodings: ['gzip', 'deflate'], globalDecompression: false });
   server.removeAllContentTypeParsers();
   server.addContentTypeParser('*', { parseAs: 'string' }, (_request, body, done) => done(null, body));
@@ -37,7 +37,8 @@ export async function startHttpServer(standIn: StandIn, port: number): Promise<L
     async handler({ method, params, headers, body = '' }, reply) {
       const header = (name: string) => headers[name]?.toString();
       const answer = await standIn.handle({ method, path: `/${params['*']}`, header, body });
-      if (answer !== 'dropped') return reply.status(answer.status).type(answer.type).send(answer.body);
+      if (answer !== 'dropped')
+        return reply.status(answer.status).header('date', answer.date).type(answer.type).send(answer.body);
       // A browser silently resends a request whose connection dies before any reply, so this one dies midway.
       reply.hijack().raw.writeHead(200, { 'access-control-allow-origin': '*', 'content-length': 2 });
       reply.raw.write('{', () => reply.raw.destroy());

@@ -38,6 +38,9 @@ class StreamError extends Error {}
 export class Connection {
   /** Nothing is sent, though the socket stays open. */
   stalled = false;
+  /** How long each line takes to arrive. Lines keep their order. */
+  lagMs = 0;
+  private lastDueAt = 0;
   private readonly shared: Shared;
   private readonly peer: Peer;
   private readonly connectionId: string;
@@ -63,7 +66,11 @@ export class Connection {
   }
 
   sendText(text: string): void {
-    if (this.open && !this.stalled) this.peer.send(text);
+    if (!this.open || this.stalled) return;
+    const { clock } = this.shared.exchange;
+    if (this.lagMs === 0 && this.lastDueAt === 0) return this.peer.send(text);
+    this.lastDueAt = Math.max(this.lastDueAt, clock.now() + this.lagMs);
+    clock.after(this.lastDueAt - clock.now(), () => this.open && this.peer.send(text));
   }
 
   heartbeat(): void {

@@ -51,6 +51,11 @@ export class StreamSide {
     for (const connection of this.shared.connections) connection.stalled = true;
   }
 
+  /** From now on, the present connections deliver each line this late, as when a queue builds up on the way. */
+  lag(lagMs: number): void {
+    for (const connection of this.shared.connections) connection.lagMs = lagMs;
+  }
+
   /** Sends any text as a line to every connection. */
   sendLine(text: string): void {
     for (const connection of this.shared.connections) connection.sendText(`${text}\r\n`);

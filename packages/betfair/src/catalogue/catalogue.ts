@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { BetfairLink } from '../link.ts';
 import { isMarketId } from '../rpc/fields.ts';
 import { type ChoiceMethod, listChoices } from './choices.ts';
+import { CommissionRates } from './commission.ts';
 import { describedEntry, HEADING_PROJECTION, toMarket } from './entries.ts';
 import { type MarketFilter, toFilter } from './market-filter.ts';
 import { everyPage, firstPage, joinPages, PAGE_SIZE } from './pages.ts';
@@ -23,27 +24,29 @@ const ORDERINGS: Record<MarketSort, (market: MarketSummary) => number> = {
   volume: (market) => -market.totalMatched,
 };
 
+export async function listDescribed(
+  link: BetfairLink,
+  filter: object,
+  maxResults: number,
+  sort?: string,
+): Promise<Market[]> {
+  const marketProjection = [...HEADING_PROJECTION, 'MARKET_DESCRIPTION', 'RUNNER_DESCRIPTION'];
+  const params = { filter, marketProjection, maxResults, sort };
+  return (await link.read('lookUp', { method: 'listMarketCatalogue', params, result: describedEntries })).map(toMarket);
+}
+
 export async function getMarkets(link: BetfairLink, marketIds: string[]): Promise<Market[]> {
   const wanted = unique(marketIds).filter(isMarketId);
   const replies = await Promise.all(
-    chunk(wanted, DESCRIPTIONS_A_CALL).map((some) =>
-      link.read('lookUp', {
-        method: 'listMarketCatalogue',
-        params: {
-          filter: { marketIds: some },
-          marketProjection: [...HEADING_PROJECTION, 'MARKET_DESCRIPTION', 'RUNNER_DESCRIPTION'],
-          maxResults: some.length,
-        },
-        result: describedEntries,
-      }),
-    ),
+    chunk(wanted, DESCRIPTIONS_A_CALL).map((some) => listDescribed(link, { marketIds: some }, some.length)),
   );
-  const markets = new Map(replies.flat().map((each) => [each.marketId, toMarket(each)]));
+  const markets = new Map(replies.flat().map((market) => [market.marketId, market]));
   for (const { marketId, bettingType } of markets.values()) link.lineMarkets.set(marketId, bettingType === 'LINE');
   return wanted.flatMap((marketId) => markets.get(marketId) ?? []);
 }
 
 export function createCatalogue(link: BetfairLink): Catalogue {
+  const commission = new CommissionRates(link);
   let kept: { sports: string; at: number; events: Promise<Choice[]> } | undefined;
 
   function eventsOf(eventTypeIds: string[] | undefined): Promise<Choice[]> {
@@ -100,7 +103,10 @@ export function createCatalogue(link: BetfairLink): Catalogue {
       if (query.minMatched) return (await listMarkets(query, { sort: 'volume', all: true })).markets.length;
       return sumBy(await choices('listEventTypes', query), ({ marketCount }) => marketCount);
     },
-    getMarkets: (marketIds) => getMarkets(link, marketIds),
+    getMarkets: async (marketIds) =>
+      commission.apply(await getMarkets(link, marketIds), ({ event }) =>
+        listDescribed(link, { eventIds: [event.id], marketBettingTypes: ['ODDS'] }, 1),
+      ),
     listSports: (query) => choices('listEventTypes', query),
     listCountries: (query) => choices('listCountries', query),
     listMarketTypes: (query) => choices('listMarketTypes', query),

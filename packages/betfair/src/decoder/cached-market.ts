@@ -116,6 +116,7 @@ export class CachedMarket {
     book.suspendReason = definition.suspendReason ?? undefined;
     book.inPlay = definition.inPlay ?? false;
     book.betDelaySeconds = definition.betDelay ?? 0;
+    book.betDelayModels = definition.betDelayModels ?? undefined;
     book.version = definition.version ?? 0;
     book.numberOfWinners = definition.numberOfWinners ?? 1;
     book.complete = definition.complete ?? true;

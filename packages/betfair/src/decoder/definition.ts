@@ -20,6 +20,7 @@ export function checkDefinition(definition: MarketDefinition): void {
   for (const [field, type] of FIELD_TYPES) {
     if (definition[field] != null && typeof definition[field] !== type) throw new MalformedMessage(field);
   }
+  if (!Array.isArray(definition.betDelayModels ?? [])) throw new MalformedMessage('betDelayModels');
   if (!Array.isArray(definition.runners ?? [])) throw new MalformedMessage('list of runners');
   for (const { status, adjustmentFactor } of definition.runners ?? []) {
     if (!RUNNER_STATUSES.includes(status)) throw new MalformedMessage('runner status');

@@ -21,6 +21,7 @@ export interface MarketDefinition {
   status: MarketStatus;
   inPlay?: boolean;
   betDelay?: number;
+  betDelayModels?: string[];
   version?: number;
   suspendReason?: string;
   numberOfWinners?: number;
@@ -89,6 +90,8 @@ export interface ChangeMessage {
 export interface StreamMessage extends ChangeMessage {
   statusCode?: string;
   errorCode?: string;
+  errorMessage?: string;
+  connectionId?: string;
 }
 
 /** The cache that threw this may be half changed: discard it and ask for a new image. */

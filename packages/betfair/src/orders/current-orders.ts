@@ -4,6 +4,7 @@ import { chunk, unique } from 'remeda';
 import { z } from 'zod';
 import { amount, optionalPrice, toOrders } from '../decoder/orders.ts';
 import type { BetfairLink } from '../link.ts';
+import type { Lane } from '../rpc/budget.ts';
 import { handicap, instant, listOf, persistence, side } from '../rpc/fields.ts';
 import { withLines } from './line-markets.ts';
 import { readAllPages } from './paging.ts';
@@ -45,6 +46,10 @@ function toOrder(row: z.output<typeof currentOrder>): Order[] {
   });
 }
 
+export function laneOf({ urgent }: Pick<OrderQuery, 'urgent'>): Lane {
+  return urgent ? 'urgent' : 'orders';
+}
+
 /** No list means no filter. An empty list matches nothing, so makes no call. */
 function inParts(ids: string[] | undefined): (string[] | undefined)[] {
   return ids === undefined ? [undefined] : chunk(unique(ids), IDS_A_CALL);
@@ -57,7 +62,8 @@ export async function listCurrentOrders(link: BetfairLink, query: OrderQuery): P
   const lists = await Promise.all(
     filters.map((filter) =>
       readAllPages(
-        (fromRecord) => link.read('orders', { method: 'listCurrentOrders', params: { ...filter, fromRecord }, result }),
+        (fromRecord) =>
+          link.read(laneOf(query), { method: 'listCurrentOrders', params: { ...filter, fromRecord }, result }),
         (row) => row.betId,
       ),
     ),

@@ -85,7 +85,7 @@ export function orderCalls(link: BetfairLink, onPlaced: (order: Order) => void):
     marketId: string,
     report: PlaceReport,
   ): Promise<{ status: 'accepted'; order: Order } | Unknown> {
-    const reported = placedOrder(marketId, report, link.parts.clock.now());
+    const reported = placedOrder(marketId, report, link.time.now());
     const [order] = reported ? await withLines(link, [reported]).catch(() => []) : [];
     if (order === undefined) return UNREADABLE;
     onPlaced(order);

@@ -1,5 +1,5 @@
 import type { Order } from '@greenbook/domain';
-import type { Unsubscribe, VenueEvent } from '@greenbook/engine/ports';
+import type { OrderQuery, Unsubscribe, VenueEvent } from '@greenbook/engine/ports';
 import { backOffMs, Signal, Timer } from '@greenbook/engine/ports';
 import { isShallowEqual, unique } from 'remeda';
 import type { ChangeMessage } from '../decoder/messages.ts';
@@ -16,6 +16,9 @@ const LONGEST_BACK_OFF_MS = 4000;
 /** Polls miss a bet that is placed elsewhere and settled between two of them. */
 const ACCOUNT_DUE_MS = 60_000;
 
+/** A close goes by the reports alone only while they are no later than this, and no heartbeat is overdue by as much. */
+const PROMPT_MS = 1000;
+
 /** Reports each change to the account's orders: from the stream while it is current, and by polling otherwise. */
 export class OrderReports implements Reader {
   private readonly link: BetfairLink;
@@ -27,6 +30,8 @@ export class OrderReports implements Reader {
   private readonly known = new Map<string, Order>();
   /** Reports that wait, in order, while a market's kind is looked up. */
   private backlog: Promise<void> | undefined;
+  /** How many gaps in the reports have been told, and how many of them a read of the whole account has made good. */
+  private readonly gaps = { told: 0, mended: 0 };
   private polling = false;
   private polledAt = -Infinity;
   private accountDueAt: number | undefined;
@@ -42,7 +47,15 @@ export class OrderReports implements Reader {
     });
   }
 
-  get streaming(): boolean {
+  /** Whether the listeners have heard of every change up to a moment ago. */
+  get wholeAndFresh(): boolean {
+    const { heardAt, lagMs, heartbeatMs, midMessage } = this.subscription;
+    const whole = !midMessage && this.backlog === undefined && this.gaps.mended === this.gaps.told;
+    const fresh = lagMs <= PROMPT_MS && this.link.parts.clock.now() - heardAt <= heartbeatMs + PROMPT_MS;
+    return this.streaming && this.events.listened && whole && fresh;
+  }
+
+  private get streaming(): boolean {
     const { live, late, delayed } = this.subscription;
     // A delayed key's stream holds reports back for minutes, though its bets are real.
     return live && !late && !delayed;
@@ -57,6 +70,14 @@ export class OrderReports implements Reader {
       stop();
       this.follow();
     };
+  }
+
+  async list(query: OrderQuery): Promise<Order[]> {
+    const { told } = this.gaps;
+    const orders = await listCurrentOrders(this.link, query);
+    if (!query.marketIds && !query.orderRefs) this.gaps.mended = Math.max(this.gaps.mended, told);
+    this.remember(orders);
+    return orders;
   }
 
   /** Notes orders that were learnt from a reply, so that a poll notices if they vanish. */
@@ -118,6 +139,7 @@ export class OrderReports implements Reader {
       for (const order of orders) this.known.set(order.betId, order);
       return this.events.emit({ type: 'orders', orders });
     }
+    if (event.type === 'resync') this.gaps.told++;
     if (event.type === 'marketClosed') {
       this.cache.markets.delete(event.marketId);
       for (const order of this.known.values()) if (order.marketId === event.marketId) this.known.delete(order.betId);

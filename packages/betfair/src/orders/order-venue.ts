@@ -2,7 +2,6 @@ import type { OrderVenue } from '@greenbook/engine/ports';
 import { accountFunds } from '../account.ts';
 import type { BetfairLink } from '../link.ts';
 import { listEndedOrders, listSettledBets, listSettledMarkets } from './cleared-orders.ts';
-import { listCurrentOrders } from './current-orders.ts';
 import { orderCalls } from './order-calls.ts';
 import { OrderReports } from './order-reports.ts';
 
@@ -11,16 +10,12 @@ export function createOrderVenue(link: BetfairLink): OrderVenue {
   const reports = new OrderReports(link);
   return {
     ...orderCalls(link, (order) => reports.remember([order])),
-    async listOrders(query) {
-      const orders = await listCurrentOrders(link, query);
-      reports.remember(orders);
-      return orders;
-    },
+    listOrders: (query) => reports.list(query),
     listEndedOrders: (query) => listEndedOrders(link, query),
     funds: () => link.read('lookUp', accountFunds),
     listSettledMarkets: (range) => listSettledMarkets(link, range),
     listSettledBets: (marketId) => listSettledBets(link, marketId),
-    isReporting: () => reports.streaming,
+    isReporting: () => reports.wholeAndFresh,
     subscribe: (listener) => reports.subscribe(listener),
   };
 }

@@ -15,10 +15,10 @@ import { nextRevision } from '../decoder/revision.ts';
 import type { BetfairLink } from '../link.ts';
 import type { Lane } from '../rpc/budget.ts';
 import { handicap, listOf } from '../rpc/fields.ts';
+import { SHORT_TIMEOUT_MS } from '../rpc/http.ts';
 
 /** Each level is resent whenever one above it comes or goes, so ten would cost a fifth more data than five. */
 export const CROSS_MATCHED_LEVELS = 5;
-const TIMEOUT_MS = 5000;
 
 const offers = listOf(z.object({ price: z.number(), size: z.number().nonnegative() }));
 
@@ -39,6 +39,7 @@ const polledBook = z.object({
   status: z.enum(MARKET_STATUSES),
   suspendReason: z.string().optional(),
   betDelay: z.number().default(0),
+  betDelayModels: z.array(z.string()).optional(),
   inplay: z.boolean().default(false),
   bspReconciled: z.boolean().default(false),
   complete: z.boolean().default(true),
@@ -65,7 +66,7 @@ export async function listMarketBook(
       method: 'listMarketBook',
       params: { marketIds: ids, ...params },
       result: polledBooks,
-      timeoutMs: TIMEOUT_MS,
+      timeoutMs: SHORT_TIMEOUT_MS,
     });
   const books = await ask(marketIds);
   const missing = marketIds.filter((id) => !books.some(({ marketId }) => marketId === id));
@@ -119,6 +120,7 @@ export function toBook(
     suspendReason: real.suspendReason,
     inPlay: real.inplay,
     betDelaySeconds: real.betDelay,
+    betDelayModels: real.betDelayModels,
     version: real.version,
     numberOfWinners: real.numberOfWinners,
     complete: real.complete,

@@ -24,7 +24,10 @@ export function createPriceFeed(link: BetfairLink, account: Account): PriceFeed 
     onCoverage: () => share([...watched]),
     onCorrupt: () => drop((_, quote) => quote.freshness.source === 'stream'),
   });
-  link.betDelaySeconds = (marketId) => quotes.get(marketId)?.book.betDelaySeconds;
+  link.betDelaySeconds = (marketId) => {
+    const book = quotes.get(marketId)?.book;
+    return book?.betDelayModels?.includes('DYNAMIC') ? undefined : book?.betDelaySeconds;
+  };
 
   function onStreamed(marketId: string): void {
     const quote = stream.quote(marketId);
@@ -73,7 +76,7 @@ export function createPriceFeed(link: BetfairLink, account: Account): PriceFeed 
       drop((marketId) => !watched.has(marketId));
     },
     book: (marketId) => quotes.get(marketId)?.book,
-    timeOfDay: () => link.parts.clock.now(),
+    timeOfDay: () => link.time.now(),
     freshness(marketId) {
       const freshness = quotes.get(marketId)?.freshness;
       return freshness && { ...freshness };

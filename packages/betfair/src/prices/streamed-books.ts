@@ -158,10 +158,10 @@ export class StreamedBooks implements Reader {
   /** True if the books have turned stale, or fresh again. */
   private confirm(): boolean {
     const { freshness, subscription } = this;
-    const { heardAt, heartbeatMs, late } = subscription;
+    const { heardAt, lagMs, heartbeatMs, late } = subscription;
     const wasStale = freshness.staleAt <= heardAt;
-    if (!late) freshness.confirmedAt = heardAt;
-    freshness.staleAt = late ? freshness.confirmedAt : staleAfter(heardAt, heartbeatMs);
+    if (!late) freshness.confirmedAt = heardAt - lagMs;
+    freshness.staleAt = late ? freshness.confirmedAt : staleAfter(freshness.confirmedAt, heartbeatMs);
     return wasStale !== late;
   }
 

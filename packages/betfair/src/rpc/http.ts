@@ -3,6 +3,8 @@ import type { z } from 'zod';
 import type { Transport } from '../api.ts';
 
 export const READ_TIMEOUT_MS = 15_000;
+/** For a read that an exit waits for, which is better tried again than waited out. */
+export const SHORT_TIMEOUT_MS = 5000;
 
 export interface Post {
   url: string;
@@ -26,10 +28,12 @@ function parse(text: string): unknown {
 }
 
 /** Rejects with NETWORK or TIMEOUT. The cause is left out, since some platforms quote the request in it. */
-export function post({ fetch, clock, appKey }: Transport, { url, headers, body, timeoutMs }: Post): Promise<Reply> {
+export function post(transport: Transport, { url, headers, body, timeoutMs }: Post): Promise<Reply> {
+  const { fetch, clock, appKey, onDate } = transport;
   const controller = new AbortController();
 
   async function exchange(): Promise<Reply> {
+    const sentAt = clock.now();
     const response = await fetch(url, {
       method: 'POST',
       headers: { Accept: 'application/json', 'X-Application': appKey.trim(), ...headers },
@@ -40,7 +44,11 @@ export function post({ fetch, clock, appKey }: Transport, { url, headers, body, 
       credentials: 'omit',
       signal: controller.signal,
     });
-    return { status: response.status, json: parse(await response.text()) };
+    const json = parse(await response.text());
+    const date = Date.parse(response.headers.get('date') ?? '');
+    // A page from a Wi-Fi portal has some other clock's time.
+    if (json !== undefined && date > 0) onDate?.(date, sentAt);
+    return { status: response.status, json };
   }
 
   return new Promise((resolve, reject) => {

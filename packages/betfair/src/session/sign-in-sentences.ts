@@ -1,6 +1,7 @@
 /** Each sentence with the codes that it explains. The first that matches is used. */
 const SENTENCES: [codes: RegExp, sentence: string][] = [
   [/^STRONG_AUTH_CODE_REQUIRED$/, 'Enter the two-step code from your authenticator app.'],
+  [/^STRONG_CODE_FAIL$/, 'That two-step code is wrong or has run out. Enter a fresh one.'],
   [
     /^INVALID_USERNAME_OR_PASSWORD$/,
     'Betfair does not recognise that username and password. Check both and try again.',

@@ -10,7 +10,7 @@ const KEY_FAULTS = /APP_KEY$|^ACCESS_DENIED$|^DSC-003[478]$/;
 const PRINTABLE = /^[!-~]+$/;
 
 function refused(code: string): SignInResult {
-  const status = code === 'STRONG_AUTH_CODE_REQUIRED' ? 'codeNeeded' : 'refused';
+  const status = code === 'STRONG_AUTH_CODE_REQUIRED' || code === 'STRONG_CODE_FAIL' ? 'codeNeeded' : 'refused';
   return { status, code, message: signInSentence(code) };
 }
 

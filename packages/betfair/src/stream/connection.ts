@@ -1,8 +1,12 @@
-import { backOffMs, Timer } from '@greenbook/engine/ports';
+import { backOffMs, ExchangeError, Signal, Timer } from '@greenbook/engine/ports';
+import { isDeepEqual } from 'remeda';
 import type { LinkParts, OpenSocket, StreamSocket } from '../api.ts';
 import { MalformedMessage, parseLine, type StreamMessage } from '../decoder/messages.ts';
+import type { ExchangeTime } from '../exchange-time.ts';
+import { quotable } from '../rpc/fields.ts';
 import { endsSession, type Session } from '../session/session.ts';
 import { LineSplitter } from './lines.ts';
+import type { StreamFault, StreamStatus } from './status.ts';
 import { type Reader, Subscription } from './subscription.ts';
 
 const SET_UP_MS = 10_000;
@@ -26,17 +30,23 @@ interface Attempt {
 
 /** The one connection that carries both subscriptions. It is open only while one is wanted, and mends itself. */
 export class StreamConnection {
+  status: StreamStatus = { state: 'idle' };
+  readonly statusChanged = new Signal();
   private readonly parts: LinkParts;
+  private readonly time: ExchangeTime;
   private readonly session: Session;
   private readonly subscriptions = new Map<string, Subscription>();
   private readonly retry: Timer;
   private readonly watchdog: Timer;
   private readonly linger: Timer;
   private attempt: Attempt | undefined;
+  private fault: StreamFault | undefined;
+  private connectionId: string | undefined;
   private failures = 0;
   private lastId = 0;
 
-  constructor(parts: LinkParts, session: Session) {
+  constructor(parts: LinkParts, session: Session, time: ExchangeTime) {
+    this.time = time;
     this.parts = parts;
     this.session = session;
     this.retry = new Timer(parts.clock);
@@ -57,6 +67,11 @@ export class StreamConnection {
 
   /** Brings the connection in line with what the subscriptions want. */
   sync(): void {
+    this.subscribe();
+    this.publishStatus();
+  }
+
+  private subscribe(): void {
     const { attempt, parts, session } = this;
     const all = [...this.subscriptions.values()];
     const wanted = all.some(({ request }) => request !== undefined);
@@ -106,15 +121,19 @@ export class StreamConnection {
     };
     this.attempt = attempt;
     this.watch();
-    const onClose = (): void => {
-      if (this.attempt === attempt) this.fail();
+    const failWith = (code: string): void => {
+      if (this.attempt === attempt) this.fail({ code });
     };
-    openSocket({ onData: (text) => this.onData(attempt, text), onClose }).then((socket) => {
-      if (this.attempt !== attempt) return socket.close();
-      attempt.socket = socket;
-      attempt.authenticationId = ++this.lastId;
-      this.send({ op: 'authentication', id: this.lastId, appKey: this.parts.appKey.trim(), session: token });
-    }, onClose);
+    const onClose = (): void => failWith('CONNECTION_LOST');
+    openSocket({ onData: (text) => this.onData(attempt, text), onClose }).then(
+      (socket) => {
+        if (this.attempt !== attempt) return socket.close();
+        attempt.socket = socket;
+        attempt.authenticationId = ++this.lastId;
+        this.send({ op: 'authentication', id: this.lastId, appKey: this.parts.appKey.trim(), session: token });
+      },
+      (error: unknown) => failWith(error instanceof ExchangeError ? error.code : 'UNREACHABLE'),
+    );
   }
 
   private send(request: object): void {
@@ -129,25 +148,28 @@ export class StreamConnection {
       attempt.busyAt = attempt.lines.midLine ? now : 0;
       for (let i = 0; i < lines.length && this.attempt === attempt; i++) {
         const message = parseLine(lines[i] as string);
-        if (message?.op === 'status') this.onStatus(attempt, message);
-        else if (message !== undefined) this.onChange(message, now);
+        if (message === undefined) continue;
+        const subscription = this.subscriptions.get(message.op);
+        if (subscription !== undefined) this.onChange(subscription, message, now);
+        else if (message.op === 'status') this.onStatus(attempt, message);
+        else if (message.op === 'connection') this.connectionId = quotable(message.connectionId, []);
       }
     } catch (error) {
       // Whatever the cause, changes have been missed, and any cache may be wrong.
-      if (this.attempt === attempt) this.fail(true);
+      if (this.attempt === attempt)
+        this.fail({ code: 'BAD_MESSAGE', detail: error instanceof MalformedMessage ? error.message : undefined }, true);
       if (!(error instanceof MalformedMessage)) throw error;
     }
   }
 
-  private onChange(message: StreamMessage, now: number): void {
-    const subscription = this.subscriptions.get(message.op);
-    if (subscription === undefined) return;
+  private onChange(subscription: Subscription, message: StreamMessage, now: number): void {
     const wasLive = subscription.live;
-    subscription.receive(message, now);
-    if (!wasLive || message.ct !== undefined) this.sync();
+    subscription.receive(message, now, typeof message.pt === 'number' ? this.time.lagMs(message.pt, now) : 0);
+    if (subscription.behind) this.fail({ code: 'BEHIND' });
+    else if (!wasLive || message.ct !== undefined) this.sync();
   }
 
-  private onStatus(attempt: Attempt, { id, statusCode, errorCode }: StreamMessage): void {
+  private onStatus(attempt: Attempt, { id, statusCode, errorCode, errorMessage }: StreamMessage): void {
     if (statusCode === 'SUCCESS') {
       attempt.authenticated ||= attempt.socket !== undefined && (id == null || id === attempt.authenticationId);
       this.sync();
@@ -156,7 +178,8 @@ export class StreamConnection {
     } else {
       if (errorCode === 'INVALID_CLOCK') this.forgetClocks();
       if (endsSession(errorCode)) this.session.expire(attempt.token);
-      if (this.attempt === attempt) this.fail();
+      const detail = quotable(errorMessage, [attempt.token, this.parts.appKey.trim()]);
+      if (this.attempt === attempt) this.fail({ code: quotable(errorCode, []) ?? 'FAILURE', detail });
     }
   }
 
@@ -168,11 +191,12 @@ export class StreamConnection {
       ? Math.min(...[...this.subscriptions.values()].map((each) => each.deadline(attempt.busyAt)))
       : attempt.startedAt + SET_UP_MS;
     const leftMs = deadline - this.parts.clock.now();
-    if (leftMs <= 0) this.fail();
+    if (leftMs <= 0) this.fail({ code: attempt.socket ? 'SILENT' : 'UNREACHABLE' });
     else if (leftMs < Infinity) this.watchdog.set(leftMs, () => this.watch());
   }
 
-  private fail(corrupt = false): void {
+  private fail(fault: StreamFault, corrupt = false): void {
+    this.fault = fault;
     const stable = this.parts.clock.now() - (this.attempt?.startedAt ?? Infinity) >= STABLE_MS;
     this.failures = stable ? 1 : this.failures + 1;
     this.drop(corrupt, backOffMs(this.failures, LONGEST_BACK_OFF_MS));
@@ -183,6 +207,24 @@ export class StreamConnection {
     this.retry.set(retryMs, () => this.sync());
     if (corrupt) this.forgetClocks();
     for (const subscription of this.subscriptions.values()) subscription.reader.lost(corrupt);
+    this.publishStatus();
+  }
+
+  private publishStatus(): void {
+    const all = [...this.subscriptions.values()];
+    const wanted = all.filter(({ request }) => request !== undefined);
+    if (wanted.length > 0 && wanted.every(({ live }) => live)) this.fault = undefined;
+    const { connectionId } = this;
+    const fault = all.some(({ delayed }) => delayed)
+      ? { code: 'DELAYED_KEY' }
+      : this.parts.openSocket
+        ? wanted[0] && this.fault
+        : { code: 'NO_SOCKET' };
+    const working = wanted.some(({ live }) => live) ? 'streaming' : 'connecting';
+    const status: StreamStatus = { state: fault ? 'polling' : wanted[0] ? working : 'idle', fault, connectionId };
+    if (isDeepEqual(status, this.status)) return;
+    this.status = status;
+    this.statusChanged.emit();
   }
 
   private forgetClocks(): void {

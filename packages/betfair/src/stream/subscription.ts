@@ -21,6 +21,8 @@ export interface SubscriptionRequest {
   [field: string]: unknown;
 }
 
+/** With a heartbeat every two seconds, a stream any later than this would leave prices over five seconds old. */
+const LONGEST_LAG_MS = 3000;
 const FIRST_REPLY_MS = 10_000;
 const LONGEST_HEARTBEAT_MS = 30_000;
 /** We ask for no conflation, so this much of it is a delayed key's. */
@@ -36,6 +38,10 @@ export class Subscription {
   late = false;
   delayed = false;
   heardAt = 0;
+  /** How long the last message took to arrive. */
+  lagMs = 0;
+  /** Messages come too long after they were published. Only a new connection skips the queue. */
+  behind = false;
   heartbeatMs = 0;
   /** Sent, and not yet answered with a change. */
   private asked: { id: number; request: SubscriptionRequest; at: number; resuming: boolean } | undefined;
@@ -48,6 +54,11 @@ export class Subscription {
 
   constructor(reader: Reader) {
     this.reader = reader;
+  }
+
+  /** Whether a message is part way through arriving. */
+  get midMessage(): boolean {
+    return this.segments.open;
   }
 
   /** Whether this connection carries it, wanted or not. */
@@ -85,25 +96,30 @@ export class Subscription {
     this.reader.overLimit?.();
   }
 
-  receive(message: ChangeMessage, now: number): void {
+  receive(message: ChangeMessage, now: number, lagMs: number): void {
     const id = message.id ?? this.activeId ?? this.asked?.id;
     if (id === this.asked?.id) this.activate();
     if (id === undefined || id !== this.activeId) return;
     this.segments.starts(message);
     this.heardAt = now;
+    this.lagMs = lagMs;
     this.late = message.status === 503;
     if (message.ct === 'SUB_IMAGE') {
       this.live = false;
       this.imageOpen = true;
     }
     if (!this.live) this.readTerms(message);
+    // A large image takes its time on a slow link, and is worth finishing: the next connection resumes from it.
+    this.behind = lagMs > LONGEST_LAG_MS && !this.delayed && !this.late && !this.segments.open;
+    if (this.behind) this.live = false;
     this.reader.apply(message, this.live);
     if (typeof message.initialClk === 'string') this.clocks.initialClk = message.initialClk;
     if (this.segments.open) return;
     if (typeof message.clk === 'string') this.clocks.clk = message.clk;
     if (this.live || id !== this.activeId) return;
-    this.live = true;
     this.imageOpen = false;
+    if (this.behind) return;
+    this.live = true;
     this.reader.caughtUp();
   }
 
@@ -113,7 +129,7 @@ export class Subscription {
   }
 
   disconnect(): void {
-    this.live = false;
+    this.live = this.behind = false;
     this.asked = this.activeId = undefined;
   }
 

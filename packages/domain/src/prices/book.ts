@@ -39,6 +39,8 @@ export interface MarketBook {
   suspendReason: string | undefined;
   inPlay: boolean;
   betDelaySeconds: number;
+  /** PASSIVE: a Lapse bet that cannot match at once skips the delay. DYNAMIC: the delay changes during play. */
+  betDelayModels?: string[];
   /** Sent with each order, so that the exchange lapses a bet made before a goal or a non-runner. */
   version: number;
   numberOfWinners: number;
