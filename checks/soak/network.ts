@@ -58,7 +58,7 @@ export function unreliableFetch(world: World, caller: Caller): typeof fetch {
     const reply = await carried;
     if (!caller.alive) return new Promise(() => {});
     if (reply === 'dropped') throw new TypeError('fetch failed');
-    return { status: reply.status, text: () => Promise.resolve(reply.body) };
+    return { status: reply.status, headers: new Map([['date', reply.date]]), text: () => Promise.resolve(reply.body) };
   };
   return send as unknown as typeof fetch;
 }
