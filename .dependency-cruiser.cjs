@@ -42,6 +42,12 @@ module.exports = {
       { path: app('features|app') },
     ),
     rule(
+      'ui-knows-no-trading',
+      'A control that reaches an engine, a desk or the store, even for a type, can place a bet that no screen asked for.',
+      { path: app('ui'), pathNot: TESTS },
+      { path: `^packages/|${app('trading|state')}`, reachable: true },
+    ),
+    rule(
       'no-node-on-phones',
       'A phone has no Node modules.',
       { path: '^(packages/[^/]+|apps/mobile)/src/', pathNot: TESTS },

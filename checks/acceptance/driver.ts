@@ -23,6 +23,8 @@ export function isOffset(to: Target | Offset): to is Offset {
 }
 
 export const HOLD_MS = 700;
+/** A trader looks before touching. The app takes no touch on what has changed more lately than this. */
+export const LOOK_MS = 400;
 
 export interface PickedFile {
   name: string;
@@ -42,6 +44,8 @@ export interface Driver {
 
   /** `force` touches a control even though it is disabled. */
   tap(target: Target, options?: { force?: boolean }): Promise<void>;
+  /** Taps the first, and then each of the others `gapMs` later without looking, where it lay at the start. */
+  tapQuickly(targets: Target[], gapMs?: number): Promise<void>;
   hold(target: Target, ms?: number): Promise<void>;
   /** Replaces the field's text. */
   type(target: Target, text: string): Promise<void>;
@@ -106,6 +110,10 @@ export interface DeviceOptions {
   movesClock?: boolean;
   /** With `movesClock`, the device's time at first. The generated day follows the clock, so this makes it the same in every run. */
   startsAt?: string;
+  /** Really waits `LOOK_MS` before each touch, and leaves the page's clocks true, for a benchmark. */
+  realTime?: boolean;
+  /** The notch and the home bar, in points. */
+  safeArea?: { top?: number; right?: number; bottom?: number; left?: number };
   /** Such as `de-DE`. The default is `en-GB`. */
   locale?: string;
   /** The default is `Europe/London`. */

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { type Direction, type Driver, HOLD_MS, isOffset, type Offset, type Target } from '../driver.ts';
+import { setTimeout } from 'node:timers/promises';
+import { type Direction, type Driver, HOLD_MS, isOffset, LOOK_MS, type Offset, type Target } from '../driver.ts';
 import { eventually } from '../steps.ts';
 import { type Found, findAll, findOne, scrollTo, textOf } from './elements.ts';
 
@@ -27,6 +28,7 @@ export class DeviceDriver implements Driver {
   touchDown = browserOnly('a held touch');
   touchMove = browserOnly('a held touch');
   touchUp = browserOnly('a held touch');
+  tapQuickly = browserOnly('taps a fraction of a second apart');
   openUrl = browserOnly('a web page');
   pickFile = browserOnly("the system's file picker");
   download = browserOnly("the system's share sheet");
@@ -182,7 +184,9 @@ export class DeviceDriver implements Driver {
   private async reach(target: Target): Promise<Detox.DetoxAny> {
     this.gestures++;
     await scrollTo(target);
-    return (await findOne(target)).element;
+    const { element } = await findOne(target);
+    await setTimeout(LOOK_MS);
+    return element;
   }
 
   private async expect(target: Target, check: (found: Found) => unknown): Promise<void> {

@@ -9,6 +9,7 @@ import {
   describeTarget,
   HOLD_MS,
   isOffset,
+  LOOK_MS,
   type Offset,
   type PickedFile,
   type Target,
@@ -18,6 +19,7 @@ import { seriousFaults } from './axe.ts';
 import { cutTexts } from './cut-texts.ts';
 import { Finger, type Point } from './finger.ts';
 import { countColor } from './pixels.ts';
+import { hurry, lookBeforeEachTouch } from './touch-clock.ts';
 
 const expect = impatientExpect.configure({ timeout: PATIENCE_MS });
 
@@ -39,7 +41,7 @@ export class BrowserDriver implements Driver {
   readonly consoleErrors: string[] = [];
   readonly page: Page;
   gestures = 0;
-  private readonly finger: Finger;
+  readonly finger: Finger;
   private readonly options: BrowserOptions;
 
   static async open(browser: Pick<Browser, 'newContext'>, options: BrowserOptions): Promise<BrowserDriver> {
@@ -53,9 +55,11 @@ export class BrowserDriver implements Driver {
     });
     context.setDefaultTimeout(PATIENCE_MS);
     if (options.movesClock) await context.clock.install({ time: options.startsAt });
+    if (!options.realTime) await lookBeforeEachTouch(context);
     const page = await context.newPage();
     const session = await context.newCDPSession(page);
     await session.send('Page.setFontSizes', { fontSizes: { standard: Math.round(16 * (options.textScale ?? 1)) } });
+    if (options.safeArea) await session.send('Emulation.setSafeAreaInsetsOverride', { insets: options.safeArea });
     return new BrowserDriver(page, new Finger(session), options);
   }
 
@@ -91,9 +95,21 @@ export class BrowserDriver implements Driver {
     return this.page.context().close();
   }
 
-  tap(target: Target, options?: { force?: boolean }): Promise<void> {
+  async tap(target: Target, options?: { force?: boolean }): Promise<void> {
     this.gestures++;
-    return this.locate(target).tap(options);
+    await this.look(target);
+    await this.locate(target).tap(options);
+  }
+
+  async tapQuickly(targets: Target[], gapMs = 150): Promise<void> {
+    this.gestures += targets.length;
+    const points: Point[] = [];
+    for (const target of targets) points.push(await this.measure(target));
+    await hurry(
+      this.page,
+      targets.map((_, index) => index > 0),
+    );
+    await this.finger.tapEach(points, gapMs);
   }
 
   async hold(target: Target, ms = HOLD_MS): Promise<void> {
@@ -276,12 +292,19 @@ export class BrowserDriver implements Driver {
     return full.index === undefined ? shown : shown.nth(full.index);
   }
 
+  private async look(target: Target): Promise<void> {
+    if (!this.options.realTime) return;
+    await this.locate(target).waitFor();
+    await this.finger.rest(LOOK_MS);
+  }
+
   /** The middle and size of the target's part of the screen, once it has stopped moving. */
   private async measure(
     target: Target,
     { mayBeCovered = false } = {},
   ): Promise<Point & { width: number; height: number }> {
     const locator = this.locate(target);
+    await this.look(target);
     await (mayBeCovered ? locator.waitFor() : locator.hover({ trial: true }));
     return locator.evaluate((node) => {
       const box = node.getBoundingClientRect();

@@ -48,6 +48,18 @@ export class Finger {
     return this.send('touchEnd');
   }
 
+  /** The first lands now, and each of the others `gapMs` after the last, however busy the page is. */
+  async tapEach(points: Point[], gapMs: number): Promise<void> {
+    this.time = Date.now() - gapMs;
+    for (const point of points) {
+      this.at = point;
+      this.time += gapMs;
+      await setTimeout(Math.max(0, this.time - Date.now()));
+      await this.send('touchStart');
+      await this.up();
+    }
+  }
+
   async tapAgain(): Promise<void> {
     await this.down(this.at);
     await this.up();

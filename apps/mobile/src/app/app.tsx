@@ -8,6 +8,7 @@ import { ServicesContext } from '../state/services.ts';
 import { Stack } from '../ui/stack.tsx';
 import { Failed } from '../ui/states.tsx';
 import { ThemeContext, themes } from '../ui/theme.ts';
+import { EVERY_TOUCH } from '../ui/touch-region.tsx';
 import { boot, type RunningApp } from './boot.ts';
 import { Shell } from './shell.tsx';
 
@@ -20,7 +21,9 @@ export function AppView({ app }: { app: RunningApp }): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={app.store}>
           <ServicesContext value={app}>
-            <Shell session={app.session} />
+            <Stack grow {...EVERY_TOUCH}>
+              <Shell session={app.session} />
+            </Stack>
           </ServicesContext>
         </Provider>
       </SafeAreaProvider>

@@ -15,11 +15,12 @@ import { useDesk } from '../trading/desk.ts';
 import { MarketGate } from '../trading/markets/market-gate.tsx';
 import { Stack } from '../ui/stack.tsx';
 import { useTheme } from '../ui/theme.ts';
-import { ToastSlot } from '../ui/toast-view.tsx';
+import { wholeWindow } from '../ui/touch-region.tsx';
 import { MarketRoute } from './market-route.tsx';
 import { Recoverable } from './recoverable.tsx';
 import { SettingsRoute } from './settings-route.tsx';
 import { Tabs } from './tabs.tsx';
+import { ToastSlot } from './toast-view.tsx';
 
 const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 
@@ -37,13 +38,17 @@ export function Navigation(): ReactElement {
     [name, colors],
   );
   return (
-    <Stack grow>
+    // Its size changes with the keyboard, a turn of the phone and the replay's bar.
+    <Stack grow onLayout={() => wholeWindow.changed()}>
       <NavigationContainer
         key={id}
         theme={theme}
         documentTitle={{ enabled: false }}
         initialState={atSettings ? AT_SETTINGS : undefined}
-        onStateChange={(state) => setShown({ id, route: state?.routes.at(-1)?.name ?? 'Tabs' })}
+        onStateChange={(state) => {
+          wholeWindow.changed();
+          setShown({ id, route: state?.routes.at(-1)?.name ?? 'Tabs' });
+        }}
       >
         <Navigator
           // A sideways swipe belongs to the ladder, the chart and the rows, so going back starts at the edge.

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { BackHandler, KeyboardAvoidingView, StyleSheet, useColorScheme } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncLoop } from '../features/account/sync-loop.tsx';
@@ -11,13 +11,14 @@ import { Cover, CoveredContext } from '../platform/overlay.tsx';
 import { tellSystemOfTheme } from '../platform/system-theme';
 import { useAppSelector } from '../state/store.ts';
 import { DeskContext } from '../trading/desk.ts';
+import { SheetHostContext } from '../ui/sheet.tsx';
 import { ThemeContext, themes } from '../ui/theme.ts';
-import { ToastSlot } from '../ui/toast-view.tsx';
 import { Navigation } from './navigation.tsx';
 import { Recoverable, Unnoticed } from './recoverable.tsx';
 import type { SessionController } from './session-controller.ts';
 import { StatusStrip } from './status-strip.tsx';
 import { ToastTimer } from './toast-timer.tsx';
+import { SheetToasts, ToastSlot } from './toast-view.tsx';
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
@@ -28,47 +29,53 @@ export function Shell({ session }: { session: SessionController }): ReactElement
   const expired = useAppSelector((state) => state.session.expired);
   const { top, left, right } = useSafeAreaInsets();
   useEffect(() => tellSystemOfTheme(theme.name, theme.colors.ground), [theme]);
+  const sheetHost = useMemo(
+    () => ({ underStrip: desk !== undefined && !expired, Toasts: SheetToasts }),
+    [desk, expired],
+  );
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
-      <Unnoticed>
-        <SyncLoop />
-      </Unnoticed>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.fill, { backgroundColor: theme.colors.ground, paddingLeft: left, paddingRight: right }]}
-      >
-        {desk ? (
-          <DeskContext value={desk}>
-            <CoveredContext value={expired}>
-              <StatusStrip />
-              <Unnoticed key={`practice-${desk.id}`}>
-                {desk.replay && <ReplayBar />}
-                {desk.paper && <LineResultPrompt />}
-              </Unnoticed>
-              <Recoverable>
-                <Navigation />
-              </Recoverable>
-              <Unnoticed key={desk.id}>
-                <PriceRecorder />
-              </Unnoticed>
-            </CoveredContext>
-          </DeskContext>
-        ) : (
-          <>
-            <SignInScreen />
-            <ToastSlot wide top={top} />
-          </>
+      <SheetHostContext value={sheetHost}>
+        <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
+        <Unnoticed>
+          <SyncLoop />
+        </Unnoticed>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.fill, { backgroundColor: theme.colors.ground, paddingLeft: left, paddingRight: right }]}
+        >
+          {desk ? (
+            <DeskContext value={desk}>
+              <CoveredContext value={expired}>
+                <StatusStrip />
+                <Unnoticed key={`practice-${desk.id}`}>
+                  {desk.replay && <ReplayBar />}
+                  {desk.paper && <LineResultPrompt />}
+                </Unnoticed>
+                <Recoverable>
+                  <Navigation />
+                </Recoverable>
+                <Unnoticed key={desk.id}>
+                  <PriceRecorder />
+                </Unnoticed>
+              </CoveredContext>
+            </DeskContext>
+          ) : (
+            <>
+              <SignInScreen />
+              <ToastSlot wide top={top} />
+            </>
+          )}
+          <ToastTimer />
+        </KeyboardAvoidingView>
+        {expired && (
+          <Cover label="Sign in" onClose={() => BackHandler.exitApp()}>
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+              <SignInScreen />
+            </KeyboardAvoidingView>
+          </Cover>
         )}
-        <ToastTimer />
-      </KeyboardAvoidingView>
-      {expired && (
-        <Cover label="Sign in" onClose={() => BackHandler.exitApp()}>
-          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-            <SignInScreen />
-          </KeyboardAvoidingView>
-        </Cover>
-      )}
+      </SheetHostContext>
     </ThemeContext>
   );
 }

@@ -1,9 +1,10 @@
 import { type ComponentRef, type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { Keyboard, type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { enlarged, fontFamily, MOST_ENLARGED, typeScale } from './fonts.ts';
 import { Stack } from './stack.tsx';
 import { Text } from './text.tsx';
 import { makeStyles, radius, space, TARGET, useTheme } from './theme.ts';
+import { useStrayTap } from './touch-region.tsx';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -69,6 +70,7 @@ export function Field({
 }: FieldProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
+  const isStrayTap = useStrayTap();
   const [focused, setFocused] = useState(false);
   return (
     <Stack gap="xs" style={style}>
@@ -89,6 +91,7 @@ export function Field({
           placeholderTextColor={theme.colors.muted}
           style={[styles.input, figure && styles.figure]}
           onFocus={(event) => {
+            if (isStrayTap()) return Keyboard.dismiss();
             setFocused(true);
             onFocus?.(event);
           }}

@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useNavigator } from '../state/routes.ts';
 import { IconButton } from './button.tsx';
 import { MOST_IN_CONTROL } from './fonts.ts';
 import { Stack } from './stack.tsx';
 import { Text } from './text.tsx';
 import { COLUMN_WIDTH, makeStyles, space, TARGET } from './theme.ts';
+import { RegionContext, underToasts } from './touch-region.tsx';
 
 interface Props {
   title: string;
@@ -44,39 +44,40 @@ const useStyles = makeStyles((colors) => ({
 
 export function Screen({ title, subtitle, actions, tab, scroll, footer, children, testID }: Props): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const navigator = useNavigator();
+  const navigation = useNavigation<NavigationProp<{ Settings: undefined }>>();
   const insets = useSafeAreaInsets();
   return (
     <View testID={testID} style={[styles.screen, { paddingBottom: tab ? 0 : insets.bottom }]}>
-      <Stack row style={styles.header}>
-        {!tab && <IconButton label="Back" glyph={ArrowLeft} testID="back" onPress={() => navigation.goBack()} />}
-        <Stack grow style={[styles.titles, tab && styles.tabTitle]}>
-          <Text
-            role="heading"
-            size={subtitle === undefined ? 'title' : 'body'}
-            strong
-            numberOfLines={1}
-            maxFontSizeMultiplier={MOST_IN_CONTROL}
-          >
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text size="small" color="muted" numberOfLines={1} maxFontSizeMultiplier={MOST_IN_CONTROL}>
-              {subtitle}
+      <RegionContext value={underToasts}>
+        <Stack row style={styles.header}>
+          {!tab && <IconButton label="Back" glyph={ArrowLeft} testID="back" onPress={() => navigation.goBack()} />}
+          <Stack grow style={[styles.titles, tab && styles.tabTitle]}>
+            <Text
+              role="heading"
+              size={subtitle === undefined ? 'title' : 'body'}
+              strong
+              numberOfLines={1}
+              maxFontSizeMultiplier={MOST_IN_CONTROL}
+            >
+              {title}
             </Text>
+            {subtitle !== undefined && (
+              <Text size="small" color="muted" numberOfLines={1} maxFontSizeMultiplier={MOST_IN_CONTROL}>
+                {subtitle}
+              </Text>
+            )}
+          </Stack>
+          {actions}
+          {tab && (
+            <IconButton
+              label="Settings"
+              glyph={Settings}
+              testID="open-settings"
+              onPress={() => navigation.navigate('Settings')}
+            />
           )}
         </Stack>
-        {actions}
-        {tab && (
-          <IconButton
-            label="Settings"
-            glyph={Settings}
-            testID="open-settings"
-            onPress={() => navigator.navigate('Settings')}
-          />
-        )}
-      </Stack>
+      </RegionContext>
       {scroll ? (
         <ScrollView
           testID="scroller"

@@ -1,5 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, use, useEffect, useId } from 'react';
+import {
+  type ComponentType,
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import {
   FlatList,
   Keyboard,
@@ -12,18 +21,24 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from '../platform/overlay.tsx';
-import { useAppDispatch } from '../state/store.ts';
-import { sheetClosed, sheetOpened } from '../state/toasts.ts';
-import { DeskContext } from '../trading/desk.ts';
 import { Button, type ButtonTone, IconButton } from './button.tsx';
 import { MOST_IN_CONTROL } from './fonts.ts';
 import { Stack } from './stack.tsx';
 import { Text } from './text.tsx';
 import { COLUMN_WIDTH, makeStyles, radius, space } from './theme.ts';
-import { ToastSlot } from './toast-view.tsx';
+import { Region, RegionContext, useMeant, wholeWindow } from './touch-region.tsx';
 
 /** The status strip's height. A sheet leaves it clear, so that the mode shows while a bet is confirmed. */
 export const STRIP_HEIGHT = 28;
+
+/** What the app around a sheet tells it. */
+export interface SheetHost {
+  underStrip: boolean;
+  /** Shows, at the sheet's top, the toasts that it would hide. */
+  Toasts?: ComponentType<{ top: number }>;
+}
+
+export const SheetHostContext = createContext<SheetHost>({ underStrip: false });
 
 interface SheetProps {
   title: string;
@@ -64,16 +79,21 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
+/** A tap outside the sheet closes it. */
+function Scrim({ onClose }: Pick<SheetProps, 'onClose'>): ReactElement {
+  const meant = useMeant();
+  return (
+    <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => meant() && onClose()} />
+  );
+}
+
 function Frame({ title, subtitle, onClose, children, footer, testID }: Omit<SheetProps, 'flush'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const dispatch = useAppDispatch();
-  const id = useId();
-  const underStrip = use(DeskContext) !== undefined;
-  useEffect(() => {
-    dispatch(sheetOpened(id));
-    return () => void dispatch(sheetClosed(id));
-  }, [dispatch, id]);
+  const { underStrip, Toasts } = use(SheetHostContext);
+  // A sheet grows upwards, which moves all but its footer.
+  const [upper] = useState(() => new Region(wholeWindow));
+  useLayoutEffect(() => () => wholeWindow.changed(), []);
   // A keyboard left open by the screen would lie over the sheet.
   useEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
@@ -85,29 +105,35 @@ function Frame({ title, subtitle, onClose, children, footer, testID }: Omit<Shee
         style={[styles.fill, underStrip && { paddingTop: insets.top + STRIP_HEIGHT }]}
       >
         <View style={[styles.scrim, !underStrip && { paddingTop: insets.top }]}>
-          <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-          <View testID={testID} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-            <Stack row style={styles.header}>
-              <Stack grow style={styles.titles}>
-                <Text role="heading" size="title" strong numberOfLines={2} maxFontSizeMultiplier={MOST_IN_CONTROL}>
-                  {title}
-                </Text>
-                {subtitle !== undefined && (
-                  <Text size="small" color="muted" numberOfLines={2} maxFontSizeMultiplier={MOST_IN_CONTROL}>
-                    {subtitle}
+          <RegionContext value={upper}>
+            <Scrim onClose={onClose} />
+            <View
+              testID={testID}
+              style={[styles.sheet, { paddingBottom: insets.bottom }]}
+              onLayout={() => upper.changed()}
+            >
+              <Stack row style={styles.header}>
+                <Stack grow style={styles.titles}>
+                  <Text role="heading" size="title" strong numberOfLines={2} maxFontSizeMultiplier={MOST_IN_CONTROL}>
+                    {title}
                   </Text>
-                )}
+                  {subtitle !== undefined && (
+                    <Text size="small" color="muted" numberOfLines={2} maxFontSizeMultiplier={MOST_IN_CONTROL}>
+                      {subtitle}
+                    </Text>
+                  )}
+                </Stack>
+                <IconButton label="Close" glyph={X} testID="sheet-close" onPress={onClose} />
               </Stack>
-              <IconButton label="Close" glyph={X} testID="sheet-close" onPress={onClose} />
-            </Stack>
-            {children}
-            {footer ? (
-              <Stack gap="s" style={styles.footer}>
-                {footer}
-              </Stack>
-            ) : null}
-          </View>
-          <ToastSlot wide sheetId={id} top={underStrip ? 0 : insets.top} />
+              {children}
+              {footer ? (
+                <Stack gap="s" style={styles.footer}>
+                  <RegionContext value={wholeWindow}>{footer}</RegionContext>
+                </Stack>
+              ) : null}
+            </View>
+          </RegionContext>
+          {Toasts && <Toasts top={underStrip ? 0 : insets.top} />}
         </View>
       </KeyboardAvoidingView>
     </Overlay>

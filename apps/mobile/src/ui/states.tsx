@@ -1,7 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import type { Fault } from '../state/fault.ts';
 import { Button } from './button.tsx';
 import { type Glyph, Icon } from './icon.tsx';
 import { Stack } from './stack.tsx';
@@ -43,7 +42,13 @@ export function Loading({ label }: { label: string }): ReactElement {
   );
 }
 
-export function Failed({ title, fault, onRetry }: { title: string; fault: Fault; onRetry(): void }): ReactElement {
+interface FailedProps {
+  title: string;
+  fault: { message: string; code?: string };
+  onRetry(): void;
+}
+
+export function Failed({ title, fault, onRetry }: FailedProps): ReactElement {
   return (
     <Empty glyph={TriangleAlert} title={title} detail={fault.message} testID="failed">
       {fault.code !== undefined && (

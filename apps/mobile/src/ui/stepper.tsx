@@ -18,6 +18,7 @@ export function Stepper({ onStep, ...field }: Props): ReactElement {
       selectTextOnFocus
       before={
         <IconButton
+          repeats
           label={`Lower ${label}`}
           glyph={Minus}
           testID={testID && `${testID}-down`}
@@ -25,7 +26,13 @@ export function Stepper({ onStep, ...field }: Props): ReactElement {
         />
       }
       after={
-        <IconButton label={`Raise ${label}`} glyph={Plus} testID={testID && `${testID}-up`} onPress={() => onStep(1)} />
+        <IconButton
+          repeats
+          label={`Raise ${label}`}
+          glyph={Plus}
+          testID={testID && `${testID}-up`}
+          onPress={() => onStep(1)}
+        />
       }
       {...field}
     />

@@ -1,9 +1,22 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { isByFinger } from '../platform/touches';
 import { TARGET } from './theme.ts';
+import { useMeant } from './touch-region.tsx';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Quick taps all count, as on a stepper's arrow. Otherwise a double tap is one tap. */
+  repeats?: boolean;
+  /** It must stay easy to read while it is disabled, as a price must. */
+  undimmed?: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -12,12 +25,34 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },
 });
 
-/** Anything that can be tapped: a thumb's size, with a role, and showing that it is pressed. */
-export function Tap({ style, role = 'button', ...rest }: TapProps): ReactElement {
+/** Anything that can be tapped: a thumb's size, with a role, showing that it is pressed, and under the touch rule. */
+export function Tap({
+  style,
+  role = 'button',
+  repeats,
+  undimmed,
+  onPress,
+  onLongPress,
+  ...rest
+}: TapProps): ReactElement {
+  // React reuses a control for another in its place, and only the test id tells them apart.
+  const meant = useMeant(`${repeats ? '' : rest.testID} ${Boolean(rest.disabled)}`);
+  const ifMeant = (act: TapProps['onPress']): TapProps['onPress'] =>
+    act &&
+    ((event: GestureResponderEvent) => {
+      if (!isByFinger(event) || meant({ repeats })) act(event);
+    });
   return (
     <Pressable
       role={role}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, rest.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && !undimmed && styles.disabled,
+      ]}
+      onPress={ifMeant(onPress)}
+      onLongPress={ifMeant(onLongPress)}
       {...rest}
     />
   );

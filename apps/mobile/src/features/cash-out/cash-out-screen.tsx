@@ -1,5 +1,4 @@
 import type { Market } from '@greenbook/domain';
-import { FlashList } from '@shopify/flash-list';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { type ReactElement, useMemo, useState } from 'react';
 import { counted } from '../../state/format.ts';
@@ -14,6 +13,7 @@ import {
   selectPositionMarkets,
 } from '../../trading/position/positions.ts';
 import { Button } from '../../ui/button.tsx';
+import { List } from '../../ui/list.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Heading } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -78,7 +78,7 @@ export function CashOutScreen(): ReactElement {
           {unnamed > 0 && (
             <Notice tone="warning" message={`Not counted yet: ${counted(unnamed, 'market')} still loading.`} />
           )}
-          <FlashList
+          <List
             testID="positions"
             data={rows}
             keyExtractor={(row) => (typeof row === 'string' ? row : row.marketId)}

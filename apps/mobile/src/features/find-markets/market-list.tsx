@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import type { Fault } from '../../state/fault.ts';
@@ -7,6 +6,7 @@ import { useOnScreen } from '../../state/use-on-screen.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { type MarketSearch, useMarketsQuery } from '../../trading/markets/market-queries.ts';
 import { Button } from '../../ui/button.tsx';
+import { List } from '../../ui/list.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Heading } from '../../ui/rows.tsx';
 import { Stack } from '../../ui/stack.tsx';
@@ -70,7 +70,7 @@ export function MarketList({ search, header, empty }: Props): ReactElement {
       {items.length === 0 ? (
         empty
       ) : (
-        <FlashList
+        <List
           testID="market-list"
           data={items}
           ListHeaderComponent={header}

@@ -1,5 +1,4 @@
 import type { Alert } from '@greenbook/engine';
-import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
@@ -8,6 +7,7 @@ import { useAppSelector } from '../../state/store.ts';
 import { useNow } from '../../state/use-now.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { Button } from '../../ui/button.tsx';
+import { List } from '../../ui/list.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { useRowStyles } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -59,7 +59,7 @@ export function AlertsScreen(): ReactElement {
           detail="Matched bets, stops, lapsed exits and price alerts are listed here."
         />
       ) : (
-        <FlashList
+        <List
           data={alerts}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={NO_ANCHOR}

@@ -87,6 +87,7 @@ function Controls({ replay }: { replay: Replay }): ReactElement {
           </Text>
         </Stack>
         <IconButton
+          repeats
           label="Slower"
           glyph={Minus}
           disabled={ended || !slower}
@@ -94,6 +95,7 @@ function Controls({ replay }: { replay: Replay }): ReactElement {
           onPress={control(() => replay.setSpeed(slower ?? speed))}
         />
         <IconButton
+          repeats
           label="Faster"
           glyph={Plus}
           disabled={ended || !faster}

@@ -1,10 +1,10 @@
 import type { LiveMatch } from '@greenbook/contract';
-import { FlashList } from '@shopify/flash-list';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { groupBy, sortBy } from 'remeda';
 import { useNavigator } from '../../state/routes.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { List } from '../../ui/list.tsx';
 import { Heading } from '../../ui/rows.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
 import { Stack } from '../../ui/stack.tsx';
@@ -81,7 +81,7 @@ export function MatchList({ matches, current }: { matches: LiveMatch[]; current:
           detail="All shows the results and the kick-offs to come."
         />
       ) : (
-        <FlashList
+        <List
           testID="scores-list"
           data={rows}
           maintainVisibleContentPosition={KEEP_TOP}

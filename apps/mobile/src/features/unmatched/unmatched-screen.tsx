@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { tick } from '../../platform/haptics';
@@ -7,6 +6,7 @@ import { useOnScreen } from '../../state/use-on-screen.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { useReport } from '../../trading/use-report.ts';
 import { Button } from '../../ui/button.tsx';
+import { List } from '../../ui/list.tsx';
 import { Heading } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Empty, Loading } from '../../ui/states.tsx';
@@ -75,7 +75,7 @@ export function UnmatchedScreen(): ReactElement {
       {rows.length === 0 ? (
         <NoBets />
       ) : (
-        <FlashList
+        <List
           // With nothing left open the list starts again from the top, which says so.
           key={openCount === 0 ? 'finished' : 'open'}
           testID="unmatched-list"

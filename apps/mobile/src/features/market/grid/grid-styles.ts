@@ -35,6 +35,5 @@ export const useGridStyles = makeStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.surface,
   },
-  pressed: { opacity: 0.6 },
   result: { alignItems: 'flex-start', justifyContent: 'center', paddingHorizontal: 6 },
 }));

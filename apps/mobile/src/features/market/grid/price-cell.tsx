@@ -10,10 +10,10 @@ import {
   sameRunner,
 } from '@greenbook/domain';
 import { memo, type ReactElement, useRef } from 'react';
-import { Pressable } from 'react-native';
 import { sideName } from '../../../state/format.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { runnerName } from '../../../trading/markets/runner-name.ts';
+import { Tap } from '../../../ui/tap.tsx';
 import { useTheme } from '../../../ui/theme.ts';
 import { Caption } from '../caption.tsx';
 import { runnerTag, type Ticket } from '../ticket.ts';
@@ -67,17 +67,12 @@ export const PriceCell = memo(function PriceCell({
   const odds = price === undefined ? '' : format.price(price, market.kind);
   const offer = price === undefined ? 'nothing on offer' : `at ${odds}, ${size} on offer`;
   return (
-    <Pressable
-      role="button"
+    <Tap
       aria-label={`${sideName(side, market.kind)} ${runnerName(market, runner)}, ${offer}`}
       testID={`grid-${runnerTag(runner)}-${side.toLowerCase()}-${level}`}
       disabled={!canBet}
-      style={({ pressed }) => [
-        styles.cell,
-        styles.grows,
-        { backgroundColor: colors[grey ? 'raised' : FILLS[side][best ? 0 : 1]] },
-        pressed && styles.pressed,
-      ]}
+      undimmed
+      style={[styles.cell, styles.grows, { backgroundColor: colors[grey ? 'raised' : FILLS[side][best ? 0 : 1]] }]}
       {...AT_TOUCH_DOWN}
       onPressIn={() => {
         touched.current = ticketNow();
@@ -92,6 +87,6 @@ export const PriceCell = memo(function PriceCell({
         {odds}
       </Caption>
       <Caption color={best ? 'onSide' : 'muted'}>{size}</Caption>
-    </Pressable>
+    </Tap>
   );
 });

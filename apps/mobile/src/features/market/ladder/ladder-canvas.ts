@@ -13,7 +13,9 @@ import {
   weightOfMoney,
 } from '@greenbook/domain';
 import { isShallowEqual } from 'remeda';
+import { touchClock } from '../../../platform/touches';
 import type { Desk } from '../../../trading/desk.ts';
+import { type Region, touchRule } from '../../../ui/touch-region.tsx';
 import type { ColumnName } from './columns.ts';
 import type { Holdings } from './holdings.ts';
 import type { Frame, Look } from './painter.ts';
@@ -52,6 +54,9 @@ export class LadderCanvas implements TouchSurface {
   readonly touch = new LadderTouch(this);
   private readonly desk: Desk;
   private readonly market: Market;
+  private readonly region: Region;
+  /** When the trader's orders at each price appeared there. */
+  private ordersSince = new Map<Price, number>();
   private readonly words: RowsInput['words'];
   private readonly onRest: (top: number) => void;
   private scene: Scene | undefined;
@@ -64,7 +69,8 @@ export class LadderCanvas implements TouchSurface {
   private countdown: ReturnType<typeof setTimeout> | undefined;
   private restedAt: number | undefined;
 
-  constructor(desk: Desk, market: Market, onRest: (top: number) => void) {
+  constructor(desk: Desk, market: Market, region: Region, onRest: (top: number) => void) {
+    this.region = region;
     this.desk = desk;
     this.market = market;
     this.onRest = onRest;
@@ -95,7 +101,10 @@ export class LadderCanvas implements TouchSurface {
     this.scene = scene;
     if (before?.rowCount !== scene.rowCount) this.scroll.resize(scene.rowCount);
     if (before?.look.columns !== scene.look.columns || before.look.rowHeight !== scene.look.rowHeight)
-      this.touch.spoil();
+      this.rowsChanged();
+    if (before?.canBet === false && scene.canBet) this.region.changed();
+    const since = (price: Price): [Price, number] => [price, this.ordersSince.get(price) ?? touchClock()];
+    this.ordersSince = new Map([...scene.holdings.orders.keys()].map(since));
     // A new width is a turn of the device. A new height alone is the keyboard, which must leave the rows as they were.
     if (before?.look.width !== scene.look.width || !sameRunner(before.runner, scene.runner)) this.recentre();
     if (before?.paint !== scene.paint) this.painted = undefined;
@@ -110,12 +119,12 @@ export class LadderCanvas implements TouchSurface {
     const { ladder } = this.market;
     const unpriced = ladder.type === 'LINE_RANGE' ? tickCount(ladder) / 2 : tickOf(ladder, 200);
     this.scroll.centreOn(marketTick(ladder, runner, this.scene.rowCount) ?? unpriced);
-    this.touch.spoil();
+    this.rowsChanged();
     this.moved();
   }
 
   scrollBy(rows: number): void {
-    this.touch.spoil();
+    this.rowsChanged();
     this.scroll.moveTo(Math.round(this.scroll.top + rows));
     this.moved();
   }
@@ -146,12 +155,24 @@ export class LadderCanvas implements TouchSurface {
     return { runner, column, price, version, canBet, orders: orders.get(price), stops: stops.get(price), hedge };
   }
 
+  isMeant({ column, price }: Aim): boolean {
+    const ordersAt = column === 'mine' ? this.ordersSince.get(price) : undefined;
+    const changedAt = Math.max(this.region.changedAt, ordersAt ?? -Infinity);
+    return touchRule.give({ id: this, cell: `${column} ${price}`, changedAt });
+  }
+
   moved(): void {
     if (!this.running) return;
     this.nextFrame ??= requestAnimationFrame(() => {
       this.nextFrame = undefined;
       this.draw();
     });
+  }
+
+  /** Other prices now lie where a finger was aiming. */
+  private rowsChanged(): void {
+    this.touch.spoil();
+    this.region.changed();
   }
 
   private runnerBook(): RunnerBook | undefined {

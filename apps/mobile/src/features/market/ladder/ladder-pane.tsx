@@ -10,6 +10,7 @@ import { type Desk, useDesk } from '../../../trading/desk.ts';
 import { useBets } from '../../../trading/markets/use-market.ts';
 import { useBook } from '../../../trading/prices/use-book.ts';
 import { TARGET, useTheme } from '../../../ui/theme.ts';
+import { useRegion } from '../../../ui/touch-region.tsx';
 import type { Ticket } from '../ticket.ts';
 import { useMarketState, useStops } from '../use-market-state.ts';
 import { ColumnHeads } from './column-heads.tsx';
@@ -74,7 +75,8 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
 
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [top, setTop] = useState<number>();
-  const [canvas] = useState(() => new LadderCanvas(desk, market, setTop));
+  const region = useRegion();
+  const [canvas] = useState(() => new LadderCanvas(desk, market, region, setTop));
   const view = useRef<SkiaPictureView>(null);
   const paint = usePainter(view);
   const gesture = useLadderGesture(canvas.touch);

@@ -1,6 +1,7 @@
 import { type Market, type Price, priceAt } from '@greenbook/domain';
 import { memo, type ReactElement } from 'react';
-import { type GestureResponderEvent, type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { isByFinger } from '../../../platform/touches';
 import { type Format, sideName } from '../../../state/format.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import type { Column, ColumnName } from './columns.ts';
@@ -43,12 +44,6 @@ function labelOf(column: ColumnName, price: Price, { market, holdings }: Props, 
   );
 }
 
-/** A finger's or a mouse's click is the gesture's to judge. A screen reader's or a key's has no pointer. */
-function hasPointer({ nativeEvent }: GestureResponderEvent): boolean {
-  const { pointerType, detail } = nativeEvent as { pointerType?: string; detail?: number };
-  return Boolean(pointerType) || Boolean(detail);
-}
-
 interface TargetProps extends Pick<Props, 'onActivate'>, LayoutRectangle {
   column: ColumnName;
   price: Price;
@@ -69,7 +64,8 @@ const Target = memo(function Target(props: TargetProps): ReactElement {
       testID={testID}
       style={[styles.target, { left: x, top: y, width, height }]}
       onAccessibilityTap={() => onActivate(column, price)}
-      onClick={(event) => hasPointer(event) || onActivate(column, price)}
+      // A finger's or a mouse's click is the gesture's to judge.
+      onClick={(event) => isByFinger(event) || onActivate(column, price)}
     />
   );
 });

@@ -35,6 +35,8 @@ export interface TouchSurface {
   readonly scroll: LadderScroll;
   rowHeight(): number;
   aimAt(point: Point): Aim | undefined;
+  /** The touch rule's answer for this cell. */
+  isMeant(aim: Aim): boolean;
   actions(): LadderActions;
   /** The scroll or the highlight has changed. */
   moved(): void;
@@ -116,7 +118,13 @@ export class LadderTouch {
     const dx = point.x - start.x;
     if (mode === 'scroll') surface.scroll.release(velocityY / surface.rowHeight(), now);
     if (mode === 'swipe' && Math.abs(dx) >= SWIPE_DISTANCE) surface.actions().swipe(dx < 0 ? 1 : -1);
-    if (aim && over !== undefined && over !== aim.price && Math.abs(velocityY) <= MAX_DROP_SPEED) {
+    if (
+      aim &&
+      over !== undefined &&
+      over !== aim.price &&
+      Math.abs(velocityY) <= MAX_DROP_SPEED &&
+      surface.isMeant(aim)
+    ) {
       surface.actions().drop(aim, over);
     }
     this.spoil();
@@ -137,7 +145,7 @@ export class LadderTouch {
   tap(): void {
     const aim = this.contact?.mode === 'drag' ? undefined : this.contact?.aim;
     this.spoil();
-    if (aim) this.surface.actions().tap(aim);
+    if (aim && this.surface.isMeant(aim)) this.surface.actions().tap(aim);
   }
 
   /** Stops this touch from acting on a cell: a second finger has landed, or the rows have changed under it. */

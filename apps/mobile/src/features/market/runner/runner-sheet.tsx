@@ -75,12 +75,14 @@ function Keys({
       <IconButton
         label={`Move the ${name} down a tick`}
         glyph={ArrowDown}
+        repeats
         testID={`${testID}-down`}
         onPress={() => onStep(-1)}
       />
       <IconButton
         label={`Move the ${name} up a tick`}
         glyph={ArrowUp}
+        repeats
         testID={`${testID}-up`}
         onPress={() => onStep(1)}
       />

@@ -1,13 +1,19 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useId, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../state/store.ts';
-import { selectToast, type Toast, toastDismissed, toastKept } from '../state/toasts.ts';
-import { Button, IconButton } from './button.tsx';
-import { SOFT_TONES } from './tag.tsx';
-import { Tap } from './tap.tsx';
-import { Text } from './text.tsx';
-import { COLUMN_WIDTH, makeStyles, radius, space, TARGET, useTheme } from './theme.ts';
+import { selectToast, sheetClosed, sheetOpened, type Toast, toastDismissed, toastKept } from '../state/toasts.ts';
+import { Button, IconButton } from '../ui/button.tsx';
+import { SOFT_TONES } from '../ui/tag.tsx';
+import { Tap } from '../ui/tap.tsx';
+import { Text } from '../ui/text.tsx';
+import { COLUMN_WIDTH, makeStyles, radius, space, TARGET, useTheme } from '../ui/theme.ts';
+import { underToasts } from '../ui/touch-region.tsx';
+
+/** After this long, an alert that stays leaves the header's buttons clear. */
+const WIDE_FOR_MS = 3000;
+/** A market's Grid and Chart buttons. */
+const BUTTONS_WIDTH = 2 * TARGET + space.xs;
 
 const useStyles = makeStyles(() => ({
   // Within the header, between its outer buttons: never over a price or a trading control.
@@ -23,6 +29,7 @@ const useStyles = makeStyles(() => ({
     borderRadius: radius.control,
     borderWidth: 1,
   },
+  narrow: { marginRight: BUTTONS_WIDTH },
   passing: { pointerEvents: 'none' },
   words: { flex: 1, justifyContent: 'center', minHeight: TARGET, paddingLeft: space.s },
   unfolded: { paddingVertical: space.xs },
@@ -40,17 +47,16 @@ function Words({ toast: { message, code }, whole }: { toast: Toast; whole?: bool
 }
 
 /** Two lines until it is tapped. It never folds by itself, or a tap meant for it could land on a price. */
-function FoldingWords({ toast }: { toast: Toast }): ReactElement {
+function FoldingWords({ toast, unfolded, onFold }: { toast: Toast; unfolded: boolean; onFold(): void }): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const [unfolded, setUnfolded] = useState(false);
   return (
     <Tap
       aria-expanded={unfolded}
       testID="toast-words"
       style={[styles.words, unfolded && styles.unfolded]}
       onPress={() => {
-        setUnfolded(!unfolded);
+        onFold();
         dispatch(toastKept(toast.id));
       }}
     >
@@ -66,6 +72,15 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   const dispatch = useAppDispatch();
   const [fill, ink] = SOFT_TONES[tone];
   const box = [styles.toast, { backgroundColor: colors[fill], borderColor: colors[ink] }];
+  const [unfolded, setUnfolded] = useState(false);
+  const [stale, setStale] = useState(false);
+  useEffect(() => {
+    const timer = toast.urgent ? setTimeout(() => setStale(true), WIDE_FOR_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [toast.urgent]);
+  const narrow = stale && !unfolded;
+  // A finger may be on its way to the toast as it leaves.
+  useLayoutEffect(() => () => underToasts.changed(), [narrow]);
   const dismiss = (): void => void dispatch(toastDismissed(id));
 
   if (tone === 'good') {
@@ -78,8 +93,8 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
     );
   }
   return (
-    <View testID="toast" style={box}>
-      <FoldingWords toast={toast} />
+    <View testID="toast" style={[box, narrow && styles.narrow]}>
+      <FoldingWords toast={toast} unfolded={unfolded} onFold={() => setUnfolded(!unfolded)} />
       {undo ? (
         <Button
           label="Undo"
@@ -117,4 +132,15 @@ export function ToastSlot({ sheetId, top = 0, wide }: SlotProps): ReactElement |
       <ToastView key={toast.id} toast={toast} />
     </View>
   );
+}
+
+/** Inside a sheet, which would hide a toast that lay under it. */
+export function SheetToasts({ top }: { top: number }): ReactElement {
+  const dispatch = useAppDispatch();
+  const id = useId();
+  useEffect(() => {
+    dispatch(sheetOpened(id));
+    return () => void dispatch(sheetClosed(id));
+  }, [dispatch, id]);
+  return <ToastSlot wide sheetId={id} top={top} />;
 }
