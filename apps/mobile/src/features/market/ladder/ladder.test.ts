@@ -3,6 +3,7 @@ import { CLASSIC, emptyMarketBook, emptyRunnerBook, FINEST, stakeRules } from '@
 import { Skia } from '@shopify/react-native-skia';
 import { createFormat } from '../../../state/format.ts';
 import { themes } from '../../../ui/theme.ts';
+import { Region } from '../../../ui/touch-region.tsx';
 import { Brush } from './brush.ts';
 import { HEAD_HEIGHT, layColumns } from './columns.ts';
 import { holdingsOf } from './holdings.ts';
@@ -59,6 +60,7 @@ function openLadder({ ladder = CLASSIC, bets = [], stops = [], offers = {}, show
   const canvas = new LadderCanvas(
     { feed: { book: () => book }, frames, format: createFormat('en-GB', 'GBP') },
     market,
+    new Region(),
     () => {},
   );
   const actions = { tap: jest.fn(), drop: jest.fn(), swipe: jest.fn(), press: jest.fn() };
