@@ -6,6 +6,7 @@ const PORTS = 'packages/engine/src/ports';
 const MAY_IMPORT = {
   'packages/domain': [],
   'packages/text': [],
+  'packages/strategy': ['packages/domain'],
   'packages/engine': ['packages/domain'],
   'packages/betfair': ['packages/domain', 'packages/text', PORTS],
   'packages/simulator': ['packages/domain', 'packages/text', PORTS, 'packages/betfair/src/decoder'],
