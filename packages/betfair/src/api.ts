@@ -6,6 +6,7 @@ export type Jurisdiction = 'international' | 'australia' | 'newZealand' | 'italy
 export interface Endpoints {
   /** Ends in `/api/`. */
   identity: string;
+  certificateLogin: string;
   betting: string;
   account: string;
 }

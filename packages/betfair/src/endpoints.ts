@@ -17,14 +17,17 @@ export function endpointsAt(baseUrl: string): Endpoints {
   const base = baseUrl.replace(/\/$/, '');
   return {
     identity: `${base}/api/`,
+    certificateLogin: `${base}/api/certlogin`,
     betting: `${base}/exchange/betting/json-rpc/v1`,
     account: `${base}/exchange/account/json-rpc/v1`,
   };
 }
 
 export function endpointsFor(jurisdiction: Jurisdiction): Endpoints {
+  const domain = IDENTITY_DOMAINS[jurisdiction];
   return {
     ...endpointsAt(`https://api.betfair.${jurisdiction === 'newZealand' ? 'com.au' : 'com'}`),
-    identity: `https://identitysso.betfair.${IDENTITY_DOMAINS[jurisdiction]}/api/`,
+    identity: `https://identitysso.betfair.${domain}/api/`,
+    certificateLogin: `https://identitysso-cert.betfair.${domain === 'com.au' ? 'com' : domain}/api/certlogin`,
   };
 }

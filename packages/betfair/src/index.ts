@@ -5,5 +5,6 @@ export { type BetfairLink, openLink } from './link.ts';
 export { createOrderVenue } from './orders/order-venue.ts';
 export { listProfitAndLoss, type MarketProfitAndLoss } from './orders/profit-and-loss.ts';
 export { createPriceFeed } from './prices/price-feed.ts';
-export { signIn } from './session/sign-in.ts';
+export { signIn, signInWithCertificate } from './session/sign-in.ts';
+export { LineSplitter } from './stream/lines.ts';
 export { explainStreamFault, type StreamFault, type StreamStatus } from './stream/status.ts';

@@ -2,7 +2,7 @@ import { accountDetails } from '../account.ts';
 import type { Credentials, SignInResult, Transport } from '../api.ts';
 import { codeOf } from '../rpc/http.ts';
 import { jsonRpc } from '../rpc/json-rpc.ts';
-import { login, logout } from './identity.ts';
+import { certificateLogin, login, logout } from './identity.ts';
 import { signInSentence, WRONG_PASSWORD_OR_CODE } from './sign-in-sentences.ts';
 
 const KEY_FAULTS = /APP_KEY$|^ACCESS_DENIED$|^DSC-003[478]$/;
@@ -23,11 +23,23 @@ function keyFault(transport: Transport, token: string): Promise<string | undefin
 }
 
 /** Never rejects, and keeps nothing of the password. */
-export async function signIn(transport: Transport, credentials: Credentials): Promise<SignInResult> {
+export function signIn(transport: Transport, credentials: Credentials): Promise<SignInResult> {
+  return signInBy(login, transport, credentials);
+}
+
+/** The same with no two-step code. The transport's `fetch` must present the account's client certificate. */
+export function signInWithCertificate(
+  transport: Transport,
+  { username, password }: Credentials,
+): Promise<SignInResult> {
+  return signInBy(certificateLogin, transport, { username, password });
+}
+
+async function signInBy(method: typeof login, transport: Transport, credentials: Credentials): Promise<SignInResult> {
   if (!PRINTABLE.test(transport.appKey.trim())) return refused('INVALID_APP_KEY');
   const twoStepCode = credentials.code?.replace(/\s/g, '') ?? '';
   try {
-    const { status, token, error } = await login(
+    const { status, token, error } = await method(
       transport,
       credentials.username.trim(),
       credentials.password + twoStepCode,

@@ -1,7 +1,6 @@
-import { MarketCache, type MarketDefinition, type RunnerDefinition } from '@greenbook/betfair/decoder';
+import { imageOf, MarketCache, type MarketDefinition, type RunnerDefinition } from '@greenbook/betfair/decoder';
 import { runnerKey } from '@greenbook/domain';
 import { sortBy } from 'remeda';
-import { imageOf } from './market-image.ts';
 import { type Block, type MarketRecording } from './market-recording.ts';
 import type { TimedMessage } from './read-messages.ts';
 import { recordedMarket } from './recorded-market.ts';

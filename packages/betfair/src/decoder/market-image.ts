@@ -1,5 +1,7 @@
-import type { CachedMarket, LevelLadder, LevelPriceSize, MarketChange, PriceSize } from '@greenbook/betfair/decoder';
 import { type Levels, toDecimal } from '@greenbook/domain';
+import type { CachedMarket } from './cached-market.ts';
+import type { LevelLadder } from './ladders.ts';
+import type { LevelPriceSize, MarketChange, PriceSize } from './messages.ts';
 
 function byPrice({ prices, sizes }: Levels): PriceSize[] {
   return prices.map((price, index) => [toDecimal(price), toDecimal(sizes[index] as number)]);
