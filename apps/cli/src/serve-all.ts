@@ -1,23 +1,13 @@
 import { join } from 'node:path';
 import { SAMPLE_FIXTURES, startServer } from '@greenbook/server';
 import { loadDemoMarkets, startStandIn } from '@greenbook/standin';
+import type { CommandContext } from './subcommand.ts';
 import { startWebServer } from './web-server.ts';
 
-export interface Service {
-  close(): Promise<void>;
-}
-
-export interface Installation {
-  dataDir: string;
-  /** The folder of the web build. */
-  webBuild(): Promise<string>;
-}
-
-/** Starts the app, the backend and the stand-in on four ports in a row, telling `started` of each. */
+/** Starts the app, the backend and the stand-in on four ports in a row. */
 export async function serveAll(
   { port, replay }: { port: number; replay: string[] },
-  { dataDir, webBuild }: Installation,
-  started: <T extends Service>(service: T) => T,
+  { dataDir, webBuild, started }: CommandContext,
 ): Promise<void> {
   const { source, notes, replayedEventIds } = await loadDemoMarkets(SAMPLE_FIXTURES, replay);
   for (const note of notes) console.error(note);
