@@ -37,6 +37,8 @@ export const syncedSettingsSchema = z.object({
   cashOutSlippageTicks: whole(0, 50),
   /** The most that one market may stand to lose, in minor units, keyed by currency. Null for no cap. */
   marketCaps: z.record(z.string().regex(/^[A-Z]{3}$/), z.int().positive().nullable()),
+  /** Each strategy's file, by its id. Null once deleted. Whether one runs is its engine's record, and never syncs. */
+  strategies: z.record(z.uuid(), z.string().max(32_000).nullable()),
 });
 
 export type SyncedSettings = z.infer<typeof syncedSettingsSchema>;

@@ -6,6 +6,7 @@ export * from './dutch/stakes.ts';
 export * from './markets/market.ts';
 export * from './markets/market-shape.ts';
 export * from './money/currency.ts';
+export * from './money/running-profit.ts';
 export * from './money/staking.ts';
 export * from './money/units.ts';
 export * from './positions/matched-totals.ts';

@@ -1,3 +1,4 @@
+export * from './csv.ts';
 export * from './search.ts';
 export * from './team-names/match.ts';
 export * from './typed-number.ts';

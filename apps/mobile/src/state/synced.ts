@@ -26,6 +26,7 @@ const DEFAULT_SETTINGS: SyncedSettings = {
   defaultFillOrKill: false,
   refreshMs: 1000,
   marketCaps: {},
+  strategies: {},
 };
 
 type Edit<T> = PayloadAction<T, string, { now: number }>;

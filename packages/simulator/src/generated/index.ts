@@ -1,2 +1,3 @@
 export * from './generated-day.ts';
+export * from './recording.ts';
 export type { Fixture, GeneratedScore } from './soccer.ts';

@@ -11,13 +11,13 @@ import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { filterDeleted, filtersSaved, selectFilters } from '../../state/synced.ts';
 import { toastShown } from '../../state/toasts.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { ChoiceField } from '../../trading/markets/choice-field.tsx';
+import { countryName, marketTypeName } from '../../trading/markets/choice-names.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { DiscardGuard } from '../../ui/discard-guard.tsx';
 import { FormField } from '../../ui/form-field.tsx';
 import { Block, SwitchRow } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { ChoiceField } from './choice-field.tsx';
-import { countryName, marketTypeName } from './choice-names.ts';
 import { type FilterForm, filterFormSchema, formOf } from './filter-form.ts';
 import { MatchCount } from './match-count.tsx';
 

@@ -1,22 +1,10 @@
 import { type SettledBet, type SettledMarket, toDecimal } from '@greenbook/domain';
+import { type Cell, toCsv } from '@greenbook/text';
 import { lightFormat } from 'date-fns/lightFormat';
-import { unparse } from 'papaparse';
 import { sideName } from '../../state/format.ts';
 import { netOf } from './results.ts';
 
-/** Without it, a spreadsheet misreads accented names. */
-const BYTE_ORDER_MARK = '\uFEFF';
-
-/** What a spreadsheet would run as a formula, or read as a date, as it does the score "2 - 1". */
-const NOT_READ_AS_TEXT = /^\s*[=+\-@]|^[\t\r]|^\s*\d+\s*[-/:]\s*\d+\s*$/;
-
 const MARKET_COLUMNS = ['Settled', 'Sport', 'Event', 'Market', 'Market id'];
-
-type Cell = string | number;
-
-function toCsv(fields: string[], data: Cell[][]): string {
-  return `${BYTE_ORDER_MARK}${unparse({ fields, data }, { escapeFormulae: NOT_READ_AS_TEXT })}\r\n`;
-}
 
 function localTime(at: number): string {
   return lightFormat(at, 'yyyy-MM-dd HH:mm:ss');

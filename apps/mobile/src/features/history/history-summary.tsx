@@ -3,10 +3,10 @@ import { type ReactElement, useMemo } from 'react';
 import type { Format } from '../../state/format.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { Profit } from '../../trading/position/profit.tsx';
+import { ProfitChart } from '../../trading/position/profit-chart.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { ProfitChart } from './profit-chart.tsx';
-import { type Totals, totalsOf } from './results.ts';
+import { netOf, type Totals, totalsOf } from './results.ts';
 
 export function betCount(bets: number, format: Format): string {
   return `${format.count(bets)} ${bets === 1 ? 'bet' : 'bets'}`;
@@ -19,6 +19,7 @@ export function countsOf({ markets, bets }: Totals, format: Format): string {
 export function HistorySummary({ results }: { results: SettledMarket[] }): ReactElement {
   const { format } = useDesk();
   const totals = useMemo(() => totalsOf(results), [results]);
+  const profits = useMemo(() => results.map(netOf).reverse(), [results]);
   return (
     <Stack gap="m">
       <Stack>
@@ -35,7 +36,7 @@ export function HistorySummary({ results }: { results: SettledMarket[] }): React
           </Text>
         </Stack>
       </Stack>
-      <ProfitChart results={results} />
+      <ProfitChart profits={profits} testID="history-chart" />
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
+import { runningProfit } from '@greenbook/domain';
 import { parse } from 'papaparse';
 import { betsCsv, marketsCsv } from './history-csv.ts';
-import { byDay, bySport, runningProfit } from './results.ts';
+import { byDay, bySport } from './results.ts';
 
 const NOON = new Date(2026, 5, 1, 12).getTime();
 
@@ -28,8 +29,8 @@ test('a day runs from midnight to midnight on the device, and totals are after c
 
 test('the running profit of a long history is short, and keeps its peak, trough and end', () => {
   const spikes = { 1234: 900_000, 1235: -900_000, 40_001: -700_000, 40_002: 700_000 };
-  const oldestFirst = Array.from({ length: 50_000 }, (_, index) => result({ profit: spikes[index] ?? 1 }));
-  const points = runningProfit(oldestFirst.reverse(), 150);
+  const oldestFirst = Array.from({ length: 50_000 }, (_, index) => spikes[index] ?? 1);
+  const points = runningProfit(oldestFirst, 150);
   const nets = points.map(({ net }) => net);
   expect(points.length).toBeLessThanOrEqual(451);
   expect([Math.max(...nets), Math.min(...nets)]).toEqual([901_234, 39_999 - 700_000]);

@@ -12,11 +12,11 @@ import { useServices } from '../../state/services.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { IconButton } from '../../ui/button.tsx';
+import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { makeStyles, TARGET } from '../../ui/theme.ts';
-import { ProgressBar } from './progress-bar.tsx';
 
 const SPEEDS = [1, 2, 5, 10, 20, 50];
 const REFRESH_MS = 500;

@@ -10,11 +10,11 @@ import { useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Block, Heading, Row } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { ProgressBar } from './progress-bar.tsx';
 import { type RecordingLoad, useRecording } from './use-recording.ts';
 
 const MARKETS_NAMED = 8;

@@ -5,8 +5,6 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactElement, useState } from 'react';
 import { sortBy } from 'remeda';
 import type { Fault } from '../../state/fault.ts';
-import { useDesk } from '../../trading/desk.ts';
-import { useChoicesQuery } from '../../trading/markets/market-queries.ts';
 import { Button } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { Icon } from '../../ui/icon.tsx';
@@ -17,6 +15,8 @@ import { Sheet } from '../../ui/sheet.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/theme.ts';
+import { useDesk } from '../desk.ts';
+import { useChoicesQuery } from './market-queries.ts';
 
 const CHIPS_SHOWN = 6;
 const ROWS_SHOWN = 60;

@@ -1,12 +1,11 @@
-import type { SettledMarket } from '@greenbook/domain';
+import { type Money, runningProfit } from '@greenbook/domain';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Line, Path, Rect } from 'react-native-svg';
-import { useDesk } from '../../trading/desk.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useTheme } from '../../ui/theme.ts';
-import { runningProfit } from './results.ts';
+import { useDesk } from '../desk.ts';
 
 const HEIGHT = 96;
 const INSET = 2;
@@ -14,16 +13,16 @@ const SLICES = 150;
 
 const styles = StyleSheet.create({ plot: { height: HEIGHT } });
 
-/** The running profit, one step for each market: green above zero and red below. */
-export function ProfitChart({ results }: { results: SettledMarket[] }): ReactElement {
+/** The running profit, one step for each market, oldest first: green above zero and red below. */
+export function ProfitChart({ profits, testID }: { profits: Money[]; testID: string }): ReactElement {
   const { format } = useDesk();
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const points = useMemo(() => runningProfit(results, SLICES), [results]);
+  const points = useMemo(() => runningProfit(profits, SLICES), [profits]);
   const high = Math.max(...points.map(({ net }) => net));
   const low = Math.min(...points.map(({ net }) => net));
   const y = (net: number): number => INSET + (high === low ? 0.5 : (high - net) / (high - low)) * (HEIGHT - 2 * INSET);
-  const line = `M${points.map(({ markets, net }) => `${(markets / results.length) * width},${y(net)}`).join('L')}`;
+  const line = `M${points.map(({ markets, net }) => `${(markets / profits.length) * width},${y(net)}`).join('L')}`;
   const zero = y(0);
   const halves = [
     { id: 'in-profit', color: colors.profit, top: 0, height: zero + 1 },
@@ -37,7 +36,7 @@ export function ProfitChart({ results }: { results: SettledMarket[] }): ReactEle
       gap="xs"
       role="img"
       aria-label={`Running profit. High ${highest}, low ${lowest}.`}
-      testID="history-chart"
+      testID={testID}
     >
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <Svg width={width} height={HEIGHT}>

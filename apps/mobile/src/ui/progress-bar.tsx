@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../../ui/theme.ts';
+import { useTheme } from './theme.ts';
 
 /** `share` runs from 0 to 1. */
 export function ProgressBar({ label, share, height }: { label: string; share: number; height: number }): ReactElement {
