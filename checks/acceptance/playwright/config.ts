@@ -9,7 +9,7 @@ process.env.GREENBOOK_RESULTS ??= join(CHECKOUT, 'test-results', String(process.
 
 export default defineConfig({
   testDir: '.',
-  testMatch: 'scenarios.spec.ts',
+  testMatch: process.env.TOPIC ? 'scenarios.spec.ts' : '*.spec.ts',
   globalSetup: './build-app.ts',
   outputDir: process.env.GREENBOOK_RESULTS,
   fullyParallel: true,
