@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { setTimeout } from 'node:timers/promises';
 import { SPORT } from '@greenbook/domain';
 import { groupBy } from 'remeda';
-import { HOLD_MS } from '../acceptance/driver.ts';
+import { type Direction, HOLD_MS } from '../acceptance/driver.ts';
 import { oneClickOn, showLadder } from '../acceptance/market-steps.ts';
-import type { BrowserDriver } from '../acceptance/playwright/browser-driver.ts';
+import { type BrowserDriver, DIRECTIONS } from '../acceptance/playwright/browser-driver.ts';
 import { hurry } from '../acceptance/playwright/touch-clock.ts';
 import type { World } from '../acceptance/scenario.ts';
 import { openMarket, signIn } from '../acceptance/steps.ts';
@@ -91,15 +91,8 @@ class Monkey {
       this.diary.push('Escape');
       return page.keyboard.press('Escape');
     }
-    const [way, gapMs] = [
-      dice.pick([
-        [-1, 0],
-        [1, 0],
-        [0, -1],
-        [0, 1],
-      ] as const),
-      dice.int(120, 200),
-    ];
+    const way = DIRECTIONS[dice.pick<Direction>(['left', 'right', 'up', 'down'])];
+    const gapMs = dice.int(120, 200);
     const gesture = kind > 88 ? 'swipe' : kind > 85 ? 'hold' : kind % 2 === 0 ? 'double tap' : 'tap';
     const asked =
       gesture === 'swipe'

@@ -26,7 +26,7 @@ const expect = impatientExpect.configure({ timeout: PATIENCE_MS });
 const LOCAL = /^((https?|ws):\/\/127\.0\.0\.1[:/]|data:|blob:)/;
 /** A finger that rests this long before it lifts starts no fling. */
 const SETTLE_MS = 150;
-const DIRECTIONS = { left: [-1, 0], right: [1, 0], up: [0, -1], down: [0, 1] } as const;
+export const DIRECTIONS = { left: [-1, 0], right: [1, 0], up: [0, -1], down: [0, 1] } as const;
 const CHOSEN = ['checked', 'selected', 'pressed'].map((state) => `[aria-${state}="true"]`).join() + ',:checked';
 
 interface BrowserOptions extends DeviceOptions {

@@ -66,7 +66,7 @@ export class Finger {
   }
 
   private async send(type: 'touchStart' | 'touchMove' | 'touchEnd'): Promise<void> {
-    const touchPoints = type === 'touchEnd' ? [] : [this.at];
+    const touchPoints = type === 'touchEnd' ? [] : [{ x: this.at.x, y: this.at.y }];
     await this.session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: this.time / 1000 });
   }
 }

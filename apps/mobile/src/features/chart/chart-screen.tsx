@@ -1,12 +1,14 @@
-import { eventTitle, type Market, type MarketBook, type RunnerId, type RunnerKey, runnerKey } from '@greenbook/domain';
+import { eventTitle, type Market, type RunnerId, type RunnerKey, runnerKey } from '@greenbook/domain';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { firstBy } from 'remeda';
 import { useNow } from '../../state/use-now.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { myRunner, runnerViewed } from '../../trading/markets/my-runner.ts';
 import { runnerName } from '../../trading/markets/runner-name.ts';
+import { useRunnerOrder } from '../../trading/markets/use-runner-order.ts';
+import type { RunnerHistory } from '../../trading/price-history/price-history.ts';
 import { useBook } from '../../trading/prices/use-book.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { ChipRow } from '../../ui/chip-row.tsx';
@@ -19,12 +21,13 @@ import { makeStyles, space, useTheme } from '../../ui/theme.ts';
 import { useLandscape } from '../../ui/use-landscape.ts';
 import { PinButton } from './pin-button.tsx';
 import { PriceChart } from './price-chart.tsx';
-import type { RunnerHistory } from './price-history.ts';
 import type { ChartRange } from './series.ts';
 import { useCharting } from './use-charting.ts';
 import { VolumeChart } from './volume-chart.tsx';
 
 const RANGES = [
+  { value: '2m', label: '2 min' },
+  { value: '10m', label: '10 min' },
   { value: '1h', label: '1 h' },
   { value: '6h', label: '6 h' },
   { value: 'all', label: 'All' },
@@ -36,13 +39,6 @@ const useStyles = makeStyles((colors) => ({
   below: { borderTopWidth: StyleSheet.hairlineWidth },
   beside: { borderLeftWidth: StyleSheet.hairlineWidth },
 }));
-
-function mostTraded(market: Market, book: MarketBook | undefined): RunnerKey {
-  const [first] = market.runners;
-  return (
-    firstBy(book?.runners ?? [], [(runner) => runner.totalMatched, 'desc'])?.key ?? (first ? runnerKey(first) : '')
-  );
-}
 
 function useRunnerHistory(marketId: string, runner: RunnerKey): RunnerHistory | undefined {
   const { history } = useCharting();
@@ -91,19 +87,22 @@ function History({ market, runner, range }: { market: Market; runner: RunnerKey;
 }
 
 export function ChartScreen({ market, runner }: { market: Market; runner: RunnerId | undefined }): ReactElement {
-  const { feed, format } = useDesk();
+  const desk = useDesk();
+  const { feed, format } = desk;
+  const { runners } = useRunnerOrder(market, feed.book(market.marketId));
   const { colors } = useTheme();
   const styles = useStyles();
   const landscape = useLandscape();
-  const [chosen, setChosen] = useState(() =>
-    runner ? runnerKey(runner) : mostTraded(market, feed.book(market.marketId)),
-  );
+  const [chosen, setChosen] = useState(() => {
+    const first = runner ?? myRunner(desk, market);
+    return first ? runnerKey(first) : '';
+  });
   const [range, setRange] = useState<ChartRange>('all');
   const controls = (
     <Stack gap="xs">
       <Stack style={styles.runners}>
         <ChipRow>
-          {market.runners.map((each) => {
+          {runners.map((each) => {
             const key = runnerKey(each);
             return (
               <Chip
@@ -111,7 +110,10 @@ export function ChartScreen({ market, runner }: { market: Market; runner: Runner
                 label={runnerName(market, each)}
                 selected={key === chosen}
                 testID={`chart-runner-${key}`}
-                onPress={() => setChosen(key)}
+                onPress={() => {
+                  setChosen(key);
+                  runnerViewed(desk, market.marketId, each);
+                }}
               />
             );
           })}

@@ -6,17 +6,17 @@ import { firstBy } from 'remeda';
 import { counted, sideName } from '../../state/format.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { useBets } from '../../trading/markets/use-market.ts';
+import type { RunnerHistory } from '../../trading/price-history/price-history.ts';
+import type { Stretch } from '../../trading/price-history/stretch.ts';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space, TARGET } from '../../ui/theme.ts';
 import { priceAxis } from './axes.ts';
-import type { RunnerHistory } from './price-history.ts';
 import { COLUMN_WIDTH, PriceLine } from './price-line.tsx';
 import { Coverage, Cursor, type Fill, Fills, Grid, Point, PRICE_AXIS_WIDTH, TIME_AXIS_HEIGHT } from './price-marks.tsx';
 import { ScrubArea, UNMEASURED } from './scrub-area.tsx';
 import { type ChartRange, columnsOf, gapsIn, type Span, windowOf } from './series.ts';
-import type { Stretch } from './stretch.ts';
 
 /** A finger this near a bet, in points, reads it out. */
 const FILL_REACH = 14;

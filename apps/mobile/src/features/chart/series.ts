@@ -1,5 +1,5 @@
 import type { Price, RunnerKey } from '@greenbook/domain';
-import type { Stretch } from './stretch.ts';
+import type { Stretch } from '../../trading/price-history/stretch.ts';
 
 export interface Span {
   from: number;
@@ -14,17 +14,17 @@ export interface Column {
   high: Price;
 }
 
-export type ChartRange = '1h' | '6h' | 'all';
+export type ChartRange = '2m' | '10m' | '1h' | '6h' | 'all';
 
-const HOUR_MS = 3_600_000;
-const SHORTEST_WINDOW_MS = 2 * 60_000;
+const MINUTES = { '2m': 2, '10m': 10, '1h': 60, '6h': 360 };
+const MINUTE_MS = 60_000;
 /** A record that is this far behind the present is still running. */
 const RUNNING_WITHIN_MS = 10_000;
 
 /** "All" leaves a little room before the record, so that its start can be marked. */
 export function windowOf(range: ChartRange, recordStart: number, end: number): Span {
-  const lengths = { '1h': HOUR_MS, '6h': 6 * HOUR_MS, all: Math.max(SHORTEST_WINDOW_MS, (end - recordStart) * 1.03) };
-  return { from: end - lengths[range], to: end };
+  const length = range === 'all' ? Math.max(2 * MINUTE_MS, (end - recordStart) * 1.03) : MINUTES[range] * MINUTE_MS;
+  return { from: end - length, to: end };
 }
 
 /** The times within the window, after the record starts, that it does not cover. */

@@ -2,7 +2,7 @@ import type { RunnerKey } from '@greenbook/domain';
 import type { Bet, Clock, PriceFeed, Unsubscribe } from '@greenbook/engine';
 import { sortBy, uniqueBy } from 'remeda';
 import type { HistoryStore, MarketStretch } from './history-store.ts';
-import { MarketRecord } from './market-record.ts';
+import { LONGEST_BREAK_MS, MarketRecord, type TrailPoint } from './market-record.ts';
 import type { Stretch } from './stretch.ts';
 
 const SAMPLE_MS = 1000;
@@ -36,6 +36,7 @@ export class PriceHistory {
   private readonly records = new Map<string, MarketRecord>();
   private readonly unsaved = new Map<Stretch, string>();
   private readonly followers = new Set<Follower>();
+  private readonly listeners = new Set<() => void>();
   private cancelTimer: Unsubscribe | undefined;
   private saving = Promise.resolve();
   private savedAt = 0;
@@ -56,6 +57,24 @@ export class PriceHistory {
       this.records.clear();
       void this.save();
     };
+  }
+
+  /** Tells of each round of samples, once a second. */
+  readonly subscribe = (listener: () => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Empty while the record has stopped, since an old minute is not the last one. */
+  lastMinute(marketId: string, runner: RunnerKey): TrailPoint[] {
+    const record = this.records.get(marketId);
+    const running = record?.stretch && this.parts.clock.now() - record.stretch.to <= LONGEST_BREAK_MS;
+    return running ? record.lastMinute(runner) : [];
+  }
+
+  /** Undefined unless this device saw the market turn in play. */
+  inPlayAt(marketId: string): number | undefined {
+    return this.records.get(marketId)?.inPlayAt;
   }
 
   /** Tells of a runner's record once it has been read, and again with each sample. */
@@ -113,6 +132,7 @@ export class PriceHistory {
   private tick(): void {
     const { clock } = this.parts;
     for (const [marketId, record] of this.records) this.sample(marketId, record);
+    for (const listener of this.listeners) listener();
     const idle = this.records.size === 0;
     if (idle || Math.abs(clock.now() - this.savedAt) >= SAVE_MS) void this.save();
     this.cancelTimer = idle ? undefined : clock.after(SAMPLE_MS, () => this.tick());

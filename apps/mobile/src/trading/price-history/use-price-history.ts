@@ -1,0 +1,33 @@
+import type { Bet } from '@greenbook/engine';
+import { once } from 'remeda';
+import { systemClock as clock } from '../../platform/clock.ts';
+import { openDatabase } from '../../platform/database.ts';
+import { type Desk, useDesk } from '../desk.ts';
+import { HISTORY_MIGRATIONS, historyStore, REPLAY_SCOPE } from './history-store.ts';
+import { PriceHistory } from './price-history.ts';
+
+const NO_BETS: Bet[] = [];
+const histories = new WeakMap<Desk, PriceHistory>();
+
+/** A file of its own, so that a write of prices never holds up the journal of bets. */
+const database = once(() => openDatabase('price-history.db', HISTORY_MIGRATIONS));
+
+/** Practice reads delayed prices, which must not be mixed into the live record. */
+export function priceScope(desk: Desk): string {
+  return desk.replay ? REPLAY_SCOPE + desk.id : `${desk.prices}:${desk.mode}`;
+}
+
+function historyOf(desk: Desk): PriceHistory {
+  const known = histories.get(desk);
+  if (known) return known;
+  const { engine, feed } = desk;
+  const betsIn = (marketId: string): Bet[] => engine.state().trading[marketId]?.bets ?? NO_BETS;
+  const history = new PriceHistory({ feed, betsIn, clock, store: historyStore(database, priceScope(desk)) });
+  histories.set(desk, history);
+  return history;
+}
+
+/** The desk's record of prices, which the recorder runs. */
+export function usePriceHistory(): PriceHistory {
+  return historyOf(useDesk());
+}
