@@ -5,6 +5,7 @@ import { type CachedMarket, type ChangeMessage, MarketCache, type StreamBook } f
 import {
   emptyLevels,
   FINEST,
+  findRunner,
   fromDecimal,
   type Levels,
   type Market,
@@ -19,6 +20,7 @@ import {
 import { type PriceFeed, Signal } from '@greenbook/engine/ports';
 import { ManualClock, MemoryJournal } from '@greenbook/engine/testing';
 import { ANY_VERSION, createScriptedMarkets, openPaperExchange, type PaperExchange } from '@greenbook/simulator';
+import { FillCeiling } from './fill-ceiling.ts';
 
 /** In the exchange's decimals. It is sent just after its 1-based line. */
 export interface PaperOrder {
@@ -40,7 +42,11 @@ export interface Played {
   nonRunnerAt: number;
   numberOfWinners: number | undefined;
   profit: Money | undefined;
+  /** The first moment at which it had matched more than the market's money allowed. */
+  overfill: { at: number; matched: Money; most: Money } | undefined;
 }
+
+type OpenExchange = typeof openPaperExchange;
 
 /** The oracle knows nothing of cross-matching: it reads the first ladder of these three that has any offer. */
 function asTheOracleSees(book: StreamBook): MarketBook {
@@ -98,8 +104,8 @@ function marketOf(cached: CachedMarket | undefined, clock: ManualClock): Market 
   return createScriptedMarkets(clock).add(script).market;
 }
 
-function openExchange(source: RecordedFeed, clock: ManualClock): Promise<PaperExchange> {
-  return openPaperExchange({
+function openExchange(source: RecordedFeed, clock: ManualClock, open: OpenExchange): Promise<PaperExchange> {
+  return open({
     source,
     market: (marketId) => Promise.resolve(marketOf(source.cache.markets.get(marketId), clock)),
     clock,
@@ -110,9 +116,14 @@ function openExchange(source: RecordedFeed, clock: ManualClock): Promise<PaperEx
 }
 
 /** Sends the order, and gives a reader of how it has gone. */
-async function send(sent: PaperOrder, feed: RecordedFeed, clock: ManualClock): Promise<() => Played> {
+async function send(
+  sent: PaperOrder,
+  feed: RecordedFeed,
+  clock: ManualClock,
+  open: OpenExchange,
+): Promise<() => Played> {
   const { marketId, selectionId, handicap = 0, side, persistence } = sent;
-  const exchange = await openExchange(feed, clock);
+  const exchange = await openExchange(feed, clock, open);
   const removals = () => feed.book(marketId)?.runners.filter(({ status }) => status === 'REMOVED').length;
   const numberOfWinners = feed.book(marketId)?.numberOfWinners;
   const latest = () => exchange.orders()[0] ?? exchange.clearedOrders()[0];
@@ -121,8 +132,20 @@ async function send(sent: PaperOrder, feed: RecordedFeed, clock: ManualClock): P
   let nonRunnerAt: number | undefined;
   let suspendedAt: number | undefined;
   let before = { removals: removals(), ended: 0 };
+  const ceiling = new FillCeiling(side);
+  let overfill: Played['overfill'];
+  function checkCeiling(order: Order | undefined): void {
+    const book = feed.book(marketId);
+    const runner = order && book && findRunner(book, order);
+    // A bet that takes the starting price is matched with money that no ladder shows.
+    if (!runner || (persistence === 'MARKET_ON_CLOSE' && runner.startingPrice !== undefined)) return;
+    if (ceiling.most < order.size) ceiling.see(runner, order.price);
+    if (order.sizeMatched <= ceiling.most) return;
+    overfill ??= { at: feed.publishedAt, matched: order.sizeMatched, most: ceiling.most };
+  }
   feed.subscribe(() => {
     const order = exchange.orders()[0];
+    checkCeiling(order);
     const now = { removals: removals(), ended: order ? order.sizeLapsed + order.sizeVoided : before.ended };
     if (now.removals !== before.removals && now.ended > before.ended) endedByNonRunner = true;
     if (order && (now.removals ?? 0) > (before.removals ?? 0)) nonRunnerAt ??= suspendedAt ?? feed.publishedAt;
@@ -133,6 +156,7 @@ async function send(sent: PaperOrder, feed: RecordedFeed, clock: ManualClock): P
   const instructions = [{ ...terms, persistence, orderRef: 'case' }];
   void exchange.venue.place({ marketId, marketVersion: ANY_VERSION, instructions }).then(([outcome]) => {
     if (outcome?.status === 'accepted') matchedOnArrival = outcome.order.sizeMatched;
+    checkCeiling(exchange.orders()[0]);
   });
   return () => {
     const order = latest();
@@ -142,6 +166,7 @@ async function send(sent: PaperOrder, feed: RecordedFeed, clock: ManualClock): P
       order,
       numberOfWinners,
       profit,
+      overfill,
       nonRunnerAt: nonRunnerAt ?? Infinity,
       endedByNonRunner: endedByNonRunner || !!order?.sizeVoided,
     };
@@ -149,7 +174,7 @@ async function send(sent: PaperOrder, feed: RecordedFeed, clock: ManualClock): P
 }
 
 /** Plays a recording once, with each order alone on an exchange of its own. */
-export async function playOrders(file: string, orders: PaperOrder[]): Promise<Played[]> {
+export async function playOrders(file: string, orders: PaperOrder[], open = openPaperExchange): Promise<Played[]> {
   const lines = gunzipSync(readFileSync(file)).toString().split('\n');
   const clock = new ManualClock(0, setImmediate);
   const feed = new RecordedFeed();
@@ -162,7 +187,7 @@ export async function playOrders(file: string, orders: PaperOrder[]): Promise<Pl
     if (message.op === 'mcm') feed.play(message);
     for (const order of orders.filter((each) => each.line === index + 1)) {
       await clock.advance(0.5);
-      readers.set(order, await send(order, feed, clock));
+      readers.set(order, await send(order, feed, clock, open));
     }
   }
   return orders.map((order) => {

@@ -15,11 +15,12 @@ interface Expected extends PaperOrder {
 }
 
 function compare(want: Expected, played: Played): void {
-  const { matchedOnArrival, order, endedByNonRunner, nonRunnerAt, numberOfWinners, profit } = played;
+  const { matchedOnArrival, order, endedByNonRunner, nonRunnerAt, numberOfWinners, profit, overfill } = played;
   assert.equal(matchedOnArrival, fromDecimal(want.matchedOnArrival), 'matched on arrival');
   const size = fromDecimal(want.size);
   const matched = order?.sizeMatched ?? 0;
   assert.ok(matched <= size, `matched ${matched} of ${size}`);
+  assert.equal(overfill, undefined, `matched more than had traded or been offered: ${JSON.stringify(overfill)}`);
   if (!endedByNonRunner) {
     // A non-runner reprices a kept lay, which flumine leaves at its old price.
     const until = order && order.price !== fromDecimal(want.price) ? nonRunnerAt : Infinity;
