@@ -90,11 +90,7 @@ export class Ledger {
   }
 }
 
-/** A starting-price bet waits with no size. */
-export function isWaiting(bet: Order): boolean {
-  return bet.sizeRemaining > 0 || bet.size === 0;
-}
-
+/** A starting-price bet that waits has no size at all, and has not ended. */
 export function hasEnded(bet: Order): boolean {
-  return !isWaiting(bet) && bet.sizeMatched === 0;
+  return bet.size > 0 && bet.sizeRemaining + bet.sizeMatched === 0;
 }

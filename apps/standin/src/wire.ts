@@ -41,11 +41,6 @@ export function countryOf({ event }: Market): string {
   return event.countryCode ?? 'GB';
 }
 
-/** The usual terms: a quarter of the odds for a place. */
-export function eachWayDivisor({ marketType }: Market): number | undefined {
-  return marketType === 'EACH_WAY' ? 4 : undefined;
-}
-
 export function activeRunners(book: MarketBook): RunnerBook[] {
   return book.runners.filter(({ status }) => status === 'ACTIVE');
 }

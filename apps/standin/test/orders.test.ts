@@ -217,8 +217,8 @@ test('a starting-price bet holds its liability, cannot be cancelled, and takes i
   await place([atTheOff('LAY', 30), atTheOff('LAY', 10, 3.5)]);
   await call('cancelOrders', { marketId });
   assert.partialDeepStrictEqual(await orders(), [
-    { orderType: 'MARKET_ON_CLOSE', status: 'EXECUTABLE', bspLiability: 30, sizeRemaining: 0 },
-    { orderType: 'LIMIT_ON_CLOSE', status: 'EXECUTABLE', bspLiability: 10 },
+    { orderType: 'MARKET_ON_CLOSE', status: 'EXECUTION_COMPLETE', bspLiability: 30, sizeRemaining: 0 },
+    { orderType: 'LIMIT_ON_CLOSE', status: 'EXECUTION_COMPLETE', bspLiability: 10 },
   ]);
   assert.equal((await call('getAccountFunds', {}, { api: 'account' })).exposure, -40);
 

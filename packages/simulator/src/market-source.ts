@@ -1,4 +1,4 @@
-import type { Market, MarketSummary, Money } from '@greenbook/domain';
+import type { Market, MarketSummary, Money, RunnerId } from '@greenbook/domain';
 import type { PriceFeed } from '@greenbook/engine/ports';
 
 export interface Listing {
@@ -24,6 +24,8 @@ export interface MarketSource {
   feed: PriceFeed;
   /** A closed line market's runs, in hundredths, where the source knows them. */
   lineResult?(marketId: string): number | undefined;
+  /** Those that tied for a closed market's last place, where the source knows. */
+  tiedRunners?(marketId: string): RunnerId[] | undefined;
   /** When a market closes, where the source knows. */
   closesAt?(marketId: string): number | undefined;
   stop(): void;

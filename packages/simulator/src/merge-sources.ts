@@ -17,6 +17,7 @@ export function mergeSources(sources: readonly MarketSource[]): MarketSource {
           .filter(({ market }) => !sources.slice(0, index).some((earlier) => earlier.market(market.marketId))),
       ),
     market: (marketId) => ownerOf(marketId)?.market(marketId),
+    tiedRunners: (marketId) => ownerOf(marketId)?.tiedRunners?.(marketId),
     lineResult: (marketId) => ownerOf(marketId)?.lineResult?.(marketId),
     feed: {
       watch(marketIds) {

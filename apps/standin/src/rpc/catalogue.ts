@@ -1,7 +1,7 @@
-import { type Market, toDecimal } from '@greenbook/domain';
+import { type Market, PAYOFFS, toDecimal } from '@greenbook/domain';
 import { sortBy } from 'remeda';
 import { z } from 'zod';
-import { countryOf, eachWayDivisor, integer, isoDate, REGULATOR } from '../wire.ts';
+import { countryOf, integer, isoDate, REGULATOR } from '../wire.ts';
 import { competitionId, type Listed, marketFilter, selectMarkets } from './market-filter.ts';
 import { ApiError, checkWeight, type Operation, operation } from './operation.ts';
 
@@ -40,7 +40,7 @@ function descriptionOf(market: Market): object {
     wallet: 'UK wallet',
     rules: '<b>A simulated market.</b><br>No real money is staked.',
     rulesHasDate: false,
-    eachWayDivisor: eachWayDivisor(market),
+    eachWayDivisor: PAYOFFS[market.kind].placeDivisor,
     priceLadderDescription: { type: ladder.type },
     lineRangeInfo:
       ladder.type === 'LINE_RANGE'

@@ -93,7 +93,7 @@ function headerOf(market: Market, book: MarketBook, view: PriceView): object {
     totalMatched: view.amount(book.totalMatched),
     totalAvailable: view.amount(available),
     crossMatching: book.crossMatching,
-    runnersVoidable: false,
+    runnersVoidable: book.runnersVoidable,
     version: book.version,
     keyLineDescription: line && { keyLine: line },
   };

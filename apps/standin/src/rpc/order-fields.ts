@@ -1,10 +1,11 @@
 import { type Order, toDecimal } from '@greenbook/domain';
 import type { Exchange } from '../exchange.ts';
-import { type Bet, hasEnded, isWaiting } from '../ledger.ts';
+import { type Bet, hasEnded } from '../ledger.ts';
 import { isoDate } from '../wire.ts';
 
+/** A starting-price bet is complete from the start, though nothing of it has matched. */
 export function orderStatus(bet: Order): 'EXECUTABLE' | 'EXECUTION_COMPLETE' {
-  return isWaiting(bet) ? 'EXECUTABLE' : 'EXECUTION_COMPLETE';
+  return bet.sizeRemaining > 0 ? 'EXECUTABLE' : 'EXECUTION_COMPLETE';
 }
 
 /** A line is struck at evens, and that is all that its average price says. */
@@ -35,7 +36,7 @@ export function currentFields(bet: Bet): object {
   return {
     ...betFields(bet),
     status: orderStatus(bet),
-    bspLiability: toDecimal(bet.atTheOff?.liability ?? 0),
+    bspLiability: toDecimal(bet.atTheOff?.liability ?? bet.bspLiability ?? 0),
     sizeMatched: toDecimal(bet.sizeMatched),
     sizeRemaining: toDecimal(bet.sizeRemaining),
     sizeLapsed: toDecimal(bet.sizeLapsed),

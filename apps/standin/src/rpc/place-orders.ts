@@ -17,7 +17,7 @@ import {
   persistenceType,
   reportOf,
 } from './order-report.ts';
-import { placeAtTheOff, startingPriceFault } from './starting-price.ts';
+import { type OnCloseOrder, startingPriceFault, startingPriceTerms } from './starting-price.ts';
 
 const MAX_ORDER_REF = 32;
 const MAX_STRATEGY_REF = 15;
@@ -53,7 +53,7 @@ const request = z.object({
 });
 
 type LimitOrder = z.output<typeof limitOrder>;
-export type Instruction = z.output<typeof instruction>;
+type Instruction = z.output<typeof instruction>;
 type Request = z.output<typeof request>;
 
 function stakeOf({ size, price, betTargetType, betTargetSize }: LimitOrder): number {
@@ -61,12 +61,16 @@ function stakeOf({ size, price, betTargetType, betTargetSize }: LimitOrder): num
   return Math.floor((hundredths(betTargetSize) * 100) / (hundredths(price) - (betTargetType === 'PAYOUT' ? 0 : 100)));
 }
 
+function onCloseOrder(each: Instruction): OnCloseOrder | undefined {
+  return each.orderType === 'LIMIT_ON_CLOSE' ? each.limitOnCloseOrder : each.marketOnCloseOrder;
+}
+
 /** Faults of form. The paper exchange judges runners, prices, sizes and funds. */
 function formFault(each: Instruction, { marketId, customerStrategyRef = '' }: Request, call: Call): string | undefined {
   const order = each.limitOrder;
   if ((each.customerOrderRef ?? '').length > MAX_ORDER_REF) return 'INVALID_CUSTOMER_ORDER_REF';
   if (customerStrategyRef.length > MAX_STRATEGY_REF) return 'INVALID_CUSTOMER_STRATEGY_REF';
-  if (each.orderType !== 'LIMIT') return startingPriceFault(each, marketId, call);
+  if (each.orderType !== 'LIMIT') return startingPriceFault(onCloseOrder(each));
   if (!order) return 'INVALID_ORDER_TYPE';
   if (order.timeInForce && (order.persistenceType ?? 'LAPSE') !== 'LAPSE') return 'UNEXPECTED_PERSISTENCE_TYPE';
   if (!order.timeInForce && order.minFillSize !== undefined) return 'UNEXPECTED_MIN_FILL_SIZE';
@@ -76,16 +80,18 @@ function formFault(each: Instruction, { marketId, customerStrategyRef = '' }: Re
   return Number.isSafeInteger(stakeOf(order)) ? undefined : 'INVALID_BET_SIZE';
 }
 
-function toPaper(each: Instruction, strategyRef: string | undefined, { ledger }: Call): PlaceInstruction {
+function toPaper(each: Instruction, strategyRef: string | undefined, call: Call): PlaceInstruction {
+  const runner = { selectionId: each.selectionId, handicap: each.handicap ?? 0, side: each.side };
+  const refs = { orderRef: each.customerOrderRef || undefined, strategyRef };
+  if (each.orderType !== 'LIMIT')
+    return { ...runner, ...startingPriceTerms(onCloseOrder(each) as OnCloseOrder, refs, call) };
   const order = each.limitOrder as LimitOrder;
   const minFill = order.minFillSize === undefined ? undefined : hundredths(order.minFillSize);
   return {
-    selectionId: each.selectionId,
-    handicap: each.handicap ?? 0,
-    side: each.side,
+    ...runner,
     price: hundredths(order.price),
     size: stakeOf(order),
-    orderRef: ledger.register({ orderRef: each.customerOrderRef || undefined, strategyRef }),
+    orderRef: call.ledger.register(refs),
     persistence: order.persistenceType ?? 'LAPSE',
     fillOrKill: order.timeInForce && { minFill },
   };
@@ -107,20 +113,12 @@ export function placeReport(outcome: PlaceOutcome, call: Call): InstructionRepor
   };
 }
 
-/** The limit orders go first, so that their refusal still fails the whole call. */
-async function placeAll(params: Request, call: Call): Promise<PlaceOutcome[]> {
-  const { marketId, instructions } = params;
-  const strategyRef = params.customerStrategyRef || undefined;
-  const limits = instructions.filter(({ orderType }) => orderType === 'LIMIT');
-  const placed = await call.paper.venue.place({
-    marketId,
+function placeAll(params: Request, call: Call): Promise<PlaceOutcome[]> {
+  return call.paper.venue.place({
+    marketId: params.marketId,
     marketVersion: params.marketVersion.version,
-    instructions: limits.map((each) => toPaper(each, strategyRef, call)),
+    instructions: params.instructions.map((each) => toPaper(each, params.customerStrategyRef || undefined, call)),
   });
-  const refused = placed.some(({ status }) => status === 'rejected');
-  const atTheOff = (each: Instruction): Promise<PlaceOutcome> | PlaceOutcome =>
-    refused ? { status: 'rejected', code: 'ERROR_IN_ORDER' } : placeAtTheOff(each, marketId, strategyRef, call);
-  return Promise.all(instructions.map(async (each) => placed[limits.indexOf(each)] ?? atTheOff(each)));
 }
 
 async function place(params: Request, call: Call): Promise<InstructionReport[]> {

@@ -89,7 +89,12 @@ export function pricesOf(runner: RunnerBook, view: PriceView): { ex?: object; sp
       }
     : undefined;
   const sp = priceData.some((data) => data.startsWith('SP_'))
-    ? { backStakeTaken: [], layLiabilityTaken: [], actualSP: optionalDecimal(runner.startingPrice) }
+    ? {
+        backStakeTaken: [],
+        layLiabilityTaken: [],
+        nearPrice: priceData.includes('SP_AVAILABLE') ? optionalDecimal(runner.projectedPrice) : undefined,
+        actualSP: optionalDecimal(runner.startingPrice),
+      }
     : undefined;
   return { ex, sp };
 }

@@ -5,10 +5,11 @@ import {
   type Market,
   type MarketBook,
   type Money,
+  PAYOFFS,
   type RunnerBook,
   toDecimal,
 } from '@greenbook/domain';
-import { activeRunners, eachWayDivisor, isoDate, keyLine, optionalDecimal } from '../wire.ts';
+import { activeRunners, isoDate, keyLine, optionalDecimal } from '../wire.ts';
 import type { MarketSubscription } from './requests.ts';
 
 type DataFilter = MarketSubscription['marketDataFilter'];
@@ -33,6 +34,7 @@ interface RunnerState {
   revision: number;
   ladders: Record<string, Levels>;
   ltp: number | undefined;
+  spn: number | undefined;
   tv: number | undefined;
 }
 
@@ -85,6 +87,7 @@ function runnerChange(runner: RunnerBook, before: RunnerState | undefined, view:
     revision: runner.revision,
     ladders: {},
     ltp: view.fields.includes('EX_LTP') ? optionalDecimal(runner.lastTraded) : undefined,
+    spn: view.fields.includes('SP_PROJECTED') ? optionalDecimal(runner.projectedPrice) : undefined,
     tv: view.fields.includes('EX_TRADED_VOL') ? pounds(runner.totalMatched) : undefined,
   };
   const change: Record<string, unknown> = {};
@@ -99,6 +102,7 @@ function runnerChange(runner: RunnerBook, before: RunnerState | undefined, view:
     if (delta.length > 0) change[name] = delta;
   }
   if (state.ltp !== before?.ltp) change.ltp = state.ltp ?? 0;
+  if (state.spn !== before?.spn) change.spn = state.spn ?? 'NaN';
   if ((state.tv ?? 0) !== (before?.tv ?? 0)) change.tv = state.tv;
   if (Object.keys(change).length === 0) return [state];
   return [state, { ...change, id: runner.selectionId, hc: runner.handicap || undefined }];
@@ -118,14 +122,14 @@ function definitionOf(market: Market, book: MarketBook): object {
     numberOfWinners: book.numberOfWinners,
     bettingType: market.bettingType,
     marketType: market.marketType,
-    eachWayDivisor: eachWayDivisor(market),
+    eachWayDivisor: PAYOFFS[market.kind].placeDivisor,
     marketTime: startTime,
     suspendTime: startTime,
     bspReconciled: market.bspMarket && book.inPlay,
     complete: book.complete,
     inPlay: book.inPlay,
     crossMatching: book.crossMatching,
-    runnersVoidable: false,
+    runnersVoidable: book.runnersVoidable,
     numberOfActiveRunners: activeRunners(book).length,
     betDelay: book.betDelaySeconds,
     status: book.status,
@@ -169,6 +173,7 @@ function definitionKey(book: MarketBook): string {
     complete,
     numberOfWinners,
     book.crossMatching,
+    book.runnersVoidable,
     runners,
   ].join();
 }

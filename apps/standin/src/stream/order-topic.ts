@@ -2,7 +2,7 @@ import { runnerKey, type Side, toDecimal } from '@greenbook/domain';
 import type { Unsubscribe } from '@greenbook/simulator';
 import { sumBy } from 'remeda';
 import type { Exchange } from '../exchange.ts';
-import { type Bet, isWaiting } from '../ledger.ts';
+import type { Bet } from '../ledger.ts';
 import { averagePrice } from '../rpc/order-fields.ts';
 import { among, optionalDecimal } from '../wire.ts';
 import type { OrderSubscription } from './requests.ts';
@@ -17,10 +17,10 @@ function wireOrder(bet: Bet, exchange: Exchange): object {
     p: toDecimal(bet.price),
     s: toDecimal(bet.size),
     side: bet.side === 'BACK' ? 'B' : 'L',
-    status: isWaiting(bet) ? 'E' : 'EC',
+    status: bet.sizeRemaining > 0 ? 'E' : 'EC',
     pt: PERSISTENCE[bet.persistence],
     ot: ORDER_TYPES[bet.atTheOff?.orderType ?? 'LIMIT'],
-    bsp: optionalDecimal(bet.atTheOff?.liability),
+    bsp: optionalDecimal(bet.atTheOff?.liability ?? bet.bspLiability),
     pd: bet.placedAt,
     md: bet.matchedAt,
     cd: bet.cancelledAt,
@@ -96,7 +96,8 @@ export class OrderTopic implements Topic {
         const change = this.runnerChange(bets, image);
         return change && snapshots ? this.runnerImage(bets) : (change ?? []);
       });
-      const newlyClosed = closed && this.tell(['closed', id], 'closed');
+      // A market can open again, and its second close is news too.
+      const newlyClosed = this.tell(['closed', id], String(closed));
       if (closed ? image || !newlyClosed : orc.length === 0) return [];
       if (snapshots === 'market')
         return { id, orc: [...byRunner.values()].map((bets) => this.runnerImage(bets)), fullImage: true };
@@ -121,7 +122,7 @@ export class OrderTopic implements Topic {
     const wanted = among(this.filter.customerStrategyRefs);
     const chosen = bets.filter((bet) => wanted(bet.strategyRef));
     const uo = chosen
-      .filter((bet) => this.tell(['bet', bet.betId], signature(bet)) && (!image || isWaiting(bet)))
+      .filter((bet) => this.tell(['bet', bet.betId], signature(bet)) && (!image || bet.sizeRemaining > 0))
       .map((bet) => wireOrder(bet, this.exchange));
     const overall = this.filter.includeOverallPosition === false ? undefined : this.matched(runner, bets);
     const strategies = Map.groupBy(

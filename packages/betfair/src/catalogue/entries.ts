@@ -37,6 +37,7 @@ const description = z.object({
   turnInPlayEnabled: z.boolean().default(false),
   persistenceEnabled: z.boolean().default(false),
   bspMarket: z.boolean().default(false),
+  eachWayDivisor: z.number().optional(),
   priceLadderDescription: z.object({ type: z.string() }).optional(),
   lineRangeInfo: z.object({ minUnitValue: z.number(), maxUnitValue: z.number(), interval: z.number() }).optional(),
 });
@@ -95,7 +96,7 @@ export function toMarket(from: z.output<typeof describedEntry>): Market {
     ...toHeading({ ...from, marketStartTime: from.marketStartTime ?? marketTime }),
     marketType,
     bettingType,
-    kind: ladder ? marketKind(bettingType, marketType) : 'UNSUPPORTED',
+    kind: ladder ? marketKind(bettingType, marketType, terms.eachWayDivisor) : 'UNSUPPORTED',
     ladder: ladder ?? CLASSIC,
     runners: sortBy(from.runners, (runner) => runner.sortPriority).map((runner) => ({
       selectionId: runner.selectionId,

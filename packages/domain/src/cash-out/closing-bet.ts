@@ -1,15 +1,16 @@
 import type { MarketKind } from '../markets/market.ts';
+import { isEachWay, PAYOFFS, swingPerHundred } from '../markets/payoff.ts';
 import { minimumStake, type StakeRules, stakeFault } from '../money/currency.ts';
 import type { Money, Price, Side } from '../money/units.ts';
-import { netPosition, type RunnerPosition } from '../positions/position.ts';
-import { stakeProfit } from '../positions/settlement.ts';
+import { lowestResult, netPosition, type RunnerPosition } from '../positions/runner-position.ts';
+import { bestStake, type Holding, plentyAt, withBet } from './each-way.ts';
 
 /** The bet that closes a runner at one price, and what the runner's bets then make. */
 export interface ClosingBet extends RunnerPosition {
   side: Side;
   /** Zero where no valid stake is better than none. */
   size: Money;
-  /** The lower of the two results. Undefined on a line market, where a close locks no one figure. */
+  /** The lowest of its results. Undefined on a line market, where a close locks no one figure. */
   profit: Money | undefined;
 }
 
@@ -44,14 +45,16 @@ export function closingBet(
   const net = netPosition(held);
   if (net === 0) return undefined;
   const side = net > 0 ? 'LAY' : 'BACK';
+  const holding: Holding = { kind, held, results: ['WON', 'LOST', isEachWay(kind) ? 'PLACED' : undefined] };
   const closedWith = (size: Money): ClosingBet => {
-    const ifWins = held.ifWins + stakeProfit(kind, side, size, price, 'WON');
-    const ifLoses = held.ifLoses + stakeProfit(kind, side, size, price, 'LOST');
-    return { side, size, ifWins, ifLoses, profit: kind === 'LINE' ? undefined : Math.min(ifWins, ifLoses) };
+    const after = withBet(holding, side, size, price);
+    return { side, size, ...after, profit: PAYOFFS[kind].priceIsLine ? undefined : lowestResult(after) };
   };
-  const exact = (Math.abs(net) * 100) / (kind === 'LINE' ? 200 : price);
+  const exact = isEachWay(kind)
+    ? bestStake(holding, side, plentyAt(price))
+    : (Math.abs(net) * 100) / swingPerHundred(kind, price);
   const [below, above] = validStakesAround(exact, kind, price, rules, side);
   const [less, more] = [closedWith(below), closedWith(above)];
-  const gain = Math.min(more.ifWins, more.ifLoses) - Math.min(less.ifWins, less.ifLoses);
+  const gain = lowestResult(more) - lowestResult(less);
   return gain > 0 || (gain === 0 && above - exact <= exact - below) ? more : less;
 }

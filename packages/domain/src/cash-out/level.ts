@@ -1,8 +1,8 @@
 import { firstBy } from 'remeda';
 import { type RunnerId, sameRunner } from '../markets/market.ts';
+import { stakeProfit } from '../markets/payoff.ts';
 import { minimumStake } from '../money/currency.ts';
 import type { Money } from '../money/units.ts';
-import { stakeProfit } from '../positions/settlement.ts';
 import { stakeForPayout } from '../prices/depth.ts';
 import { type Reach, reachOf } from './offers.ts';
 import { twoBetCloses } from './remainder.ts';

@@ -29,7 +29,7 @@ function wasQuoted({ within = [], resting = [] }: CashOutInput, runner: RunnerId
 }
 
 /** More than any stake. */
-const PLENTY: Money = 100_000_000_000;
+export const PLENTY: Money = 100_000_000_000;
 
 function limited(offers: Levels, side: Side, { price, rests }: PriceLimit): Levels {
   const { prices, sizes } = offersWithin(offers, side, price);

@@ -1,47 +1,77 @@
 import { isDeepEqual, partition, sumBy } from 'remeda';
 import { type RunnerKey, runnerKey } from '../markets/market.ts';
-import { type MarketShape, marketShape } from '../markets/market-shape.ts';
+import { type MarketShape, marketShape, runnerResults } from '../markets/market-shape.ts';
+import { PAYOFFS } from '../markets/payoff.ts';
 import type { Money } from '../money/units.ts';
+import { type Position, positionOf } from '../positions/position.ts';
 import {
   asMatched,
+  byRunner,
   closedByOtherSide,
+  type HeldRunner,
+  matchedValue,
   netPosition,
-  type Position,
-  positionOf,
-  runnerPositions,
-} from '../positions/position.ts';
+} from '../positions/runner-position.ts';
 import { afterCommission, commissionRate } from '../positions/settlement.ts';
+import { asProjected, awaitsStartingPrice } from '../positions/starting-price.ts';
 import { bestLevel } from './best-level.ts';
+import { closeEachWay } from './each-way.ts';
 import { type Gap, levelOut } from './level.ts';
 import { closeLine } from './line.ts';
 import type { CashOutInput, CashOutPlan, Chosen, Closing, Pricing } from './types.ts';
 
-/** The net position of each runner to be closed. Closing a part is closing a smaller position in full. */
-function netsToClose(
-  { market, orders, runner, percent = 100 }: CashOutInput,
-  shape: MarketShape,
-  pairSides = false,
-): Gap[] {
-  const share = Math.max(0, Math.min(100, percent)) / 100;
-  const only = runner === undefined ? undefined : runnerKey(runner);
-  const all = runnerPositions(market.kind, orders);
+function heldRunners({ orders }: CashOutInput, shape: MarketShape): Map<RunnerKey, HeldRunner> {
+  return byRunner(orders, matchedValue(shape.kind), runnerResults(shape));
+}
+
+function isToClose({ runner }: CashOutInput, { removed, decided }: MarketShape, key: RunnerKey): boolean {
+  return !removed.has(key) && !decided.has(key) && (runner === undefined || key === runnerKey(runner));
+}
+
+/** Closing a part is closing a smaller position in full. */
+function shareOf({ percent = 100 }: CashOutInput, amount: Money): Money {
+  return Math.round(amount * (Math.max(0, Math.min(100, percent)) / 100));
+}
+
+/** The net position of each runner to be closed. */
+function netsToClose(input: CashOutInput, shape: MarketShape, pairSides = false): Gap[] {
+  const all = heldRunners(input, shape);
   const closed = (key: RunnerKey): Money => (pairSides ? closedByOtherSide(shape, all, key) : 0);
   return [...all.values()]
-    .filter(({ key }) => !shape.removed.has(key) && !shape.decided.has(key) && (only === undefined || key === only))
-    .map((held) => ({ runner: held, gap: Math.round((netPosition(held) - closed(held.key)) * share) }))
+    .filter(({ key }) => isToClose(input, shape, key))
+    .map((held) => ({ runner: held, gap: shareOf(input, netPosition(held) - closed(held.key)) }))
     .filter(({ gap }) => gap !== 0);
 }
 
-function runnerByRunner(input: CashOutInput, nets: Gap[]): Chosen {
-  const parts = nets.map((net) =>
-    input.market.kind === 'LINE' ? closeLine(input, net) : levelOut(input, [net], { alone: nets.length === 1 }),
-  );
+function joined(parts: Closing[]): Chosen {
   return {
     method: 'perRunner',
     legs: parts.flatMap((part) => part.legs),
     open: parts.flatMap((part) => part.open),
     swing: sumBy(parts, (part) => part.swing),
   };
+}
+
+function runnerByRunner(input: CashOutInput, nets: Gap[]): Chosen {
+  const { priceIsLine } = PAYOFFS[input.market.kind];
+  return joined(
+    nets.map((net) => (priceIsLine ? closeLine(input, net) : levelOut(input, [net], { alone: nets.length === 1 }))),
+  );
+}
+
+function eachWay(input: CashOutInput, shape: MarketShape): Chosen {
+  const runners = [...heldRunners(input, shape).values()].filter(({ key }) => isToClose(input, shape, key));
+  return joined(
+    runners.map((runner) => {
+      const { ifWins, ifLoses, ifPlaced } = runner;
+      const held = {
+        ifWins: shareOf(input, ifWins),
+        ifLoses: shareOf(input, ifLoses),
+        ifPlaced: ifPlaced && shareOf(input, ifPlaced),
+      };
+      return closeEachWay(input, runner, { kind: shape.kind, held, results: runnerResults(shape) });
+    }),
+  );
 }
 
 function positionAfter({ orders }: CashOutInput, shape: MarketShape, { legs }: Closing): Position {
@@ -58,6 +88,7 @@ function lineByLine(input: CashOutInput, shape: MarketShape, nets: Gap[]): Chose
 }
 
 function choose(input: Pricing, shape: MarketShape): Chosen {
+  if (shape.type === 'eachWay') return eachWay(input, shape);
   const nets = netsToClose(input, shape);
   if (shape.type === 'unsupported') {
     const open = nets.map(({ runner: { selectionId, handicap }, gap }) => ({
@@ -68,7 +99,8 @@ function choose(input: Pricing, shape: MarketShape): Chosen {
     }));
     return { method: 'perRunner', legs: [], open, swing: sumBy(open, (part) => part.swing) };
   }
-  if (input.runner !== undefined) return runnerByRunner(input, nets);
+  // A bet on one runner closes nothing on another that can be voided by itself.
+  if (input.runner !== undefined || shape.voids === 'absent') return runnerByRunner(input, nets);
   if (shape.type === 'oneWinner') return bestLevel(input, shape, nets);
   return shape.kind === 'HANDICAP' ? lineByLine(input, shape, nets) : runnerByRunner(input, nets);
 }
@@ -97,8 +129,18 @@ export function isShortOfOffers({ open }: Pick<CashOutPlan, 'open'>): boolean {
   return open.some(({ reason }) => reason === 'noMoney');
 }
 
+/** A starting-price bet cannot be cancelled, so it is part of what there is to close. */
+function withStartingPrices(input: CashOutInput): CashOutInput {
+  const { orders, resting = [], book } = input;
+  const listed = orders.some(awaitsStartingPrice);
+  const more = listed ? [] : resting.filter(awaitsStartingPrice);
+  if (!listed && more.length === 0) return input;
+  return { ...input, orders: [...orders, ...more].map((order) => asProjected(order, book)) };
+}
+
 /** The best way out of a position on the book as it stands, whatever the market's status. Quote and orders both come from here. */
-export function planCashOut(input: CashOutInput): CashOutPlan {
+export function planCashOut(asked: CashOutInput): CashOutPlan {
+  const input = withStartingPrices(asked);
   const { market, book, orders } = input;
   const shape = marketShape(market, book);
   const found = chooseWithRemainders(input, shape);
@@ -115,8 +157,8 @@ export function planCashOut(input: CashOutInput): CashOutPlan {
     closedPercent: closedPercent(chosen),
     before,
     after,
-    profit: after.worst,
-    profitAfterCommission: afterCommission(after.worst, commissionRate(market, input.discountPercent)),
+    profit: after.ifStands.worst,
+    profitAfterCommission: afterCommission(after.ifStands.worst, commissionRate(market, input.discountPercent)),
     raisesWorstCase: after.worst < before.worst,
   };
 }

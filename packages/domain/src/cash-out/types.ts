@@ -3,7 +3,8 @@ import type { ShapeMarket } from '../markets/market-shape.ts';
 import type { StakeRules } from '../money/currency.ts';
 import type { Money, Price, Side } from '../money/units.ts';
 import type { Stake } from '../positions/order.ts';
-import type { Position, PositionOrder } from '../positions/position.ts';
+import type { Position } from '../positions/position.ts';
+import type { PositionOrder } from '../positions/runner-position.ts';
 import type { MarketBook } from '../prices/book.ts';
 
 export interface PriceLimit {
@@ -15,10 +16,10 @@ export interface PriceLimit {
 export interface CashOutInput {
   market: ShapeMarket & Pick<Market, 'ladder' | 'commissionPercent' | 'discountAllowed'>;
   book: MarketBook;
-  /** Every order in the market. Unmatched parts are taken to be cancelled first. */
+  /** Every order in the market. Unmatched parts are taken to be cancelled first, and starting prices to be as projected. */
   orders: readonly PositionOrder[];
   rules: StakeRules;
-  /** The trader's orders whose unmatched money shows in the book. All of `orders` by default. */
+  /** The trader's orders whose unmatched money shows in the book. All of `orders` by default. Its starting-price bets count if `orders` has none. */
   resting?: readonly PositionOrder[];
   /** Close this runner alone. */
   runner?: RunnerId;
@@ -73,7 +74,7 @@ export interface CashOutPlan {
   closedPercent: number;
   before: Position;
   after: Position;
-  /** The quote: the market's worst outcome once the legs have matched. */
+  /** The quote: the worst outcome once the legs have matched, if no bet is voided. `after.worst` allows for that too. */
   profit: Money;
   profitAfterCommission: Money;
   /** True of a line market closed at a worse line, where both bets can lose. */

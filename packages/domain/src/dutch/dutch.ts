@@ -4,11 +4,12 @@ import type { CashOutInput, CashOutLeg } from '../cash-out/types.ts';
 import { nearestLeg } from '../cash-out/valid-legs.ts';
 import { type RunnerId, runnerKey, sameRunner } from '../markets/market.ts';
 import { marketShape } from '../markets/market-shape.ts';
+import { stakeProfit } from '../markets/payoff.ts';
 import { minimumStake, stakeFault } from '../money/currency.ts';
 import type { Money, Price, Side } from '../money/units.ts';
 import type { Stake } from '../positions/order.ts';
-import { asMatched, type Position, type PositionOrder, positionOf } from '../positions/position.ts';
-import { stakeProfit } from '../positions/settlement.ts';
+import { type Position, positionOf } from '../positions/position.ts';
+import { asMatched, type PositionOrder } from '../positions/runner-position.ts';
 import { fillStake, offersWithin, stakeForPayout } from '../prices/depth.ts';
 import { bookPercent, type DutchMode, dutchSide, dutchStakes } from './stakes.ts';
 

@@ -1,6 +1,8 @@
-import { type BetResult, handicapResult, lineResult } from '../positions/settlement.ts';
+import { handicapResult, lineResult } from '../positions/settlement.ts';
 import type { MarketBook } from '../prices/book.ts';
 import { type Market, type MarketKind, type RunnerId, type RunnerKey, runnerKey } from './market.ts';
+import { type BetResult, isEachWay, type PlainResult } from './payoff.ts';
+import { type VoidRule, type VoidRuleMarket, voidRule } from './void-rules.ts';
 
 export interface KeyedRunner extends RunnerId {
   key: RunnerKey;
@@ -13,22 +15,25 @@ type Outcomes =
   | { type: 'oneWinner'; complete: boolean }
   /** At most `winners` of the listed runners win. Unless it is `exact`, fewer may. */
   | { type: 'severalWinners'; winners: number; exact: boolean }
+  /** One winner, among `places` placed runners. Unless it is `exact`, fewer may be placed. */
+  | { type: 'eachWay'; places: number; exact: boolean }
   | Scale
   | { type: 'unsupported' };
 
 /** The ways in which a market can end. */
 export type MarketShape = Outcomes & {
   kind: MarketKind;
+  voids: VoidRule | undefined;
   /** Those still in the market, in its order. */
   runners: KeyedRunner[];
   removed: Set<RunnerKey>;
-  /** Those of `runners` whose result is known while the market still trades: a team knocked out, or one sure of a place. */
+  /** Those of `runners` whose result is known while the market still trades: a team knocked out or sure of a place, a horse no longer entered. */
   decided: Map<RunnerKey, 'WON' | 'LOST'>;
 };
 
-export type ShapeMarket = Pick<Market, 'kind' | 'bettingType' | 'marketType' | 'runners'>;
+export type ShapeMarket = Pick<Market, 'kind' | 'bettingType'> & VoidRuleMarket;
 export type ShapeBook = Pick<MarketBook, 'numberOfWinners' | 'complete' | 'runners'> &
-  Partial<Pick<MarketBook, 'status'>>;
+  Partial<Pick<MarketBook, 'status' | 'runnersVoidable'>>;
 
 const ONE_WINNER_TYPES = /^(WIN|MATCH_ODDS|OVER_UNDER_\d+|BOTH_TEAMS_TO_SCORE|CORRECT_SCORE)$/;
 const ANY_WINNERS: Outcomes = { type: 'severalWinners', winners: Infinity, exact: false };
@@ -62,14 +67,24 @@ function outcomesOf(market: ShapeMarket, book: ShapeBook | undefined): Outcomes 
       return { type: 'runs' };
     case 'UNSUPPORTED':
       return { type: 'unsupported' };
+    default:
+      return { type: 'eachWay', places: book?.numberOfWinners || Infinity, exact: book?.complete ?? false };
   }
+}
+
+function voidsOf(market: ShapeMarket, book: ShapeBook | undefined, { type }: Outcomes): VoidRule | undefined {
+  if (type === 'unsupported') return 'unknown';
+  if (type !== 'oneWinner' && type !== 'severalWinners' && type !== 'eachWay') return undefined;
+  const rule = voidRule(market);
+  // One line of a handicap can be a push while the others stand.
+  return book?.runnersVoidable || (market.kind === 'HANDICAP' && rule) ? 'absent' : rule;
 }
 
 /** Pass the book wherever there is one: it knows the non-runners and the number of winners. */
 export function marketShape(market: ShapeMarket, book?: ShapeBook): MarketShape {
   const known = book !== undefined && book.runners.length > 0 ? book : undefined;
   const outcomes = outcomesOf(market, known);
-  const decidesEarly = market.kind === 'ODDS' && known?.status !== 'CLOSED';
+  const decidesEarly = (market.kind === 'ODDS' || isEachWay(market.kind)) && known?.status !== 'CLOSED';
   const removed = new Set<RunnerKey>();
   const decided: MarketShape['decided'] = new Map();
   const runners: KeyedRunner[] = [];
@@ -81,10 +96,18 @@ export function marketShape(market: ShapeMarket, book?: ShapeBook): MarketShape 
   for (const { selectionId, handicap, key, status } of known?.runners ?? []) {
     if (status === 'REMOVED' || status === 'REMOVED_VACANT') removed.add(key);
     else runners.push({ selectionId, handicap, key });
-    if (decidesEarly && status === 'LOSER') decided.set(key, 'LOST');
+    if (decidesEarly && (status === 'LOSER' || status === 'HIDDEN')) decided.set(key, 'LOST');
     if (decidesEarly && status === 'WINNER' && outcomes.type === 'severalWinners') decided.set(key, 'WON');
   }
-  return { ...outcomes, kind: market.kind, runners, removed, decided };
+  return { ...outcomes, kind: market.kind, voids: voidsOf(market, known, outcomes), runners, removed, decided };
+}
+
+/** How a bet on one runner can end while it stands. */
+export function runnerResults(shape: MarketShape): [won: PlainResult, lost: PlainResult, placed?: PlainResult] {
+  if (shape.type !== 'eachWay') return ['WON', 'LOST'];
+  return shape.exact && shape.runners.length <= shape.places
+    ? ['WON_NO_PLACES', 'LOST_NO_PLACES']
+    : ['WON', 'LOST', 'PLACED'];
 }
 
 /** The score around which a bet turns from a win to a loss. */

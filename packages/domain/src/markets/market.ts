@@ -21,13 +21,19 @@ export function sameRunner(a: RunnerId, b: RunnerId): boolean {
 
 export type MarketStatus = 'INACTIVE' | 'OPEN' | 'SUSPENDED' | 'CLOSED';
 
-/** Which maths a market needs. An UNSUPPORTED one can be viewed but not traded. */
-export type MarketKind = 'ODDS' | 'LINE' | 'HANDICAP' | 'UNSUPPORTED';
+const EACH_WAY_KINDS = ['EACH_WAY_2', 'EACH_WAY_3', 'EACH_WAY_4', 'EACH_WAY_5', 'EACH_WAY_6'] as const;
 
-export function marketKind(bettingType: string, marketType: string): MarketKind {
+/**
+ * A market's row in the payoff table. EACH_WAY_4 pays a quarter of the odds for a place. An UNSUPPORTED market can be
+ * viewed but not traded.
+ */
+export type MarketKind = 'ODDS' | 'LINE' | 'HANDICAP' | (typeof EACH_WAY_KINDS)[number] | 'UNSUPPORTED';
+
+export function marketKind(bettingType: string, marketType: string, eachWayDivisor?: number): MarketKind {
   switch (bettingType) {
     case 'ODDS':
-      return marketType === 'EACH_WAY' ? 'UNSUPPORTED' : 'ODDS';
+      if (marketType !== 'EACH_WAY') return 'ODDS';
+      return EACH_WAY_KINDS.find((kind) => kind === `EACH_WAY_${eachWayDivisor}`) ?? 'UNSUPPORTED';
     case 'LINE':
       return 'LINE';
     case 'ASIAN_HANDICAP_DOUBLE_LINE':

@@ -1,4 +1,5 @@
 import type { MarketKind } from '../markets/market.ts';
+import { exactProfit, stakeProfit } from '../markets/payoff.ts';
 import type { Money, Price, Side } from './units.ts';
 
 export type StakingMode = 'fixed' | 'liabilityFixed' | 'percentBalance';
@@ -16,28 +17,21 @@ export interface Terms {
   price: Price;
 }
 
-/** What a backer wins for each 100 staked. A line is struck at evens whatever its number. */
-function winningsPerHundred({ kind, price }: Terms): number {
-  return kind === 'LINE' ? 100 : price - 100;
-}
-
-function backersWinnings(terms: Terms, size: Money): Money {
-  return Math.round((size * winningsPerHundred(terms)) / 100);
-}
-
 /** What the bet loses if it loses. */
-export function liability(terms: Terms, size: Money): Money {
-  return terms.side === 'BACK' ? size : backersWinnings(terms, size);
+export function liability({ kind, side, price }: Terms, size: Money): Money {
+  return 0 - stakeProfit(kind, side, size, price, side === 'BACK' ? 'LOST' : 'WON');
 }
 
 /** What the bet wins if it wins, before commission. */
-export function winnings(terms: Terms, size: Money): Money {
-  return terms.side === 'BACK' ? backersWinnings(terms, size) : size;
+export function winnings({ kind, side, price }: Terms, size: Money): Money {
+  return stakeProfit(kind, side, size, price, side === 'BACK' ? 'WON' : 'LOST');
 }
 
 /** The stake for a sizing, rounded down so that it never risks more than was asked. */
 export function stakeFor({ mode, amount }: Sizing, terms: Terms, balance: Money): Money {
   if (mode === 'fixed') return amount;
   const atRisk = mode === 'percentBalance' ? Math.floor((Math.max(0, balance) * amount) / 10_000) : amount;
-  return terms.side === 'BACK' ? atRisk : Math.floor((atRisk * 100) / winningsPerHundred(terms));
+  const { kind, side, price } = terms;
+  const riskPerHundred = -exactProfit(kind, side, 100, price, side === 'BACK' ? 'LOST' : 'WON');
+  return Math.floor((atRisk * 100) / riskPerHundred);
 }

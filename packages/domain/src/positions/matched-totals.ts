@@ -1,7 +1,8 @@
 import { fromKeys } from 'remeda';
 import { type MarketKind, runnerKey } from '../markets/market.ts';
-import type { PositionOrder } from './position.ts';
-import { PLAIN_RESULTS, settledProfit } from './settlement.ts';
+import { PAYOFFS } from '../markets/payoff.ts';
+import type { PositionOrder } from './runner-position.ts';
+import { settledProfit } from './settlement.ts';
 
 /**
  * A market's matched bets, added up by runner and side as they change. The totals give the same position as the bets,
@@ -24,7 +25,7 @@ export class MatchedTotals {
     if (bet.sizeMatched === 0) return;
     const { selectionId, handicap, side, averagePriceMatched: price } = bet;
     // Bets on different lines end differently.
-    const key = `${runnerKey(bet)} ${side} ${this.kind === 'LINE' ? price : ''}`;
+    const key = `${runnerKey(bet)} ${side} ${PAYOFFS[this.kind].priceIsLine ? price : ''}`;
     const before = this.totals.get(key);
     const sizeMatched = (before?.sizeMatched ?? 0) + sign * bet.sizeMatched;
     if (sizeMatched === 0) return void this.totals.delete(key);
@@ -35,7 +36,7 @@ export class MatchedTotals {
       price: Math.round(averagePriceMatched),
       sizeRemaining: 0,
       profits: fromKeys(
-        PLAIN_RESULTS,
+        PAYOFFS[this.kind].results,
         (result) => (before?.profits?.[result] ?? 0) + sign * settledProfit(this.kind, bet, result),
       ),
     });

@@ -27,6 +27,11 @@ export interface Order extends Stake {
   sizeVoided: Money;
   /** In hundredths but not rounded: a mean of fills lies between ticks. The line itself on a line market; 0 if unmatched. */
   averagePriceMatched: number;
+  /**
+   * Only while a starting-price bet waits for the off: a back's stake, or what a lay may lose. Every size is then 0,
+   * `price` is its limit or 0, and it cannot be cancelled.
+   */
+  bspLiability?: Money;
 }
 
 /** One market's result for the account. */
@@ -47,8 +52,9 @@ export interface SettledBet extends Stake {
   betId: string;
   marketId: string;
   runnerName: string;
-  /** Given for a bet on a line, whose price is the line. */
-  kind?: Extract<MarketKind, 'LINE'>;
+  /** Given for a bet on a line, whose price is the line, and for an each-way bet, whose stake is bet twice. */
+  kind?: MarketKind;
+  atStartingPrice?: boolean;
   placedAt: number;
   /** Before commission, which is charged by market. */
   profit: Money;

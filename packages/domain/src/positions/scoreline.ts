@@ -1,9 +1,10 @@
 import { range, sumBy } from 'remeda';
 import { type Market, type Runner, type RunnerKey, runnerKey, SPORT } from '../markets/market.ts';
 import { marketShape, resultAt, type ShapeBook } from '../markets/market-shape.ts';
+import type { BetResult } from '../markets/payoff.ts';
 import type { Money } from '../money/units.ts';
-import type { PositionOrder } from './position.ts';
-import { afterCommission, type BetResult, commissionRate, settledProfit } from './settlement.ts';
+import type { PositionOrder } from './runner-position.ts';
+import { afterCommission, commissionRate, settledProfit } from './settlement.ts';
 
 export interface Score {
   home: number;

@@ -1,42 +1,7 @@
 import type { MarketKind } from '../markets/market.ts';
-import type { Line, Money, Side } from '../money/units.ts';
+import { type BetResult, stakeProfit, toPenny } from '../markets/payoff.ts';
+import type { Line, Money } from '../money/units.ts';
 import type { Order } from './order.ts';
-
-export const PLAIN_RESULTS = ['WON', 'HALF_WON', 'VOID', 'HALF_LOST', 'LOST'] as const;
-
-export type PlainResult = (typeof PLAIN_RESULTS)[number];
-
-/** How a bet ends for its backer. In a dead heat, that share of the stake wins at full odds and the rest loses. */
-export type BetResult = PlainResult | { deadHeatShare: number };
-
-/** To the nearest penny, halves away from zero. The nudge absorbs the float noise of an average price. */
-function toPenny(amount: number): Money {
-  const pennies = Math.round(Math.abs(amount) + 1e-6);
-  return amount < 0 ? 0 - pennies : pennies;
-}
-
-function backersProfit(size: Money, winnings: number, result: BetResult): number {
-  switch (result) {
-    case 'WON':
-      return winnings;
-    case 'HALF_WON':
-      return winnings / 2;
-    case 'VOID':
-      return 0;
-    case 'HALF_LOST':
-      return -size / 2;
-    case 'LOST':
-      return -size;
-    default:
-      return (size + winnings) * result.deadHeatShare - size;
-  }
-}
-
-/** What a stake makes, before commission. Each bet is rounded once, as the exchange settles it. */
-export function stakeProfit(kind: MarketKind, side: Side, size: Money, price: number, result: BetResult): Money {
-  const profit = backersProfit(size, kind === 'LINE' ? size : (size * (price - 100)) / 100, result);
-  return toPenny(side === 'BACK' ? profit : -profit);
-}
 
 /** What the matched part of a bet makes, before commission. */
 export function settledProfit(

@@ -19,6 +19,8 @@ export interface RunnerBook extends RunnerId {
   totalMatched: Money;
   /** The starting price, once the market has one. */
   startingPrice: Price | undefined;
+  /** What the starting price would be if it were struck now, where the feed says. */
+  projectedPrice: Price | undefined;
   /** Real offers that can be backed now, highest price first. */
   availableToBack: Levels;
   /** Real offers that can be laid now, lowest price first. */
@@ -46,6 +48,8 @@ export interface MarketBook {
   numberOfWinners: number;
   /** False while runners may still be added. */
   complete: boolean;
+  /** Whether bets on a runner are returned if it takes no part, as a player's are. */
+  runnersVoidable: boolean;
   /** Whether the exchange matches bets across runners, which is what makes virtual offers. */
   crossMatching: boolean;
   /** The scheduled off, where the feed reports it. It can differ from the catalogue's. */
@@ -69,6 +73,7 @@ export function emptyRunnerBook(id: RunnerId): RunnerBook {
     lastTraded: undefined,
     totalMatched: 0,
     startingPrice: undefined,
+    projectedPrice: undefined,
     availableToBack: emptyLevels(),
     availableToLay: emptyLevels(),
     virtualToBack: emptyLevels(),
@@ -88,6 +93,7 @@ export function emptyMarketBook(marketId: string): MarketBook {
     version: 0,
     numberOfWinners: 1,
     complete: true,
+    runnersVoidable: false,
     crossMatching: true,
     startTime: undefined,
     totalMatched: 0,

@@ -1,6 +1,6 @@
 import { type RunnerId, sameRunner } from '../markets/market.ts';
 import type { Money, Price, Side } from '../money/units.ts';
-import type { PositionOrder } from '../positions/position.ts';
+import type { PositionOrder } from '../positions/runner-position.ts';
 import { displayedOffers, type Levels, type RunnerBook, realOffers, takes } from './book.ts';
 
 /** What a stake takes from the offers, best price first. */

@@ -10,6 +10,8 @@ export interface PlaceInstruction extends Stake {
   persistence: Persistence;
   /** Match at once, at least `minFill` (by default all of it), and cancel the rest. */
   fillOrKill?: { minFill?: Money };
+  /** Makes it a starting-price bet, of this stake for a back or liability for a lay. `size` is then 0, and `price` its limit or 0. */
+  bspLiability?: Money;
 }
 
 export interface PlaceRequest {

@@ -98,11 +98,22 @@ export function horseRace(billing: Billing): GeneratedMarket[] {
     const placed = place.results();
     return win.results().map((status, index) => (status === 'LOSER' && placed[index] === 'WINNER' ? 'PLACED' : status));
   };
-  const eachWay = { ...win, phases: scaleMoney(phases, 0.05), results: eachWayResults };
+  const eachWay = {
+    ...win,
+    numberOfWinners: place.numberOfWinners,
+    phases: scaleMoney(phases, 0.05),
+    results: eachWayResults,
+  };
   return listMarkets(billing, meeting(billing, SPORT.horseRacing, 'Horse Racing', 'Park'), [
     { name: race.name, marketType: 'WIN', runners, bspMarket: true, script: win },
     { name: 'To Be Placed', marketType: 'PLACE', runners, bspMarket: true, script: place },
-    { name: 'Each Way', marketType: 'EACH_WAY', runners, script: eachWay },
+    {
+      name: 'Each Way',
+      marketType: 'EACH_WAY',
+      kind: size < 8 ? 'EACH_WAY_4' : 'EACH_WAY_5',
+      runners,
+      script: eachWay,
+    },
   ]);
 }
 

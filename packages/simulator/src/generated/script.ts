@@ -64,7 +64,7 @@ export interface Billing {
 export type EventHeading = Pick<MarketHeading, 'event' | 'sportId' | 'sportName' | 'competition'>;
 
 export type MarketTerms = Pick<Market, 'name' | 'marketType' | 'runners'> &
-  Partial<Pick<Market, 'bettingType' | 'ladder' | 'bspMarket'>>;
+  Partial<Pick<Market, 'bettingType' | 'kind' | 'ladder' | 'bspMarket'>>;
 
 export type Offering = MarketTerms & { script: Script };
 

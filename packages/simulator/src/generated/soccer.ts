@@ -152,6 +152,24 @@ function offer(match: SoccerMatch, phases: Phase[], { share, winnerOf, certain, 
   };
 }
 
+function drawNoBet(match: SoccerMatch, phases: Phase[], teams: Runner[]): Offering {
+  const result = (): number => homeAwayOrDraw(...scoreAt(match, Infinity));
+  return {
+    name: 'Draw no Bet',
+    marketType: 'DRAW_NO_BET',
+    runners: teams,
+    script: {
+      ...lifeOf(phases, 0.05, match.kickoff + MATCH_MS),
+      numberOfWinners: 1,
+      fairPrices(time) {
+        const [home = 0, away = 0] = outcomeChances(outlookAt(match, time), 3, homeAwayOrDraw);
+        return [home, away].map((chance) => oddsOf(home + away > 0 ? chance / (home + away) : 0.5));
+      },
+      results: () => (result() === 2 ? ['REMOVED', 'REMOVED'] : winnerAt(result(), 2)),
+    },
+  };
+}
+
 export function soccerMarkets(billing: Billing, { competition, home, away }: Fixture): GeneratedMarket[] {
   const match = playMatch(billing.key, billing.startTime);
   const phases = matchPhases(billing, match);
@@ -179,6 +197,7 @@ export function soccerMarkets(billing: Billing, { competition, home, away }: Fix
   return listMarkets(billing, { event, competition, sportId: SPORT.soccer, sportName: 'Soccer' }, [
     ...[matchOdds, ...GOAL_MARKETS].map((market) => offer(match, phases, market)),
     handicap,
+    drawNoBet(match, phases, matchOdds.runners.slice(0, 2)),
   ]);
 }
 

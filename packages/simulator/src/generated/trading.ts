@@ -16,6 +16,7 @@ export class Trading {
   private beatEnd: number;
   private beatCount = 0;
   private phaseIndex = 0;
+  private fair: number[] = [];
   private shownPhase: Phase | undefined;
 
   constructor(generated: GeneratedMarket) {
@@ -50,6 +51,7 @@ export class Trading {
 
     let changed = phase !== this.shownPhase && this.show(phase);
     for (const flow of this.flows) changed = flow.draw(frame, phase.mood) || changed;
+    if (this.generated.market.bspMarket) changed = this.project(phase) || changed;
     if (changed) this.book.revision++;
     return changed;
   }
@@ -79,7 +81,7 @@ export class Trading {
     if (!mood) return;
 
     const beat: Beat = { index: this.beatCount++, from, to: this.beatEnd, mood };
-    const fair = this.script.fairPrices(from);
+    const fair = (this.fair = this.script.fairPrices(from));
     let chances = 0;
     for (const price of fair) if (price > 0) chances += 1 / price;
     for (let index = 0; index < fair.length; index++) {
@@ -112,8 +114,21 @@ export class Trading {
     if (!market.bspMarket) return;
     this.script.fairPrices(market.startTime).forEach((price, index) => {
       if (price === 0) return;
-      (this.book.runners[index] as RunnerBook).startingPrice = Math.max(101, Math.min(100_000, Math.round(price)));
+      (this.book.runners[index] as RunnerBook).startingPrice = toOdds(price);
     });
+  }
+
+  private project({ inPlay }: Phase): boolean {
+    let changed = false;
+    this.book.runners.forEach((runner, index) => {
+      const fair = this.fair[index];
+      const price = fair && !inPlay && runner.status === 'ACTIVE' ? toOdds(fair) : undefined;
+      if (price === runner.projectedPrice) return;
+      runner.projectedPrice = price;
+      runner.revision++;
+      changed = true;
+    });
+    return changed;
   }
 
   /** Like the exchange's, a closed book holds results and no prices. */
@@ -132,6 +147,10 @@ export class Trading {
     book.revision++;
     return true;
   }
+}
+
+function toOdds(fairPrice: number): number {
+  return Math.max(101, Math.min(100_000, Math.round(fairPrice)));
 }
 
 function frameMs({ mood }: Phase): number {

@@ -1,11 +1,10 @@
-import type { Line, Market, MarketBook, Money, Order, Price, RunnerId, Side } from '@greenbook/domain';
+import type { Line, Market, Money, Order, RunnerId } from '@greenbook/domain';
 import type {
   Account,
   CancelOutcome,
   Clock,
   Journal,
   OrderVenue,
-  PlaceOutcome,
   PriceFeed,
   Unsubscribe,
 } from '@greenbook/engine/ports';
@@ -31,6 +30,8 @@ export interface PaperParts {
   market(marketId: string): Promise<Market | undefined>;
   /** A closed line market's runs, where the source knows them. */
   lineResult?: ((marketId: string) => Line | undefined) | undefined;
+  /** Those that tied for a closed market's last place, where the source knows. */
+  tiedRunners?: ((marketId: string) => RunnerId[] | undefined) | undefined;
   /** Dates a result that came while the app was shut. Without it, the date is an estimate. */
   closesAt?: ((marketId: string) => number | undefined) | undefined;
   clock: Clock;
@@ -48,15 +49,15 @@ export interface ClearedOrder extends Order {
   settledAt: number;
   /** Before commission. */
   profit: Money;
+  atStartingPrice: boolean | undefined;
+  /** Each way, its runner was placed and did not win. */
+  placedOnly: boolean | undefined;
 }
 
-export interface StartingPriceBet extends RunnerId {
-  side: Side;
-  /** A back's stake, or what a lay may lose. */
-  liability: Money;
-  /** The worst starting price that it will take. */
-  limit: Price | undefined;
-  orderRef: string;
+/** More runners were placed than there are places, and the book does not say which of them tied. */
+export interface DeadHeat {
+  candidates: RunnerId[];
+  leastTied: number;
 }
 
 export interface PaperExchange {
@@ -71,10 +72,13 @@ export interface PaperExchange {
   balance(): Money;
   /** Forgets every bet and result, and restores the starting balance. Bet ids are never used again. */
   reset(): Promise<void>;
-  /** Closed line markets whose runs nobody has given. */
+  /** Closed markets whose book does not say enough: a line's runs, or who tied for the last place. */
   awaitingResult(): Market[];
   /** `runs` is in hundredths, like a line. */
   settleLine(marketId: string, runs: Line): Promise<void>;
+  /** For a market that awaits its result. */
+  deadHeat(marketId: string): DeadHeat | undefined;
+  settleDeadHeat(marketId: string, tied: RunnerId[]): Promise<void>;
   /** Returns every stake of a market that will have no result. */
   voidMarket(marketId: string): Promise<void>;
   /** True while the journal refuses writes. They are tried again with the next change. */
@@ -90,8 +94,6 @@ export interface PaperExchange {
   clearedOrders(marketId?: string): ClearedOrder[];
   /** Cancels part of a bet at once, as the exchange's `sizeReduction` does. */
   reduceBet(betId: string, sizeReduction: Money): Promise<CancelOutcome>;
-  /** Its order has no size until the off, and cannot be cancelled. Only funds are checked, and a restart forgets it. */
-  betAtTheOff(market: Market, book: MarketBook, bet: StartingPriceBet): Promise<PlaceOutcome>;
   /** Matches a resting bet at its own price, by default in full. False if it has nothing unmatched. */
   fillBet(betId: string, size?: Money): boolean;
   /** Voids what a bet has matched. False if that is nothing. */

@@ -1,9 +1,11 @@
-import type { MarketKind, Money, Order, Price } from '@greenbook/domain';
+import { type MarketKind, type Money, type Order, PAYOFFS, type Price } from '@greenbook/domain';
 import type { PlaceInstruction } from '@greenbook/engine/ports';
 
 export interface Fill {
   price: Price;
   size: Money;
+  /** A runner that is taken out after the off reduces only what had matched by then. */
+  inPlay?: boolean;
 }
 
 /** An order, with what only the exchange knows of it. */
@@ -13,12 +15,13 @@ export interface Bet {
   fills: Fill[];
   /** The traded volume that must pass before it matches: twice the money ahead, since volume counts both sides. */
   volumeAhead: number;
+  atStartingPrice?: boolean;
 }
 
 export type Ending = 'sizeCancelled' | 'sizeLapsed';
 
 export function newBet(instruction: PlaceInstruction, betId: string, marketId: string, placedAt: number): Bet {
-  const { selectionId, handicap, side, price, size } = instruction;
+  const { selectionId, handicap, side, price, size, bspLiability } = instruction;
   const order: Order = {
     betId,
     marketId,
@@ -37,18 +40,21 @@ export function newBet(instruction: PlaceInstruction, betId: string, marketId: s
     sizeVoided: 0,
     averagePriceMatched: 0,
   };
-  return { order, fills: [], volumeAhead: 0 };
+  const bet = { order, fills: [], volumeAhead: 0 };
+  return bspLiability ? { ...bet, order: { ...order, bspLiability }, atStartingPrice: true } : bet;
 }
 
-/** A line bet is always struck at its own line: an average of two lines would mean nothing. */
-export function addFill(bet: Bet, kind: MarketKind, offered: Price, size: Money): void {
-  const price = kind === 'LINE' ? bet.order.price : offered;
-  const fill = bet.fills.find((each) => each.price === price);
-  if (fill) fill.size += size;
-  else bet.fills.push({ price, size });
-  bet.order.sizeRemaining -= size;
-  bet.order.sizeMatched += size;
-  average(bet);
+export function addFill(bet: Bet, kind: MarketKind, added: Fill): void {
+  const { order, fills } = bet;
+  const fill = fills.find((each) => each.price === added.price && !each.inPlay === !added.inPlay);
+  if (fill) fill.size += added.size;
+  else fills.push(added);
+  order.sizeRemaining -= added.size;
+  order.sizeMatched += added.size;
+  // An average of two lines would mean nothing, so the order shows the worst. Each fill settles at its own.
+  if (!PAYOFFS[kind].priceIsLine) return average(bet);
+  const lines = fills.map(({ price }) => price);
+  order.averagePriceMatched = order.side === 'BACK' ? Math.min(...lines) : Math.max(...lines);
 }
 
 export function endRemainder({ order }: Bet, ending: Ending, size = order.sizeRemaining): void {
@@ -59,13 +65,16 @@ export function endRemainder({ order }: Bet, ending: Ending, size = order.sizeRe
 export function voidFills(bet: Bet): void {
   bet.order.sizeVoided += bet.order.sizeMatched;
   bet.order.sizeMatched = 0;
+  bet.order.averagePriceMatched = 0;
   bet.fills = [];
-  average(bet);
 }
 
-export function repriceFills(bet: Bet, reprice: (price: Price) => Price): void {
-  for (const fill of bet.fills) fill.price = reprice(fill.price);
-  average(bet);
+/** False if no price changed. */
+export function reduceFills(bet: Bet, reduce: (price: Price) => Price): boolean {
+  const reduced = bet.fills.filter(({ price, inPlay }) => !inPlay && reduce(price) !== price);
+  for (const fill of reduced) fill.price = reduce(fill.price);
+  if (reduced.length > 0) average(bet);
+  return reduced.length > 0;
 }
 
 function average({ order, fills }: Bet): void {

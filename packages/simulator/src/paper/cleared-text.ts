@@ -1,6 +1,6 @@
 import type { ClearedOrder } from './api.ts';
 
-/** Settled orders are most of the journal, and as rows they take a third of the room. The order is part of its version. */
+/** Settled orders are most of the journal, and as rows they take a third of the room. A new column goes last. */
 const COLUMNS = [
   'betId',
   'orderRef',
@@ -19,6 +19,8 @@ const COLUMNS = [
   'sizeVoided',
   'averagePriceMatched',
   'profit',
+  'atStartingPrice',
+  'placedOnly',
 ] as const satisfies (keyof ClearedOrder)[];
 
 export function writeCleared(orders: ClearedOrder[]): string {

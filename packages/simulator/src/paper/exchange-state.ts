@@ -5,7 +5,7 @@ import type { Bet } from './bet.ts';
 import { type LastSeen, lastSeenOf, noteTime, updateLastSeen } from './last-seen.ts';
 import { PaperMarket } from './paper-market.ts';
 import { matchingRecord, RecordWriter, type Saved } from './records.ts';
-import { bookResult, decides, type Result, runsResult, settle, VOID_RESULT } from './settlement.ts';
+import { decides, type Result, resultOf, settle, VOID_RESULT } from './settlement.ts';
 import { Statement } from './statement.ts';
 import { WatchList } from './watch-list.ts';
 
@@ -66,6 +66,11 @@ export class ExchangeState {
     }
     paperMarket.update(book, events);
     if (book.status === 'CLOSED') return this.close(paperMarket, book);
+    // A market can open again after it has closed.
+    if (paperMarket.awaited) {
+      paperMarket.awaited = undefined;
+      this.accountChanged.emit();
+    }
     const bets = paperMarket.takeChanges();
     if (events || bets.length > 0) void this.save(paperMarket, bets);
   }
@@ -111,7 +116,7 @@ export class ExchangeState {
   async settle(paperMarket: PaperMarket, result: Result): Promise<void> {
     const { marketId } = paperMarket.market;
     const bets = [...paperMarket.bets.values()];
-    for (const bet of bets) paperMarket.end(bet, 'sizeLapsed');
+    for (const bet of bets) paperMarket.lapse(bet);
     if (result === VOID_RESULT) for (const bet of bets) paperMarket.void(bet);
     const orders = paperMarket.takeChanges().map(({ order }) => ({ ...order }));
     const closedAt = this.parts.closesAt?.(marketId) ?? paperMarket.lastSeen.closedAt ?? Infinity;
@@ -140,18 +145,17 @@ export class ExchangeState {
 
   private close(paperMarket: PaperMarket, book: MarketBook): void {
     const { market } = paperMarket;
-    const runs = market.kind === 'LINE' ? this.parts.lineResult?.(market.marketId) : undefined;
-    const result =
-      runs === undefined ? bookResult(market, book, paperMarket.lastSeen.numberOfWinners) : runsResult(runs);
+    const { result, awaited } = resultOf(market, book, paperMarket.lastSeen.numberOfWinners, this.parts);
     const bets = [...paperMarket.bets.values()];
     if (decides(result, bets)) {
       this.lastSeen.delete(market.marketId);
       return void this.settle(paperMarket, result);
     }
-    for (const bet of bets) paperMarket.end(bet, 'sizeLapsed');
+    for (const bet of bets) paperMarket.lapse(bet);
     void this.commit(paperMarket);
-    if (market.kind !== 'LINE' || paperMarket.awaitsResult) return;
-    paperMarket.awaitsResult = true;
+    const asked = paperMarket.awaited !== undefined;
+    paperMarket.awaited = awaited;
+    if (!awaited || asked) return;
     void this.save(paperMarket, []);
     this.accountChanged.emit();
   }

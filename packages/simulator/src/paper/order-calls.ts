@@ -1,4 +1,4 @@
-import { findRunner, hasFairRounding, type Money, type Persistence, type Price } from '@greenbook/domain';
+import { findRunner, hasFairRounding, type Money, PAYOFFS, type Persistence, type Price } from '@greenbook/domain';
 import type {
   CancelOutcome,
   Outcome,
@@ -236,5 +236,5 @@ export class OrderCalls {
 }
 
 function roundsFairly({ market }: PaperMarket, size: Money, price: Price): boolean {
-  return market.kind === 'LINE' || hasFairRounding(size, price);
+  return PAYOFFS[market.kind].priceIsLine || hasFairRounding(size, price);
 }

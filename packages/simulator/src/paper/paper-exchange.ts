@@ -1,7 +1,6 @@
 import type { Money } from '@greenbook/domain';
 import type { PriceFeed } from '@greenbook/engine/ports';
 import type { PaperExchange, PaperParts } from './api.ts';
-import { betAtTheOff } from './at-the-off.ts';
 import { ExchangeState } from './exchange-state.ts';
 import { OrderCalls } from './order-calls.ts';
 import { currentOrders, paperVenue } from './paper-venue.ts';
@@ -54,13 +53,22 @@ export async function openPaperExchange(parts: PaperParts): Promise<PaperExchang
       return reset(state, parts.startingBalance);
     },
     awaitingResult: () =>
-      [...state.markets.values()]
-        .filter((paperMarket) => paperMarket.awaitsResult)
-        .map((paperMarket) => paperMarket.market),
+      [...state.markets.values()].filter((paperMarket) => paperMarket.awaited).map((paperMarket) => paperMarket.market),
     async settleLine(marketId, runs) {
       const paperMarket = state.markets.get(marketId);
       if (!Number.isSafeInteger(runs)) throw new RangeError('The runs must be a whole number of hundredths.');
-      if (paperMarket?.awaitsResult) await state.settle(paperMarket, runsResult(runs));
+      if (paperMarket?.awaited?.type === 'runs') await state.settle(paperMarket, runsResult(runs));
+    },
+    deadHeat(marketId) {
+      const awaited = state.markets.get(marketId)?.awaited;
+      return awaited?.type === 'deadHeat' ? awaited : undefined;
+    },
+    async settleDeadHeat(marketId, tied) {
+      const paperMarket = state.markets.get(marketId);
+      if (paperMarket?.awaited?.type !== 'deadHeat') return;
+      const result = paperMarket.awaited.resultWith(tied);
+      if (!result) throw new RangeError(`At least ${paperMarket.awaited.leastTied} of the placed runners tied.`);
+      await state.settle(paperMarket, result);
     },
     async voidMarket(marketId) {
       const paperMarket = state.markets.get(marketId);
@@ -77,7 +85,6 @@ export async function openPaperExchange(parts: PaperParts): Promise<PaperExchang
     orders: () => currentOrders(state),
     clearedOrders: (marketId) => state.statement.clearedOrders(marketId),
     reduceBet: (betId, sizeReduction) => calls.reduce(betId, sizeReduction),
-    betAtTheOff: (market, book, bet) => betAtTheOff(state, parts, market, book, bet),
     fillBet(betId, size = Infinity) {
       const found = state.findBet(betId);
       const filled = Math.min(size, found?.bet.order.sizeRemaining ?? 0);

@@ -1,13 +1,16 @@
 import {
   addTicks,
   asUnmatched,
+  awaitsStartingPrice,
   exposure,
   findRunner,
+  isEachWay,
   type Market,
   type MarketBook,
   type MarketShape,
   type Money,
   type Order,
+  PAYOFFS,
   type Persistence,
   type PositionOrder,
   type Price,
@@ -18,12 +21,13 @@ import {
   snap,
 } from '@greenbook/domain';
 import type { PlaceInstruction } from '@greenbook/engine/ports';
-import { addFill, type Bet, type Ending, endRemainder, repriceFills, voidFills } from './bet.ts';
+import { addFill, type Bet, type Ending, endRemainder, reduceFills, voidFills } from './bet.ts';
 import { type LastSeen, type MarketEvents, shapeLastSeen } from './last-seen.ts';
 import { cancelsLays, reducedPrice } from './non-runner.ts';
 import { Overlay } from './overlay.ts';
 import { RunnerMatcher } from './runner-matcher.ts';
-import { takeStartingPrice } from './starting-price.ts';
+import type { AwaitedResult } from './settlement.ts';
+import { convertToStartingPrice, strike, takeStartingPrice } from './starting-price.ts';
 
 /** Every bet that the trader has in one unsettled market, and all that can happen to them there. */
 export class PaperMarket {
@@ -31,14 +35,15 @@ export class PaperMarket {
   readonly bets = new Map<string, Bet>();
   readonly matchers = new Map<RunnerKey, RunnerMatcher>();
   readonly lastSeen: LastSeen;
-  /** A closed line market whose runs are not known. */
-  awaitsResult = false;
+  /** What must be asked before a closed market can be settled. */
+  awaited: AwaitedResult | undefined;
   /** Whether the journal has the market. */
   saved = false;
   private readonly rules: StakeRules;
   private readonly overlay = new Overlay(this.matchers);
   /** Bets waiting out the bet delay. Their money is already set aside. */
   private readonly held = new Set<PlaceInstruction>();
+  private readonly awaitingOff = new Set<Bet>();
   private readonly changed = new Set<Bet>();
 
   private shape: MarketShape;
@@ -90,6 +95,7 @@ export class PaperMarket {
   /** Takes back a bet from the journal, in the order in which they were placed. */
   restore(bet: Bet): void {
     this.bets.set(bet.order.betId, bet);
+    if (awaitsStartingPrice(bet.order)) this.awaitingOff.add(bet);
     if (bet.order.sizeRemaining > 0) this.matcher(runnerKey(bet.order)).queues[bet.order.side].join(bet);
   }
 
@@ -97,15 +103,16 @@ export class PaperMarket {
   enter(bet: Bet, runner: RunnerBook | undefined, fillOrKill: PlaceInstruction['fillOrKill']): void {
     this.bets.set(bet.order.betId, bet);
     this.touch(bet);
-    if (!runner) return this.end(bet, 'sizeLapsed');
+    if (!runner) return this.lapse(bet);
+    if (awaitsStartingPrice(bet.order)) return void this.awaitingOff.add(bet);
     const minFill = fillOrKill && (fillOrKill.minFill ?? bet.order.size);
-    const boundsAverage = fillOrKill !== undefined && this.market.kind !== 'LINE';
+    const boundsAverage = fillOrKill !== undefined && !PAYOFFS[this.market.kind].priceIsLine;
     this.matcher(runner.key).arrive(bet, runner, { minFill, boundsAverage });
     if (fillOrKill) this.end(bet, 'sizeCancelled');
   }
 
   fill(bet: Bet, price: Price, size: Money): void {
-    addFill(bet, this.market.kind, price, size);
+    addFill(bet, this.market.kind, this.lastSeen.inPlay ? { price, size, inPlay: true } : { price, size });
     this.touch(bet);
   }
 
@@ -113,6 +120,12 @@ export class PaperMarket {
     if (size === 0) return;
     endRemainder(bet, ending, size);
     this.touch(bet);
+  }
+
+  /** Unlike a cancel, this ends a starting-price bet too. */
+  lapse(bet: Bet): void {
+    if (awaitsStartingPrice(bet.order)) this.strike(bet, undefined);
+    else this.end(bet, 'sizeLapsed');
   }
 
   void(bet: Bet): void {
@@ -148,6 +161,12 @@ export class PaperMarket {
     this.knownExposure = undefined;
   }
 
+  private strike(bet: Bet, price: Price | undefined): void {
+    strike(bet, price);
+    this.awaitingOff.delete(bet);
+    this.touch(bet);
+  }
+
   private react(book: MarketBook, { lapses, nonRunners }: MarketEvents): void {
     this.knownExposure = undefined;
     this.shape = shapeLastSeen(this.market, this.lastSeen);
@@ -159,24 +178,24 @@ export class PaperMarket {
   }
 
   private removeRunner({ key, adjustmentFactor = 0 }: RunnerBook, book: MarketBook): void {
-    const { numberOfWinners } = this.lastSeen;
-    const reduce = (price: Price) => reducedPrice(price, adjustmentFactor, numberOfWinners);
-    const lapsesLays = cancelsLays(adjustmentFactor, numberOfWinners);
+    // Each way takes the win market's factors.
+    const isPlaceMarket = this.lastSeen.numberOfWinners > 1 && !isEachWay(this.market.kind);
+    const reduce = (price: Price) => reducedPrice(price, adjustmentFactor, isPlaceMarket);
+    const lapsesLays = cancelsLays(adjustmentFactor, isPlaceMarket);
     // Old volume has moved to reduced prices, in a suspension that may not have been seen.
     for (const matcher of this.matchers.values()) matcher.forgetVolume();
     for (const bet of this.bets.values()) {
       if (runnerKey(bet.order) === key) {
         this.void(bet);
-        this.end(bet, 'sizeLapsed');
+        this.lapse(bet);
         continue;
       }
-      if (bet.fills.some(({ price }) => reduce(price) !== price)) {
-        repriceFills(bet, reduce);
-        this.touch(bet);
-      }
+      if (adjustmentFactor > 0 && reduceFills(bet, reduce)) this.touch(bet);
       if (!lapsesLays || bet.order.side !== 'LAY' || bet.order.sizeRemaining === 0) continue;
       if (bet.order.persistence === 'PERSIST') this.cutKeptLay(bet, reduce(bet.order.price), book);
+      else if (!book.inPlay && convertToStartingPrice(bet, this.rules)) this.awaitingOff.add(bet);
       else this.end(bet, 'sizeLapsed');
+      this.touch(bet);
     }
   }
 
@@ -187,11 +206,14 @@ export class PaperMarket {
     bet.order.price = nearest > reduced ? addTicks(ladder, nearest, -1) : nearest;
     const runner = findRunner(book, bet.order);
     if (runner) this.matcher(runner.key).rest(bet, runner);
-    this.touch(bet);
   }
 
   private reconcile(book: MarketBook): void {
     if (book.status === 'OPEN' && !book.inPlay) return;
+    for (const bet of this.awaitingOff) {
+      const startingPrice = findRunner(book, bet.order)?.startingPrice;
+      if (startingPrice !== undefined) this.strike(bet, startingPrice);
+    }
     for (const { queues } of this.matchers.values()) {
       for (const bet of [...queues.BACK.resting, ...queues.LAY.resting]) {
         if (bet.order.persistence !== 'MARKET_ON_CLOSE' || bet.order.sizeRemaining === 0) continue;
@@ -204,6 +226,6 @@ export class PaperMarket {
   }
 }
 
-function isLive({ sizeMatched, sizeRemaining }: Order): boolean {
-  return sizeMatched + sizeRemaining > 0;
+function isLive(order: Order): boolean {
+  return order.sizeMatched + order.sizeRemaining > 0 || awaitsStartingPrice(order);
 }

@@ -1,4 +1,4 @@
-import type { Order, SettledBet } from '@greenbook/domain';
+import { isEachWay, type Order, PAYOFFS, type SettledBet } from '@greenbook/domain';
 import type { OrderVenue } from '@greenbook/engine/ports';
 import type { ClearedOrder } from './api.ts';
 import type { ExchangeState } from './exchange-state.ts';
@@ -13,16 +13,31 @@ export function currentOrders(state: ExchangeState, marketIds?: string[]): Order
 }
 
 function toSettledBet(order: ClearedOrder): SettledBet {
-  const { betId, marketId, selectionId, handicap, side, runnerName, placedAt, profit } = order;
+  const { betId, marketId, selectionId, handicap, side, runnerName, placedAt, profit, atStartingPrice } = order;
   const price = Math.round(order.averagePriceMatched);
-  return { betId, marketId, selectionId, handicap, side, price, size: order.sizeMatched, runnerName, placedAt, profit };
+  return {
+    betId,
+    marketId,
+    selectionId,
+    handicap,
+    side,
+    price,
+    size: order.sizeMatched,
+    runnerName,
+    placedAt,
+    profit,
+    ...(atStartingPrice && { atStartingPrice }),
+  };
 }
 
 function endedOrders(state: ExchangeState, field: 'betId' | 'orderRef', values: string[]): Order[] {
   const wanted = new Set(values);
   const current = currentOrders(state).filter((order) => wanted.has(order[field] ?? ''));
   for (const order of current) wanted.delete(order[field] ?? '');
-  return [...current.filter((order) => order.sizeRemaining === 0), ...state.statement.findCleared(field, wanted)];
+  return [
+    ...current.filter((order) => order.sizeRemaining === 0 && !order.bspLiability),
+    ...state.statement.findCleared(field, wanted),
+  ];
 }
 
 export function paperVenue(state: ExchangeState, calls: OrderCalls): OrderVenue {
@@ -48,8 +63,9 @@ export function paperVenue(state: ExchangeState, calls: OrderCalls): OrderVenue 
     listSettledMarkets: ({ from, to }) => Promise.resolve(state.statement.settledMarkets(from, to)),
     listSettledBets(marketId) {
       const matched = state.statement.clearedOrders(marketId).filter((order) => order.sizeMatched > 0);
-      const onLine = state.statement.kindOf(marketId) === 'LINE';
-      return Promise.resolve(matched.map((order) => ({ ...toSettledBet(order), ...(onLine && { kind: 'LINE' }) })));
+      const kind = state.statement.kindOf(marketId) ?? 'ODDS';
+      const named = PAYOFFS[kind].priceIsLine || isEachWay(kind);
+      return Promise.resolve(matched.map((order) => ({ ...toSettledBet(order), ...(named && { kind }) })));
     },
     isReporting: () => true,
     subscribe: (listener) => state.reported.on(listener),

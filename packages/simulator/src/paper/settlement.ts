@@ -3,6 +3,7 @@ import {
   commission,
   commissionRate,
   findRunner,
+  isEachWay,
   type Line,
   lineResult,
   type Market,
@@ -10,32 +11,28 @@ import {
   type MarketKind,
   type MarketShape,
   marketShape,
-  type Order,
-  type RunnerBook,
+  PAYOFFS,
+  type Price,
   type RunnerId,
   type SettledMarket,
   settledProfit,
+  stakeProfit,
   toDecimal,
   turningPoint,
 } from '@greenbook/domain';
 import type { Account } from '@greenbook/engine/ports';
-import type { ClearedOrder } from './api.ts';
+import { sumBy } from 'remeda';
+import type { ClearedOrder, DeadHeat, PaperParts } from './api.ts';
 import type { Bet } from './bet.ts';
-import { isRemoved } from './last-seen.ts';
+import { byStatus, isPlacedOnly, placings } from './placings.ts';
 
-/** Undefined for a bet that the result does not decide. */
-export type Result = (order: Order) => BetResult | undefined;
+/** How a bet matched at a price ends. Undefined for one that the result does not decide. */
+export type Result = (runner: RunnerId, price: Price) => BetResult | undefined;
 
 export const VOID_RESULT: Result = () => 'VOID';
 
-function byStatus(runner: RunnerBook | undefined): BetResult | undefined {
-  if (runner?.status === 'WINNER') return 'WON';
-  if (runner?.status === 'LOSER') return 'LOST';
-  return runner && isRemoved(runner) ? 'VOID' : undefined;
-}
-
 export function runsResult(runs: Line): Result {
-  return ({ price }) => lineResult(price as Line, toDecimal(runs));
+  return (_runner, price) => lineResult(price as Line, toDecimal(runs));
 }
 
 /** The exchange can mark both sides of a pushed line as losers. */
@@ -58,19 +55,25 @@ function handicapResult(book: MarketBook, shape: MarketShape): Result {
   };
 }
 
-/** In a dead heat the winners share the places. */
-function oddsResult(book: MarketBook, places: number): Result {
-  const winners = book.runners.filter(({ status }) => status === 'WINNER').length;
-  return (order) => {
-    const result = byStatus(findRunner(book, order));
-    return result === 'WON' && places > 0 && winners > places ? { deadHeatShare: places / winners } : result;
-  };
-}
+/** What a closed book leaves unsaid. `resultWith` gives nothing for an answer that cannot be so. */
+export type AwaitedResult =
+  { type: 'runs' } | ({ type: 'deadHeat'; resultWith(tied: RunnerId[]): Result | undefined } & DeadHeat);
 
-/** What a closed book says. A line market's runner wins whatever the score, so it decides nothing. */
-export function bookResult(market: Market, book: MarketBook, places: number): Result {
-  if (market.kind === 'LINE') return () => undefined;
-  return market.kind === 'HANDICAP' ? handicapResult(book, marketShape(market)) : oddsResult(book, places);
+/** What a closed book and the source say. A line market's runner wins whatever the score, so it decides nothing. */
+export function resultOf(
+  market: Market,
+  book: MarketBook,
+  places: number,
+  source: Pick<PaperParts, 'lineResult' | 'tiedRunners'>,
+): { result: Result; awaited?: AwaitedResult } {
+  if (PAYOFFS[market.kind].priceIsLine) {
+    const runs = source.lineResult?.(market.marketId);
+    return runs === undefined ? { result: () => undefined, awaited: { type: 'runs' } } : { result: runsResult(runs) };
+  }
+  if (market.kind === 'HANDICAP') return { result: handicapResult(book, marketShape(market)) };
+  const { result, deadHeat } = placings(book, places, isEachWay(market.kind));
+  const known = deadHeat?.resultWith(source.tiedRunners?.(market.marketId) ?? []);
+  return { result: known ?? result, awaited: deadHeat && { type: 'deadHeat', ...deadHeat } };
 }
 
 export interface MarketResult extends SettledMarket {
@@ -83,14 +86,27 @@ export interface Settlement {
 }
 
 export function decides(result: Result, bets: Bet[]): boolean {
-  return bets.every(({ order }) => order.sizeMatched === 0 || result(order) !== undefined);
+  return bets.every(({ order }) => order.sizeMatched === 0 || result(order, order.price) !== undefined);
+}
+
+function profitOf({ kind }: Market, { order, fills }: Bet, result: Result): number {
+  if (!PAYOFFS[kind].priceIsLine) return settledProfit(kind, order, result(order, order.price) ?? 'VOID');
+  return sumBy(fills, ({ price, size }) => stakeProfit(kind, order.side, size, price, result(order, price) ?? 'VOID'));
 }
 
 export function settle(market: Market, bets: Bet[], result: Result, account: Account, settledAt: number): Settlement {
-  const orders = bets.map(({ order }): ClearedOrder => {
+  const orders = bets.map((bet): ClearedOrder => {
+    const { order, atStartingPrice } = bet;
     const runner = market.runners.find((each) => each.selectionId === order.selectionId);
-    const profit = settledProfit(market.kind, order, result(order) ?? 'VOID');
-    return { ...order, runnerName: runner?.name ?? `Runner ${order.selectionId}`, settledAt, profit };
+    const placedOnly = isPlacedOnly(result(order, order.price)) || undefined;
+    return {
+      ...order,
+      runnerName: runner?.name ?? `Runner ${order.selectionId}`,
+      settledAt,
+      profit: profitOf(market, bet, result),
+      atStartingPrice,
+      placedOnly,
+    };
   });
   const profit = orders.reduce((sum, order) => sum + order.profit, 0);
   const summary: MarketResult = {

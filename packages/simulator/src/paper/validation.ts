@@ -1,6 +1,7 @@
 import {
   findRunner,
   isOnLadder,
+  leastAtStartingPrice,
   type Market,
   type MarketBook,
   minimumStake,
@@ -40,7 +41,8 @@ export function priceFault({ market, book }: OrderContext, instruction: PlaceIns
   const runner = findRunner(book, instruction);
   if (runner && isRemoved(runner)) return 'RUNNER_REMOVED';
   if (runner?.status !== 'ACTIVE') return 'INVALID_RUNNER';
-  return isOnLadder(market.ladder, instruction.price) ? undefined : 'INVALID_ODDS';
+  const noLimit = instruction.bspLiability !== undefined && instruction.price === 0;
+  return noLimit || isOnLadder(market.ladder, instruction.price) ? undefined : 'INVALID_ODDS';
 }
 
 function minFillFault(
@@ -52,10 +54,22 @@ function minFillFault(
   return minFill >= minimumStake(rules, market.kind, price) && minFill <= size ? undefined : 'INVALID_MIN_FILL_SIZE';
 }
 
+function startingPriceFault(
+  { market, book, rules }: OrderContext,
+  { side, bspLiability = 0 }: PlaceInstruction,
+): string | undefined {
+  if (!market.bspMarket || market.kind !== 'ODDS' || book.inPlay) return 'MARKET_NOT_OPEN_FOR_BSP_BETTING';
+  return Number.isSafeInteger(bspLiability) && bspLiability >= leastAtStartingPrice(rules, side)
+    ? undefined
+    : 'INVALID_BET_SIZE';
+}
+
 function instructionFault(context: OrderContext, instruction: PlaceInstruction): string | undefined {
   return (
     priceFault(context, instruction) ??
-    stakeFault(context.rules, context.market.kind, instruction.size, instruction.price, instruction.side) ??
+    (instruction.bspLiability === undefined
+      ? stakeFault(context.rules, context.market.kind, instruction.size, instruction.price, instruction.side)
+      : startingPriceFault(context, instruction)) ??
     (instruction.orderRef.length > MAX_ORDER_REF ? 'INVALID_CUSTOMER_ORDER_REF' : undefined) ??
     (instruction.fillOrKill ? minFillFault(context, instruction) : persistenceFault(context, instruction.persistence))
   );
@@ -66,9 +80,10 @@ function crossing(instructions: PlaceInstruction[]): (instruction: PlaceInstruct
   const lowestBacks = new Map<string, number>();
   for (const each of instructions) {
     const key = runnerKey(each);
-    if (each.side === 'BACK') lowestBacks.set(key, Math.min(each.price, lowestBacks.get(key) ?? Infinity));
+    if (each.side === 'BACK' && each.size > 0)
+      lowestBacks.set(key, Math.min(each.price, lowestBacks.get(key) ?? Infinity));
   }
-  return (each) => each.side === 'LAY' && each.price >= (lowestBacks.get(runnerKey(each)) ?? Infinity);
+  return (each) => each.side === 'LAY' && each.size > 0 && each.price >= (lowestBacks.get(runnerKey(each)) ?? Infinity);
 }
 
 /** A code for each instruction, or undefined if all are sound: one bad instruction fails the whole call. */

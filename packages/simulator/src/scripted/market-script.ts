@@ -11,7 +11,9 @@ export interface MarketScript extends Partial<Omit<Market, 'runners' | 'event'>>
   offers?: Offers[];
   inPlay?: boolean;
   betDelaySeconds?: number;
+  /** Two by default in an each-way market, where it is the number of places. */
   numberOfWinners?: number;
+  runnersVoidable?: boolean;
   totalMatched?: Money;
 }
 
@@ -30,7 +32,17 @@ type Defaults = Pick<Market, 'name' | 'marketType' | 'bettingType' | 'ladder' | 
   runners: (string | Partial<Runner>)[];
 };
 
-const DEFAULTS: Record<MarketKind, Defaults> = {
+const EACH_WAY: Defaults = {
+  name: 'Each Way',
+  marketType: 'EACH_WAY',
+  bettingType: 'ODDS',
+  ladder: CLASSIC,
+  sportId: SPORT.horseRacing,
+  runners: [{}, {}, {}, {}, {}],
+};
+
+/** The other kinds are each way, and UNSUPPORTED is each way with its terms missing. */
+const DEFAULTS: Partial<Record<MarketKind, Defaults>> = {
   ODDS: {
     name: 'Match Odds',
     marketType: 'MATCH_ODDS',
@@ -58,14 +70,6 @@ const DEFAULTS: Record<MarketKind, Defaults> = {
       { selectionId: FIRST_SELECTION_ID + 1, name: 'Away', handicap: goals },
     ]),
   },
-  UNSUPPORTED: {
-    name: 'Each Way',
-    marketType: 'EACH_WAY',
-    bettingType: 'ODDS',
-    ladder: CLASSIC,
-    sportId: SPORT.horseRacing,
-    runners: [{}, {}, {}, {}, {}],
-  },
 };
 
 function toRunners(runners: NonNullable<MarketScript['runners']>): Runner[] {
@@ -83,7 +87,7 @@ export function toMarket(
   made: { marketId: string; now: number; eventId(name: string): string },
 ): Market {
   const kind = script.kind ?? 'ODDS';
-  const defaults = DEFAULTS[kind];
+  const defaults = DEFAULTS[kind] ?? EACH_WAY;
   const event = typeof script.event === 'string' ? { name: script.event } : script.event;
   const eventName = event?.name ?? 'Home v Away';
   const sportId = script.sportId ?? defaults.sportId;

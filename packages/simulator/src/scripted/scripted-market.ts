@@ -1,6 +1,7 @@
 import {
   emptyMarketBook,
   emptyRunnerBook,
+  isEachWay,
   type Levels,
   type Line,
   type Market,
@@ -56,6 +57,8 @@ export class ScriptedMarket {
   market: Market;
   readonly book: MarketBook;
   lineResult: Line | undefined;
+  /** Set before `close`, for a dead heat that the book cannot show. */
+  tiedRunners: RunnerId[] | undefined;
   /** What the feed reports in place of "fresh now". */
   freshness: Partial<Freshness> = {};
   private readonly publish: () => void;
@@ -70,7 +73,8 @@ export class ScriptedMarket {
       version: 1,
       inPlay: script.inPlay ?? false,
       betDelaySeconds: script.betDelaySeconds ?? 0,
-      numberOfWinners: script.numberOfWinners ?? 1,
+      numberOfWinners: script.numberOfWinners ?? (isEachWay(market.kind) ? 2 : 1),
+      runnersVoidable: script.runnersVoidable ?? false,
       startTime: market.startTime,
       totalMatched: script.totalMatched ?? 0,
       runners: market.runners.map(emptyRunnerBook),
@@ -121,7 +125,10 @@ export class ScriptedMarket {
     this.redefine({ status: 'SUSPENDED', suspendReason: reason });
   }
 
+  /** After a close, it takes the result back. */
   reopen(): void {
+    for (const runner of this.book.status === 'CLOSED' ? this.book.runners : [])
+      if (runner.status !== 'REMOVED') runner.status = 'ACTIVE';
     this.redefine({ status: 'OPEN', suspendReason: undefined });
   }
 
@@ -132,6 +139,16 @@ export class ScriptedMarket {
 
   turnInPlay(betDelaySeconds = 0): void {
     this.redefine({ status: 'OPEN', suspendReason: undefined, inPlay: true, betDelaySeconds });
+  }
+
+  /** The off of a race: each runner's starting price, in runner order. */
+  goOff(startingPrices: readonly Price[]): void {
+    startingPrices.forEach((price, index) => (this.runnerBook(index).startingPrice = price));
+    this.turnInPlay();
+  }
+
+  project(index: number, price: Price): void {
+    this.update(() => applyOffers(Object.assign(this.runnerBook(index), { projectedPrice: price }), {}));
   }
 
   /** It takes the next selection id. Readers keep the list that they were given, as they would a catalogue's reply. */
@@ -149,11 +166,14 @@ export class ScriptedMarket {
     this.redefine({});
   }
 
-  /** Takes the winners' indexes, or a line market's runs in hundredths. */
-  close(result: readonly number[] | { line: Line }): void {
-    if ('line' in result) this.lineResult = result.line;
+  /** Takes the winners' indexes and, each way, those placed; or a line market's runs in hundredths; or returns every stake. */
+  close(result: readonly number[] | { line: Line } | 'void', placed: readonly number[] = []): void {
+    if (result !== 'void' && 'line' in result) this.lineResult = result.line;
     this.book.runners.forEach((runner, index) => {
-      if (runner.status === 'ACTIVE') runner.status = 'line' in result || result.includes(index) ? 'WINNER' : 'LOSER';
+      if (result === 'void') runner.status = 'REMOVED';
+      else if (placed.includes(index)) runner.status = 'PLACED';
+      else if (runner.status === 'ACTIVE')
+        runner.status = 'line' in result || result.includes(index) ? 'WINNER' : 'LOSER';
       applyOffers(runner, NO_OFFERS);
     });
     this.redefine({ status: 'CLOSED', suspendReason: undefined });

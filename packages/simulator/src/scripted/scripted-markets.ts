@@ -50,6 +50,7 @@ export function createScriptedMarkets(clock: Clock): ScriptedMarkets {
         .filter(({ book }) => book.status !== 'CLOSED')
         .map((scripted) => ({ market: scripted.market, summary: scripted.summary() })),
     market: (marketId) => markets.get(marketId)?.market,
+    tiedRunners: (marketId) => markets.get(marketId)?.tiedRunners,
     lineResult: (marketId) => markets.get(marketId)?.lineResult,
     feed: {
       watch(marketIds) {

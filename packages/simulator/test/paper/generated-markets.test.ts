@@ -35,7 +35,7 @@ test('a bet on every type of generated market matches at the displayed price, an
     upcoming.map(({ market }) => market),
     ({ sportId, marketType }) => sportId + marketType,
   );
-  assert.deepEqual(new Set(markets.map(({ kind }) => kind)), new Set(['ODDS', 'HANDICAP', 'LINE']));
+  assert.deepEqual(new Set(markets.map(({ kind }) => kind)), new Set(['ODDS', 'HANDICAP', 'LINE', 'EACH_WAY_4']));
   exchange.feed.watch(markets.map(({ marketId }) => marketId));
   for (const { marketId } of markets) {
     const { runners, version } = exchange.feed.book(marketId);
