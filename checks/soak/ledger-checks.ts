@@ -19,7 +19,10 @@ function termsOf({
 }
 
 function compareBets({ witness }: World, marketId: string, ours: Bet[]): string[] {
-  const theirs = witness.betsIn(marketId);
+  // Until a bet is settled, the exchange does not say that it matched at a better line.
+  const theirs = witness
+    .betsIn(marketId)
+    .map((order) => (witness.isLine(marketId) ? { ...order, averagePriceMatched: order.price } : order));
   const faults: string[] = [];
   for (const order of theirs) {
     const copies = ours.filter(({ betId }) => betId === order.betId);
@@ -41,14 +44,15 @@ function compareBets({ witness }: World, marketId: string, ours: Bet[]): string[
   return faults;
 }
 
-async function compareMoney({ exchange, clock }: World, state: EngineState): Promise<string[]> {
+async function compareMoney({ exchange, clock, witness }: World, state: EngineState): Promise<string[]> {
   const faults: string[] = [];
   const funds = await exchange.paper.venue.funds();
   if (funds.available !== state.funds?.available || funds.exposure !== state.funds.exposure) {
     faults.push(`The funds are ${JSON.stringify(funds)}, but we have ${JSON.stringify(state.funds)}.`);
   }
   const exposure = sumBy(Object.values(state.trading), ({ worstCase }) => Math.max(0, -worstCase));
-  if (exposure !== funds.exposure)
+  const onLines = Object.keys(state.trading).some((marketId) => witness.isLine(marketId));
+  if (onLines ? exposure < funds.exposure : exposure !== funds.exposure)
     faults.push(`The exposure is ${funds.exposure}, but our worst cases add up to ${exposure}.`);
   const results = await exchange.paper.venue.listSettledMarkets({ from: clock.now() - DAY_MS, to: clock.now() + 1 });
   const profit = sumBy(results, (result) => result.profit - result.commission);

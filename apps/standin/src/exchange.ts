@@ -1,7 +1,7 @@
 import { type StakeRules, stakeRules } from '@greenbook/domain';
 import { type Clock, type MarketSource, NO_LATENCY, openPaperExchange, type PaperExchange } from '@greenbook/simulator';
+import { BetRecords } from './bet-records.ts';
 import { Books } from './books.ts';
-import { Ledger } from './ledger.ts';
 import { Sessions } from './sessions.ts';
 import { onAccountTerms, type Settings } from './settings.ts';
 
@@ -13,7 +13,7 @@ export interface Exchange {
   source: MarketSource;
   paper: PaperExchange;
   books: Books;
-  ledger: Ledger;
+  betRecords: BetRecords;
   sessions: Sessions;
 }
 
@@ -26,6 +26,7 @@ export async function openExchange(clock: Clock, source: MarketSource, settings:
       return Promise.resolve(market && onAccountTerms(market, settings));
     },
     lineResult: (marketId) => source.lineResult?.(marketId),
+    tiedRunners: (marketId) => source.tiedRunners?.(marketId),
     clock,
     // The account starts afresh with each stand-in.
     journal: { load: () => Promise.resolve(new Map()), write: () => Promise.resolve() },
@@ -40,7 +41,7 @@ export async function openExchange(clock: Clock, source: MarketSource, settings:
     source,
     paper,
     books: new Books(paper.feed, source, clock),
-    ledger: new Ledger(paper, clock, settings),
+    betRecords: new BetRecords(paper, clock, settings),
     sessions: new Sessions(settings, clock),
   };
 }

@@ -1,5 +1,5 @@
+export type { Bet } from './bet-records.ts';
 export type { Fault, InjectedFault } from './faults.ts';
-export type { Bet } from './ledger.ts';
 export type { LoggedRequest } from './request-log.ts';
 export * from './serve/demo-markets.ts';
 export * from './serve/start.ts';

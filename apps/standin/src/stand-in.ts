@@ -1,10 +1,10 @@
 import type { Persistence, Stake } from '@greenbook/domain';
 import { ANY_VERSION, type Clock, type MarketSource, type PaperExchange } from '@greenbook/simulator';
+import type { Bet } from './bet-records.ts';
 import { openExchange } from './exchange.ts';
 import { type Fault, Faults, type InjectedFault } from './faults.ts';
 import { type DatedReply, type HttpRequest, HttpSide } from './http.ts';
 import { inMemoryFetch, inMemorySockets, type OpenSocket } from './in-memory.ts';
-import type { Bet } from './ledger.ts';
 import { type LoggedRequest, RequestLog } from './request-log.ts';
 import { type Settings, type StandInSettings, withDefaults } from './settings.ts';
 import { StreamSide } from './stream/stream-side.ts';
@@ -40,7 +40,7 @@ export interface StandIn {
 /** The whole exchange with no transport. The source is the caller's to stop. */
 export async function createStandIn(parts: StandInSettings & { clock: Clock; source: MarketSource }): Promise<StandIn> {
   const exchange = await openExchange(parts.clock, parts.source, withDefaults(parts));
-  const { settings, paper, ledger, sessions, books } = exchange;
+  const { settings, paper, betRecords, sessions, books } = exchange;
   const faults = new Faults();
   const log = new RequestLog();
   const http = new HttpSide(exchange, faults, log);
@@ -53,12 +53,16 @@ export async function createStandIn(parts: StandInSettings & { clock: Clock; sou
     stream,
     settings,
     paper,
-    bets: () => ledger.current(),
+    bets: () => betRecords.current(),
     async placeElsewhere({ marketId, persistence = 'LAPSE', orderRef, ...stake }) {
-      const instruction = { ...stake, persistence, orderRef: ledger.register({ orderRef, strategyRef: undefined }) };
+      const instruction = {
+        ...stake,
+        persistence,
+        orderRef: betRecords.register({ orderRef, strategyRef: undefined }),
+      };
       const [outcome] = await paper.venue.place({ marketId, marketVersion: ANY_VERSION, instructions: [instruction] });
       if (outcome?.status !== 'accepted') throw new Error(`The bet was refused: ${outcome?.code}.`);
-      return ledger.describe(outcome.order);
+      return betRecords.describe(outcome.order);
     },
     requests: (...operations) => log.read(operations),
     inject: (fault) => faults.inject(fault),

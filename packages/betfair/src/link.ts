@@ -28,6 +28,8 @@ export class BetfairLink implements Link {
   readonly stirred = new Signal();
   /** Whether each market met so far is a line market. */
   readonly lineMarkets = new Map<string, boolean>();
+  /** Those known to take starting-price bets. */
+  readonly startingPriceMarkets = new Set<string>();
   /** The feed sets this, so that an order call can allow for the delay. Undefined where it cannot be foretold. */
   betDelaySeconds: (marketId: string) => number | undefined = () => undefined;
   private readonly session: Session;

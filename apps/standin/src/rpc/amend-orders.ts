@@ -47,7 +47,7 @@ async function cancelOne(
 ): Promise<CancelOutcome> {
   const { betId, sizeReduction } = each;
   if (sizeReduction === undefined) return (await call.paper.venue.cancel(marketId, [betId]))[0] as CancelOutcome;
-  if (call.ledger.find(betId)?.marketId !== marketId) return { status: 'rejected', code: 'INVALID_BET_ID' };
+  if (call.betRecords.find(betId)?.marketId !== marketId) return { status: 'rejected', code: 'INVALID_BET_ID' };
   const size = hundredths(sizeReduction);
   return size > 0 ? call.paper.reduceBet(betId, size) : { status: 'rejected', code: 'INVALID_BET_SIZE' };
 }
@@ -74,7 +74,8 @@ export const cancelOrders = operation(
       return executionReport(params, reports, fault);
     }
     if (marketId === undefined) return executionReport(params, [], await cancelAccount(call));
-    const unmatched = () => call.ledger.current().filter((bet) => bet.marketId === marketId && bet.sizeRemaining > 0);
+    const unmatched = () =>
+      call.betRecords.current().filter((bet) => bet.marketId === marketId && bet.sizeRemaining > 0);
     const chosen = instructions.length > 0 ? instructions : unmatched().map(({ betId }) => ({ betId }));
     const reports = chosen.map(async (each) => cancelReport(await cancelOne(marketId, each, call), each, call));
     return executionReport(params, await Promise.all(reports));
@@ -94,7 +95,7 @@ function replaceReport(
       placeInstructionReport: failed(outcome.status === 'unknown' ? 'TIMEOUT' : 'RELATED_ACTION_FAILED'),
     };
   }
-  const old = call.ledger.find(betId);
+  const old = call.betRecords.find(betId);
   const instruction = {
     orderType: 'LIMIT',
     selectionId: old?.selectionId,

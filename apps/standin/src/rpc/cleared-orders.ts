@@ -1,7 +1,7 @@
-import { type Market, type Money, runnerKey, toDecimal } from '@greenbook/domain';
+import { type Market, type Money, PAYOFFS, runnerKey, toDecimal } from '@greenbook/domain';
 import { firstBy, sortBy, sumBy, unique } from 'remeda';
 import { z } from 'zod';
-import type { Bet } from '../ledger.ts';
+import type { Bet } from '../bet-records.ts';
 import { among, flag, ids, integer, isoDate } from '../wire.ts';
 import { betFilter, betMatcher } from './current-orders.ts';
 import { type Call, operation, pageOf, paging, side, timeRange, within } from './operation.ts';
@@ -38,13 +38,13 @@ interface Row {
   at: number;
 }
 
-function rowsOf(status: Request['betStatus'], { ledger, source, clock, settings }: Call): Row[] {
+function rowsOf(status: Request['betStatus'], { betRecords, source, clock, settings }: Call): Row[] {
   const row = (bet: Bet, size: Money, at: number, profit = 0) =>
     size > 0 ? [{ bet, market: source.market(bet.marketId) as Market, size, profit, at }] : [];
   if (status === 'SETTLED')
-    return ledger.cleared().flatMap((bet) => row(bet, bet.sizeMatched, bet.settledAt, bet.profit));
+    return betRecords.cleared().flatMap((bet) => row(bet, bet.sizeMatched, bet.settledAt, bet.profit));
   const [size, date] = ENDINGS[status];
-  return [...ledger.cleared(), ...ledger.current()]
+  return [...betRecords.cleared(), ...betRecords.current()]
     .flatMap((bet) => row(bet, bet[size], bet[date] as number))
     .filter(({ at }) => at + settings.clearingMs <= clock.now());
 }
@@ -99,16 +99,22 @@ function placeOf({ bet, market }: Row, level: string): { ids: object; names: obj
         marketStartTime: isoDate(market.startTime),
       }),
       ...from('SIDE', { runnerDesc: runner?.name }),
+      ...from('BET', { eachWayDivisor: PAYOFFS[market.kind].placeDivisor }),
     },
   };
 }
 
 function betDetail({ bet, size, profit }: Row, status: Request['betStatus']): object {
-  const shared = { ...betFields(bet), priceRequested: toDecimal(bet.price), lastMatchedDate: isoDate(bet.matchedAt) };
+  const shared = {
+    ...betFields(bet),
+    ...(bet.atTheOff && { persistenceType: '' }),
+    priceRequested: toDecimal(bet.price),
+    lastMatchedDate: isoDate(bet.matchedAt),
+  };
   if (status !== 'SETTLED') return { ...shared, sizeCancelled: toDecimal(size) };
   return {
     ...shared,
-    betOutcome: profit < 0 ? 'LOST' : 'WON',
+    betOutcome: 'placedOnly' in bet && bet.placedOnly ? 'PLACE' : profit < 0 ? 'LOST' : 'WON',
     priceMatched: toDecimal(bet.averagePriceMatched),
     priceReduced: bet.side === 'BACK' && bet.averagePriceMatched < bet.price,
     sizeSettled: toDecimal(size),

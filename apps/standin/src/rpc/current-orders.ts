@@ -1,6 +1,7 @@
 import {
   afterCommission,
   commissionRate,
+  isEachWay,
   type Market,
   type MarketBook,
   type Money,
@@ -9,7 +10,7 @@ import {
 } from '@greenbook/domain';
 import { sortBy, sumBy } from 'remeda';
 import { z } from 'zod';
-import type { Bet } from '../ledger.ts';
+import type { Bet } from '../bet-records.ts';
 import { onAccountTerms } from '../settings.ts';
 import { activeRunners, among, flag, id, ids, isoDate, REGULATOR } from '../wire.ts';
 import { ApiError, checkMarketIds, checkWeight, operation, pageOf, paging, timeRange, within } from './operation.ts';
@@ -84,12 +85,13 @@ export const listCurrentOrders = operation(
   },
 );
 
-function profitsOf(book: MarketBook, bets: Bet[], commissionPercent: number): object[] {
+function profitsOf({ kind }: Market, book: MarketBook, bets: Bet[], commissionPercent: number): object[] {
   const net = (profit: Money) => toDecimal(afterCommission(profit, commissionPercent));
-  const positions = runnerPositions('ODDS', bets);
+  const positions = runnerPositions(kind, bets);
   const ifAllLose = sumBy([...positions.values()], ({ ifLoses }) => ifLoses);
   return activeRunners(book).map(({ selectionId, key }) => {
-    const { ifWins = 0, ifLoses = 0 } = positions.get(key) ?? {};
+    const { ifWins = 0, ifLoses = 0, ifPlaced = 0 } = positions.get(key) ?? {};
+    if (isEachWay(kind)) return { selectionId, ifWin: net(ifWins), ifPlace: net(ifPlaced), ifLose: net(ifLoses) };
     return book.numberOfWinners === 1
       ? { selectionId, ifWin: net(ifAllLose - ifLoses + ifWins) }
       : { selectionId, ifWin: net(ifWins), ifLose: net(ifLoses) };
@@ -101,12 +103,12 @@ export const listMarketProfitAndLoss = operation(
   ({ marketIds, netOfCommission }, call) => {
     checkMarketIds(marketIds);
     checkWeight(PROFIT_AND_LOSS_WEIGHT, marketIds.length);
-    const bets = Map.groupBy(call.ledger.current(), ({ marketId }) => marketId);
+    const bets = Map.groupBy(call.betRecords.current(), ({ marketId }) => marketId);
     return call.books.poll(marketIds).flatMap((book) => {
       const market = onAccountTerms(call.source.market(book.marketId) as Market, call.settings);
       if (market.bettingType !== 'ODDS' || book.status === 'CLOSED') return [];
       const commissionApplied = netOfCommission ? commissionRate(market, call.settings.discountPercent) : undefined;
-      const profitAndLosses = profitsOf(book, bets.get(book.marketId) ?? [], commissionApplied ?? 0);
+      const profitAndLosses = profitsOf(market, book, bets.get(book.marketId) ?? [], commissionApplied ?? 0);
       return [{ marketId: book.marketId, commissionApplied, profitAndLosses }];
     });
   },

@@ -1,7 +1,7 @@
 import { type Market, type MarketBook, type Money, type RunnerBook, runnerKey, toDecimal } from '@greenbook/domain';
 import { sum, sumBy } from 'remeda';
 import { z } from 'zod';
-import type { Bet } from '../ledger.ts';
+import type { Bet } from '../bet-records.ts';
 import { activeRunners, among, decimal, flag, id, ids, integer, isoDate, keyLine, optionalDecimal } from '../wire.ts';
 import { ApiError, type Call, checkMarketIds, checkWeight, instant, operation } from './operation.ts';
 import { averagePrice, currentFields, listedBets, orderStatus } from './order-fields.ts';

@@ -1,7 +1,7 @@
 import type { Market, MarketSummary } from '@greenbook/domain';
 import { z } from 'zod';
+import { hasEnded } from '../bet-records.ts';
 import type { Exchange } from '../exchange.ts';
-import { hasEnded } from '../ledger.ts';
 import { agrees, among, countryOf, flag, ids } from '../wire.ts';
 import { ApiError, checkMarketIds, timeRange, within } from './operation.ts';
 import { orderStatus } from './order-fields.ts';
@@ -61,9 +61,9 @@ function textMatcher(query = ''): (eventName: string) => boolean {
   return (name) => patterns.every((pattern) => wordsOf(name).some((word) => fitsPattern(word, pattern)));
 }
 
-function withOrdersMatcher(statuses: string[] | undefined, { ledger }: Exchange): (marketId: string) => boolean {
+function withOrdersMatcher(statuses: string[] | undefined, { betRecords }: Exchange): (marketId: string) => boolean {
   if (!statuses?.length) return () => true;
-  const bets = ledger.current().filter((bet) => !hasEnded(bet) && statuses.includes(orderStatus(bet)));
+  const bets = betRecords.current().filter((bet) => !hasEnded(bet) && statuses.includes(orderStatus(bet)));
   const marketIds = new Set(bets.map(({ marketId }) => marketId));
   return (marketId) => marketIds.has(marketId);
 }

@@ -1,6 +1,6 @@
 import { type Order, toDecimal } from '@greenbook/domain';
+import { type Bet, hasEnded } from '../bet-records.ts';
 import type { Exchange } from '../exchange.ts';
-import { type Bet, hasEnded } from '../ledger.ts';
 import { isoDate } from '../wire.ts';
 
 /** A starting-price bet is complete from the start, though nothing of it has matched. */
@@ -15,8 +15,8 @@ export function averagePrice(bet: Order, { source }: Exchange): number {
 }
 
 /** The bets that the lists of current orders show. */
-export function listedBets({ ledger, settings }: Exchange): Bet[] {
-  return ledger.current().filter((bet) => settings.endedBets === 'stay' || !hasEnded(bet) || bet.sizeVoided > 0);
+export function listedBets({ betRecords, settings }: Exchange): Bet[] {
+  return betRecords.current().filter((bet) => settings.endedBets === 'stay' || !hasEnded(bet) || bet.sizeVoided > 0);
 }
 
 /** What every list says of a bet. */

@@ -1,7 +1,7 @@
 import { type Market, toDecimal } from '@greenbook/domain';
 import type { PlaceInstruction, PlaceOutcome } from '@greenbook/simulator';
 import { z } from 'zod';
-import { hasEnded } from '../ledger.ts';
+import { hasEnded } from '../bet-records.ts';
 import { decimal, flag, id, integer, isoDate } from '../wire.ts';
 import { ApiError, type Call, operation, side } from './operation.ts';
 import { averagePrice, orderStatus } from './order-fields.ts';
@@ -91,7 +91,7 @@ function toPaper(each: Instruction, strategyRef: string | undefined, call: Call)
     ...runner,
     price: hundredths(order.price),
     size: stakeOf(order),
-    orderRef: call.ledger.register(refs),
+    orderRef: call.betRecords.register(refs),
     persistence: order.persistenceType ?? 'LAPSE',
     fillOrKill: order.timeInForce && { minFill },
   };

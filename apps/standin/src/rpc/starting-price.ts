@@ -18,7 +18,7 @@ export function startingPriceFault(order: OnCloseOrder | undefined): string | un
 export function startingPriceTerms(
   order: OnCloseOrder,
   refs: { orderRef: string | undefined; strategyRef: string | undefined },
-  { ledger }: Call,
+  { betRecords }: Call,
 ): Omit<PlaceInstruction, 'selectionId' | 'handicap' | 'side'> {
   const liability = hundredths(order.liability);
   const orderType = order.price === undefined ? 'MARKET_ON_CLOSE' : 'LIMIT_ON_CLOSE';
@@ -27,6 +27,6 @@ export function startingPriceTerms(
     size: 0,
     bspLiability: liability,
     persistence: 'MARKET_ON_CLOSE',
-    orderRef: ledger.register({ ...refs, atTheOff: { orderType, liability } }),
+    orderRef: betRecords.register({ ...refs, atTheOff: { orderType, liability } }),
   };
 }

@@ -1,8 +1,8 @@
 import { runnerKey, type Side, toDecimal } from '@greenbook/domain';
 import type { Unsubscribe } from '@greenbook/simulator';
 import { sumBy } from 'remeda';
+import type { Bet } from '../bet-records.ts';
 import type { Exchange } from '../exchange.ts';
-import type { Bet } from '../ledger.ts';
 import { averagePrice } from '../rpc/order-fields.ts';
 import { among, optionalDecimal } from '../wire.ts';
 import type { OrderSubscription } from './requests.ts';
@@ -84,13 +84,13 @@ export class OrderTopic implements Topic {
 
   changes(image: boolean): object[] {
     if (this.pending.size === 0) return [];
-    const { ledger } = this.exchange;
-    const current = Map.groupBy(ledger.current(this.pending), ({ marketId }) => marketId);
+    const { betRecords } = this.exchange;
+    const current = Map.groupBy(betRecords.current(this.pending), ({ marketId }) => marketId);
     const marketIds = [...this.pending];
     this.pending.clear();
     return marketIds.flatMap((id) => {
       const closed = !current.has(id);
-      const byRunner = Map.groupBy(current.get(id) ?? ledger.cleared(id), runnerKey);
+      const byRunner = Map.groupBy(current.get(id) ?? betRecords.cleared(id), runnerKey);
       const snapshots = image || closed ? undefined : this.snapshots();
       const orc = [...byRunner.values()].flatMap((bets) => {
         const change = this.runnerChange(bets, image);

@@ -42,6 +42,7 @@ export async function getMarkets(link: BetfairLink, marketIds: string[]): Promis
   );
   const markets = new Map(replies.flat().map((market) => [market.marketId, market]));
   for (const { marketId, bettingType } of markets.values()) link.lineMarkets.set(marketId, bettingType === 'LINE');
+  for (const { marketId, bspMarket } of markets.values()) if (bspMarket) link.startingPriceMarkets.add(marketId);
   return wanted.flatMap((marketId) => markets.get(marketId) ?? []);
 }
 

@@ -60,7 +60,7 @@ export class CachedMarket {
     if (rc == null) return;
     const { units, runners } = this;
     for (let i = 0; i !== rc.length; i++) {
-      const { id, hc, atb, atl, trd, bdatb, bdatl, batb, batl, tv: volume, ltp } = rc[i] as RunnerChange;
+      const { id, hc, atb, atl, trd, bdatb, bdatl, batb, batl, tv: volume, ltp, spn } = rc[i] as RunnerChange;
       const runner = (hc === undefined && runners.get(id)) || this.runner(id, hc ?? 0);
       runner.revision = revision;
       if (atb != null) applyByPrice(runner.availableToBack, atb, true, units);
@@ -71,6 +71,8 @@ export class CachedMarket {
       if (batl != null) applyByLevel(runner.bestToLay, batl, units);
       if (trd != null || volume != null) this.trade(runner, trd, volume);
       if (ltp != null) runner.lastTraded = ltp === 0 ? undefined : units.price(ltp);
+      if (spn != null)
+        runner.projectedPrice = typeof spn === 'number' && spn > 1 && spn <= 1000 ? fromDecimal(spn) : undefined;
     }
   }
 
@@ -120,6 +122,7 @@ export class CachedMarket {
     book.version = definition.version ?? 0;
     book.numberOfWinners = definition.numberOfWinners ?? 1;
     book.complete = definition.complete ?? true;
+    book.runnersVoidable = definition.runnersVoidable ?? false;
     book.crossMatching = definition.crossMatching ?? false;
     book.startTime = Date.parse(definition.marketTime ?? '') || undefined;
     for (const { id, hc, status, adjustmentFactor, bsp } of definition.runners ?? []) {

@@ -6,6 +6,7 @@ export const RUNNER_STATUSES = ['ACTIVE', 'WINNER', 'LOSER', 'PLACED', 'REMOVED'
 const FIELD_TYPES = Object.entries({
   inPlay: 'boolean',
   complete: 'boolean',
+  runnersVoidable: 'boolean',
   crossMatching: 'boolean',
   betDelay: 'number',
   version: 'number',

@@ -30,6 +30,7 @@ export function imageOf({ book, definition, statesVolume }: CachedMarket): Marke
       bdatl: byLevel(runner.virtualToLay),
       ltp: toDecimal(runner.lastTraded ?? 0),
       tv: toDecimal(runner.totalMatched),
+      spn: runner.projectedPrice && toDecimal(runner.projectedPrice),
     })),
   };
 }

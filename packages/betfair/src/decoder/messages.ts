@@ -26,6 +26,8 @@ export interface MarketDefinition {
   suspendReason?: string;
   numberOfWinners?: number;
   complete?: boolean;
+  runnersVoidable?: boolean;
+  eachWayDivisor?: number;
   marketTime?: string;
   runners?: RunnerDefinition[];
   bettingType?: string;
@@ -60,6 +62,8 @@ export interface RunnerChange {
   bdatb?: LevelPriceSize[];
   bdatl?: LevelPriceSize[];
   ltp?: number;
+  /** The projected starting price, which can be "NaN" or "Infinity". */
+  spn?: number | string;
   tv?: number;
 }
 

@@ -1,4 +1,4 @@
-import { fromDecimal, type Order, type SettledBet, type SettledMarket } from '@greenbook/domain';
+import { fromDecimal, marketKind, type Order, type SettledBet, type SettledMarket } from '@greenbook/domain';
 import type { EndedOrderQuery } from '@greenbook/engine/ports';
 import { chunk, firstBy, groupBy, sumBy, unique } from 'remeda';
 import { z } from 'zod';
@@ -16,7 +16,14 @@ type Ending = (typeof ENDINGS)[number];
 const signedAmount = z.number().default(0).transform(fromDecimal);
 const text = z.string().default('');
 const itemDescription = z
-  .object({ eventTypeDesc: text, eventDesc: text, marketDesc: text, runnerDesc: text })
+  .object({
+    eventTypeDesc: text,
+    eventDesc: text,
+    marketDesc: text,
+    runnerDesc: text,
+    marketType: text,
+    eachWayDivisor: z.number().optional(),
+  })
   .prefault({});
 
 const clearedBet = z.object({
@@ -25,6 +32,7 @@ const clearedBet = z.object({
   selectionId: z.number(),
   handicap,
   side,
+  orderType: text,
   persistenceType: persistence,
   placedDate: instant,
   settledDate: instant.optional(),
@@ -173,7 +181,7 @@ export async function listSettledBets(link: BetfairLink, marketId: string): Prom
   if (rows.size > 0) await learnKinds(link, [marketId]);
   const orders = [...rows.values()].flatMap((row) => toOrder([{ ...row, ending: 'SETTLED' }]));
   return orders.map(({ betId, selectionId, handicap, side, size, placedAt, averagePriceMatched }) => {
-    const { profit, itemDescription: names } = rows.get(betId) as ClearedBet;
+    const { profit, orderType, itemDescription: names } = rows.get(betId) as ClearedBet;
     const price = Math.round(averagePriceMatched);
     return {
       betId,
@@ -187,6 +195,8 @@ export async function listSettledBets(link: BetfairLink, marketId: string): Prom
       profit,
       runnerName: names.runnerDesc,
       ...(link.lineMarkets.get(marketId) && { kind: 'LINE' as const }),
+      ...(names.marketType === 'EACH_WAY' && { kind: marketKind('ODDS', names.marketType, names.eachWayDivisor) }),
+      ...(orderType.endsWith('_ON_CLOSE') && { atStartingPrice: true }),
     };
   });
 }

@@ -14,6 +14,9 @@ const LONGEST_BACK_OFF_MS = 4000;
 /** For a market that is settled, or that the exchange does not know. */
 const IDLE_GAP_MS = 30_000;
 
+/** The exchange works out a projected starting price about once a minute. */
+const PROJECTION_GAP_MS = 30_000;
+
 const FULL_DEPTH = { priceData: ['EX_ALL_OFFERS', 'EX_TRADED'], virtualise: false };
 const CROSS_MATCHED = {
   priceData: ['EX_BEST_OFFERS'],
@@ -33,8 +36,9 @@ interface Polled {
   failures: number;
   crossMatching: boolean;
   idle: boolean;
-  /** The reply that holds its starting prices. */
+  /** The reply that holds its starting prices, or until the off their projections. */
   atTheOff?: PolledBook;
+  projectedAt?: number;
 }
 
 /** Polls the markets that the stream does not hold. The first few have their own loop, so a long list cannot slow them. */
@@ -107,19 +111,26 @@ export class BookPoller {
     return new Map(books.map((book) => [book.marketId, book]));
   }
 
-  /** Real offers, then virtual ones. Starting prices never change, so each market's are read once. */
+  /** Real offers, then virtual ones. Starting prices never change, so once struck they are read no more. */
   private async read(markets: Polled[]): Promise<[Map<string, PolledBook>, Map<string, PolledBook>]> {
     const crossMatched = markets.filter(({ crossMatching }) => crossMatching);
     const replies = await Promise.all([
       this.list(markets, this.delayed ? DELAYED_DEPTH : FULL_DEPTH),
       this.list(crossMatched, CROSS_MATCHED),
     ]);
-    const justOff = markets.filter(({ marketId, atTheOff }) => !atTheOff && replies[0].get(marketId)?.bspReconciled);
-    const books = await this.list(justOff, STARTING_PRICES).catch(() => undefined);
-    for (const market of justOff) {
-      const book = books?.get(market.marketId);
-      if (book?.bspReconciled) market.atTheOff = book;
-    }
+    const now = this.link.parts.clock.now();
+    const due = markets.filter(({ marketId, atTheOff, projectedAt = -Infinity }) => {
+      const book = replies[0].get(marketId);
+      if (book?.bspReconciled) return !atTheOff?.bspReconciled;
+      return (
+        book?.status === 'OPEN' &&
+        this.link.startingPriceMarkets.has(marketId) &&
+        now - projectedAt >= PROJECTION_GAP_MS
+      );
+    });
+    const books = await this.list(due, STARTING_PRICES).catch(() => undefined);
+    for (const market of due)
+      Object.assign(market, { projectedAt: now, atTheOff: books?.get(market.marketId) ?? market.atTheOff });
     return replies;
   }
 

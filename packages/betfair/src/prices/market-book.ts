@@ -29,7 +29,7 @@ const polledRunner = z.object({
   adjustmentFactor: z.number().optional(),
   lastPriceTraded: optionalPrice,
   totalMatched: amount,
-  sp: z.object({ actualSP: optionalPrice }).optional(),
+  sp: z.object({ actualSP: optionalPrice, nearPrice: optionalPrice }).optional(),
   ex: z.object({ availableToBack: offers, availableToLay: offers, tradedVolume: offers }).optional(),
 });
 
@@ -43,6 +43,7 @@ const polledBook = z.object({
   inplay: z.boolean().default(false),
   bspReconciled: z.boolean().default(false),
   complete: z.boolean().default(true),
+  runnersVoidable: z.boolean().default(false),
   crossMatching: z.boolean().default(false),
   numberOfWinners: z.number().default(1),
   totalMatched: amount,
@@ -86,7 +87,7 @@ function toRunner(
   virtual: PolledRunner | undefined,
   atTheOff: PolledRunner | undefined,
 ): RunnerBook {
-  const startingPrice = atTheOff?.sp?.actualSP;
+  const { actualSP: startingPrice, nearPrice } = atTheOff?.sp ?? {};
   return {
     ...emptyRunnerBook(real),
     status: real.status,
@@ -94,6 +95,7 @@ function toRunner(
     lastTraded: real.lastPriceTraded ? fromDecimal(real.lastPriceTraded) : undefined,
     totalMatched: real.totalMatched,
     startingPrice: startingPrice ? fromDecimal(startingPrice) : undefined,
+    projectedPrice: nearPrice && !startingPrice ? fromDecimal(nearPrice) : undefined,
     availableToBack: toLevels(real.ex?.availableToBack, -1),
     availableToLay: toLevels(real.ex?.availableToLay, 1),
     virtualToBack: toLevels(virtual?.ex?.availableToBack, -1),
@@ -124,6 +126,7 @@ export function toBook(
     version: real.version,
     numberOfWinners: real.numberOfWinners,
     complete: real.complete,
+    runnersVoidable: real.runnersVoidable,
     crossMatching: real.crossMatching,
     totalMatched: real.totalMatched,
     runners: real.runners.map((runner) =>

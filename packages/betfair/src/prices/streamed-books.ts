@@ -18,7 +18,7 @@ const RATE_REFRESH_MS = 3_600_000;
 const RATE_RETRY_MS = 10_000;
 
 /** Volumes are summed from the traded ladder, which spares the bytes of EX_TRADED_VOL. */
-const REAL_OFFERS = { fields: ['EX_MARKET_DEF', 'EX_ALL_OFFERS', 'EX_TRADED', 'EX_LTP'] };
+const REAL_OFFERS = { fields: ['EX_MARKET_DEF', 'EX_ALL_OFFERS', 'EX_TRADED', 'EX_LTP', 'SP_PROJECTED'] };
 const WITH_VIRTUAL = { fields: [...REAL_OFFERS.fields, 'EX_BEST_OFFERS_DISP'], ladderLevels: CROSS_MATCHED_LEVELS };
 
 export interface StreamEvents {

@@ -83,7 +83,7 @@ export function recordedMarket(
     startTime,
     marketType,
     bettingType,
-    kind: marketKind(bettingType, marketType),
+    kind: marketKind(bettingType, marketType, amount(definition.eachWayDivisor, 0)),
     ladder: ladderOf(definition),
     runners: named(runners),
     commissionPercent: Math.max(0, Math.min(100, amount(definition.marketBaseRate, 5))),

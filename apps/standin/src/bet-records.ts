@@ -29,7 +29,7 @@ const DATED_SIZES = [
 ] as const;
 
 /** The paper exchange's orders, with the customer's references and the dates that it does not keep. */
-export class Ledger {
+export class BetRecords {
   private readonly paper: PaperExchange;
   private readonly clock: Clock;
   private readonly settings: Settings;
