@@ -3,7 +3,7 @@ import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { keychain } from 'expo-secure-store';
 import { databases } from 'expo-sqlite';
 import { systemClock } from '../src/platform/clock.ts';
@@ -85,8 +85,11 @@ test('everything that release 0.1.0 stored opens whole, and its stops fire', asy
   await tap(`market-row-${markets.stops.marketId}`);
   await tap('open-chart');
   await tap('chart-runner-102:0');
+  const layout = { x: 0, y: 0, width: 390, height: 300 };
+  await fireEvent(await screen.findByTestId('chart-plot'), 'layout', { nativeEvent: { layout } });
+  // Only the stored record knows when the lay was matched.
   await screen.findByTestId('chart-fill-LAY');
-  expect(screen.getByTestId('chart-price')).toHaveTextContent('5.3');
+  expect(screen.getByTestId('chart-price')).toHaveTextContent('5.30');
 
   await act(async () => markets.stops.setPrices(0, 315, 320));
   await waitFor(() => expect(exchange.bets().at(-1)).toMatchObject({ side: 'LAY', averagePriceMatched: 320 }));

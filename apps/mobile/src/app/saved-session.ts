@@ -1,4 +1,5 @@
 import type { Jurisdiction } from '@greenbook/betfair';
+import { stakeRules } from '@greenbook/domain';
 import type { Account, Journal } from '@greenbook/engine';
 import { readSecret, writeSecret } from '../platform/secrets';
 
@@ -14,12 +15,19 @@ export interface SavedSession {
   account: Account;
 }
 
+/** Release 0.1.0 stored no stake rules for each side. */
+function withSideRules(session: SavedSession): SavedSession {
+  const saved = session.account.stakeRules;
+  const { sides } = stakeRules(saved.currency, session.jurisdiction === 'italy' ? 'IT' : undefined);
+  return { ...session, account: { ...session.account, stakeRules: { ...saved, sides: saved.sides ?? sides } } };
+}
+
 /** An iPhone's keychain outlives the app's storage, practice mode and all, so a session counts only beside its record. */
 export async function loadSession(records: Journal): Promise<SavedSession | undefined> {
   const [text, held] = await Promise.all([readSecret(KEY), records.load()]);
   if (text === null) return undefined;
   const session = JSON.parse(text) as SavedSession;
-  return session.accountId === held.get(SIGNED_IN) ? session : undefined;
+  return session.accountId === held.get(SIGNED_IN) ? withSideRules(session) : undefined;
 }
 
 export async function saveSession(records: Journal, session: SavedSession): Promise<void> {
