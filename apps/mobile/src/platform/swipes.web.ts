@@ -9,6 +9,8 @@ function isTheApps(target: EventTarget | null, sideways: boolean): boolean {
  * in it. A touch whose moves are cancelled starts no fling.
  */
 export function keepTapsAfterSwipes(): void {
+  // A sideways swipe would otherwise go back in the browser's history, and leave the app with its stops unwatched.
+  document.documentElement.style.overscrollBehavior = 'none';
   let start: Touch | undefined;
   let claimed: boolean | undefined;
   document.addEventListener('touchstart', ({ touches }) => {

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
-  type ViewStyle,
+  type ViewInstance, type ViewStyle,
 } from 'react-native';
 import { isByFinger } from '../platform/touches';
 import { TARGET } from './theme.ts';
@@ -15,8 +15,7 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** Quick taps all count, as on a stepper's arrow. Otherwise a double tap is one tap. */
   repeats?: boolean;
-  /** It must stay easy to read while it is disabled, as a price must. */
-  undimmed?: boolean;
+  ref?: Ref<ViewInstance>;
 }
 
 const styles = StyleSheet.create({
@@ -30,7 +29,6 @@ export function Tap({
   style,
   role = 'button',
   repeats,
-  undimmed,
   onPress,
   onLongPress,
   ...rest
@@ -49,7 +47,7 @@ export function Tap({
         styles.target,
         style,
         pressed && styles.pressed,
-        rest.disabled && !undimmed && styles.disabled,
+        rest.disabled && styles.disabled,
       ]}
       onPress={ifMeant(onPress)}
       onLongPress={ifMeant(onLongPress)}

@@ -22,6 +22,7 @@ import { type ChartRange, columnsOf, gapsIn, type Span, windowOf } from './serie
 const FILL_REACH = 14;
 
 const PRICE_LABEL_PITCH = 40;
+const LONGEST_STEPPED_MS = 3 * 3_600_000;
 
 const styles = StyleSheet.create({
   // Fixed, so that the plot holds still when a bet's details take a second line.
@@ -128,7 +129,7 @@ export function PriceChart({ market, runner, history, range, end }: Props): Reac
         {plot && (
           <>
             <Grid plot={plot} priceText={priceText} />
-            <PriceLine {...size} columns={columns} axis={plot.axis} />
+            <PriceLine {...size} columns={columns} axis={plot.axis} smoothed={window.to - window.from > LONGEST_STEPPED_MS} />
             <Coverage plot={plot} start={start} gaps={gaps} />
             <Fills plot={plot} fills={fills} />
             {scrub !== undefined && <Cursor x={scrub * width} />}

@@ -1,4 +1,5 @@
-import { Canvas, Path, Skia } from '@shopify/react-native-skia';
+import type { Price } from '@greenbook/domain';
+import { Canvas, Path, Skia, type SkPath } from '@shopify/react-native-skia';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type GraphPoint, LineGraph } from 'react-native-graph';
@@ -27,30 +28,46 @@ function pointsOf(columns: (Column | undefined)[], axis: PriceAxis): GraphPoint[
   return points;
 }
 
+/** A price holds until the next trade, and then jumps. The line breaks where there is no record. */
+function stepsOf(columns: (Column | undefined)[], yOf: (price: Price) => number): SkPath {
+  const steps = Skia.PathBuilder.Make();
+  columns.forEach((column, index) => {
+    if (!column) return;
+    const [x, before] = [index * COLUMN_WIDTH, columns[index - 1]];
+    if (before) steps.lineTo(x, yOf(before.price));
+    else steps.moveTo(x, yOf(column.price));
+    steps.lineTo(x, yOf(column.price));
+  });
+  return steps.build();
+}
+
 interface Props extends Size {
+  /** Over hours a step is narrower than the line, and the graph's smoothing calms it. */
+  smoothed: boolean;
   columns: (Column | undefined)[];
   axis: PriceAxis;
 }
 
 /** The line, over a band that reaches each column's highest and lowest price. */
-export const PriceLine = memo(function PriceLine({ columns, axis, width, height }: Props): ReactElement {
+export const PriceLine = memo(function PriceLine({ columns, axis, smoothed, width, height }: Props): ReactElement {
   const { colors } = useTheme();
+  const yOf = (price: Price): number => height * (1 - axis.heightOf(price));
   const band = Skia.PathBuilder.Make();
   columns.forEach((column, index) => {
     if (!column) return;
     // A plain step from one price to the next is the line's to draw.
     const ends = [column.price, columns[index - 1]?.price ?? column.price];
     if (column.low >= Math.min(...ends) && column.high <= Math.max(...ends)) return;
-    const top = height * (1 - axis.heightOf(column.high));
-    const bottom = height * (1 - axis.heightOf(column.low));
+    const [top, bottom] = [yOf(column.high), yOf(column.low)];
     band.addRect({ x: index * COLUMN_WIDTH - 1, y: top, width: COLUMN_WIDTH, height: bottom - top });
   });
   return (
     <>
       <Canvas style={StyleSheet.absoluteFill}>
         <Path path={band.build()} color={colors.outline} opacity={0.45} />
+{!smoothed && <Path path={stepsOf(columns, yOf)} color={colors.text} style="stroke" strokeWidth={THICKNESS} />}
       </Canvas>
-      <LineGraph
+ {smoothed && <LineGraph
         animated={false}
         points={pointsOf(columns, axis)}
         range={{ x: { min: new Date(0), max: new Date(width * 10) }, y: { min: 0, max: 1 } }}
@@ -63,7 +80,7 @@ export const PriceLine = memo(function PriceLine({ columns, axis, width, height 
           width: width + 2 * THICKNESS,
           height: height + 2 * THICKNESS,
         }}
-      />
+      />}
     </>
   );
 });

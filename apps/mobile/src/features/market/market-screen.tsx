@@ -1,7 +1,7 @@
 import { eventTitle, type Market, type RunnerId, sameRunner } from '@greenbook/domain';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { deviceChanged } from '../../state/device.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
@@ -14,7 +14,8 @@ import { StatusLine } from './bar/status-line.tsx';
 import { TopBar } from './bar/top-bar.tsx';
 import { Grid } from './grid/grid.tsx';
 import { LadderView } from './ladder/ladder-view.tsx';
-import { openingRunner } from './opening-runner.ts';
+import { myRunner, runnerViewed } from '../../trading/markets/my-runner.ts';
+import { useRunnerOrder } from '../../trading/markets/use-runner-order.ts';
 import { RulesSheet } from './rules/rules-sheet.tsx';
 import { RunnerSheet } from './runner/runner-sheet.tsx';
 import { BetSlip } from './slip/bet-slip.tsx';
@@ -31,37 +32,49 @@ interface Props {
 
 type OpenSheet = { name: 'slip'; ticket: Ticket } | { name: 'runner'; runner: RunnerId } | { name: 'menu' | 'rules' };
 
+function idOf({ selectionId, handicap }: RunnerId): RunnerId {
+  return { selectionId, handicap };
+}
+
 function NoPrices(): ReactElement {
   const offline = useAppSelector(({ trading }) => trading.phase === 'offline');
   if (!offline) return <Loading label="Waiting for prices" />;
   return <Empty glyph={WifiOff} title="No prices while offline" detail="They will appear when the signal returns." />;
 }
 
-export function MarketScreen({ market, runner: asked, score, related }: Props): ReactElement {
-  const { format } = useDesk();
+export function MarketScreen({ market: listing, runner: asked, score, related }: Props): ReactElement {
+  const desk = useDesk();
+  const { format } = desk;
+  const { book } = useDefinition(listing.marketId);
+  const market = useRunnerOrder(listing, book);
   const dispatch = useAppDispatch();
   const usualView = useAppSelector(({ device }) => device.marketView);
   const [view, setView] = useState(asked || market.kind === 'LINE' ? 'ladder' : usualView);
   const [sheet, setSheet] = useState<OpenSheet>();
 
-  const { book } = useDefinition(market.marketId);
-  const [index, setIndex] = useState<number>();
-  if (index === undefined && book) {
-    const askedAt = market.runners.findIndex((runner) => asked && sameRunner(runner, asked));
-    setIndex(askedAt < 0 ? openingRunner(market, book) : askedAt);
+  const [runner, setRunner] = useState<RunnerId>();
+  if (runner === undefined && book) {
+    const first = market.runners.find((each) => asked && sameRunner(each, asked)) ?? myRunner(desk, market);
+    if (first) setRunner(idOf(first));
   }
-  const listed = index === undefined ? undefined : market.runners[index];
-  const runner = listed && { selectionId: listed.selectionId, handicap: listed.handicap };
+  const index = market.runners.findIndex((each) => runner && sameRunner(each, runner));
+  const setIndex = useCallback((at: number) => setRunner(idOf(market.runners[at] as RunnerId)), [market]);
+  useEffect(() => {
+    if (view === 'ladder' && runner) runnerViewed(desk, market.marketId, runner);
+  }, [desk, market.marketId, view, runner]);
 
   const close = useCallback(() => setSheet(undefined), []);
   const openSlip = useCallback((ticket: Ticket) => setSheet({ name: 'slip', ticket }), []);
   const openRunner = useCallback((chosen: RunnerId) => setSheet({ name: 'runner', runner: chosen }), []);
   const openRules = useCallback(() => setSheet({ name: 'rules' }), []);
-  const openLadder = useCallback((at: number) => {
-    setIndex(at);
+  const openLadder = useCallback((chosen: RunnerId) => {
+    setRunner(idOf(chosen));
     setView('ladder');
   }, []);
   const changeView = (marketView: typeof view): void => {
+    // A bet on the grid may have made another runner the one held.
+    const mine = marketView === 'ladder' ? myRunner(desk, market) : undefined;
+    if (mine) setRunner(idOf(mine));
     setView(marketView);
     if (market.kind !== 'LINE') dispatch(deviceChanged({ marketView }));
   };
@@ -75,9 +88,9 @@ export function MarketScreen({ market, runner: asked, score, related }: Props): 
     </>
   );
   const body = (): ReactElement => {
-    if (index === undefined) return <NoPrices />;
+    if (!runner && !book) return <NoPrices />;
     if (!runner) return <Empty glyph={CircleOff} title="This market has no runners yet" />;
-    return <Grid market={market} openAt={index} onTicket={openSlip} onLadder={openLadder} />;
+    return <Grid market={market} openAt={runner} onTicket={openSlip} onLadder={openLadder} />;
   };
   return (
     <Screen
@@ -88,7 +101,7 @@ export function MarketScreen({ market, runner: asked, score, related }: Props): 
         <HeaderActions {...{ market, runner, view }} onView={changeView} onMenu={() => setSheet({ name: 'menu' })} />
       }
     >
-      {view === 'ladder' && index !== undefined && runner ? (
+      {view === 'ladder' && index >= 0 ? (
         <LadderView {...{ market, index, bars }} onIndex={setIndex} onTicket={openSlip} onDetails={openRunner} />
       ) : (
         <>

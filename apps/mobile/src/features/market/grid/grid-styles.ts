@@ -1,14 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { makeStyles, radius, space, TARGET } from '../../../ui/theme.ts';
-
-const NAME_WIDTH = 104;
-const WIDEST_CELL = 72;
-
-/** Undefined where six cells leave no room for a name beside them, which then goes above. */
-export function cellWidthFor(screenWidth: number): number | undefined {
-  const width = Math.floor((screenWidth - NAME_WIDTH) / 6);
-  return width < TARGET ? undefined : Math.min(WIDEST_CELL, width);
-}
+import { makeStyles, space } from '../../../ui/theme.ts';
+import { NAME_ABOVE_HEIGHT } from './grid-layout.ts';
 
 export const useGridStyles = makeStyles((colors) => ({
   grows: { flex: 1 },
@@ -16,24 +8,22 @@ export const useGridStyles = makeStyles((colors) => ({
   corner: { position: 'absolute', left: space.s },
   footnote: { padding: space.s },
   head: { paddingHorizontal: space.s },
-  row: {
+  block: { backgroundColor: colors.surface },
+  canvas: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  nameBeside: { height: '100%', justifyContent: 'center', paddingLeft: space.s, paddingRight: space.xs },
+  nameAbove: {
     flexDirection: 'row',
-    paddingHorizontal: 2,
-    paddingVertical: 2,
-    backgroundColor: colors.surface,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.line,
-  },
-  stacked: { flexDirection: 'column' },
-  nameBeside: { flex: 1, height: 52, justifyContent: 'center', paddingLeft: 6, paddingRight: space.xs },
-  nameAbove: { flexDirection: 'row', alignItems: 'center', gap: space.s, height: 22, paddingHorizontal: 6 },
-  cells: { flexDirection: 'row', minHeight: TARGET + 2 },
-  cell: {
     alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control + 1,
-    borderWidth: 1,
-    borderColor: colors.surface,
+    gap: space.s,
+    height: NAME_ABOVE_HEIGHT,
+    marginTop: 2,
+    paddingHorizontal: space.s,
   },
-  result: { alignItems: 'flex-start', justifyContent: 'center', paddingHorizontal: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  // Fixed, so that a name does not jump as its move comes and goes.
+  figures: { flexDirection: 'row', alignItems: 'center', height: 14 },
+  shrinks: { flexShrink: 1 },
+  cells: { position: 'absolute', flexDirection: 'row' },
+  pressed: { flex: 1, borderWidth: 2, borderColor: colors.accent },
+  result: { justifyContent: 'center', paddingHorizontal: 6 },
 }));

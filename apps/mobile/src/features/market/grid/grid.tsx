@@ -1,7 +1,9 @@
-import { type Market, type Runner, runnerKey } from '@greenbook/domain';
+import { type Market, type Runner, type RunnerId, sameRunner } from '@greenbook/domain';
 import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement, useCallback, useMemo } from 'react';
+import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { chunk } from 'remeda';
 import { sideName } from '../../../state/format.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { useBets } from '../../../trading/markets/use-market.ts';
@@ -9,40 +11,50 @@ import { Caption, SIDE_INK } from '../caption.tsx';
 import { ProfitBands } from '../profit-bands.tsx';
 import { runnerResults } from '../runner-results.ts';
 import type { Ticket } from '../ticket.ts';
+import { useBookPercents } from '../use-book-percents.ts';
 import { useGlance } from '../use-glance.ts';
 import { useMarketState, usePosition } from '../use-market-state.ts';
-import { GridRow } from './grid-row.tsx';
-import { cellWidthFor, useGridStyles } from './grid-styles.ts';
+import { GridBlock } from './grid-block.tsx';
+import { type GridLayout, gridLayout } from './grid-layout.ts';
+import { useGridStyles } from './grid-styles.ts';
 
 interface Props {
   market: Market;
   /** The runner that must be in view at first. */
-  openAt: number;
+  openAt: RunnerId;
   onTicket(ticket: Ticket): void;
-  onLadder(index: number): void;
+  onLadder(runner: RunnerId): void;
 }
 
 /** Rows left showing above the one that the grid opens at. */
 const ROWS_ABOVE = 2;
+/** Most races then need one picture, and no picture is taller than a phone's GPU allows. */
+const ROWS_A_BLOCK = 14;
+/** The bars above the grid and the room below it. */
+const BARS_HEIGHT = 250;
 
-function Matched({ marketId }: { marketId: string }): string {
-  const { format } = useDesk();
-  return useGlance(marketId, (book) => (book?.totalMatched ? `Matched ${format.size(book.totalMatched)}` : ''));
-}
-
-function Heads({ market, cellWidth }: { market: Market; cellWidth: number | undefined }): ReactElement {
+function Heads({ market, layout: { nameAbove, cells } }: { market: Market; layout: GridLayout }): ReactElement {
   const styles = useGridStyles();
-  const side = cellWidth === undefined ? styles.grows : { width: 3 * cellWidth };
+  const { format } = useDesk();
+  const matched = useGlance(market.marketId, (book) => (book?.totalMatched ? `Matched ${format.size(book.totalMatched)}` : ''));
+  const percents = useBookPercents(market);
+  const side = [styles.head, nameAbove ? styles.grows : { width: 3 * cells.width }];
   return (
     <View style={styles.heads}>
-      <Caption color="muted" style={cellWidth === undefined ? styles.corner : styles.grows}>
-        <Matched marketId={market.marketId} />
+      <Caption color="muted" style={nameAbove ? styles.corner : styles.grows}>
+        {nameAbove && percents.BACK !== '' ? matched.replace('Matched ', format.symbol) : matched}
       </Caption>
-      <Caption strong align="right" color={SIDE_INK.BACK} style={[styles.head, side]}>
-        {sideName('BACK', market.kind)}
+      <Caption color="muted" align="right" style={side} testID="book-back">
+        {`${percents.BACK}  `}
+        <Caption strong color={SIDE_INK.BACK}>
+          {sideName('BACK', market.kind)}
+        </Caption>
       </Caption>
-      <Caption strong color={SIDE_INK.LAY} style={[styles.head, side]}>
-        {sideName('LAY', market.kind)}
+      <Caption color="muted" style={side} testID="book-lay">
+        <Caption strong color={SIDE_INK.LAY}>
+          {sideName('LAY', market.kind)}
+        </Caption>
+        {`  ${percents.LAY}`}
       </Caption>
     </View>
   );
@@ -56,36 +68,35 @@ function Footnote(): ReactElement {
   );
 }
 
-/** Each row reads its own runner, so one runner's change renders one row. */
+/** It renders for the trader's own bets and the market's state, never for a price. */
 export const Grid = memo(function Grid({ market, openAt, onTicket, onLadder }: Props): ReactElement {
   const styles = useGridStyles();
-  const cellWidth = cellWidthFor(useWindowDimensions().width);
+  const [window, { left, right }] = [useWindowDimensions(), useSafeAreaInsets()];
+  const width = window.width - left - right;
+  const layout = useMemo(() => gridLayout(width), [width]);
+  const blocks = useMemo(() => chunk(market.runners, ROWS_A_BLOCK), [market]);
+  const [firstRow] = useState(() => {
+    const row = market.runners.findIndex((runner) => sameRunner(runner, openAt));
+    return (row + 1) * layout.rowHeight > window.height - BARS_HEIGHT ? Math.max(0, row - ROWS_ABOVE) : 0;
+  });
   const { canBet, grey } = useMarketState(market);
   const [position, bets] = [usePosition(market), useBets(market.marketId)];
   const results = useMemo(() => runnerResults(market, position, bets), [market, position, bets]);
   const renderItem = useCallback(
-    ({ item, index }: { item: Runner; index: number }) => {
-      const result = results.get(runnerKey(item));
-      return (
-        <GridRow
-          {...{ market, index, cellWidth, canBet, grey, onTicket, onLadder }}
-          runner={item}
-          ifWins={result?.ifWins}
-          ifLoses={result?.ifLoses}
-        />
-      );
-    },
-    [market, results, cellWidth, canBet, grey, onTicket, onLadder],
+    ({ item }: { item: Runner[] }) => (
+      <GridBlock runners={item} {...{ market, layout, results, canBet, grey, onTicket, onLadder }} />
+    ),
+    [market, layout, results, canBet, grey, onTicket, onLadder],
   );
   return (
     <View style={styles.grows} testID="grid">
-      <Heads market={market} cellWidth={cellWidth} />
+      <Heads market={market} layout={layout} />
       <FlashList
-        data={market.runners}
-        keyExtractor={runnerKey}
+        data={blocks}
         renderItem={renderItem}
         ListFooterComponent={results.size > 0 ? Footnote : undefined}
-        initialScrollIndex={openAt > ROWS_ABOVE ? openAt - ROWS_ABOVE : undefined}
+        initialScrollIndex={firstRow > 0 ? Math.floor(firstRow / ROWS_A_BLOCK) : undefined}
+        initialScrollIndexParams={{ viewOffset: (firstRow % ROWS_A_BLOCK) * layout.rowHeight }}
       />
       {position && 'bands' in position && <ProfitBands market={market} position={position} />}
     </View>

@@ -1,3 +1,4 @@
+import { type Frame, type Look, paintLadder } from './painter.ts';
 import { displayedOffers, findRunner, type Market, type Price, type RunnerId } from '@greenbook/domain';
 import { SkiaPictureView } from '@shopify/react-native-skia';
 import { memo, type ReactElement, useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
@@ -23,7 +24,7 @@ import type { Aim } from './touch.ts';
 import { TouchTargets } from './touch-targets.tsx';
 import { useLadderGesture } from './use-ladder-gesture.ts';
 import { useLadderOrders } from './use-ladder-orders.ts';
-import { usePainter } from './use-painter.ts';
+import { usePainter } from '../painting/use-painter.ts';
 
 interface Props {
   market: Market;
@@ -78,7 +79,9 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
   const region = useRegion();
   const [canvas] = useState(() => new LadderCanvas(desk, market, region, setTop));
   const view = useRef<SkiaPictureView>(null);
-  const paint = usePainter(view);
+  const paintWith = usePainter(view);
+  const paint = useMemo(
+() => paintWith && ((frame: Frame, look: Look) => paintWith((brush) => paintLadder(brush, frame, look))), [paintWith]);
   const gesture = useLadderGesture(canvas.touch);
 
   const rowCount = Math.max(1, Math.floor((height - HEAD_HEIGHT) / TARGET));

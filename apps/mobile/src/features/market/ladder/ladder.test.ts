@@ -4,7 +4,7 @@ import { Skia } from '@shopify/react-native-skia';
 import { createFormat } from '../../../state/format.ts';
 import { themes } from '../../../ui/theme.ts';
 import { Region } from '../../../ui/touch-region.tsx';
-import { Brush } from './brush.ts';
+import { Brush } from '../painting/brush.ts';
 import { HEAD_HEIGHT, layColumns } from './columns.ts';
 import { holdingsOf } from './holdings.ts';
 import { LadderCanvas } from './ladder-canvas.ts';

@@ -1,5 +1,5 @@
 import type { Colors } from '../../../ui/theme.ts';
-import type { Brush } from './brush.ts';
+import type { Brush } from '../painting/brush.ts';
 import { type Column, type ColumnName, HEAD_HEIGHT } from './columns.ts';
 import type { LadderRow } from './rows.ts';
 

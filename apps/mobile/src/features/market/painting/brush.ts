@@ -14,7 +14,7 @@ export interface Typefaces {
   strong: SkTypeface;
 }
 
-export type Lettering = 'figure' | 'plain' | 'note';
+export type Lettering = 'figure' | 'plain' | 'note' | 'size';
 
 interface Shaped {
   blob: SkTextBlob;
@@ -43,6 +43,8 @@ export class Brush {
   private readonly pens: Record<Lettering, Pen>;
   private readonly paints = new Map<string, SkPaint>();
   private readonly recorder = Skia.PictureRecorder();
+  private readonly partRecorder = Skia.PictureRecorder();
+  private readonly parts = new Map<number, { of: object; picture: SkPicture }>();
   private canvas!: SkCanvas;
   private picture: SkPicture | undefined;
 
@@ -50,6 +52,7 @@ export class Brush {
     this.pens = {
       figure: pen(strong, typeScale.body.fontSize),
       plain: pen(regular, typeScale.small.fontSize),
+      size: pen(regular, typeScale.micro.fontSize),
       note: pen(strong, typeScale.micro.fontSize),
     };
   }
@@ -62,6 +65,21 @@ export class Brush {
     show(picture);
     this.picture?.dispose();
     this.picture = picture;
+  }
+
+  /** Draws a part of the picture, which is recorded afresh only when `of` is another object than the last time. */
+  part(slot: number, of: object, draw: () => void): void {
+    let part = this.parts.get(slot);
+    if (part?.of !== of) {
+      const whole = this.canvas;
+      this.canvas = this.partRecorder.beginRecording();
+      draw();
+      this.canvas = whole;
+      part?.picture.dispose();
+      part = { of, picture: this.partRecorder.finishRecordingAsPicture() };
+      this.parts.set(slot, part);
+    }
+    this.canvas.drawPicture(part.picture);
   }
 
   box(x: number, y: number, width: number, height: number, color: string): void {
@@ -92,7 +110,9 @@ export class Brush {
     }
     for (const paint of this.paints.values()) paint.dispose();
     this.picture?.dispose();
+    for (const { picture } of this.parts.values()) picture.dispose();
     this.recorder.dispose();
+    this.partRecorder.dispose();
   }
 
   private shape(pen: Pen, text: string): Shaped {

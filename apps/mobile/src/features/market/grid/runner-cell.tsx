@@ -1,0 +1,101 @@
+import type { Market, Money, Runner } from '@greenbook/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDesk } from '../../../trading/desk.ts';
+import { profitColor } from '../../../trading/position/profit.tsx';
+import { Move } from '../../../trading/price-history/move.tsx';
+import { Tap } from '../../../ui/tap.tsx';
+import { Caption } from '../caption.tsx';
+import { Cloth } from '../race-card.tsx';
+import { RunnerLabel } from '../runner-label.tsx';
+import { runnerTag } from '../ticket.ts';
+import type { GridLayout } from './grid-layout.ts';
+import { useGridStyles } from './grid-styles.ts';
+
+export interface RunnerCellProps {
+  market: Market;
+  runner: Runner;
+  layout: GridLayout;
+  ifWins: Money | undefined;
+  ifLoses: Money | undefined;
+  out: boolean;
+  onLadder(runner: Runner): void;
+}
+
+/** A word too long for the name's column is cut short, not broken over two lines. */
+const UNBREAKABLE = /\S{13}/;
+
+function Result({ word, amount, testID }: { word?: string; amount: Money; testID: string }): ReactElement {
+  const { format } = useDesk();
+  return (
+    <Caption color="muted" testID={testID}>
+      {word && `${word} `}
+      <Caption strong color={profitColor(amount)}>
+        {format.profit(amount)}
+      </Caption>
+    </Caption>
+  );
+}
+
+/** A runner's name, its card, its move and its profit. Beside the prices it has three lines, and the profit comes first. */
+export function RunnerCell({ market, runner, layout, ifWins, ifLoses, out, onLadder }: RunnerCellProps): ReactElement {
+  const styles = useGridStyles();
+  const tag = runnerTag(runner);
+  const ink = out ? 'muted' : 'text';
+  const [yes, no] = market.marketType.includes('PLACE') ? ['Placed', 'Not'] : ['Wins', 'Loses'];
+  const twoWay = ifLoses !== undefined;
+  const { card } = runner;
+  const move = <Move market={market} runner={runner} testID={`move-${tag}`} />;
+  const results = (
+    <>
+      {ifWins !== undefined && <Result word={twoWay ? yes : undefined} amount={ifWins} testID={`profit-${tag}`} />}
+      {twoWay && <Result word={no} amount={ifLoses} testID={`loss-${tag}`} />}
+    </>
+  );
+  const label = <RunnerLabel strong market={market} runner={runner} color={ink} />;
+  if (layout.nameAbove) {
+    return (
+      <View style={styles.nameAbove}>
+        {card && <Cloth card={card} />}
+        <View style={styles.grows}>{label}</View>
+        {move}
+        {results}
+      </View>
+    );
+  }
+  const wraps = !card && !twoWay && market.kind !== 'HANDICAP' && !UNBREAKABLE.test(runner.name);
+  return (
+    <Tap
+      accessibilityHint="Opens its ladder"
+      testID={`grid-name-${tag}`}
+      style={[styles.nameBeside, { width: layout.cells.x }]}
+      onPress={() => onLadder(runner)}
+    >
+      {wraps ? (
+        <Caption size="small" strong color={ink} numberOfLines={2}>
+          {runner.name}
+        </Caption>
+      ) : (
+        <RunnerLabel strong stacked={ifWins === undefined} market={market} runner={runner} color={ink} />
+      )}
+      {twoWay ? (
+        results
+      ) : (
+        <>
+          {card && (
+            <View style={styles.line}>
+              <Cloth card={card} />
+              <Caption color="muted" style={styles.shrinks}>
+                {card.jockey}
+              </Caption>
+            </View>
+          )}
+          <View style={styles.figures}>
+            <View style={styles.grows}>{results}</View>
+            {move}
+          </View>
+        </>
+      )}
+    </Tap>
+  );
+}
