@@ -8,7 +8,7 @@ async function openLiveMarket({ app, markets }: World, appKey?: string) {
   const market = markets.add({ offers: [{ back: [[300, 10_000]], lay: [[305, 10_000]] }] });
   await signIn(app, { appKey });
   await openMarket(app, market);
-  await app.expectText(BEST_BACK, '3.0');
+  await app.expectLabel(BEST_BACK, '3.0');
   return market;
 }
 
@@ -29,7 +29,7 @@ export const scenarios: Scenario[] = [
 
       await app.setOffline(false);
       await app.expectGone('offline-bar');
-      await app.expectText(BEST_BACK, '3.5');
+      await app.expectLabel(BEST_BACK, '3.5');
       await app.expectEnabled(BEST_BACK);
       await app.expectGone('slip');
       assert.deepEqual(exchange.requests('placeOrders'), []);
@@ -50,23 +50,23 @@ export const scenarios: Scenario[] = [
       market.setPrices(0, 320, 330);
       await subscribedAfter(count);
       assert.equal(subscriptions().at(-1)?.params.clk, undefined);
-      await app.expectText(BEST_BACK, '3.2');
+      await app.expectLabel(BEST_BACK, '3.2');
 
       exchange.stream.refuse();
       count = subscriptions().length;
       market.setPrices(0, 340, 350);
-      await app.expectText(BEST_BACK, '3.4');
+      await app.expectLabel(BEST_BACK, '3.4');
       await app.expectEnabled(BEST_BACK);
 
       exchange.stream.allow();
       await subscribedAfter(count);
       exchange.inject({ on: 'listMarketBook', drop: true, times: Infinity });
       market.setPrices(0, 360, 370);
-      await app.expectText(BEST_BACK, '3.6');
+      await app.expectLabel(BEST_BACK, '3.6');
 
       market.addRunner('Late Entry');
       market.setPrices(3, 900, 920);
-      await app.expectText('grid-104-back-0', '9');
+      await app.expectLabel('grid-104-back-0', '9');
       await app.expectVisible({ text: 'Late Entry' });
     },
   },
@@ -77,7 +77,7 @@ export const scenarios: Scenario[] = [
       const market = await openLiveMarket(world, 'delayed-key');
       await world.app.expectVisible('delayed-banner');
       market.setPrices(0, 350, 360);
-      await world.app.expectText(BEST_BACK, '3.5');
+      await world.app.expectLabel(BEST_BACK, '3.5');
       await world.app.expectVisible('delayed-banner');
     },
   },

@@ -60,7 +60,7 @@ export const scenarios: Scenario[] = [
       await openMarket(app, { marketId: MARKET_ID });
       await app.tap('replay-jump');
       await app.expectText('replay-countdown', 'Off in 5:00');
-      await app.expectText('grid-101-back-0', '400');
+      await app.expectLabel('grid-101-back-0', '400');
       await app.expectDisabled('replay-jump');
       await placeBet(app, { side: 'back', price: '3', stake: '10' });
       await app.expectText('profit-101', '+£20.00');

@@ -40,13 +40,13 @@ export const scenarios: Scenario[] = [
       const market = markets.add({ offers: [{ back: [[300, 10_000]] }] });
       await signIn(app);
       await openMarket(app, market);
-      await app.expectText('grid-101-back-0', '3.0');
+      await app.expectLabel('grid-101-back-0', '3.0');
 
       exchange.expireSessions();
       await app.expectVisible('session-expired');
       market.setPrices(0, 350, 360);
       await signIn(app);
-      await app.expectText('grid-101-back-0', '3.5');
+      await app.expectLabel('grid-101-back-0', '3.5');
       await app.expectEnabled('grid-101-back-0');
       await eventually(() => assert.equal(exchange.stream.connectionCount, 1));
     },

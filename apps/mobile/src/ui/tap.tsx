@@ -5,7 +5,8 @@ import {
   type PressableProps,
   type StyleProp,
   StyleSheet,
-  type ViewInstance, type ViewStyle,
+  type ViewInstance,
+  type ViewStyle,
 } from 'react-native';
 import { isByFinger } from '../platform/touches';
 import { TARGET } from './theme.ts';
@@ -25,14 +26,7 @@ const styles = StyleSheet.create({
 });
 
 /** Anything that can be tapped: a thumb's size, with a role, showing that it is pressed, and under the touch rule. */
-export function Tap({
-  style,
-  role = 'button',
-  repeats,
-  onPress,
-  onLongPress,
-  ...rest
-}: TapProps): ReactElement {
+export function Tap({ style, role = 'button', repeats, onPress, onLongPress, ...rest }: TapProps): ReactElement {
   // React reuses a control for another in its place, and only the test id tells them apart.
   const meant = useMeant(`${repeats ? '' : rest.testID} ${Boolean(rest.disabled)}`);
   const ifMeant = (act: TapProps['onPress']): TapProps['onPress'] =>
@@ -43,12 +37,7 @@ export function Tap({
   return (
     <Pressable
       role={role}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        rest.disabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, rest.disabled && styles.disabled]}
       onPress={ifMeant(onPress)}
       onLongPress={ifMeant(onLongPress)}
       {...rest}

@@ -55,12 +55,14 @@ function descriptionOf(market: Market): object {
 }
 
 function runnersOf(market: Market, withMetadata: boolean): object[] {
-  return market.runners.map(({ selectionId, name, handicap }, index) => ({
+  return market.runners.map(({ selectionId, name, handicap, card }, index) => ({
     selectionId,
     runnerName: name,
     handicap,
     sortPriority: index + 1,
-    metadata: withMetadata ? { runnerId: String(selectionId) } : undefined,
+    metadata: withMetadata
+      ? { runnerId: String(selectionId), CLOTH_NUMBER: card?.cloth, STALL_DRAW: card?.draw, JOCKEY_NAME: card?.jockey }
+      : undefined,
   }));
 }
 

@@ -11,8 +11,8 @@ import { describedEntry, HEADING_PROJECTION, toMarket } from './entries.ts';
 import { type MarketFilter, toFilter } from './market-filter.ts';
 import { everyPage, firstPage, joinPages, PAGE_SIZE } from './pages.ts';
 
-/** A description weighs 1 of a request's 200 points. */
-const DESCRIPTIONS_A_CALL = 200;
+/** A market's description and its runners' metadata each weigh 1 of a request's 200 points. */
+const DESCRIPTIONS_A_CALL = 100;
 const EVENTS_A_FILTER = 500;
 /** Long enough for the keystrokes of one search to share one list of events. */
 const EVENTS_KEPT_MS = 10_000;
@@ -30,7 +30,7 @@ export async function listDescribed(
   maxResults: number,
   sort?: string,
 ): Promise<Market[]> {
-  const marketProjection = [...HEADING_PROJECTION, 'MARKET_DESCRIPTION', 'RUNNER_DESCRIPTION'];
+  const marketProjection = [...HEADING_PROJECTION, 'MARKET_DESCRIPTION', 'RUNNER_DESCRIPTION', 'RUNNER_METADATA'];
   const params = { filter, marketProjection, maxResults, sort };
   return (await link.read('lookUp', { method: 'listMarketCatalogue', params, result: describedEntries })).map(toMarket);
 }

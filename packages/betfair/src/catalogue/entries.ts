@@ -12,6 +12,7 @@ import { sortBy } from 'remeda';
 import { z } from 'zod';
 import { amount } from '../decoder/orders.ts';
 import { handicap, instant, listOf } from '../rpc/fields.ts';
+import { raceCard } from './race-card.ts';
 
 /** These weigh nothing, so one call can list a thousand markets. */
 export const HEADING_PROJECTION = ['EVENT', 'EVENT_TYPE', 'COMPETITION', 'MARKET_START_TIME'];
@@ -50,6 +51,7 @@ export const describedEntry = entry.extend({
       handicap,
       runnerName: z.string().default(''),
       sortPriority: z.number().default(0),
+      metadata: raceCard,
     }),
   ),
 });
@@ -102,6 +104,7 @@ export function toMarket(from: z.output<typeof describedEntry>): Market {
       selectionId: runner.selectionId,
       handicap: runner.handicap,
       name: runner.runnerName,
+      ...(runner.metadata && { card: runner.metadata }),
     })),
     commissionPercent: terms.marketBaseRate,
     discountAllowed: terms.discountAllowed,

@@ -70,8 +70,17 @@ export interface MarketSummary extends MarketHeading {
   totalMatched: Money;
 }
 
+/** What a race card says of a horse. Any part may be missing. */
+export interface RaceCard {
+  cloth?: string;
+  draw?: string;
+  jockey?: string;
+  silksUrl?: string;
+}
+
 export interface Runner extends RunnerId {
   name: string;
+  card?: RaceCard;
 }
 
 /** A catalogue entry: all that stays fixed while a market trades. */

@@ -28,6 +28,12 @@ export const horseName = namer(
   ' ',
 );
 
+export const jockeyName = namer(
+  words('A B C D E F G H J K L M N'),
+  words('Tolvane Merrick Ashgill Corrow Denholt Farrant Gallimar Hexley Imbry Jessop Kerrane Lowick Nuttall'),
+  ' ',
+);
+
 export const greyhoundName = namer(
   words('Ballyrook Kilfenn Droverhill Tullymarl Coolrush Sedgy Knockvane Glenpell Farloch Rathgorse Derrytarn'),
   words('Flash Molly Ace Pearl Rocket Jess Duke Spark Belle Chief Swift Dot Bandit'),

@@ -2,7 +2,7 @@ import { type RunnerStatus, SPORT } from '@greenbook/domain';
 import { once } from 'remeda';
 import { between, pick, subKey, uniform } from './chance.ts';
 import { MOODS } from './moods.ts';
-import { greyhoundName, horseName, namedRunner, placeName } from './names.ts';
+import { greyhoundName, horseName, jockeyName, namedRunner, placeName } from './names.ts';
 import { chancesBeforeOff, chancesInRunning, type Field, finishingOrder, placeChances } from './race-odds.ts';
 import {
   type Billing,
@@ -90,7 +90,14 @@ export function horseRace(billing: Billing): GeneratedMarket[] {
     finish: off + race.seconds * SECOND,
     nonRunner: uniform(key, 5) < NON_RUNNER_CHANCE ? withdrawn : undefined,
   };
-  const runners = Array.from({ length: size }, (_, index) => namedRunner(horseName(key, index)));
+  const runners = Array.from({ length: size }, (_, index) => ({
+    ...namedRunner(horseName(key, index)),
+    card: {
+      cloth: String(index + 1),
+      draw: String(((index + (key >>> 1)) % size) + 1),
+      jockey: jockeyName(key, index),
+    },
+  }));
   const phases = racePhases(billing, field, [MOODS.horseEarly, MOODS.horseLate, MOODS.horseInPlay]);
   const win = raceScript(field, phases, 1);
   const place = raceScript(field, scaleMoney(phases, 0.4), size < 8 ? 2 : 3);

@@ -129,7 +129,12 @@ export function PriceChart({ market, runner, history, range, end }: Props): Reac
         {plot && (
           <>
             <Grid plot={plot} priceText={priceText} />
-            <PriceLine {...size} columns={columns} axis={plot.axis} smoothed={window.to - window.from > LONGEST_STEPPED_MS} />
+            <PriceLine
+              {...size}
+              columns={columns}
+              axis={plot.axis}
+              smoothed={window.to - window.from > LONGEST_STEPPED_MS}
+            />
             <Coverage plot={plot} start={start} gaps={gaps} />
             <Fills plot={plot} fills={fills} />
             {scrub !== undefined && <Cursor x={scrub * width} />}

@@ -65,22 +65,24 @@ export const PriceLine = memo(function PriceLine({ columns, axis, smoothed, widt
     <>
       <Canvas style={StyleSheet.absoluteFill}>
         <Path path={band.build()} color={colors.outline} opacity={0.45} />
-{!smoothed && <Path path={stepsOf(columns, yOf)} color={colors.text} style="stroke" strokeWidth={THICKNESS} />}
+        {!smoothed && <Path path={stepsOf(columns, yOf)} color={colors.text} style="stroke" strokeWidth={THICKNESS} />}
       </Canvas>
- {smoothed && <LineGraph
-        animated={false}
-        points={pointsOf(columns, axis)}
-        range={{ x: { min: new Date(0), max: new Date(width * 10) }, y: { min: 0, max: 1 } }}
-        color={colors.text}
-        lineThickness={THICKNESS}
-        style={{
-          position: 'absolute',
-          left: -THICKNESS,
-          top: -THICKNESS,
-          width: width + 2 * THICKNESS,
-          height: height + 2 * THICKNESS,
-        }}
-      />}
+      {smoothed && (
+        <LineGraph
+          animated={false}
+          points={pointsOf(columns, axis)}
+          range={{ x: { min: new Date(0), max: new Date(width * 10) }, y: { min: 0, max: 1 } }}
+          color={colors.text}
+          lineThickness={THICKNESS}
+          style={{
+            position: 'absolute',
+            left: -THICKNESS,
+            top: -THICKNESS,
+            width: width + 2 * THICKNESS,
+            height: height + 2 * THICKNESS,
+          }}
+        />
+      )}
     </>
   );
 });

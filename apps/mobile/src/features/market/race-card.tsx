@@ -18,7 +18,9 @@ export function cardWords({ cloth, draw, jockey }: RaceCard): string {
 export function Cloth({ card: { silksUrl, cloth, draw } }: { card: RaceCard }): ReactElement {
   return (
     <View style={styles.cloth}>
-      {silksUrl !== undefined && <Image aria-hidden source={{ uri: silksUrl }} resizeMode="contain" style={styles.silks} />}
+      {silksUrl !== undefined && (
+        <Image aria-hidden source={{ uri: silksUrl }} resizeMode="contain" style={styles.silks} />
+      )}
       <Caption color="muted">
         <Caption strong>{cloth}</Caption>
         {draw !== undefined && ` (${draw})`}

@@ -5,7 +5,8 @@ import { useGlance } from './use-glance.ts';
 
 /** Undefined unless every runner has a price on that side, since a part of a book says nothing. */
 function percentOf(book: MarketBook | undefined, side: Side): number | undefined {
-  const prices = book?.runners.filter(({ status }) => status === 'ACTIVE').map((runner) => bestPrice(runner, side)) ?? [];
+  const prices =
+    book?.runners.filter(({ status }) => status === 'ACTIVE').map((runner) => bestPrice(runner, side)) ?? [];
   return prices.length > 1 && prices.every((price) => price !== undefined) ? bookPercent(prices) : undefined;
 }
 

@@ -67,8 +67,14 @@ export class GridCanvas {
     if (!slot?.book || !side) return undefined;
     const { book, runner } = slot;
     const nearest = bestPrice(book, side) ?? bestPrice(book, opposite(side)) ?? book.lastTraded;
-    const price = slot.row?.cells[cell]?.price ?? nearest ?? priceAt(this.market.ladder, side === 'BACK' ? Infinity : 0);
-    return { runner: { selectionId: runner.selectionId, handicap: runner.handicap }, side, price, version: this.version };
+    const price =
+      slot.row?.cells[cell]?.price ?? nearest ?? priceAt(this.market.ladder, side === 'BACK' ? Infinity : 0);
+    return {
+      runner: { selectionId: runner.selectionId, handicap: runner.handicap },
+      side,
+      price,
+      version: this.version,
+    };
   }
 
   /** Gives whether anything that can be seen has changed. */

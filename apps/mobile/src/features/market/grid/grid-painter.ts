@@ -28,7 +28,8 @@ function paintRow(brush: Brush, { cells, lastTraded }: PriceRow, top: number, lo
   const isBest = (index: number): boolean => !grey && CELLS[index]?.level === 0 && cells[index]?.price !== undefined;
   brush.box(0, top + look.rowHeight - 1, look.width, 1, colors.line);
   cells.forEach((_, index) => {
-    const [strong, soft] = CELLS[index]?.side === 'BACK' ? [colors.back, colors.backSoft] : [colors.lay, colors.laySoft];
+    const [strong, soft] =
+      CELLS[index]?.side === 'BACK' ? [colors.back, colors.backSoft] : [colors.lay, colors.laySoft];
     const fill = grey ? colors.raised : isBest(index) ? strong : soft;
     brush.box(x + index * width + 1, top + y + 1, width - 2, height - 2, fill);
   });

@@ -36,7 +36,9 @@ const BARS_HEIGHT = 250;
 function Heads({ market, layout: { nameAbove, cells } }: { market: Market; layout: GridLayout }): ReactElement {
   const styles = useGridStyles();
   const { format } = useDesk();
-  const matched = useGlance(market.marketId, (book) => (book?.totalMatched ? `Matched ${format.size(book.totalMatched)}` : ''));
+  const matched = useGlance(market.marketId, (book) =>
+    book?.totalMatched ? `Matched ${format.size(book.totalMatched)}` : '',
+  );
   const percents = useBookPercents(market);
   const side = [styles.head, nameAbove ? styles.grows : { width: 3 * cells.width }];
   return (

@@ -1,4 +1,3 @@
-import { type Frame, type Look, paintLadder } from './painter.ts';
 import { displayedOffers, findRunner, type Market, type Price, type RunnerId } from '@greenbook/domain';
 import { SkiaPictureView } from '@shopify/react-native-skia';
 import { memo, type ReactElement, useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
@@ -12,19 +11,20 @@ import { useBets } from '../../../trading/markets/use-market.ts';
 import { useBook } from '../../../trading/prices/use-book.ts';
 import { TARGET, useTheme } from '../../../ui/theme.ts';
 import { useRegion } from '../../../ui/touch-region.tsx';
+import { usePainter } from '../painting/use-painter.ts';
 import type { Ticket } from '../ticket.ts';
 import { useMarketState, useStops } from '../use-market-state.ts';
 import { ColumnHeads } from './column-heads.tsx';
 import { type ColumnName, HEAD_HEIGHT, layColumns } from './columns.ts';
 import { holdingsOf } from './holdings.ts';
 import { LadderCanvas } from './ladder-canvas.ts';
+import { type Frame, type Look, paintLadder } from './painter.ts';
 import { sizeAt } from './queue.ts';
 import { Rail } from './rail.tsx';
 import type { Aim } from './touch.ts';
 import { TouchTargets } from './touch-targets.tsx';
 import { useLadderGesture } from './use-ladder-gesture.ts';
 import { useLadderOrders } from './use-ladder-orders.ts';
-import { usePainter } from '../painting/use-painter.ts';
 
 interface Props {
   market: Market;
@@ -81,7 +81,9 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
   const view = useRef<SkiaPictureView>(null);
   const paintWith = usePainter(view);
   const paint = useMemo(
-() => paintWith && ((frame: Frame, look: Look) => paintWith((brush) => paintLadder(brush, frame, look))), [paintWith]);
+    () => paintWith && ((frame: Frame, look: Look) => paintWith((brush) => paintLadder(brush, frame, look))),
+    [paintWith],
+  );
   const gesture = useLadderGesture(canvas.touch);
 
   const rowCount = Math.max(1, Math.floor((height - HEAD_HEIGHT) / TARGET));
