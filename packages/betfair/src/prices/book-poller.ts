@@ -17,15 +17,15 @@ const IDLE_GAP_MS = 30_000;
 /** The exchange works out a projected starting price about once a minute. */
 const PROJECTION_GAP_MS = 30_000;
 
-const FULL_DEPTH = { priceData: ['EX_ALL_OFFERS', 'EX_TRADED'], virtualise: false };
-const CROSS_MATCHED = {
+export const FULL_DEPTH = { priceData: ['EX_ALL_OFFERS', 'EX_TRADED'], virtualise: false };
+export const CROSS_MATCHED = {
   priceData: ['EX_BEST_OFFERS'],
   exBestOffersOverrides: { bestPricesDepth: CROSS_MATCHED_LEVELS },
   virtualise: true,
 };
 /** A delayed key gets three levels and no more. */
-const DELAYED_DEPTH = { priceData: ['EX_BEST_OFFERS', 'EX_TRADED'], virtualise: false };
-const STARTING_PRICES = { priceData: ['SP_AVAILABLE', 'SP_TRADED'] };
+export const DELAYED_DEPTH = { priceData: ['EX_BEST_OFFERS', 'EX_TRADED'], virtualise: false };
+export const STARTING_PRICES = { priceData: ['SP_AVAILABLE', 'SP_TRADED'] };
 
 interface Polled {
   marketId: string;

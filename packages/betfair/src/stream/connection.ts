@@ -220,7 +220,7 @@ export class StreamConnection {
       : this.parts.openSocket
         ? wanted[0] && this.fault
         : { code: 'NO_SOCKET' };
-    const working = wanted.some(({ live }) => live) ? 'streaming' : 'connecting';
+    const working = wanted.every(({ live }) => live) ? 'streaming' : 'connecting';
     const status: StreamStatus = { state: fault ? 'polling' : wanted[0] ? working : 'idle', fault, connectionId };
     if (isDeepEqual(status, this.status)) return;
     this.status = status;
