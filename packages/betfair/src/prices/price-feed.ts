@@ -29,10 +29,14 @@ export function createPriceFeed(link: BetfairLink, account: Account): PriceFeed 
     return book?.betDelayModels?.includes('DYNAMIC') ? undefined : book?.betDelaySeconds;
   };
 
-  function onStreamed(marketId: string): void {
+  function onStreamed(book: MarketBook, freshness: Freshness): void {
+    const { marketId } = book;
+    const held = quotes.get(marketId);
+    // Nearly every message changes, in place, a book that is held already.
+    if (held !== undefined && held.book === book && held.freshness === freshness) return changed.emit(marketId);
     const quote = stream.quote(marketId);
     if (quote === undefined || !watched.has(marketId)) return;
-    if (quotes.get(marketId)?.freshness !== quote.freshness) return share([marketId]);
+    if (held?.freshness !== freshness) return share([marketId]);
     quotes.set(marketId, quote);
     changed.emit(marketId);
   }

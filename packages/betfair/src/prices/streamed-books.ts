@@ -1,6 +1,8 @@
+import type { MarketBook } from '@greenbook/domain';
 import type { Freshness } from '@greenbook/engine/ports';
 import { Timer } from '@greenbook/engine/ports';
 import { currencyRates } from '../account.ts';
+import type { CachedMarket } from '../decoder/cached-market.ts';
 import { MarketCache } from '../decoder/market-cache.ts';
 import type { ChangeMessage } from '../decoder/messages.ts';
 import { nextRevision } from '../decoder/revision.ts';
@@ -22,7 +24,7 @@ const REAL_OFFERS = { fields: ['EX_MARKET_DEF', 'EX_ALL_OFFERS', 'EX_TRADED', 'E
 const WITH_VIRTUAL = { fields: [...REAL_OFFERS.fields, 'EX_BEST_OFFERS_DISP'], ladderLevels: CROSS_MATCHED_LEVELS };
 
 export interface StreamEvents {
-  onBook(marketId: string): void;
+  onBook(book: MarketBook, freshness: Freshness): void;
   /** The set of markets that the stream holds, or their freshness, has changed. */
   onCoverage(): void;
   /** No book from the stream can be trusted. */
@@ -110,8 +112,9 @@ export class StreamedBooks implements Reader {
     const changed = this.cache.apply(message);
     if (!live) return;
     if (this.confirm()) this.events.onCoverage();
-    for (const { book } of changed) {
-      this.events.onBook(book.marketId);
+    for (let i = 0; i < changed.length; i++) {
+      const { book } = changed[i] as CachedMarket;
+      this.events.onBook(book, this.freshness);
       if (book.crossMatching && this.unvirtual.size > 0 && this.unvirtual.delete(book.marketId))
         this.watch(this.watched);
     }
