@@ -7,7 +7,21 @@ const ON_PHONES = ['packages/*/src/**', 'apps/mobile/src/**'];
 
 // Node and Chromium have these, so no test would notice.
 const hermesLacks = [
-  ...['toSorted', 'formatToParts', 'isWellFormed', 'toWellFormed'].map((property) => ({ property })),
+  ...[
+    'toSorted',
+    'formatToParts',
+    'isWellFormed',
+    'toWellFormed',
+    'getOrInsert',
+    'getOrInsertComputed',
+    'toBase64',
+    'setFromBase64',
+    'toHex',
+    'setFromHex',
+    'transfer',
+    'transferToFixedLength',
+    'resize',
+  ].map((property) => ({ property })),
   ...[
     ['Array', 'fromAsync'],
     ['Object', 'groupBy'],
@@ -21,18 +35,31 @@ const hermesLacks = [
     ['Intl', 'DurationFormat'],
     ['Intl', 'supportedValuesOf'],
     ['Promise', 'try'],
+    ['Symbol', 'asyncDispose'],
+    ['Symbol', 'dispose'],
+    ['Uint8Array', 'fromBase64'],
+    ['Uint8Array', 'fromHex'],
     ['RegExp', 'escape'],
     ['AbortSignal', 'timeout'],
     ['AbortSignal', 'any'],
   ].map(([object, property]) => ({ object, property })),
 ].map((ban) => ({ ...ban, message: 'Hermes or React Native lacks it on some phones.' }));
 
+const hermesCannotRun = [
+  'Literal[regex.flags=/v/]',
+  ':matches(NewExpression, CallExpression)[callee.name="RegExp"][arguments.1.value=/v/]',
+  'VariableDeclaration[kind=/using/]',
+  'NewExpression[callee.name="ArrayBuffer"][arguments.length=2]',
+].map((selector) => ({ selector, message: 'Hermes lacks it.' }));
+
 const phonesLack = [
+  'AsyncDisposableStack',
   'Atomics',
   'Buffer',
   'CompressionStream',
   'crypto',
   'DecompressionStream',
+  'DisposableStack',
   'document',
   'localStorage',
   'SharedArrayBuffer',
@@ -87,7 +114,11 @@ export default defineConfig(
   {
     files: ON_PHONES,
     ignores: TESTS,
-    rules: { 'no-console': 'error', 'no-restricted-properties': ['error', ...hermesLacks] },
+    rules: {
+      'no-console': 'error',
+      'no-restricted-properties': ['error', ...hermesLacks],
+      'no-restricted-syntax': ['error', ...hermesCannotRun],
+    },
   },
   {
     files: ON_PHONES,

@@ -23,6 +23,8 @@ module.exports = {
     bundleIdentifier: 'app.greenbook',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Lets "Your stops are not running" through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       // The device's locale reaches the app only for a language that it claims.
       CFBundleAllowMixedLocalizations: true,
@@ -76,6 +78,7 @@ module.exports = {
         },
       },
     ],
+    './plugins/with-http-client.js',
     './plugins/with-private-storage.js',
   ],
 };

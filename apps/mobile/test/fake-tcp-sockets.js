@@ -10,6 +10,7 @@ const network = { authorities: [], port: 0 };
 const optionsSeen = [];
 const sockets = new Map();
 const secured = new Set();
+const ended = new Set();
 
 function connect(id, host, _port, options) {
   if (!secured.has(id)) throw new Error('The socket was opened in the clear.');
@@ -45,8 +46,14 @@ const TcpSockets = {
     if (!modulus) throw new Error('Error processing certificate');
     return { subject: { CN: subject.CN } };
   },
-  write: (id, base64) => sockets.get(id).write(Buffer.from(base64, 'base64')),
-  end: (id) => sockets.get(id).end(),
+  write(id, base64) {
+    if (ended.has(id)) throw new Error(`No socket with id ${id}`);
+    sockets.get(id).write(Buffer.from(base64, 'base64'));
+  },
+  end(id) {
+    sockets.get(id).end();
+    if (Platform.OS === 'android') ended.add(id);
+  },
   destroy: (id) => sockets.get(id).destroy(),
 };
 

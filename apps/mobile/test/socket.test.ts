@@ -5,7 +5,7 @@ import { createServer } from 'node:tls';
 import { createPriceFeed, STREAM_HOST } from '@greenbook/betfair';
 import { createScriptedMarkets } from '@greenbook/simulator';
 import { waitFor } from '@testing-library/react-native';
-import { NativeModules, Platform } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { generate } from 'selfsigned';
 import { createStandIn } from '../../standin/src/stand-in.ts';
 import { linkTo } from '../src/app/exchange.ts';
@@ -75,14 +75,15 @@ async function watchThrough({ cert, private: key }) {
   const feed = createPriceFeed(link, await link.readAccount());
   feed.watch([marketId]);
   const pricesFrom = (source) => waitFor(() => expect(feed.freshness(marketId)?.source).toBe(source), PATIENT);
-  return { received, seen, token, pricesFrom };
+  return { link, received, seen, token, pricesFrom };
 }
 
-async function expectNothingSent(certificate) {
-  const { received, seen, pricesFrom } = await watchThrough(certificate);
+async function expectNothingSent(certificate, cause) {
+  const { link, received, seen, pricesFrom } = await watchThrough(certificate);
   await waitFor(() => expect(seen.closed).toBeGreaterThan(0), PATIENT);
   await pricesFrom('poll');
   expect(received).toEqual([]);
+  await waitFor(() => expect(link.streamStatus().fault?.code).toBe(cause), PATIENT);
 }
 
 test("the exchange's own certificate gets the token, and the app never loosens the checks", async () => {
@@ -95,16 +96,17 @@ test("the exchange's own certificate gets the token, and the app never loosens t
 });
 
 test('a trusted certificate for another host never receives the token, and the app polls', async () => {
-  await expectNothingSent(await certify(`${STREAM_HOST}.example.test`, { ca: authorities.rsa }));
+  const cause = Platform.OS === 'android' ? 'CERTIFICATE_WRONG_HOST' : 'UNREACHABLE';
+  await expectNothingSent(await certify(`${STREAM_HOST}.example.test`, { ca: authorities.rsa }), cause);
 });
 
 test('the right name from an unknown authority never receives the token', async () => {
-  await expectNothingSent(await certify(STREAM_HOST, { keyType: 'ec' }));
+  await expectNothingSent(await certify(STREAM_HOST, { keyType: 'ec' }), 'UNREACHABLE');
 });
 
 test('where Android cannot read the certificate the app polls, and iOS streams', async () => {
   const certificate = await certify(STREAM_HOST, { ca: authorities.ec, keyType: 'ec' });
-  if (Platform.OS === 'android') await expectNothingSent(certificate);
+  if (Platform.OS === 'android') await expectNothingSent(certificate, 'CERTIFICATE_UNREADABLE');
   else await (await watchThrough(certificate)).pricesFrom('stream');
 });
 
@@ -117,6 +119,34 @@ test('a handshake that stalls is given up, and its socket is closed', async () =
   jest.advanceTimersByTime(SET_UP_MS);
   await expect(opening).rejects.toThrow('did not answer');
   await new Promise((closed) => socket.on('close', closed));
+});
+
+test('text arrives whole however it is cut, never through the slow decoder, and nothing is written after the end', async () => {
+  const { cert, private: key } = await certify(STREAM_HOST, { ca: authorities.rsa });
+  const server = createServer({ cert, key });
+  await listen(server);
+  const heard = { text: '', closes: 0, chunks: 0 };
+  const accepted = once(server, 'secureConnection');
+  const socket = await streamSocket(STREAM_HOST)({
+    onData: (text) => Object.assign(heard, { text: heard.text + text, chunks: heard.chunks + 1 }),
+    onClose: () => heard.closes++,
+  });
+  const [peer] = await accepted;
+  const sent = '{"venue":"Gävle € 🏇"}\r\n';
+  const decodings = jest.spyOn(Buffer, 'from');
+  cleanUps.push(() => decodings.mockRestore());
+  for (const [index, byte] of new TextEncoder().encode(sent).entries()) {
+    peer.write(Uint8Array.of(byte));
+    await waitFor(() => expect(heard.chunks).toBe(index + 1), { ...PATIENT, interval: 1 });
+  }
+  expect(heard.text).toBe(sent);
+  expect(decodings.mock.calls.filter(([, encoding]) => encoding === 'base64')).toEqual([]);
+
+  const ending = new Promise((resolve) => cleanUps.push(DeviceEventEmitter.addListener('end', resolve).remove));
+  peer.end();
+  await ending;
+  socket.write('late');
+  expect(heard.closes).toBe(1);
 });
 
 test('a wildcard names one whole first label, and nothing else', () => {

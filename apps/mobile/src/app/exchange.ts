@@ -10,6 +10,7 @@ import {
 import type { Addresses } from '../platform/addresses-type.ts';
 import { systemClock } from '../platform/clock.ts';
 import { newId } from '../platform/ids.ts';
+import { watchedFetch } from '../platform/network';
 import { streamSocket } from '../platform/socket';
 
 interface Keys {
@@ -19,7 +20,7 @@ interface Keys {
 
 export function transportTo({ standIn }: Addresses, { jurisdiction, appKey }: Keys): Transport {
   return {
-    fetch: (input, init) => fetch(input, init),
+    fetch: watchedFetch,
     clock: systemClock,
     jurisdiction,
     appKey,

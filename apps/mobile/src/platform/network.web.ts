@@ -7,3 +7,6 @@ export function onNetworkChange(listener: (online: boolean) => void): () => void
     for (const event of events) window.removeEventListener(event, report);
   };
 }
+
+/** A browser knows when it is offline. */
+export const watchedFetch: typeof fetch = (input, init) => fetch(input, init);

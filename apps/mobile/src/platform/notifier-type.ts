@@ -12,12 +12,17 @@ export interface Service {
   /** Rejects if the system refuses, as it may once the app is out of sight. */
   start(title: string): Promise<void>;
   stop(): Promise<void>;
+  /** Whether battery saving may pause the app all the same. */
+  isRestricted(): Promise<boolean>;
+  openBatterySettings(): Promise<void>;
 }
 
 export interface Notifier {
   isAllowed(): Promise<boolean>;
   askPermission(): Promise<void>;
   show(notice: Notice): Promise<void>;
+  /** The system shows it after the delay, even if the app has gone by then. It replaces one that is waiting or showing. */
+  schedule(notice: Notice, delayMs: number): Promise<void>;
   withdraw(id: string): Promise<void>;
   /** Undefined where the system suspends the app whatever it does. */
   service: Service | undefined;

@@ -1,6 +1,13 @@
 import { Platform, TurboModuleRegistry } from 'react-native';
-import notifee, { AndroidImportance, AuthorizationStatus } from 'react-native-notify-kit';
-import type { Notifier, Service } from './notifier-type.ts';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AuthorizationStatus,
+  type Notification,
+  TriggerType,
+} from 'react-native-notify-kit';
+import type { Notice, Notifier, Service } from './notifier-type.ts';
+import { devicePower } from './power.ts';
 
 const CHANNELS = {
   urgent: { id: 'urgent', name: 'Stops and exits', importance: AndroidImportance.HIGH, sound: 'default' },
@@ -25,15 +32,26 @@ function foregroundService(): Service {
           started = wasStarted;
           throw error;
         });
+      devicePower?.keepProcessorAwake?.(started);
     },
     async stop() {
       // The library starts a service that is not running in order to stop it, and crashes if Android refuses.
       if (!started) return;
       started = false;
+      devicePower?.keepProcessorAwake?.(false);
       endTask?.();
       await notifee.stopForegroundService();
     },
+    isRestricted: () => notifee.isBatteryOptimizationEnabled(),
+    openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
   };
+}
+
+async function toNotification({ urgent, ...notice }: Notice): Promise<Notification> {
+  const channelId = await notifee.createChannel(urgent ? CHANNELS.urgent : CHANNELS.bets);
+  // A Focus mode holds back anything less than time-sensitive.
+  const ios = { sound: 'default', interruptionLevel: urgent ? 'timeSensitive' : 'active' } as const;
+  return { ...notice, android: { ...ANDROID, channelId }, ios };
 }
 
 /** Undefined in Expo Go, which lacks the native module: alerts then show only inside the app. */
@@ -48,9 +66,17 @@ export function openNotifier(): Notifier | undefined {
     async askPermission() {
       await notifee.requestPermission();
     },
-    async show({ urgent, ...notice }) {
-      const channelId = await notifee.createChannel(urgent ? CHANNELS.urgent : CHANNELS.bets);
-      await notifee.displayNotification({ ...notice, android: { ...ANDROID, channelId }, ios: { sound: 'default' } });
+    async show(notice) {
+      await notifee.displayNotification(await toNotification(notice));
+    },
+    async schedule(notice, delayMs) {
+      await notifee.createTriggerNotification(await toNotification(notice), {
+        type: TriggerType.TIMESTAMP,
+        timestamp: Date.now() + delayMs,
+        // An exact alarm needs a permission that the stores keep for clocks and calendars.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      });
+      await notifee.cancelDisplayedNotification(notice.id);
     },
     withdraw: (id) => notifee.cancelNotification(id),
     service: Platform.OS === 'android' ? foregroundService() : undefined,

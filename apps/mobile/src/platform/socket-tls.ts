@@ -1,4 +1,5 @@
 import type { OpenSocket } from '@greenbook/betfair';
+import { ExchangeError } from '@greenbook/engine';
 
 /** No `ca`, ever: on iOS it switches every check of the certificate off. */
 export interface TlsOptions {
@@ -10,8 +11,9 @@ export interface TlsOptions {
 /** The part of react-native-tcp-socket's TLSSocket that the stream uses. */
 export interface TlsConnection {
   readonly destroyed: boolean;
-  on(event: 'data', listener: (bytes: Uint8Array) => void): unknown;
-  on(event: 'secureConnect' | 'error' | 'close', listener: () => void): unknown;
+  setEncoding(encoding: 'base64'): unknown;
+  on(event: 'data', listener: (base64: string) => void): unknown;
+  on(event: 'secureConnect' | 'error' | 'end' | 'close', listener: () => void): unknown;
   getPeerCertificate(): Promise<{ subject?: { CN?: string } } | null>;
   write(text: string): unknown;
   destroy(): unknown;
@@ -39,8 +41,25 @@ export function namesHost(commonName: string, host: string): boolean {
 /** Android reveals only the common name, and only of an RSA certificate. For any other it rejects, and the app polls. */
 async function checkHost(connection: TlsConnection, { host, systemChecksHost }: Peer): Promise<void> {
   if (systemChecksHost) return;
-  const commonName = (await connection.getPeerCertificate())?.subject?.CN;
-  if (commonName === undefined || !namesHost(commonName, host)) throw new Error(`The certificate is not for ${host}.`);
+  const commonName = (await connection.getPeerCertificate().catch(() => null))?.subject?.CN;
+  if (commonName === undefined) throw new ExchangeError('CERTIFICATE_UNREADABLE');
+  if (!namesHost(commonName, host)) throw new ExchangeError('CERTIFICATE_WRONG_HOST');
+}
+
+const BEYOND_ASCII = /[\x80-\xff]/;
+
+/** Turns base64 chunks of UTF-8 into text. `atob` is native, and what it gives for ASCII is the text already. */
+function chunkDecoder(): (base64: string) => string {
+  const utf8 = new TextDecoder();
+  return (base64) => {
+    const bytes = atob(base64);
+    if (!BEYOND_ASCII.test(bytes)) return bytes;
+    // A character can span two chunks.
+    return utf8.decode(
+      Uint8Array.from(bytes, (byte) => byte.charCodeAt(0)),
+      { stream: true },
+    );
+  };
 }
 
 /** Hands out the socket, and its data, only once the peer is shown to be the host. */
@@ -48,8 +67,7 @@ export function verifiedSocket(connectTLS: (options: TlsOptions) => TlsConnectio
   return (handlers) =>
     new Promise((resolve, reject) => {
       const connection = connectTLS({ host: peer.host, port: peer.port, connectTimeout: SET_UP_MS });
-      // The library decodes each chunk alone, which would break a character that spans two.
-      const decoder = new TextDecoder();
+      const decode = chunkDecoder();
       let state: 'checking' | 'open' | 'closed' = 'checking';
       let early = '';
       const deadline = setTimeout(() => onUnverified(new Error(`${peer.host} did not answer.`)), SET_UP_MS);
@@ -85,12 +103,16 @@ export function verifiedSocket(connectTLS: (options: TlsOptions) => TlsConnectio
         else reject(new Error(`The connection to ${peer.host} failed.`));
       }
 
-      connection.on('data', (bytes) => {
-        const text = decoder.decode(bytes, { stream: true });
+      // As it comes from the native half. The library's own decoding is in JavaScript, and sixty times slower.
+      connection.setEncoding('base64');
+      connection.on('data', (base64) => {
+        const text = decode(base64);
         if (state === 'open') handlers.onData(text);
         else if (state === 'checking') early += text;
       });
       connection.on('error', onEnded);
+      // Android forgets the socket before it reports the close, and a write in between would crash the app.
+      connection.on('end', onEnded);
       connection.on('close', onEnded);
       connection.on('secureConnect', () => void checkHost(connection, peer).then(onVerified, onUnverified));
     });
