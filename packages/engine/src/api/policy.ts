@@ -17,6 +17,10 @@ export interface Policy {
   cashOutSlippageTicks: number;
   /** The most that one market may stand to lose. */
   marketCap: Money | undefined;
+  /** The most that all markets together may stand to lose. */
+  accountCap: Money | undefined;
+  /** New risk is refused at this many of Betfair's transactions in an hour. It charges for those past 5,000. */
+  maxTransactionsPerHour: number;
 }
 
 export const DEFAULT_POLICY: Policy = {
@@ -31,4 +35,6 @@ export const DEFAULT_POLICY: Policy = {
   stopMaxRepricings: 3,
   cashOutSlippageTicks: 2,
   marketCap: undefined,
+  accountCap: undefined,
+  maxTransactionsPerHour: 4500,
 };
