@@ -1,110 +1,83 @@
-import type { Engine, EngineParts } from './api/engine.ts';
+import type { Action, Command } from './api/commands.ts';
+import type { EngineParts, LocalEngine } from './api/engine.ts';
+import type { ResultOf } from './api/results.ts';
 import { type Assembly, assemble } from './assembly.ts';
-import { tellNews } from './bets/news.ts';
-import { Core } from './core.ts';
+import { tellNews, tellSettled } from './bets/news.ts';
+import { tellStorageHealth } from './journal/storage-news.ts';
+import { refusal } from './results.ts';
+import { Context } from './runtime/context.ts';
 
-/** One turn's changes are acted on and published together, once the turn has ended. */
-function followChanges(core: Core, { automation, publisher, housekeeping }: Assembly): void {
-  let scheduled = false;
-  core.changed.on((marketId) => {
-    if (marketId !== undefined) {
-      automation.changed(marketId);
-      publisher.changed(marketId);
-    }
-    if (scheduled) return;
-    scheduled = true;
-    void Promise.resolve().then(() => {
-      try {
-        automation.drain();
-      } finally {
-        scheduled = false;
-      }
-      housekeeping.changed();
-      publisher.publish();
-    });
+function connect(parts: Assembly): void {
+  const { context, blotter, directory, funds, accountReads, recovery, steps, housekeeping, publisher } = parts;
+  context.queue.marketChanged.on((marketId) => steps.changed(marketId));
+  context.queue.drained.on(() => {
+    steps.turnEnded();
+    housekeeping.changed();
+    publisher.publish();
   });
-}
-
-function followBets(core: Core, { funds, account }: Assembly): void {
-  core.ledger.betChanged.on((bet, before) => {
-    core.directory.keep(bet.marketId);
-    tellNews(core, bet, before);
+  context.store.healthChanged.on(() => {
+    tellStorageHealth(context);
+    recovery.stepAll();
+  });
+  blotter.betChanged.on((bet, before) => {
+    directory.keep(bet.marketId);
+    tellNews(parts, bet, before);
     const moved =
       bet.sizeRemaining !== before?.sizeRemaining ||
       bet.sizeMatched !== before.sizeMatched ||
       bet.averagePriceMatched !== before.averagePriceMatched;
     if (bet.state !== 'PENDING' && (moved || bet.state !== before.state)) funds.outdate();
   });
-  core.ledger.marketSettled.on(() => account.settled());
+  blotter.marketSettled.on((marketId) => {
+    tellSettled(parts, marketId);
+    accountReads.settled();
+  });
 }
 
 /** Starts in `recovering`: call `recover` to bring it to `ready`. */
-export function createEngine(parts: EngineParts): Engine {
-  const core = new Core(parts);
-  const assembly = assemble(core);
-  const {
-    automation,
-    reconciler,
-    recovery,
-    publisher,
-    watchList,
-    placing,
-    cancelling,
-    amending,
-    cashOuts,
-    exits,
-    rules,
-    limit,
-  } = assembly;
-  followChanges(core, assembly);
-  followBets(core, assembly);
+export function createEngine(parts: EngineParts): LocalEngine {
+  const context = new Context(parts);
+  const assembly = assemble(context);
+  const { directory, reconciler, accountReads, recovery, publisher, watchList, steps, commands } = assembly;
+  const { queue, alerts } = context;
+  connect(assembly);
   const subscriptions = [
-    parts.feed.subscribe((marketId) => automation.priced(marketId)),
-    parts.venue.subscribe((event) => {
-      reconciler.take(event);
-      assembly.account.take(event);
-    }),
+    parts.feed.subscribe((marketId) => queue.take(() => steps.priced(marketId))),
+    parts.venue.subscribe((event) =>
+      queue.take(() => {
+        reconciler.take(event);
+        accountReads.take(event);
+      }),
+    ),
   ];
-
-  /** What the trader did shows in the same frame. */
-  function shown<T>(result: T): T {
-    publisher.publish();
-    return result;
-  }
+  const inTurn = <T>(event: () => T | Promise<T>): Promise<T> =>
+    new Promise((resolve) => queue.take(() => resolve(event())));
 
   return {
+    send: <A extends Action>(command: Command<A>) =>
+      inTurn(() => (context.phase === 'stopped' ? refusal('STOPPED') : commands.take(command))) as Promise<ResultOf<A>>,
     state: () => publisher.state(),
     subscribe: (listener) => publisher.published.on(listener),
-    onAlert: (listener) => core.alerts.raised.on(listener),
-    alertsTold: () => core.alerts.told,
-    recover: () => shown(recovery.recover()),
-    setOnline: (online) => shown(recovery.setOnline(online)),
-    setPolicy(policy) {
-      core.policy = policy;
-      recovery.enter(core.phase);
-    },
-    stop() {
-      for (const unsubscribe of subscriptions) unsubscribe();
-      recovery.enter('stopped');
-      core.timers.stop();
-      shown(watchList.stop());
-    },
+    onAlert: (listener) => alerts.raised.on((alert) => context.phase !== 'stopped' && listener(alert)),
+    alertsTold: () => alerts.told,
     watch(marketId, interest) {
-      core.directory.need(marketId);
+      directory.need(marketId);
       return watchList.add(marketId, interest);
     },
-    loadMarket: (marketId) => core.directory.load(marketId),
-    check: (intent) => placing.check(intent),
-    place: (intent) => shown(placing.place(intent)),
-    cancel: (scope) => shown(cancelling.cancel(scope)),
-    move: (id, newPrice) => shown(amending.move(id, newPrice)),
-    setPersistence: (id, persistence) => shown(amending.setPersistence(id, persistence)),
-    cashOut: (request) => shown(cashOuts.cashOut(request)),
-    cashOutAll: (requests) => shown(cashOuts.cashOutAll(requests)),
-    moveStop: (stopId, trigger) => shown(exits.stops.move(stopId, trigger)),
-    removeStop: (stopId) => shown(exits.stops.remove(stopId)),
-    addRule: (rule) => shown(rules.add(rule)),
-    removeRule: (ruleId) => shown(rules.remove(ruleId)),
-    setLossLimit: (amount) => shown(limit.set(amount)),
+    loadMarket: (marketId) => directory.load(marketId),
+    recover: () => inTurn(() => recovery.recover()),
+    setOnline: (online) => queue.take(() => recovery.setOnline(online)),
+    setPolicy: (policy) =>
+      queue.take(() => {
+        context.policy = policy;
+        recovery.stepAll();
+      }),
+    stop: () =>
+      queue.take(() => {
+        for (const unsubscribe of subscriptions) unsubscribe();
+        context.timers.stop();
+        watchList.stop();
+        recovery.enter('stopped');
+      }),
   };
 }

@@ -1,3 +1,5 @@
+import type { Money } from '@greenbook/domain';
+
 const SIGN_IN = 'Your exchange session has ended. Sign in again.';
 const APP_KEY = 'The exchange does not accept your app key. Check it in your Betfair account, then sign in again.';
 const BUSY = 'The exchange is busy. Wait a moment, then try again.';
@@ -41,10 +43,11 @@ const EXCHANGE: Record<string, string> = {
   RELATED_ACTION_FAILED: 'This depended on a change that failed. Check the bet, then try again.',
   INVALID_ACCOUNT_STATE: ACCOUNT,
   INVALID_WALLET_STATUS: ACCOUNT,
-  INSUFFICIENT_FUNDS: 'There is not enough money for this bet. Lower the stake, or cancel unmatched bets.',
+  INSUFFICIENT_FUNDS:
+    "There is not enough money for this bet, or it would pass your account's exposure limit. Lower the stake, or cancel unmatched bets.",
   LOSS_LIMIT_EXCEEDED:
     'This would pass the loss limit on your Betfair account. Lower the stake, or wait for the limit to reset.',
-  MARKET_SUSPENDED: 'The market is suspended. Wait for it to reopen; you can still cancel.',
+  MARKET_SUSPENDED: 'The market is suspended. Wait for it to reopen.',
   MARKET_NOT_OPEN_FOR_BETTING: 'The market is not open for betting. Wait for it to open, or choose another.',
   MARKET_NOT_OPEN_FOR_BSP_BETTING:
     'This market no longer takes starting-price bets. Place the bet without that option.',
@@ -131,10 +134,8 @@ const ENGINE: Record<string, string> = {
   NO_BETS: 'There is no bet to place. Choose a runner.',
   INVALID_AMOUNT: 'That amount cannot be used. Enter a whole amount above zero.',
   INVALID_TICKS: 'An offset or a stop is from 0 to 50 whole ticks. Change it, then try again.',
-  FILL_OR_KILL_NOT_OFFERED: 'This market does not offer fill-or-kill. Place the bet without it.',
   MARKET_CAP: 'This would pass your cap for one market. Lower the stake, or change the cap in Settings.',
-  DAILY_LOSS_LIMIT:
-    'You have reached your daily loss limit. Until tomorrow you can cancel, and place bets that lower your worst case.',
+  DAILY_LOSS_LIMIT: 'You have reached your daily loss limit. Until tomorrow you can only cancel and close.',
   BET_PENDING: 'The exchange has not answered for this bet yet. Try again once it has.',
   SOME_BETS_PENDING:
     'Your unmatched bets were cancelled, but not one that was still on its way. Cancel it once it shows as unmatched.',
@@ -153,8 +154,33 @@ const ENGINE: Record<string, string> = {
     'The market is already past that price, so the stop would fire at once. Choose a price further away, or cash out.',
   TOO_LATE: 'That moment has passed. Choose a time nearer the off, or cash out now.',
   TOO_MANY_RULES: 'This market has as many rules as it can hold. Remove one first.',
-  JOURNAL_WRITE_FAILED: 'The phone could not save this bet, so it was not sent. Free some space, then try again.',
-  NOT_SAVED: 'This applies now, but could not be saved, so it may not outlast a restart. Free some space on the phone.',
+  EXPIRED: 'This did not arrive in time, so nothing was done. Check the prices, then try again.',
+  EXPIRY_TOO_FAR: "A command's expiry must be within 5 minutes, by the exchange's time. Send it with a nearer one.",
+  ENGINE_FAULT: 'The app had a fault of its own. Check your bets before you try again.',
+  HALTED: 'Trading is halted, so you can only cancel and close. Resume it to bet again.',
+  ACCOUNT_CAP: 'This would pass your cap for all markets together. Lower the stake, or change the cap in Settings.',
+  TRANSACTION_LIMIT:
+    'You have reached your limit of transactions for this hour. Until the next, you can only cancel and close.',
+  RESULTS_UNREAD: "Today's results have not been read, and your loss limit depends on them. Try again in a moment.",
+  FUNDS_UNREAD: 'Your balance has not been read, so a percentage of it cannot be staked. Use a fixed stake.',
+  ORDERS_UNREAD: 'Your bets in this market could not be confirmed with the exchange. Try again in a moment.',
+  STORAGE_FAILING: 'Bets cannot be saved. Check that the device has free space.',
+  JUST_REOPENED: 'The market has only just reopened. Wait a moment for its prices.',
+  THIN_MARKET: 'The spread is too wide, or too little is on offer. Wait for the market to fill.',
+  CLOSE_UNFILLED: 'A stop or a rule is due, and has not been able to close. Check your position.',
+  MARKET_FAULT: 'The app has a fault in this market, so its stops and rules are not running. Check your position.',
+  NO_OFFERS: 'There was not enough money within the slippage limit.',
+  NOT_DUE: 'Its trigger no longer holds, so nothing was sent.',
+  RAISES_WORST_CASE: 'Closing at this line would raise the worst case: between the lines, both bets lose.',
+  INVALID_PERCENT: 'That share cannot be closed. Choose between 1% and 100%.',
+  NO_POSITION: 'There is no open position on this runner to guard.',
+  NO_SUCH_DUTCH: 'This dutch has ended. Check your bets.',
+  TOO_SMALL_TO_MOVE: 'At that price this closing bet would be under the minimum stake. Choose another, or cash out.',
+  CANCEL_REFUSED_IN_SUSPENSION:
+    'The exchange would not cancel while the market is suspended. You will be told when it reopens: cancel again then.',
+  JOURNAL_WRITE_FAILED: 'This bet could not be saved, so it was not sent. Check that the device has free space.',
+  NOT_SAVED:
+    'This applies now, but could not be saved, so it may not outlast a restart. Check that the device has free space.',
   JOURNAL_UNREADABLE:
     'The saved record of your bets could not be opened. Restart the app; you can still cancel all bets.',
   JOURNAL_TOO_NEW:
@@ -170,4 +196,10 @@ export function explain(code: string): string {
   if (/^HTTP_5|32603$/.test(code)) return EXCHANGE_FAULT;
   if (/^(HTTP_4|DSC-)|32(700|60[012])$/.test(code)) return MISUNDERSTOOD;
   return 'The exchange refused, for a reason that this app does not know. Check your bets, and quote the code to Betfair if it happens again.';
+}
+
+/** In running text a line can break between a sign and its amount, and a loss would then read as a profit. */
+export function describeProfit(profit: Money, format: { money(amount: Money): string }): string {
+  if (profit === 0) return 'breaking even';
+  return `a ${profit > 0 ? 'profit' : 'loss'} of ${format.money(Math.abs(profit))}`;
 }

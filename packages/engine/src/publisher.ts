@@ -1,51 +1,74 @@
-import { worstCase } from '@greenbook/domain';
-import { isDeepEqual, isShallowEqual } from 'remeda';
+import { positionOf, worstCase } from '@greenbook/domain';
+import { isShallowEqual } from 'remeda';
+import type { FundsWatch } from './account/funds.ts';
+import type { DailyLimit } from './account/loss-limit.ts';
+import { INITIAL_STATE } from './api/initial-state.ts';
 import type { EngineState, MarketTrading } from './api/state.ts';
-import { holdsMoney } from './bets/bet.ts';
-import type { CashOuts } from './closing/cash-outs.ts';
-import type { Rules } from './closing/rules.ts';
-import type { Core } from './core.ts';
-import type { Exits } from './exits/exits.ts';
+import type { Automation } from './automation.ts';
+import { countedOnce } from './bets/bet.ts';
+import type { Blotter } from './bets/blotter.ts';
+import type { Closer } from './closing/closer.ts';
+import type { Dutches } from './closing/dutches.ts';
+import type { Receipts } from './closing/receipts.ts';
 import { protectionOf } from './exits/protection.ts';
-import type { Conditions } from './markets/conditions.ts';
+import type { GateMemory } from './gate/gate-memory.ts';
+import { unmatchedPart } from './gate/limits.ts';
+import type { Directory } from './markets/directory.ts';
 import type { WatchList } from './markets/watch-list.ts';
+import type { Calls } from './orders/calls.ts';
 import { Signal } from './ports/index.ts';
+import type { Recovery } from './recovery.ts';
+import type { Context } from './runtime/context.ts';
 
-type Account = Pick<EngineState, 'recoveryFault' | 'funds' | 'slow' | 'lossLimit'>;
-
-export interface PublisherParts {
-  conditions: Conditions;
-  exits: Exits;
-  rules: Rules;
-  cashOuts: CashOuts;
+interface PublisherParts {
+  context: Context;
+  blotter: Blotter;
+  directory: Directory;
+  automation: Automation;
+  closer: Closer;
+  receipts: Receipts;
+  dutches: Dutches;
   watchList: WatchList;
-  account(): Account;
+  funds: FundsWatch;
+  limit: DailyLimit;
+  gateMemory: GateMemory;
+  calls: Calls;
+  recovery: Recovery;
 }
 
 /** Builds the state from the markets that have changed. Whatever has not keeps its identity. */
 export class Publisher {
   readonly published = new Signal();
-  private readonly core: Core;
   private readonly parts: PublisherParts;
-  private readonly dirty = new Set<string>();
+  /** The markets whose trading differs from `current`. Undefined has none. */
+  private readonly updated = new Map<string, MarketTrading | undefined>();
   private readonly armedIn = new Map<string, number>();
   private armed = 0;
-  private current: EngineState;
-  private announced: EngineState;
+  private current = INITIAL_STATE;
+  private announced = INITIAL_STATE;
 
-  constructor(core: Core, parts: PublisherParts) {
-    this.core = core;
+  constructor(parts: PublisherParts) {
     this.parts = parts;
-    this.current = this.compose({});
-    this.announced = this.current;
-  }
-
-  changed(marketId: string): void {
-    this.dirty.add(marketId);
   }
 
   state(): EngineState {
-    const next = this.compose(this.trading());
+    const { context, directory, funds, limit, gateMemory, calls, recovery } = this.parts;
+    const next: EngineState = {
+      phase: context.phase,
+      recoveryFault: recovery.fault,
+      funds: funds.funds,
+      fundsCurrent: funds.isCurrent,
+      policy: context.policy,
+      distrustsDelayedPrices: context.ports.distrustDelayedPrices,
+      halted: gateMemory.halted,
+      transactionsThisHour: gateMemory.transactionsThisHour,
+      markets: directory.markets,
+      trading: this.trading(),
+      armed: this.armed,
+      slow: calls.slow,
+      lossLimit: limit.state,
+      alerts: context.alerts.list,
+    };
     if (!isShallowEqual(next, this.current)) this.current = next;
     return this.current;
   }
@@ -56,66 +79,75 @@ export class Publisher {
     this.published.emit();
   }
 
-  private compose(trading: EngineState['trading']): EngineState {
-    const { phase, directory, alerts } = this.core;
+  /** After a market's step. */
+  update(marketId: string): void {
+    const { context, blotter, directory, automation, limit } = this.parts;
+    const armed = automation.armedIn(marketId);
+    const lists = this.lists(marketId);
+    const bets = blotter.inMarket(marketId);
+    const [matched, unmatched] = lists.settled ? [[], []] : [lists.matched, blotter.unmatched(marketId)];
+    // A bet that turns up in a closed market may mean that it has reopened, which only its prices can tell.
+    const closedAt = blotter.settled.get(marketId)?.at ?? Infinity;
+    this.setNeeds(
+      marketId,
+      armed.count,
+      matched.length + unmatched.length > 0 || (bets.at(-1)?.sentAt ?? 0) > closedAt,
+    );
+    if (bets.length + armed.rules.length === 0) {
+      limit.follow(marketId, undefined);
+      return this.set(marketId, undefined);
+    }
+    const shape = directory.shape(marketId);
+    const rules = context.ports.account.stakeRules;
+    limit.follow(marketId, { best: positionOf(shape, lists.matched).best, lastBetAt: bets.at(-1)?.placedAt ?? 0 });
+    this.set(marketId, {
+      ...lists,
+      protection: protectionOf({ ...armed, shape, rules, matched, unmatched }),
+      reason: armed.reason,
+      worstCase: worstCase(shape, [...matched, ...countedOnce(unmatched).map(unmatchedPart)]),
+    });
+  }
+
+  /** The market's step threw. Its bets are still shown, and nothing is claimed for them. */
+  fault(marketId: string): void {
+    const worst = this.latest(marketId)?.worstCase ?? 0;
+    this.set(marketId, { ...this.lists(marketId), protection: 'unguarded', reason: 'MARKET_FAULT', worstCase: worst });
+    this.parts.context.queue.changed();
+  }
+
+  private lists(marketId: string): Omit<MarketTrading, 'protection' | 'reason' | 'worstCase'> {
+    const { blotter, automation, closer, receipts, dutches } = this.parts;
+    const { stops, rules } = automation.armedIn(marketId);
     return {
-      phase,
-      ...this.parts.account(),
-      markets: directory.markets,
-      trading,
-      armed: this.armed,
-      alerts: alerts.list,
+      ...{ marketId, stops, rules },
+      bets: blotter.inMarket(marketId),
+      unmatched: blotter.unmatched(marketId),
+      matched: blotter.matched(marketId),
+      dutches: dutches.inMarket(marketId),
+      settled: blotter.settled.has(marketId),
+      closing: closer.closing(marketId).some((by) => by !== 'stop'),
+      receipt: receipts.of(marketId),
     };
+  }
+
+  private latest(marketId: string): MarketTrading | undefined {
+    return this.updated.has(marketId) ? this.updated.get(marketId) : this.current.trading[marketId];
+  }
+
+  private set(marketId: string, next: MarketTrading | undefined): void {
+    if (isShallowEqual(next, this.current.trading[marketId])) this.updated.delete(marketId);
+    else this.updated.set(marketId, next);
   }
 
   private trading(): EngineState['trading'] {
-    const before = this.current.trading;
-    let trading = before;
-    for (const marketId of this.dirty) {
-      const next = this.marketTrading(marketId, before[marketId]);
-      if (next === before[marketId]) continue;
-      if (trading === before) trading = { ...before };
+    if (this.updated.size === 0) return this.current.trading;
+    const trading = { ...this.current.trading };
+    for (const [marketId, next] of this.updated) {
       if (next) trading[marketId] = next;
       else delete trading[marketId];
     }
-    this.dirty.clear();
+    this.updated.clear();
     return trading;
-  }
-
-  private marketTrading(marketId: string, before: MarketTrading | undefined): MarketTrading | undefined {
-    const { ledger, directory, parts } = this.core;
-    const { conditions, exits, cashOuts } = this.parts;
-    const bets = ledger.inMarket(marketId);
-    const rules = this.parts.rules.inMarket(marketId);
-    const settled = ledger.settledAt.has(marketId);
-    const held = settled ? [] : bets.filter(holdsMoney);
-    const { stops, guarded, armed } = exits.view(marketId);
-    const liveRules = rules.filter(({ status }) => status !== 'missed');
-    this.setNeeds(marketId, armed + liveRules.length, held.length > 0);
-    if (bets.length === 0 && rules.length === 0) return undefined;
-
-    const shape = directory.shape(marketId);
-    const watchful = conditions.isWatchful(marketId);
-    const guardedByRule =
-      watchful &&
-      liveRules.some(
-        ({ type, status }) => (type === 'cashOutAtLoss' && status !== 'waiting') || type === 'cashOutBeforeOff',
-      );
-    const next: MarketTrading = {
-      ...{ marketId, bets, rules, settled },
-      stops: before && isDeepEqual(before.stops, stops) ? before.stops : stops,
-      protection: protectionOf({
-        shape,
-        rules: parts.account.stakeRules,
-        bets: held,
-        guarded: watchful ? guarded : [],
-        guardedByRule,
-      }),
-      worstCase: worstCase(shape, held),
-      cashingOut: cashOuts.isRunning(marketId),
-      receipt: cashOuts.receipts.get(marketId),
-    };
-    return before && isShallowEqual(before, next) ? before : next;
   }
 
   private setNeeds(marketId: string, armed: number, holds: boolean): void {

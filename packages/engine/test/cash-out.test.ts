@@ -9,14 +9,14 @@ async function inProfit(exits = {}, script = {}) {
   await rig.bet(market, 'BACK', 300, 1000, exits);
   await rig.settle(5000);
   await rig.prices(market, 248, 250);
-  return { rig, market, cashOut: (request) => rig.engine.cashOut({ marketId: market.marketId, ...request }) };
+  return { rig, market, cashOut: (request) => rig.cashOut(market, request) };
 }
 
 test('a cash-out cancels first, levels the market, and gives a receipt; two presses are one', async () => {
   const { rig, market, cashOut } = await inProfit();
   await rig.bet(market, 'BACK', 500, 1000);
   const presses = [cashOut(), cashOut()];
-  assert.equal(rig.trading(market).cashingOut, true);
+  assert.equal(rig.trading(market).closing, true);
   const [receipt, second] = await Promise.all(presses);
   assert.deepEqual([receipt.outcome, receipt.quoted, receipt.achieved, second], ['closed', 200, 200, receipt]);
   assert.deepEqual(rig.shown(market).slice(1), ['BACK 1000@500 CANCELLED', 'LAY 1200@254 EXECUTION_COMPLETE']);
@@ -122,7 +122,7 @@ test('a remainder too small to close is called so, with no retry and no stray be
   await rig.bet(market, 'LAY', 106, 1013);
   await rig.prices(market, 106, 107);
   await rig.bet(market, 'BACK', 106, 1000);
-  assert.match((await rig.engine.cashOut({ marketId: market.marketId })).message, /nothing left to close/);
+  assert.match((await rig.cashOut(market)).message, /nothing left to close/);
   assert.equal(rig.sent('place').length, 2);
 
   const refused = await inProfit();
@@ -165,7 +165,7 @@ test('cash out all does not wait out a bet delay, and a suspended market stops n
   for (const market of [suspended, plain]) await rig.bet(market, 'BACK', 300, 1000);
   suspended.suspend();
   rig.calls.length = 0;
-  const all = rig.engine.cashOutAll([delayed, suspended, plain].map(({ marketId }) => ({ marketId })));
+  const all = Promise.all([delayed, suspended, plain].map((market) => rig.cashOut(market)));
   await rig.settle();
   assert.deepEqual(
     rig.sent('place').map(([, { marketId }]) => marketId),
@@ -184,7 +184,7 @@ test('cash out all reads the orders for all its markets together, and a stuck ma
   for (const market of others) await rig.bet(market, 'BACK', 300, 1000);
   rig.calls.length = 0;
   rig.wire.cancel = rig.replyAfter(9000);
-  void rig.engine.cashOutAll([stuck, ...others].map(({ marketId }) => ({ marketId })));
+  void Promise.all([stuck, ...others].map((market) => rig.cashOut(market)));
   await rig.settle(999);
   assert.deepEqual([rig.sent('listOrders').length, rig.sent('place').length], [2, 0]);
   await rig.settle(9000);
@@ -200,18 +200,20 @@ test('cash out all on a slow device sends one market at a time, so that none is 
   for (let count = 0; count < 30; count++) markets.push(await rig.open());
   for (const market of markets) await rig.bet(market, 'BACK', 300, 1000);
   const write = rig.journal.write.bind(rig.journal);
-  rig.journal.write = (writes) => rig.replyAfter(100 * writes.length)(() => write(writes));
-  const receipts = await rig.outcome(rig.engine.cashOutAll(markets.map(({ marketId }) => ({ marketId }))), 30_000);
+  rig.journal.write = (writes) =>
+    rig.replyAfter(100 * writes.filter(([key]) => key.startsWith('bet:')).length)(() => write(writes));
+  const receipts = await rig.outcome(Promise.all(markets.map((market) => rig.cashOut(market))), 30_000);
   assert.deepEqual(new Set(receipts.map(({ message }) => message)), new Set(['Closed.']));
 });
 
-test('a line is closed at a worse line only once the trader has accepted it', async () => {
+test('a line is closed at a worse line only if it is the one that the trader saw', async () => {
   const rig = await openRig();
   const market = await rig.open({ kind: 'LINE', offers: [{ back: [[23_350, 5000]], lay: [[23_650, 5000]] }] });
   await rig.bet(market, 'BACK', 23_350, 1000);
-  const { marketId } = market;
-  assert.match((await rig.engine.cashOut({ marketId })).message, /raise the worst case/);
-  const { outcome, achieved } = await rig.engine.cashOut({ marketId, acceptWorse: true });
+  const touched = rig.touch(market);
+  await rig.prices(market, 23_650, 23_750);
+  assert.equal((await touched.lift()).outcome, 'notClosed');
+  const { outcome, achieved } = await rig.cashOut(market);
   assert.deepEqual([outcome, achieved, rig.trading(market).protection], ['closed', -2000, 'flat']);
 });
 
@@ -225,7 +227,7 @@ test('a handicap that is level through its other side is reopened by neither its
   await rig.bet(market, 'BACK', 210, 10_000, { runner: 1 });
   market.setPrices(1, 165, 170);
   await rig.prices(market, 250, 252);
-  const receipt = await rig.outcome(rig.engine.cashOut({ marketId: market.marketId }), 5000);
+  const receipt = await rig.outcome(rig.cashOut(market), 5000);
   assert.deepEqual([receipt.outcome, receipt.achieved, rig.bets(market).length], ['closed', 1000, 2]);
 });
 
@@ -238,7 +240,7 @@ test('a cash-out takes the money that others offer at the price of a bet that it
     await rig.settle(1000);
     await rig.bet(market, 'BACK', 305, size);
   }
-  const receipt = await rig.outcome(rig.engine.cashOut({ marketId: market.marketId }), 2000);
+  const receipt = await rig.outcome(rig.cashOut(market), 2000);
   assert.deepEqual([receipt.outcome, receipt.quoted, receipt.achieved], ['closed', -33, -33]);
 });
 
@@ -248,7 +250,7 @@ test('the pennies that a cash-out rounds off are not an open position once the o
   await rig.prices(market, 1200, 1250);
   await rig.bet(market, 'BACK', 1200, 1000);
   await rig.prices(market, 1100, 1150);
-  const cashOut = () => rig.outcome(rig.engine.cashOut({ marketId: market.marketId }), 2000);
+  const cashOut = () => rig.outcome(rig.cashOut(market), 2000);
   await cashOut();
   market.setOffers(0, { back: [], lay: [] });
   assert.equal((await cashOut()).message, 'There was nothing left to close.');

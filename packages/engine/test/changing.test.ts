@@ -8,10 +8,10 @@ test('cancelling one bet leaves the others, and a bet with no id yet sends nothi
   const first = await rig.bet(one, 'BACK', 400, 1000);
   await rig.bet(one, 'BACK', 500, 1000);
   const pending = await rig.bet(other, 'BACK', 400, 1000);
-  const results = await Promise.all([rig.engine.cancel({ ids: [first] }), rig.engine.cancel({ ids: [first] })]);
+  const results = await Promise.all([rig.cancel({ ids: [first] }), rig.cancel({ ids: [first] })]);
   assert.deepEqual(results, [{ status: 'done' }, { status: 'done' }]);
-  assert.equal((await rig.engine.cancel({ ids: [pending] })).code, 'BET_PENDING');
-  assert.equal((await rig.engine.cancel({ ids: [] })).status, 'refused');
+  assert.equal((await rig.cancel({ ids: [pending] })).code, 'BET_PENDING');
+  assert.equal((await rig.cancel({ ids: [] })).status, 'refused');
   await rig.settle(5000);
   assert.deepEqual(
     [rig.sent('cancel'), rig.sent('cancelAll')],
@@ -25,7 +25,7 @@ test('cancelling works on stale prices, in a suspension, while recovering and wi
   const market = await rig.open();
   const id = await rig.bet(market, 'BACK', 400, 1000);
   rig.engine.setOnline(false);
-  assert.equal((await rig.engine.cancel('account')).code, 'OFFLINE');
+  assert.equal((await rig.cancel('account')).code, 'OFFLINE');
   market.suspend();
   market.setFreshness({ staleAt: 0 });
   rig.journal.write = () => Promise.reject(new Error('full'));
@@ -33,7 +33,7 @@ test('cancelling works on stale prices, in a suspension, while recovering and wi
   rig.engine.setOnline(true);
   await rig.settle(5000);
   assert.deepEqual([rig.engine.state().phase, rig.find(id).state], ['recovering', 'EXECUTABLE']);
-  assert.equal((await rig.engine.cancel({ ids: [id] })).status, 'done');
+  assert.equal((await rig.cancel({ ids: [id] })).status, 'done');
   assert.equal(rig.find(id).state, 'CANCELLED');
 });
 
@@ -46,7 +46,7 @@ test('one side of one runner can be cancelled', async () => {
     ['BACK', 400, 1],
   ])
     await rig.bet(market, side, price, 1000, { runner });
-  await rig.engine.cancel({ marketId: market.marketId, runner: market.runner(0), side: 'BACK' });
+  await rig.cancel({ marketId: market.marketId, runner: market.runner(0), side: 'BACK' });
   assert.deepEqual(
     rig.bets(market).map(({ state }) => state),
     ['CANCELLED', 'EXECUTABLE', 'EXECUTABLE'],
@@ -60,7 +60,7 @@ test('cancel all shows each bet CANCELLED even where the exchange just forgets i
   await rig.betElsewhere(market, 'LAY', 200, 500);
   await rig.bet(inPlay, 'BACK', 400, 1000);
   Object.assign(rig.wire, { muted: true, listOrders: () => [], listEndedOrders: () => [] });
-  assert.equal((await rig.engine.cancel('account')).code, 'SOME_BETS_PENDING');
+  assert.equal((await rig.cancel('account')).code, 'SOME_BETS_PENDING');
   assert.deepEqual(rig.shown(market), ['BACK 1000@400 CANCELLED', 'LAY 500@200 CANCELLED']);
 });
 
@@ -72,7 +72,7 @@ test('a cancel all that did not go through is not done, though the bet that it l
     const rig = await openRig();
     Object.assign(rig.wire, { muted: true, cancelAll: () => ({ status, code: 'SERVICE_BUSY' }) });
     await rig.betElsewhere(await rig.open(), 'BACK', 400, 1000);
-    assert.equal((await rig.engine.cancel('account')).status, shown);
+    assert.equal((await rig.cancel('account')).status, shown);
   }
 });
 
@@ -81,7 +81,7 @@ test('a cancel that meets a fill not yet heard of learns the fill', async () => 
   const id = await rig.bet(await rig.open(), 'BACK', 400, 1000);
   rig.wire.muted = true;
   await rig.fill(id, 400);
-  await rig.engine.cancel({ ids: [id] });
+  await rig.cancel({ ids: [id] });
   const { sizeMatched, sizeCancelled, averagePriceMatched } = rig.find(id);
   assert.deepEqual([sizeMatched, sizeCancelled, averagePriceMatched], [400, 600, 400]);
 });
@@ -90,7 +90,7 @@ test('a moved bet that matches at once has a new id, is not unmatched, and carri
   const rig = await openRig();
   const market = await rig.open();
   const id = await rig.bet(market, 'BACK', 320, 1000, { offset: 2, stop: 3 });
-  assert.deepEqual(await rig.engine.move(id, 300), { status: 'done' });
+  assert.deepEqual(await rig.move(id, 300), { status: 'done' });
   await rig.settle();
   assert.deepEqual(rig.shown(market), [
     'BACK 1000@320 CANCELLED',
@@ -111,7 +111,7 @@ test('a move that meets a suspension is cancelled, not re-placed, and the positi
   await rig.bet(market, 'BACK', 300, 1000, { offset: 2 });
   await rig.settle(2000);
   assert.equal(rig.trading(market).protection, 'exitResting');
-  const moving = rig.engine.move(rig.bets(market, 'offset')[0].id, 290);
+  const moving = rig.move(rig.bets(market, 'offset')[0].id, 290);
   await rig.settle(500);
   market.suspend();
   assert.match((await rig.outcome(moving, 1000)).message, /cancelled, not re-placed/);
@@ -128,7 +128,7 @@ test('a move whose reply is lost is found, also for a bet that has no reference'
   await rig.bet(market, 'BACK', 400, 1000);
   await rig.betElsewhere(market, 'LAY', 200, 500);
   Object.assign(rig.wire, { muted: true, replace: rig.loseReply });
-  for (const { id, price } of rig.bets(market)) assert.equal((await rig.engine.move(id, price + 20)).status, 'done');
+  for (const { id, price } of rig.bets(market)) assert.equal((await rig.move(id, price + 20)).status, 'done');
   await rig.settle(30_000);
   assert.deepEqual(rig.shown(market).sort(), [
     'BACK 1000@400 CANCELLED',
@@ -155,15 +155,12 @@ test('a moved bet that loses its reference keeps its exits, whether its reply is
     const { rig, market, id, tell } = await entryThatLosesItsRef();
     const late = (send) => (rig.clock.after(20_000, () => send().then(tell)), [{ status: 'unknown', code: 'TIMEOUT' }]);
     rig.wire.replace = { slow: rig.replyAfter(1000), lost: rig.loseReply, late }[reply];
-    void rig.engine.move(id, 305);
+    void rig.move(id, 305);
     await rig.settle();
     if (reply === 'slow') {
       tell();
       await rig.settle();
-      assert.equal(
-        (await rig.outcome(rig.engine.move(rig.bets(market, 'external')[0].id, 310), 1000)).code,
-        'BET_PENDING',
-      );
+      assert.equal((await rig.outcome(rig.move(rig.bets(market, 'external')[0].id, 310), 1000)).code, 'BET_PENDING');
     }
     await rig.settle(20_000);
     await rig.fill(rig.bets(market).at(-1).id);
@@ -181,7 +178,7 @@ test('a moved bet that loses its reference keeps its exits, whether its reply is
 test('a moved bet that matches before it is known to be ours is announced once', async () => {
   const { rig, market, id, tell } = await entryThatLosesItsRef();
   rig.wire.replace = rig.replyAfter(1000);
-  void rig.engine.move(id, 305);
+  void rig.move(id, 305);
   await rig.settle().then(tell);
   await rig.settle();
   await rig.fill(rig.bets(market, 'external')[0].id).then(tell);
@@ -195,7 +192,7 @@ test("a moved offset's fill counts once, though it came with no reference, so th
   await rig.fill(id).then(tell);
   await rig.settle();
   rig.wire.replace = rig.replyAfter(5000);
-  void rig.engine.move(rig.bets(market, 'offset')[0].id, 305);
+  void rig.move(rig.bets(market, 'offset')[0].id, 305);
   await rig.settle();
   rig.exchange.fillBet(rig.exchange.orders().at(-1).betId, 500);
   tell();
@@ -208,7 +205,7 @@ test("a moved offset's fill counts once, though it came with no reference, so th
 test('a bet from elsewhere with the terms of a move that has yet to arrive is not taken for it', async () => {
   const { rig, market, id } = await entryThatLosesItsRef();
   rig.wire.replace = (send) => (rig.clock.after(10_000, send), [{ status: 'unknown', code: 'TIMEOUT' }]);
-  await rig.engine.move(id, 305);
+  await rig.move(id, 305);
   const betId = await rig.betElsewhere(market, 'BACK', 305, 1000);
   await rig.settle(20_000);
   assert.deepEqual(
@@ -221,7 +218,7 @@ test('keeping a bet in play survives a late report of how it was', async () => {
   const rig = await openRig();
   const id = await rig.bet(await rig.open(), 'BACK', 400, 1000);
   const [before] = rig.exchange.orders().map((order) => ({ ...order }));
-  assert.equal((await rig.engine.setPersistence(id, 'PERSIST')).status, 'done');
+  assert.equal((await rig.send({ type: 'setPersistence', bet: id, persistence: 'PERSIST' })).status, 'done');
   rig.report(before);
   await rig.settle();
   assert.equal(rig.find(id).persistence, 'PERSIST');

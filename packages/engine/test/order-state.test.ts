@@ -56,7 +56,7 @@ const history = fc
   );
 
 const deliveries = fc.array(fc.nat(), { minLength: 1, maxLength: 15 });
-const unanswered = pendingBet({ ...PLACED, id: 'ref', purpose: 'entry' }, 0, 0);
+const unanswered = pendingBet({ ...PLACED, id: 'ref', purpose: 'entry' }, { now: () => 0, timeOfDay: () => 0 }, 0);
 const sizesOf = ({ sizeMatched, sizeRemaining, sizeCancelled, sizeLapsed, sizeVoided, averagePriceMatched }) => [
   sizeMatched,
   sizeRemaining,

@@ -13,10 +13,10 @@ test('a tap shows its bet at once, and one journal write later it is on the wire
   rig.engine.subscribe(() => steps.push('publish'));
   rig.calls.length = 0;
 
-  const { ids, answered } = rig.engine.place(rig.intent(market, 'BACK', 320, 1000, { offset: 2, stop: 3 }));
+  const placed = rig.place(rig.intent(market, 'BACK', 320, 1000, { offset: 2, stop: 3 }));
   assert.deepEqual(rig.shown(market), ['BACK 1000@320 PENDING']);
-  assert.deepEqual(steps, ['write', 'publish']);
-  await answered;
+  assert.deepEqual(steps, ['publish']);
+  const { ids } = await rig.outcome(placed);
   assert.deepEqual(steps.filter((step) => step !== 'publish').slice(0, 2), ['write', 'place']);
   assert.equal(rig.calls[0][0], 'place');
   assert.equal(rig.find(ids[0]).state, 'EXECUTABLE');
@@ -28,7 +28,7 @@ test('a bet rests, matches, moves the funds, and another is cancelled', async ()
   const first = await rig.bet(market, 'BACK', 320, 1000);
   const second = await rig.bet(market, 'LAY', 200, 500);
   await rig.fill(first);
-  assert.deepEqual(await rig.engine.cancel({ ids: [second] }), { status: 'done' });
+  assert.deepEqual(await rig.cancel({ ids: [second] }), { status: 'done' });
   await rig.settle(1000);
   assert.deepEqual(rig.shown(market), ['BACK 1000@320 EXECUTION_COMPLETE', 'LAY 500@200 CANCELLED']);
   assert.deepEqual(rig.engine.state().funds, { available: 99_000, exposure: 1000 });
@@ -39,7 +39,7 @@ test('a price is snapped, a tie to the trader, and a stake is sized by its mode'
   const rig = await openRig();
   const market = await rig.open();
   const place = (side, price, sizing) =>
-    rig.engine.place({ ...rig.intent(market, side, price, 0), legs: [{ ...market.runner(1), side, price, sizing }] });
+    rig.place({ ...rig.intent(market, side, price, 0), legs: [{ ...market.runner(1), side, price, sizing }] });
   place('BACK', 903, { mode: 'percentBalance', amount: 250 });
   place('LAY', 203, { mode: 'liabilityFixed', amount: 1020 });
   place('BACK', 910, { mode: 'fixed', amount: 100 });
@@ -105,8 +105,8 @@ test('a dutch is one request, and a leg under the minimum stops all of it by nam
       sizing: { mode: 'fixed', amount },
     })),
   });
-  assert.match(rig.engine.place(dutch(1000, 50)).message, /^Away: Below minimum stake/);
-  await rig.engine.place(dutch(1000, 500)).answered;
+  assert.match((await rig.place(dutch(1000, 50))).message, /^Away: Below minimum stake/);
+  await rig.outcome(rig.place(dutch(1000, 500)));
   assert.deepEqual(
     rig.sent('place').map(([, request]) => request.instructions.length),
     [2],
@@ -123,7 +123,7 @@ test('ten thousand references, many in one millisecond and across restarts, are 
     await rig.start({ newId: () => randomUUID().replaceAll('-', '') });
     for (let tap = 0; tap < 10; tap++) {
       const intent = rig.intent(await rig.open(), 'BACK', 400, 100);
-      await rig.engine.place({ ...intent, legs: Array(200).fill(intent.legs[0]) }).answered;
+      await rig.outcome(rig.place({ ...intent, legs: Array(200).fill(intent.legs[0]) }));
     }
   }
   assert.equal(new Set(refs).size, 10_000);

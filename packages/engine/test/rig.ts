@@ -2,19 +2,24 @@ import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
 import { runnerPosition, stakeRules } from '@greenbook/domain';
 import { catalogueOf, createScriptedMarkets, NO_LATENCY, openPaperExchange } from '@greenbook/simulator';
-import { createEngine, DEFAULT_POLICY } from '../src/index.ts';
+import { checkBet, commandSender, createEngine, DEFAULT_POLICY, planClose, shownTerms } from '../src/index.ts';
 import { ManualClock, MemoryJournal } from '../src/testing/index.ts';
 
 export const START = Date.UTC(2027, 0, 6, 12);
 export const DAY_MS = 86_400_000;
 const ACCOUNT = { stakeRules: stakeRules('GBP'), discountPercent: 0 };
+const FORMAT = {
+  money: (amount) => (amount / 100).toFixed(2),
+  price: (price) => String(price / 100),
+  time: (at) => new Date(at).toISOString().slice(11, 16),
+};
 const never = () => new Promise(() => {});
 
 /**
  * The engine on the paper exchange, with scripted markets. `wire` stands between them: `wire.<call> = (send, ...args)`
- * takes over a venue call, and `wire.muted` loses the reports.
+ * takes over a venue call, `wire.muted` loses the reports, and `wire.polled` has them come by polling.
  */
-export async function openRig({ policy = {}, balance = 100_000, latency = NO_LATENCY } = {}) {
+export async function openRig({ policy = {}, balance = 100_000, account = ACCOUNT, latency = NO_LATENCY } = {}) {
   const clock = new ManualClock(START, setImmediate);
   const markets = createScriptedMarkets(clock);
   const exchange = await openPaperExchange({
@@ -23,7 +28,7 @@ export async function openRig({ policy = {}, balance = 100_000, latency = NO_LAT
     lineResult: markets.lineResult,
     clock,
     journal: new MemoryJournal(),
-    account: ACCOUNT,
+    account,
     startingBalance: balance,
     latency,
   });
@@ -83,12 +88,13 @@ export async function openRig({ policy = {}, balance = 100_000, latency = NO_LAT
           },
         ]),
       );
+      venue.isReporting = () => !rig.wire.muted && !rig.wire.polled;
       venue.subscribe = (listener) => {
         own.listener = listener;
         return exchange.venue.subscribe((event) => rig.wire.muted || listener(event));
       };
       rig.engine = createEngine({
-        account: ACCOUNT,
+        account,
         catalogue: catalogueOf(markets),
         feed: {
           book: (marketId) => exchange.feed.book(marketId),
@@ -105,11 +111,7 @@ export async function openRig({ policy = {}, balance = 100_000, latency = NO_LAT
         clock,
         newId: () => `id${++ids}`,
         startOfDay: (time) => time - (time % DAY_MS),
-        format: {
-          money: (amount) => (amount / 100).toFixed(2),
-          price: (price) => String(price / 100),
-          time: (at) => new Date(at).toISOString().slice(11, 16),
-        },
+        format: FORMAT,
         policy: { ...DEFAULT_POLICY, ...policy },
         distrustDelayedPrices: true,
         ...changes,
@@ -139,9 +141,39 @@ export async function openRig({ policy = {}, balance = 100_000, latency = NO_LAT
       };
     },
 
+    send: (action) => commandSender(rig.engine, () => `command${++ids}`, exchange.feed.timeOfDay)(action),
+    place: (intent) => rig.send({ type: 'place', ...intent }),
+    cancel: (scope) => rig.send({ type: 'cancel', scope }),
+    addRule: (rule) => rig.send({ type: 'addRule', rule }),
+    move(bet, price, origin = 'slip') {
+      const marketVersion = exchange.feed.book(rig.find(bet)?.marketId)?.version;
+      return rig.send({ type: 'move', bet, price, marketVersion, origin });
+    },
+
+    check(intent) {
+      const { marketId } = intent;
+      const state = rig.engine.state();
+      const [book, freshness] = [exchange.feed.book(marketId), exchange.feed.freshness(marketId)];
+      const prices = { market: state.markets[marketId], book, freshness, now: clock.now() };
+      return checkBet({ state, account, format: FORMAT }, prices, intent);
+    },
+
+    /** A finger comes down on a close. `lift` sends it on the terms that were shown then, and gives the receipt. */
+    touch({ market, marketId }, goal = { type: 'cashOut' }) {
+      const book = exchange.feed.book(marketId);
+      const { policy, trading } = rig.engine.state();
+      const plan = planClose({ market, book, account, policy, trading: trading[marketId] }, goal);
+      const shown = shownTerms(plan, book.version);
+      const lift = () => rig.send({ type: 'close', marketId, goal, shown }).then((result) => result.receipt ?? result);
+      return { plan, lift };
+    },
+    cashOut: (market, part) => rig.touch(market, { type: 'cashOut', ...part }).lift(),
+    touchHedge: (market, price, origin = 'slip') =>
+      rig.touch(market, { type: 'hedge', runner: market.runner(0), price, origin }),
+
     /** Places a bet, lets a bounce's worth of time pass, and gives its id. */
     async bet(...terms) {
-      const placement = rig.engine.place(rig.intent(...terms));
+      const placement = await rig.place(rig.intent(...terms));
       assert.equal(placement.status, 'sent', placement.message);
       await rig.settle(300);
       return placement.ids[0];

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { stakeRules } from '@greenbook/domain';
 import { DEFAULT_POLICY, previewExits } from '../src/index.ts';
 import { openRig } from './rig.ts';
 
@@ -18,6 +19,7 @@ test('a price that jumps the stop triggers it: the offset is cancelled, and the 
     { side: 'BACK', price: 300, size: 5000 },
     { offsetTicks: 0, stopTicks: 3 },
     DEFAULT_POLICY,
+    stakeRules('GBP'),
   );
   assert.deepEqual([stop().trigger, preview.stop.price, rig.trading(market).protection], [315, 315, 'guarded']);
   await rig.prices(market, 305, 310);
@@ -202,11 +204,11 @@ test('a trailing stop follows the price one way only, across a restart and a non
 
 test('a stop can be moved, though not across the market, and removed', async () => {
   const { rig, market, id, stop } = await armed();
-  assert.equal((await rig.engine.moveStop(id, 300)).code, 'STOP_ALREADY_PASSED');
-  assert.equal((await rig.engine.moveStop(id, 400)).status, 'done');
+  assert.equal((await rig.send({ type: 'moveStop', stopId: id, trigger: 300 })).code, 'STOP_ALREADY_PASSED');
+  assert.equal((await rig.send({ type: 'moveStop', stopId: id, trigger: 400 })).status, 'done');
   await rig.prices(market, 350, 355);
   assert.deepEqual([stop().trigger, stop().status], [400, 'armed']);
-  await rig.engine.removeStop(id);
+  await rig.send({ type: 'removeStop', stopId: id });
   await rig.start();
   await rig.prices(market, 500, 510);
   assert.deepEqual([stop(), rig.bets(market, 'stop'), rig.trading(market).protection], [undefined, [], 'unguarded']);
@@ -216,7 +218,7 @@ test('a stop on a line warns first, and closes with an equal stake', async () =>
   const rig = await openRig();
   const market = await rig.open({ kind: 'LINE', offers: [{ back: [[23_350, 5000]], lay: [[23_450, 5000]] }] });
   assert.match(
-    rig.engine.check(rig.intent(market, 'BACK', 23_350, 1000, { stop: 3, origin: 'oneClick' })).message,
+    rig.check(rig.intent(market, 'BACK', 23_350, 1000, { stop: 3, origin: 'oneClick' })).message,
     /both bets lose/,
   );
   const { stop } = previewExits(
@@ -224,6 +226,7 @@ test('a stop on a line warns first, and closes with an equal stake', async () =>
     { side: 'BACK', price: 23_350, size: 1000 },
     { offsetTicks: 0, stopTicks: 3 },
     DEFAULT_POLICY,
+    stakeRules('GBP'),
   );
   await rig.bet(market, 'BACK', 23_350, 1000, { stop: 3 });
   await rig.prices(market, 23_550, 23_650);

@@ -1,23 +1,22 @@
-import type { Core } from '../core.ts';
 import type { VenueEvent } from '../ports/index.ts';
+import type { Context } from '../runtime/context.ts';
 import type { FundsWatch } from './funds.ts';
 import type { DailyLimit } from './loss-limit.ts';
 
 /** The exchange's list of results can trail a market's close. */
 const RESULT_DELAYS_MS = [0, 5000, 60_000];
 
-interface AccountParts {
+interface AccountReadsParts {
+  context: Context;
   funds: FundsWatch;
   limit: DailyLimit;
 }
 
 /** Reads the balance and the day's result again whenever a market may have settled, even one whose bets we never saw. */
 export class AccountReads {
-  private readonly core: Core;
-  private readonly parts: AccountParts;
+  private readonly parts: AccountReadsParts;
 
-  constructor(core: Core, parts: AccountParts) {
-    this.core = core;
+  constructor(parts: AccountReadsParts) {
     this.parts = parts;
   }
 
@@ -27,13 +26,14 @@ export class AccountReads {
   }
 
   settled(): void {
-    const now = this.core.now();
+    const { context } = this.parts;
+    const second = Math.floor(context.now() / 1000);
     for (const delayMs of RESULT_DELAYS_MS)
-      this.core.timers.at(`results:${delayMs}:${Math.floor(now / 1000)}`, now + delayMs, () => this.read());
+      context.timers.after(`results:${delayMs}:${second}`, delayMs, () => this.read());
   }
 
   private read(): void {
     this.parts.funds.outdate();
-    this.parts.limit.refresh();
+    void this.parts.limit.read();
   }
 }

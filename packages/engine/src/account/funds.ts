@@ -1,53 +1,53 @@
-import type { Core } from '../core.ts';
-import { codeOf } from '../outcomes.ts';
-import type { Funds } from '../ports/index.ts';
-import { backOffMs } from '../timers.ts';
+import { isDeepEqual } from 'remeda';
+import { backOffMs, type Funds } from '../ports/index.ts';
+import { codeOf } from '../results.ts';
+import type { Context } from '../runtime/context.ts';
 
 const LEAST_GAP_MS = 500;
 
 /** The account's balance, read again after whatever moves it. */
 export class FundsWatch {
   funds: Funds | undefined;
-  private readonly core: Core;
+  private readonly context: Context;
   private changes = 0;
   private changesRead = 0;
   private askedAt = -Infinity;
   private failures = 0;
 
-  constructor(core: Core) {
-    this.core = core;
+  constructor(context: Context) {
+    this.context = context;
   }
 
-  /** The funds, unless something has happened since they were read. */
-  get current(): Funds | undefined {
-    return this.changes === this.changesRead ? this.funds : undefined;
+  /** Nothing has happened since the funds were read that could have changed them. */
+  get isCurrent(): boolean {
+    return this.funds !== undefined && this.changes === this.changesRead;
   }
 
   outdate(): void {
     this.changes++;
-    this.refreshAt(this.askedAt + LEAST_GAP_MS);
+    this.readAt(this.askedAt + LEAST_GAP_MS);
+    this.context.queue.changed();
   }
 
-  /** Rejects with an ExchangeError. */
+  /** A read that fails is tried again. */
   async read(): Promise<void> {
-    const { changes } = this;
-    this.askedAt = this.core.now();
-    const funds = await this.core.parts.venue.funds();
-    this.failures = 0;
-    if (changes < this.changesRead) return;
-    this.changesRead = changes;
-    if (funds.available === this.funds?.available && funds.exposure === this.funds.exposure) return;
-    this.funds = funds;
-    this.core.changed.emit();
+    const { changes, context } = this;
+    if (!context.connected) return;
+    this.askedAt = context.now();
+    try {
+      const funds = await context.ports.venue.funds();
+      this.failures = 0;
+      if (changes < this.changesRead) return;
+      this.changesRead = changes;
+      if (!isDeepEqual(funds, this.funds)) this.funds = funds;
+      context.queue.changed();
+    } catch (error) {
+      this.readAt(context.now() + backOffMs(++this.failures));
+      context.callFailed.emit(codeOf(error));
+    }
   }
 
-  private refreshAt(at: number): void {
-    this.core.timers.at('funds', Math.max(at, this.core.now()), () => {
-      if (!this.core.connected) return;
-      this.read().catch((error: unknown) => {
-        this.refreshAt(this.core.now() + backOffMs(++this.failures));
-        this.core.faulted.emit(codeOf(error));
-      });
-    });
+  private readAt(at: number): void {
+    this.context.timers.at('funds', Math.max(at, this.context.now()), () => void this.read());
   }
 }

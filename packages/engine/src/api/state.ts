@@ -20,6 +20,8 @@ export interface Bet extends Omit<Order, 'betId'> {
   errorCode: string | undefined;
   /** In play, when a PENDING bet's delay ends, by the exchange's time. */
   delayEndsAt: number | undefined;
+  /** For the new bet of a move: the bet that it replaces. */
+  movedFrom?: string;
   /** A change that has been sent and not yet answered. */
   changing: 'cancel' | 'move' | 'persistence' | undefined;
 }
@@ -138,6 +140,8 @@ export interface Alert {
     | 'voided'
     | 'betFailed'
     | 'betSurfaced'
+    | 'betFound'
+    | 'cancelAgain'
     | 'exitLapsed'
     | 'exitFailed'
     | 'stopFired'
@@ -145,6 +149,7 @@ export interface Alert {
     | 'stopUnfilled'
     | 'ruleFired'
     | 'ruleWaiting'
+    | 'ruleUnfilled'
     | 'ruleMissed'
     | 'priceAlert'
     | 'settled'

@@ -4,20 +4,33 @@ import type { Bet, BetPurpose, BetState } from '../api/state.ts';
 /** A bet that was held up for longer than this is dropped unsent: its price is no longer the one that was seen. */
 export const LONGEST_HOLD_MS = 2000;
 
+/** How long a finished bet, or a settled market, stays in the state and the journal. */
+export const KEEP_FINISHED_MS = 30 * 60_000;
+
+/** What a new bet takes from whatever caused it, and hands on if it is moved. */
+export interface Lineage {
+  purpose: BetPurpose;
+  /** For an offset or a stop's bet: by bracket, how much of the entry's stake each unit of this bet's stake closes. */
+  covers?: Record<string, number> | undefined;
+  /** For a bet that levels a position: the price that its stake was worked out for. */
+  sizedAt?: number | undefined;
+  /** For a closing bet: its close, and the runner's net position when that was sized. */
+  close?: { id: string; net: Money } | undefined;
+  /** For an offset: its bracket's `repricings` when it was placed. */
+  repricings?: number | undefined;
+}
+
 /** A bet with what the engine remembers about it. Immutable. */
-export interface BetRecord extends Bet {
+export interface BetRecord extends Bet, Lineage {
   /** By our own clock: when it went out, or when we first saw it. */
   sentAt: number;
   /** The market's bet delay when it was sent. */
   delayMs: number;
   /** When its call ended with no answer. The request may have reached the exchange only then. */
   unknownAt?: number;
-  /** For the new bet of a move: the bet that it replaces. */
-  movedFrom?: string;
   /** When it ceased to hold any money. */
   endedAt?: number;
-  /** For an exit: how much of the entry's stake each unit of this bet's stake closes. */
-  coverRatio?: number;
+  fillOrKill?: boolean | undefined;
   /** Who asked for it to be cancelled. An offset that the engine withdrew is placed again; the trader's cancel stands. */
   cancelledBy?: 'trader' | 'engine';
   /** It left the exchange's lists unexplained, so its sizes are our guess, which any fresh read overrules. */
@@ -26,43 +39,34 @@ export interface BetRecord extends Bet {
   final?: boolean;
 }
 
-/** What a new bet takes from whatever caused it. */
-export interface Lineage {
-  purpose: BetPurpose;
-  parentId?: string | undefined;
-  coverRatio?: number | undefined;
-}
-
-export interface Draft extends Stake, Lineage {
+export interface NewBet extends Stake, Lineage {
   id: string;
-  orderRef: string | undefined;
-  marketId: string;
   persistence: Persistence;
+  fillOrKill?: boolean | undefined;
 }
 
-export function pendingBet(draft: Draft, now: number, delayMs: number): BetRecord {
-  const {
-    id,
-    orderRef,
-    marketId,
-    selectionId,
-    handicap,
-    side,
-    price,
-    size,
-    persistence,
-    purpose,
-    parentId,
-    coverRatio,
-  } = draft;
+export interface Time {
+  now(): number;
+  timeOfDay(): number;
+}
+
+export function lineageOf({ purpose, covers, sizedAt, close, repricings }: Lineage): Lineage {
+  return { purpose, covers, sizedAt, close, repricings };
+}
+
+export function pendingBet(bet: NewBet & Pick<Bet, 'marketId' | 'orderRef'>, time: Time, delayMs: number): BetRecord {
+  const { id, orderRef, marketId, selectionId, handicap, side, price, size, persistence, fillOrKill } = bet;
+  const placedAt = time.timeOfDay();
   return {
-    ...{ id, orderRef, marketId, selectionId, handicap, side, price, size, persistence, purpose, parentId, coverRatio },
+    ...{ id, orderRef, marketId, selectionId, handicap, side, price, size, persistence, fillOrKill },
+    ...lineageOf(bet),
+    parentId: Object.keys(bet.covers ?? {})[0],
     betId: undefined,
     state: 'PENDING',
-    placedAt: now,
-    sentAt: now,
+    placedAt,
+    sentAt: time.now(),
     delayMs,
-    delayEndsAt: delayMs > 0 ? now + delayMs : undefined,
+    delayEndsAt: delayMs > 0 ? placedAt + delayMs : undefined,
     sizeMatched: 0,
     sizeRemaining: size,
     sizeCancelled: 0,
@@ -78,8 +82,8 @@ export function failedBet(bet: BetRecord, errorCode: string): BetRecord {
   return { ...bet, state: 'FAILED', errorCode, sizeRemaining: 0, delayEndsAt: undefined };
 }
 
-export function unknownBet(bet: BetRecord, errorCode: string, sentAt: number, unknownAt: number): BetRecord {
-  return { ...bet, state: 'UNKNOWN', errorCode, sentAt, unknownAt, delayEndsAt: undefined };
+export function unknownBet(bet: BetRecord, errorCode: string, unknownAt: number): BetRecord {
+  return { ...bet, state: 'UNKNOWN', errorCode, unknownAt, delayEndsAt: undefined };
 }
 
 type Sizes = Pick<Order, 'sizeMatched' | 'sizeRemaining' | 'sizeCancelled' | 'sizeLapsed' | 'sizeVoided'>;
@@ -120,8 +124,33 @@ export function isCloser({ purpose }: Bet): boolean {
   return purpose === 'cashOut' || purpose === 'hedge';
 }
 
+/** A bet that was placed to close, by the engine or at the trader's word. */
+export function isExit(bet: Bet): boolean {
+  return bet.purpose === 'offset' || bet.purpose === 'stop' || isCloser(bet);
+}
+
+/** While a move is out, the old bet and the new cannot both match. This leaves the one that could lose more. */
+export function countedOnce<B extends Bet>(unmatched: readonly B[]): B[] {
+  const left = new Map(unmatched.map((bet) => [bet.id, bet]));
+  for (const moved of unmatched) {
+    const old = left.get(moved.movedFrom ?? '');
+    if (old) left.delete(old.side === 'LAY' && old.price > moved.price ? moved.id : old.id);
+  }
+  return [...left.values()];
+}
+
 type Terms = Pick<Order, 'marketId' | 'selectionId' | 'handicap' | 'side' | 'price'>;
 
 export function sameTerms(a: Terms, b: Terms): boolean {
   return a.marketId === b.marketId && sameRunner(a, b) && a.side === b.side && a.price === b.price;
+}
+
+/** A smaller change in an average price is the exchange's rounding. */
+const LEAST_REPRICING = 0.01;
+
+/** What a non-runner, or its return, has just multiplied this bet's matched price by. */
+export function repricing(bet: BetRecord, before: BetRecord | undefined): number | undefined {
+  if (!before?.sizeMatched || before.sizeMatched !== bet.sizeMatched) return undefined;
+  const ratio = bet.averagePriceMatched / before.averagePriceMatched;
+  return Math.abs(ratio - 1) > LEAST_REPRICING ? ratio : undefined;
 }

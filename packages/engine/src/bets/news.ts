@@ -1,13 +1,23 @@
 import { opposite } from '@greenbook/domain';
-import type { Core } from '../core.ts';
+import type { Alert } from '../api/state.ts';
 import { explain } from '../explain.ts';
-import { type BetRecord, holdsMoney, isResting } from './bet.ts';
+import type { Directory } from '../markets/directory.ts';
+import type { Context } from '../runtime/context.ts';
+import { type BetRecord, holdsMoney, isCloser, isResting } from './bet.ts';
+import type { Blotter } from './blotter.ts';
 
 const SIDE_WORDS = { BACK: ['back', 'under'], LAY: ['lay', 'over'] } as const;
 
+interface NewsParts {
+  context: Context;
+  blotter: Blotter;
+  directory: Directory;
+}
+
 /** As in "lay 12.00 on Arsenal at 2.5". */
-function describe({ directory, parts: { format } }: Core, bet: BetRecord, size: number, price: number): string {
-  const isLine = directory.get(bet.marketId)?.kind === 'LINE';
+export function describeBet({ directory, context }: NewsParts, bet: BetRecord, size: number, price: number): string {
+  const { format } = context.ports;
+  const isLine = directory.kind(bet.marketId) === 'LINE';
   const side = SIDE_WORDS[bet.side][isLine ? 1 : 0];
   const at = format.price(Math.round(price));
   const what = isLine
@@ -20,63 +30,65 @@ function describe({ directory, parts: { format } }: Core, bet: BetRecord, size: 
  * Raises the alerts that a bet's change calls for. Each follows from a change of the stored bet, so a repeated report
  * or a restart raises nothing.
  */
-export function tellNews(core: Core, bet: BetRecord, before: BetRecord | undefined): void {
+export function tellNews(parts: NewsParts, bet: BetRecord, before: BetRecord | undefined): void {
   // What happened to a bet before we knew of it is not news.
   if (!before && bet.purpose === 'external') return;
-  const { alerts } = core;
   const { marketId, sizeMatched, sizeVoided, averagePriceMatched } = bet;
+  const tell = (kind: Alert['kind'], message: string, title?: string): void =>
+    parts.context.alerts.raise({ kind, marketId, message, title });
+  const describe = (size = bet.size, price: number = bet.price): string => describeBet(parts, bet, size, price);
   const { sizeMatched: matchedBefore = 0, sizeVoided: voidedBefore = 0, sizeLapsed: lapsedBefore = 0 } = before ?? {};
-  if (before?.state === 'FAILED' && holdsMoney(bet)) {
-    const message = `Placed after all: ${describe(core, bet, bet.size, bet.price)}. It was shown as failed. Check your position.`;
-    alerts.raise('betSurfaced', marketId, message);
-  }
+  const wasUnanswered = before?.state === 'PENDING' || before?.state === 'UNKNOWN';
+
+  if (before?.state === 'FAILED' && holdsMoney(bet))
+    tell('betSurfaced', `Placed after all: ${describe()}. It was shown as failed. Check your position.`);
+  if (before?.state === 'UNKNOWN' && isResting(bet) && sizeMatched === 0)
+    tell('betFound', `Found at the exchange, and unmatched: ${describe()}.`);
+  if (bet.fillOrKill && wasUnanswered && bet.betId !== undefined && !holdsMoney(bet))
+    tell('betFailed', `Killed, since it could not match at once: ${describe()}.`, 'Bet killed');
   // A cash-out's receipt says what matched on arrival.
   const hasReceipt = bet.purpose === 'cashOut' && before?.state === 'PENDING';
   if (!hasReceipt && sizeMatched > matchedBefore && (matchedBefore === 0 || bet.sizeRemaining === 0)) {
-    const word = sizeMatched < bet.size ? 'Partly matched' : 'Matched';
-    const title = sizeMatched < bet.size ? 'Bet partly matched' : undefined;
-    alerts.raise('matched', marketId, `${word}: ${describe(core, bet, sizeMatched, averagePriceMatched)}.`, title);
+    const what = describe(sizeMatched, averagePriceMatched);
+    if (sizeMatched < bet.size) tell('matched', `Partly matched: ${what}.`, 'Bet partly matched');
+    else tell('matched', `Matched: ${what}.`);
   }
   if (sizeVoided > voidedBefore && !before?.presumed) {
-    const voided = describe(core, bet, sizeVoided - voidedBefore, before?.averagePriceMatched || bet.price);
-    alerts.raise('voided', marketId, `The exchange voided your ${voided}. Check your position.`);
+    const voided = describe(sizeVoided - voidedBefore, before?.averagePriceMatched || bet.price);
+    tell('voided', `The exchange voided your ${voided}. Check your position.`);
   }
-  const isExit = bet.purpose === 'offset' || bet.purpose === 'hedge' || bet.purpose === 'cashOut';
-  if (isExit && bet.sizeLapsed > lapsedBefore && isTrading(core, marketId)) {
-    const lapsed = describe(core, bet, bet.sizeLapsed, bet.price);
-    alerts.raise(
-      'exitLapsed',
-      marketId,
-      `Your exit lapsed: ${lapsed}. The ${SIDE_WORDS[opposite(bet.side)][0]} that it was to close is still open.`,
-    );
+  const isRestingExit = (bet.purpose === 'offset' || isCloser(bet)) && isTrading(parts, marketId);
+  if (isRestingExit && bet.sizeLapsed > lapsedBefore) {
+    const entry = SIDE_WORDS[opposite(bet.side)][0];
+    tell('exitLapsed', `Your exit lapsed: ${describe(bet.sizeLapsed)}. It left the ${entry} open.`);
   }
-  if (isExit && before && isCancelledUnasked(core, bet, before) && isTrading(core, marketId)) {
-    const cancelled = describe(core, bet, before.sizeRemaining, bet.price);
-    const message = `Your exit was cancelled or moved: ${cancelled}. Check your position.`;
-    alerts.raise('exitLapsed', marketId, message, 'Exit cancelled');
+  if (isRestingExit && before && isCancelledUnasked(parts, bet, before)) {
+    const message = `Your exit was cancelled or moved: ${describe(before.sizeRemaining)}. Check your position.`;
+    tell('exitLapsed', message, 'Exit cancelled');
   }
-  if (bet.state === 'FAILED' && before?.state !== 'FAILED') tellFailure(core, bet);
+  if (bet.state !== 'FAILED' || before?.state === 'FAILED') return;
+  const reason = explain(bet.errorCode ?? '');
+  if (bet.id !== bet.orderRef) {
+    const kind = bet.purpose === 'offset' || bet.purpose === 'hedge' ? 'exitFailed' : 'betFailed';
+    tell(kind, `A move failed, so there is no ${describe()}. ${reason}`);
+  } else if (bet.parentId === undefined && bet.purpose !== 'cashOut') {
+    // Offsets, stops and cash-outs try again or give a receipt, and speak for themselves.
+    tell('betFailed', `Not placed: ${describe()}. ${reason}`);
+  }
+}
+
+export function tellSettled({ context, blotter, directory }: NewsParts, marketId: string): void {
+  if (blotter.matched(marketId).length === 0) return;
+  const message = `The result of ${directory.marketName(marketId)} goes to History once it is settled.`;
+  context.alerts.raise({ kind: 'settled', marketId, message });
 }
 
 /** From another device, or by this app as it was killed: a cancel does not wait for the journal. */
-function isCancelledUnasked({ ledger }: Core, bet: BetRecord, before: BetRecord): boolean {
+function isCancelledUnasked({ blotter }: NewsParts, bet: BetRecord, before: BetRecord): boolean {
   if (!isResting(before) || bet.state !== 'CANCELLED' || bet.cancelledBy || before.changing) return false;
-  return !ledger.withOrderRef(bet.orderRef ?? '').some((moved) => moved.sizeRemaining > 0);
+  return !blotter.withOrderRef(bet.orderRef ?? '').some((moved) => moved.sizeRemaining > 0);
 }
 
-function isTrading({ ledger, parts }: Core, marketId: string): boolean {
-  return !ledger.settledAt.has(marketId) && parts.feed.book(marketId)?.status !== 'CLOSED';
-}
-
-function tellFailure(core: Core, bet: BetRecord): void {
-  const moved = bet.id !== bet.orderRef;
-  const what = describe(core, bet, bet.size, bet.price);
-  const reason = explain(bet.errorCode ?? '');
-  if (moved) {
-    const kind = bet.purpose === 'offset' || bet.purpose === 'hedge' ? 'exitFailed' : 'betFailed';
-    core.alerts.raise(kind, bet.marketId, `A move failed, so there is no ${what}. ${reason}`);
-  } else if (bet.parentId === undefined && bet.purpose !== 'cashOut') {
-    // Offsets, stops and cash-outs try again or give a receipt, and speak for themselves.
-    core.alerts.raise('betFailed', bet.marketId, `Not placed: ${what}. ${reason}`);
-  }
+function isTrading({ blotter, context }: NewsParts, marketId: string): boolean {
+  return !blotter.settled.has(marketId) && context.ports.feed.book(marketId)?.status !== 'CLOSED';
 }

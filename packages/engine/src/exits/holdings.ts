@@ -1,121 +1,129 @@
-import { type MarketShape, type Money, runnerKey, type StakeRules } from '@greenbook/domain';
-import { groupBy, sumBy } from 'remeda';
-import { type BetRecord, isCloser, isInDoubt, totalMatched } from '../bets/bet.ts';
-import { type Net, type NetOf, netsOf, withFilled } from './net.ts';
-import { againstEntry, type Entry, type ExitPlan } from './plan.ts';
+import { type MarketKind, type Money, type RunnerKey, runnerKey, type StakeRules } from '@greenbook/domain';
+import { sumBy } from 'remeda';
+import { type BetRecord, isInDoubt, totalMatched } from '../bets/bet.ts';
+import { againstEntry, type Bracket, type Entry } from './bracket.ts';
+import type { NetOf } from './net.ts';
 
 /** Pennies of stake that rounding can leave. */
 export const ROUNDING = 2;
 
-/** What one plan has to guard. Amounts are in the entry's stake, and need not be whole pennies. */
-export interface Holding {
-  plan: ExitPlan;
+/** What a bracket's own bets say. Amounts are in the entry's stake, and need not be whole pennies. */
+export interface BracketBets {
+  bracket: Bracket;
+  key: RunnerKey;
   entries: BetRecord[];
   exits: BetRecord[];
   /** The matched price, or the asking price while nothing has matched. */
   entry: Entry;
   /** More of the entry may match. */
   filling: boolean;
-  /** Matched, not closed by this plan's exits, and still part of the account's net position. */
-  open: number;
-  /** What this plan has not closed, but the net position lacks. */
-  closedElsewhere: number;
-  /** `open` as stakes times odds, which is what a stop levels. */
-  swing: Money;
-  /** `open`, less what unmatched cash-outs and hedges will close. */
-  offsetRoom: number;
-  /** What this plan's unmatched and unanswered exits will close. */
+  /** What one unit of the entry's stake adds to the swing. */
+  odds: number;
+  /** Matched, and neither closed by its exits nor released. */
+  unclosed: number;
+  /** The swing that matched exits left behind by not levelling exactly, as an equal-stake offset does. */
+  leftOver: number;
+  /** What its unmatched and unanswered exits will close. */
   covered: number;
   /** An exit is unanswered or being changed, so `covered` is not final. */
   unsettled: boolean;
 }
 
-interface Draft extends Pick<Holding, 'plan' | 'entries' | 'exits' | 'entry'> {
-  /** What one unit of the entry's stake adds to the swing. */
-  odds: number;
-  unclosed: number;
-  /** The swing that matched exits left behind by not levelling exactly, as an equal-stake offset does. */
-  leftOver: number;
+/** What one bracket has to guard, once the runner's net position is shared among its brackets. */
+export interface Holding extends BracketBets {
+  /** `unclosed`, so far as it is still part of the net position. */
+  open: number;
+  /** What this bracket has not closed, but the net position lacks. */
+  closedElsewhere: number;
+  /** `open` as stakes times odds, which is what a stop levels. */
+  swing: Money;
+  /** `open`, less what unmatched cash-outs and hedges will close. */
+  offsetRoom: number;
 }
 
-export function coverOf(exit: BetRecord, size: Money): number {
-  return size * (exit.coverRatio ?? 1);
+/** How much of this bracket's entry some of an exit's stake closes. */
+export function coverOf({ id }: Bracket, exit: BetRecord, size: Money): number {
+  return size * (exit.covers?.[id] ?? 0);
 }
 
-function draftOf(plan: ExitPlan, entries: BetRecord[], exits: BetRecord[], { kind }: MarketShape): Draft {
-  const matched = totalMatched(entries);
+export function bracketBets(bracket: Bracket, entries: BetRecord[], exits: BetRecord[], kind: MarketKind): BracketBets {
+  const matched = bracket.held?.stake ?? totalMatched(entries);
   const asking = (entries.findLast((bet) => bet.sizeRemaining > 0) ?? entries[0])?.price ?? 0;
-  const price = matched > 0 ? sumBy(entries, (bet) => bet.sizeMatched * bet.averagePriceMatched) / matched : asking;
-  const oddsAt = (at: number) => (kind === 'LINE' ? 2 : at / 100);
-  const closed = sumBy(exits, (bet) => coverOf(bet, bet.sizeMatched));
+  const paid = sumBy(entries, (bet) => bet.sizeMatched * bet.averagePriceMatched);
+  const price = bracket.held?.price ?? (matched > 0 ? paid / matched : asking);
+  const oddsAt = (at: number): number => (kind === 'LINE' ? 2 : at / 100);
+  const closed = sumBy(exits, (bet) => coverOf(bracket, bet, bet.sizeMatched));
+  // One stop's bet serves several brackets, and levels each exactly.
+  const unlevelled = exits.filter(({ purpose }) => purpose !== 'stop');
   return {
-    ...{ plan, entries, exits },
-    entry: { side: plan.side, price },
+    ...{ bracket, entries, exits },
+    key: runnerKey(bracket),
+    entry: { side: bracket.side, price },
+    filling: entries.some((bet) => bet.sizeRemaining > 0),
     odds: oddsAt(price),
-    unclosed: Math.max(0, matched - closed - plan.released),
-    leftOver: closed * oddsAt(price) - sumBy(exits, (bet) => bet.sizeMatched * oddsAt(bet.averagePriceMatched)),
+    unclosed: Math.max(0, matched - closed - bracket.released),
+    leftOver: sumBy(
+      unlevelled,
+      (bet) =>
+        coverOf(bracket, bet, bet.sizeMatched) * oddsAt(price) - bet.sizeMatched * oddsAt(bet.averagePriceMatched),
+    ),
+    covered: sumBy(exits, (bet) => coverOf(bracket, bet, bet.sizeRemaining)),
+    unsettled: exits.some((bet) => isInDoubt(bet) || bet.changing !== undefined),
   };
 }
 
+/** It has, or may yet have, something to do. */
+export function isActive({ filling, unclosed, covered }: BracketBets): boolean {
+  return filling || covered > 0 || unclosed >= 0.01;
+}
+
+/** A runner's net position, now and once its unmatched cash-outs and hedges have matched. */
+export interface RunnerNets {
+  now: NetOf;
+  afterClosers: NetOf;
+  /** The `leftOver` of all its brackets, finished ones too, counted as a back's. */
+  leftOver: number;
+}
+
 /**
- * Shares a runner's net position among its plans, newest first, so that together they never close more than there is.
+ * Shares a runner's net position among its brackets, newest first, so that together they never close more than there is.
  * Finished equal-stake trades leave a free bet that can face the other way. That does not shrink a new entry's exit,
  * so long as the net stake has room for it.
  */
-function share(drafts: Draft[], netOf: NetOf, rules: StakeRules): Map<Draft, number> {
-  const shares = new Map<Draft, number>();
-  const leftOver = sumBy(drafts, (draft) => draft.leftOver * againstEntry(draft.plan.side));
+function share(all: BracketBets[], netOf: NetOf, leftOver: number, rules: StakeRules): number[] {
   const rooms = new Map<string, number>();
-  for (const draft of drafts.filter(({ unclosed }) => unclosed > 0).reverse()) {
-    const { side } = draft.plan;
-    const { swing, stake }: Net = netOf(runnerKey(draft.plan), side);
-    const generous = Math.min(swing - leftOver * againstEntry(side), stake * draft.odds);
-    const room = rooms.get(side) ?? (swing < rules.minStake ? swing : Math.max(swing, generous));
-    const fits = room / draft.odds >= draft.unclosed - ROUNDING;
-    shares.set(draft, fits ? draft.unclosed : room / draft.odds);
-    rooms.set(side, Math.max(0, room - draft.unclosed * draft.odds));
-  }
-  return shares;
+  const shares = [...all].reverse().map(({ bracket: { side }, key, odds, unclosed }) => {
+    if (unclosed === 0) return 0;
+    let room = rooms.get(side);
+    if (room === undefined) {
+      const { swing, stake } = netOf(key, side);
+      const generous = Math.min(swing - leftOver * againstEntry(side), stake * odds);
+      room = swing < rules.minStake ? swing : Math.max(swing, generous);
+    }
+    rooms.set(side, Math.max(0, room - unclosed * odds));
+    return room / odds >= unclosed - ROUNDING ? unclosed : room / odds;
+  });
+  return shares.reverse();
 }
 
-function holdingsOnRunner(drafts: Draft[], now: NetOf, afterClosers: NetOf, rules: StakeRules): Holding[] {
-  const shares = share(drafts, now, rules);
-  const offsetRooms = share(drafts, afterClosers, rules);
-  const claimed = sumBy([...shares], ([draft, stake]) => stake * draft.odds);
-  return drafts.map((draft) => {
-    const { plan, entries, exits, entry, odds, unclosed, leftOver } = draft;
-    const stake = shares.get(draft) ?? 0;
+/** `all` are one runner's active brackets, oldest first. */
+export function holdingsOnRunner(all: BracketBets[], nets: RunnerNets, rules: StakeRules): Holding[] {
+  const shares = share(all, nets.now, nets.leftOver, rules);
+  const offsetRooms = share(all, nets.afterClosers, nets.leftOver, rules);
+  const claimed = sumBy(all, ({ odds }, i) => (shares[i] as number) * odds);
+  return all.map((bets, i) => {
+    const { bracket, key, odds, unclosed, leftOver } = bets;
+    const stake = shares[i] as number;
     const own = stake * odds + (stake === unclosed ? leftOver : 0);
     const swing =
-      stake > 0 ? Math.round(Math.min(own, (now(runnerKey(plan), plan.side).swing * stake * odds) / claimed)) : 0;
-    // No valid bet could close a swing smaller than the minimum stake.
-    const open = stake < ROUNDING || swing < rules.minStake ? 0 : stake;
+      stake > 0 ? Math.round(Math.min(own, (nets.now(key, bracket.side).swing * stake * odds) / claimed)) : 0;
     return {
-      ...{ plan, entries, exits, entry, open, swing },
-      filling: entries.some((bet) => bet.sizeRemaining > 0),
+      ...bets,
+      swing,
+      // No valid bet could close a swing smaller than the minimum stake.
+      open: stake < ROUNDING || swing < rules.minStake ? 0 : stake,
       closedElsewhere: unclosed - stake < 0.01 ? 0 : unclosed - stake,
-      offsetRoom: Math.min(stake, offsetRooms.get(draft) ?? 0),
-      covered: sumBy(exits, (bet) => coverOf(bet, bet.sizeRemaining)),
-      unsettled: exits.some((bet) => isInDoubt(bet) || bet.changing !== undefined),
+      offsetRoom: Math.min(stake, offsetRooms[i] as number),
     };
   });
-}
-
-/** One market's plans that are not at rest, oldest first within each runner. */
-export function holdingsOf(plans: ExitPlan[], bets: BetRecord[], shape: MarketShape, rules: StakeRules): Holding[] {
-  const byRef = groupBy(bets, (bet) => bet.orderRef);
-  const byParent = groupBy(bets, (bet) => bet.parentId);
-  const drafts = plans.map((plan) => draftOf(plan, byRef[plan.id] ?? [], byParent[plan.id] ?? [], shape));
-  const now = netsOf(shape, bets);
-  const afterClosers = netsOf(shape, withFilled(bets, isCloser));
-  return Object.values(groupBy(drafts, ({ plan }) => runnerKey(plan)))
-    .flatMap((onRunner) => holdingsOnRunner(onRunner, now, afterClosers, rules))
-    .filter(
-      (holding) =>
-        holding.filling ||
-        holding.open > 0 ||
-        holding.covered > 0 ||
-        holding.closedElsewhere > 0 ||
-        (holding.plan.stop?.phase ?? 'armed') !== 'armed',
-    );
 }

@@ -10,8 +10,7 @@ import {
   runnerPositions,
   type Side,
 } from '@greenbook/domain';
-import type { BetRecord } from '../bets/bet.ts';
-import { againstEntry } from './plan.ts';
+import { againstEntry } from './bracket.ts';
 
 /** A position on one side of one runner, never below zero. */
 export interface Net {
@@ -22,10 +21,9 @@ export interface Net {
 
 export type NetOf = (key: RunnerKey, side: Side) => Net;
 
-/** The bets as they would stand if the chosen ones matched in full. */
-export function withFilled(bets: readonly BetRecord[], isChosen: (bet: BetRecord) => boolean): PositionOrder[] {
-  const chosen = bets.filter((bet) => bet.sizeRemaining > 0 && isChosen(bet));
-  return [...bets, ...chosen.map((bet) => asMatched({ ...bet, size: bet.sizeRemaining }))];
+/** The matched bets as they would stand if these unmatched ones matched in full. */
+export function withFilled(matched: readonly PositionOrder[], unmatched: readonly PositionOrder[]): PositionOrder[] {
+  return [...matched, ...unmatched.map((bet) => asMatched({ ...bet, size: bet.sizeRemaining }))];
 }
 
 /**

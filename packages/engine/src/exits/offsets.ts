@@ -1,44 +1,48 @@
-import {
-  findRunner,
-  type Ladder,
-  type Market,
-  opposite,
-  type Price,
-  type Stake,
-  stakeFault,
-  takes,
-} from '@greenbook/domain';
+import { findRunner, type Ladder, type Market, opposite, type Price, takes } from '@greenbook/domain';
 import { groupBy, sumBy } from 'remeda';
-import { type BetRecord, isResting } from '../bets/bet.ts';
-import type { Core } from '../core.ts';
+import { type BetRecord, isResting, type NewBet } from '../bets/bet.ts';
+import type { Blotter } from '../bets/blotter.ts';
+import type { Reconciler } from '../bets/reconciler.ts';
 import { explain } from '../explain.ts';
-import { orderOptions } from '../orders/options.ts';
-import { backOffMs } from '../timers.ts';
-import { type ExitParts, isStakeFault } from './exit-parts.ts';
+import { orderOptions } from '../gate/options.ts';
+import type { Conditions } from '../markets/conditions.ts';
+import type { Directory } from '../markets/directory.ts';
+import type { Sender } from '../orders/sender.ts';
+import { backOffMs } from '../ports/index.ts';
+import type { Context } from '../runtime/context.ts';
+import { type Bracket, isGreened, offsetPrice, offsetStake, ticksAgainst } from './bracket.ts';
+import type { Brackets } from './brackets.ts';
 import { coverOf, type Holding, ROUNDING } from './holdings.ts';
-import { type ExitPlan, offsetPrice, offsetStake, ticksAgainst } from './plan.ts';
 
 const MOST_FAILURES = 4;
+/** The exchange will refuse the same stake again. */
+const STAKE_FAULTS = ['INVALID_BET_SIZE', 'INVALID_PROFIT_RATIO'];
 
-interface Turn {
-  /** Nothing is sent or cancelled before this. */
-  notBefore: number;
-  cancelFailures: number;
+interface OffsetsParts {
+  context: Context;
+  blotter: Blotter;
+  directory: Directory;
+  conditions: Conditions;
+  reconciler: Reconciler;
+  sender: Sender;
+  brackets: Brackets;
+}
+
+/** It was priced from an entry that a non-runner has since cut. One that the trader moved stays where it was put. */
+function isOutdated({ repricings }: Bracket, offset: BetRecord): boolean {
+  return offset.id === offset.orderRef && (offset.repricings ?? repricings) !== repricings;
 }
 
 /** What offsets were to close until they lapsed or the trader cancelled them. That part is not offset again. */
-function waived({ exits }: Holding): number {
-  const orders = Object.values(
-    groupBy(
-      exits.filter(({ purpose }) => purpose === 'offset'),
-      (bet) => bet.orderRef,
-    ),
-  );
-  return sumBy(orders, (bets) => {
+function waived({ bracket, exits }: Holding): number {
+  const offsets = exits.filter(({ purpose }) => purpose === 'offset');
+  return sumBy(Object.values(groupBy(offsets, (bet) => bet.orderRef)), (bets) => {
     const original = bets.find((bet) => bet.id === bet.orderRef);
     if (!original || original.state === 'FAILED' || bets.some((bet) => bet.cancelledBy === 'engine')) return 0;
+    // The exchange itself takes down the lays at a non-runner.
+    if (isOutdated(bracket, original) && !bets.some((bet) => bet.cancelledBy)) return 0;
     const accounted = sumBy(bets, (bet) => bet.sizeMatched + bet.sizeVoided + bet.sizeRemaining);
-    return coverOf(original, Math.max(0, original.size - accounted));
+    return coverOf(bracket, original, Math.max(0, original.size - accounted));
   });
 }
 
@@ -51,111 +55,104 @@ function clearOfEntry(ladder: Ladder, { entries }: Holding, price: Price): Price
   );
 }
 
-/** Keeps each plan's offsets equal to what is open: never less than a valid stake allows, and never more. */
+/** Keeps each bracket's offsets equal to what is open: never less than a valid stake allows, and never more. */
 export class Offsets {
-  private readonly core: Core;
-  private readonly parts: ExitParts;
-  private readonly turns = new WeakMap<ExitPlan, Turn>();
-  private readonly waivers = new WeakMap<Holding, number>();
+  private readonly parts: OffsetsParts;
+  /** After a failure, no offset is sent before this. */
+  private readonly notBefore = new WeakMap<Bracket, number>();
+  private readonly wanted = new WeakMap<Holding, Omit<NewBet, 'id' | 'persistence'> | undefined>();
 
-  constructor(core: Core, parts: ExitParts) {
-    this.core = core;
+  constructor(parts: OffsetsParts) {
     this.parts = parts;
-    core.ledger.betChanged.on((bet, before) => {
+    parts.blotter.betChanged.on((bet, before) => {
       if (bet.purpose === 'offset' && bet.id === bet.orderRef && bet.state === 'FAILED' && before?.state !== 'FAILED')
         this.failed(bet);
     });
   }
 
   /** A recovery may have cured whatever the offsets failed of. */
-  retryFailed(plan: ExitPlan): void {
-    if (plan.offsetFailures === 0) return;
-    plan.offsetFailures = 0;
-    this.parts.plans.save(plan);
+  retryFailed(): void {
+    const { brackets } = this.parts;
+    for (const bracket of brackets.all().filter(({ offsetFailures }) => offsetFailures > 0)) {
+      bracket.offsetFailures = 0;
+      brackets.save(bracket);
+    }
   }
 
-  /** Whether the app must keep running to place an offset. */
+  /** Whether the engine must keep running to place an offset. */
   isOwed(holding: Holding, market: Market): boolean {
-    const { offset, offsetFailures } = holding.plan;
-    return (
-      offset !== undefined &&
-      offsetFailures < MOST_FAILURES &&
-      (holding.filling || this.next(holding, market) !== undefined)
+    const { offset, offsetFailures } = holding.bracket;
+    return offset !== undefined && offsetFailures < MOST_FAILURES && (holding.filling || !!this.next(holding, market));
+  }
+
+  /** The exits that must go: the position has shrunk under them, or its price has changed. The right ones follow. */
+  outgrown({ bracket, exits, covered, offsetRoom, unsettled }: Holding): BetRecord[] {
+    if (unsettled || covered === 0) return [];
+    const reverses = covered > offsetRoom + ROUNDING;
+    return exits.filter(
+      (bet) => isResting(bet) && (reverses || (bet.purpose === 'offset' && isOutdated(bracket, bet))),
     );
   }
 
-  step(holding: Holding, market: Market, stopHasFired: boolean): void {
-    const { plan, covered, offsetRoom, unsettled } = holding;
-    if (!this.core.connected || plan.stop?.phase === 'closing') return;
-    const { notBefore } = this.turnOf(plan);
-    if (this.core.now() < notBefore) this.parts.wake(plan.marketId, notBefore);
-    else if (covered > offsetRoom + ROUNDING) {
-      if (!unsettled) void this.withdraw(holding);
-    } else if (plan.offsetFailures < MOST_FAILURES && !stopHasFired) this.place(holding, market);
-  }
-
-  private turnOf(plan: ExitPlan): Turn {
-    const turn = this.turns.get(plan) ?? { notBefore: 0, cancelFailures: 0 };
-    this.turns.set(plan, turn);
-    return turn;
-  }
-
-  private next(holding: Holding, { kind, ladder }: Market): (Stake & { coverRatio: number }) | undefined {
-    const { plan, entry, open, offsetRoom, covered } = holding;
-    if (!plan.offset || open === 0 || offsetRoom - covered < 1) return undefined;
-    if (!this.waivers.has(holding)) this.waivers.set(holding, waived(holding));
-    const uncovered = offsetRoom - covered - (this.waivers.get(holding) as number);
-    const asked = offsetPrice(ladder, entry, plan.offset);
-    const price = plan.offset.direction === 'profit' ? clearOfEntry(ladder, holding, asked) : asked;
-    const size = offsetStake(kind, entry, plan.offset, price, uncovered);
-    if (stakeFault(this.core.parts.account.stakeRules, kind, size, price)) return undefined;
-    const { selectionId, handicap } = plan;
-    return { selectionId, handicap, side: opposite(plan.side), price, size, coverRatio: uncovered / size };
-  }
-
-  private place(holding: Holding, market: Market): void {
-    const { conditions, reconciler, sender } = this.parts;
-    const { plan, entries, exits } = holding;
-    const offset = this.next(holding, market);
+  place(holding: Holding, market: Market): void {
+    const { context, conditions, reconciler, sender } = this.parts;
+    const { bracket, entries, exits } = holding;
+    const { marketId } = bracket;
+    const offset = bracket.offsetFailures < MOST_FAILURES && this.next(holding, market);
     // An exit that is being moved or cancelled has no final size yet.
-    if (!offset || exits.some((bet) => bet.changing) || !reconciler.isSure(plan.marketId)) return;
+    if (!offset || exits.some((bet) => bet.changing) || !reconciler.isSure(marketId) || context.store.failing) return;
+    const notBefore = this.notBefore.get(bracket) ?? 0;
+    if (context.now() < notBefore) return context.wake(marketId, notBefore);
     // An offset on the losing side of its entry would match the rest of that very entry.
     if (entries.some((bet) => bet.sizeRemaining > 0 && takes(offset.side, offset.price, bet.price))) return;
-    const tradable = conditions.tradable(plan.marketId);
-    if ('status' in tradable || findRunner(tradable.book, plan)?.status !== 'ACTIVE') return;
+    const tradable = conditions.tradable(marketId, 'close');
+    if ('status' in tradable || findRunner(tradable.book, bracket)?.status !== 'ACTIVE') return;
     const { book } = tradable;
-    const kept =
-      entries.at(-1)?.persistence === 'PERSIST' && orderOptions(market, book).persistences.includes('PERSIST');
-    const id = this.core.parts.newId();
-    const persistence = kept ? 'PERSIST' : 'LAPSE';
-    sender.send([{ ...offset, id, purpose: 'offset', parentId: plan.id, persistence }], {
-      book,
-      marketVersion: book.version,
-    });
+    const mayKeep = !bracket.offset?.lapses && orderOptions(market, book).persistences.includes('PERSIST');
+    const persistence = mayKeep && entries.at(-1)?.persistence === 'PERSIST' ? 'PERSIST' : 'LAPSE';
+    sender.send([{ ...offset, id: context.ports.newId(), persistence }], { marketId, marketVersion: book.version });
   }
 
-  /** The position has shrunk under its exits, which would now reverse it. Once they are gone, the right size is placed. */
-  private async withdraw({ plan, exits }: Holding): Promise<void> {
-    const turn = this.turnOf(plan);
-    const resting = exits.filter(isResting);
-    turn.notBefore = Infinity;
-    await this.parts.cancelling.cancelBets(resting, 'engine');
-    const gone = resting.every(({ id }) => !this.core.ledger.get(id)?.sizeRemaining);
-    turn.cancelFailures = gone ? 0 : turn.cancelFailures + 1;
-    turn.notBefore = gone ? 0 : this.core.now() + backOffMs(turn.cancelFailures);
-    this.core.changed.emit(plan.marketId);
+  private next(holding: Holding, market: Market): Omit<NewBet, 'id' | 'persistence'> | undefined {
+    if (!this.wanted.has(holding)) this.wanted.set(holding, this.size(holding, market));
+    return this.wanted.get(holding);
   }
 
-  private failed({ parentId = '', errorCode = '' }: BetRecord): void {
-    const { alerts, directory } = this.core;
-    const plan = this.parts.plans.get(parentId);
-    if (!plan || plan.offsetFailures >= MOST_FAILURES) return;
-    plan.offsetFailures = isStakeFault(errorCode) ? MOST_FAILURES : plan.offsetFailures + 1;
-    const turn = this.turnOf(plan);
-    turn.notBefore = Math.max(turn.notBefore, this.core.now() + backOffMs(plan.offsetFailures));
-    this.parts.plans.save(plan);
-    if (plan.offsetFailures < MOST_FAILURES) return;
-    const where = `${directory.runnerName(plan.marketId, plan)} (${directory.marketName(plan.marketId)})`;
-    alerts.raise('exitFailed', plan.marketId, `The offset on ${where} could not be placed. ${explain(errorCode)}`);
+  private size(holding: Holding, { kind, ladder }: Market): Omit<NewBet, 'id' | 'persistence'> | undefined {
+    const { bracket, entry, open, offsetRoom, covered, filling } = holding;
+    const { id, offset, selectionId, handicap, repricings } = bracket;
+    if (!offset || open === 0 || offsetRoom - covered < 1) return undefined;
+    const stake = offsetRoom - covered - waived(holding);
+    if (stake < 1) return undefined;
+    const asked = offsetPrice(ladder, entry, offset);
+    const price = offset.direction === 'profit' ? clearOfEntry(ladder, holding, asked) : asked;
+    const { stakeRules } = this.parts.context.ports.account;
+    const { size, covers } = offsetStake(kind, stakeRules, { ...entry, stake, filling }, offset, price);
+    if (size === 0) return undefined;
+    return {
+      ...{ selectionId, handicap, price, size, repricings },
+      side: opposite(bracket.side),
+      purpose: 'offset',
+      covers: { [id]: covers / size },
+      sizedAt: isGreened(kind, offset) ? price : undefined,
+    };
+  }
+
+  private failed({ parentId = '', errorCode = '', persistence }: BetRecord): void {
+    const { context, directory, brackets } = this.parts;
+    const bracket = brackets.get(parentId);
+    // A failing journal has its own alert, and the offset goes once it works.
+    if (!bracket?.offset || bracket.offsetFailures >= MOST_FAILURES || errorCode === 'JOURNAL_WRITE_FAILED') return;
+    const { marketId } = bracket;
+    if (errorCode === 'INVALID_PERSISTENCE_TYPE' && persistence !== 'LAPSE') bracket.offset.lapses = true;
+    else {
+      bracket.offsetFailures = STAKE_FAULTS.includes(errorCode) ? MOST_FAILURES : bracket.offsetFailures + 1;
+      this.notBefore.set(bracket, context.now() + backOffMs(bracket.offsetFailures + 1));
+    }
+    brackets.save(bracket);
+    if (bracket.offsetFailures < MOST_FAILURES) return;
+    const where = `${directory.runnerName(marketId, bracket)} (${directory.marketName(marketId)})`;
+    const message = `The offset on ${where} could not be placed. ${explain(errorCode)}`;
+    context.alerts.raise({ kind: 'exitFailed', marketId, message });
   }
 }

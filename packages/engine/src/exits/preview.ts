@@ -9,12 +9,13 @@ import {
   runnerPosition,
   type Side,
   type Stake,
+  type StakeRules,
 } from '@greenbook/domain';
-import type { Exits } from '../api/intents.ts';
+import type { ExitTicks } from '../api/commands.ts';
 import type { Policy } from '../api/policy.ts';
-import { offsetPrice, offsetStake, ticksAgainst } from './plan.ts';
+import { offsetPrice, offsetStake, ticksAgainst } from './bracket.ts';
 
-export const LINE_STOP_WARNING = 'A stop on a line closes at a worse line, and between the two lines both bets lose.';
+const LINE_STOP_WARNING = 'A stop on a line closes at a worse line, and between the two lines both bets lose.';
 
 /** An exit, and what it and its entry make together. On a line market, `ifWins` is under both lines and `ifLoses` over. */
 export interface ExitPreview extends RunnerPosition {
@@ -41,8 +42,9 @@ const RUNNER = { selectionId: 0, handicap: 0 };
 export function previewExits(
   { kind, ladder }: Pick<Market, 'kind' | 'ladder'>,
   entry: PreviewEntry,
-  { offsetTicks, stopTicks }: Pick<Exits, 'offsetTicks' | 'stopTicks'>,
+  { offsetTicks, stopTicks }: Pick<ExitTicks, 'offsetTicks' | 'stopTicks'>,
   policy: Pick<Policy, 'offsetDirection' | 'offsetStake'>,
+  rules: StakeRules,
 ): ExitsPreview {
   const held = (...stakes: PreviewEntry[]) =>
     runnerPosition(
@@ -60,9 +62,16 @@ export function previewExits(
   const terms = { ticks: offsetTicks, direction: policy.offsetDirection, stake: policy.offsetStake };
   const price = offsetPrice(ladder, entry, terms);
   const trigger = ticksAgainst(ladder, entry, stopTicks);
+  const offset = offsetStake(kind, rules, { ...entry, stake: entry.size, filling: false }, terms, price).size;
+  const stop = closingBet(kind, held(entry), trigger, rules)?.size ?? 0;
+  const warnings = [
+    offsetTicks > 0 && offset === 0 && 'The offset would be under the minimum stake, so none will be placed.',
+    stopTicks > 0 && stop === 0 && "The stop's bet would be under the minimum stake, so it cannot close this.",
+    stopTicks > 0 && kind === 'LINE' && LINE_STOP_WARNING,
+  ].filter(Boolean);
   return {
-    offset: offsetTicks > 0 ? exitAt(price, offsetStake(kind, entry, terms, price, entry.size)) : undefined,
-    stop: stopTicks > 0 ? exitAt(trigger, closingBet(kind, held(entry), trigger)?.size ?? 0) : undefined,
-    warning: stopTicks > 0 && kind === 'LINE' ? LINE_STOP_WARNING : undefined,
+    offset: offsetTicks > 0 && offset > 0 ? exitAt(price, offset) : undefined,
+    stop: stopTicks > 0 && stop > 0 ? exitAt(trigger, stop) : undefined,
+    warning: warnings.length > 0 ? warnings.join(' ') : undefined,
   };
 }

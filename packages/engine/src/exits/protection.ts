@@ -1,13 +1,13 @@
 import {
   type MarketShape,
-  type Money,
   minimumStake,
+  type PositionOrder,
   positionOf,
   runnerKey,
   type Side,
   type StakeRules,
 } from '@greenbook/domain';
-import { sumBy, uniqueBy } from 'remeda';
+import { groupBy, sumBy } from 'remeda';
 import type { Protection } from '../api/state.ts';
 import { type BetRecord, isResting } from '../bets/bet.ts';
 import { type Holding, ROUNDING } from './holdings.ts';
@@ -16,52 +16,65 @@ import { netsOf, withFilled } from './net.ts';
 export interface Guarding {
   shape: MarketShape;
   rules: StakeRules;
-  bets: BetRecord[];
+  matched: PositionOrder[];
+  unmatched: BetRecord[];
   /** Holdings with a stop that is able to fire now. */
   guarded: Holding[];
   /** A rule that is able to fire now will close the whole market before it loses too much, or before the off. */
   guardedByRule: boolean;
 }
 
+/** One side of one runner that is open by at least what one valid bet could close. */
+interface OpenSide {
+  key: string;
+  side: Side;
+  swing: number;
+  least: number;
+}
+
 const SIDES: Side[] = ['BACK', 'LAY'];
 
+/** A push, or a score between two lines, can still change the result of a position that has no open side. */
+export function openSides({ shape, rules, matched }: Pick<Guarding, 'shape' | 'rules' | 'matched'>): OpenSide[] {
+  const netOf = netsOf(shape, matched);
+  return Object.entries(groupBy(matched, runnerKey)).flatMap(([key, orders]) => {
+    const price = shape.kind === 'LINE' ? 200 : Math.min(...orders.map((order) => order.averagePriceMatched));
+    const least = ((minimumStake(rules, shape.kind, price) - ROUNDING) * price) / 100;
+    return SIDES.map((side) => ({ key, side, least, swing: netOf(key, side).swing })).filter(
+      ({ swing }) => swing >= least,
+    );
+  });
+}
+
 /** The weakest protection that any runner of the market has. */
-export function protectionOf({ shape, rules, bets, guarded, guardedByRule }: Guarding): Protection {
-  const matched = bets.filter((bet) => bet.sizeMatched > 0);
+export function protectionOf(guarding: Guarding): Protection {
+  const { shape, matched, unmatched, guarded, guardedByRule } = guarding;
   const { worst, best } = positionOf(shape, matched);
+  const open = openSides(guarding);
   const highest = Math.max(200, ...matched.map((bet) => (shape.kind === 'LINE' ? 0 : bet.averagePriceMatched)));
-  const rounding = (ROUNDING * highest) / 100;
-  const keys = uniqueBy(matched, runnerKey).map(runnerKey);
-  const now = netsOf(shape, matched);
-  // A push, or a score between two lines, can still change the result of a position that is closed.
-  const closed = keys.every((key) => SIDES.every((side) => now(key, side).swing <= rounding));
-  if (closed || best - worst <= rounding) return 'flat';
+  if (best - worst <= (ROUNDING * highest) / 100) return 'flat';
+  if (worst >= 0) return open.length > 0 || shape.type === 'oneWinner' ? 'cannotLose' : 'flat';
+  if (open.length === 0) return 'flat';
   if (guardedByRule) return 'guarded';
 
-  // Less than one valid bet could close is beyond any exit, and does not count against the others.
-  const least: Money =
-    shape.kind === 'LINE' ? 2 * rules.minStake : (minimumStake(rules, shape.kind, highest) * highest) / 100;
-  const isExit = (bet: BetRecord) => now(runnerKey(bet), bet.side).swing === 0 || bet.purpose === 'cashOut';
+  const now = netsOf(shape, matched);
+  const isExit = (bet: BetRecord): boolean => now(runnerKey(bet), bet.side).swing === 0 || bet.purpose === 'cashOut';
   const afterExits = netsOf(
     shape,
-    withFilled(bets, (bet) => isResting(bet) && isExit(bet)),
+    withFilled(
+      matched,
+      unmatched.filter((bet) => isResting(bet) && isExit(bet)),
+    ),
   );
-  const found = new Set<Protection>();
-  for (const key of keys) {
-    for (const side of SIDES) {
-      const { swing } = now(key, side);
-      if (swing === 0) continue;
-      const stopped = sumBy(
-        guarded.filter(({ plan }) => runnerKey(plan) === key && plan.side === side),
-        (holding) => holding.swing,
-      );
-      const left = afterExits(key, side);
-      if (stopped > 0 && swing - stopped < least) found.add('guarded');
-      // An equal-stake exit leaves a swing, but only a free bet.
-      else if (left.swing < swing && (left.swing - stopped < least || (left.stake === 0 && now(key, side).stake > 0)))
-        found.add('exitResting');
-      else if (swing >= least) return 'unguarded';
-    }
-  }
-  return found.has('exitResting') ? 'exitResting' : found.has('guarded') ? 'guarded' : 'unguarded';
+  const found = open.map(({ key, side, swing, least }): Protection => {
+    const stopped = sumBy(guarded, (holding) =>
+      holding.key === key && holding.bracket.side === side ? holding.swing : 0,
+    );
+    if (stopped > 0 && swing - stopped < least) return 'guarded';
+    const left = afterExits(key, side);
+    // An equal-stake exit leaves a swing, but only a free bet.
+    const isCovered = left.swing - stopped < least || (left.stake === 0 && now(key, side).stake > 0);
+    return left.swing < swing && isCovered ? 'exitResting' : 'unguarded';
+  });
+  return (['unguarded', 'exitResting'] as const).find((weak) => found.includes(weak)) ?? 'guarded';
 }

@@ -1,155 +1,221 @@
-import {
-  bestPrice,
-  findRunner,
-  type Market,
-  type MarketBook,
-  opposite,
-  type Price,
-  type RunnerBook,
-  snap,
-  ticksBetween,
-} from '@greenbook/domain';
-import type { ActionResult } from '../api/intents.ts';
-import type { Core } from '../core.ts';
-import type { Tradable } from '../markets/conditions.ts';
-import { DONE, failure, refusal } from '../outcomes.ts';
-import type { ExitParts } from './exit-parts.ts';
+import { findRunner, type Market, opposite, type Price } from '@greenbook/domain';
+import { groupBy, hasAtLeast } from 'remeda';
+import type { Refusal } from '../api/results.ts';
+import type { Reason, Stop } from '../api/state.ts';
+import { type BetRecord, isInDoubt, isResting } from '../bets/bet.ts';
+import type { Blotter } from '../bets/blotter.ts';
+import type { Closer, Moment, Sized } from '../closing/closer.ts';
+import type { Conditions } from '../markets/conditions.ts';
+import type { Directory } from '../markets/directory.ts';
+import { type FairPrice, fairPrice, fairTerms } from '../markets/fair-price.ts';
+import { isBlind } from '../markets/reason.ts';
+import type { Cancelling } from '../orders/cancelling.ts';
+import { refusal } from '../results.ts';
+import type { Context } from '../runtime/context.ts';
+import type { Guard, Triggers } from '../triggers/triggers.ts';
+import { hasReached, type StopTerms, ticksAgainst, triggerOf } from './bracket.ts';
+import type { Brackets } from './brackets.ts';
 import type { Holding } from './holdings.ts';
-import { againstEntry, type ExitPlan, type StopMachine, ticksAgainst } from './plan.ts';
-import { StopCloser } from './stop-closer.ts';
-import { restingOn, stopOrder } from './stop-order.ts';
-import { StopRun } from './stop-run.ts';
+import { netsOf } from './net.ts';
+import { planStops, rivalsOf, type StopHoldings, stopLineage } from './stop-close.ts';
 
-const TOO_THIN = 'the market is too thin to close in';
+const PATIENCE = { restMs: 1000, firstPauseMs: 10_000, longestPauseMs: 60_000 };
 
-/** The price at which a plan's position could be closed now. */
-function closingPrice(book: MarketBook | undefined, plan: ExitPlan): Price | undefined {
-  const runner = book && findRunner(book, plan);
-  return runner && bestPrice(runner, opposite(plan.side));
+interface StopsParts {
+  context: Context;
+  blotter: Blotter;
+  directory: Directory;
+  conditions: Conditions;
+  cancelling: Cancelling;
+  closer: Closer;
+  brackets: Brackets;
+  triggers: Triggers;
 }
 
-/** Whether `price` has reached `trigger`, moving against the entry. */
-function hasReached({ side }: ExitPlan, price: Price, trigger: Price): boolean {
-  return (price - trigger) * againstEntry(side) >= 0;
+/** A market's stops after a step. */
+export interface StopsView {
+  stops: Stop[];
+  /** The holdings whose stop could close them now. */
+  guarded: Holding[];
+  /** The brackets whose offset stays down, since their stop is closing them. */
+  firing: Set<string>;
+  triggerIds: string[];
+  reason: Reason | undefined;
 }
 
-/** Watches each stop's trigger. */
+/** One runner's stops, on the book as it stands. */
+interface Look {
+  reason: Reason | undefined;
+  fair: FairPrice | undefined;
+  /** Those to close now. */
+  due: Holding[];
+}
+
+const groupOf = ({ bracket, key }: Holding): string => `stop ${bracket.marketId} ${key} ${bracket.side}`;
+const triggerFor = ({ ladder }: Market, { entry, bracket }: Holding): Price =>
+  triggerOf(ladder, entry, bracket.stop as StopTerms);
+
+/** Watches each stop's trigger. The stops of one runner share one trigger's transitions, and close in one call. */
 export class Stops {
-  private readonly core: Core;
-  private readonly parts: ExitParts;
-  private readonly closer: StopCloser;
-  private readonly runs = new WeakMap<StopMachine, StopRun>();
+  private readonly parts: StopsParts;
+  /** By group, the brackets that its closing orders have been sent for since it fired. */
+  private readonly fired = new Map<string, Set<string>>();
+  /** Markets whose stops have not seen a fit price since the engine last recovered. */
+  private away = new Set<string>();
 
-  constructor(core: Core, parts: ExitParts) {
-    this.core = core;
+  constructor(parts: StopsParts) {
     this.parts = parts;
-    this.closer = new StopCloser(core, parts);
   }
 
-  runOf(holding: Holding, market: Market): StopRun | undefined {
-    const { stop } = holding.plan;
-    if (!stop) return undefined;
-    let run = this.runs.get(stop);
-    if (!run) {
-      run = new StopRun(this.core, this.parts, market, holding, stop);
-      this.runs.set(stop, run);
+  /** Called as a recovery begins. */
+  wasAway(): void {
+    this.away = new Set(this.parts.brackets.all().map(({ marketId }) => marketId));
+  }
+
+  step(market: Market, holdings: Holding[]): StopsView {
+    const view: StopsView = { stops: [], guarded: [], firing: new Set(), triggerIds: [], reason: undefined };
+    const stopped = holdings.filter(({ bracket, open, filling }) => bracket.stop && (open > 0 || filling));
+    for (const holding of stopped.filter(({ open }) => open === 0)) view.stops.push(stopOf(market, holding, 'pending'));
+    const groups = groupBy(
+      stopped.filter(({ open }) => open > 0),
+      groupOf,
+    );
+    for (const [id, group] of Object.entries(groups)) this.stepGroup(market, id, group, view);
+    if (!view.reason && view.firing.size === 0) this.away.delete(market.marketId);
+    return view;
+  }
+
+  private stepGroup(market: Market, id: string, group: StopHoldings, view: StopsView): void {
+    const { context, conditions, closer, triggers } = this.parts;
+    const { marketId } = market;
+    const { book } = conditions.prices(marketId);
+    const moment = book && closer.moment({ market, book });
+    const look = this.look(market, moment, id, group);
+    if (moment && look.fair && !look.reason) this.trail(moment, group);
+    const standsAside = closer.closing(marketId, group[0].bracket).some((by) => by !== 'stop');
+    const { status, reason } = triggers.step(this.guard(id, group, look, standsAside));
+    const due = new Set(look.due);
+    const { minStake } = context.ports.account.stakeRules;
+    for (const holding of group) {
+      const isFiring = due.has(holding) || this.fired.get(id)?.has(holding.bracket.id) === true;
+      view.stops.push(stopOf(market, holding, standsAside ? 'suspended' : isFiring ? status : 'armed'));
+      if (isFiring && (status === 'closing' || status === 'stillOpen')) view.firing.add(holding.bracket.id);
     }
-    run.holding = holding;
-    return run;
+    const canClose = (): boolean =>
+      group.some(({ open }) => open >= 2 * minStake) ||
+      (!!moment && planStops(moment, group, triggerFor(market, group[0]), 0, true).legs.length > 0);
+    if (!reason && canClose()) view.guarded.push(...group);
+    view.triggerIds.push(id);
+    view.reason ??= reason;
   }
 
-  step(holding: Holding, market: Market): void {
-    const run = this.runOf(holding, market);
-    if (!run) return;
-    const { conditions } = this.parts;
-    const book = this.core.parts.feed.book(market.marketId);
-    if (holding.open === 0) {
-      if (conditions.isWatchful(market.marketId)) run.away = false;
-      return run.rest();
-    }
-    const runner = book && findRunner(book, holding.plan);
-    const isFit = book && runner && conditions.isCalm(book) && conditions.hasSaneSpread(market, runner);
-    const fit = isFit ? { market, book } : undefined;
-    if (run.stop.phase === 'closing') this.closer.step(run, fit);
-    else if (fit) this.watch(run, fit);
-    else this.waitIfNeeded(run, market, book);
+  private look(market: Market, moment: Moment | undefined, id: string, group: StopHoldings): Look {
+    const { context, conditions, triggers } = this.parts;
+    const { marketId } = market;
+    const { bracket } = group[0];
+    const runner = moment && findRunner(moment.book, bracket);
+    const fair = runner && fairPrice(market, runner, opposite(bracket.side), moment.resting, fairTerms(context));
+    const isInTheWay = (bet: BetRecord): boolean => this.rivals(market, group)(bet);
+    const reason = conditions.whyNotAutomatic(marketId, isInTheWay) ?? (fair?.firm ? undefined : 'THIN_MARKET');
+    const committed = triggers.get(marketId, id).tries > 0 ? this.fired.get(id) : undefined;
+    // With nothing on offer it cannot tell, which is worth a warning unless the market is suspended.
+    const holds = (holding: Holding): boolean =>
+      fair?.offered === undefined
+        ? reason === 'THIN_MARKET'
+        : hasReached(bracket.side, fair.offered, triggerFor(market, holding));
+    const due = group.filter((holding) => committed?.has(holding.bracket.id) || (!isBlind(reason) && holds(holding)));
+    // What no valid bet can better counts as closed.
+    const isScraps =
+      moment && fair && hasAtLeast(due, 1) && planStops(moment, due, fair.price, 0, true).legs.length === 0;
+    return { reason, fair, due: isScraps ? [] : due };
   }
 
-  async move(stopId: string, trigger: Price): Promise<ActionResult> {
-    const run = this.find(stopId);
-    const market = run && this.core.directory.get(run.holding.plan.marketId);
-    if (!run || !market) return refusal('NO_SUCH_STOP');
-    if (run.stop.phase === 'closing') return refusal('CLOSE_UNDER_WAY');
-    if (!Number.isFinite(trigger)) return refusal('INVALID_ODDS');
-    const { plan, open, entry } = run.holding;
-    const snapped = snap(market.ladder, Math.round(trigger), plan.side);
-    const from =
-      (open > 0 ? closingPrice(this.core.parts.feed.book(plan.marketId), plan) : undefined) ?? Math.round(entry.price);
-    // A slip of the thumb across the market would close the position at once.
-    if (hasReached(plan, from, snapped)) return refusal('STOP_ALREADY_PASSED');
-    const ticks = run.stop.trailing ? Math.abs(ticksBetween(market.ladder, from, snapped)) : run.stop.ticks;
-    run.change({ trigger: snapped, ticks });
-    return this.saved();
-  }
-
-  async remove(stopId: string): Promise<ActionResult> {
-    const plan = this.find(stopId)?.holding.plan;
-    if (!plan) return refusal('NO_SUCH_STOP');
-    plan.stop = undefined;
-    this.parts.plans.save(plan, true);
-    return this.saved();
-  }
-
-  private async saved(): Promise<ActionResult> {
-    return (await this.core.store.commit()) ? DONE : failure('NOT_SAVED');
-  }
-
-  private find(stopId: string): StopRun | undefined {
-    const { plans } = this.parts;
-    const marketId = plans.get(stopId)?.marketId ?? '';
-    const holding = plans.holdings(marketId).find(({ plan }) => plan.id === stopId);
-    const market = this.core.directory.get(marketId);
-    return holding && market && this.runOf(holding, market);
-  }
-
-  private watch(run: StopRun, fit: Tradable): void {
-    const { plan } = run.holding;
-    const price = closingPrice(fit.book, plan) as Price;
-    if (!hasReached(plan, price, run.trigger)) {
-      run.away = false;
-      run.rest();
-      if (!run.stop.trailing) return;
-      const trigger = ticksAgainst(fit.market.ladder, { side: plan.side, price }, run.stop.ticks);
+  /** A bet that is still on its way may be in the book already, and must not pull the trail along. */
+  private trail({ market, book, resting, trading }: Moment, group: StopHoldings): void {
+    const { context, brackets } = this.parts;
+    const trailing = group.filter(({ bracket }) => bracket.stop?.trailing);
+    const { side } = group[0].bracket;
+    const runner = trailing.length > 0 && findRunner(book, group[0].bracket);
+    const own = [...resting, ...(trading?.unmatched.filter(isInDoubt) ?? [])];
+    const fair = runner && fairPrice(market, runner, opposite(side), own, fairTerms(context));
+    if (!fair || !fair.firm) return;
+    for (const holding of trailing) {
+      const stop = holding.bracket.stop as StopTerms;
+      const trigger = ticksAgainst(market.ladder, { side, price: fair.price }, stop.ticks);
       // At the ladder's end there may be no room for the distance.
-      if (trigger !== price && !hasReached(plan, trigger, run.trigger)) run.change({ trigger });
-    } else if (this.core.now() < run.notBefore) {
-      this.parts.wake(plan.marketId, run.notBefore);
-    } else {
-      this.fireIfAble(run, fit);
+      if (trigger === fair.price || hasReached(side, trigger, triggerFor(market, holding))) continue;
+      stop.trigger = trigger;
+      brackets.save(holding.bracket);
     }
   }
 
-  /** An offset is better than nothing, so it is not cancelled for a stop that could not then close. */
-  private fireIfAble(run: StopRun, fit: Tradable): void {
-    const { plan } = run.holding;
-    const runner = findRunner(fit.book, plan) as RunnerBook;
-    if (!this.parts.conditions.hasSaneSpread(fit.market, runner, restingOn(this.core, plan))) return run.wait(TOO_THIN);
-    const order = stopOrder(this.core, fit, run.holding);
-    if ('obstacle' in order) run.giveUp(order.obstacle, 0);
-    else run.fire();
+  private guard(id: string, group: StopHoldings, { reason, due }: Look, standsAside: boolean): Guard {
+    const { context, directory, closer, cancelling, triggers } = this.parts;
+    const { bracket } = group[0];
+    const { marketId } = bracket;
+    if (triggers.get(marketId, id).status === 'armed') this.fired.delete(id);
+    const fired = this.fired.get(id);
+    const isCommitted = triggers.get(marketId, id).tries > 0;
+    const resting = (): BetRecord[] =>
+      this.parts.blotter
+        .unmatched(marketId)
+        .filter(
+          (bet) =>
+            bet.purpose === 'stop' &&
+            isResting(bet) &&
+            bet.side !== bracket.side &&
+            bet.selectionId === bracket.selectionId,
+        );
+    return {
+      ...{ id, marketId, reason, standsAside },
+      type: 'stop',
+      name: `The stop on ${directory.runnerName(marketId, bracket)} (${directory.marketName(marketId)})`,
+      late: this.away.has(marketId),
+      isOpen: !fired || (isCommitted ? due : group).some((holding) => fired.has(holding.bracket.id)),
+      isDue: due.length > 0,
+      resting: undefined,
+      patience: { ...PATIENCE, tries: context.policy.stopMaxRepricings + 1 },
+      close: (onSending) =>
+        closer.close({
+          marketId,
+          runner: bracket,
+          by: 'stop',
+          size: (moment) => this.size(moment, id),
+          onSending: (bets) => {
+            this.fired.set(id, new Set([...(this.fired.get(id) ?? []), ...Object.keys(bets[0]?.covers ?? {})]));
+            onSending(bets);
+            this.away.delete(marketId);
+          },
+        }),
+      onUnfilled: () => void cancelling.withdraw(resting()),
+      onFinished: () => this.fired.delete(id),
+    };
   }
 
-  /** On unfit prices a stop waits if its trigger holds, or if it cannot see whether it does. */
-  private waitIfNeeded(run: StopRun, { marketId }: Market, book: MarketBook | undefined): void {
-    const { plan } = run.holding;
-    const price = closingPrice(book, plan);
-    if (!book || !this.parts.conditions.isWatchful(marketId)) return run.wait('it has no live prices');
-    const open = book.status === 'OPEN';
-    if (price === undefined ? open : hasReached(plan, price, run.trigger)) {
-      return run.wait(open ? TOO_THIN : 'the market is suspended');
-    }
-    run.away = false;
-    run.hasFired = false;
-    run.stopWaiting();
+  /** Judged afresh, since a cancel or a read can change both the position and the trigger. */
+  private size(moment: Moment, id: string): Sized | Refusal {
+    const { market } = moment;
+    const { context, brackets } = this.parts;
+    const group = brackets
+      .holdings(market.marketId)
+      .filter((each) => each.bracket.stop && each.open > 0 && groupOf(each) === id);
+    if (!hasAtLeast(group, 1)) return refusal('NOT_DUE');
+    const { reason, fair, due } = this.look(market, moment, id, group);
+    if (reason || !fair || !hasAtLeast(due, 1)) return refusal(reason ?? 'NOT_DUE');
+    const plan = planStops(moment, due, fair.price, context.policy.stopSlippageTicks);
+    if (plan.legs.length === 0) return refusal('NO_OFFERS');
+    return { plan, lineage: stopLineage(moment, due, plan), isInTheWay: this.rivals(market, due) };
   }
+
+  private rivals({ marketId, kind }: Market, holdings: StopHoldings): (bet: BetRecord) => boolean {
+    const { blotter, directory } = this.parts;
+    const { key, bracket } = holdings[0];
+    const { swing } = netsOf(directory.shape(marketId), blotter.matched(marketId))(key, bracket.side);
+    return rivalsOf(holdings, blotter.unmatched(marketId), swing, (bet) => (kind === 'LINE' ? 2 : bet.price / 100));
+  }
+}
+
+function stopOf(market: Market, holding: Holding, status: Stop['status']): Stop {
+  const { id, selectionId, handicap, side, stop } = holding.bracket;
+  return { id, selectionId, handicap, side, trigger: triggerFor(market, holding), trailing: !!stop?.trailing, status };
 }

@@ -1,7 +1,11 @@
-import { batched } from '../batched.ts';
-import { ExchangeError, type Journal, type JournalWrite, Signal } from '../ports/index.ts';
-import { backOffMs, type Timers } from '../timers.ts';
-import { JOURNAL_VERSION, parseRecords, type RecordKind, type Records, type Saved, VERSION_KEY } from './records.ts';
+import { backOffMs, ExchangeError, type Journal, type JournalWrite, Signal } from '../ports/index.ts';
+import { batched } from '../runtime/batched.ts';
+import type { Timers } from '../runtime/timers.ts';
+import { JOURNAL_VERSION, readJournal, VERSION_KEY } from './read.ts';
+import type { RecordKind, Records, Saved } from './records.ts';
+
+/** Exits wait for the journal, so it is tried again soon. */
+const LONGEST_RETRY_MS = 2000;
 
 /**
  * The journal, written behind. Each write carries everything unsaved, so the journal always holds the engine as it
@@ -9,13 +13,13 @@ import { JOURNAL_VERSION, parseRecords, type RecordKind, type Records, type Save
  */
 export class Store {
   loaded = false;
-  /** Writes have begun to fail. */
-  readonly failing = new Signal();
+  /** Writes have begun to fail, or to work again. */
+  readonly healthChanged = new Signal();
   /** Resolves true once all that was put so far would survive a kill. */
   readonly commit = batched(() => this.write());
   private readonly journal: Journal;
   private readonly timers: Timers;
-  private unsaved = new Map<string, object | number | null>();
+  private unsaved = new Map<string, unknown>();
   private scheduled = false;
   private urgent = false;
   private failures = 0;
@@ -25,16 +29,19 @@ export class Store {
     this.timers = timers;
   }
 
-  async load(): Promise<{ saved: Saved; damaged: boolean }> {
+  get failing(): boolean {
+    return this.failures > 0;
+  }
+
+  /** `damaged` has the kind of each record that could not be read, and was set aside. */
+  async load(): Promise<{ saved: Saved; damaged: string[] }> {
     const texts = await this.journal.load().catch(() => {
       throw new ExchangeError('JOURNAL_UNREADABLE');
     });
-    const version = texts.get(VERSION_KEY);
-    if (Number(version) > JOURNAL_VERSION) throw new ExchangeError('JOURNAL_TOO_NEW');
-    if (version !== String(JOURNAL_VERSION)) this.unsaved.set(VERSION_KEY, JOURNAL_VERSION);
-    const { saved, damaged } = parseRecords(texts);
-    for (const key of damaged) this.unsaved.set(key, null);
-    return { saved, damaged: damaged.length > 0 };
+    if (Number(texts.get(VERSION_KEY)) > JOURNAL_VERSION) throw new ExchangeError('JOURNAL_TOO_NEW');
+    const { saved, damaged, rewrites } = readJournal(texts);
+    for (const [key, record] of rewrites) this.unsaved.set(key, record);
+    return { saved, damaged };
   }
 
   /** Null deletes the record. */
@@ -65,12 +72,14 @@ export class Store {
     );
     try {
       await this.journal.write(writes, { urgent });
+      const wasFailing = this.failing;
       this.failures = 0;
+      if (wasFailing) this.healthChanged.emit();
       return true;
     } catch {
       this.unsaved = new Map([...batch, ...this.unsaved]);
-      this.timers.after('journal', backOffMs(++this.failures), () => void this.commit());
-      if (this.failures === 1) this.failing.emit();
+      this.timers.after('journal', backOffMs(++this.failures, LONGEST_RETRY_MS), () => void this.commit());
+      if (this.failures === 1) this.healthChanged.emit();
       return false;
     }
   }

@@ -2,18 +2,18 @@ import {
   eventTitle,
   type Market,
   type MarketBook,
+  type MarketKind,
   type MarketShape,
   marketShape,
   type RunnerId,
   runnerKey,
   type ShapeMarket,
-  sameRunner,
 } from '@greenbook/domain';
-import { batched } from '../batched.ts';
-import type { Core } from '../core.ts';
-import { codeOf } from '../outcomes.ts';
-import { ExchangeError } from '../ports/index.ts';
-import { backOffMs } from '../timers.ts';
+import { backOffMs, ExchangeError } from '../ports/index.ts';
+import { codeOf } from '../results.ts';
+import { batched } from '../runtime/batched.ts';
+import type { Context } from '../runtime/context.ts';
+import { runnerName } from './runner-name.ts';
 
 /** Until a market's entry arrives, any number of its runners may win, which cannot understate a loss. */
 const UNLISTED: ShapeMarket = { kind: 'ODDS', bettingType: 'ODDS', marketType: '', runners: [] };
@@ -24,7 +24,7 @@ const RELIST_WAITS_MS = [0, 2000, 10_000, 60_000];
 export class Directory {
   /** Replaced on each change. */
   markets: Record<string, Market> = {};
-  private readonly core: Core;
+  private readonly context: Context;
   private readonly fetchWanted = batched(() => this.fetch());
   private readonly wanted = new Set<string>();
   /** Asked for in the background: on the way, or unknown to the catalogue. */
@@ -35,8 +35,8 @@ export class Directory {
   private readonly compared = new Map<string, number>();
   private failures = 0;
 
-  constructor(core: Core) {
-    this.core = core;
+  constructor(context: Context) {
+    this.context = context;
   }
 
   restore(markets: Market[]): void {
@@ -50,7 +50,7 @@ export class Directory {
 
   /** Rejects with an ExchangeError. */
   async load(marketId: string): Promise<Market | undefined> {
-    this.usedAt.set(marketId, this.core.now());
+    this.usedAt.set(marketId, this.context.now());
     if (this.get(marketId)) return this.get(marketId);
     this.wanted.add(marketId);
     await Promise.resolve();
@@ -61,7 +61,7 @@ export class Directory {
 
   /** Fetches the entry in the background, with the others of this turn, until it has an answer. */
   need(marketId: string): void {
-    this.usedAt.set(marketId, this.core.now());
+    this.usedAt.set(marketId, this.context.now());
     if (this.get(marketId) || this.asked.has(marketId)) return;
     this.asked.add(marketId);
     this.wanted.add(marketId);
@@ -78,7 +78,7 @@ export class Directory {
     if (!market) return this.need(marketId);
     if (this.kept.has(marketId)) return;
     this.kept.add(marketId);
-    this.core.store.put('market', marketId, market);
+    this.context.store.put('market', marketId, market);
   }
 
   /** Runners can join a market after its entry was fetched. This is on the price path: mostly one look-up. */
@@ -96,48 +96,50 @@ export class Directory {
     for (const [marketId] of dropped) {
       delete this.markets[marketId];
       for (const index of [this.usedAt, this.asked, this.wanted, this.compared]) index.delete(marketId);
-      if (this.kept.delete(marketId)) this.core.store.put('market', marketId, null);
+      if (this.kept.delete(marketId)) this.context.store.put('market', marketId, null);
     }
-    this.core.changed.emit();
+    this.context.queue.changed();
+  }
+
+  kind(marketId: string): MarketKind {
+    return (this.get(marketId) ?? UNLISTED).kind;
   }
 
   shape(marketId: string): MarketShape {
-    return marketShape(this.get(marketId) ?? UNLISTED, this.core.parts.feed.book(marketId));
+    return marketShape(this.get(marketId) ?? UNLISTED, this.context.ports.feed.book(marketId));
   }
 
   marketName(marketId: string): string {
     const market = this.get(marketId);
-    return market ? `${eventTitle(market, this.core.parts.format)}, ${market.name}` : `Market ${marketId}`;
+    return market ? `${eventTitle(market, this.context.ports.format)}, ${market.name}` : `Market ${marketId}`;
   }
 
   runnerName(marketId: string, id: RunnerId): string {
-    const name = this.get(marketId)?.runners.find((runner) => sameRunner(runner, id))?.name;
-    const handicap = id.handicap === 0 ? '' : ` ${id.handicap > 0 ? '+' : ''}${id.handicap}`;
-    return `${name ?? `selection ${id.selectionId}`}${handicap}`;
+    return runnerName(this.get(marketId), id);
   }
 
   private add(markets: Market[]): void {
     if (markets.length === 0) return;
     this.markets = { ...this.markets, ...Object.fromEntries(markets.map((market) => [market.marketId, market])) };
     for (const { marketId } of markets) {
-      this.usedAt.set(marketId, this.core.now());
-      this.core.changed.emit(marketId);
-      const book = this.core.parts.feed.book(marketId);
+      this.usedAt.set(marketId, this.context.now());
+      this.context.queue.changed(marketId);
+      const book = this.context.ports.feed.book(marketId);
       if (book) this.compare(book);
     }
   }
 
   private relist(marketId: string, tries: number): void {
-    const { parts, timers, store } = this.core;
+    const { ports, timers, store } = this.context;
     const listed = new Set(this.get(marketId)?.runners.map(runnerKey));
-    const lacking = parts.feed
+    const lacking = ports.feed
       .book(marketId)
       ?.runners.some(({ key, status }) => status === 'ACTIVE' && !listed.has(key));
     const waitMs = RELIST_WAITS_MS[tries];
     if (!lacking || waitMs === undefined) return;
     const ask = async (): Promise<void> => {
-      const [market] = await parts.catalogue.getMarkets([marketId]).catch(() => []);
-      if (!this.get(marketId) || this.core.phase === 'stopped') return;
+      const [market] = await ports.catalogue.getMarkets([marketId]).catch(() => []);
+      if (!this.get(marketId) || this.context.phase === 'stopped') return;
       if (market) this.add([market]);
       if (market && this.kept.has(marketId)) store.put('market', marketId, market);
       this.relist(marketId, tries + 1);
@@ -150,12 +152,12 @@ export class Directory {
     this.wanted.clear();
     if (marketIds.length === 0) return undefined;
     try {
-      this.add(await this.core.parts.catalogue.getMarkets(marketIds));
+      this.add(await this.context.ports.catalogue.getMarkets(marketIds));
       this.failures = 0;
       return undefined;
     } catch (error) {
       for (const marketId of marketIds) if (this.asked.has(marketId)) this.wanted.add(marketId);
-      this.core.timers.after('catalogue', backOffMs(++this.failures), () => void this.fetchWanted());
+      this.context.timers.after('catalogue', backOffMs(++this.failures), () => void this.fetchWanted());
       return codeOf(error);
     }
   }

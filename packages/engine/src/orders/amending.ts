@@ -1,100 +1,124 @@
-import { type Persistence, type Price, snap } from '@greenbook/domain';
-import type { DailyLimit } from '../account/loss-limit.ts';
-import type { ActionResult, Refusal } from '../api/intents.ts';
-import { type BetRecord, isInDoubt, isResting, pendingBet } from '../bets/bet.ts';
+import { hasFairRounding, marketShape, type Persistence, snap } from '@greenbook/domain';
+import type { Action } from '../api/commands.ts';
+import type { ActionResult, Confirm, Refusal } from '../api/results.ts';
+import { type BetRecord, isExit, isInDoubt, isResting, pendingBet } from '../bets/bet.ts';
+import type { Blotter } from '../bets/blotter.ts';
 import { resemblesMove } from '../bets/moves.ts';
 import type { Reconciler } from '../bets/reconciler.ts';
-import type { Core } from '../core.ts';
+import type { TraderCloses } from '../closing/trader-closes.ts';
 import { explain } from '../explain.ts';
-import { type Conditions, phaseRefusal, type Tradable } from '../markets/conditions.ts';
-import { DONE, failure, refusal, resultOf } from '../outcomes.ts';
+import { addsRisk, limitRefusal } from '../gate/limits.ts';
+import { oneClickConfirm, type Trader } from '../gate/one-click.ts';
+import { orderOptions } from '../gate/options.ts';
+import type { Conditions } from '../markets/conditions.ts';
+import { type Prices, phaseReason, type Tradable } from '../markets/reason.ts';
 import type { Outcome, ReplaceOutcome } from '../ports/index.ts';
+import { DONE, failure, refusal, resultOf } from '../results.ts';
+import type { Context } from '../runtime/context.ts';
 import type { Calls } from './calls.ts';
 import type { Cancelling } from './cancelling.ts';
-import { limitRefusal, riskOf } from './guards.ts';
-import { orderOptions } from './options.ts';
 import type { Sender } from './sender.ts';
 
-export interface AmendingParts {
+type Move = Extract<Action, { type: 'move' }>;
+
+interface AmendingParts {
+  context: Context;
+  blotter: Blotter;
   conditions: Conditions;
   reconciler: Reconciler;
   sender: Sender;
   cancelling: Cancelling;
   calls: Calls;
-  limit: DailyLimit;
+  traderCloses: TraderCloses;
+  trader(): Trader;
 }
 
 /** Changes to an unmatched bet: its price, and what becomes of it at the off. */
 export class Amending {
-  private readonly core: Core;
   private readonly parts: AmendingParts;
 
-  constructor(core: Core, parts: AmendingParts) {
-    this.core = core;
+  constructor(parts: AmendingParts) {
     this.parts = parts;
   }
 
   /** The exchange cancels the bet and places a new one, so the new one is journaled and followed like any other. */
-  async move(id: string, newPrice: Price): Promise<ActionResult> {
-    const { core } = this;
+  async move({ bet: id, price: asked, marketVersion, origin }: Move): Promise<ActionResult | Confirm> {
+    const { context, blotter, conditions, traderCloses } = this.parts;
     const bet = this.amendable(id);
     if ('status' in bet) return bet;
     // Until it is known whose bet this is, moving it could leave its exits behind.
-    if (core.ledger.inMarket(bet.marketId).some((move) => isInDoubt(move) && resemblesMove(bet, move)))
+    if (blotter.unansweredMoves(bet.marketId).some((move) => isInDoubt(move) && resemblesMove(bet, move)))
       return refusal('BET_PENDING');
-    const tradable = this.parts.conditions.tradable(bet.marketId);
-    if ('status' in tradable) return tradable;
-    if (!Number.isFinite(newPrice)) return refusal('INVALID_ODDS');
-    const price = snap(tradable.market.ladder, Math.round(newPrice), bet.side);
+    const prices = conditions.tradable(bet.marketId, isExit(bet) ? 'close' : 'bet');
+    if ('status' in prices) return prices;
+    if (!Number.isFinite(asked)) return refusal('INVALID_ODDS');
+    const price = snap(prices.market.ladder, Math.round(asked), bet.side);
     if (price === bet.price) return DONE;
-    const delayMs = tradable.book.betDelaySeconds * 1000;
-    const draft = { ...bet, id: core.parts.newId(), price, size: bet.sizeRemaining };
-    const moved = { ...pendingBet(draft, core.now(), delayMs), movedFrom: id };
-    const overLimit = this.limitRefusal(tradable, bet, moved);
-    if (overLimit) return overLimit;
+    const draft = { ...bet, id: context.ports.newId(), price, size: bet.sizeRemaining, fillOrKill: undefined };
+    const moved = { ...pendingBet(draft, context, prices.book.betDelaySeconds * 1000), movedFrom: id };
+    const hold = this.hold(prices, bet, moved, origin);
+    if (hold) return hold;
+    if (bet.sizedAt !== undefined) return traderCloses.move(bet, price, marketVersion);
 
-    core.ledger.put({ ...bet, changing: 'move' });
-    const result = await this.replace(bet, moved, tradable.book.version);
+    blotter.put({ ...bet, changing: 'move' });
+    const result = await this.replace(bet, moved, marketVersion);
     this.unmark(id, 'move');
     return result;
   }
 
   async setPersistence(id: string, persistence: Persistence): Promise<ActionResult> {
-    const { ledger, directory, parts } = this.core;
-    const bet = phaseRefusal(this.core) ?? this.amendable(id);
+    const { context, blotter, conditions, calls, reconciler } = this.parts;
+    const reason = phaseReason(context.phase, 'bet');
+    const bet = reason ? refusal(reason) : this.amendable(id);
     if ('status' in bet) return bet;
     if (bet.persistence === persistence) return DONE;
-    const market = directory.get(bet.marketId);
-    if (market && !orderOptions(market, parts.feed.book(bet.marketId)).persistences.includes(persistence)) {
+    const { market, book } = conditions.prices(bet.marketId);
+    if (market && !orderOptions(market, book).persistences.includes(persistence))
       return refusal('INVALID_PERSISTENCE_TYPE');
-    }
-    ledger.put({ ...bet, changing: 'persistence' });
-    const call = parts.venue.setPersistence(bet.marketId, [bet.betId as string], persistence);
-    const [outcome] = (await this.parts.calls.track(call)) as [Outcome];
-    if (outcome.status === 'accepted') ledger.update(id, (now) => ({ ...now, persistence }));
-    else await this.parts.reconciler.read([bet.marketId]);
+    blotter.put({ ...bet, changing: 'persistence' });
+    const call = context.ports.venue.setPersistence(bet.marketId, [bet.betId as string], persistence);
+    const [outcome] = (await calls.track(call)) as [Outcome];
+    if (outcome.status === 'accepted') blotter.update(id, (now) => ({ ...now, persistence }));
+    else await reconciler.read(bet.marketId);
     this.unmark(id, 'persistence');
-    return ledger.get(id)?.persistence === persistence ? DONE : resultOf(outcome);
+    return blotter.get(id)?.persistence === persistence ? DONE : resultOf(outcome);
   }
 
   private amendable(id: string): BetRecord | Refusal {
-    const bet = this.core.ledger.get(id);
+    const bet = this.parts.blotter.get(id);
     if (bet && (isInDoubt(bet) || bet.changing)) return refusal('BET_PENDING');
     return bet && isResting(bet) ? bet : refusal('BET_TAKEN_OR_LAPSED');
   }
 
   private unmark(id: string, change: BetRecord['changing']): void {
-    this.core.ledger.update(id, (bet) => (bet.changing === change ? { ...bet, changing: undefined } : bet));
+    this.parts.blotter.update(id, (bet) => (bet.changing === change ? { ...bet, changing: undefined } : bet));
   }
 
   /** A move is judged as its new bet, placed after the old one has gone. */
-  private limitRefusal(tradable: Tradable, bet: BetRecord, moved: BetRecord): Refusal | undefined {
-    const others = this.core.ledger
-      .inMarket(bet.marketId)
-      .map((each) => (each === bet ? { ...bet, sizeRemaining: 0 } : each));
-    const risk = riskOf(tradable, others, [moved]);
-    if (risk.waiting >= riskOf(tradable, others, [{ ...moved, price: bet.price }]).waiting) return undefined;
-    return limitRefusal(this.core, risk, { lossLimitReached: this.parts.limit.state.reached, funds: undefined });
+  private hold(
+    prices: Prices & Tradable,
+    bet: BetRecord,
+    moved: BetRecord,
+    origin: Move['origin'],
+  ): Refusal | Confirm | undefined {
+    const trader = this.parts.trader();
+    const { market, book } = prices;
+    const proposal = { marketId: bet.marketId, shape: marketShape(market, book), stakes: [moved], replaces: [bet] };
+    // A close is sized afresh, or on a line has the same stake whatever the line. A lay moved down only risks less.
+    const isSafe =
+      bet.sizedAt !== undefined ||
+      (market.kind === 'LINE' ? isExit(bet) : bet.side === 'LAY' && moved.price < bet.price);
+    if (bet.sizedAt === undefined && market.kind !== 'LINE' && !hasFairRounding(moved.size, moved.price))
+      return refusal('INVALID_PROFIT_RATIO');
+    const refused = isSafe ? undefined : limitRefusal(trader.state, proposal, trader.format);
+    if (refused || origin !== 'oneClick') return refused;
+    // A back risks its stake wherever it stands, and the trader has seen that already.
+    return oneClickConfirm(
+      trader,
+      prices,
+      moved,
+      () => !isSafe && bet.side === 'LAY' && addsRisk(trader.state, proposal),
+    );
   }
 
   private async replace(bet: BetRecord, moved: BetRecord, marketVersion: number): Promise<ActionResult> {
@@ -104,9 +128,9 @@ export class Amending {
       sender.withdraw(moved.id);
       return failure(fault);
     }
-    const sentAt = this.core.now();
+    const sentAt = this.parts.context.now();
     const moves = [{ betId: bet.betId as string, newPrice: moved.price }];
-    const call = this.core.parts.venue.replace(bet.marketId, marketVersion, moves);
+    const call = this.parts.context.ports.venue.replace(bet.marketId, marketVersion, moves);
     const [outcome] = (await calls.track(call, moved.delayMs)) as [ReplaceOutcome];
     const accounted = 'sizeCancelled' in outcome && cancelling.confirm(bet.id, outcome.sizeCancelled);
     if (outcome.status === 'rejected') sender.withdraw(moved.id);
@@ -116,12 +140,12 @@ export class Amending {
         outcome.status === 'cancelledNotPlaced' ? { status: 'rejected', code: outcome.code } : outcome,
         sentAt,
       );
-    if (!accounted) await reconciler.read([bet.marketId]);
+    if (!accounted) await reconciler.read(bet.marketId);
     if (outcome.status === 'cancelledNotPlaced') {
       const why =
         outcome.code === 'CANCELLED_NOT_PLACED' ? 'Place it again if you still want it.' : explain(outcome.code);
       return { status: 'failed', code: outcome.code, message: `The bet was cancelled, not re-placed. ${why}` };
     }
-    return this.core.ledger.get(moved.id)?.betId === undefined ? resultOf(outcome) : DONE;
+    return this.parts.blotter.get(moved.id)?.betId === undefined ? resultOf(outcome) : DONE;
   }
 }

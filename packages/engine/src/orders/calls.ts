@@ -1,15 +1,15 @@
-import type { Core } from '../core.ts';
+import type { Context } from '../runtime/context.ts';
 
 const SLOW_MS = 3000;
 
 /** The order calls that are out, so that a slow one can be shown. */
 export class Calls {
-  private readonly core: Core;
+  private readonly context: Context;
   private slowCalls = 0;
   private count = 0;
 
-  constructor(core: Core) {
-    this.core = core;
+  constructor(context: Context) {
+    this.context = context;
   }
 
   get slow(): boolean {
@@ -20,20 +20,20 @@ export class Calls {
   async track<T>(call: Promise<T>, delayMs = 0): Promise<T> {
     const name = `call:${this.count++}`;
     let slow = false;
-    this.core.timers.after(name, SLOW_MS + delayMs, () => {
+    this.context.timers.after(name, SLOW_MS + delayMs, () => {
       slow = true;
       this.countSlow(1);
     });
     try {
       return await call;
     } finally {
-      this.core.timers.clear(name);
+      this.context.timers.clear(name);
       if (slow) this.countSlow(-1);
     }
   }
 
   private countSlow(change: number): void {
     this.slowCalls += change;
-    this.core.changed.emit();
+    this.context.queue.changed();
   }
 }

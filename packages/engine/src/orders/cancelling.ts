@@ -1,45 +1,80 @@
-import { type Money, sameRunner } from '@greenbook/domain';
+import { type MarketBook, type Money, sameRunner } from '@greenbook/domain';
 import { groupBy } from 'remeda';
-import type { ActionResult, CancelScope } from '../api/intents.ts';
+import type { CancelScope } from '../api/commands.ts';
+import type { ActionResult } from '../api/results.ts';
+import type { Bet } from '../api/state.ts';
 import { type BetRecord, ended, isInDoubt, isResting } from '../bets/bet.ts';
+import type { Blotter } from '../bets/blotter.ts';
 import type { Reconciler } from '../bets/reconciler.ts';
-import type { Core } from '../core.ts';
-import { phaseRefusal } from '../markets/conditions.ts';
-import { DONE, failure, refusal, resultOf } from '../outcomes.ts';
+import type { GateMemory } from '../gate/gate-memory.ts';
+import type { Directory } from '../markets/directory.ts';
+import { phaseReason } from '../markets/reason.ts';
 import type { CancelOutcome } from '../ports/index.ts';
+import { DONE, failure, refusal, resultOf } from '../results.ts';
+import type { Context } from '../runtime/context.ts';
 import type { Calls } from './calls.ts';
 
 type Canceller = NonNullable<BetRecord['cancelledBy']>;
 
-/** Cancels. No price, limit, suspension or storage fault stands in its way. */
+interface CancellingParts {
+  context: Context;
+  blotter: Blotter;
+  directory: Directory;
+  reconciler: Reconciler;
+  calls: Calls;
+  gateMemory: GateMemory;
+}
+
+/** Cancels. No price, limit, suspension or storage fault keeps one from being sent. */
 export class Cancelling {
-  private readonly core: Core;
-  private readonly reconciler: Reconciler;
-  private readonly calls: Calls;
+  private readonly parts: CancellingParts;
   /** The cancels that are out, by bet, so that asking twice sends one. */
   private readonly out = new Map<string, Promise<ActionResult>>();
+  /** By market, the bets whose cancel the exchange refused in a suspension. */
+  private readonly refused = new Map<string, string[]>();
 
-  constructor(core: Core, reconciler: Reconciler, calls: Calls) {
-    this.core = core;
-    this.reconciler = reconciler;
-    this.calls = calls;
+  constructor(parts: CancellingParts) {
+    this.parts = parts;
   }
 
   async cancel(scope: CancelScope): Promise<ActionResult> {
-    if (!this.core.connected) return phaseRefusal(this.core) as ActionResult;
+    const { context, blotter } = this.parts;
+    const reason = phaseReason(context.phase, 'close');
+    if (reason) return refusal(reason);
     const bets = this.betsIn(scope);
     const resting = bets.filter(isResting);
-    const unanswered = bets.some(isInDoubt);
     const whole =
       scope === 'account' ? scope : 'marketId' in scope && !scope.runner && !scope.side && { marketId: scope.marketId };
-    if (!whole && resting.length === 0) return unanswered ? refusal('BET_PENDING') : refusal('NOTHING_TO_CANCEL');
+    if (!whole && resting.length === 0) return refusal(bets.some(isInDoubt) ? 'BET_PENDING' : 'NOTHING_TO_CANCEL');
     const result = await (whole ? this.cancelWhole(whole, resting) : this.cancelBets(resting, 'trader'));
-    const slippedBy = bets.some((bet) => isInDoubt(bet) && this.core.ledger.get(bet.id)?.sizeRemaining);
+    if (result.status === 'failed' && result.code === 'MARKET_SUSPENDED') {
+      for (const { marketId, id } of resting) this.refused.set(marketId, [...(this.refused.get(marketId) ?? []), id]);
+      return failure('CANCEL_REFUSED_IN_SUSPENSION');
+    }
+    const slippedBy = bets.some((bet) => isInDoubt(bet) && blotter.get(bet.id)?.sizeRemaining);
     return result.status === 'done' && slippedBy ? failure('SOME_BETS_PENDING') : result;
   }
 
-  /** Resolves once the ledger shows how each bet ended, or has tried to. */
-  async cancelBets(bets: readonly BetRecord[], by: Canceller): Promise<ActionResult> {
+  /** The engine's own cancel. Resolves true if none of the bets is left unmatched. */
+  async withdraw(bets: readonly Bet[]): Promise<boolean> {
+    const { blotter } = this.parts;
+    await this.cancelBets(bets, 'engine');
+    return bets.every(({ id }) => !blotter.get(id)?.sizeRemaining);
+  }
+
+  /** A refused cancel is not sent again unasked, but is offered again as its market reopens. */
+  observe({ marketId, status }: MarketBook): void {
+    const ids = this.refused.get(marketId);
+    if (!ids || status === 'SUSPENDED') return;
+    const { context, blotter, directory } = this.parts;
+    this.refused.delete(marketId);
+    if (status !== 'OPEN' || !ids.some((id) => blotter.get(id)?.sizeRemaining)) return;
+    const message = `${directory.marketName(marketId)} has reopened, and the bets that could not be cancelled are still unmatched. Cancel them again.`;
+    context.alerts.raise({ kind: 'cancelAgain', marketId, message });
+  }
+
+  /** Resolves once the blotter shows how each bet ended, or has tried to. */
+  private async cancelBets(bets: readonly Bet[], by: Canceller): Promise<ActionResult> {
     const joined = bets.flatMap(({ id }) => this.out.get(id) ?? []);
     const byMarket = groupBy(
       bets.filter(({ id }) => !this.out.has(id)),
@@ -60,48 +95,49 @@ export class Cancelling {
    * that only a read can tell what became of the rest.
    */
   confirm(id: string, sizeCancelled: Money): boolean {
-    const bet = this.core.ledger.get(id);
+    const bet = this.parts.blotter.get(id);
     if (bet && !isResting(bet)) return true;
     if (bet?.sizeRemaining !== sizeCancelled) return false;
-    this.core.ledger.put({ ...ended(bet, 'sizeCancelled'), changing: undefined });
+    this.parts.blotter.put({ ...ended(bet, 'sizeCancelled'), changing: undefined });
     return true;
   }
 
   private betsIn(scope: CancelScope): BetRecord[] {
-    const { ledger } = this.core;
-    if (scope === 'account') return ledger.marketIds().flatMap((marketId) => ledger.inMarket(marketId));
-    if ('ids' in scope) return [...new Set(scope.ids)].flatMap((id) => ledger.get(id) ?? []);
+    const { blotter } = this.parts;
+    if (scope === 'account') return blotter.marketIds().flatMap((marketId) => blotter.unmatched(marketId));
+    if ('ids' in scope) return [...new Set(scope.ids)].flatMap((id) => blotter.get(id) ?? []);
     const { marketId, runner, side } = scope;
-    return ledger
+    return blotter
       .inMarket(marketId)
       .filter((bet) => (!runner || sameRunner(runner, bet)) && (!side || side === bet.side));
   }
 
-  private mark(bets: readonly BetRecord[], cancelledBy: Canceller): void {
-    for (const { id } of bets) this.core.ledger.update(id, (bet) => ({ ...bet, changing: 'cancel', cancelledBy }));
+  private mark(bets: readonly Bet[], cancelledBy: Canceller): void {
+    for (const { id } of bets) this.parts.blotter.update(id, (bet) => ({ ...bet, changing: 'cancel', cancelledBy }));
   }
 
   /** True if none of the bets is left unmatched. */
-  private unmark(bets: readonly BetRecord[]): boolean {
-    const { ledger } = this.core;
+  private unmark(bets: readonly Bet[]): boolean {
+    const { blotter } = this.parts;
     for (const { id } of bets)
-      ledger.update(id, (bet) => (bet.changing === 'cancel' ? { ...bet, changing: undefined } : bet));
-    return bets.every(({ id }) => !ledger.get(id)?.sizeRemaining);
+      blotter.update(id, (bet) => (bet.changing === 'cancel' ? { ...bet, changing: undefined } : bet));
+    return bets.every(({ id }) => !blotter.get(id)?.sizeRemaining);
   }
 
-  private async cancelInMarket(marketId: string, bets: BetRecord[], by: Canceller): Promise<ActionResult> {
+  private async cancelInMarket(marketId: string, bets: Bet[], by: Canceller): Promise<ActionResult> {
     this.mark(bets, by);
-    const outcomes = await this.calls.track(
-      this.core.parts.venue.cancel(
+    const outcomes = await this.parts.calls.track(
+      this.parts.context.ports.venue.cancel(
         marketId,
         bets.map(({ betId }) => betId as string),
       ),
     );
+    this.parts.gateMemory.count(outcomes.filter(({ status }) => status === 'rejected').length);
     const unsure = bets.filter(({ id }, index) => {
       const outcome = outcomes[index] as CancelOutcome;
       return outcome.status !== 'accepted' || !this.confirm(id, outcome.sizeCancelled);
     });
-    if (unsure.length > 0) await this.reconciler.read([marketId]);
+    if (unsure.length > 0) await this.parts.reconciler.readNow(marketId);
     const gone = this.unmark(bets);
     // A lost reply no longer matters once the bets are seen to be gone.
     const failed = outcomes.find(({ status }) => status === 'rejected' || (status === 'unknown' && !gone));
@@ -111,8 +147,8 @@ export class Cancelling {
   /** The exchange's own cancel-all also takes the bets that we have not heard of yet. */
   private async cancelWhole(scope: { marketId: string } | 'account', resting: BetRecord[]): Promise<ActionResult> {
     this.mark(resting, 'trader');
-    const outcome = await this.calls.track(this.core.parts.venue.cancelAll(scope));
-    const fault = await this.reconciler.read(scope === 'account' ? 'all' : [scope.marketId]);
+    const outcome = await this.parts.calls.track(this.parts.context.ports.venue.cancelAll(scope));
+    const fault = await this.parts.reconciler.read(scope === 'account' ? undefined : scope.marketId);
     this.unmark(resting);
     return fault || this.betsIn(scope).some(isResting) ? resultOf(outcome) : DONE;
   }

@@ -1,41 +1,31 @@
-import { type Persistence, runnerKey, type Stake, sameRunner } from '@greenbook/domain';
+import { runnerKey } from '@greenbook/domain';
 import type { FundsWatch } from '../account/funds.ts';
-import type { DailyLimit } from '../account/loss-limit.ts';
-import type { BetIntent, Exits, Placement, Refusal, Verdict } from '../api/intents.ts';
-import { type BetRecord, isInDoubt, totalMatched } from '../bets/bet.ts';
-import type { Core } from '../core.ts';
-import type { Plans } from '../exits/plans.ts';
-import type { Conditions, Tradable } from '../markets/conditions.ts';
-import { refusal } from '../outcomes.ts';
+import type { BetIntent } from '../api/commands.ts';
+import type { PlaceResult } from '../api/results.ts';
+import type { Bet } from '../api/state.ts';
+import type { NewBet } from '../bets/bet.ts';
+import type { Blotter } from '../bets/blotter.ts';
+import type { Dutches } from '../closing/dutches.ts';
+import type { Brackets } from '../exits/brackets.ts';
+import { judgeBet } from '../gate/check-bet.ts';
+import type { Trader } from '../gate/one-click.ts';
+import type { Conditions } from '../markets/conditions.ts';
+import type { Context } from '../runtime/context.ts';
 import type { Cancelling } from './cancelling.ts';
-import { confirmation, exitsOn, limitRefusal, riskOf } from './guards.ts';
-import { orderOptions } from './options.ts';
 import type { Sender } from './sender.ts';
-import { sizeLeg } from './sizing.ts';
 
 const BOUNCE_MS = 300;
-const MOST_EXIT_TICKS = 50;
-/** The exchange accepts or refuses one call's bets together, and a call holds no more. */
-const MOST_LEGS = 200;
 
-const PURPOSES = { slip: 'entry', oneClick: 'entry', hedge: 'hedge', dutch: 'dutch' } as const;
-
-interface Allowed extends Tradable {
-  status: 'allowed';
-  stakes: Stake[];
-  persistence: Persistence;
-  fillOrKill: boolean;
-  /** The exits that a hedge replaces. */
-  replaced: BetRecord[];
-}
-
-export interface PlacingParts {
+interface PlacingParts {
+  context: Context;
+  blotter: Blotter;
   conditions: Conditions;
   sender: Sender;
   cancelling: Cancelling;
-  plans: Plans;
+  brackets: Brackets;
+  dutches: Dutches;
   funds: FundsWatch;
-  limit: DailyLimit;
+  trader(): Trader;
 }
 
 function cellOf({ marketId, legs }: BetIntent): string {
@@ -44,124 +34,43 @@ function cellOf({ marketId, legs }: BetIntent): string {
 
 /** The trader's own bets, from the tap to the sender. */
 export class Placing {
-  private readonly core: Core;
   private readonly parts: PlacingParts;
   private recentTaps: { cell: string; at: number }[] = [];
 
-  constructor(core: Core, parts: PlacingParts) {
-    this.core = core;
+  constructor(parts: PlacingParts) {
     this.parts = parts;
   }
 
-  check(intent: BetIntent): Verdict {
-    const verdict = this.judge(intent);
-    return verdict.status === 'allowed' ? { status: 'allowed' } : verdict;
-  }
-
-  place(intent: BetIntent): Placement {
-    const verdict = this.judge(intent);
-    // The trader may have paid money in since the balance was read.
-    if (verdict.status === 'refused' && verdict.code === 'INSUFFICIENT_FUNDS') this.parts.funds.outdate();
-    if (verdict.status !== 'allowed') return verdict;
-    const { book, stakes, persistence, fillOrKill, replaced } = verdict;
+  place(intent: BetIntent): PlaceResult {
+    const { context, conditions, sender, brackets, dutches, funds } = this.parts;
     const { marketId, marketVersion, origin, exits } = intent;
-    this.recentTaps = [...this.bouncing(), { cell: cellOf(intent), at: this.core.now() }];
-    const bets = stakes.map((stake) => ({
-      ...stake,
-      id: this.core.parts.newId(),
-      purpose: PURPOSES[origin],
-      persistence,
-    }));
-    if (exits && origin !== 'hedge') for (const bet of bets) this.parts.plans.open(marketId, bet, exits);
-    const first = replaced.length > 0 ? this.makeWay(marketId, replaced) : undefined;
-    const { answered } = this.parts.sender.send(bets, { book, marketVersion, fillOrKill, first });
-    return { status: 'sent', ids: bets.map(({ id }) => id), answered };
-  }
-
-  private bouncing(): { cell: string; at: number }[] {
-    return this.recentTaps.filter(({ at }) => Math.abs(this.core.now() - at) < BOUNCE_MS);
-  }
-
-  private judge(intent: BetIntent): Allowed | Exclude<Verdict, { status: 'allowed' }> {
-    const { core } = this;
-    const { conditions, funds, limit } = this.parts;
     const cell = cellOf(intent);
-    if (this.bouncing().some((tap) => tap.cell === cell)) return { status: 'bounce' };
-    const tradable = conditions.tradable(intent.marketId);
-    if ('status' in tradable) return tradable;
-    const stakes = this.sizeLegs(tradable, intent);
-    if ('status' in stakes) return stakes;
-    const options = optionsOf(tradable, intent);
-    if ('status' in options) return options;
+    this.recentTaps = this.recentTaps.filter(({ at }) => context.now() - at < BOUNCE_MS);
+    if (this.recentTaps.some((tap) => tap.cell === cell)) return { status: 'bounce' };
+    const verdict = judgeBet(this.parts.trader(), conditions.prices(marketId), intent);
+    // The trader may have paid money in since the balance was read.
+    if (verdict.status === 'refused' && verdict.code === 'INSUFFICIENT_FUNDS') funds.outdate();
+    if (verdict.status !== 'allowed') return verdict;
 
-    const bets = core.ledger.inMarket(intent.marketId);
-    const replaced = intent.origin === 'hedge' ? stakes.flatMap((stake) => exitsOn(bets, stake)) : [];
-    if (replaced.some(isInDoubt)) return refusal('CLOSE_UNDER_WAY');
-    const risk = riskOf(
-      tradable,
-      bets.filter((bet) => !replaced.includes(bet)).concat(replaced.map((bet) => ({ ...bet, sizeRemaining: 0 }))),
-      stakes,
+    this.recentTaps.push({ cell, at: context.now() });
+    const { stakes, persistence, fillOrKill, replaces } = verdict;
+    // As a hedge it keeps the offset that it replaces from coming back.
+    const purpose = replaces.length > 0 ? 'hedge' : origin === 'dutch' ? 'dutch' : 'entry';
+    const bets = stakes.map(
+      (stake): NewBet => ({ ...stake, id: context.ports.newId(), purpose, persistence, fillOrKill }),
     );
-    const overLimit = limitRefusal(core, risk, { lossLimitReached: limit.state.reached, funds: funds.current });
-    if (overLimit) return overLimit;
-
-    const unconfirmed = intent.origin === 'oneClick' || intent.origin === 'hedge';
-    const delayed = conditions.isDistrusted(intent.marketId);
-    if (unconfirmed && delayed)
-      return { status: 'confirm', message: 'These prices are delayed, and the bet is real. Check it before you bet.' };
-    const hold =
-      exitsRefusal(intent.exits, delayed) ??
-      (unconfirmed ? confirmation(core, tradable, intent, stakes, risk) : undefined);
-    return hold ?? { status: 'allowed', ...tradable, ...options, stakes, replaced };
+    if (exits && purpose !== 'hedge') for (const bet of bets) brackets.open(marketId, bet, exits);
+    if (purpose === 'dutch') dutches.open(marketId, bets);
+    const first = replaces.length > 0 ? this.makeWay(marketId, replaces) : undefined;
+    sender.send(bets, { marketId, marketVersion, first });
+    return { status: 'sent', ids: bets.map(({ id }) => id) };
   }
 
-  private sizeLegs(tradable: Tradable, { legs, origin }: BetIntent): Stake[] | Refusal {
-    if (legs.length === 0) return refusal('NO_BETS');
-    if (legs.length > MOST_LEGS) return refusal('TOO_MANY_INSTRUCTIONS');
-    if (origin === 'dutch' && tradable.market.kind === 'LINE') return refusal('NO_DUTCHING');
-    const stakes: Stake[] = [];
-    for (const leg of legs) {
-      const stake = sizeLeg(this.core, tradable, leg, this.parts.funds.funds?.available ?? 0);
-      if (!('status' in stake)) stakes.push(stake);
-      else if (legs.length === 1) return stake;
-      else
-        return refusal(
-          stake.code,
-          `${this.core.directory.runnerName(tradable.market.marketId, leg)}: ${stake.message}`,
-        );
-    }
-    return stakes;
+  /** The bet passed the gate as a close of the position on screen, so it goes only if that still stands. */
+  private async makeWay(marketId: string, exits: Bet[]): Promise<string | undefined> {
+    const { blotter, cancelling } = this.parts;
+    const before = blotter.matched(marketId);
+    if (!(await cancelling.withdraw(exits))) return 'CANCEL_FAILED';
+    return blotter.matched(marketId) === before ? undefined : 'POSITION_CHANGED';
   }
-
-  /** A hedge was sized for the position on screen, so it goes only once the old exits are gone and left that unchanged. */
-  private async makeWay(marketId: string, replaced: BetRecord[]): Promise<string | undefined> {
-    const { ledger } = this.core;
-    const matched = () =>
-      totalMatched(ledger.inMarket(marketId).filter((bet) => replaced.some((old) => sameRunner(old, bet))));
-    const before = matched();
-    await this.parts.cancelling.cancelBets(replaced, 'engine');
-    if (replaced.some(({ id }) => ledger.get(id)?.sizeRemaining)) return 'CANCEL_FAILED';
-    return matched() === before ? undefined : 'POSITION_CHANGED';
-  }
-}
-
-/** A default that this market does not allow falls away on a one-click bet; an option chosen in the slip is refused. */
-function optionsOf(
-  { market, book }: Tradable,
-  intent: BetIntent,
-): Pick<Allowed, 'persistence' | 'fillOrKill'> | Refusal {
-  const allowed = orderOptions(market, book);
-  const { persistence = 'LAPSE', fillOrKill = false } = intent;
-  if (fillOrKill && allowed.fillOrKill) return { persistence: 'LAPSE', fillOrKill };
-  const mayPersist = allowed.persistences.includes(persistence);
-  if (intent.origin === 'slip' && fillOrKill) return refusal('FILL_OR_KILL_NOT_OFFERED');
-  if (intent.origin === 'slip' && !mayPersist) return refusal('INVALID_PERSISTENCE_TYPE');
-  return { persistence: mayPersist ? persistence : 'LAPSE', fillOrKill: false };
-}
-
-function exitsRefusal(exits: Exits | undefined, delayed: boolean): Refusal | undefined {
-  if (!exits) return undefined;
-  const valid = (ticks: number) => Number.isInteger(ticks) && ticks >= 0 && ticks <= MOST_EXIT_TICKS;
-  if (!valid(exits.offsetTicks) || !valid(exits.stopTicks)) return refusal('INVALID_TICKS');
-  return delayed && exits.stopTicks > 0 ? refusal('DELAYED_PRICES') : undefined;
 }

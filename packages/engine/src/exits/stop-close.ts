@@ -1,0 +1,65 @@
+import { addTicks, type CashOutPlan, opposite, type Price, sameRunner } from '@greenbook/domain';
+import { sumBy } from 'remeda';
+import { type BetRecord, isCloser, isResting } from '../bets/bet.ts';
+import type { Moment, Sized } from '../closing/closer.ts';
+import { payoutOf, planShare, pricingOf, type Share } from '../closing/plan-close.ts';
+import { againstEntry } from './bracket.ts';
+import { type Holding, ROUNDING } from './holdings.ts';
+
+/** Some of one runner's stops, all on one side. */
+export type StopHoldings = [Holding, ...Holding[]];
+
+function shareOf(holdings: StopHoldings): Share {
+  const { selectionId, handicap, side } = holdings[0].bracket;
+  const [stake, swing] = [sumBy(holdings, ({ open }) => open), sumBy(holdings, (holding) => holding.swing)];
+  return { selectionId, handicap, side, stake, swing };
+}
+
+/** One order for all these stops, within `slippageTicks` of the fair price. With `rests`, as if there were no end of money. */
+export function planStops(
+  moment: Moment,
+  holdings: StopHoldings,
+  fair: Price,
+  slippageTicks: number,
+  rests = false,
+): CashOutPlan {
+  const share = shareOf(holdings);
+  const price = addTicks(moment.market.ladder, fair, slippageTicks * againstEntry(share.side));
+  const plan = planShare({ ...pricingOf(moment, moment), slippageTicks }, share, { price, rests });
+  const stake = sumBy(plan.legs, (leg) => leg.size);
+  // Raised to the minimum, a stake can be the better bet, but a stop may not close more than there is.
+  const overshoots =
+    stake > Math.round(share.stake) && payoutOf(moment, plan.legs) * (1 - ROUNDING / stake) > share.swing;
+  return overshoots ? { ...plan, legs: [] } : plan;
+}
+
+/**
+ * The bets that could close these stops' position, or add to it, while they do. `netSwing` is the runner's whole position:
+ * the trader's own exits stay only if what the stops leave of it has room for them.
+ */
+export function rivalsOf(
+  holdings: StopHoldings,
+  unmatched: BetRecord[],
+  netSwing: number,
+  odds: (bet: BetRecord) => number,
+): (bet: BetRecord) => boolean {
+  const share = shareOf(holdings);
+  const ids = new Set(holdings.map(({ bracket }) => bracket.id));
+  const isOwnExit = (bet: BetRecord): boolean =>
+    bet.side === opposite(share.side) && sameRunner(bet, share) && bet.purpose !== 'offset';
+  const ownExits = sumBy(unmatched.filter(isOwnExit), (bet) => bet.sizeRemaining * odds(bet));
+  const hasRoom = ownExits <= netSwing - share.swing;
+  return (bet) => {
+    if (!sameRunner(bet, share)) return bet.purpose === 'cashOut';
+    if (isCloser(bet) || bet.purpose === 'stop' || ids.has(bet.parentId ?? '')) return true;
+    return ids.has(bet.orderRef ?? '') ? isResting(bet) : isOwnExit(bet) && !hasRoom;
+  };
+}
+
+/** Each stop is closed by the same share, so that a part fill leaves each guarding the rest. */
+export function stopLineage(moment: Moment, holdings: StopHoldings, plan: CashOutPlan): Sized['lineage'] {
+  const stake = sumBy(plan.legs, (leg) => leg.size);
+  const closed = plan.status === 'full' ? 1 : Math.min(1, payoutOf(moment, plan.legs) / shareOf(holdings).swing);
+  const covers = Object.fromEntries(holdings.map(({ bracket, open }) => [bracket.id, (open * closed) / stake]));
+  return { purpose: 'stop', covers };
+}
