@@ -30,7 +30,7 @@ test('a cash-out cancels first, levels the market, and gives a receipt; two pres
 test('pressed again after its lay went unmatched, it cancels that lay and places one more', async () => {
   const { rig, market, cashOut } = await inProfit();
   rig.wire.place = (send) => (market.setPrices(0, 258, 260), delete rig.wire.place, send());
-  assert.equal((await cashOut()).outcome, 'notClosed');
+  assert.equal((await cashOut()).outcome, 'waiting');
   assert.equal(rig.trading(market).protection, 'exitResting');
   assert.equal((await cashOut()).outcome, 'closed');
   assert.deepEqual(
@@ -66,14 +66,17 @@ test('a receipt follows its bet as that matches later', async () => {
     outcomes.push(
       await rig.fill(rig.bets(market, 'cashOut')[0].id, size).then(() => rig.trading(market).receipt.outcome),
     );
-  assert.deepEqual(outcomes, ['partlyClosed', 'closed']);
+  assert.deepEqual(outcomes, ['waiting', 'closed']);
 });
 
 test('a price that passes the slippage limit during the cancel is not taken, and the exits come back', async () => {
   const { rig, market, cashOut } = await inProfit({ offset: 40, stop: 3 });
-  rig.wire.cancel = (send) => (
-    assert.equal(rig.trading(market).stops[0].status, 'suspended'), market.setPrices(0, 254, 256), send()
-  );
+  rig.wire.cancel = async (send) => {
+    await Promise.resolve();
+    assert.equal(rig.trading(market).stops[0].status, 'suspended');
+    market.setPrices(0, 254, 256);
+    return send();
+  };
   assert.match((await cashOut()).message, /^Not closed.*slippage/);
   await rig.settle();
   assert.deepEqual(
@@ -122,7 +125,7 @@ test('a remainder too small to close is called so, with no retry and no stray be
   await rig.bet(market, 'LAY', 106, 1013);
   await rig.prices(market, 106, 107);
   await rig.bet(market, 'BACK', 106, 1000);
-  assert.match((await rig.cashOut(market)).message, /nothing left to close/);
+  assert.match((await rig.cashOut(market)).message, /too small to close/);
   assert.equal(rig.sent('place').length, 2);
 
   const refused = await inProfit();
@@ -177,16 +180,20 @@ test('cash out all does not wait out a bet delay, and a suspended market stops n
   );
 });
 
-test('cash out all reads the orders for all its markets together, and a stuck market holds the rest for 1 s', async () => {
+test('cash out all reads the orders for all its markets together, and a stuck market holds up no other', async () => {
   const { rig, market: stuck } = await inProfit({ offset: 30 });
   const others = [];
   for (let count = 0; count < 20; count++) others.push(await rig.open());
   for (const market of others) await rig.bet(market, 'BACK', 300, 1000);
   rig.calls.length = 0;
+  rig.wire.polled = true;
   rig.wire.cancel = rig.replyAfter(9000);
   void Promise.all([stuck, ...others].map((market) => rig.cashOut(market)));
-  await rig.settle(999);
-  assert.deepEqual([rig.sent('listOrders').length, rig.sent('place').length], [2, 0]);
+  await rig.settle();
+  assert.deepEqual(
+    [rig.sent('listOrders').filter(([, { urgent }]) => urgent).length, rig.sent('place').length],
+    [1, 20],
+  );
   await rig.settle(9000);
   assert.deepEqual(
     rig.sent('place').map(([, { marketId }]) => marketId),

@@ -29,7 +29,7 @@ test('cancelling works on stale prices, in a suspension, while recovering and wi
   market.suspend();
   market.setFreshness({ staleAt: 0 });
   rig.journal.write = () => Promise.reject(new Error('full'));
-  rig.wire.funds = () => new Promise(() => {});
+  rig.wire.listOrders = () => new Promise(() => {});
   rig.engine.setOnline(true);
   await rig.settle(5000);
   assert.deepEqual([rig.engine.state().phase, rig.find(id).state], ['recovering', 'EXECUTABLE']);

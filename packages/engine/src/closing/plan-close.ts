@@ -74,6 +74,11 @@ export function payoutOf({ market }: Pick<CashOutInput, 'market'>, legs: readonl
   return sumBy(legs, (leg) => (market.kind === 'LINE' ? 2 * leg.size : (leg.size * leg.averagePrice) / 100));
 }
 
+/** Two bets for a remainder are sent only if the trader has seen them. Otherwise it counts as closed. */
+export function hasMoreThanRemainder({ legs }: CashOutPlan): boolean {
+  return legs.length > 0 && !legs.some(({ follows }) => follows);
+}
+
 /** Part of one runner's position: a stake on a side, and the `swing` between its two results. */
 export interface Share extends RunnerId {
   side: Side;

@@ -6,7 +6,6 @@ import {
   type Price,
   priceAt,
   type RunnerId,
-  type Side,
   sameRunner,
 } from '@greenbook/domain';
 import { isDeepEqual, mapValues, sumBy } from 'remeda';
@@ -25,7 +24,16 @@ import { DONE, refusal, resultOf } from '../results.ts';
 import type { Context } from '../runtime/context.ts';
 import type { Closer, Moment, Sized } from './closer.ts';
 import type { Dutches } from './dutches.ts';
-import { type ClosePlan, dutchBets, type LimitFor, planClose, planShare, pricingOf } from './plan-close.ts';
+import {
+  type ClosePlan,
+  dutchBets,
+  hasMoreThanRemainder,
+  type LimitFor,
+  planClose,
+  planShare,
+  pricingOf,
+  shownTerms,
+} from './plan-close.ts';
 import { describeOpen, type Receipts } from './receipts.ts';
 
 const PURPOSES = { cashOut: 'cashOut', hedge: 'hedge', completeDutch: 'dutch' } as const;
@@ -135,18 +143,17 @@ export class TraderCloses {
   }
 
   private async run(intent: CloseIntent): Promise<CloseResult> {
-    const { blotter, closer, receipts, dutches, conditions } = this.parts;
+    const { closer, receipts, dutches, conditions } = this.parts;
     const { marketId, goal, shown } = intent;
     const { market, book } = conditions.prices(marketId);
     const wanted = goal.type === 'hedge' ? goal.persistence : undefined;
-    const unmatchedAtFirst = blotter.unmatched(marketId);
     const ending = await closer.close<ClosePlan>({
       marketId,
       runner: runnerOf(goal),
       by: 'trader',
       marketVersion: shown.marketVersion,
       persistence: market && orderOptions(market, book).persistences.find((each) => each === wanted),
-      size: (moment) => this.size(intent, moment, unmatchedAtFirst),
+      size: (moment) => this.size(intent, moment),
       onSending(bets) {
         if (goal.type === 'completeDutch')
           dutches.addBets(
@@ -163,11 +170,11 @@ export class TraderCloses {
     return { status: 'ended', receipt };
   }
 
-  private size(intent: CloseIntent, moment: Moment, unmatchedAtFirst: BetRecord[]): Sized<ClosePlan> | Refusal {
+  private size(intent: CloseIntent, moment: Moment): Sized<ClosePlan> | Refusal {
     const { marketId, goal, shown } = intent;
     const changed = moment.book.version !== shown.marketVersion;
-    const plan = planClose(moment, goal, { ...moment, limitFor: limitsOf(intent, moment, unmatchedAtFirst) });
-    const fallsShort = plan.profit < shown.leastProfit || plan.status === 'none';
+    const plan = planWithin(intent, moment);
+    const fallsShort = shownTerms(plan, shown.marketVersion).leastProfit < shown.leastProfit || plan.status === 'none';
     if ((changed && plan.status !== 'flat') || fallsShort) return this.offer(intent, moment, plan, changed);
     const lineage = { purpose: PURPOSES[goal.type] };
     const runner = runnerOf(goal);
@@ -199,16 +206,19 @@ export class TraderCloses {
   }
 }
 
-/**
- * No leg goes past the limit that was shown, and none is added, except on a runner whose unmatched bets may have matched
- * since. There the least profit alone holds it.
- */
-function limitsOf({ shown, goal }: CloseIntent, { market }: Tradable, unmatchedAtFirst: BetRecord[]): LimitFor {
-  const anyPrice = (side: Side): Price => priceAt(market.ladder, side === 'LAY' ? Infinity : 0);
+function planWithin(intent: CloseIntent, moment: Moment): ClosePlan {
+  const plan = planClose(moment, intent.goal, { ...moment, limitFor: limitsOf(intent, moment) });
+  if (plan.status !== 'none') return plan;
+  // An exit that matched under the finger can leave a remainder that faces the other way.
+  const fresh = planClose(moment, intent.goal, moment);
+  return fresh.open.length === 0 && !hasMoreThanRemainder(fresh) ? { ...plan, status: 'flat', open: [] } : plan;
+}
+
+/** No leg goes past the limit that was shown, or turns round. A cash-out may add a runner, and the least profit holds that. */
+function limitsOf({ shown, goal }: CloseIntent, { market }: Tradable): LimitFor {
   return (runner, side) => {
-    const leg = shown.legs.findLast((each) => each.side === side && sameRunner(each, runner));
-    if (leg) return { price: leg.price };
-    const mayHaveChanged = goal.type === 'cashOut' && unmatchedAtFirst.some((bet) => sameRunner(bet, runner));
-    return mayHaveChanged ? { price: anyPrice(side) } : undefined;
+    const legs = shown.legs.filter((leg) => sameRunner(leg, runner));
+    if (legs.length > 0 || goal.type !== 'cashOut') return legs.findLast((leg) => leg.side === side);
+    return { price: priceAt(market.ladder, side === 'LAY' ? Infinity : 0) };
   };
 }

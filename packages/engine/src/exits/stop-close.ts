@@ -25,12 +25,18 @@ export function planStops(
 ): CashOutPlan {
   const share = shareOf(holdings);
   const price = addTicks(moment.market.ladder, fair, slippageTicks * againstEntry(share.side));
-  const plan = planShare({ ...pricingOf(moment, moment), slippageTicks }, share, { price, rests });
-  const stake = sumBy(plan.legs, (leg) => leg.size);
-  // Raised to the minimum, a stake can be the better bet, but a stop may not close more than there is.
-  const overshoots =
-    stake > Math.round(share.stake) && payoutOf(moment, plan.legs) * (1 - ROUNDING / stake) > share.swing;
-  return overshoots ? { ...plan, legs: [] } : plan;
+  const planFor = (swing: number): CashOutPlan =>
+    planShare({ ...pricingOf(moment, moment), slippageTicks }, { ...share, swing }, { price, rests });
+  // Raised to a valid stake it can be the better bet, but a stop may not close more than there is.
+  const overshoots = ({ legs }: CashOutPlan): boolean => {
+    const stake = sumBy(legs, (leg) => leg.size);
+    return stake > Math.round(share.stake) && payoutOf(moment, legs) * (1 - ROUNDING / stake) > share.swing;
+  };
+  const nearest = planFor(share.swing);
+  if (!overshoots(nearest)) return nearest;
+  const { step } = moment.account.stakeRules.sides[opposite(share.side)];
+  const below = planFor(Math.max(0, share.swing - Math.ceil((step * fair) / 100)));
+  return overshoots(below) ? { ...below, legs: [] } : below;
 }
 
 /**

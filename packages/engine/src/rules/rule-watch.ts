@@ -1,10 +1,10 @@
-import type { CashOutPlan } from '@greenbook/domain';
 import { omit } from 'remeda';
 import type { Refusal } from '../api/results.ts';
 import type { Reason, Rule } from '../api/state.ts';
 import { type BetRecord, isResting } from '../bets/bet.ts';
 import type { Blotter } from '../bets/blotter.ts';
 import type { Closer, Moment, Sized } from '../closing/closer.ts';
+import { hasMoreThanRemainder } from '../closing/plan-close.ts';
 import { describeOpen, type Receipts } from '../closing/receipts.ts';
 import { withFilled } from '../exits/net.ts';
 import { openSides } from '../exits/protection.ts';
@@ -46,11 +46,6 @@ export interface RulesView {
 }
 
 type Look = Pick<Guard, 'isOpen' | 'isDue' | 'reason' | 'resting'>;
-
-/** Two bets for a remainder are the trader's to choose. To a rule it is closed. */
-function hasLegs({ legs }: CashOutPlan): boolean {
-  return legs.length > 0 && !legs.some(({ follows }) => follows);
-}
 
 /** Watches each rule. One that has done its job is removed. */
 export class RuleWatch {
@@ -150,7 +145,7 @@ export class RuleWatch {
     const value = fair.value();
     const waiting = status === 'armed' ? [] : unmatched.filter((bet) => bet.purpose === 'cashOut' && isResting(bet));
     const resting = waiting.length === 0 ? undefined : this.isFair(rule, fair, waiting) ? 'fair' : 'unfair';
-    const isOpen = hasLegs(value) || hasBetsToCancel;
+    const isOpen = hasMoreThanRemainder(value) || hasBetsToCancel;
     if (rule.type === 'cashOutBeforeOff') return { reason, isOpen, resting, isDue: timeIsUp };
     if (!isOpen) return { reason, isOpen, resting, isDue: false };
     if (rule.type === 'cashOutAtProfit') {
@@ -177,7 +172,7 @@ export class RuleWatch {
     if (rule.type === 'cashOutAtProfit') return true;
     const inPlace = waiting.every((bet) => (fair.limit(bet, bet.side, true)?.price ?? bet.price) === bet.price);
     const asSized = waiting.map((bet) => ({ ...bet, price: bet.sizedAt ?? bet.price }));
-    return inPlace && !hasLegs(fair.value(withFilled(blotter.matched(rule.marketId), asSized)));
+    return inPlace && !hasMoreThanRemainder(fair.value(withFilled(blotter.matched(rule.marketId), asSized)));
   }
 
   private size(rule: CashOutRule, moment: Moment): Sized | Refusal {
