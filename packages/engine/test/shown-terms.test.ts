@@ -150,8 +150,10 @@ test("a scalp's free bet cannot lose, and two bets level it", async () => {
 });
 
 test('a receipt gives the share that was really closed, outlasts a non-runner, and goes when the position reopens', async () => {
-  const small = await holding('BACK', 240);
+  const small = await holding('BACK', 120);
   small.market.setOffers(0, { back: [], lay: [[300, 9000]] });
+  assert.equal((await small.rig.cashOut(small.market, { percent: 25 })).outcome, 'notClosed');
+  small.market.setOffers(0, { back: [], lay: [[150, 9000]] });
   assert.equal((await small.rig.cashOut(small.market, { percent: 25 })).message, 'Closed 42% of the position.');
 
   const { rig, market } = await holding('BACK', 1000);

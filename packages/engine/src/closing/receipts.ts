@@ -95,6 +95,8 @@ export class Receipts {
     const { blotter, directory } = this.parts;
     const { marketId, verb = 'closed' } = attempt;
     const open = [...(attempt.open ?? []), ...plan.open];
+    if (attempt.percent === 0)
+      return { outcome: 'notClosed', message: 'Not closed. That share is too small to close.' };
     if (legs.length === 0 && open.length === 0) {
       const left =
         plan.remainders.length > 0 ? 'What is left is too small to close.' : 'There was nothing left to close.';
