@@ -11,6 +11,7 @@ const MAY_IMPORT = {
   'packages/betfair': ['packages/domain', 'packages/text', PORTS],
   'packages/simulator': ['packages/domain', 'packages/text', PORTS, 'packages/betfair/src/decoder'],
   'packages/contract': [],
+  'packages/desk': ['packages'],
   'apps/mobile': ['packages'],
   'apps/server': ['packages/contract'],
   'apps/standin': ['packages/simulator', 'packages/domain'],
