@@ -39,6 +39,9 @@ export const syncedSettingsSchema = z.object({
   marketCaps: z.record(z.string().regex(/^[A-Z]{3}$/), z.int().positive().nullable()),
   /** Each strategy's file, by its id. Null once deleted. Whether one runs is its engine's record, and never syncs. */
   strategies: z.record(z.uuid(), z.string().max(32_000).nullable()),
+  /** The same for all markets together. */
+  accountCaps: z.record(z.string().regex(/^[A-Z]{3}$/), z.int().positive().nullable()),
+  maxTransactionsPerHour: whole(10, 100_000),
 });
 
 export type SyncedSettings = z.infer<typeof syncedSettingsSchema>;

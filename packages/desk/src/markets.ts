@@ -15,6 +15,10 @@ export interface Markets extends Pick<Desk, 'prices' | 'account' | 'catalogue' |
   store(name: 'journal' | 'paper'): Journal;
 }
 
+export function accountOf(plan: DeskPlan): Account {
+  return ('account' in plan && plan.account) || SIMULATED_ACCOUNT;
+}
+
 /** Nothing is stored: such markets are gone after a restart, so bets on them could never settle. */
 function simulated(source: MarketSource, account = SIMULATED_ACCOUNT): Omit<Markets, 'prices'> {
   return { account, catalogue: catalogueOf(source), feed: source.feed, source, store: () => new MemoryJournal() };
@@ -31,7 +35,7 @@ export function marketsFor(plan: DeskPlan, { clock, store }: DeskParts): Markets
       return { ...simulated(replay), prices: 'replay', replay };
     }
     case 'simulated':
-      return { ...simulated(plan.source, plan.account), prices: plan.prices };
+      return { ...simulated(plan.source, accountOf(plan)), prices: plan.prices };
     case 'live':
     case 'practiceOnExchange':
       return {

@@ -4,11 +4,15 @@ import { onChange } from '../state/on-change.ts';
 import type { AppStore } from '../state/store.ts';
 import { policyOf, selectSettings } from '../state/synced.ts';
 import { tradingChanged } from '../state/trading.ts';
-import type { OpenDesk } from './open-desk.ts';
+import type { DeviceDesk } from './open-desk.ts';
 
 /** Keeps the store and an open desk in step, and starts the engine. The result ends that. */
-export function followDesk(store: AppStore, { desk, link }: OpenDesk, notifier: Notifier | undefined): () => void {
-  const { engine, account } = desk;
+export function followDesk(
+  store: AppStore,
+  { desk, engine, link }: DeviceDesk,
+  notifier: Notifier | undefined,
+): () => void {
+  const { account } = desk;
   // A render in the tap's own turn would hold up the bet, and many changes need only one. A hidden app has no frames.
   const mirror = (): void => void store.dispatch(tradingChanged(engine.state(), store.getState().session.foreground));
 
@@ -36,7 +40,7 @@ export function followDesk(store: AppStore, { desk, link }: OpenDesk, notifier: 
       link?.setRefreshMs(settings.refreshMs);
     }),
     // Last, so that on a return to the foreground it finds the recovery begun.
-    keepWatch(store, desk, notifier),
+    keepWatch(store, { mode: desk.mode, engine }, notifier),
   ];
 
   if (!store.getState().session.online) setOnline(false);

@@ -1,4 +1,5 @@
 import { type BetfairLink, signIn } from '@greenbook/betfair';
+import type { DeskPlan } from '@greenbook/desk';
 import type { Journal } from '@greenbook/engine';
 import type { Addresses } from '../platform/addresses-type.ts';
 import { accountId } from '../platform/ids.ts';
@@ -15,7 +16,7 @@ import { toastShown, urgentToastsDropped } from '../state/toasts.ts';
 import type { Desk } from '../trading/desk.ts';
 import { linkTo, transportTo } from './exchange.ts';
 import { followDesk } from './follow-desk.ts';
-import { type DeskPlan, type OpenDesk, openDesk } from './open-desk.ts';
+import { type DeviceDesk, openDeviceDesk } from './open-desk.ts';
 import { forgetSession, loadSession, type SavedSession, saveSession } from './saved-session.ts';
 
 /** Decides which desk is open. There is never more than one, so no two engines share a journal. */
@@ -27,7 +28,7 @@ export class SessionController implements SessionControl {
   private readonly notifier = openNotifier();
   private session: SavedSession | undefined;
   private recordings: Recordings | undefined;
-  private open: (OpenDesk & { unfollow(): void }) | undefined;
+  private open: (DeviceDesk & { unfollow(): void }) | undefined;
   private reopening = Promise.resolve();
 
   constructor(store: AppStore, storage: Storage, addresses: Addresses) {
@@ -104,12 +105,7 @@ export class SessionController implements SessionControl {
   }
 
   resetPractice(): Promise<void> {
-    return this.reopen(async ({ desk, journal }) => {
-      if (!desk.paper) return;
-      desk.engine.stop();
-      await desk.paper.reset();
-      await journal.write([...(await journal.load()).keys()].map((key) => [key, null]));
-    });
+    return this.reopen((open) => open.resetPractice());
   }
 
   setReplay(recordings: Recordings | undefined): Promise<void> {
@@ -128,7 +124,7 @@ export class SessionController implements SessionControl {
     this.open.link.setToken(session.token);
     this.store.dispatch(sessionChanged({ expired: false }));
     this.store.dispatch(deskApi.internalActions.onOnline());
-    void this.open.desk.engine.recover();
+    void this.open.engine.recover();
   }
 
   private link(keys: Parameters<typeof linkTo>[1]): BetfairLink {
@@ -154,7 +150,7 @@ export class SessionController implements SessionControl {
     return this.reopen();
   }
 
-  private reopen(beforeClosing?: (open: OpenDesk) => Promise<void>): Promise<void> {
+  private reopen(beforeClosing?: (open: DeviceDesk) => Promise<void>): Promise<void> {
     this.reopening = this.reopening.then(async () => {
       try {
         if (this.open) await beforeClosing?.(this.open);
@@ -170,14 +166,15 @@ export class SessionController implements SessionControl {
     return this.reopening;
   }
 
-  private async openPlanned(): Promise<OpenDesk | undefined> {
+  private async openPlanned(): Promise<DeviceDesk | undefined> {
     const plan = this.plan();
     return (
-      plan && openDesk(plan, this.storage, (currency) => policyOf(selectSettings(this.store.getState()), currency))
+      plan &&
+      openDeviceDesk(plan, this.storage, (currency) => policyOf(selectSettings(this.store.getState()), currency))
     );
   }
 
-  private show(open: OpenDesk | undefined): void {
+  private show(open: DeviceDesk | undefined): void {
     this.open = open && { ...open, unfollow: followDesk(this.store, open, this.notifier) };
     this.store.dispatch(deskApi.util.resetApiState());
     const signedIn = this.session !== undefined;

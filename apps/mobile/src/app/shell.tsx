@@ -6,6 +6,7 @@ import { SyncLoop } from '../features/account/sync-loop.tsx';
 import { PriceRecorder } from '../features/chart/price-recorder.tsx';
 import { LineResultPrompt } from '../features/practice/line-result-prompt.tsx';
 import { ReplayBar } from '../features/replay/replay-bar.tsx';
+import { PracticeLimitPrompt } from '../features/settings/practice-limit-prompt.tsx';
 import { SignInScreen } from '../features/sign-in/sign-in-screen.tsx';
 import { Cover, CoveredContext } from '../platform/overlay.tsx';
 import { tellSystemOfTheme } from '../platform/system-theme';
@@ -57,6 +58,7 @@ export function Shell({ session }: { session: SessionController }): ReactElement
                 </Recoverable>
                 <Unnoticed key={desk.id}>
                   <PriceRecorder />
+                  <PracticeLimitPrompt />
                 </Unnoticed>
               </CoveredContext>
             </DeskContext>
@@ -72,6 +74,7 @@ export function Shell({ session }: { session: SessionController }): ReactElement
           <Cover label="Sign in" onClose={() => BackHandler.exitApp()}>
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
               <SignInScreen />
+              <ToastSlot wide top={top} />
             </KeyboardAvoidingView>
           </Cover>
         )}

@@ -7,6 +7,7 @@ import { useDesk } from '../trading/desk.ts';
 import { usePricesDelayed } from '../trading/prices/use-prices-delayed.ts';
 import { STRIP_HEIGHT } from '../ui/sheet.tsx';
 import { Stack } from '../ui/stack.tsx';
+import { Tag } from '../ui/tag.tsx';
 import { Text, type TextProps } from '../ui/text.tsx';
 import { type ColorName, space, useTheme } from '../ui/theme.ts';
 
@@ -58,6 +59,7 @@ export function StatusStrip(): ReactElement {
   const unreachable = useAppSelector(({ trading }) => trading.recoveryFault !== undefined);
   const slow = useAppSelector(({ trading }) => trading.slow);
   const funds = useAppSelector(({ trading }) => trading.funds);
+  const halted = useAppSelector(({ trading }) => trading.halted);
   const delayed = usePricesDelayed();
   const down = offline || (recovering && unreachable);
   // Simulated markets need no signal, so betting on them carries on.
@@ -71,6 +73,7 @@ export function StatusStrip(): ReactElement {
         <Word strong color={ink} testID={mode === 'practice' ? 'practice-banner' : 'live-banner'}>
           {mode === 'practice' ? 'PRACTICE' : 'LIVE'}
         </Word>
+        {halted && <Tag label="HALTED" tone="bad" testID="halted-banner" />}
         {down ? (
           <Word strong role="alert" color={ink} style={styles.shrinks} testID="offline-bar">
             {offline ? 'Offline. Betting is off until the signal returns.' : 'Cannot check your bets. Trying again.'}

@@ -10,6 +10,8 @@ export interface DeviceSettings {
   practiceMode: boolean;
   /** The app was entered without an account, and opens that way again. */
   practiceOnly: boolean;
+  /** The daily loss limit last seen in practice, until it has been offered for live trading. */
+  practiceLossLimit: number | null;
   oneClick: boolean;
   jurisdiction: Jurisdiction;
   /** A key names the app, and is no use without the token. */
@@ -31,6 +33,7 @@ export interface DeviceSettings {
 const initialState: DeviceSettings = {
   practiceMode: false,
   practiceOnly: false,
+  practiceLossLimit: null,
   oneClick: false,
   jurisdiction: 'international',
   appKey: '',

@@ -1,5 +1,5 @@
+import type { PriceSource } from '@greenbook/desk';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { PriceSource } from '../trading/desk.ts';
 import { sessionChanged } from './session.ts';
 
 const MAX_RECENT = 20;

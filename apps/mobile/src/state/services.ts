@@ -1,5 +1,5 @@
 import type { Credentials, Jurisdiction } from '@greenbook/betfair';
-import type { createReplay } from '@greenbook/simulator';
+import type { Recordings } from '@greenbook/desk';
 import { createContext, use } from 'react';
 import type { Addresses } from '../platform/addresses-type.ts';
 import type { Storage } from '../platform/storage.ts';
@@ -10,7 +10,7 @@ export interface SignInForm extends Credentials {
   jurisdiction: Jurisdiction;
 }
 
-export type Recordings = Parameters<typeof createReplay>[0]['recordings'];
+export type { Recordings };
 
 /** Each of these may close the desk and open another. Ask through `useLeaveGuard` before one that leaves live trading. */
 export interface SessionControl {

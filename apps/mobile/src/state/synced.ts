@@ -13,10 +13,13 @@ import {
 } from '@greenbook/contract';
 import { DEFAULT_POLICY, type Policy } from '@greenbook/engine';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { omit } from 'remeda';
+import { keys, omit, pick } from 'remeda';
+
+/** The caps are kept by currency. */
+const SYNCED_POLICY = omit(DEFAULT_POLICY, ['marketCap', 'accountCap']);
 
 const DEFAULT_SETTINGS: SyncedSettings = {
-  ...omit(DEFAULT_POLICY, ['marketCap']),
+  ...SYNCED_POLICY,
   stakingMode: 'fixed',
   stakePresets: {},
   defaultTickOffset: 0,
@@ -27,6 +30,7 @@ const DEFAULT_SETTINGS: SyncedSettings = {
   refreshMs: 1000,
   marketCaps: {},
   strategies: {},
+  accountCaps: {},
 };
 
 type Edit<T> = PayloadAction<T, string, { now: number }>;
@@ -66,5 +70,9 @@ export const selectSettings = createSelector(selectDocument, (document) => setti
 export const selectFilters = createSelector(selectDocument, filtersOf);
 
 export function policyOf(settings: SyncedSettings, currency: string): Policy {
-  return { ...settings, marketCap: settings.marketCaps[currency] ?? undefined };
+  return {
+    ...pick(settings, keys(SYNCED_POLICY)),
+    marketCap: settings.marketCaps[currency] ?? undefined,
+    accountCap: settings.accountCaps[currency] ?? undefined,
+  };
 }

@@ -9,6 +9,8 @@ export interface Toast {
   /** Stays until it is dismissed. */
   urgent?: boolean;
   undo?: UnknownAction;
+  /** Names what it speaks of, so that it can follow that. */
+  about?: string;
   /** Trouble that comes while a sheet is open shows over that sheet. */
   sheetId?: string;
 }
@@ -45,6 +47,13 @@ export const toastsSlice = createSlice({
     toastDismissed(state, { payload }: PayloadAction<string>) {
       state.waiting = state.waiting.filter(({ id }) => id !== payload);
     },
+    toastRewritten(state, { payload }: PayloadAction<Pick<Toast, 'about' | 'message'>>) {
+      for (const toast of state.waiting) if (toast.about === payload.about) toast.message = payload.message;
+    },
+    /** What it was about has ended. */
+    toastWithdrawn(state, { payload }: PayloadAction<string>) {
+      state.waiting = state.waiting.filter(({ about }) => about !== payload);
+    },
     /** Their desk has closed, and a practice alert must not be read as one about real money. */
     urgentToastsDropped(state) {
       state.waiting = state.waiting.filter(({ urgent }) => !urgent);
@@ -61,6 +70,14 @@ export const toastsSlice = createSlice({
   },
 });
 
-export const { toastShown, toastKept, toastDismissed, urgentToastsDropped, sheetOpened, sheetClosed } =
-  toastsSlice.actions;
+export const {
+  toastShown,
+  toastKept,
+  toastDismissed,
+  toastRewritten,
+  toastWithdrawn,
+  urgentToastsDropped,
+  sheetOpened,
+  sheetClosed,
+} = toastsSlice.actions;
 export const { selectToast } = toastsSlice.selectors;

@@ -3,7 +3,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useAppSelector } from './store.ts';
 
 /** The time, rounded down to a step, rendering once a step while on screen. Use it in the smallest component. */
-export function useNow(stepMs: number): number {
+export function useNow(stepMs: number, now: () => number = Date.now): number {
   const navigation = useNavigation();
   const foreground = useAppSelector(({ session }) => session.foreground);
   // Focus is followed outside React, or every row of a list would render as the trader left it.
@@ -25,5 +25,5 @@ export function useNow(stepMs: number): number {
     },
     [navigation, foreground, stepMs],
   );
-  return useSyncExternalStore(subscribe, () => Math.floor(Date.now() / stepMs) * stepMs);
+  return useSyncExternalStore(subscribe, () => Math.floor(now() / stepMs) * stepMs);
 }

@@ -7,11 +7,7 @@ import { useAppSelector } from '../../state/store.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
 import { CashOutManySheet } from '../../trading/cash-out/cash-out-many-sheet.tsx';
 import { CashOutSheet } from '../../trading/cash-out/cash-out-sheet.tsx';
-import {
-  selectOpenPositionMarkets,
-  selectPositionIds,
-  selectPositionMarkets,
-} from '../../trading/position/positions.ts';
+import { selectOpenMarkets, selectPositionIds, selectPositionMarkets } from '../../trading/position/positions.ts';
 import { Button } from '../../ui/button.tsx';
 import { List } from '../../ui/list.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -55,7 +51,7 @@ function NoPositions({ unnamed }: { unnamed: number }): ReactElement {
 
 export function CashOutScreen(): ReactElement {
   const markets = useAppSelector(selectPositionMarkets);
-  const open = useAppSelector(selectOpenPositionMarkets);
+  const open = useAppSelector(selectOpenMarkets);
   const unnamed = useAppSelector((state) => selectPositionIds(state).length) - markets.length;
   const rows = useRows(markets, open);
   const [sheet, setSheet] = useState<Market | 'all'>();

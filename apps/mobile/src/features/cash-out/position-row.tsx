@@ -2,13 +2,14 @@ import type { Market, Position } from '@greenbook/domain';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { tick } from '../../platform/haptics';
 import { useNavigator } from '../../state/routes.ts';
-import { useAppSelector } from '../../state/store.ts';
-import { type CashOutQuote, useCashOutQuote } from '../../trading/cash-out/cash-out-quote.ts';
-import { Receipt } from '../../trading/cash-out/cash-out-receipt.tsx';
+import { ReceiptView } from '../../trading/cash-out/cash-out-receipt.tsx';
 import { closableShare } from '../../trading/cash-out/cash-out-words.ts';
+import { type CloseQuote, hasWork, isClosed, useCloseQuote } from '../../trading/cash-out/close-quote.ts';
+import { useCloseOnPress } from '../../trading/cash-out/use-close.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { reasonLabel } from '../../trading/markets/tradable.ts';
+import { useMarketTrading } from '../../trading/markets/use-market.ts';
 import { outcomeLines } from '../../trading/position/outcome-lines.ts';
 import { Profit } from '../../trading/position/profit.tsx';
 import { ProtectionTag } from '../../trading/position/protection-tag.tsx';
@@ -61,16 +62,19 @@ function Outcomes({ market, position }: { market: Market; position: Position }):
 
 interface ButtonProps {
   market: Market;
-  quote: CashOutQuote;
+  quote: CloseQuote;
   busy: boolean;
-  onPress(): void;
+  onRead(): void;
 }
 
-function QuoteButton({ market, quote: { plan, hold }, busy, onPress }: ButtonProps): ReactElement {
+function QuoteButton({ market, quote, busy, onRead }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { format } = useDesk();
   const { colors } = useTheme();
-  const why = plan?.status === 'flat' ? 'Locked in' : (hold ?? (plan?.status === 'none' ? 'Cannot close' : undefined));
+  const { plan, reason, cancels } = quote;
+  const press = useCloseOnPress(quote, { read: { when: ({ plan }) => plan?.raisesWorstCase === true, open: onRead } });
+  const locked = plan !== undefined && isClosed(plan) && cancels === 0;
+  const why = locked ? 'Locked in' : reason ? reasonLabel(reason) : hasWork(quote) ? undefined : 'Cannot close';
   if (busy || !plan || why !== undefined) {
     return (
       <Stack style={[styles.button, styles.still]} testID={`cash-out-held-${market.marketId}`}>
@@ -80,9 +84,7 @@ function QuoteButton({ market, quote: { plan, hold }, busy, onPress }: ButtonPro
         {busy ? (
           <ActivityIndicator aria-hidden color={colors.accent} />
         ) : (
-          plan?.status === 'flat' && (
-            <Profit size="title" amount={plan.profit} maxFontSizeMultiplier={MOST_IN_CONTROL} />
-          )
+          locked && <Profit size="title" amount={plan.profit} maxFontSizeMultiplier={MOST_IN_CONTROL} />
         )}
       </Stack>
     );
@@ -94,7 +96,7 @@ function QuoteButton({ market, quote: { plan, hold }, busy, onPress }: ButtonPro
       aria-label={`${label} ${format.profit(plan.profit)} before commission, ${market.event.name}, ${market.name}`}
       testID={`cash-out-${market.marketId}`}
       style={[styles.button, plan.profit < 0 ? styles.loss : styles.gain]}
-      onPress={onPress}
+      {...press}
     >
       <Text size="micro" strong maxFontSizeMultiplier={MOST_IN_CONTROL}>
         {label}
@@ -112,20 +114,14 @@ interface Props {
 export const PositionRow = memo(function PositionRow({ market, onOpen }: Props): ReactElement {
   const { marketId } = market;
   const styles = useStyles();
-  const { engine, format } = useDesk();
+  const { format } = useDesk();
   const navigator = useNavigator();
-  const held = useAppSelector(({ trading }) => trading.trading[marketId]);
+  const held = useMarketTrading(marketId);
   const inPlay = useBook(marketId, (book) => book?.inPlay ?? false);
-  const quote = useCashOutQuote(market);
+  const quote = useCloseQuote(market);
   const { plan } = quote;
   const worstCase = held?.worstCase ?? 0;
-  const note = quoteNote(quote, format);
-
-  const cashOut = (): void => {
-    if (plan?.raisesWorstCase) return onOpen(market);
-    tick();
-    void engine.cashOut({ marketId });
-  };
+  const note = quoteNote(quote, held, format);
 
   return (
     <Block testID={`position-${marketId}`}>
@@ -142,7 +138,7 @@ export const PositionRow = memo(function PositionRow({ market, onOpen }: Props):
             {market.name} · {inPlay ? 'In play' : format.time(market.startTime)}
           </Text>
         </Tap>
-        <QuoteButton market={market} quote={quote} busy={held?.cashingOut ?? false} onPress={cashOut} />
+        <QuoteButton market={market} quote={quote} busy={held?.closing ?? false} onRead={() => onOpen(market)} />
         <IconButton
           label={`Cash out a part of ${market.event.name}, ${market.name}`}
           glyph={SlidersHorizontal}
@@ -176,7 +172,7 @@ export const PositionRow = memo(function PositionRow({ market, onOpen }: Props):
           {note.text}
         </Text>
       </Stack>
-      {held?.receipt && <Receipt receipt={held.receipt} testID={`receipt-${marketId}`} />}
+      {held?.receipt && <ReceiptView receipt={held.receipt} testID={`receipt-${marketId}`} />}
     </Block>
   );
 });

@@ -2,7 +2,7 @@ import { afterCommission, commissionRate, type Market, type Money } from '@green
 import type { ReactElement } from 'react';
 import { sumBy } from 'remeda';
 import { useAppSelector } from '../../state/store.ts';
-import { useCashOutQuotes } from '../../trading/cash-out/cash-out-quote.ts';
+import { useCloseQuotes } from '../../trading/cash-out/close-quote.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { Profit } from '../../trading/position/profit.tsx';
 import { Figure } from '../../ui/figures.tsx';
@@ -27,14 +27,14 @@ export function Totals({ markets }: { markets: Market[] }): ReactElement {
   const { account } = useDesk();
   const held = useAppSelector(({ trading }) => trading.trading);
   const worstOf = ({ marketId }: Market): number => held[marketId]?.worstCase ?? 0;
-  const { profit, net, unquoted } = useCashOutQuotes(markets, (quotes) => {
+  const { profit, net, unquoted } = useCloseQuotes(markets, (quotes) => {
     const results = markets.map((market, i) => {
-      const { plan, hold } = quotes[i] ?? {};
-      const profit = plan && hold === undefined ? plan.profit : (plan?.before.worst ?? worstOf(market));
+      const { plan, reason } = quotes[i] ?? {};
+      const profit = plan && reason === undefined ? plan.profit : (plan?.before.worst ?? worstOf(market));
       return { profit, net: afterCommission(profit, commissionRate(market, account.discountPercent)) };
     });
     const open = quotes.filter(({ plan }) => plan?.status !== 'flat');
-    const unquoted = open.length > 0 && open.every(({ hold }) => hold !== undefined);
+    const unquoted = open.length > 0 && open.every(({ reason }) => reason !== undefined);
     return { profit: sumBy(results, (each) => each.profit), net: sumBy(results, (each) => each.net), unquoted };
   });
   return (

@@ -6,4 +6,10 @@ export interface Draft {
   picks: Record<RunnerKey, DutchPick>;
 }
 
+export interface ScreenHeader {
+  title: string;
+  subtitle: string;
+  testID: string;
+}
+
 export const EMPTY_DRAFT: Draft = { mode: 'totalStake', amount: '', picks: {} };

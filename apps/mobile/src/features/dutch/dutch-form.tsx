@@ -13,15 +13,15 @@ import {
 import { parseHundredths } from '@greenbook/text';
 import { type ReactElement, useRef, useState } from 'react';
 import { mapToObj, omit } from 'remeda';
-import { tick, warn } from '../../platform/haptics';
+import { tick } from '../../platform/haptics';
 import { decimalSeparator } from '../../platform/locale.ts';
-import { useAppDispatch, useAppSelector } from '../../state/store.ts';
-import { toastShown } from '../../state/toasts.ts';
-import { type Hold, holdOn, pricingInput } from '../../trading/cash-out/cash-out-quote.ts';
 import { useDesk } from '../../trading/desk.ts';
-import { useBets } from '../../trading/markets/use-market.ts';
+import { reasonLabel, useVerdict, useWhyNotTradable } from '../../trading/markets/tradable.ts';
+import { useMatched, useUnmatched } from '../../trading/markets/use-market.ts';
 import { Profit } from '../../trading/position/profit.tsx';
 import { useBook } from '../../trading/prices/use-book.ts';
+import { useSend } from '../../trading/use-send.ts';
+import { useTouchDown } from '../../trading/use-touch-down.ts';
 import { Button } from '../../ui/button.tsx';
 import { Figure } from '../../ui/figures.tsx';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
@@ -30,28 +30,27 @@ import { Screen } from '../../ui/screen.tsx';
 import { SideBySide } from '../../ui/side-by-side.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import type { Draft } from './draft.ts';
+import type { Draft, ScreenHeader } from './draft.ts';
 import { dutchIntent } from './dutch-intent.ts';
 import { DutchSizing } from './dutch-sizing.tsx';
 import { bookWarning, problemSentence } from './modes.ts';
 import { AnyOtherRow, ColumnHeadings, RunnerRow } from './runner-row.tsx';
-import type { ScreenHeader, SentDutch } from './sent-dutch.ts';
 
 interface Priced {
   runners: { runner: RunnerId; best: Price | undefined }[];
   plan: DutchPlan;
   version: number;
-  hold: Hold | undefined;
 }
 
 /** A non-runner leaves the list, and so the dutch. */
 function usePriced(market: Market, { mode, picks }: Draft, amount: Money): Priced | undefined {
-  const desk = useDesk();
-  const bets = useBets(market.marketId);
-  const phase = useAppSelector(({ trading }) => trading.phase);
+  const rules = useDesk().account.stakeRules;
+  const orders = useMatched(market.marketId);
+  // A bet that the exchange has yet to accept is not in its book.
+  const resting = useUnmatched(market.marketId).filter((bet) => bet.betId !== undefined);
   return useBook(market.marketId, (book) => {
     if (!book) return undefined;
-    const input = pricingInput(desk, market, book, bets);
+    const input = { market, book, orders, resting, rules };
     const active = book.runners.filter((runner) => runner.status === 'ACTIVE');
     return {
       runners: active.map(({ selectionId, handicap }) => {
@@ -65,7 +64,6 @@ function usePriced(market: Market, { mode, picks }: Draft, amount: Money): Price
         amount,
       ),
       version: book.version,
-      hold: holdOn(desk, market, phase),
     };
   });
 }
@@ -103,45 +101,47 @@ interface Props {
   market: Market;
   draft: Draft;
   onDraft(draft: Draft): void;
-  onSent(sent: SentDutch): void;
+  onSent(): void;
 }
 
-export function DutchForm({ header, market, draft, onDraft, onSent }: Props): ReactElement | null {
-  const { engine, format } = useDesk();
-  const dispatch = useAppDispatch();
-  const [editing, setEditing] = useState<{ key: RunnerKey; valid: boolean }>();
-  // The version at touch-down, so that a goal before the release lapses the legs.
-  const pressedVersion = useRef<number>(undefined);
-  // The engine's verdict turns on the balance, so a new balance must ask it again.
-  useAppSelector(({ trading }) => trading.funds);
-  const parsed = parseHundredths(draft.amount, decimalSeparator);
+export function DutchForm(props: Props): ReactElement | null {
+  const parsed = parseHundredths(props.draft.amount, decimalSeparator);
   const amount = parsed.ok ? parsed.value : 0;
-  const priced = usePriced(market, draft, amount);
-  if (!priced) return null;
+  const priced = usePriced(props.market, props.draft, amount);
+  const error = parsed.ok || props.draft.amount.trim() === '' ? undefined : parsed.message;
+  return priced ? <PricedForm {...props} {...{ priced, amount, error }} /> : null;
+}
+
+function PricedForm(props: Props & { priced: Priced; amount: Money; error: string | undefined }): ReactElement {
+  const { header, market, draft, onDraft, onSent, priced, amount, error } = props;
+  const { format } = useDesk();
+  const send = useSend();
+  const [editing, setEditing] = useState<{ key: RunnerKey; valid: boolean }>();
+  const sending = useRef(false);
+  const reason = useWhyNotTradable(market, 'bet');
 
   const { mode, picks } = draft;
-  const { plan, hold } = priced;
+  const { plan } = priced;
   const sized = amount > 0 && plan.legs.length > 0;
   const intent = dutchIntent(market.marketId, priced.version, plan.legs);
   const problem =
     plan.problem && (sized || plan.legs.length === 0) ? problemSentence(plan.problem, mode, market, format) : undefined;
-  const verdict = sized && problem === undefined && hold === undefined ? engine.check(intent) : undefined;
+  const verdict = useVerdict(market, sized && problem === undefined && reason === undefined ? intent : undefined);
   const refusal = problem ?? (verdict?.status === 'refused' ? verdict.message : undefined);
   const warning = bookWarning(plan);
   const everyRunner = mapToObj(priced.runners, ({ runner }) => [runnerKey(runner), runner]);
   const all = priced.runners.length > 0 && Object.keys(everyRunner).every((key) => key in picks);
 
-  const place = (): void => {
-    const placement = engine.place({ ...intent, marketVersion: pressedVersion.current ?? priced.version });
-    pressedVersion.current = undefined;
-    if (placement.status === 'sent') {
+  const press = useTouchDown(intent, (touched) => {
+    if (sending.current) return;
+    sending.current = true;
+    void send({ type: 'place', ...touched }).then(({ status }) => {
+      sending.current = false;
+      if (status !== 'sent') return;
       tick();
-      onSent({ meant: plan.legs, ids: placement.ids });
-    } else if (placement.status !== 'bounce') {
-      warn();
-      dispatch(toastShown({ tone: 'bad', message: placement.message }));
-    }
-  };
+      onSent();
+    });
+  });
 
   const footer = (
     <>
@@ -159,24 +159,17 @@ export function DutchForm({ header, market, draft, onDraft, onSent }: Props): Re
         )}
         <Button
           tone={plan.side}
-          label={hold ?? (plan.legs.length > 0 && amount === 0 ? 'Enter an amount' : 'Place all')}
+          label={reason ? reasonLabel(reason) : plan.legs.length > 0 && amount === 0 ? 'Enter an amount' : 'Place all'}
           testID="dutch-place"
           disabled={verdict === undefined || refusal !== undefined || editing?.valid === false}
-          onPressIn={() => {
-            pressedVersion.current = priced.version;
-          }}
-          onPress={place}
+          {...press}
         />
       </SideBySide>
     </>
   );
   return (
     <Screen scroll {...header} footer={footer}>
-      <DutchSizing
-        draft={draft}
-        error={parsed.ok || draft.amount.trim() === '' ? undefined : parsed.message}
-        onDraft={onDraft}
-      />
+      <DutchSizing draft={draft} error={error} onDraft={onDraft} />
       <ColumnHeadings all={all} onAll={() => onDraft({ ...draft, picks: all ? {} : { ...everyRunner, ...picks } })} />
       {priced.runners.map(({ runner, best }) => {
         const key = runnerKey(runner);
@@ -189,7 +182,7 @@ export function DutchForm({ header, market, draft, onDraft, onSent }: Props): Re
             best={best}
             pick={picks[key]}
             leg={sized ? plan.legs.find((leg) => runnerKey(leg) === key) : undefined}
-            grey={hold !== undefined}
+            grey={reason !== undefined}
             editing={editing?.key === key}
             onEdit={(open) => setEditing(open ? { key, valid: true } : undefined)}
             onValid={(valid) => setEditing({ key, valid })}

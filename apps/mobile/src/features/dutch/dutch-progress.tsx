@@ -1,28 +1,27 @@
 import {
-  completeDutch,
-  type DutchCompletion,
+  asMatched,
+  findRunner,
   type Market,
-  type MarketBook,
   marketShape,
   positionOf,
   runnerKey,
   type Stake,
   sameRunner,
 } from '@greenbook/domain';
-import { type Bet, explain } from '@greenbook/engine';
-import { type ReactElement, useState } from 'react';
+import { type Bet, type ClosePlan, type Dutch, dutchBets, explain } from '@greenbook/engine';
+import { type ReactElement, useMemo } from 'react';
 import { sumBy } from 'remeda';
-import { tick } from '../../platform/haptics';
 import { sideName } from '../../state/format.ts';
-import { useAppSelector } from '../../state/store.ts';
-import { holdOn, pricingInput } from '../../trading/cash-out/cash-out-quote.ts';
-import { type Desk, useDesk } from '../../trading/desk.ts';
+import { useCloseQuote } from '../../trading/cash-out/close-quote.ts';
+import { useCloseOnPress } from '../../trading/cash-out/use-close.ts';
+import { useDesk } from '../../trading/desk.ts';
 import { runnerName } from '../../trading/markets/runner-name.ts';
-import { useBets } from '../../trading/markets/use-market.ts';
+import { reasonLabel } from '../../trading/markets/tradable.ts';
+import { useBets, useMarketTrading } from '../../trading/markets/use-market.ts';
 import { outcomeLines } from '../../trading/position/outcome-lines.ts';
 import { OutcomeTable } from '../../trading/position/outcome-table.tsx';
 import { useBook } from '../../trading/prices/use-book.ts';
-import { useReport } from '../../trading/use-report.ts';
+import { useSend } from '../../trading/use-send.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Block, Heading, Row } from '../../ui/rows.tsx';
@@ -30,20 +29,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { SideBySide } from '../../ui/side-by-side.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { type SoftTone, Tag } from '../../ui/tag.tsx';
-import { dutchIntent } from './dutch-intent.ts';
-import type { ScreenHeader, SentDutch } from './sent-dutch.ts';
-
-function completionOf(
-  desk: Desk,
-  market: Market,
-  book: MarketBook,
-  bets: Bet[],
-  { meant, ids }: SentDutch,
-  within?: Stake[],
-): DutchCompletion {
-  const placed = bets.filter((bet) => ids.includes(bet.id));
-  return completeDutch({ ...pricingInput(desk, market, book, bets), within }, meant, placed);
-}
+import type { ScreenHeader } from './draft.ts';
 
 function legState(bets: Bet[], short: boolean): { label: string; tone: SoftTone } {
   if (bets.some((bet) => bet.state === 'UNKNOWN')) return { label: 'Unknown', tone: 'warning' };
@@ -64,11 +50,12 @@ function LegRow({
   market: Market;
   leg: Stake;
   bets: Bet[];
-  completion: DutchCompletion | undefined;
+  completion: ClosePlan | undefined;
 }): ReactElement {
   const { format } = useDesk();
   const topUp = completion?.legs.find((each) => sameRunner(each, leg));
-  const short = completion?.short.find((each) => sameRunner(each, leg));
+  const short = completion?.open.find((each) => sameRunner(each, leg));
+  const removed = useBook(market.marketId, (book) => book && findRunner(book, leg)?.status.startsWith('REMOVED'));
   const waiting = sumBy(bets, (bet) => bet.sizeRemaining);
   const said = [`${format.money(sumBy(bets, (bet) => bet.sizeMatched))} matched`];
   if (waiting > 0) said.push(`${format.money(waiting)} waiting at ${format.price(bets.at(-1)?.price ?? leg.price)}`);
@@ -84,7 +71,7 @@ function LegRow({
       detail={[...said, ...next].join('\n')}
       testID={`dutch-leg-${runnerKey(leg)}`}
     >
-      <Tag {...legState(bets, next.length > 0)} />
+      {removed ? <Tag label="Non-runner" /> : <Tag {...legState(bets, next.length > 0)} />}
     </Row>
   );
 }
@@ -92,49 +79,36 @@ function LegRow({
 interface Props {
   header: ScreenHeader;
   market: Market;
-  sent: SentDutch;
-  onSent(sent: SentDutch | undefined): void;
+  dutch: Dutch;
+  onNew(): void;
 }
 
 /** A dutch that has been sent: how each leg stands, and one tap to take today's prices for the rest. */
-export function DutchProgress({ header, market, sent, onSent }: Props): ReactElement {
+export function DutchProgress({ header, market, dutch, onNew }: Props): ReactElement {
   const { marketId } = market;
-  const desk = useDesk();
-  const { engine, feed } = desk;
-  const report = useReport();
+  const send = useSend();
   const bets = useBets(marketId);
-  const phase = useAppSelector(({ trading }) => trading.phase);
-  const [busy, setBusy] = useState(false);
-  const placed = bets.filter((bet) => sent.ids.includes(bet.id));
-  const { completion, now, version, hold } = useBook(marketId, (book) => ({
-    completion: book && completionOf(desk, market, book, bets, sent),
-    now: positionOf(marketShape(market, book), placed),
-    version: book?.version ?? 0,
-    hold: holdOn(desk, market, phase),
-  }));
+  const { closing, receipt } = useMarketTrading(marketId) ?? {};
+  const placed = useMemo(() => dutchBets(dutch, bets), [dutch, bets]);
+  const quote = useCloseQuote(market, { type: 'completeDutch', dutchId: dutch.id });
+  const press = useCloseOnPress(quote);
+  const { plan: completion, reason } = quote;
+  const topUps = completion?.legs ?? [];
+  const positions = useBook(marketId, (book) => {
+    const completed = [...placed, ...topUps.map((leg) => asMatched(leg, leg.averagePrice))];
+    return (topUps.length > 0 ? [placed, completed] : [placed]).map((some) =>
+      positionOf(marketShape(market, book), some),
+    );
+  });
   const waiting = placed.filter((bet) => bet.sizeRemaining > 0);
   const inDoubt = waiting.some((bet) => bet.state !== 'EXECUTABLE');
   const failure = placed.at(-1)?.state === 'FAILED' ? placed.at(-1)?.errorCode : undefined;
-  const topUps = completion?.legs ?? [];
-  const cancel = (some: Bet[]): ReturnType<typeof engine.cancel> => engine.cancel({ ids: some.map((bet) => bet.id) });
+  const shortfall = receipt && receipt.outcome !== 'closed' && !closing ? receipt.message : undefined;
 
-  /** Sized afresh once the cancel has answered, since a leg can match meanwhile, and at no worse prices than were shown. */
-  const complete = async (): Promise<void> => {
-    const replaced = waiting.filter((bet) => topUps.some((leg) => sameRunner(leg, bet)));
-    if (replaced.length > 0) report(await cancel(replaced));
-    const book = feed.book(marketId);
-    const latest = engine.state().trading[marketId]?.bets ?? [];
-    const isClear = (leg: Stake): boolean =>
-      !latest.some((bet) => sent.ids.includes(bet.id) && sameRunner(bet, leg) && bet.sizeRemaining > 0);
-    const legs = book
-      ? completionOf(desk, market, book, latest, sent, topUps).legs.filter(
-          (leg) => isClear(leg) && topUps.some((shown) => sameRunner(shown, leg)),
-        )
-      : [];
-    if (legs.length === 0) return;
-    const placement = engine.place(dutchIntent(marketId, version, legs));
-    if (placement.status === 'sent') onSent({ ...sent, ids: [...sent.ids, ...placement.ids] });
-    else if (placement.status === 'refused') report(placement);
+  const startAnother = (): void => {
+    // One that still waits is kept, so that it can be completed later.
+    if (waiting.length === 0) void send({ type: 'forgetDutch', dutchId: dutch.id });
+    onNew();
   };
 
   const footer = (
@@ -142,15 +116,11 @@ export function DutchProgress({ header, market, sent, onSent }: Props): ReactEle
       {topUps.length > 0 && (
         <Button
           tone="primary"
-          label={hold ?? 'Complete at current prices'}
+          label={reason ? reasonLabel(reason) : 'Complete at current prices'}
           testID="dutch-complete"
-          busy={busy}
-          disabled={hold !== undefined || inDoubt}
-          onPress={() => {
-            tick();
-            setBusy(true);
-            void complete().finally(() => setBusy(false));
-          }}
+          busy={closing}
+          disabled={reason !== undefined || inDoubt}
+          {...press}
         />
       )}
       <Stack row gap="s">
@@ -160,19 +130,19 @@ export function DutchProgress({ header, market, sent, onSent }: Props): ReactEle
             tone="caution"
             label="Cancel the rest"
             testID="dutch-cancel"
-            onPress={() => void cancel(waiting).then(report)}
+            onPress={() => void send({ type: 'cancel', scope: { ids: waiting.map((bet) => bet.id) } })}
           />
         )}
-        <Button grow label="New dutch" testID="dutch-new" disabled={busy} onPress={() => onSent(undefined)} />
+        <Button grow label="New dutch" testID="dutch-new" disabled={closing} onPress={startAnother} />
       </Stack>
     </SideBySide>
   );
-  const completed = completion && topUps.length > 0 ? [completion.after] : [];
   return (
     <Screen scroll {...header} footer={footer}>
       {failure !== undefined && <Notice tone="bad" message={explain(failure)} code={failure} testID="dutch-failed" />}
+      {shortfall !== undefined && <Notice tone="warning" message={shortfall} testID="dutch-shortfall" />}
       <Heading>Legs</Heading>
-      {sent.meant.map((leg) => (
+      {dutch.legs.map((leg) => (
         <LegRow
           key={runnerKey(leg)}
           market={market}
@@ -185,8 +155,8 @@ export function DutchProgress({ header, market, sent, onSent }: Props): ReactEle
       <Block>
         <OutcomeTable
           testID="dutch-outcomes"
-          headings={['If the winner is', 'Now', ...completed.map(() => 'Completed')]}
-          lines={outcomeLines(market, now, ...completed)}
+          headings={['If the winner is', 'Now', ...(topUps.length > 0 ? ['Completed'] : [])]}
+          lines={outcomeLines(market, ...positions)}
         />
       </Block>
     </Screen>

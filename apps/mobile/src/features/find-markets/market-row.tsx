@@ -3,8 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../state/format.ts';
 import { useNavigator } from '../../state/routes.ts';
-import { useNow } from '../../state/use-now.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { useTimeOfDay } from '../../trading/use-time-of-day.ts';
 import { useRowStyles } from '../../ui/rows.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Tag } from '../../ui/tag.tsx';
@@ -17,7 +17,7 @@ const MINUTE = 60_000;
 const styles = StyleSheet.create({ details: { columnGap: space.s } });
 
 function Countdown({ startTime }: { startTime: number }): ReactElement {
-  const leftMs = startTime - useNow(1000);
+  const leftMs = startTime - useTimeOfDay(1000);
   const seconds = String(Math.floor(leftMs / 1000) % 60).padStart(2, '0');
   return (
     <Tag
@@ -45,7 +45,7 @@ export const MarketRow = memo(function MarketRow({
 }): ReactElement {
   const { format } = useDesk();
   const navigator = useNavigator();
-  const now = useNow(MINUTE);
+  const now = useTimeOfDay(MINUTE);
   const { marketId, event, name } = market;
   return (
     <Tap

@@ -6,8 +6,8 @@ export const { useSettledMarketsQuery, useSettledBetsQuery } = deskApi.injectEnd
   endpoints: (build) => ({
     /** Those settled since a time, newest first. */
     settledMarkets: build.query<SettledMarket[], number>({
-      queryFn: fromDesk(async ({ ledger }, from: number) => {
-        const results = await ledger.listSettledMarkets({ from, to: endOfDay(Date.now()).getTime() });
+      queryFn: fromDesk(async ({ ledger, feed }, from: number) => {
+        const results = await ledger.listSettledMarkets({ from, to: endOfDay(feed.timeOfDay()).getTime() });
         return results.sort((a, b) => b.settledAt - a.settledAt);
       }),
       structuralSharing: false,

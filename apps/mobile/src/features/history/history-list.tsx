@@ -1,8 +1,8 @@
 import type { SettledMarket } from '@greenbook/domain';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useNow } from '../../state/use-now.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { useTimeOfDay } from '../../trading/use-time-of-day.ts';
 import { Block } from '../../ui/rows.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
 import { betCount, countsOf, HistorySummary } from './history-summary.tsx';
@@ -31,7 +31,7 @@ interface Props {
 
 export function HistoryList({ results, breakdown, onBreakdown, onNarrow, onRefresh }: Props): ReactElement {
   const { format } = useDesk();
-  const now = useNow(MINUTE_MS);
+  const now = useTimeOfDay(MINUTE_MS);
   const [opened, setOpened] = useState<SettledMarket>();
   const rows = useMemo<(Group | SettledMarket)[]>(
     () => (breakdown === 'market' ? results : breakdown === 'day' ? byDay(results) : bySport(results)),

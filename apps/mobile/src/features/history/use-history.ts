@@ -4,7 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect, useMemo, useRef } from 'react';
 import type { Fault } from '../../state/fault.ts';
 import { type AppState, useAppSelector } from '../../state/store.ts';
-import { useNow } from '../../state/use-now.ts';
+import { useTimeOfDay } from '../../trading/use-time-of-day.ts';
 import { useSettledMarketsQuery } from './history-api.ts';
 
 const MINUTE_MS = 60_000;
@@ -32,7 +32,7 @@ function selectSettlementMark({ trading: { alerts, funds } }: AppState): string 
 
 /** A period's settled markets, read again whenever another is settled. */
 export function useHistory(period: Period, { day, sport }: Narrowing): History {
-  const now = useNow(MINUTE_MS);
+  const now = useTimeOfDay(MINUTE_MS);
   const from = period === 'all' ? 0 : addDays(startOfDay(now), 1 - period).getTime();
   const { currentData, error, isFetching, refetch } = useSettledMarketsQuery(from, { refetchOnMountOrArgChange: true });
 

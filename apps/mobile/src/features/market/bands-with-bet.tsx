@@ -2,7 +2,7 @@ import { asMatched, type Market, marketShape, positionOf, type Stake } from '@gr
 import type { ReactElement } from 'react';
 import { sideName } from '../../state/format.ts';
 import { useDesk } from '../../trading/desk.ts';
-import { useBets } from '../../trading/markets/use-market.ts';
+import { useMatched } from '../../trading/markets/use-market.ts';
 import { ProfitBands } from './profit-bands.tsx';
 
 /** The chart as it would be once a bet had matched, so that the band where both bets win or lose shows beforehand. */
@@ -16,7 +16,7 @@ export function BandsWithBet({
   testID?: string;
 }): ReactElement {
   const { format } = useDesk();
-  const position = positionOf(marketShape(market), [...useBets(market.marketId), asMatched(stake)]);
+  const position = positionOf(marketShape(market), [...useMatched(market.marketId), asMatched(stake)]);
   const supposing = `${sideName(stake.side, market.kind)} ${format.price(stake.price, market.kind)} for ${format.money(stake.size)}`;
   return <ProfitBands {...{ market, position, supposing, testID }} />;
 }

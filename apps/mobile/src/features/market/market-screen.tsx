@@ -18,7 +18,7 @@ import { Grid } from './grid/grid.tsx';
 import { LadderView } from './ladder/ladder-view.tsx';
 import { RulesSheet } from './rules/rules-sheet.tsx';
 import { RunnerSheet } from './runner/runner-sheet.tsx';
-import { BetSlip } from './slip/bet-slip.tsx';
+import { Slip } from './slip/slip.tsx';
 import type { Ticket } from './ticket.ts';
 import { useDefinition } from './use-market-state.ts';
 
@@ -109,7 +109,7 @@ export function MarketScreen({ market: listing, runner: asked, score, related }:
           {body()}
         </>
       )}
-      {sheet?.name === 'slip' && <BetSlip market={market} ticket={sheet.ticket} onClose={close} />}
+      {sheet?.name === 'slip' && <Slip market={market} ticket={sheet.ticket} onClose={close} />}
       {sheet?.name === 'runner' && <RunnerSheet market={market} runner={sheet.runner} onClose={close} />}
       {sheet?.name === 'rules' && runner && <RulesSheet market={market} runner={runner} onClose={close} />}
       {sheet?.name === 'menu' && (

@@ -1,5 +1,11 @@
-import { type Market, type Money, type Position, type RunnerKey, runnerPositions } from '@greenbook/domain';
-import type { Bet } from '@greenbook/engine';
+import {
+  type Market,
+  type Money,
+  type Position,
+  type PositionOrder,
+  type RunnerKey,
+  runnerPositions,
+} from '@greenbook/domain';
 
 /** `ifLoses` is given where a runner's bets stand alone: several winners, or a handicap. */
 export interface RunnerResult {
@@ -11,7 +17,7 @@ export interface RunnerResult {
 export function runnerResults(
   market: Market,
   position: Position | undefined,
-  bets: Bet[],
+  bets: PositionOrder[],
 ): Map<RunnerKey, RunnerResult> {
   if (position === undefined || position.type === 'runs' || position.type === 'unsupported') return new Map();
   if (position.type === 'oneWinner')

@@ -1,5 +1,5 @@
 import type { SyncedSettings } from '@greenbook/contract';
-import type { Money, Price, RunnerId, Side } from '@greenbook/domain';
+import type { Price, RunnerId, Side } from '@greenbook/domain';
 import type { BetIntent } from '@greenbook/engine';
 
 /** What a tap on a price asks the slip to open with. */
@@ -9,8 +9,8 @@ export interface Ticket {
   price: Price;
   /** The market's version at touch-down. */
   version: number;
-  /** A closing bet's own stake. It carries no exits. */
-  closingSize?: Money;
+  /** A hedge, whose stake follows its price. */
+  closing?: boolean;
   /** Why a bet that needs no slip has opened one. */
   reason?: string;
 }

@@ -10,7 +10,8 @@ import type { Bet, Stop } from '@greenbook/engine';
 import { useMemo } from 'react';
 import { useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
-import { useBets } from '../../trading/markets/use-market.ts';
+import { useWhyNotTradable } from '../../trading/markets/tradable.ts';
+import { useMatched } from '../../trading/markets/use-market.ts';
 import { useBook } from '../../trading/prices/use-book.ts';
 
 export interface MarketState {
@@ -27,9 +28,11 @@ export interface MarketState {
 }
 
 /** What holds for the whole market. It does not render with prices. */
-export function useMarketState({ marketId, kind }: Market): MarketState {
+export function useMarketState(market: Market): MarketState {
+  const { marketId } = market;
   const { feed, mode } = useDesk();
-  const phase = useAppSelector(({ trading }) => trading.phase);
+  const reason = useWhyNotTradable(market, 'bet');
+  const offline = useAppSelector(({ trading }) => trading.phase === 'offline');
   const live = useBook(marketId, (book, stale) => ({
     status: book?.status,
     inPlay: book?.inPlay ?? false,
@@ -39,8 +42,9 @@ export function useMarketState({ marketId, kind }: Market): MarketState {
   const open = live.status === 'OPEN';
   return {
     ...live,
-    canBet: open && phase === 'ready' && kind !== 'UNSUPPORTED',
-    grey: !open || live.stale || phase === 'offline',
+    // A tap on an old price is told why it was refused.
+    canBet: reason === undefined || (open && reason === 'STALE_PRICES'),
+    grey: !open || live.stale || offline,
   };
 }
 
@@ -56,12 +60,11 @@ export function useDefinition(marketId: string): { book: MarketBook | undefined 
 
 /** What the matched bets make. Undefined with none. */
 export function usePosition(market: Market): Position | undefined {
-  const bets = useBets(market.marketId);
+  const matched = useMatched(market.marketId);
   const definition = useDefinition(market.marketId);
   return useMemo(
-    () =>
-      bets.some((bet) => bet.sizeMatched > 0) ? positionOf(marketShape(market, definition.book), bets) : undefined,
-    [market, bets, definition],
+    () => (matched.length > 0 ? positionOf(marketShape(market, definition.book), matched) : undefined),
+    [market, matched, definition],
   );
 }
 

@@ -18,6 +18,7 @@ export const ALERT_KINDS: Record<Alert['kind'], { tone: Toast['tone']; noun: str
   priceAlert: { tone: 'neutral', noun: 'price alert', happened: 'went off' },
   settled: { tone: 'neutral', noun: 'market', happened: 'closed' },
   lossLimit: { tone: 'warning', noun: 'loss limit', happened: 'reached' },
+  marketFault: { tone: 'bad', noun: 'market', happened: 'had a fault' },
   storage: { tone: 'bad', noun: 'save', happened: 'failed' },
 };
 

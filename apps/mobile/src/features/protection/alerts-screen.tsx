@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useNavigator } from '../../state/routes.ts';
 import { useAppSelector } from '../../state/store.ts';
-import { useNow } from '../../state/use-now.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { useTimeOfDay } from '../../trading/use-time-of-day.ts';
 import { Button } from '../../ui/button.tsx';
 import { List } from '../../ui/list.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -21,7 +21,8 @@ import { NOTIFICATIONS_OFF } from './notification-permission.ts';
 
 const NO_ANCHOR = { disabled: true };
 
-function AlertRow({ alert: { at, kind, marketId, title, message }, now }: { alert: Alert; now: number }): ReactElement {
+function AlertRow({ alert, now }: { alert: Alert; now: number }): ReactElement {
+  const { at, kind, marketId, title, message, over } = alert;
   const { format } = useDesk();
   const navigator = useNavigator();
   const open =
@@ -31,7 +32,7 @@ function AlertRow({ alert: { at, kind, marketId, title, message }, now }: { aler
   return (
     <Line testID={`alert-${kind}`} style={[styles.row, styles.block]} {...(open && { onPress: open })}>
       <Stack row gap="s" justify="space-between" wrap>
-        <Tag tone={ALERT_KINDS[kind].tone} label={title} />
+        <Tag tone={over ? 'neutral' : ALERT_KINDS[kind].tone} label={over ? `Over: ${title}` : title} />
         <Text size="small" color="muted">
           {format.when(at, now)}
         </Text>
@@ -44,7 +45,7 @@ function AlertRow({ alert: { at, kind, marketId, title, message }, now }: { aler
 export function AlertsScreen(): ReactElement {
   const alerts = useAppSelector(({ trading }) => trading.alerts);
   const notificationsOff = useAppSelector(({ session }) => session.notificationsOff);
-  const now = useNow(60_000);
+  const now = useTimeOfDay(60_000);
   return (
     <Screen title="Alerts">
       {notificationsOff && (

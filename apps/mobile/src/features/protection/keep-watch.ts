@@ -1,15 +1,19 @@
-import type { Alert } from '@greenbook/engine';
+import type { Alert, LocalEngine } from '@greenbook/engine';
 import { tick, warn } from '../../platform/haptics';
 import { keepScreenAwake } from '../../platform/keep-awake.ts';
 import type { Notice, Notifier } from '../../platform/notifier-type.ts';
 import { onChange } from '../../state/on-change.ts';
 import { sessionChanged } from '../../state/session.ts';
 import type { AppState, AppStore } from '../../state/store.ts';
-import { toastShown } from '../../state/toasts.ts';
+import { toastRewritten, toastShown, toastWithdrawn } from '../../state/toasts.ts';
 import type { Desk } from '../../trading/desk.ts';
 import { ALERT_KINDS, newsFirst } from './alert-kinds.ts';
 import { awaySummary } from './away-summary.ts';
 import { keepPermission } from './notification-permission.ts';
+
+interface Alerting extends Pick<Desk, 'mode'> {
+  engine: Pick<LocalEngine, 'onAlert' | 'alertsTold'>;
+}
 
 const STOPS_OFF = 'stops-off';
 
@@ -22,7 +26,7 @@ const isCaughtUp = ({ session, trading }: AppState): boolean => session.foregrou
  * Passes on the engine's alerts, keeps the app running while anything is armed, and says so when it cannot.
  * It lives outside React, since Android drops the screens while the engine runs on. The result ends it.
  */
-export function keepWatch(store: AppStore, { engine, mode }: Desk, notifier: Notifier | undefined): () => void {
+export function keepWatch(store: AppStore, { engine, mode }: Alerting, notifier: Notifier | undefined): () => void {
   /** Gathers from leaving, or from start-up, until the bets have been checked again. */
   let away: { alerts: Alert[]; stopsWereOff: boolean } | undefined = { alerts: [], stopsWereOff: false };
   let switching = Promise.resolve();
@@ -31,14 +35,35 @@ export function keepWatch(store: AppStore, { engine, mode }: Desk, notifier: Not
   const notify = (notice: Notice): void =>
     void notifier?.show({ ...notice, title: titled(notice.title) }).catch(ignore);
 
-  function pass(alert: Alert): void {
-    const { id, kind, title, urgent } = alert;
-    const { foreground } = store.getState().session;
+  /** The alerts that have been passed on, as they then read. */
+  let told = new Map<string, Alert>();
+
+  function pass(raised: Alert): void {
+    const { session, trading } = store.getState();
+    // It is stored before it is told, and can have moved on by then.
+    const alert = trading.alerts.find(({ id }) => id === raised.id) ?? raised;
+    const { id, kind, title, urgent, over } = alert;
     away?.alerts.push(alert);
-    if (!foreground) notify({ id, title, urgent });
+    if (over) return;
+    told.set(id, alert);
+    if (!session.foreground) notify({ id, title, urgent });
     if (away && !urgent) return;
-    store.dispatch(toastShown({ tone: ALERT_KINDS[kind].tone, message: newsFirst(alert), urgent }));
-    if (foreground) (urgent ? warn : tick)();
+    store.dispatch(toastShown({ tone: ALERT_KINDS[kind].tone, message: newsFirst(alert), urgent, about: id }));
+    if (session.foreground) (urgent ? warn : tick)();
+  }
+
+  /** Keeps the toasts and the tray saying what the state says. */
+  function follow(alerts: Alert[]): void {
+    const before = told;
+    told = new Map(alerts.filter(({ id, over }) => before.has(id) && !over).map((alert) => [alert.id, alert]));
+    for (const alert of alerts) {
+      const { id, title, urgent, over } = alert;
+      const said = before.get(id);
+      if (!said || said === alert) continue;
+      store.dispatch(over ? toastWithdrawn(id) : toastRewritten({ about: id, message: newsFirst(alert) }));
+      if (over) void notifier?.withdraw(id).catch(ignore);
+      else if (title !== said.title && !store.getState().session.foreground) notify({ id, title, urgent });
+    }
   }
 
   function setArmed(armed: boolean): void {
@@ -77,6 +102,7 @@ export function keepWatch(store: AppStore, { engine, mode }: Desk, notifier: Not
 
   const stops = [
     engine.onAlert(pass),
+    onChange(store, ({ trading }) => trading.alerts, follow),
     onChange(store, ({ trading }) => trading.armed > 0, setArmed),
     notifier && keepPermission(store, notifier, mode === 'live'),
     onChange(

@@ -14,10 +14,10 @@ import { partition, sumBy } from 'remeda';
 import { useNavigator } from '../../state/routes.ts';
 import { type AppState, useAppSelector } from '../../state/store.ts';
 import { CashOutManySheet } from '../../trading/cash-out/cash-out-many-sheet.tsx';
-import { useCashOutQuotes } from '../../trading/cash-out/cash-out-quote.ts';
+import { useCloseQuotes } from '../../trading/cash-out/close-quote.ts';
 import { useDesk } from '../../trading/desk.ts';
-import { useBets } from '../../trading/markets/use-market.ts';
-import { selectOpenPositionMarkets, selectPositionMarkets } from '../../trading/position/positions.ts';
+import { useMatched } from '../../trading/markets/use-market.ts';
+import { selectOpenMarkets, selectPositionMarkets } from '../../trading/position/positions.ts';
 import { Profit } from '../../trading/position/profit.tsx';
 import { useBook } from '../../trading/prices/use-book.ts';
 import { Button } from '../../ui/button.tsx';
@@ -47,7 +47,7 @@ function useGrids(markets: Market[]): { total: ScoreProfit[][]; each: ScoreProfi
     const positions = markets.map((market) => ({
       market,
       book: feed.book(market.marketId),
-      orders: held[market.marketId]?.bets ?? [],
+      orders: held[market.marketId]?.matched ?? [],
     }));
     const gridOf = (some: EventPosition[]): ScoreProfit[][] => scorelineGrid(some, MAX_GOALS, account.discountPercent);
     return { total: gridOf(positions), each: positions.map((position) => gridOf([position])) };
@@ -58,7 +58,7 @@ function OtherPosition({ market }: { market: Market }): ReactElement {
   const { marketId } = market;
   const { format } = useDesk();
   const navigator = useNavigator();
-  const bets = useBets(marketId);
+  const bets = useMatched(marketId);
   const range = useBook(marketId, (book) => {
     const { worst, best } = positionOf(marketShape(market, book), bets);
     return `${format.profit(worst)} to ${format.profit(best)}, before commission`;
@@ -126,9 +126,9 @@ function EventCashOut({
   onPress(): void;
 }): ReactElement {
   const { format } = useDesk();
-  const profit = useCashOutQuotes(markets, (quotes) => {
-    const plans = quotes.flatMap(({ plan, hold }) =>
-      plan && (hold === undefined || plan.status === 'flat') ? plan : [],
+  const profit = useCloseQuotes(markets, (quotes) => {
+    const plans = quotes.flatMap(({ plan, reason }) =>
+      plan && (reason === undefined || plan.status === 'flat') ? plan : [],
     );
     return plans.length === quotes.length ? sumBy(plans, (plan) => plan.profit) : undefined;
   });
@@ -146,7 +146,7 @@ function EventCashOut({
 
 export function ScorelineScreen({ eventId, eventName }: { eventId: string; eventName: string }): ReactElement {
   const markets = useEventMarkets(selectPositionMarkets, eventId);
-  const open = useEventMarkets(selectOpenPositionMarkets, eventId);
+  const open = useEventMarkets(selectOpenMarkets, eventId);
   const recovering = useAppSelector(({ trading }) => trading.phase === 'recovering');
   const [confirming, setConfirming] = useState(false);
   const footer = markets.length > 0 && (

@@ -18,8 +18,17 @@ import { Stack } from '../../ui/stack.tsx';
 const SLOTS = range(0, MAX_PRESETS);
 const styles = StyleSheet.create({ half: { flex: 1 } });
 
-function presetsSchema(percent: boolean): z.ZodType<{ amounts: (number | null)[] }, { amounts: string[] }> {
-  const amount = positiveAmount.refine((value) => !percent || (value ?? 0) <= 10_000, 'Enter 100% or less.');
+/** A tenth of a percent, in hundredths. */
+const LEAST_PERCENT = 10;
+
+function presetsSchema(
+  percent: boolean,
+  least: number,
+  leastInWords: string,
+): z.ZodType<{ amounts: (number | null)[] }, { amounts: string[] }> {
+  const amount = positiveAmount
+    .refine((value) => !percent || (value ?? 0) <= 10_000, 'Enter 100% or less.')
+    .refine((value) => !value || value >= least, `Enter ${leastInWords} or more.`);
   return z.object({
     amounts: z
       .array(amount)
@@ -28,18 +37,23 @@ function presetsSchema(percent: boolean): z.ZodType<{ amounts: (number | null)[]
 }
 
 export function PresetsSheet({ onClose }: { onClose(): void }): ReactElement {
-  const { format } = useDesk();
+  const { account, format } = useDesk();
   const dispatch = useAppDispatch();
-  const { sizing, presets, presetKey } = useStake();
+  const { sizing, presets, presetKey, choose, label } = useStake();
   const [shown] = useState(presets);
   const percent = sizing.mode === 'percentBalance';
+  const least = percent ? LEAST_PERCENT : account.stakeRules.minStake;
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(presetsSchema(percent)),
+    resolver: zodResolver(presetsSchema(percent, least, label(least))),
     defaultValues: { amounts: SLOTS.map((slot) => (presets[slot] === undefined ? '' : format.plain(presets[slot]))) },
   });
   const { isDirty } = formState;
   const save = handleSubmit(({ amounts }) => {
-    if (isDirty) dispatch(presetsEdited({ key: presetKey, shown, amounts: amounts.filter(isNonNull) }));
+    if (isDirty) {
+      // A new, smaller preset must not become the stake unasked.
+      choose(sizing.amount);
+      dispatch(presetsEdited({ key: presetKey, shown, amounts: amounts.filter(isNonNull) }));
+    }
     onClose();
   });
 

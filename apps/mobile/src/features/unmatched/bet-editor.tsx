@@ -6,7 +6,9 @@ import { tick } from '../../platform/haptics';
 import { useDesk } from '../../trading/desk.ts';
 import { PriceStepper } from '../../trading/prices/price-stepper.tsx';
 import { useBook } from '../../trading/prices/use-book.ts';
-import { useReport } from '../../trading/use-report.ts';
+import { useMoveBet } from '../../trading/use-move-bet.ts';
+import { useSend } from '../../trading/use-send.ts';
+import { useTouchDown } from '../../trading/use-touch-down.ts';
 import { Button } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
@@ -22,23 +24,26 @@ export const AT_THE_OFF: Record<Persistence, string> = {
   MARKET_ON_CLOSE: 'Take SP',
 };
 
+const CLOSING: Bet['purpose'][] = ['hedge', 'cashOut', 'stop'];
+
 /** The price is stepped here and sent once, since every move loses the bet its place in the queue. */
 export function BetEditor({ bet, market, onDone }: { bet: Bet; market: Market; onDone(): void }): ReactElement {
-  const { engine, format } = useDesk();
-  const report = useReport();
+  const { format } = useDesk();
+  const send = useSend();
   const [{ price, valid }, setDraft] = useState({ price: bet.price, valid: true });
-  const { best, inPlay } = useBook(bet.marketId, (book, stale) => {
+  const { best, inPlay, version } = useBook(bet.marketId, (book, stale) => {
     const runner = book?.status === 'OPEN' && !stale ? findRunner(book, bet) : undefined;
-    return { best: runner && bestPrice(runner, bet.side), inPlay: book?.inPlay ?? false };
+    return { best: runner && bestPrice(runner, bet.side), inPlay: book?.inPlay ?? false, version: book?.version };
   });
   const options = orderOptions(market, { inPlay }).persistences.map((value) => ({ value, label: AT_THE_OFF[value] }));
   const atRisk = liability({ kind: market.kind, side: bet.side, price }, bet.sizeRemaining);
 
-  const move = (): void => {
+  const move = useMoveBet();
+  const press = useTouchDown(version, (marketVersion) => {
     tick();
     onDone();
-    void engine.move(bet.id, price).then(report);
-  };
+    move(bet, price, marketVersion);
+  });
 
   return (
     <Stack gap="xs" style={styles.editor} testID="bet-editor">
@@ -60,12 +65,14 @@ export function BetEditor({ bet, market, onDone }: { bet: Bet; market: Market; o
           testID="move-send"
           busy={bet.changing === 'move'}
           disabled={!valid || price === bet.price}
-          onPress={move}
+          {...press}
         />
       </Stack>
       <Stack row gap="s">
         <Text size="small" color="muted" style={styles.half} testID="move-note">
-          Liability {format.money(atRisk)}
+          {CLOSING.includes(bet.purpose)
+            ? 'It closes your position, so its stake follows the price'
+            : `Liability ${format.money(atRisk)}`}
           {best !== undefined && takes(bet.side, price, best) && '. Takes what is on offer'}
         </Text>
         {best !== undefined && (
@@ -83,7 +90,7 @@ export function BetEditor({ bet, market, onDone }: { bet: Bet; market: Market; o
           value={bet.persistence}
           testID="unmatched-persistence"
           onChange={(persistence) =>
-            persistence !== bet.persistence && void engine.setPersistence(bet.id, persistence).then(report)
+            persistence !== bet.persistence && void send({ type: 'setPersistence', bet: bet.id, persistence })
           }
         />
       )}

@@ -6,7 +6,7 @@ import { useNavigator } from '../../state/routes.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { useBook } from '../../trading/prices/use-book.ts';
-import { useReport } from '../../trading/use-report.ts';
+import { useSend } from '../../trading/use-send.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { Tap } from '../../ui/tap.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -33,9 +33,9 @@ export const MarketRow = memo(function MarketRow({
   count: number;
 }): ReactElement {
   const styles = useStyles();
-  const { engine, format } = useDesk();
+  const { format } = useDesk();
   const navigator = useNavigator();
-  const report = useReport();
+  const send = useSend();
   const market = useAppSelector(({ trading }) => trading.markets[marketId]);
   const status = useBook(marketId, (book) =>
     book?.status === 'SUSPENDED' ? 'Suspended' : book?.inPlay ? 'In play' : undefined,
@@ -43,7 +43,7 @@ export const MarketRow = memo(function MarketRow({
   const title = market?.event.name ?? `Market ${marketId}`;
   const cancel = (): void => {
     tick();
-    void engine.cancel({ marketId }).then(report);
+    void send({ type: 'cancel', scope: { marketId } });
   };
   return (
     <Stack row style={styles.row} testID={`unmatched-market-${marketId}`}>

@@ -9,7 +9,7 @@ import { useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { runnerName } from '../../trading/markets/runner-name.ts';
 import { PriceKey } from '../../trading/prices/price-key.tsx';
-import { useReport } from '../../trading/use-report.ts';
+import { useSend } from '../../trading/use-send.ts';
 import { IconButton } from '../../ui/button.tsx';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Stack } from '../../ui/stack.tsx';
@@ -67,8 +67,8 @@ interface Props {
 
 export const OpenRow = memo(function OpenRow({ bet, editing, onEdit }: Props): ReactElement {
   const styles = useStyles();
-  const { engine, format } = useDesk();
-  const report = useReport();
+  const { format } = useDesk();
+  const send = useSend();
   const market = useAppSelector(({ trading }) => trading.markets[bet.marketId]);
   const swipeable = useRef<SwipeableMethods>(null);
   // The list reuses this row for other bets, so a swipe cancels the one that it began on.
@@ -85,7 +85,7 @@ export const OpenRow = memo(function OpenRow({ bet, editing, onEdit }: Props): R
 
   const cancel = (id: string): void => {
     tick();
-    void engine.cancel({ ids: [id] }).then(report);
+    void send({ type: 'cancel', scope: { ids: [id] } });
   };
 
   return (

@@ -31,10 +31,10 @@ export function unmatchedList(trading: EngineState['trading'], markets: EngineSt
   );
   const rows: UnmatchedRow[] = [];
   let openCount = 0;
-  for (const { marketId, bets } of held) {
+  for (const { marketId, unmatched } of held) {
     const runners = markets[marketId]?.runners ?? [];
     const open = sortBy(
-      bets.filter((bet) => bet.sizeRemaining > 0),
+      unmatched,
       (bet) => runners.findIndex((runner) => sameRunner(runner, bet)),
       (bet) => bet.side,
       (bet) => bet.price,

@@ -4,7 +4,7 @@ import { tick } from '../../platform/haptics';
 import { useAppSelector } from '../../state/store.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
 import { useDesk } from '../../trading/desk.ts';
-import { useReport } from '../../trading/use-report.ts';
+import { useSend } from '../../trading/use-send.ts';
 import { Button } from '../../ui/button.tsx';
 import { List } from '../../ui/list.tsx';
 import { Heading } from '../../ui/rows.tsx';
@@ -35,8 +35,8 @@ function NoBets(): ReactElement {
 }
 
 export function UnmatchedScreen(): ReactElement {
-  const { engine, format } = useDesk();
-  const report = useReport();
+  const { format } = useDesk();
+  const send = useSend();
   const { rows, openCount } = useList();
   const [editing, setEditing] = useState<string>();
 
@@ -59,7 +59,7 @@ export function UnmatchedScreen(): ReactElement {
   );
   const cancelAll = (): void => {
     tick();
-    void engine.cancel('account').then(report);
+    void send({ type: 'cancel', scope: 'account' });
   };
 
   const footer = openCount > 0 && (

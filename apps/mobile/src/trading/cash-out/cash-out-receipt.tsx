@@ -1,4 +1,4 @@
-import type { CashOutReceipt } from '@greenbook/engine';
+import type { Receipt } from '@greenbook/engine';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Stack } from '../../ui/stack.tsx';
@@ -10,21 +10,23 @@ import { useDesk } from '../desk.ts';
 const OUTCOMES = {
   closed: { label: 'Closed', tone: 'good' },
   partlyClosed: { label: 'Partly closed', tone: 'warning' },
+  waiting: { label: 'Waiting', tone: 'warning' },
   notClosed: { label: 'Not closed', tone: 'bad' },
 } as const;
 
 const styles = StyleSheet.create({ figures: { columnGap: space.s } });
 
-/** How a cash-out ended: quoted against achieved, and what stays open. */
-export function Receipt({ receipt, testID }: { receipt: CashOutReceipt; testID: string }): ReactElement {
+/** How a close stands: quoted against achieved, and what stays open. */
+export function ReceiptView({ receipt, testID }: { receipt: Receipt; testID: string }): ReactElement {
   const { format } = useDesk();
   const { outcome, quoted, achieved, at, message } = receipt;
   // The tag already says the message's first words.
   const detail = message.replace(`${OUTCOMES[outcome].label}.`, '').trim();
-  const figures =
-    quoted === undefined || outcome === 'notClosed'
-      ? [`Worst result ${format.profit(achieved)}`]
-      : [`Quoted ${format.profit(quoted)}`, `Achieved ${format.profit(achieved)}`];
+  const done = outcome === 'closed' || outcome === 'partlyClosed';
+  const figures = [
+    ...(quoted === undefined ? [] : [`Quoted ${format.profit(quoted)}`]),
+    `${done && quoted !== undefined ? 'Achieved' : 'Worst result'} ${format.profit(achieved)}`,
+  ];
   return (
     <Stack gap="xs" role="status" testID={testID}>
       <Stack row wrap style={styles.figures}>

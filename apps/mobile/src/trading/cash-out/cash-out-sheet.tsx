@@ -5,14 +5,12 @@ import {
   type RunnerId,
   runnerKey,
   runnerPositions,
-  sameRunner,
   settledByScore,
 } from '@greenbook/domain';
 import Slider from '@react-native-community/slider';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { tick } from '../../platform/haptics';
 import { counted } from '../../state/format.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useAppSelector } from '../../state/store.ts';
@@ -28,13 +26,15 @@ import { Text } from '../../ui/text.tsx';
 import { space, TARGET, useTheme } from '../../ui/theme.ts';
 import { useDesk } from '../desk.ts';
 import { runnerName } from '../markets/runner-name.ts';
-import { useBets } from '../markets/use-market.ts';
+import { reasonLabel } from '../markets/tradable.ts';
+import { useMatched } from '../markets/use-market.ts';
 import { outcomeLines } from '../position/outcome-lines.ts';
 import { OutcomeTable } from '../position/outcome-table.tsx';
 import { Profit } from '../position/profit.tsx';
-import { useCashOutQuote } from './cash-out-quote.ts';
-import { cashOutCaveat } from './cash-out-words.ts';
+import { alteredShare, cashOutCaveat } from './cash-out-words.ts';
+import { hasWork, isClosed, useCloseQuote } from './close-quote.ts';
 import { LegList } from './leg-list.tsx';
+import { useCloseOnPress } from './use-close.ts';
 
 const HEADINGS = {
   oneWinner: 'If the winner is',
@@ -98,7 +98,7 @@ interface RunnerProps {
 }
 
 function RunnerChoice({ market, runner, onChange }: RunnerProps): ReactElement | null {
-  const held = [...runnerPositions(market.kind, useBets(market.marketId)).values()].filter(
+  const held = [...runnerPositions(market.kind, useMatched(market.marketId)).values()].filter(
     (each) => netPosition(each) !== 0,
   );
   if (held.length < 2 && runner === undefined) return null;
@@ -121,24 +121,20 @@ function RunnerChoice({ market, runner, onChange }: RunnerProps): ReactElement |
 /** One market's cash-out in full: a share of it or one runner, with every outcome before and after. */
 export function CashOutSheet({ market, onClose }: { market: Market; onClose(): void }): ReactElement {
   const { marketId, event } = market;
-  const { engine, format } = useDesk();
+  const { format } = useDesk();
   const navigator = useNavigator();
   const low = useWindowDimensions().height < LOW_SCREEN;
   const [percent, setPercent] = useState(100);
   const [runner, setRunner] = useState<RunnerId>();
-  const { plan, hold } = useCashOutQuote(market, { percent, runner });
-  const busy = useAppSelector(({ trading }) => trading.trading[marketId]?.cashingOut);
-  const unmatched = useBets(marketId).filter(
-    (bet) => bet.sizeRemaining > 0 && (!runner || sameRunner(bet, runner)),
-  ).length;
-  const caveat = plan && cashOutCaveat(market, plan, format);
-  const action = `Cash out${percent < 100 ? ` ${percent}%` : ''}${plan?.raisesWorstCase ? ' anyway' : ''}`;
+  const quote = useCloseQuote(market, { type: 'cashOut', percent, runner });
+  const press = useCloseOnPress(quote, { onSent: onClose });
+  const { plan, reason, cancels } = quote;
+  const busy = useAppSelector(({ trading }) => trading.trading[marketId]?.closing);
+  const caveat = cashOutCaveat(market, quote, format);
+  const share = alteredShare(quote) ?? percent;
+  const action = `Cash out${share < 100 ? ` ${share}%` : ''}${plan?.raisesWorstCase ? ' anyway' : ''}`;
+  const idle = cancels > 0 ? `Cancel ${counted(cancels, 'bet')}` : 'Nothing to close';
 
-  const send = (): void => {
-    tick();
-    onClose();
-    void engine.cashOut({ marketId, runner, percent, acceptWorse: plan?.raisesWorstCase });
-  };
   const showScores = (): void => {
     onClose();
     navigator.navigate('Scoreline', { eventId: event.id, eventName: event.name });
@@ -167,11 +163,11 @@ export function CashOutSheet({ market, onClose }: { market: Market; onClose(): v
         )}
         <Button
           tone={plan?.raisesWorstCase ? 'danger' : 'primary'}
-          label={hold ?? (plan?.status === 'flat' ? 'Nothing to close' : action)}
+          label={reason ? reasonLabel(reason) : plan && isClosed(plan) ? idle : action}
           testID="cash-out-send"
           busy={busy}
-          disabled={hold !== undefined || !plan?.legs.length}
-          onPress={send}
+          disabled={reason !== undefined || !hasWork(quote)}
+          {...press}
         />
       </SideBySide>
     </>
@@ -194,9 +190,9 @@ export function CashOutSheet({ market, onClose }: { market: Market; onClose(): v
         />
       )}
       {plan && plan.legs.length > 0 && <LegList market={market} plan={plan} />}
-      {unmatched > 0 && (
+      {cancels > 0 && (
         <Text size="small" color="muted">
-          {counted(unmatched, 'unmatched bet')} will be cancelled first.
+          {counted(cancels, 'unmatched bet')} will be cancelled first.
         </Text>
       )}
       {settledByScore(market) && (

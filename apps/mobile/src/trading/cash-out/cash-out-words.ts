@@ -1,6 +1,7 @@
 import { type CashOutPlan, isShortOfOffers, type Market, type Money, type OpenReason } from '@greenbook/domain';
 import type { Format } from '../../state/format.ts';
 import { runnerName } from '../markets/runner-name.ts';
+import type { CloseQuote } from './close-quote.ts';
 
 const WHY_OPEN: Record<OpenReason, (runners: string) => string> = {
   noMoney: (runners) => `There is too little on offer for ${runners}.`,
@@ -20,11 +21,31 @@ export function closableShare(plan: CashOutPlan): string | undefined {
   return plan.closedPercent === 0 && plan.legs.length > 0 ? '<1%' : `${plan.closedPercent}%`;
 }
 
+/** Rounding moves a share by this many points without its being news. */
+const SHARE_TOLERANCE = 2;
+
+/** The share that a part cash-out really closes, where the minimum stake makes that other than was asked. */
+export function alteredShare({ goal, plan }: CloseQuote): number | undefined {
+  const asked = goal.type === 'cashOut' ? (goal.percent ?? 100) : 100;
+  if (!plan?.legs.length || asked === 100 || isShortOfOffers(plan)) return undefined;
+  return Math.abs(plan.sharePercent - asked) > SHARE_TOLERANCE ? plan.sharePercent : undefined;
+}
+
+/** A close that adds risk, or that does not do what its button says, is read before it is sent. */
+export function needsReading(quote: CloseQuote): boolean {
+  const { plan } = quote;
+  return !plan || plan.raisesWorstCase || isShortOfOffers(plan) || alteredShare(quote) !== undefined;
+}
+
 /** What the trader should know before a cash-out that will not simply close the position. */
-export function cashOutCaveat(market: Market, plan: CashOutPlan, format: Format): string | undefined {
+export function cashOutCaveat(market: Market, quote: CloseQuote, format: Format): string | undefined {
+  const { plan } = quote;
   if (market.kind === 'UNSUPPORTED') return 'This kind of market cannot be traded here. Close it on Betfair.';
+  if (!plan) return undefined;
   const { before, after, open, status } = plan;
   const said = [];
+  const altered = alteredShare(quote);
+  if (altered !== undefined) said.push(`The nearest valid stake closes ${altered}% of the position.`);
   if (plan.raisesWorstCase) {
     said.push(
       `Closing now takes the worst case from ${inWords(before.worst, format)} to ${inWords(after.worst, format)}.`,

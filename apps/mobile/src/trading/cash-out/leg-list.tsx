@@ -26,7 +26,7 @@ export function LegList({ market, plan }: Props): ReactElement {
           : 'Closing bets'}
       </Text>
       {plan.legs.map((leg) => (
-        <Stack row gap="s" key={`${leg.selectionId} ${leg.handicap} ${leg.price}`}>
+        <Stack row gap="s" key={`${leg.selectionId} ${leg.handicap} ${leg.side} ${leg.price}`}>
           <View style={styles.side}>
             <Tag label={sideName(leg.side, market.kind)} tone={leg.side} />
           </View>

@@ -22,8 +22,7 @@ export function searchOf(filter: Omit<Filter, 'id' | 'name' | 'sortOrder'>): Mar
   };
 }
 
-function queryOf({ within, ...query }: MarketSearch): MarketQuery {
-  const now = Date.now();
+function queryOf({ within, ...query }: MarketSearch, now: number): MarketQuery {
   if (within === undefined) return query;
   // A market that has started is still wanted while it runs, but not one that opened months ago.
   const startsFrom = Math.min(startOfDay(now).getTime(), now - 12 * HOUR);
@@ -35,20 +34,22 @@ function queryOf({ within, ...query }: MarketSearch): MarketQuery {
 export const { useMarketsQuery, useMarketCountQuery, useChoicesQuery, useNextRaceQuery } = deskApi.injectEndpoints({
   endpoints: (build) => ({
     markets: build.query<MarketPage, { search: MarketSearch; sort: MarketSort; all?: boolean }>({
-      queryFn: fromDesk(({ catalogue }, { search, ...options }) => catalogue.listMarkets(queryOf(search), options)),
+      queryFn: fromDesk(({ catalogue, feed }, { search, ...options }) =>
+        catalogue.listMarkets(queryOf(search, feed.timeOfDay()), options),
+      ),
       // Comparing thousands of rows costs more than drawing the dozen that show.
       structuralSharing: false,
     }),
     marketCount: build.query<number, MarketSearch>({
-      queryFn: fromDesk(({ catalogue }, search) => catalogue.countMarkets(queryOf(search))),
+      queryFn: fromDesk(({ catalogue, feed }, search) => catalogue.countMarkets(queryOf(search, feed.timeOfDay()))),
       keepUnusedDataFor: 30,
     }),
     choices: build.query<Choice[], { of: 'listSports' | 'listCountries' | 'listMarketTypes'; search: MarketSearch }>({
-      queryFn: fromDesk(({ catalogue }, { of, search }) => catalogue[of](queryOf(search))),
+      queryFn: fromDesk(({ catalogue, feed }, { of, search }) => catalogue[of](queryOf(search, feed.timeOfDay()))),
     }),
     nextRace: build.query<MarketPage['markets'][number] | null, { marketId: string; sportId: string; after: number }>({
-      queryFn: fromDesk(async ({ catalogue }, { marketId, sportId, after }) => {
-        const startsFrom = Math.max(after, Date.now() - 60_000);
+      queryFn: fromDesk(async ({ catalogue, feed }, { marketId, sportId, after }) => {
+        const startsFrom = Math.max(after, feed.timeOfDay() - 60_000);
         const query = { sportIds: [sportId], marketTypes: ['WIN'], startsFrom, startsBy: startsFrom + 18 * HOUR };
         const { markets } = await catalogue.listMarkets(query, { sort: 'startTime' });
         return markets.find((race) => race.marketId !== marketId && race.startTime > after && !race.inPlay) ?? null;

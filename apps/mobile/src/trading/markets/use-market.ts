@@ -1,5 +1,5 @@
-import type { Market } from '@greenbook/domain';
-import type { Bet } from '@greenbook/engine';
+import type { Market, PositionOrder } from '@greenbook/domain';
+import type { Bet, MarketTrading } from '@greenbook/engine';
 import { useEffect } from 'react';
 import { deskApi, fromDesk } from '../../state/desk-api.ts';
 import type { Fault } from '../../state/fault.ts';
@@ -38,7 +38,21 @@ export function useOpenMarket(marketId: string): MarketLoad {
 
 const NO_BETS: Bet[] = [];
 
-/** The account's bets in a market, finished ones included. */
+export function useMarketTrading(marketId: string): MarketTrading | undefined {
+  return useAppSelector(({ trading }) => trading.trading[marketId]);
+}
+
+/** The matched bets, added up by runner and side. */
+export function useMatched(marketId: string): PositionOrder[] {
+  return useAppSelector(({ trading }) => trading.trading[marketId]?.matched ?? NO_BETS);
+}
+
+/** The bets that are unmatched, or on their way to the exchange. */
+export function useUnmatched(marketId: string): Bet[] {
+  return useAppSelector(({ trading }) => trading.trading[marketId]?.unmatched ?? NO_BETS);
+}
+
+/** Every bet in a market, finished ones included. There can be thousands, so sums use `useMatched`. */
 export function useBets(marketId: string): Bet[] {
   return useAppSelector(({ trading }) => trading.trading[marketId]?.bets ?? NO_BETS);
 }

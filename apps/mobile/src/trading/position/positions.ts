@@ -14,27 +14,31 @@ export const selectPositionIds = createSelector(
   selectHeld,
   (held): string[] =>
     Object.values(held)
-      .filter(({ settled, bets }) => !settled && bets.some((bet) => bet.sizeMatched > 0))
+      .filter(({ settled, matched }) => !settled && matched.length > 0)
       .map(({ marketId }) => marketId),
   KEEP_IF_SAME,
 );
 
+function soonestFirst(ids: string[], markets: Record<string, Market>): Market[] {
+  return sortBy(
+    ids.flatMap((id) => markets[id] ?? []),
+    (market) => market.startTime,
+    (market) => market.event.id,
+    (market) => market.marketId,
+  );
+}
+
 /** Those of them whose catalogue entry has loaded, soonest first. */
-export const selectPositionMarkets = createSelector(
-  [selectPositionIds, selectMarkets],
-  (ids, markets): Market[] =>
-    sortBy(
-      ids.flatMap((id) => markets[id] ?? []),
-      (market) => market.startTime,
-      (market) => market.event.id,
-      (market) => market.marketId,
-    ),
+export const selectPositionMarkets = createSelector([selectPositionIds, selectMarkets], soonestFirst, KEEP_IF_SAME);
+
+const selectOpenIds = createSelector(
+  selectHeld,
+  (held): string[] =>
+    Object.values(held)
+      .filter(({ settled, protection, unmatched }) => !settled && (protection !== 'flat' || unmatched.length > 0))
+      .map(({ marketId }) => marketId),
   KEEP_IF_SAME,
 );
 
-/** Those whose result could still move. */
-export const selectOpenPositionMarkets = createSelector(
-  [selectPositionMarkets, selectHeld],
-  (markets, held): Market[] => markets.filter(({ marketId }) => held[marketId]?.protection !== 'flat'),
-  KEEP_IF_SAME,
-);
+/** The markets whose result could still move: with the price, or as an unmatched bet matches. */
+export const selectOpenMarkets = createSelector([selectOpenIds, selectMarkets], soonestFirst, KEEP_IF_SAME);

@@ -5,6 +5,7 @@ import { Tag } from '../../ui/tag.tsx';
 const TAGS = {
   guarded: { label: 'Guarded', tone: 'good' },
   exitResting: { label: 'Exit resting at the exchange', tone: 'neutral' },
+  cannotLose: { label: 'Cannot lose', tone: 'good' },
   unguarded: { label: 'Unguarded', tone: 'warning' },
 } as const;
 

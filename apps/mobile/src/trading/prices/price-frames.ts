@@ -1,4 +1,5 @@
-import type { Clock, PriceFeed, Unsubscribe } from '@greenbook/engine';
+import type { Market } from '@greenbook/domain';
+import type { Clock, PriceFeed, Prices, Unsubscribe } from '@greenbook/engine';
 
 interface Audience {
   listeners: Set<() => void>;
@@ -7,17 +8,23 @@ interface Audience {
 
 /** Tells screens that a market moved, or turned stale, at most once a frame however fast its prices change. */
 export class PriceFrames {
-  private readonly feed: PriceFeed;
+  private readonly feed: Omit<PriceFeed, 'watch'>;
   private readonly clock: Clock;
   private readonly audiences = new Map<string, Audience>();
   private readonly moved = new Set<string>();
   /** Rises with each frame. */
   frame = 0;
 
-  constructor(feed: PriceFeed, clock: Clock) {
+  constructor(feed: Omit<PriceFeed, 'watch'>, clock: Clock) {
     this.feed = feed;
     this.clock = clock;
     feed.subscribe((marketId) => this.mark(marketId));
+  }
+
+  /** What the engine judges a market by, as it is now. */
+  prices(market: Market): Prices {
+    const { marketId } = market;
+    return { market, book: this.feed.book(marketId), freshness: this.feed.freshness(marketId), now: this.clock.now() };
   }
 
   isStale(marketId: string): boolean {

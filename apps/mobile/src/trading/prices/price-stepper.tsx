@@ -1,4 +1,4 @@
-import { addTicks, type Market, type Price, type Side, snap } from '@greenbook/domain';
+import { addTicks, type Market, type Price, priceAt, type Side, snap, tickCount } from '@greenbook/domain';
 import { parseHundredths } from '@greenbook/text';
 import { type ReactElement, useState } from 'react';
 import { decimalSeparator } from '../../platform/locale.ts';
@@ -19,10 +19,14 @@ interface Props extends Pick<FieldProps, 'label' | 'hideLabel' | 'style' | 'test
 export function PriceStepper({ market, side, price, onPrice, ...field }: Props): ReactElement {
   const { format } = useDesk();
   const [typed, setTyped] = useState<{ text: string; error?: string }>();
+  const [lowest, highest] = [priceAt(market.ladder, 0), priceAt(market.ladder, tickCount(market.ladder) - 1)];
   const type = (text: string): void => {
     const parsed = parseHundredths(text, decimalSeparator);
-    setTyped({ text, error: parsed.ok ? undefined : parsed.message });
-    onPrice(parsed.ok ? snap(market.ladder, parsed.value, side) : price, parsed.ok);
+    // Snapping a slip of the finger to the ladder's end would make a bet that takes any price.
+    const valid = parsed.ok && parsed.value >= lowest && parsed.value <= highest;
+    const range = `Enter ${format.price(lowest, market.kind)} to ${format.price(highest, market.kind)}.`;
+    setTyped({ text, error: valid ? undefined : parsed.ok ? range : parsed.message });
+    onPrice(valid ? snap(market.ladder, parsed.value, side) : price, valid);
   };
   return (
     <Stepper

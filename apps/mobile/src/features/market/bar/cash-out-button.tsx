@@ -2,18 +2,19 @@ import type { Market } from '@greenbook/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useState } from 'react';
-import { tick } from '../../../platform/haptics';
-import { useAppSelector } from '../../../state/store.ts';
-import { useCashOutQuote } from '../../../trading/cash-out/cash-out-quote.ts';
-import { closableShare } from '../../../trading/cash-out/cash-out-words.ts';
+import { closableShare, needsReading } from '../../../trading/cash-out/cash-out-words.ts';
+import { isClosed, useCloseQuote } from '../../../trading/cash-out/close-quote.ts';
+import { useCloseOnPress } from '../../../trading/cash-out/use-close.ts';
 import { useDesk } from '../../../trading/desk.ts';
+import { reasonLabel } from '../../../trading/markets/tradable.ts';
+import { useMarketTrading } from '../../../trading/markets/use-market.ts';
 import { profitColor } from '../../../trading/position/profit.tsx';
 import { IconButton } from '../../../ui/button.tsx';
 import { Tap } from '../../../ui/tap.tsx';
 import { Caption } from '../caption.tsx';
 import { useBarStyles } from './bar-styles.ts';
 import { CashOutOptions } from './cash-out-options.tsx';
-import { needsReading, useReceiptToasts } from './use-cash-out.ts';
+import { useReceiptToasts } from './use-receipt-toasts.ts';
 
 function Idle({ label }: { label: string }): ReactElement {
   const styles = useBarStyles();
@@ -29,26 +30,23 @@ function Idle({ label }: { label: string }): ReactElement {
 
 function Quoted({ market, onRead }: { market: Market; onRead(): void }): ReactElement {
   const styles = useBarStyles();
-  const { engine, format } = useDesk();
-  const { plan, hold } = useCashOutQuote(market);
-  if (!plan || plan.status === 'flat') return <Idle label="–" />;
-  const read = needsReading(plan);
+  const { format } = useDesk();
+  const quote = useCloseQuote(market);
+  const press = useCloseOnPress(quote, { read: { when: needsReading, open: onRead } });
+  const { plan, reason, cancels } = quote;
+  if (!plan || (isClosed(plan) && cancels === 0)) return <Idle label="–" />;
   const share = closableShare(plan);
   const action = share ? `Close ${share}` : 'Cash out, gross';
   const figure = format.profit(plan.profit);
   return (
     <Tap
-      disabled={hold !== undefined}
+      disabled={reason !== undefined}
       accessibilityHint="The figure is before commission"
       testID="market-cash-out"
       style={[styles.key, styles.cashOut, plan.profit < 0 ? styles.losing : styles.winning]}
-      onPress={() => {
-        if (read) return onRead();
-        void engine.cashOut({ marketId: market.marketId });
-        tick();
-      }}
+      {...press}
     >
-      <Caption maxFontSizeMultiplier={1}>{hold ?? action}</Caption>
+      <Caption maxFontSizeMultiplier={1}>{reason ? reasonLabel(reason) : action}</Caption>
       <Caption size="small" strong adjustsFontSizeToFit color={profitColor(plan.profit)}>
         {figure}
       </Caption>
@@ -59,18 +57,17 @@ function Quoted({ market, onRead }: { market: Market; onRead(): void }): ReactEl
 /** One tap closes the market for the figure on the button. The key beside it has the other ways out. */
 export function CashOutButton({ market, onRules }: { market: Market; onRules(): void }): ReactElement {
   const styles = useBarStyles();
-  const held = useAppSelector(({ trading }) => trading.trading[market.marketId]);
+  const held = useMarketTrading(market.marketId);
   const [open, setOpen] = useState<'options' | 'details'>();
   useReceiptToasts(market.marketId);
-  const quotable =
-    held !== undefined && !held.settled && !held.cashingOut && held.bets.some((bet) => bet.sizeMatched > 0);
+  const quotable = held !== undefined && !held.settled && !held.closing && held.matched.length > 0;
   const rules = held?.rules ?? [];
   return (
     <>
       {quotable ? (
         <Quoted market={market} onRead={() => setOpen('details')} />
       ) : (
-        <Idle label={held?.cashingOut ? 'Closing…' : '–'} />
+        <Idle label={held?.closing ? 'Closing…' : '–'} />
       )}
       <IconButton
         label={rules.length > 0 ? `More ways to cash out, and ${rules.length} set` : 'More ways to cash out'}

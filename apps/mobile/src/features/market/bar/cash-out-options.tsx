@@ -2,16 +2,17 @@ import type { Market } from '@greenbook/domain';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { tick } from '../../../platform/haptics';
 import { useAppSelector } from '../../../state/store.ts';
-import { useCashOutQuote } from '../../../trading/cash-out/cash-out-quote.ts';
-import { Receipt } from '../../../trading/cash-out/cash-out-receipt.tsx';
+import { ReceiptView } from '../../../trading/cash-out/cash-out-receipt.tsx';
 import { CashOutSheet } from '../../../trading/cash-out/cash-out-sheet.tsx';
+import { alteredShare, needsReading } from '../../../trading/cash-out/cash-out-words.ts';
+import { hasWork, useCloseQuote } from '../../../trading/cash-out/close-quote.ts';
+import { useCloseOnPress } from '../../../trading/cash-out/use-close.ts';
 import { useDesk } from '../../../trading/desk.ts';
+import { reasonLabel } from '../../../trading/markets/tradable.ts';
 import { Profit } from '../../../trading/position/profit.tsx';
 import { Block, Row } from '../../../ui/rows.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
-import { needsReading } from './use-cash-out.ts';
 
 type Page = 'options' | 'details';
 
@@ -28,27 +29,26 @@ function Share({
   title,
   onPage,
 }: Pick<Props, 'market' | 'onPage'> & { percent: number; title: string }): ReactElement {
-  const { engine, format } = useDesk();
-  const { plan, hold } = useCashOutQuote(market, { percent });
-  const closable = plan !== undefined && plan.status !== 'flat';
+  const { format } = useDesk();
+  const quote = useCloseQuote(market, { type: 'cashOut', percent });
+  const press = useCloseOnPress(quote, {
+    read: { when: needsReading, open: () => onPage('details') },
+    onSent: () => onPage(undefined),
+  });
+  const { reason } = quote;
+  const plan = hasWork(quote) ? quote.plan : undefined;
+  const altered = alteredShare(quote);
   // The figure comes first, where no line can break between it and its sign.
-  const detail = closable
-    ? `${format.profit(plan.profitAfterCommission)} at worst, after commission`
-    : 'Nothing to close';
+  const detail = plan ? `${format.profit(plan.profitAfterCommission)} at worst, after commission` : 'Nothing to close';
   return (
     <Row
-      title={title}
-      detail={hold ?? detail}
-      disabled={hold !== undefined || !closable}
+      title={altered === undefined ? title : `Cash out ${altered}%, the nearest stake`}
+      detail={reason ? reasonLabel(reason) : detail}
+      disabled={reason !== undefined || !plan}
       testID={`cash-out-share-${percent}`}
-      onPress={() => {
-        if (plan && needsReading(plan)) return onPage('details');
-        void engine.cashOut({ marketId: market.marketId, percent });
-        tick();
-        onPage(undefined);
-      }}
+      {...press}
     >
-      {closable && <Profit amount={plan.profit} />}
+      {plan && <Profit amount={plan.profit} />}
     </Row>
   );
 }
@@ -61,7 +61,7 @@ export function CashOutOptions({ market, page, onPage, onRules }: Props): ReactE
     <Sheet flush title="Cash out" subtitle={market.name} testID="cash-out-options-sheet" onClose={close}>
       {receipt && (
         <Block>
-          <Receipt receipt={receipt} testID="market-receipt" />
+          <ReceiptView receipt={receipt} testID="market-receipt" />
         </Block>
       )}
       <Row

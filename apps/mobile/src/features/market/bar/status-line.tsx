@@ -1,15 +1,17 @@
 import type { Market } from '@greenbook/domain';
-import type { Bet } from '@greenbook/engine';
+import { type Bet, describeReason } from '@greenbook/engine';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { capitalize } from 'remeda';
+import { systemClock } from '../../../platform/clock.ts';
 import { counted, formatDuration } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
-import { useNow } from '../../../state/use-now.ts';
 import { useDesk } from '../../../trading/desk.ts';
-import { useBets } from '../../../trading/markets/use-market.ts';
+import { useUnmatched } from '../../../trading/markets/use-market.ts';
 import { profitColor } from '../../../trading/position/profit.tsx';
 import { ProtectionTag } from '../../../trading/position/protection-tag.tsx';
 import { useBook } from '../../../trading/prices/use-book.ts';
+import { useTimeOfDay } from '../../../trading/use-time-of-day.ts';
 import { Stack } from '../../../ui/stack.tsx';
 import { type ColorName, space, useTheme } from '../../../ui/theme.ts';
 import { Caption } from '../caption.tsx';
@@ -58,13 +60,17 @@ function useSaying(market: Market): Saying {
   const { feed, replay } = useDesk();
   const { status, inPlay, stale, delayed } = useMarketState(market);
   const offline = useAppSelector(({ trading }) => trading.phase === 'offline');
-  const bets = useBets(marketId);
+  const bets = useUnmatched(marketId);
+  const unguarded = useAppSelector(({ trading }) => {
+    const held = trading.trading[marketId];
+    return held?.protection === 'unguarded' ? held.reason : undefined;
+  });
   const { reason, delay, offAt } = useBook(marketId, (book) => ({
     reason: book?.suspendReason,
     delay: book?.betDelaySeconds ?? 0,
     offAt: book?.startTime ?? market.startTime,
   }));
-  const minute = useNow(MINUTE);
+  const minute = useTimeOfDay(MINUTE);
 
   const unknown = bets.filter((bet) => bet.state === 'UNKNOWN').length;
   if (unknown > 0) return warning(`${counted(unknown, 'bet')} unknown. Checking, not re-sending.`);
@@ -74,7 +80,8 @@ function useSaying(market: Market): Saying {
     return warning(status === 'INACTIVE' ? 'Not open yet' : `Suspended${reason ? `: ${reason}` : ''}`);
   if (delayed && !offline) return warning('Delayed prices');
   if (stale || offline) {
-    return warning((now) => `Prices ${formatDuration(now - (feed.freshness(marketId)?.confirmedAt ?? now))} old`);
+    const age = (now: number): number => now - (feed.freshness(marketId)?.confirmedAt ?? now);
+    return warning(() => `Prices ${formatDuration(age(systemClock.now()))} old`);
   }
   if (market.kind === 'UNSUPPORTED') return warning('View only: this kind of market cannot be traded');
   const endsAt = delayEnd(bets);
@@ -85,6 +92,7 @@ function useSaying(market: Market): Saying {
       ink: 'warning',
     };
   }
+  if (unguarded) return warning(capitalize(describeReason(unguarded)));
   if (inPlay) return { words: delay > 0 ? `In play · ${delay}s delay` : 'In play', brief: 'In play', ink: 'accent' };
   const soon = offAt - minute < 12 * MINUTE && offAt > minute;
   // A replay keeps its own time, which can stand still.
@@ -93,7 +101,7 @@ function useSaying(market: Market): Saying {
 }
 
 function Ticking({ words, everyMs }: { words(now: number): string; everyMs: number }): string {
-  return words(useNow(everyMs));
+  return words(useTimeOfDay(everyMs));
 }
 
 function Protection({ marketId }: { marketId: string }): ReactElement | null {

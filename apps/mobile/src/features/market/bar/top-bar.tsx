@@ -2,12 +2,10 @@ import type { Market } from '@greenbook/domain';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { tick } from '../../../platform/haptics';
-import { useDesk } from '../../../trading/desk.ts';
-import { useBets } from '../../../trading/markets/use-market.ts';
-import { useReport } from '../../../trading/use-report.ts';
+import { useUnmatched } from '../../../trading/markets/use-market.ts';
+import { useSend } from '../../../trading/use-send.ts';
 import { Tap } from '../../../ui/tap.tsx';
 import { Caption } from '../caption.tsx';
-import { isWorking } from '../use-market-state.ts';
 import { useBarStyles } from './bar-styles.ts';
 import { CashOutButton } from './cash-out-button.tsx';
 
@@ -19,9 +17,8 @@ interface Props {
 
 function CancelAll({ marketId }: { marketId: string }): ReactElement {
   const styles = useBarStyles();
-  const { engine } = useDesk();
-  const report = useReport();
-  const count = useBets(marketId).filter(isWorking).length;
+  const send = useSend();
+  const count = useUnmatched(marketId).length;
   const ink = count === 0 ? 'text' : 'loss';
   return (
     <Tap
@@ -29,7 +26,7 @@ function CancelAll({ marketId }: { marketId: string }): ReactElement {
       testID="cancel-all"
       style={[styles.key, styles.cancel, count > 0 && styles.cancelling]}
       onPress={() => {
-        void engine.cancel({ marketId }).then(report);
+        void send({ type: 'cancel', scope: { marketId } });
         tick();
       }}
     >

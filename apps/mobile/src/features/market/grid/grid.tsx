@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { chunk } from 'remeda';
 import { sideName } from '../../../state/format.ts';
 import { useDesk } from '../../../trading/desk.ts';
-import { useBets } from '../../../trading/markets/use-market.ts';
+import { useMatched } from '../../../trading/markets/use-market.ts';
 import { Caption, SIDE_INK } from '../caption.tsx';
 import { ProfitBands } from '../profit-bands.tsx';
 import { runnerResults } from '../runner-results.ts';
@@ -82,7 +82,7 @@ export const Grid = memo(function Grid({ market, openAt, onTicket, onLadder }: P
     return (row + 1) * layout.rowHeight > window.height - BARS_HEIGHT ? Math.max(0, row - ROWS_ABOVE) : 0;
   });
   const { canBet, grey } = useMarketState(market);
-  const [position, bets] = [usePosition(market), useBets(market.marketId)];
+  const [position, bets] = [usePosition(market), useMatched(market.marketId)];
   const results = useMemo(() => runnerResults(market, position, bets), [market, position, bets]);
   const renderItem = useCallback(
     ({ item }: { item: Runner[] }) => (

@@ -1,21 +1,7 @@
-import {
-  asMatched,
-  type ClosingBet,
-  closingBet,
-  type Market,
-  type Money,
-  marketShape,
-  type Price,
-  positionOf,
-  type RunnerId,
-  runnerPosition,
-  type Side,
-  type StakeRules,
-  sameRunner,
-  snap,
-} from '@greenbook/domain';
+import { type Market, type Money, type Price, type RunnerId, type Side, sameRunner, snap } from '@greenbook/domain';
 import type { Bet, Stop } from '@greenbook/engine';
 import { isWorking } from '../use-market-state.ts';
+import type { HedgeAt } from './hedges.ts';
 
 /** The trader's unmatched bets at one price, oldest first. */
 export interface OwnOrders {
@@ -26,28 +12,12 @@ export interface OwnOrders {
   resting: Money;
 }
 
-export interface Hedge extends Pick<ClosingBet, 'side' | 'size'> {
-  /** What the runner's bets then make at worst, before commission. */
-  profit: Money;
-}
-
 /** All that the trader has on one runner, by price. */
 export interface Holdings {
   orders: Map<Price, OwnOrders>;
   matched: Map<Price, { side: Side; size: Money }>;
   stops: Map<Price, Stop[]>;
-  /** Undefined where there is nothing to close, or no valid stake would help. */
-  hedgeAt(price: Price): Hedge | undefined;
-}
-
-function hedgeAt(market: Market, runner: RunnerId, bets: Bet[], price: Price, rules: StakeRules): Hedge | undefined {
-  const closing = closingBet(market.kind, runnerPosition(market.kind, bets, runner), price, rules);
-  if (closing === undefined || closing.size === 0 || market.kind === 'UNSUPPORTED') return undefined;
-  const { side, size } = closing;
-  // A line's close locks no one figure, so its worst band of runs stands for it.
-  const profit =
-    closing.profit ?? positionOf(marketShape(market), [...bets, asMatched({ ...runner, side, price, size })]).worst;
-  return { side, size, profit };
+  hedgeAt: HedgeAt;
 }
 
 function ordersByPrice(bets: Bet[]): Holdings['orders'] {
@@ -76,29 +46,22 @@ function matchedByPrice(market: Market, bets: Bet[]): Holdings['matched'] {
   return new Map(held.map(([price, size]) => [price, { side: size > 0 ? 'BACK' : 'LAY', size: Math.abs(size) }]));
 }
 
-const MAX_HEDGES_KEPT = 200;
-
 export function holdingsOf(
   market: Market,
   runner: RunnerId,
   allBets: Bet[],
   allStops: Stop[],
-  rules: StakeRules,
+  hedgeAt: HedgeAt,
 ): Holdings {
   const bets = allBets.filter((bet) => sameRunner(bet, runner));
   const stops: Holdings['stops'] = new Map();
   for (const stop of allStops) {
     if (sameRunner(stop, runner)) stops.set(stop.trigger, [...(stops.get(stop.trigger) ?? []), stop]);
   }
-  const hedges = new Map<Price, Hedge | undefined>();
   return {
     orders: ordersByPrice(bets),
     matched: matchedByPrice(market, bets),
     stops,
-    hedgeAt(price) {
-      if (hedges.size > MAX_HEDGES_KEPT) hedges.clear();
-      if (!hedges.has(price)) hedges.set(price, hedgeAt(market, runner, bets, price, rules));
-      return hedges.get(price);
-    },
+    hedgeAt,
   };
 }

@@ -150,7 +150,7 @@ export class LadderCanvas implements TouchSurface {
     if (!this.scene || !this.centred) return undefined;
     const { runner, holdings, canBet } = this.scene;
     const { orders, stops } = holdings;
-    const hedge = column === 'hedge' ? holdings.hedgeAt(price) : undefined;
+    const hedge = column === 'hedge' ? holdings.hedgeAt(price, this.seen.revision) : undefined;
     const { version } = this.seen;
     return { runner, column, price, version, canBet, orders: orders.get(price), stops: stops.get(price), hedge };
   }
@@ -199,7 +199,7 @@ export class LadderCanvas implements TouchSurface {
     const now = Date.now();
     scroll.advance(now);
 
-    const frame = this.frameOf(scene, runner ?? emptyRunnerBook(scene.runner), now);
+    const frame = this.frameOf(scene, runner ?? emptyRunnerBook(scene.runner), this.desk.feed.timeOfDay());
     if (this.painted?.look !== scene.look || !sameFrame(this.painted.frame, frame)) {
       this.painted = { frame, look: scene.look };
       scene.paint(frame, scene.look);

@@ -7,7 +7,7 @@ import { sideName } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
 import { useOnScreen } from '../../../state/use-on-screen.ts';
 import { type Desk, useDesk } from '../../../trading/desk.ts';
-import { useBets } from '../../../trading/markets/use-market.ts';
+import { useBets, useMarketTrading } from '../../../trading/markets/use-market.ts';
 import { useBook } from '../../../trading/prices/use-book.ts';
 import { TARGET, useTheme } from '../../../ui/theme.ts';
 import { useRegion } from '../../../ui/touch-region.tsx';
@@ -16,6 +16,7 @@ import type { Ticket } from '../ticket.ts';
 import { useMarketState, useStops } from '../use-market-state.ts';
 import { ColumnHeads } from './column-heads.tsx';
 import { type ColumnName, HEAD_HEIGHT, layColumns } from './columns.ts';
+import { hedgesOf } from './hedges.ts';
 import { holdingsOf } from './holdings.ts';
 import { LadderCanvas } from './ladder-canvas.ts';
 import { type Frame, type Look, paintLadder } from './painter.ts';
@@ -72,6 +73,8 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
   const chosen = useAppSelector(({ device }) => device.ladderColumns);
   const leftHanded = useAppSelector(({ device }) => device.leftHanded);
   const [bets, stops] = [useBets(marketId), useStops(marketId)];
+  const trading = useMarketTrading(marketId);
+  const policy = useAppSelector((app) => app.trading.policy);
   const orders = useLadderOrders(market, onTicket);
 
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
@@ -94,8 +97,8 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
     [width, height, rowHeight, columns, colors, grey],
   );
   const holdings = useMemo(
-    () => holdingsOf(market, runner, bets, stops, desk.account.stakeRules),
-    [market, runner, bets, stops, desk],
+    () => holdingsOf(market, runner, bets, stops, hedgesOf(desk, { market, runner, policy, trading })),
+    [market, runner, bets, stops, desk, policy, trading],
   );
 
   useLayoutEffect(() => {
@@ -104,8 +107,8 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
         if (aim.column === 'mine') orders.cancel(aim);
         else if (aim.column === 'price' && aim.stops) onDetails(aim.runner);
         else if (aim.column === 'price') readOut(desk, market, aim);
-        else if (aim.column === 'traded' || !aim.canBet) return;
         else if (aim.column === 'hedge') orders.hedge(aim);
+        else if (aim.column === 'traded' || !aim.canBet) return;
         else orders.bet(aim, aim.column === 'back' ? 'BACK' : 'LAY');
       },
       drop: orders.move,

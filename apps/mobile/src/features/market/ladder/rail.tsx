@@ -19,7 +19,7 @@ import { counted, sideName } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { useStake } from '../../../trading/staking/use-stake.ts';
-import { useReport } from '../../../trading/use-report.ts';
+import { useSend } from '../../../trading/use-send.ts';
 import { IconButton } from '../../../ui/button.tsx';
 import { Tap } from '../../../ui/tap.tsx';
 import { makeStyles, radius, TARGET } from '../../../ui/theme.ts';
@@ -58,8 +58,7 @@ const useStyles = makeStyles((colors) => ({
 }));
 
 function CancelSide({ market, runner, holdings, side }: Subject & { holdings: Holdings; side: Side }): ReactElement {
-  const { engine } = useDesk();
-  const report = useReport();
+  const send = useSend();
   const styles = useStyles();
   const count = sumBy([...holdings.orders.values()], (own) => (own.side === side ? own.bets.length : 0));
   const name = sideName(side, market.kind).toLowerCase();
@@ -69,7 +68,7 @@ function CancelSide({ market, runner, holdings, side }: Subject & { holdings: Ho
       testID={`cancel-${side.toLowerCase()}s`}
       style={[styles.cell, styles.narrow]}
       onPress={() => {
-        void engine.cancel({ marketId: market.marketId, runner, side }).then(report);
+        void send({ type: 'cancel', scope: { marketId: market.marketId, runner, side } });
         tick();
       }}
     >

@@ -95,7 +95,7 @@ export function ladderRows(input: RowsInput): LadderRow[] {
   for (let tick = viewport.top; tick > viewport.top - viewport.count && tick >= 0; tick--) {
     const price = priceAt(ladder, tick);
     const traded = show.traded ? sizeAt(runner.traded, price) : 0;
-    const hedge = show.hedge ? holdings.hedgeAt(price) : undefined;
+    const hedge = show.hedge ? holdings.hedgeAt(price, runner.revision) : undefined;
     const row: LadderRow = {
       price: words.price(price),
       back: offered(toBack, price),

@@ -3,7 +3,7 @@ import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'r
 import { type DimensionValue, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { isShallowEqual } from 'remeda';
 import { useDesk } from '../../../trading/desk.ts';
-import { useBets } from '../../../trading/markets/use-market.ts';
+import { useMatched } from '../../../trading/markets/use-market.ts';
 import { profitColor } from '../../../trading/position/profit.tsx';
 import { shortProfit } from '../../../trading/position/short-profit.ts';
 import { Tap } from '../../../ui/tap.tsx';
@@ -149,7 +149,7 @@ export const RunnerStrip = memo(function RunnerStrip({ market, shown, room, onCh
   const styles = useStyles();
   const keys = useMemo(() => market.runners.map(runnerKey), [market]);
   const quotes = useGlance(market.marketId, (book) => quotesOf(keys, book), isShallowEqual);
-  const [position, bets] = [usePosition(market), useBets(market.marketId)];
+  const [position, bets] = [usePosition(market), useMatched(market.marketId)];
   const results = useMemo(() => runnerResults(market, position, bets), [market, position, bets]);
 
   // A handicap's tabs differ only by a figure after the name, so they are never narrow.

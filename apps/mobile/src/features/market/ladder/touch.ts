@@ -1,7 +1,8 @@
 import type { Price, RunnerId } from '@greenbook/domain';
 import type { Stop } from '@greenbook/engine';
 import type { ColumnName } from './columns.ts';
-import type { Hedge, OwnOrders } from './holdings.ts';
+import type { Hedge } from './hedges.ts';
+import type { OwnOrders } from './holdings.ts';
 import type { LadderScroll } from './scroll.ts';
 
 /** A cell, with all that it showed when the finger landed. */

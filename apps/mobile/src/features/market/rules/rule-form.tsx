@@ -1,13 +1,4 @@
-import {
-  bestPrice,
-  findRunner,
-  type Market,
-  type Price,
-  priceAt,
-  type RunnerId,
-  runnerKey,
-  sameRunner,
-} from '@greenbook/domain';
+import { type Market, type RunnerId } from '@greenbook/domain';
 import type { RuleRequest } from '@greenbook/engine';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
@@ -15,17 +6,14 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { tick } from '../../../platform/haptics';
 import { useDesk } from '../../../trading/desk.ts';
-import { runnerName } from '../../../trading/markets/runner-name.ts';
-import { PriceStepper } from '../../../trading/prices/price-stepper.tsx';
 import { optionalAmount } from '../../../trading/staking/typed-amount.ts';
 import { Button } from '../../../ui/button.tsx';
-import { Chip } from '../../../ui/chip.tsx';
-import { ChipRow } from '../../../ui/chip-row.tsx';
 import { FormField } from '../../../ui/form-field.tsx';
 import { Notice } from '../../../ui/notice.tsx';
 import { Block } from '../../../ui/rows.tsx';
 import { Segmented } from '../../../ui/segmented.tsx';
 import { useMarketState } from '../use-market-state.ts';
+import { AlertForm } from './alert-form.tsx';
 
 type RuleType = RuleRequest['type'];
 
@@ -41,11 +29,6 @@ const TYPES: { value: RuleType; label: string }[] = [
   { value: 'cashOutBeforeOff', label: 'Before off' },
   { value: 'priceAlert', label: 'Alert' },
 ];
-
-const DIRECTIONS = [
-  { value: 'atOrBelow', label: 'At or below' },
-  { value: 'atOrAbove', label: 'At or above' },
-] as const;
 
 const amount = optionalAmount.pipe(z.number('Enter an amount.').positive('Enter more than zero.'));
 const SECONDS_RULE = 'Enter whole seconds, from 1 to 86400.';
@@ -100,66 +83,9 @@ function CashOutForm({
   );
 }
 
-function AlertForm({ market, first, add }: FormProps & { first: RunnerId }): ReactElement {
-  const { feed } = useDesk();
-  const startingAt = (runner: RunnerId): { runner: RunnerId; price: Price; valid: boolean } => {
-    const book = feed.book(market.marketId);
-    const live = book && findRunner(book, runner);
-    return {
-      runner,
-      price: live?.lastTraded ?? (live && bestPrice(live, 'BACK')) ?? priceAt(market.ladder, 99),
-      valid: true,
-    };
-  };
-  const [{ runner, price, valid }, setAlert] = useState(() => startingAt(first));
-  const [direction, setDirection] = useState<'atOrBelow' | 'atOrAbove'>('atOrBelow');
-  return (
-    <>
-      {market.runners.length > 1 && (
-        <ChipRow>
-          {[first, ...market.runners.filter((each) => !sameRunner(each, first))].map(({ selectionId, handicap }) => {
-            const each = { selectionId, handicap };
-            return (
-              <Chip
-                key={runnerKey(each)}
-                label={runnerName(market, each)}
-                selected={sameRunner(each, runner)}
-                onPress={() => setAlert(startingAt(each))}
-              />
-            );
-          })}
-        </ChipRow>
-      )}
-      <Segmented
-        label="Direction"
-        testID="rule-direction"
-        options={DIRECTIONS}
-        value={direction}
-        onChange={setDirection}
-      />
-      <PriceStepper
-        key={runnerKey(runner)}
-        label={market.kind === 'LINE' ? 'Last traded line' : 'Last traded price'}
-        testID="rule-price"
-        side="BACK"
-        market={market}
-        price={price}
-        onPrice={(next, ok) => setAlert({ runner, price: next, valid: ok })}
-      />
-      <Button
-        tone="primary"
-        label="Set the alert"
-        testID="rule-add"
-        disabled={!valid}
-        onPress={() => void add({ marketId: market.marketId, type: 'priceAlert', runner, direction, price })}
-      />
-    </>
-  );
-}
-
 /** Offers only the rules that this market can have: a line has no one profit, and a market in play has gone off. */
 export function RuleForm({ market, runner }: { market: Market; runner: RunnerId }): ReactElement {
-  const { engine } = useDesk();
+  const { send } = useDesk();
   const { inPlay } = useMarketState(market);
   const offered = TYPES.filter(({ value }) =>
     value === 'cashOutBeforeOff' ? !inPlay : value === 'priceAlert' || market.kind !== 'LINE',
@@ -169,7 +95,7 @@ export function RuleForm({ market, runner }: { market: Market; runner: RunnerId 
   const type = (offered.find(({ value }) => value === chosen) ?? offered[0])?.value ?? 'priceAlert';
 
   const add = async (rule: RuleRequest): Promise<boolean> => {
-    const result = await engine.addRule(rule);
+    const result = await send({ type: 'addRule', rule });
     setProblem(result.status === 'done' ? undefined : result.message);
     if (result.status === 'done') tick();
     return result.status === 'done';

@@ -3,19 +3,21 @@ import type { Rule } from '@greenbook/engine';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { counted, type Format } from '../../../state/format.ts';
-import { useAppSelector } from '../../../state/store.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { runnerName } from '../../../trading/markets/runner-name.ts';
-import { useReport } from '../../../trading/use-report.ts';
+import { useMarketTrading } from '../../../trading/markets/use-market.ts';
+import { useSend } from '../../../trading/use-send.ts';
 import { IconButton } from '../../../ui/button.tsx';
 import { Heading, Row } from '../../../ui/rows.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
+import { triggerState } from '../trigger-state.ts';
 import { RuleForm } from './rule-form.tsx';
 
 const STATES: Record<Rule['status'], string> = {
   armed: 'Armed',
   waiting: 'Waiting for prices fit to close on',
-  firing: 'Cashing out now',
+  closing: 'Cashing out now',
+  stillOpen: 'Not filled. The position is still open',
   missed: 'Missed: it did not close the position',
 };
 
@@ -42,9 +44,9 @@ interface Props {
 }
 
 export function RulesSheet({ market, runner, onClose }: Props): ReactElement {
-  const { engine, format } = useDesk();
-  const report = useReport();
-  const rules = useAppSelector(({ trading }) => trading.trading[market.marketId]?.rules) ?? [];
+  const { format } = useDesk();
+  const send = useSend();
+  const { rules = [], reason } = useMarketTrading(market.marketId) ?? {};
   return (
     <Sheet
       flush
@@ -56,12 +58,17 @@ export function RulesSheet({ market, runner, onClose }: Props): ReactElement {
       {rules.map((rule) => {
         const title = ruleTitle(rule, market, format);
         return (
-          <Row key={rule.id} title={title} detail={STATES[rule.status]} testID={`rule-${rule.type}`}>
+          <Row
+            key={rule.id}
+            title={title}
+            detail={triggerState(STATES, rule.status, rule.type === 'priceAlert' ? undefined : reason)}
+            testID={`rule-${rule.type}`}
+          >
             <IconButton
               label={`Remove: ${title}`}
               glyph={Trash}
               testID={`remove-${rule.type}`}
-              onPress={() => void engine.removeRule(rule.id).then(report)}
+              onPress={() => void send({ type: 'removeRule', ruleId: rule.id })}
             />
           </Row>
         );

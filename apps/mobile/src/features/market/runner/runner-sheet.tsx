@@ -8,9 +8,10 @@ import { sortBy, sumBy } from 'remeda';
 import { sideName } from '../../../state/format.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { runnerName } from '../../../trading/markets/runner-name.ts';
-import { useBets } from '../../../trading/markets/use-market.ts';
+import { useBets, useMarketTrading } from '../../../trading/markets/use-market.ts';
 import { useBook } from '../../../trading/prices/use-book.ts';
-import { useReport } from '../../../trading/use-report.ts';
+import { useMoveBet } from '../../../trading/use-move-bet.ts';
+import { useSend } from '../../../trading/use-send.ts';
 import { IconButton } from '../../../ui/button.tsx';
 import { Figure } from '../../../ui/figures.tsx';
 import { Block, Heading, Row } from '../../../ui/rows.tsx';
@@ -18,6 +19,7 @@ import { Sheet } from '../../../ui/sheet.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { queuesOf } from '../ladder/queue.ts';
+import { triggerState } from '../trigger-state.ts';
 import { isWorking, useStops } from '../use-market-state.ts';
 
 interface Subject {
@@ -93,8 +95,9 @@ function Keys({
 
 function WorkingRow({ market, bet, own }: { market: Market; bet: Bet; own: number }): ReactElement {
   const desk = useDesk();
-  const { engine, format } = desk;
-  const report = useReport();
+  const { format } = desk;
+  const move = useMoveBet();
+  const send = useSend();
   const ahead = useBook(market.marketId, (book) => {
     const live = book && findRunner(book, bet);
     return live && bet.state === 'EXECUTABLE' ? queuesOf(desk).ahead(bet, own, live) : undefined;
@@ -115,27 +118,30 @@ function WorkingRow({ market, bet, own }: { market: Market; bet: Bet; own: numbe
       <Keys
         name="bet"
         testID={`runner-bet-${bet.price}`}
-        onStep={(ticks) => void engine.move(bet.id, addTicks(market.ladder, bet.price, ticks)).then(report)}
-        onRemove={() => void engine.cancel({ ids: [bet.id] }).then(report)}
+        onStep={(ticks) => move(bet, addTicks(market.ladder, bet.price, ticks))}
+        onRemove={() => void send({ type: 'cancel', scope: { ids: [bet.id] } })}
       />
     </Row>
   );
 }
 
 function StopRow({ market, stop }: { market: Market; stop: Stop }): ReactElement {
-  const { engine, format } = useDesk();
-  const report = useReport();
+  const { format } = useDesk();
+  const reason = useMarketTrading(market.marketId)?.reason;
+  const send = useSend();
   return (
     <Row
       title={`${stop.trailing ? 'Trailing stop' : 'Stop'} at ${format.price(stop.trigger, market.kind)}`}
-      detail={STOP_STATES[stop.status]}
+      detail={triggerState(STOP_STATES, stop.status, reason)}
       testID="runner-stop"
     >
       <Keys
         name="stop"
         testID="runner-stop"
-        onStep={(ticks) => void engine.moveStop(stop.id, addTicks(market.ladder, stop.trigger, ticks)).then(report)}
-        onRemove={() => void engine.removeStop(stop.id).then(report)}
+        onStep={(ticks) =>
+          void send({ type: 'moveStop', stopId: stop.id, trigger: addTicks(market.ladder, stop.trigger, ticks) })
+        }
+        onRemove={() => void send({ type: 'removeStop', stopId: stop.id })}
       />
     </Row>
   );

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { clamp } from 'remeda';
 import { type Format, sideName } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
-import { selectSettings } from '../../../state/synced.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { useBook } from '../../../trading/prices/use-book.ts';
 import { typeScale } from '../../../ui/fonts.ts';
@@ -61,10 +60,11 @@ function Result({ words, unset, testID }: { words: string | undefined; unset: st
 
 /** The tick offset and the stop, each with the price and the result that it would have. */
 export function SlipExits({ market, slip }: { market: Market; slip: Slip }): ReactElement {
-  const { format } = useDesk();
-  const settings = useAppSelector(selectSettings);
+  const { account, format } = useDesk();
+  const policy = useAppSelector(({ trading }) => trading.policy);
   const { bet, choices, choose } = slip;
-  const { offset, stop, warning } = (bet && previewExits(market, bet.stake, bet.intent.exits, settings)) ?? {};
+  const { offset, stop, warning } =
+    (bet && previewExits(market, bet.stake, bet.intent.exits, policy, account.stakeRules)) ?? {};
   const at = ({ price }: ExitPreview): string => `at ${format.price(price, market.kind)}`;
   const { delayed } = useMarketState(market);
   const firesAtOnce = useBook(market.marketId, (book) => {

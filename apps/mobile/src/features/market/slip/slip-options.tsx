@@ -1,4 +1,4 @@
-import type { Persistence } from '@greenbook/domain';
+import { type Market, type Persistence, SPORT } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -7,19 +7,22 @@ import type { Slip } from './use-slip.ts';
 
 type Handling = Persistence | 'FILL_OR_KILL';
 
-const HANDLINGS: Record<Handling, { label: string; meaning: string; meaningInPlay?: string }> = {
-  LAPSE: {
-    label: 'Lapse',
-    meaning: 'It lapses at the off.',
-    meaningInPlay: 'It lapses at a goal or other material event.',
-  },
+const HANDLINGS: Record<Handling, { label: string; meaning: string }> = {
+  LAPSE: { label: 'Lapse', meaning: 'It lapses at the off.' },
   PERSIST: { label: 'Keep', meaning: 'It is kept in play.' },
   MARKET_ON_CLOSE: { label: 'Take SP', meaning: 'It takes the starting price.' },
   FILL_OR_KILL: { label: 'Fill or kill', meaning: 'It matches in full at once, or not at all.' },
 };
 
+function lapsingInPlay({ sportId }: Market): string {
+  return sportId === SPORT.soccer
+    ? 'It lapses at a goal, a penalty or a red card.'
+    : 'It stays until it matches, unless the exchange clears the market.';
+}
+
 /** What becomes of the unmatched part. Only what the market allows is offered. */
-export function SlipOptions({ slip: { allowed, inPlay, choices, choose } }: { slip: Slip }): ReactElement | null {
+export function SlipOptions({ market, slip }: { market: Market; slip: Slip }): ReactElement | null {
+  const { allowed, inPlay, choices, choose } = slip;
   const offered: Handling[] = allowed.fillOrKill ? [...allowed.persistences, 'FILL_OR_KILL'] : allowed.persistences;
   const chosen = choices.fillOrKill ? 'FILL_OR_KILL' : choices.persistence;
   if (offered.length < 2) return null;
@@ -35,7 +38,7 @@ export function SlipOptions({ slip: { allowed, inPlay, choices, choose } }: { sl
         }
       />
       <Text size="micro" color="muted" align="right">
-        {(inPlay && HANDLINGS[chosen].meaningInPlay) || HANDLINGS[chosen].meaning}
+        {inPlay && chosen === 'LAPSE' ? lapsingInPlay(market) : HANDLINGS[chosen].meaning}
       </Text>
     </Stack>
   );

@@ -1,5 +1,5 @@
 import { type Market, type Side, type Stake, type StakingMode, stakeFor } from '@greenbook/domain';
-import { type BetIntent, type OrderOptions, orderOptions, type Verdict } from '@greenbook/engine';
+import { type BetIntent, type OrderOptions, orderOptions } from '@greenbook/engine';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type UseFormReturn, useForm, useWatch } from 'react-hook-form';
@@ -27,36 +27,35 @@ export interface Slip {
   allowed: OrderOptions;
   inPlay: boolean;
   /** Undefined while a field cannot be read. */
-  bet: { intent: BetIntent & BetOptions; stake: Stake; verdict: Verdict } | undefined;
+  bet: { intent: BetIntent & BetOptions; stake: Stake } | undefined;
 }
 
 export function useSlip(market: Market, ticket: Ticket): Slip {
   const { marketId, kind } = market;
-  const { engine, format } = useDesk();
+  const { format } = useDesk();
   const { inPlay, delayed } = useMarketState(market);
   const { book } = useDefinition(marketId);
   const balance = useAppSelector(({ trading }) => trading.funds?.available ?? 0);
   const defaults = defaultOptions(useAppSelector(selectSettings));
   const { sizing: usual } = useStake();
-  const closing = ticket.closingSize !== undefined;
 
   const form = useForm<SlipText, unknown, SlipValues>({
     resolver: zodResolver(slipSchema),
     mode: 'onChange',
     defaultValues: {
-      stake: format.plain(ticket.closingSize ?? usual.amount),
-      offset: String(closing ? 0 : defaults.exits.offsetTicks),
-      stop: String(closing || delayed ? 0 : defaults.exits.stopTicks),
+      stake: format.plain(usual.amount),
+      offset: String(defaults.exits.offsetTicks),
+      stop: String(delayed ? 0 : defaults.exits.stopTicks),
     },
   });
   const [chosen, setChosen] = useState<Choices>({
     side: ticket.side,
     price: ticket.price,
     priceValid: true,
-    mode: closing ? 'fixed' : usual.mode,
+    mode: usual.mode,
     trailing: defaults.exits.trailing,
     persistence: defaults.persistence,
-    fillOrKill: defaults.fillOrKill && !closing,
+    fillOrKill: defaults.fillOrKill,
   });
 
   const allowed = orderOptions(market, { inPlay });
@@ -85,5 +84,5 @@ export function useSlip(market: Market, ticket: Ticket): Slip {
     fillOrKill,
   };
   const stake = { ...ticket.runner, side, price, size: stakeFor(sizing, { kind, side, price }, balance) };
-  return { ...slip, bet: { intent, stake, verdict: engine.check(intent) } };
+  return { ...slip, bet: { intent, stake } };
 }

@@ -1,0 +1,76 @@
+import {
+  asMatched,
+  bestPrice,
+  findRunner,
+  type Market,
+  type Money,
+  type Price,
+  type RunnerId,
+  runnerPosition,
+  type Side,
+  takes,
+} from '@greenbook/domain';
+import type { ClosePlan, MarketTrading, Policy } from '@greenbook/engine';
+import { quoteClose } from '../../../trading/cash-out/close-quote.ts';
+import type { Desk } from '../../../trading/desk.ts';
+
+export interface Hedge {
+  side: Side;
+  size: Money;
+  /** What the runner's bets then make at worst, before commission. */
+  profit: Money;
+  plan: ClosePlan;
+}
+
+/**
+ * The close at a price, on the runner's book at that revision. Asked again for a revision, it gives what was drawn then.
+ * Undefined where there is nothing to close, or no valid stake would help.
+ */
+export type HedgeAt = (price: Price, revision: number) => Hedge | undefined;
+
+interface Held {
+  market: Market;
+  runner: RunnerId;
+  policy: Policy;
+  trading: MarketTrading | undefined;
+}
+
+const MAX_HEDGES_KEPT = 200;
+
+function hedgeOf(desk: Pick<Desk, 'feed' | 'account'>, held: Held, price: Price): Hedge | undefined {
+  const { market, runner, trading } = held;
+  const { plan } = quoteClose(desk, held, { type: 'hedge', runner, price, origin: 'oneClick' });
+  const leg = plan?.legs[0];
+  if (!plan || !leg) return undefined;
+  const closed = [...(trading?.matched ?? []), ...plan.legs.map((each) => asMatched(each, each.averagePrice))];
+  const { ifWins, ifLoses } = runnerPosition(market.kind, closed, runner);
+  // A line's close locks no one figure, so its worst band of runs stands for it.
+  const profit = market.kind === 'LINE' ? plan.profit : Math.min(ifWins, ifLoses);
+  return { side: leg.side, size: leg.size, profit, plan };
+}
+
+/** The hedge column of one runner. Only a cell that would match at once is worked out again as prices move. */
+export function hedgesOf(desk: Pick<Desk, 'feed' | 'account'>, held: Held): HedgeAt {
+  if (!held.trading?.matched.length || held.market.kind === 'UNSUPPORTED') return () => undefined;
+  const known = new Map<Price, { hedge: Hedge | undefined; revision: number; waits: boolean }>();
+
+  function waits(hedge: Hedge | undefined, price: Price): boolean {
+    const book = desk.feed.book(held.market.marketId);
+    const live = book && findRunner(book, held.runner);
+    if (!live || !hedge) return false;
+    const best = bestPrice(live, hedge.side);
+    return best === undefined || !takes(hedge.side, price, best);
+  }
+
+  return (price, revision) => {
+    const last = known.get(price);
+    if (last && (last.revision === revision || (last.waits && waits(last.hedge, price)))) {
+      last.revision = revision;
+      return last.hedge;
+    }
+    if (known.size > MAX_HEDGES_KEPT) known.clear();
+    const hedge = hedgeOf(desk, held, price);
+    known.set(price, { hedge, revision, waits: waits(hedge, price) });
+    return hedge;
+  };
+}
