@@ -13,7 +13,7 @@ import {
 } from '@greenbook/contract';
 import { DEFAULT_POLICY, type Policy } from '@greenbook/engine';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { keys, omit, pick } from 'remeda';
+import { omit } from 'remeda';
 
 /** The caps are kept by currency. */
 const SYNCED_POLICY = omit(DEFAULT_POLICY, ['marketCap', 'accountCap']);
@@ -71,7 +71,7 @@ export const selectFilters = createSelector(selectDocument, filtersOf);
 
 export function policyOf(settings: SyncedSettings, currency: string): Policy {
   return {
-    ...pick(settings, keys(SYNCED_POLICY)),
+    ...settings,
     marketCap: settings.marketCaps[currency] ?? undefined,
     accountCap: settings.accountCaps[currency] ?? undefined,
   };

@@ -14,18 +14,13 @@ export function quoteNote(
     return { text: `No quote: ${describeReason(reason ?? 'NO_PRICES')}`, warns: false };
   if (isClosed(plan) && cancels > 0)
     return { text: `Level, but ${counted(cancels, 'unmatched bet')} could still match`, warns: true };
-  const { status, open, before, after } = plan;
+  const { status, remainders, before, after } = plan;
   const range = `${format.profit(after.worst)} to ${format.profit(after.best)}`;
   if (plan.raisesWorstCase)
     return { text: `Closing raises the worst case to ${format.profit(after.worst)}`, warns: true };
-  const tooSmall = open.every((part) => part.reason === 'tooSmall');
-  if (status === 'none')
-    return {
-      text: tooSmall ? `Level to the nearest stake: ${range}` : 'Too little is on offer to close',
-      warns: !tooSmall,
-    };
-  if (status === 'partial')
-    return { text: `${tooSmall ? 'Minimum stake' : 'Thin market'}: leaves ${range}`, warns: true };
+  if (status === 'none') return { text: 'Too little is on offer to close', warns: true };
+  if (status === 'partial') return { text: `Thin market: leaves ${range}`, warns: true };
+  if (remainders.length > 0) return { text: `To the nearest stake: ${range}`, warns: false };
   // A push, or a total between two lines, pays differently however well the position is closed.
   if ('bands' in before && after.best > after.worst)
     return { text: `${range}, by the final ${before.type === 'margin' ? 'margin' : 'total'}`, warns: false };

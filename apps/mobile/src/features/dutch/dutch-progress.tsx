@@ -54,7 +54,7 @@ function LegRow({
 }): ReactElement {
   const { format } = useDesk();
   const topUp = completion?.legs.find((each) => sameRunner(each, leg));
-  const short = completion?.open.find((each) => sameRunner(each, leg));
+  const short = completion && [...completion.open, ...completion.remainders].find((each) => sameRunner(each, leg));
   const removed = useBook(market.marketId, (book) => book && findRunner(book, leg)?.status.startsWith('REMOVED'));
   const waiting = sumBy(bets, (bet) => bet.sizeRemaining);
   const said = [`${format.money(sumBy(bets, (bet) => bet.sizeMatched))} matched`];

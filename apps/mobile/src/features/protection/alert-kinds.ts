@@ -14,6 +14,7 @@ export const ALERT_KINDS: Record<Alert['kind'], { tone: Toast['tone']; noun: str
   voided: { tone: 'warning', noun: 'bet', happened: 'voided' },
   betFailed: { tone: 'bad', noun: 'bet', happened: 'failed' },
   betSurfaced: { tone: 'bad', noun: 'bet', happened: 'placed after all' },
+  betFound: { tone: 'neutral', noun: 'bet', happened: 'found at the exchange' },
   matched: { tone: 'good', noun: 'bet', happened: 'matched' },
   priceAlert: { tone: 'neutral', noun: 'price alert', happened: 'went off' },
   settled: { tone: 'neutral', noun: 'market', happened: 'closed' },

@@ -65,9 +65,7 @@ export function LimitSettings(): ReactElement {
         explanation="A bet that would take the sum of every market's worst case past the cap is refused. Cancelling and closing always go through."
         limit={accountCap ?? undefined}
         testID="account-cap"
-        onSave={(limit, edited) =>
-          edited && dispatch(settingsEdited({ accountCaps: { [currency]: limit ?? null } }))
-        }
+        onSave={(limit, edited) => edited && dispatch(settingsEdited({ accountCaps: { [currency]: limit ?? null } }))}
       />
       <NumberSetting
         name="maxTransactionsPerHour"

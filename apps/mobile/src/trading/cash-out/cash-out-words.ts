@@ -42,7 +42,8 @@ export function cashOutCaveat(market: Market, quote: CloseQuote, format: Format)
   const { plan } = quote;
   if (market.kind === 'UNSUPPORTED') return 'This kind of market cannot be traded here. Close it on Betfair.';
   if (!plan) return undefined;
-  const { before, after, open, status } = plan;
+  const { before, after, status } = plan;
+  const open = [...plan.open, ...plan.remainders];
   const said = [];
   const altered = alteredShare(quote);
   if (altered !== undefined) said.push(`The nearest valid stake closes ${altered}% of the position.`);

@@ -84,8 +84,8 @@ export function useCloseQuotes<T>(markets: readonly Market[], read: (quotes: Clo
 }
 
 /** Level, or as near to it as valid stakes can bring it. */
-export function isClosed({ legs, open }: ClosePlan): boolean {
-  return legs.length === 0 && open.every(({ reason }) => reason === 'tooSmall');
+export function isClosed({ status }: ClosePlan): boolean {
+  return status === 'flat';
 }
 
 /** Whether sending it would place or cancel anything. */

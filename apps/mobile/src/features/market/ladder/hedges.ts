@@ -23,10 +23,10 @@ export interface Hedge {
 }
 
 /**
- * The close at a price, on the runner's book at that revision. Asked again for a revision, it gives what was drawn then.
+ * The close at a price, on the runner's book at that revision. With no revision, it gives what was last drawn.
  * Undefined where there is nothing to close, or no valid stake would help.
  */
-export type HedgeAt = (price: Price, revision: number) => Hedge | undefined;
+export type HedgeAt = (price: Price, revision?: number) => Hedge | undefined;
 
 interface Held {
   market: Market;
@@ -52,7 +52,7 @@ function hedgeOf(desk: Pick<Desk, 'feed' | 'account'>, held: Held, price: Price)
 /** The hedge column of one runner. Only a cell that would match at once is worked out again as prices move. */
 export function hedgesOf(desk: Pick<Desk, 'feed' | 'account'>, held: Held): HedgeAt {
   if (!held.trading?.matched.length || held.market.kind === 'UNSUPPORTED') return () => undefined;
-  const known = new Map<Price, { hedge: Hedge | undefined; revision: number; waits: boolean }>();
+  const known = new Map<Price, { hedge: Hedge | undefined; revision: number | undefined; waits: boolean }>();
 
   function waits(hedge: Hedge | undefined, price: Price): boolean {
     const book = desk.feed.book(held.market.marketId);
@@ -64,6 +64,7 @@ export function hedgesOf(desk: Pick<Desk, 'feed' | 'account'>, held: Held): Hedg
 
   return (price, revision) => {
     const last = known.get(price);
+    if (last && revision === undefined) return last.hedge;
     if (last && (last.revision === revision || (last.waits && waits(last.hedge, price)))) {
       last.revision = revision;
       return last.hedge;

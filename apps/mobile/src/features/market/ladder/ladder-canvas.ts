@@ -150,7 +150,7 @@ export class LadderCanvas implements TouchSurface {
     if (!this.scene || !this.centred) return undefined;
     const { runner, holdings, canBet } = this.scene;
     const { orders, stops } = holdings;
-    const hedge = column === 'hedge' ? holdings.hedgeAt(price, this.seen.revision) : undefined;
+    const hedge = column === 'hedge' ? holdings.hedgeAt(price) : undefined;
     const { version } = this.seen;
     return { runner, column, price, version, canBet, orders: orders.get(price), stops: stops.get(price), hedge };
   }

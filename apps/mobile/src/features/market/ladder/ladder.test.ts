@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { CLASSIC, emptyMarketBook, emptyRunnerBook, FINEST, stakeRules } from '@greenbook/domain';
+import { DEFAULT_POLICY } from '@greenbook/engine';
 import { Skia } from '@shopify/react-native-skia';
 import { createFormat } from '../../../state/format.ts';
 import { themes } from '../../../ui/theme.ts';
 import { Region } from '../../../ui/touch-region.tsx';
 import { Brush } from '../painting/brush.ts';
 import { HEAD_HEIGHT, layColumns } from './columns.ts';
+import { hedgesOf } from './hedges.ts';
 import { holdingsOf } from './holdings.ts';
 import { LadderCanvas } from './ladder-canvas.ts';
 import { paintLadder } from './painter.ts';
@@ -41,7 +43,7 @@ afterEach(() => jest.useRealTimers());
 
 /** Six rows, from 3.15 down to 2.96, on a book at 3.00 / 3.05. */
 function openLadder({ ladder = CLASSIC, bets = [], stops = [], offers = {}, showQueue = false } = {}) {
-  const market = { marketId: '1.1', kind: 'ODDS', ladder };
+  const market = { marketId: '1.1', kind: 'ODDS', ladder, runners: [RUNNER], commissionPercent: 5 };
   const runner = Object.assign(emptyRunnerBook(RUNNER), {
     availableToBack: levels([300, 10_000], [298, 20_000], [150, 500]),
     availableToLay: levels([305, 5000], [310, 7000], [315, 100]),
@@ -57,12 +59,16 @@ function openLadder({ ladder = CLASSIC, bets = [], stops = [], offers = {}, show
       };
     },
   };
-  const canvas = new LadderCanvas(
-    { feed: { book: () => book }, frames, format: createFormat('en-GB', 'GBP') },
-    market,
-    new Region(),
-    () => {},
-  );
+  const desk = {
+    feed: { book: () => book, timeOfDay: Date.now },
+    account: { stakeRules: stakeRules('GBP'), discountPercent: 0 },
+    format: createFormat('en-GB', 'GBP'),
+    frames,
+  };
+  const canvas = new LadderCanvas(desk, market, new Region(), () => {});
+  const unmatched = bets.filter(({ sizeRemaining }) => sizeRemaining > 0);
+  const trading = { bets, unmatched, matched: bets.filter(({ sizeMatched }) => sizeMatched > 0), dutches: [] };
+  const hedgeAt = hedgesOf(desk, { market, runner: RUNNER, policy: DEFAULT_POLICY, trading });
   const actions = { tap: jest.fn(), drop: jest.fn(), swipe: jest.fn(), press: jest.fn() };
   const paint = jest.fn();
   const columns = layColumns(390, ['traded', 'hedge'], false);
@@ -76,7 +82,7 @@ function openLadder({ ladder = CLASSIC, bets = [], stops = [], offers = {}, show
   };
   const scene = { runner: RUNNER, look, rowCount: 6, showQueue, canBet: true, paint };
   canvas.setActions(actions);
-  canvas.setScene({ ...scene, holdings: holdingsOf(market, RUNNER, bets, stops, stakeRules('GBP')) });
+  canvas.setScene({ ...scene, holdings: holdingsOf(market, RUNNER, bets, stops, hedgeAt) });
   const stop = canvas.start();
   const frame = () => jest.advanceTimersByTime(17);
   frame();
@@ -102,8 +108,9 @@ describe('rows', () => {
     const offers = { lastTraded: 300, traded: levels([298, 50_000], [300, 100_000]) };
     const { rows } = openLadder({ offers, bets: [matched('BACK', 300, 1000), bet('LAY', 296, 1000)] });
     expect(rows().map(({ hedge, traded, back, price, lay, own }) => [hedge, traded, back, price, lay, own])).toEqual([
-      ['-0.48', '', '', '3.15', '1', ''],
-      ['-0.33', '', '', '3.10', '70', ''],
+      // Beyond the best price, the bet takes the 3.05 that is on offer.
+      ['-0.17', '', '', '3.15', '1', ''],
+      ['-0.17', '', '', '3.10', '70', ''],
       ['-0.17', '', '', '3.05', '50', ''],
       ['0.00', '1000', '100', '3.00', '', '10'],
       ['+0.06', '500', '200', '2.98', '', ''],
