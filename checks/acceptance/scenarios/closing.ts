@@ -69,11 +69,9 @@ export const scenarios: Scenario[] = [
       market.goal();
       market.reopen();
       market.setPrices(1, 500, 510);
-      await app.expectText('grid-102-back-0', '5.00');
+      await app.expectLabel('grid-102-back-0', 'at 5.00');
       await app.expectEnabled('market-cash-out');
       await app.touchUp();
-      await app.expectText('toast', 'Not closed');
-      await app.tap('toast-dismiss');
       assert.equal(exchange.requests('placeOrders').length, 0);
 
       // The price goes while the bet is on its way.

@@ -1,6 +1,7 @@
 import { type Market, type MarketBook, sameRunner } from '@greenbook/domain';
 import {
   type CloseGoal,
+  type CloseInput,
   type ClosePlan,
   type MarketTrading,
   type Policy,
@@ -31,9 +32,9 @@ export interface CloseQuote {
 const IN_FULL: CloseGoal = { type: 'cashOut' };
 
 /** A market's row, the total and the sheets all ask for the same plan, which changes only with the bets or the book. */
-const fullPlans = new WeakMap<MarketTrading, { book: MarketBook; revision: number; policy: Policy; plan: ClosePlan }>();
+const fullPlans = new WeakMap<object, { book: MarketBook; revision: number; policy: object; plan: ClosePlan }>();
 
-function planFor(input: Parameters<typeof planClose>[0], goal: CloseGoal): ClosePlan {
+function planFor(input: CloseInput, goal: CloseGoal): ClosePlan {
   const { book, policy, trading } = input;
   if (goal !== IN_FULL || !trading) return planClose(input, goal);
   const last = fullPlans.get(trading);

@@ -21,11 +21,10 @@ function lapsingInPlay({ sportId }: Market): string {
 }
 
 /** What becomes of the unmatched part. Only what the market allows is offered. */
-export function SlipOptions({ market, slip }: { market: Market; slip: Slip }): ReactElement | null {
+export function SlipOptions({ market, slip }: { market: Market; slip: Slip }): ReactElement {
   const { allowed, inPlay, choices, choose } = slip;
-  const offered: Handling[] = allowed.fillOrKill ? [...allowed.persistences, 'FILL_OR_KILL'] : allowed.persistences;
+  const offered: Handling[] = [...allowed.persistences, 'FILL_OR_KILL'];
   const chosen = choices.fillOrKill ? 'FILL_OR_KILL' : choices.persistence;
-  if (offered.length < 2) return null;
   return (
     <Stack gap="xs">
       <Choice

@@ -59,9 +59,9 @@ export function useSlip(market: Market, ticket: Ticket): Slip {
   });
 
   const allowed = orderOptions(market, { inPlay });
-  const fillOrKill = chosen.fillOrKill && allowed.fillOrKill;
+  const { fillOrKill } = chosen;
   const persistence = !fillOrKill && allowed.persistences.includes(chosen.persistence) ? chosen.persistence : 'LAPSE';
-  const choices = { ...chosen, fillOrKill, persistence };
+  const choices = { ...chosen, persistence };
   const slip = {
     form,
     choices,
