@@ -38,8 +38,10 @@ export const scenarios: Scenario[] = [
 
       market.setPrices(0, 258, 260);
       await matchedElsewhere(exchange, market, 0, 'LAY', 1200, 260);
-      await app.expectText(`quote-note-${id}`, 'Minimum stake: leaves +£1.00 to +£2.38');
-      await app.expectText(`cash-out-${id}`, /^Cash out\+£1\.00$/);
+      // No one valid stake levels +0.80 / +2.00, and two do.
+      await app.expectText(`cash-out-${id}`, /^Cash out\+£1\.52$/);
+      await app.tap(`cash-out-${id}`);
+      await app.expectText(`receipt-${id}`, /^ClosedQuoted \+£1\.52Achieved \+£1\.52/);
 
       const places = markets.add({ name: 'To Be Placed', marketType: 'PLACE', runners: 8, numberOfWinners: 3 });
       const handicap = markets.add({ kind: 'HANDICAP' });

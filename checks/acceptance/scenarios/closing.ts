@@ -245,7 +245,7 @@ export const scenarios: Scenario[] = [
       await app.expectText('slip-problem', /halted/i);
       await app.tap('sheet-close');
       await app.tap('market-cash-out');
-      await eventually(() => assert.deepEqual(matchedBets(exchange, pair).slice(1), ['LAY 101 10 at 2.3']));
+      await eventually(() => assert.deepEqual(matchedBets(exchange, pair).slice(1), ['BACK 102 11.5 at 2']));
     },
   },
 ];

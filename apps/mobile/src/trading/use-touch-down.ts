@@ -5,6 +5,8 @@ import { systemClock } from '../platform/clock.ts';
 const PRESS_AFTER_RELEASE_MS = 500;
 
 export interface PressHandlers {
+  /** A browser would otherwise report the touch 50 ms late, in which time the figure can change. */
+  delayPressIn: 0;
   onPressIn(): void;
   onPressOut(): void;
   onPress(): void;
@@ -14,6 +16,7 @@ export interface PressHandlers {
 export function useTouchDown<T>(shown: T, act: (shown: T) => void): PressHandlers {
   const touch = useRef<{ shown: T; endsAt: number }>(undefined);
   return {
+    delayPressIn: 0,
     onPressIn() {
       touch.current = { shown, endsAt: Infinity };
     },
