@@ -47,10 +47,11 @@ export const scenarios: Scenario[] = [
       await matchedElsewhere(exchange, market, 1, 'BACK', 1000, 300);
       await app.expectText('market-protection', 'Unguarded');
       await arm('cashOutAtLoss', '2');
-      market.setPrices(1, 395, 2000);
+      // A gap that hides whether the loss has been reached.
+      market.setPrices(1, 300, 2000);
       await eventually(async () => {
         await advance(3000);
-        assert.match(String(await app.readTexts('rule-cashOutAtLoss')), /Waiting/);
+        assert.match(String(await app.readTexts('rule-cashOutAtLoss')), /cannot act: the market is too thin/);
       });
       await app.expectText('market-protection', 'Unguarded');
       market.setPrices(1, 395, 400);

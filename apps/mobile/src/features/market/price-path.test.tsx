@@ -138,20 +138,20 @@ test('two fingers do not bet, one paints its pending order in the next picture w
 test('a bet is stored within its tap, and leaves before any screen hears of it', async () => {
   const { app, market, traffic } = await openMarket(3);
   const hasLeft = () => traffic.some(({ body }) => body?.includes('placeOrders'));
-  const { engine, feed, send } = app.session.desk;
+  const { feed, send } = app.session.desk;
   // Writes take turns, so this waits out any that is under way.
   await app.storage.store('preferences').load();
   const heard = [];
   app.store.subscribe(() => heard.push(hasLeft()));
 
-  void send({
+  const { ids } = await send({
     type: 'place',
     marketId: market.marketId,
     marketVersion: feed.book(market.marketId).version,
     origin: 'oneClick',
     legs: [{ ...market.runner(0), side: 'BACK', price: 315, sizing: { mode: 'fixed', amount: 200 } }],
   });
-  expect(dump()).toContain(engine.state().trading[market.marketId].bets[0].id);
+  expect(dump()).toContain(ids[0]);
   expect(hasLeft()).toBe(false);
   await waitFor(() => expect(heard.length).toBeGreaterThan(0));
   expect(heard[0]).toBe(true);
