@@ -91,7 +91,7 @@ class Monkey {
       this.diary.push('Escape');
       return page.keyboard.press('Escape');
     }
-    const way = DIRECTIONS[dice.pick<Direction>(['left', 'right', 'up', 'down'])];
+    const way = DIRECTIONS[dice.pick(['left', 'right', 'up', 'down'])];
     const gapMs = dice.int(120, 200);
     const gesture = kind > 88 ? 'swipe' : kind > 85 ? 'hold' : kind % 2 === 0 ? 'double tap' : 'tap';
     const asked =

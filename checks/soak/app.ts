@@ -1,61 +1,68 @@
-import {
-  type BetfairLink,
-  createCatalogue,
-  createOrderVenue,
-  createPriceFeed,
-  endpointsAt,
-  openLink,
-} from '@greenbook/betfair';
+import { type BetfairLink, endpointsAt, openLink } from '@greenbook/betfair';
+import { type Desk, openDesk } from '@greenbook/desk';
 import { stakeRules } from '@greenbook/domain';
 import {
   type Clock,
-  createEngine,
-  type Engine,
+  createSteadyClock,
   type Journal,
+  type LocalEngine,
   type OrderVenue,
   type VenueEvent,
 } from '@greenbook/engine';
 import { type Caller, mortalSockets, unreliableFetch } from './network.ts';
+import { checkMove, checkPlacing } from './promises/sending.ts';
 import { DAY_MS, type World } from './world.ts';
 
-export const ACCOUNT = { stakeRules: stakeRules('GBP'), discountPercent: 0 };
+const ACCOUNT = { stakeRules: stakeRules('GBP'), discountPercent: 0 };
 
-/** One life of the app: the real engine on the real client. Once killed, nothing that it does reaches the world. */
+/** One life of the app: the real live desk on the real client. Once killed, nothing that it does reaches the world. */
 export class App implements Caller {
   alive = true;
-  readonly engine: Engine;
+  desk!: Desk;
+  readonly clock: Clock;
+  private engine!: LocalEngine;
   private readonly world: World;
   private readonly link: BetfairLink;
-  private readonly clock: Clock;
 
-  constructor(world: World) {
-    this.world = world;
+  static async launch(world: World): Promise<App> {
+    const app = new App(world);
     const { newId, policy, witness } = world;
-    const clock = {
-      now: () => world.clock.now(),
-      after: (ms: number, run: () => void) => world.clock.after(ms, () => this.alive && run()),
-    };
-    this.clock = clock;
+    const { desk, engine } = await openDesk(
+      { kind: 'live', link: app.link, account: ACCOUNT, accountId: 'soak' },
+      {
+        ...{ clock: app.clock, newId, policy },
+        startOfDay: (time) => time - (time % DAY_MS),
+        format: { money: String, price: String, time: String },
+        store: () => app.unreliableJournal(),
+        wrapVenue: (venue) => app.watchedVenue(venue),
+      },
+    );
+    app.desk = desk;
+    app.engine = engine;
+    engine.onAlert((alert) => app.alive && witness.sawAlert(alert));
+    engine.setOnline(world.conditions.online);
+    void engine.recover();
+    return app;
+  }
+
+  private constructor(world: World) {
+    const { clock, conditions, newId } = world;
+    const launchedAt = clock.now();
+    world.launches++;
+    this.world = world;
+    this.clock = createSteadyClock({
+      wall: () => clock.now() + conditions.clockErrorMs,
+      monotonic: () => clock.now() - launchedAt,
+      after: (ms, run) => clock.after(ms, () => this.alive && run()),
+    });
     this.link = openLink({
-      ...{ clock, newId, jurisdiction: 'international', appKey: 'soak', refreshMs: 2000 },
+      ...{ clock: this.clock, newId, jurisdiction: 'international', appKey: 'soak', refreshMs: 2000 },
       fetch: unreliableFetch(world, this),
       openSocket: world.streams ? mortalSockets(world, this) : undefined,
       endpoints: endpointsAt('http://127.0.0.1'),
       token: world.exchange.issueToken(),
-      onSessionExpired: () => void clock.after(world.dice.int(500, 6000), () => this.signIn()),
+      onSessionExpired: () => void this.clock.after(world.dice.int(500, 6000), () => this.signIn()),
     });
-    this.engine = createEngine({
-      ...{ clock, newId, policy, account: ACCOUNT, distrustDelayedPrices: true },
-      catalogue: createCatalogue(this.link),
-      feed: createPriceFeed(this.link, ACCOUNT),
-      venue: this.watchedVenue(createOrderVenue(this.link)),
-      journal: this.unreliableJournal(),
-      startOfDay: (time) => time - (time % DAY_MS),
-      format: { money: String, price: String, time: String },
-    });
-    this.engine.onAlert((alert) => this.alive && witness.sawAlert(alert));
-    this.engine.setOnline(world.online);
-    void this.engine.recover();
   }
 
   risk(moment: string): void {
@@ -63,10 +70,14 @@ export class App implements Caller {
   }
 
   kill(moment: string): void {
+    const { witness, delays, exchange } = this.world;
     this.world.note(() => `KILLED ${moment}`);
     this.alive = false;
+    witness.closes.clear();
+    witness.moves.clear();
+    delays.note('calls');
     // Its sockets die with it.
-    this.world.exchange.stream.break();
+    exchange.stream.break();
   }
 
   setOnline(online: boolean): void {
@@ -80,39 +91,61 @@ export class App implements Caller {
   }
 
   private signIn(): void {
+    this.world.delays.note('calls');
     this.link.setToken(this.world.exchange.issueToken());
     void this.engine.recover();
   }
 
-  /** Shows the witness each placing, and hands the engine reports late, twice and out of order. */
+  /** Checks each bet as it leaves, and hands the engine reports late, twice and out of order. */
   private watchedVenue(venue: OrderVenue): OrderVenue {
-    const { dice, hazards, witness } = this.world;
+    const { world } = this;
+    const { dice, hazards, delays } = world;
+    let late = 0;
     const jumble = (listener: (event: VenueEvent) => void) => (event: VenueEvent) => {
       const trouble =
         event.type === 'orders' && dice.chance(hazards.reports) ? dice.pick(['late', 'again']) : undefined;
-      if (trouble) this.clock.after(dice.int(1, 6000), () => listener(event));
-      if (event.type !== 'orders' || trouble) this.world.note(() => `report ${JSON.stringify(event)} ${trouble ?? ''}`);
+      if (event.type !== 'orders' || trouble) world.note(() => `report ${JSON.stringify(event)} ${trouble ?? ''}`);
+      if (trouble === 'late') {
+        late++;
+        delays.note('stream');
+      }
+      if (trouble) {
+        this.clock.after(dice.int(1, 6000), () => {
+          if (trouble === 'late') late--;
+          listener(event);
+        });
+      }
       if (trouble !== 'late') listener(event);
     };
     return {
       ...venue,
+      // A venue that holds a report back is not reporting every change as it happens.
+      isReporting: () => late === 0 && venue.isReporting(),
       subscribe: (listener) => venue.subscribe(jumble(listener)),
       place: (request) => {
-        if (this.alive) witness.sawPlacing(request, this.engine.state());
+        if (this.alive) checkPlacing(world, request, this.engine.state());
         return venue.place(request);
+      },
+      replace: (marketId, marketVersion, moves) => {
+        if (this.alive) for (const move of moves) checkMove(world, marketId, move);
+        return venue.replace(marketId, marketVersion, moves);
       },
     };
   }
 
   /** Writes fail, before or after they take effect, and the app dies on either side of them. */
   private unreliableJournal(): Journal {
-    const { dice, hazards, journal, witness } = this.world;
+    const { dice, hazards, journal, witness, conditions, delays } = this.world;
+    const someTrouble = () => (dice.chance(hazards.storage) ? dice.pick(['refused', 'doubtful', 'slow']) : undefined);
     return {
       load: () => (dice.chance(hazards.storage) ? Promise.reject(new Error('The disk is busy.')) : journal.load()),
       write: async (writes) => {
-        const trouble = dice.chance(hazards.storage) ? dice.pick(['refused', 'doubtful', 'slow']) : undefined;
+        const trouble = conditions.diskFull ? 'refused' : someTrouble();
         if (trouble) this.world.note(() => `journal write ${trouble}`);
-        if (trouble === 'slow') await new Promise<void>((resolve) => this.clock.after(dice.int(10, 2500), resolve));
+        if (trouble === 'slow') {
+          delays.note('calls');
+          await new Promise<void>((resolve) => this.clock.after(dice.int(10, 2500), resolve));
+        }
         if (dice.chance(30)) this.risk('before a write');
         if (this.alive && trouble !== 'refused') await journal.write(writes);
         if (dice.chance(30)) this.risk('after a write');

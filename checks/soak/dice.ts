@@ -19,7 +19,7 @@ export class Dice {
     return this.int(1, 100) <= percent;
   }
 
-  pick<T>(choices: readonly [T, ...T[]]): T;
+  pick<const T extends readonly [unknown, ...unknown[]]>(choices: T): T[number];
   pick<T>(choices: readonly T[]): T | undefined;
   pick<T>(choices: readonly T[]): T | undefined {
     return choices.length > 0 ? choices[this.int(0, choices.length - 1)] : undefined;

@@ -1,20 +1,11 @@
-import { closingBet, runnerPosition, type Stake } from '@greenbook/domain';
-import { ACCOUNT, type App } from './app.ts';
-import type { MovingMarket } from './moving-market.ts';
-import { type Happenings, SIDES } from './trader.ts';
-import type { World } from './world.ts';
+import type { Order, Stake } from '@greenbook/domain';
+import { matchedOf, oddsOf, swingOf } from './audit/auditor.ts';
+import { SIDE_OPERATIONS } from './network.ts';
+import { type Happenings, type Scene, SIDES } from './scene.ts';
+import { DAY_MS, type World } from './world.ts';
 
-export interface Scene {
-  world: World;
-  app: App;
-  market: MovingMarket;
-}
-
-function someBet(
-  { world, market }: Scene,
-  size: 'sizeMatched' | 'sizeRemaining',
-): ReturnType<World['witness']['betsIn']>[number] | undefined {
-  return world.dice.pick(world.witness.betsIn(market.marketId).filter((bet) => bet[size] > 0));
+function someBet({ world, market }: Scene, size: 'sizeMatched' | 'sizeRemaining'): Order | undefined {
+  return world.dice.pick(market.history.latest().bets.filter((bet) => bet[size] > 0));
 }
 
 /** The exchange may refuse it, which changes nothing. */
@@ -22,15 +13,22 @@ function placeElsewhere({ world, market }: Scene, stake: Stake): void {
   world.exchange.placeElsewhere({ ...stake, marketId: market.marketId }).catch(() => undefined);
 }
 
-function closeElsewhere(scene: Scene): void {
-  const { world, market } = scene;
+/** The bet that a trader would work out to close a runner at the market's price. It may be too small to place. */
+export function closingStake({ market }: Scene): Stake {
   const index = market.someRunner();
   const runner = market.script.runner(index);
-  const { kind } = market.script.market;
-  const held = runnerPosition(kind, world.witness.betsIn(market.marketId), runner);
-  const price = market.priceFor(index, held.ifWins > held.ifLoses ? 'LAY' : 'BACK', 0);
-  const closing = closingBet(kind, held, price, ACCOUNT.stakeRules);
-  if (closing) placeElsewhere(scene, { ...runner, side: closing.side, price, size: closing.size });
+  const now = market.history.latest();
+  const swing = swingOf(now, matchedOf(now.bets), runner.selectionId);
+  const side = swing > 0 ? 'LAY' : 'BACK';
+  const price = market.priceFor(index, side, 0);
+  return { ...runner, side, price, size: Math.floor(Math.abs(swing) / oddsOf(now, price)) };
+}
+
+function betElsewhere(scene: Scene): void {
+  const { world, market } = scene;
+  const [runner, side] = [market.someRunner(), world.dice.pick(SIDES)];
+  const price = market.priceFor(runner, side, world.dice.int(0, 2));
+  placeElsewhere(scene, { ...market.script.runner(runner), side, price, size: 500 });
 }
 
 function changeElsewhere(scene: Scene): unknown {
@@ -43,27 +41,38 @@ function changeElsewhere(scene: Scene): unknown {
     : world.exchange.paper.reduceBet(bet.betId, 100);
 }
 
-/** Does something now, and undoes it a little later. */
-function forAWhile({ clock, dice }: World, begin: () => void, end: () => void): void {
-  begin();
-  clock.after(dice.int(200, 12_000), end);
+function fill(scene: Scene): void {
+  const { world, market } = scene;
+  const bet = market.script.book.status === 'OPEN' && someBet(scene, 'sizeRemaining');
+  if (!bet) return;
+  world.exchange.paper.fillBet(bet.betId, world.dice.pick([bet.sizeRemaining, Math.ceil(bet.sizeRemaining / 2), 40]));
 }
 
-export const MARKET_EVENTS: Happenings<Scene> = {
-  priceMove: [16, ({ market }) => market.script.book.status === 'OPEN' && market.move()],
-  fill: [
-    6,
-    (scene) => {
-      const bet = scene.market.script.book.status === 'OPEN' && someBet(scene, 'sizeRemaining');
-      return (
-        bet &&
-        scene.world.exchange.paper.fillBet(
-          bet.betId,
-          scene.world.dice.pick([bet.sizeRemaining, Math.ceil(bet.sizeRemaining / 2), 40]),
-        )
-      );
-    },
-  ],
+/** Does something now, and undoes it a little later. Returns how much later. */
+function forAWhile({ clock, dice }: World, begin: () => void, end: () => void): number {
+  const ms = dice.int(200, 12_000);
+  begin();
+  clock.after(ms, end);
+  return ms;
+}
+
+/** What can happen while a finger is down. */
+export function duringTouch(scene: Scene): void {
+  const { world, market } = scene;
+  if (market.script.book.status !== 'OPEN') return;
+  const what = world.dice.pick(['move', 'move', 'fill', 'goal']);
+  world.note(() => `== ${what} during the touch`);
+  if (what === 'fill') return fill(scene);
+  if (what === 'goal') {
+    market.script.goal();
+    market.script.reopen();
+  }
+  market.move();
+}
+
+export const MARKET_EVENTS: Happenings = {
+  priceMove: [16, ({ market }) => market.move()],
+  fill: [6, fill],
   suspend: [
     2,
     ({ world, market }) =>
@@ -88,41 +97,70 @@ export const MARKET_EVENTS: Happenings<Scene> = {
     ({ market }) =>
       market.script.close(market.script.market.kind === 'LINE' ? { line: 23_400 } : [market.someRunner()]),
   ],
-  betElsewhere: [
-    2,
-    (scene) => {
-      const { world, market } = scene;
-      const [runner, side] = [market.someRunner(), world.dice.pick(SIDES)];
-      placeElsewhere(scene, {
-        ...market.script.runner(runner),
-        side,
-        price: market.priceFor(runner, side, world.dice.int(0, 2)),
-        size: 500,
-      });
-    },
-  ],
-  closeElsewhere: [2, closeElsewhere],
+  betElsewhere: [2, betElsewhere],
+  closeElsewhere: [2, (scene) => placeElsewhere(scene, closingStake(scene))],
   changeElsewhere: [1, changeElsewhere],
 };
 
-export const PHONE_EVENTS: Happenings<Scene> = {
-  streamBreaks: [1, ({ world }) => world.exchange.stream.break()],
-  streamStalls: [1, ({ world }) => world.exchange.stream.stall()],
-  streamForgets: [1, ({ world: { exchange } }) => [exchange.stream.forgetClocks(), exchange.stream.break()]],
-  streamSnapshots: [
-    2,
-    ({ world }) => world.exchange.stream.setSnapshots(world.dice.pick(['market', 'runner', undefined])),
+/** Faults that are no reason for a close to come late, or to go wrong. */
+export const PHONE_EVENTS: Happenings = {
+  clockSteps: [
+    1,
+    ({ world: { conditions, dice } }) => {
+      conditions.clockErrorMs += dice.pick([60_000, -600_000, DAY_MS, -DAY_MS]);
+    },
   ],
-  streamRefuses: [
+  diskFills: [
     1,
     ({ world }) =>
       forAWhile(
         world,
-        () => world.exchange.stream.refuse(),
-        () => world.exchange.stream.allow(),
+        () => Object.assign(world.conditions, { diskFull: true }),
+        () => Object.assign(world.conditions, { diskFull: false }),
       ),
   ],
-  sessionExpires: [1, ({ world }) => world.exchange.expireSessions()],
+  // It stays down until the exits have been checked.
+  sideCallDown: [1, ({ world }) => world.conditions.down.add(world.dice.pick(SIDE_OPERATIONS))],
   foreground: [1, ({ app }) => app.foreground()],
+};
+
+function streamFault(lots: number, strike: (world: World) => unknown): Happenings[string] {
+  return [
+    lots,
+    ({ world }) => {
+      world.delays.note('stream');
+      strike(world);
+    },
+  ];
+}
+
+function callDown({ world }: Scene): void {
+  const { down } = world.conditions;
+  const operation = world.dice.pick(['listCurrentOrders', 'listMarketBook', 'cancelOrders', 'placeOrders']);
+  const ms = forAWhile(
+    world,
+    () => down.add(operation),
+    () => down.delete(operation),
+  );
+  world.delays.note('calls', ms);
+}
+
+export const LINK_EVENTS: Happenings = {
+  streamBreaks: streamFault(1, ({ exchange }) => exchange.stream.break()),
+  streamStalls: streamFault(1, ({ exchange }) => exchange.stream.stall()),
+  streamLags: streamFault(1, ({ conditions, clock }) => Object.assign(conditions, { laggingSince: clock.now() })),
+  streamForgets: streamFault(1, ({ exchange }) => [exchange.stream.forgetClocks(), exchange.stream.break()]),
+  streamSnapshots: streamFault(2, ({ exchange, dice }) =>
+    exchange.stream.setSnapshots(dice.pick(['market', 'runner', undefined])),
+  ),
+  streamRefuses: streamFault(1, (world) =>
+    forAWhile(
+      world,
+      () => world.exchange.stream.refuse(),
+      () => world.exchange.stream.allow(),
+    ),
+  ),
+  callDown: [1, callDown],
+  sessionExpires: [1, ({ world }) => [world.delays.note('calls'), world.exchange.expireSessions()]],
   kill: [1, ({ app }) => app.kill('by the system')],
 };

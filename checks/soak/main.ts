@@ -5,7 +5,7 @@ import { Worker } from 'node:worker_threads';
 import { PLANTED_BUGS, type PlantedBug, plant } from './planted-bugs.ts';
 import type { Outcome } from './run.ts';
 
-const USAGE = 'Usage: npm run soak -- [--seed S] [--runs N] [--workers N] [--trace] [--plant BUG]';
+const USAGE = 'Usage: npm run soak -- [--seed S] [--runs N] [--jobs N] [--trace] [--plant BUG]';
 /** Hundreds of times what a run takes, so that only a loop reaches it. */
 const LONGEST_RUN_MS = 30_000;
 const LARGEST = 2 ** 31 - 1;
@@ -15,18 +15,18 @@ function refuse(message: string): never {
   process.exit(2);
 }
 
-function readOptions(): { seed: number; runs: number; workers: number; trace: boolean; bug: PlantedBug | undefined } {
+function readOptions(): { seed: number; runs: number; jobs: number; trace: boolean; bug: PlantedBug | undefined } {
   const text = (value: number) => ({ type: 'string', default: String(value) }) as const;
   const options = {
     seed: text(1),
     runs: text(3000),
-    workers: text(availableParallelism()),
+    jobs: text(availableParallelism()),
     trace: { type: 'boolean', default: false },
     plant: { type: 'string' },
   } as const;
   try {
     const { values } = parseArgs({ options });
-    const whole = (name: 'seed' | 'runs' | 'workers', least: number) => {
+    const whole = (name: 'seed' | 'runs' | 'jobs', least: number) => {
       const value = /^\d+$/.test(values[name]) ? Number(values[name]) : -1;
       return value >= least && value <= LARGEST
         ? value
@@ -35,26 +35,44 @@ function readOptions(): { seed: number; runs: number; workers: number; trace: bo
     const bugs = Object.keys(PLANTED_BUGS) as PlantedBug[];
     const bug = bugs.find((name) => name === values.plant);
     if (values.plant !== undefined && !bug) refuse(`--plant takes one of ${bugs.join(', ')}.`);
-    return { bug, seed: whole('seed', 0), runs: whole('runs', 1), workers: whole('workers', 1), trace: values.trace };
+    return { bug, seed: whole('seed', 0), runs: whole('runs', 1), jobs: whole('jobs', 1), trace: values.trace };
   } catch (error) {
     return refuse((error as Error).message);
   }
 }
 
-const { seed, runs, workers, trace, bug } = readOptions();
+const { seed, runs, jobs, trace, bug } = readOptions();
 const seenIn = new Map<string, number>();
+const brokenIn = new Map<string, number>();
 let passed = 0;
 let failed = 0;
 let handedOut = 0;
 
+function tally(runsWith: Map<string, number>, names: string[]): void {
+  for (const name of new Set(names)) runsWith.set(name, (runsWith.get(name) ?? 0) + 1);
+}
+
+function list(runsWith: Map<string, number>): string {
+  return [...runsWith]
+    .sort()
+    .map(([name, times]) => `${name} ${times}`)
+    .join(', ');
+}
+
 function count(runSeed: number, outcome: Outcome): void {
-  for (const name of outcome.seen) seenIn.set(name, (seenIn.get(name) ?? 0) + 1);
+  tally(seenIn, outcome.seen);
+  tally(
+    brokenIn,
+    outcome.faults.map(({ promise }) => promise),
+  );
   if (outcome.faults.length === 0) {
     passed++;
     return;
   }
   failed++;
-  console.log(`FAIL seed ${runSeed}: ${outcome.faults.join('\n  ')}`);
+  console.log(
+    `FAIL seed ${runSeed}: ${outcome.faults.map(({ promise, message }) => `[${promise}] ${message}`).join('\n  ')}`,
+  );
 }
 
 /** One seed at a time, so that a run which never ends can be named, and its worker replaced. */
@@ -70,7 +88,8 @@ async function keepBusy(): Promise<void> {
       const [outcome] = (await once(worker, 'message', { signal: patience.signal })) as [Outcome];
       count(next, outcome);
     } catch (error) {
-      count(next, { faults: [patience.signal.aborted ? 'The run never ended.' : String(error)], seen: [] });
+      const message = patience.signal.aborted ? 'The run never ended.' : String(error);
+      count(next, { faults: [{ promise: 'no-crash', message }], seen: [] });
       await worker.terminate();
       worker = start();
     }
@@ -84,15 +103,11 @@ if (trace) {
   const { runOnce } = await import('./run.ts');
   count(seed, await runOnce(seed, console.log));
 } else {
-  await Promise.all(Array.from({ length: Math.min(workers, runs) }, keepBusy));
+  await Promise.all(Array.from({ length: Math.min(jobs, runs) }, keepBusy));
 }
 
-console.log(
-  `Runs with each bet or alert: ${[...seenIn]
-    .sort()
-    .map(([name, times]) => `${name} ${times}`)
-    .join(', ')}`,
-);
+console.log(`Runs with each bet or alert: ${list(seenIn)}`);
+if (failed > 0) console.log(`Runs that broke each promise: ${list(brokenIn)}`);
 if (failed > 0 && !trace) console.log('To follow one run step by step: npm run soak -- --seed S --trace');
 console.log(`${passed} passed, ${failed} failed`);
 process.exitCode = failed > 0 ? 1 : 0;

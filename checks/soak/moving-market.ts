@@ -1,5 +1,8 @@
 import { type Price, priceAt, type Side, tickOf } from '@greenbook/domain';
+import type { Clock } from '@greenbook/engine';
 import type { Offer, ScriptedMarket, ScriptedMarkets } from '@greenbook/simulator';
+import type { StandIn } from '@greenbook/standin';
+import { MarketHistory } from './audit/market-history.ts';
 import type { Dice } from './dice.ts';
 
 const OPENING_PRICES: [Price[], ...Price[][]] = [
@@ -10,28 +13,59 @@ const OPENING_PRICES: [Price[], ...Price[][]] = [
   [23_350],
 ];
 
+/** One side of a book: each level's ticks from the market's price, and its size. */
+type Depth = readonly (readonly [ticks: number, size: number])[];
+
+const PLENTY = 20_000;
+const levels = (size: number, from = 0): Depth => [0, 1].map((ticks) => [from + ticks, size]);
+const DEEP = levels(PLENTY);
+const POOR_DEPTHS = {
+  shallow: levels(400),
+  scraps: levels(130),
+  /** Room for our own offers inside the spread. */
+  roomy: levels(PLENTY, 4),
+  gapped: levels(PLENTY, 15),
+  thin: [[0, 150], ...levels(PLENTY, 25)],
+  pennies: [[0, 3], ...levels(PLENTY, 7)],
+  penniesThenGap: [[0, 3], ...levels(PLENTY, 18)],
+  empty: [],
+} satisfies Record<string, Depth>;
+
+interface Surroundings {
+  dice: Dice;
+  clock: Clock;
+  exchange: StandIn;
+  note(line: () => string): void;
+}
+
 /** A scripted market whose books the dice move. */
 export class MovingMarket {
   readonly script: ScriptedMarket;
   readonly marketId: string;
-  private readonly dice: Dice;
-  /** Each runner's best back price, as a tick. */
+  readonly history: MarketHistory;
+  private readonly around: Surroundings;
+  /** Each runner's best back price in a full book, as a tick. */
   private readonly ticks: number[];
+  /** How often a side of a book is poor, as a percentage. */
+  private readonly poorness: number;
 
-  constructor(dice: Dice, source: ScriptedMarkets, now: number) {
+  constructor(around: Surroundings, source: ScriptedMarkets) {
+    const { dice, clock, exchange } = around;
     const prices = dice.pick(OPENING_PRICES);
     const inPlay = dice.chance(20);
-    this.dice = dice;
+    this.around = around;
+    this.poorness = dice.pick([10, 25, 50]);
     this.script = source.add({
       kind: prices.length === 1 ? 'LINE' : 'ODDS',
       runners: prices.length,
-      startTime: now + (inPlay ? -60_000 : 60_000),
+      startTime: clock.now() + (inPlay ? -60_000 : 60_000),
       inPlay,
       betDelaySeconds: inPlay ? dice.pick([1, 5]) : 0,
     });
     this.marketId = this.script.marketId;
     this.ticks = prices.map((price) => tickOf(this.script.market.ladder, price));
-    for (const runner of this.ticks.keys()) this.quote(runner, 1, 20_000);
+    for (const runner of this.ticks.keys()) this.quote(runner, DEEP, DEEP);
+    this.history = new MarketHistory(clock, exchange, this.script);
   }
 
   get isClosed(): boolean {
@@ -44,31 +78,34 @@ export class MovingMarket {
 
   /** Mostly the first, so that bets meet each other. */
   someRunner(): number {
+    const { dice } = this.around;
     const active = this.activeRunners();
-    return (this.dice.chance(70) ? active[0] : this.dice.pick(active)) ?? 0;
+    return (dice.chance(70) ? active[0] : dice.pick(active)) ?? 0;
   }
 
-  /** The price for a bet this many ticks short of matching. Zero matches at once. */
+  /** The price for a bet this many ticks short of matching in a full book. Zero matches at once. */
   priceFor(runner: number, side: Side, ticksShort: number): Price {
     const tick = this.ticks[runner] as number;
     return priceAt(this.script.market.ladder, side === 'BACK' ? tick + ticksShort : tick + 1 - ticksShort);
   }
 
   move(): void {
-    const { dice } = this;
+    const { dice } = this.around;
+    if (this.script.book.status !== 'OPEN') return;
     const runner = this.someRunner();
-    const reach = dice.pick([1, 2, 4, 12]);
-    this.ticks[runner] = Math.max(20, (this.ticks[runner] as number) + dice.int(-reach, reach));
-    this.quote(runner, dice.chance(8) ? 15 : 1, dice.pick([20_000, 20_000, 20_000, 400, 130]));
+    const reach = dice.pick([0, 1, 2, 4, 12, 12]);
+    const depth = () => (dice.chance(this.poorness) ? (dice.pick(Object.values(POOR_DEPTHS)) as Depth) : DEEP);
+    this.ticks[runner] = Math.max(30, (this.ticks[runner] as number) + dice.int(-reach, reach));
+    this.quote(runner, depth(), depth());
   }
 
-  private quote(runner: number, spread: number, size: number): void {
-    const tick = this.ticks[runner] as number;
-    const offer = (at: number): Offer => [priceAt(this.script.market.ladder, at), size];
-    const offers = {
-      back: [0, 1].map((depth) => offer(tick - depth)),
-      lay: [0, 1].map((depth) => offer(tick + spread + depth)),
-    };
-    this.script.trade(runner, offer(tick)[0], 2 * this.dice.int(50, 600), offers);
+  private quote(runner: number, back: Depth, lay: Depth): void {
+    const { dice, note } = this.around;
+    const offersTo = (side: Side, depth: Depth) =>
+      depth.map(([ticks, size]): Offer => [this.priceFor(runner, side, -ticks), size]);
+    const offers = { back: offersTo('BACK', back), lay: offersTo('LAY', lay) };
+    const traded = this.priceFor(runner, 'BACK', 0);
+    note(() => `book ${this.marketId} ${this.script.runner(runner).selectionId} ${traded} ${JSON.stringify(offers)}`);
+    this.script.trade(runner, traded, 2 * dice.int(50, 600), offers);
   }
 }

@@ -1,10 +1,15 @@
+import type { EngineState } from '@greenbook/engine';
 import { App } from './app.ts';
 import type { Dice } from './dice.ts';
-import { MARKET_EVENTS, PHONE_EVENTS } from './events.ts';
-import { checkLedger } from './ledger-checks.ts';
-import { checkProtection } from './protection-checks.ts';
-import { type Happenings, TRADES } from './trader.ts';
-import { createWorld, type World } from './world.ts';
+import { LINK_EVENTS, MARKET_EVENTS, PHONE_EVENTS } from './events.ts';
+import { checkLedger } from './promises/ledger.ts';
+import { checkProtection } from './promises/protection.ts';
+import { checkCommands } from './promises/sending.ts';
+import { keepWatch } from './promises/watchman.ts';
+import type { Happenings } from './scene.ts';
+import { TRADES } from './trader.ts';
+import type { Fault, PromiseName } from './witness.ts';
+import { createWorld, NO_HAZARDS, type World } from './world.ts';
 
 const TURNS = 30;
 const PAUSES_MS = [0, 0, 20, 150, 400, 400, 1000, 1000, 2500, 7000] as const;
@@ -14,13 +19,13 @@ const CALM_STEP_MS = 20_000;
 const MOST_CALM_STEPS = 6;
 
 export interface Outcome {
-  faults: string[];
+  faults: Fault[];
   /** What the run came to exercise, such as `stop` or `voided`. */
   seen: string[];
 }
 
 /** A random half of what can happen, each name as often as its lots. */
-function drawLots<Args>(dice: Dice, happenings: Happenings<Args>): string[] {
+function drawLots(dice: Dice, happenings: Happenings): string[] {
   return Object.entries(happenings).flatMap(([name, [lots]]) =>
     ALWAYS.has(name) || dice.chance(50) ? Array<string>(lots).fill(name) : [],
   );
@@ -28,91 +33,105 @@ function drawLots<Args>(dice: Dice, happenings: Happenings<Args>): string[] {
 
 /** The app as the trader keeps it: opened again soon after it dies, with the markets on screen. */
 class Phone {
-  app: App;
+  app!: App;
   private readonly world: World;
 
   constructor(world: World) {
     this.world = world;
-    this.app = this.launch();
   }
 
-  revive(): void {
-    if (!this.app.alive) this.app = this.launch();
+  state(): EngineState {
+    return this.app.desk.engine.state();
+  }
+
+  async open(): Promise<void> {
+    const { world } = this;
+    if (this.app?.alive) return;
+    world.note(() => 'launch');
+    if (world.launches > 0) world.delays.note('calls');
+    this.app = await App.launch(world);
+    // Left closed, a market is watched only for what is armed or held in it.
+    for (const { marketId } of world.markets) if (world.dice.chance(90)) this.app.desk.engine.watch(marketId, 'open');
   }
 
   /** The system notices a lost signal late, or not at all. */
   loseSignal(): void {
-    const { world } = this;
-    if (!world.online) return;
-    world.online = false;
-    world.exchange.stream.stall();
-    const lostMs = world.dice.int(500, 15_000);
-    world.clock.after(world.dice.int(0, 3000), () => this.app.setOnline(world.online));
-    world.clock.after(lostMs, () => {
-      world.online = true;
-      world.note(() => 'the signal returns');
+    const { conditions, exchange, clock, dice, delays, note } = this.world;
+    if (!conditions.online) return;
+    conditions.online = false;
+    exchange.stream.stall();
+    const lostMs = dice.int(500, 15_000);
+    delays.note('calls', lostMs);
+    clock.after(dice.int(0, 3000), () => this.app.setOnline(conditions.online));
+    clock.after(lostMs, () => {
+      conditions.online = true;
+      note(() => 'the signal returns');
       this.app.setOnline(true);
     });
-  }
-
-  private launch(): App {
-    this.world.note(() => 'launch');
-    const app = new App(this.world);
-    // Left closed, a market is watched only for what is armed or held in it.
-    for (const { marketId } of this.world.markets) if (this.world.dice.chance(90)) app.engine.watch(marketId, 'open');
-    return app;
   }
 }
 
 async function trade(world: World, phone: Phone): Promise<void> {
   const { dice, clock } = world;
-  const signal = { loseSignal: [1, () => phone.loseSignal()] } as const;
-  const lots = [
-    ...drawLots(dice, TRADES),
-    ...drawLots(dice, MARKET_EVENTS),
-    ...drawLots(dice, { ...PHONE_EVENTS, ...signal }),
-  ];
-  const happenings = { ...TRADES, ...MARKET_EVENTS, ...PHONE_EVENTS, ...signal };
+  const linkEvents: Happenings = world.soundLink ? {} : { ...LINK_EVENTS, loseSignal: [1, () => phone.loseSignal()] };
+  const happenings = { ...TRADES, ...MARKET_EVENTS, ...PHONE_EVENTS, ...linkEvents };
+  const lots = drawLots(dice, happenings);
   await clock.advance(100);
   for (let turn = 0; turn < TURNS; turn++) {
-    if (dice.chance(60)) phone.revive();
+    if (dice.chance(60)) await phone.open();
     const { app } = phone;
-    const name = dice.pick(lots) as keyof typeof happenings;
+    const name = dice.pick(lots) as string;
     const market = dice.pick(world.markets);
     if (name in MARKET_EVENTS ? !market.isClosed : app.alive) {
       world.note(() => `== ${name} in ${market.marketId}`);
-      (happenings as Happenings<object>)[name]?.[1]({ world, app, engine: app.engine, market });
+      happenings[name]?.[1]({ world, app, market });
     }
     await clock.advance(dice.pick(PAUSES_MS));
   }
 }
 
-/** Ends the faults and lets the engine find its own feet: nothing tells it to recover. */
-async function calmDown(world: World, phone: Phone): Promise<string[]> {
+/** Gives the engine time to make good a promise. */
+async function awaitPromise(
+  world: World,
+  promise: PromiseName,
+  check: () => Promise<string[]> | string[],
+): Promise<void> {
   const { witness, clock } = world;
-  Object.assign(world.hazards, { network: 0, reports: 0, storage: 0, kills: 0 });
-  world.note(() => '== calm');
-  phone.revive();
-  await clock.advance(CALM_STEP_MS);
-  for (let step = 1; ; step++) {
-    const state = phone.app.engine.state();
-    const faults = [...(await checkLedger(world, state)), ...checkProtection(world, state)];
-    if (witness.faults.length > 0 || faults.length === 0 || step === MOST_CALM_STEPS) return faults;
+  for (let step = 1; witness.faults.length === 0; step++) {
+    const faults = await check();
+    if (faults.length === 0) return;
+    if (step === MOST_CALM_STEPS) for (const fault of faults) witness.expect(promise, false, () => fault);
     // Off the beat of a stop's retries, which would otherwise always be caught in the act.
-    await clock.advance(CALM_STEP_MS - 1700);
+    else await clock.advance(CALM_STEP_MS - 1700);
   }
+}
+
+/** Ends the faults and lets the engine find its own feet: nothing tells it to recover. */
+async function calmDown(world: World, phone: Phone): Promise<void> {
+  Object.assign(world.hazards, NO_HAZARDS);
+  world.note(() => '== calm');
+  await phone.open();
+  await world.clock.advance(CALM_STEP_MS);
+  await awaitPromise(world, 'protected', () => checkProtection(world, phone.state()));
+  world.note(() => '== every call is up');
+  world.conditions.down.clear();
+  await awaitPromise(world, 'ledger', () => checkLedger(world, phone.state()));
+  await awaitPromise(world, 'protected', () => checkProtection(world, phone.state()));
 }
 
 export async function runOnce(seed: number, trace?: (line: string) => void): Promise<Outcome> {
   const world = await createWorld(seed, trace);
   const { witness } = world;
   const phone = new Phone(world);
+  await phone.open();
+  keepWatch(world, () => (phone.app.alive ? phone.state() : undefined));
   await trade(world, phone);
-  const lasting = await calmDown(world, phone);
-  world.note(() => JSON.stringify(phone.app.engine.state().trading, undefined, 1));
+  await calmDown(world, phone);
+  checkCommands(world);
+  world.note(() => JSON.stringify(phone.state().trading));
   const seen = [
     ...[...witness.placings.values()].map(({ purpose }) => purpose),
     ...[...witness.alerts.values()].map(({ kind }) => kind),
   ];
-  return { faults: [...witness.faults, ...lasting], seen: [...new Set(seen)] };
+  return { faults: witness.faults, seen };
 }

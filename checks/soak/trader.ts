@@ -1,157 +1,173 @@
-import { closingBet, runnerPosition, type Side } from '@greenbook/domain';
-import type { Bet, BetIntent, Engine, Leg, RuleRequest } from '@greenbook/engine';
-import { ACCOUNT } from './app.ts';
-import type { MovingMarket } from './moving-market.ts';
-import type { World } from './world.ts';
+import type { Side } from '@greenbook/domain';
+import type { Bet, BetIntent, Leg, MarketTrading, RuleRequest } from '@greenbook/engine';
+import { cashOut, cashOutAll, completeDutch, hedge } from './closing-trader.ts';
+import { closingStake } from './events.ts';
+import { checkLimits, checkMoveLimits } from './promises/limits.ts';
+import { deliver, type Happenings, type Scene, SIDES, send } from './scene.ts';
 
-export interface Turn {
-  world: World;
-  engine: Engine;
-  market: MovingMarket;
+/** Longer ago than the engine's reckoning of the exchange's time can be out. */
+const LONG_EXPIRED_MS = 20_000;
+
+function tradingIn({ app, market }: Scene): MarketTrading | undefined {
+  return app.desk.engine.state().trading[market.marketId];
 }
 
-/** Something that can happen, and how many of a run's lots it holds. */
-export type Happenings<Args> = Record<string, readonly [lots: number, run: (args: Args) => unknown]>;
-
-export const SIDES = ['BACK', 'LAY'] as const satisfies Side[];
-
-function someLeg({ world: { dice }, market }: Turn, runner: number, side: Side): Leg {
-  const price = market.priceFor(runner, side, dice.pick([0, 0, 0, -1, 1, 2]));
-  return {
-    ...market.script.runner(runner),
-    side,
-    price,
-    sizing: { mode: 'fixed', amount: dice.pick([100, 250, 1000, 1000, 1337]) },
-  };
+function someLeg({ world: { dice }, market }: Scene, runner: number, side: Side): Leg {
+  const price = market.priceFor(runner, side, dice.pick([0, 0, 0, 0, -1, -3, 1, 2]));
+  const amount = dice.pick([100, 250, 1000, 1000, 1337]);
+  return { ...market.script.runner(runner), side, price, sizing: { mode: 'fixed', amount } };
 }
 
-function tap({ world, engine, market }: Turn, terms: Pick<BetIntent, 'origin' | 'legs'> & Partial<BetIntent>): void {
-  const { witness, dice } = world;
-  const { marketId } = market;
-  const intent = { marketId, marketVersion: market.script.book.version, ...terms };
-  const { lossLimit, trading } = engine.state();
-  const placement = engine.place(intent);
-  world.note(() => `  ${JSON.stringify(intent)} ${JSON.stringify(placement)}`);
-  if (placement.status !== 'sent') return;
-  placement.ids.forEach((id, leg) =>
-    witness.taps.set(id, { ...(terms.legs[leg] as Leg), id, marketId, exits: terms.exits }),
-  );
-  const hasPosition =
-    (trading[marketId]?.worstCase ?? 0) !== 0 || trading[marketId]?.bets.some((bet) => bet.sizeMatched > 0);
-  witness.expect(!lossLimit.reached || hasPosition === true, () => 'A position was opened past the daily loss limit.');
-  if (dice.chance(15))
-    witness.expect(engine.place(intent).status === 'bounce', () => 'A bounce was taken for a second tap.');
+type Terms = Omit<BetIntent, 'marketId' | 'marketVersion'>;
+
+function placing({ market }: Scene, terms: Terms): { type: 'place' } & BetIntent {
+  return { type: 'place', marketId: market.marketId, marketVersion: market.script.book.version, ...terms };
 }
 
-function bet(turn: Turn): void {
-  const { dice } = turn.world;
-  tap(turn, {
+async function tap(scene: Scene, terms: Terms): Promise<void> {
+  const { world, app } = scene;
+  const action = placing(scene, terms);
+  const check = checkLimits(world, app.desk, action);
+  const sending = send(scene, action);
+  const bouncing = world.dice.chance(15) ? send(scene, action) : undefined;
+  const result = await sending;
+  check(result);
+  if (result.status !== 'sent' || !bouncing) return;
+  const { status } = await bouncing;
+  world.witness.expect('one-bet-a-tap', status === 'bounce', () => `A bounce was ${status}.`);
+}
+
+function bet(scene: Scene): Promise<void> {
+  const { dice } = scene.world;
+  return tap(scene, {
     origin: dice.pick(['slip', 'slip', 'oneClick']),
-    legs: [someLeg(turn, turn.market.someRunner(), dice.pick(['BACK', 'BACK', 'LAY']))],
+    legs: [someLeg(scene, scene.market.someRunner(), dice.pick(['BACK', 'BACK', 'LAY']))],
     exits: { offsetTicks: dice.pick([0, 1, 2, 6]), stopTicks: dice.pick([0, 2, 3, 8]), trailing: dice.chance(30) },
     persistence: dice.pick(['LAPSE', 'LAPSE', 'PERSIST']),
     fillOrKill: dice.chance(8),
   });
 }
 
-function betsIn({ engine, market }: Turn): Bet[] {
-  return engine.state().trading[market.marketId]?.bets ?? [];
+/** An ordinary bet that happens to close a position. */
+function closeByHand(scene: Scene): Promise<void> {
+  const { size: amount, ...leg } = closingStake(scene);
+  return tap(scene, { origin: 'slip', legs: [{ ...leg, sizing: { mode: 'fixed', amount } }] });
 }
 
-function hedge(turn: Turn): void {
-  const { market, world } = turn;
-  const index = market.someRunner();
-  const runner = market.script.runner(index);
-  const { kind } = market.script.market;
-  const price = market.priceFor(index, 'BACK', world.dice.int(-2, 3));
-  const closing = closingBet(kind, runnerPosition(kind, betsIn(turn), runner), price, ACCOUNT.stakeRules);
-  if (closing)
-    tap(turn, {
-      origin: 'hedge',
-      legs: [{ ...runner, side: closing.side, price, sizing: { mode: 'fixed', amount: closing.size } }],
-    });
+function dutch(scene: Scene): Promise<void> {
+  const side = scene.world.dice.pick(['BACK', 'BACK', 'LAY']);
+  return tap(scene, { origin: 'dutch', legs: scene.market.activeRunners().map((each) => someLeg(scene, each, side)) });
+}
+
+async function expiredBet(scene: Scene): Promise<void> {
+  const { clock, witness } = scene.world;
+  const action = placing(scene, { origin: 'slip', legs: [someLeg(scene, scene.market.someRunner(), 'BACK')] });
+  const { status } = await send(scene, action, clock.now() - LONG_EXPIRED_MS);
+  witness.expect('commands', status === 'refused', () => `An expired command was ${status}.`);
+}
+
+/** As a link does when it has heard no answer. */
+function repeatCommand(scene: Scene): unknown {
+  const { dice, witness } = scene.world;
+  const sent = dice.pick(witness.commands.filter(({ command }) => /place|close/.test(command.action.type)).slice(-2));
+  return sent && deliver(scene, sent);
 }
 
 /** One of the unmatched or unanswered bets on screen. */
-function someUnmatched(turn: Turn): Bet | undefined {
-  const chosen = turn.world.dice.pick(betsIn(turn).filter(({ sizeRemaining }) => sizeRemaining > 0));
-  if (chosen?.parentId) turn.world.witness.meddled.add(chosen.marketId);
+function someUnmatched(scene: Scene): Bet | undefined {
+  const chosen = scene.world.dice.pick(tradingIn(scene)?.unmatched ?? []);
+  if (chosen?.parentId) scene.world.witness.meddled.add(chosen.marketId);
   return chosen;
 }
 
-function cashOut({ world: { dice }, engine, market }: Turn): void {
-  const runner = dice.chance(25) ? market.script.runner(market.someRunner()) : undefined;
-  const request = { marketId: market.marketId, runner, percent: dice.pick([100, 100, 50]), acceptWorse: true };
-  for (let presses = dice.int(1, 2); presses > 0; presses--) void engine.cashOut(request);
+async function move(scene: Scene): Promise<void> {
+  const { world, market, app } = scene;
+  const chosen = someUnmatched(scene);
+  if (!chosen) return;
+  const { runners, version: marketVersion } = market.script.book;
+  const runner = runners.findIndex(({ selectionId }) => selectionId === chosen.selectionId);
+  const price = market.priceFor(runner, chosen.side, world.dice.pick([-30, -8, 0, 0, 1, 2, 4]));
+  const check = checkMoveLimits(world, app.desk, chosen, price);
+  const moving = { marketId: market.marketId, price };
+  world.witness.moves.add(moving);
+  check(await send(scene, { type: 'move', bet: chosen.id, price, marketVersion, origin: 'slip' }));
+  world.witness.moves.delete(moving);
 }
 
-async function addRule({ world, engine, market }: Turn): Promise<void> {
+async function addRule(scene: Scene): Promise<void> {
+  const { world, market } = scene;
   const { dice, witness } = world;
   const { marketId } = market;
-  const request = dice.pick<RuleRequest>([
+  const price = market.priceFor(0, 'BACK', 2);
+  const rule = dice.pick<[RuleRequest, ...RuleRequest[]]>([
     { marketId, type: 'cashOutAtProfit', profit: dice.pick([10, 100]) },
-    { marketId, type: 'cashOutAtLoss', loss: dice.pick([30, 150]) },
-    { marketId, type: 'cashOutBeforeOff', seconds: dice.int(5, 45) },
-    {
-      marketId,
-      type: 'priceAlert',
-      runner: market.script.runner(0),
-      direction: 'atOrAbove',
-      price: market.priceFor(0, 'BACK', 2),
-    },
+    { marketId, type: 'cashOutAtLoss', loss: dice.pick([30, 150, 400]) },
+    { marketId, type: 'cashOutBeforeOff', seconds: dice.int(15, 50) },
+    { marketId, type: 'priceAlert', runner: market.script.runner(0), direction: 'atOrAbove', price },
   ]);
-  const rulesNow = () => engine.state().trading[marketId]?.rules ?? [];
-  const before = rulesNow();
-  const result = engine.addRule(request);
-  const added = rulesNow().find((rule) => !before.includes(rule));
-  for (const { id } of before.filter((rule) => !rulesNow().includes(rule))) witness.removed.add(id);
-  if ((await result).status === 'done' && added) witness.rules.set(added.id, request);
+  const ruleIds = () => tradingIn(scene)?.rules.map(({ id }) => id) ?? [];
+  const before = ruleIds();
+  const seenAt = world.clock.now();
+  const adding = send(scene, { type: 'addRule', rule });
+  const after = ruleIds();
+  for (const id of before) if (!after.includes(id)) witness.removed.add(id);
+  const added = after.find((id) => !before.includes(id));
+  if ((await adding).status === 'done' && added) witness.rules.set(added, { ...rule, seenAt });
 }
 
-export const TRADES: Happenings<Turn> = {
+function setStop(scene: Scene): unknown {
+  const { world, market } = scene;
+  const { selectionId, handicap, side } = closingStake(scene);
+  const runner = { selectionId, handicap };
+  const index = market.script.book.runners.findIndex((each) => each.selectionId === selectionId);
+  const trigger = market.priceFor(index, side, -world.dice.int(1, 6));
+  const { marketId } = market;
+  world.witness.wholeStops.push({ marketId, ...runner });
+  return send(scene, { type: 'setStop', marketId, runner, trigger, trailing: world.dice.chance(30) });
+}
+
+function changeStop(scene: Scene): unknown {
+  const { dice, witness } = scene.world;
+  const stop = dice.pick(tradingIn(scene)?.stops ?? []);
+  if (!stop) return;
+  if (dice.chance(70)) {
+    witness.movedStops.add(stop.id);
+    return send(scene, { type: 'moveStop', stopId: stop.id, trigger: stop.trigger + dice.int(-20, 20) });
+  }
+  witness.removed.add(stop.id);
+  return send(scene, { type: 'removeStop', stopId: stop.id });
+}
+
+function cancelAll(scene: Scene): unknown {
+  const { world, market } = scene;
+  for (const { marketId } of world.markets) world.witness.meddled.add(marketId);
+  const { marketId } = market;
+  const scope = world.dice.pick(['account', { marketId }, { marketId, side: world.dice.pick(SIDES) }] as const);
+  return send(scene, { type: 'cancel', scope });
+}
+
+function keepInPlay(scene: Scene): unknown {
+  const persistence = scene.world.dice.pick(['LAPSE', 'PERSIST']);
+  return send(scene, { type: 'setPersistence', bet: someUnmatched(scene)?.id ?? '', persistence });
+}
+
+export const TRADES: Happenings = {
   bet: [14, bet],
-  hedge: [2, hedge],
+  hedge: [3, hedge],
   cashOut: [3, cashOut],
-  addRule: [3, addRule],
-  dutch: [
-    1,
-    (turn) =>
-      tap(turn, { origin: 'dutch', legs: turn.market.activeRunners().map((runner) => someLeg(turn, runner, 'BACK')) }),
-  ],
-  cancel: [2, (turn) => turn.engine.cancel({ ids: [someUnmatched(turn)?.id ?? ''] })],
-  move: [
-    4,
-    (turn) => {
-      const chosen = someUnmatched(turn);
-      const runner = turn.market.script.book.runners.findIndex(
-        ({ selectionId }) => selectionId === chosen?.selectionId,
-      );
-      return (
-        chosen && turn.engine.move(chosen.id, turn.market.priceFor(runner, chosen.side, turn.world.dice.int(0, 4)))
-      );
-    },
-  ],
-  keepInPlay: [
-    1,
-    (turn) => turn.engine.setPersistence(someUnmatched(turn)?.id ?? '', turn.world.dice.pick(['LAPSE', 'PERSIST'])),
-  ],
-  cancelAll: [
-    1,
-    ({ world, engine, market }) => {
-      for (const { marketId } of world.markets) world.witness.meddled.add(marketId);
-      return engine.cancel(world.dice.chance(50) ? 'account' : { marketId: market.marketId });
-    },
-  ],
-  cashOutAll: [1, ({ world, engine }) => engine.cashOutAll(world.markets.map(({ marketId }) => ({ marketId })))],
-  changeStop: [
-    1,
-    ({ world: { dice, witness }, engine, market }) => {
-      const stop = dice.pick(engine.state().trading[market.marketId]?.stops ?? []);
-      if (!stop) return;
-      if (dice.chance(70)) return engine.moveStop(stop.id, stop.trigger + dice.int(-20, 20));
-      witness.removed.add(stop.id);
-      return engine.removeStop(stop.id);
-    },
-  ],
-  setLossLimit: [1, ({ engine }) => engine.setLossLimit(500)],
+  cashOutAll: [1, cashOutAll],
+  closeByHand: [2, closeByHand],
+  addRule: [4, addRule],
+  dutch: [2, dutch],
+  completeDutch: [2, completeDutch],
+  cancel: [2, (scene) => send(scene, { type: 'cancel', scope: { ids: [someUnmatched(scene)?.id ?? ''] } })],
+  move: [4, move],
+  keepInPlay: [1, keepInPlay],
+  cancelAll: [1, cancelAll],
+  setStop: [2, setStop],
+  changeStop: [1, changeStop],
+  setLossLimit: [1, (scene) => send(scene, { type: 'setLossLimit', limit: scene.world.dice.pick([20, 500]) })],
+  halt: [1, (scene) => send(scene, { type: 'setHalted', halted: !scene.app.desk.engine.state().halted })],
+  repeatCommand: [3, repeatCommand],
+  expiredBet: [1, expiredBet],
 };

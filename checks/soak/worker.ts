@@ -1,14 +1,15 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { type PlantedBug, plant } from './planted-bugs.ts';
 import type { Outcome } from './run.ts';
+import type { Fault } from './witness.ts';
 
 if (workerData) plant(workerData as PlantedBug);
 const { runOnce } = await import('./run.ts');
 
-let escaped: string[] = [];
+let escaped: Fault[] = [];
 
-function describe(error: unknown): string {
-  return error instanceof Error ? (error.stack ?? error.message) : String(error);
+function describe(error: unknown): Fault {
+  return { promise: 'no-crash', message: error instanceof Error ? (error.stack ?? error.message) : String(error) };
 }
 
 async function run(seed: number): Promise<void> {

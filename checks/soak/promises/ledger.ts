@@ -1,7 +1,9 @@
+// Once the faults have ended: our bets and money equal the exchange's to the penny.
 import type { Order } from '@greenbook/domain';
 import type { Bet, EngineState } from '@greenbook/engine';
 import { sumBy } from 'remeda';
-import { DAY_MS, type World } from './world.ts';
+import { bestOf, matchedOf, roundingOf, unmatchedOf, worstCaseOf } from '../audit/auditor.ts';
+import { DAY_MS, type World } from '../world.ts';
 
 function termsOf({
   side,
@@ -18,12 +20,13 @@ function termsOf({
   return `${side}${at}, matched ${sizeMatched} to return ${winnings}, unmatched ${sizeRemaining} ${sizeRemaining > 0 ? persistence : ''}, void ${sizeVoided}`;
 }
 
-function compareBets({ witness }: World, marketId: string, ours: Bet[]): string[] {
-  // Until a bet is settled, the exchange does not say that it matched at a better line.
-  const theirs = witness
-    .betsIn(marketId)
-    .map((order) => (witness.isLine(marketId) ? { ...order, averagePriceMatched: order.price } : order));
+function compareBets({ witness, market }: World, marketId: string, ours: Bet[], worstCase: number): string[] {
+  const now = market(marketId).history.latest();
+  const theirs = now.bets;
   const faults: string[] = [];
+  const audited = worstCaseOf(now, matchedOf(theirs), unmatchedOf(theirs));
+  if (Math.abs(audited - worstCase) > roundingOf(theirs))
+    faults.push(`The worst case in ${marketId} is ${Math.round(audited)}, but we have ${worstCase}.`);
   for (const order of theirs) {
     const copies = ours.filter(({ betId }) => betId === order.betId);
     const [bet] = copies;
@@ -44,21 +47,34 @@ function compareBets({ witness }: World, marketId: string, ours: Bet[]): string[
   return faults;
 }
 
-async function compareMoney({ exchange, clock, witness }: World, state: EngineState): Promise<string[]> {
+/** What the open markets lose however they end, less any doubt from rounding or from bets still unmatched. */
+function lockedLossOf({ markets }: World): number {
+  const open = markets.filter(({ isClosed }) => !isClosed).map(({ history }) => history.latest());
+  return sumBy(open, (now) =>
+    now.bets.some((bet) => bet.sizeRemaining > 0)
+      ? 0
+      : Math.max(0, -bestOf(now, matchedOf(now.bets)) - roundingOf(now.bets)),
+  );
+}
+
+async function compareMoney(world: World, state: EngineState): Promise<string[]> {
+  const { exchange, clock } = world;
   const faults: string[] = [];
   const funds = await exchange.paper.venue.funds();
   if (funds.available !== state.funds?.available || funds.exposure !== state.funds.exposure) {
     faults.push(`The funds are ${JSON.stringify(funds)}, but we have ${JSON.stringify(state.funds)}.`);
   }
   const exposure = sumBy(Object.values(state.trading), ({ worstCase }) => Math.max(0, -worstCase));
-  const onLines = Object.keys(state.trading).some((marketId) => witness.isLine(marketId));
+  // A line may have been matched better than was asked, which the exchange says only at settlement.
+  const onLines = world.markets.some(({ history }) => history.latest().isLine);
   if (onLines ? exposure < funds.exposure : exposure !== funds.exposure)
     faults.push(`The exposure is ${funds.exposure}, but our worst cases add up to ${exposure}.`);
   const results = await exchange.paper.venue.listSettledMarkets({ from: clock.now() - DAY_MS, to: clock.now() + 1 });
   const profit = sumBy(results, (result) => result.profit - result.commission);
   const { profitToday, limit, reached } = state.lossLimit;
   if (profit !== profitToday) faults.push(`Today's profit is ${profit}, but we have ${profitToday}.`);
-  if (profit <= -(limit ?? Infinity) && !reached) faults.push('The daily loss limit was passed unnoticed.');
+  if (profit - lockedLossOf(world) <= -(limit ?? Infinity) && !reached)
+    faults.push('The daily loss limit was passed unnoticed.');
   return faults;
 }
 
@@ -70,14 +86,15 @@ function countAlerts({ witness, exchange }: World): string[] {
   return told > filled && !witness.storageFailed ? [`${filled} bets matched, and ${told} alerts said so.`] : [];
 }
 
-/** Our bets and money equal the exchange's to the penny. */
 export async function checkLedger(world: World, state: EngineState): Promise<string[]> {
   if (state.phase !== 'ready') return [`The engine is stuck ${state.phase} (${state.recoveryFault}).`];
   const faults = world.markets.flatMap(({ marketId, isClosed }) => {
-    const { bets = [], settled = false, cashingOut = false } = state.trading[marketId] ?? {};
-    if (cashingOut) return [`Market ${marketId} is stuck cashing out.`];
+    const { bets = [], settled = false, closing = false, worstCase = 0 } = state.trading[marketId] ?? {};
+    if (closing) return [`Market ${marketId} is stuck closing.`];
     if (!isClosed)
-      return settled ? [`Market ${marketId} is open, but we have it as settled.`] : compareBets(world, marketId, bets);
+      return settled
+        ? [`Market ${marketId} is open, but we have it as settled.`]
+        : compareBets(world, marketId, bets, worstCase);
     const held = bets.some((bet) => bet.sizeRemaining > 0 || (bet.sizeMatched > 0 && !settled));
     return held ? [`Market ${marketId} is settled, but we still hold bets in it.`] : [];
   });

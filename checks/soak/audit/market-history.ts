@@ -1,0 +1,71 @@
+import type { Order } from '@greenbook/domain';
+import type { Clock } from '@greenbook/engine';
+import type { ScriptedMarket } from '@greenbook/simulator';
+import type { StandIn } from '@greenbook/standin';
+import type { Contest } from './auditor.ts';
+import { pricesOf, type RunnerPrices } from './prices.ts';
+
+/** A market as the exchange had it at one time. */
+export interface Moment extends Contest {
+  at: number;
+  isOpen: boolean;
+  inPlay: boolean;
+  bets: readonly Order[];
+  /** By selection id. */
+  prices: ReadonlyMap<number, RunnerPrices>;
+}
+
+/** The exchange's truth over time. The engine hears of it late, so a promise is judged against a stretch of it. */
+export class MarketHistory {
+  private readonly moments: Moment[] = [];
+  private readonly clock: Clock;
+  private readonly exchange: StandIn;
+  private readonly script: ScriptedMarket;
+  private bets: readonly Order[] = [];
+  private revision = -1;
+
+  constructor(clock: Clock, exchange: StandIn, script: ScriptedMarket) {
+    this.clock = clock;
+    this.exchange = exchange;
+    this.script = script;
+    const { marketId } = script;
+    exchange.paper.feed.subscribe((changed) => changed === marketId && this.latest());
+    exchange.paper.venue.subscribe((event) => {
+      if (event.type === 'orders' && !event.orders.some((order) => order.marketId === marketId)) return;
+      const bets = exchange.bets().filter((bet) => bet.marketId === marketId);
+      // Until a bet is settled, the exchange does not say that it matched at a better line.
+      this.bets =
+        script.market.kind === 'LINE' ? bets.map((bet) => ({ ...bet, averagePriceMatched: bet.price })) : bets;
+      this.record();
+    });
+  }
+
+  latest(): Moment {
+    if (this.revision !== this.script.book.revision) this.record();
+    return this.moments.at(-1) as Moment;
+  }
+
+  /** The moment that held at this time, and each since. */
+  since(time: number): Moment[] {
+    this.latest();
+    const first = this.moments.findLastIndex(({ at }) => at < time);
+    return this.moments.slice(Math.max(0, first));
+  }
+
+  private record(): void {
+    const { script, exchange } = this;
+    const book = exchange.paper.feed.book(script.marketId) ?? script.book;
+    const active = book.runners.filter(({ status }) => status === 'ACTIVE');
+    const ours = exchange.paper.orders().filter((bet) => bet.marketId === script.marketId && bet.sizeRemaining > 0);
+    this.revision = script.book.revision;
+    this.moments.push({
+      at: this.clock.now(),
+      isLine: script.market.kind === 'LINE',
+      selectionIds: active.map(({ selectionId }) => selectionId),
+      isOpen: book.status === 'OPEN',
+      inPlay: book.inPlay,
+      bets: this.bets,
+      prices: new Map(active.map((runner) => [runner.selectionId, pricesOf(runner, ours)])),
+    });
+  }
+}
