@@ -26,6 +26,7 @@ const JUMP_MS = 1000;
 const LONGEST_TIMEOUT_MS = 2 ** 31 - 1;
 
 function afterTimeout(delayMs: number, run: () => void): Unsubscribe {
+  // eslint-disable-next-line no-restricted-globals -- this is the clock that is passed in
   const timeout = setTimeout(run, delayMs);
   return () => clearTimeout(timeout);
 }
