@@ -39,6 +39,8 @@ export interface Driver {
   relaunch(): Promise<void>;
   /** Whether a relaunch came back signed in, as a phone does from its keychain. */
   resumedSession?(): Promise<boolean>;
+  /** Opens the app a second time beside the first, as a browser can, and gives what that one shows. */
+  openBeside?(target: string): Promise<string>;
   /** Leaves the app for a link, as from a mail. `relaunch` returns. */
   openUrl(url: string): Promise<void>;
 

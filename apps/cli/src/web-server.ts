@@ -22,12 +22,7 @@ const HASHED = /[.-][0-9a-f]{32}[.@]/;
 export async function startWebServer(options: { port: number; folder: string; config: AppConfig }): Promise<WebServer> {
   const server = Fastify({ forceCloseConnections: true });
   server.addHook('onRequest', async (_request, reply) => {
-    // SQLite in the browser needs SharedArrayBuffer, which only an isolated page gets.
-    reply.headers({
-      'cross-origin-opener-policy': 'same-origin',
-      'cross-origin-embedder-policy': 'credentialless',
-      'x-content-type-options': 'nosniff',
-    });
+    reply.header('x-content-type-options', 'nosniff');
   });
   server.addHook('onSend', async (request, reply) => {
     const lasting = reply.statusCode < 400 && HASHED.test(request.url);

@@ -36,7 +36,7 @@ test('an option before `server` is used or refused, never ignored', async (t) =>
   assert.match((await greenbook(env, '--replay=day.json', 'server')).join(), /^1,.*--replay/);
 });
 
-test('the web build is served isolated and compressed, and only hashed files are cached', async (t) => {
+test('the web build is served compressed, and only hashed files are cached', async (t) => {
   const folder = await mkdtemp(join(tmpdir(), 'greenbook-web-'));
   const script = `index-${'a'.repeat(32)}.js`;
   await writeFile(join(folder, 'index.html'), 'page');
@@ -51,8 +51,7 @@ test('the web build is served isolated and compressed, and only hashed files are
   assert.equal(await page.text(), 'page');
   assert.partialDeepStrictEqual(Object.fromEntries(page.headers), {
     'cache-control': 'no-cache',
-    'cross-origin-opener-policy': 'same-origin',
-    'cross-origin-embedder-policy': 'credentialless',
+    'x-content-type-options': 'nosniff',
   });
   const { headers } = await fetch(`${web.url}/${script}`);
   assert.equal(headers.get('content-encoding'), 'gzip');

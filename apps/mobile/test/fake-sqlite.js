@@ -1,7 +1,7 @@
 // expo-sqlite's calls over Node's own SQLite, so that the app's SQL really runs.
 const { DatabaseSync } = require('node:sqlite');
 
-/** By file name. They outlive a relaunch. */
+/** By file name. They outlive a relaunch. A test can put a real file's here. */
 const databases = new Map();
 /** Asynchronous writes wait for `free`, which a test can hold back. */
 const disk = { free: Promise.resolve() };
@@ -10,6 +10,7 @@ async function openDatabaseAsync(name) {
   if (!databases.has(name)) databases.set(name, new DatabaseSync(':memory:'));
   const database = databases.get(name);
   return {
+    closeAsync: async () => database.close(),
     execAsync: async (sql) => database.exec(sql),
     runAsync: async (sql, ...params) => database.prepare(sql).run(...params.flat()),
     getFirstAsync: async (sql, ...params) => database.prepare(sql).get(...params.flat()) ?? null,
@@ -34,4 +35,4 @@ function dump() {
   );
 }
 
-module.exports = { openDatabaseAsync, databases, disk, dump };
+module.exports = { defaultDatabaseDirectory: '/databases', openDatabaseAsync, databases, disk, dump };

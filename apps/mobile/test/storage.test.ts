@@ -1,5 +1,16 @@
-import { dump } from 'expo-sqlite';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { DatabaseSync } from 'node:sqlite';
+import { databases, disk, dump } from 'expo-sqlite';
+import { openLoggedRecords } from '../src/platform/logged-records.ts';
 import { openStorage } from '../src/platform/storage.ts';
+import { loadPreferences } from '../src/state/preferences.ts';
+
+jest.mock('../src/platform/database-files', () => ({
+  claimDatabaseFiles: async () => {},
+  setDatabaseAside: async (name) => void require('expo-sqlite').databases.delete(name),
+}));
 
 const URGENT = { urgent: true };
 
@@ -24,4 +35,138 @@ test('an urgent write never overtakes an earlier one', async () => {
   const journal = (await openStorage()).store('order');
   await Promise.all([journal.write([['bet', 'older']]), journal.write([['bet', 'newer']], URGENT)]);
   expect(await journal.load()).toEqual(new Map([['bet', 'newer']]));
+});
+
+test('a failed write names its true cause, and not in the words of SQLite', async () => {
+  const journal = (await openStorage()).store('faults');
+  for (const [words, sentence] of [
+    ['database or disk is full', /is full. Free some space/],
+    ['database disk image is malformed', /is damaged. Restart/],
+    ['disk I/O error', /is not answering/],
+  ]) {
+    disk.free = Promise.reject(new Error(words));
+    await expect(journal.write([['a', 'b']])).rejects.toThrow(sentence);
+  }
+  disk.free = Promise.resolve();
+});
+
+describe('a damaged file', () => {
+  const PAGE = 4096;
+  async function reopened(damage) {
+    const folder = mkdtempSync(join(tmpdir(), 'greenbook-storage-'));
+    const path = join(folder, 'greenbook.db');
+    databases.set('greenbook.db', new DatabaseSync(path));
+    const before = await openStorage();
+    await before.store('journal:live').write([['stop', 'armed']]);
+    await before.store('session').write([['account', 'mine']]);
+    await before.store('paper').write(Array.from({ length: 1000 }, (_, index) => [`bet/${index}`, 'x'.repeat(200)]));
+    databases.get('greenbook.db').close();
+    writeFileSync(path, damage(readFileSync(path)));
+    // As expo-sqlite opens it. Node's default refuses the pragma that reads a cut file.
+    databases.set('greenbook.db', new DatabaseSync(path, { defensive: false }));
+    const storage = await openStorage();
+    rmSync(folder, { recursive: true });
+    expect(storage.repaired).toBe(true);
+    await storage.store('new').write([['a', 'b']]);
+    expect((await openStorage()).repaired).toBe(false);
+    return Promise.all(
+      ['journal:live', 'session', 'paper'].map(async (name) => (await storage.store(name).load()).size),
+    );
+  }
+
+  test('costs the records of its damaged page', async () => {
+    const [live, session, paper] = await reopened((bytes) => bytes.fill(0xff, 30 * PAGE, 31 * PAGE));
+    expect([live, session]).toEqual([1, 1]);
+    expect(paper).toBeGreaterThan(970);
+  });
+
+  test('keeps what comes before a cut', async () => {
+    expect((await reopened((bytes) => bytes.subarray(0, -PAGE)))[2]).toBeGreaterThan(970);
+  });
+
+  test('that is no database at all gives way to a new one', async () => {
+    expect(await reopened((bytes) => bytes.fill(7))).toEqual([0, 0, 0]);
+  });
+});
+
+test('damaged preferences are set aside and named once, and never switch a device to real money', async () => {
+  const saved = (await openStorage()).store('preferences');
+  const record = (state) => JSON.stringify({ version: 1, state });
+  const synced = {
+    version: 1,
+    settings: { refreshMs: { value: 'fast', at: 1 } },
+    marketCaps: { GBP: { value: 500, at: 1 } },
+  };
+  await saved.write([
+    ['recent', '{"version":1,"sta'],
+    ['device', record({ practiceMode: 0, theme: 'pink', leftHanded: true })],
+    ['synced', record(synced)],
+  ]);
+  const { state, lost } = await loadPreferences(saved, false);
+  expect(lost).toEqual([
+    'the setting "refresh ms"',
+    'the setting "practice mode"',
+    'the setting "theme"',
+    'your recent markets',
+  ]);
+  expect(state).toMatchObject({
+    device: { practiceMode: true, theme: 'system', leftHanded: true },
+    synced: { marketCaps: synced.marketCaps },
+  });
+  expect((await saved.load()).get('damaged/recent')).toBe('{"version":1,"sta');
+  expect(await loadPreferences(saved, false)).toEqual({ state, lost: [] });
+
+  await saved.write([['device', null]]);
+  expect((await loadPreferences(saved, true)).state.device.practiceMode).toBe(true);
+});
+
+describe("a browser's log of urgent writes", () => {
+  function browser() {
+    const held = { rows: new Map(), log: null, gate: Promise.resolve() };
+    const table = {
+      read: async (store) =>
+        new Map(
+          [...held.rows.values()].filter(([name, , value]) => name === store && value).map((row) => row.slice(1)),
+        ),
+      async put(rows) {
+        await held.gate;
+        for (const row of rows) held.rows.set(`${row[0]} ${row[1]}`, row);
+      },
+    };
+    return { held, open: () => openLoggedRecords(table, { read: () => held.log, write: (text) => (held.log = text) }) };
+  }
+
+  test('keeps a bet, and all before it, when the page dies before SQLite has them', async () => {
+    const { held, open } = browser();
+    const records = await open();
+    held.gate = new Promise(() => {});
+    void records.write([['live', 'stop', 'armed']], false);
+    await records.write([['live', 'bet', 'sent']], true);
+    void records.write([['live', 'bet', 'matched']], false);
+    held.gate = Promise.resolve();
+    expect(Object.fromEntries(await (await open()).read('live'))).toEqual({ stop: 'armed', bet: 'sent' });
+    expect(held.log).toBeNull();
+  });
+
+  test('that was never cleared undoes nothing', async () => {
+    const { held, open } = browser();
+    const records = await open();
+    void records.write([['live', 'bet', 'sent']], true);
+    const stale = held.log;
+    await records.write([['live', 'bet', 'matched']], false);
+    held.log = stale;
+    expect((await (await open()).read('live')).get('bet')).toBe('matched');
+  });
+
+  test('holds what it promised while SQLite fails, and promises no more', async () => {
+    const { held, open } = browser();
+    const records = await open();
+    held.gate = Promise.reject(new Error('full'));
+    await records.write([['live', 'first', 'sent']], true);
+    expect((await records.read('live')).get('first')).toBe('sent');
+    await expect(records.write([['live', 'second', 'sent']], true)).rejects.toThrow('full');
+    held.gate = Promise.resolve();
+    await records.write([['live', 'third', 'sent']], true);
+    expect([held.log, [...(await (await open()).read('live')).keys()]]).toEqual([null, ['first', 'third']]);
+  });
 });

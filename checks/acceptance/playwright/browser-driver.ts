@@ -79,12 +79,23 @@ export class BrowserDriver implements Driver {
   }
 
   async launch(): Promise<void> {
-    if (this.page.url() === 'about:blank') await this.page.goto(this.options.url);
+    if (this.page.url() !== 'about:blank') return;
+    await this.page.goto(this.options.url);
+    assert.equal(await this.page.evaluate('typeof SharedArrayBuffer'), 'undefined', 'Safari has none, so nor may we.');
   }
 
   async relaunch(): Promise<void> {
     await this.page.goto('about:blank');
     await this.launch();
+  }
+
+  async openBeside(target: string): Promise<string> {
+    const tab = await this.page.context().newPage();
+    await tab.goto(this.options.url);
+    return tab
+      .getByTestId(target)
+      .innerText()
+      .finally(() => tab.close());
   }
 
   async openUrl(url: string): Promise<void> {

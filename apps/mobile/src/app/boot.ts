@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { loadAddresses } from '../platform/addresses';
 import { onNetworkChange } from '../platform/network';
 import { openStorage } from '../platform/storage.ts';
+import { damageFound } from '../state/damage.ts';
 import { deskApi } from '../state/desk-api.ts';
 import { keepPreferencesSaved, loadPreferences } from '../state/preferences.ts';
 import type { Services } from '../state/services.ts';
@@ -22,7 +23,8 @@ export interface RunningApp extends Services {
 export async function boot(): Promise<RunningApp> {
   const [addresses, storage] = await Promise.all([loadAddresses(), openStorage(), loadAsync(fontFiles)]);
   const preferences = storage.store('preferences');
-  const store: AppStore = createAppStore(await loadPreferences(preferences), { desk: () => session.desk });
+  const { state: saved, lost } = await loadPreferences(preferences, storage.repaired);
+  const store: AppStore = createAppStore(saved, { desk: () => session.desk });
   const session = new SessionController(store, storage, addresses);
 
   // iOS is "inactive" under a call banner or the app switcher, where the app still runs.
@@ -44,6 +46,8 @@ export async function boot(): Promise<RunningApp> {
     () => store.dispatch(deskApi.util.resetApiState()),
   ];
   await session.start();
+  if (storage.repaired) lost.unshift('part of the file of bets and settings (check your stops and limits)');
+  if (lost.length > 0) store.dispatch(damageFound(lost));
   return {
     addresses,
     storage,

@@ -1,58 +1,37 @@
 import type { Journal } from '@greenbook/engine';
 import { openDatabase } from './database.ts';
-
-// The trigger lets one statement both write and delete, so a batch is atomic in a single trip to SQLite.
-const MIGRATIONS = [
-  `CREATE TABLE records (store TEXT NOT NULL, key TEXT NOT NULL, value TEXT, PRIMARY KEY (store, key)) WITHOUT ROWID;
-   CREATE TRIGGER null_deletes AFTER INSERT ON records WHEN new.value IS NULL
-   BEGIN DELETE FROM records WHERE store = new.store AND key = new.key; END`,
-];
-
-/** Writes closer together than this do not block, so that prices and replies get through a burst such as Cash out all. */
-const BURST_MS = 50;
+import { openRecords } from './records';
+import { PUT_ROWS, RECORDS_MIGRATIONS, recordsTable } from './records-table.ts';
+import { rescueRecords } from './rescue-records.ts';
+import { storageError } from './storage-error.ts';
 
 export interface Storage {
-  /** Durable keyed records, apart from those of every other name. */
+  /** Durable keyed records, apart from those of every other name. Its calls reject with a StorageError. */
   store(name: string): Journal;
+  /** The file was damaged, and this is a new one with the records that could be read from it. */
+  repaired: boolean;
+}
+
+function fail(error: unknown): never {
+  throw storageError(error);
 }
 
 export async function openStorage(): Promise<Storage> {
-  const database = await openDatabase('greenbook.db', MIGRATIONS);
-  await database.execAsync('PRAGMA synchronous = FULL');
-  const put = await database.prepareAsync(
-    'INSERT OR REPLACE INTO records SELECT ?, value ->> 0, value ->> 1 FROM json_each(?)',
-  );
-
-  // SQLite's calls may overtake each other on a phone.
-  let last: Promise<unknown> = Promise.resolve();
-  let waiting = 0;
-  function inTurn<T>(job: () => T | Promise<T>): Promise<T> {
-    const run = async (): Promise<T> => job();
-    const result = (waiting++ === 0 ? run() : last.then(run, run)).finally(() => waiting--);
-    last = result;
-    return result;
-  }
-
-  let blockedAt = -Infinity;
-  /** It blocks, since the answer to an asynchronous write would queue behind the render and the frame that show the bet. */
-  function putUrgently(name: string, batch: string): unknown {
-    if (performance.now() - blockedAt < BURST_MS) return put.executeAsync(name, batch);
-    put.executeSync(name, batch);
-    blockedAt = performance.now();
-    return undefined;
-  }
+  let repaired = false;
+  const database = await openDatabase('greenbook.db', RECORDS_MIGRATIONS, async (damaged) => {
+    const rows = await rescueRecords(damaged);
+    repaired = true;
+    return (fresh) => fresh.runAsync(PUT_ROWS, JSON.stringify(rows));
+  });
+  const records = await recordsTable(database).then(openRecords).catch(fail);
 
   return {
+    repaired,
     store: (name) => ({
-      async load() {
-        const rows = await inTurn(() =>
-          database.getAllAsync<{ key: string; value: string }>('SELECT key, value FROM records WHERE store = ?', name),
-        );
-        return new Map(rows.map(({ key, value }) => [key, value]));
-      },
+      load: () => records.read(name).catch(fail),
       async write(writes, options) {
-        const batch = JSON.stringify(writes);
-        await inTurn(() => (options?.urgent ? putUrgently(name, batch) : put.executeAsync(name, batch)));
+        const rows = writes.map(([key, value]) => [name, key, value] as const);
+        await records.write(rows, options?.urgent ?? false).catch(fail);
       },
     }),
   };

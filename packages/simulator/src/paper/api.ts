@@ -81,6 +81,8 @@ export interface PaperExchange {
   settleDeadHeat(marketId: string, tied: RunnerId[]): Promise<void>;
   /** Returns every stake of a market that will have no result. */
   voidMarket(marketId: string): Promise<void>;
+  /** The saved records that were damaged and set aside as it opened, in the trader's words. */
+  damaged: readonly string[];
   /** True while the journal refuses writes. They are tried again with the next change. */
   unsaved(): boolean;
   /** Called when `balance`, `awaitingResult` or `unsaved` may have changed. */

@@ -35,7 +35,8 @@ async function reset(state: ExchangeState, balance: Money): Promise<void> {
 
 /** An exchange for one trader, who bets against the source's books without ever changing them. */
 export async function openPaperExchange(parts: PaperParts): Promise<PaperExchange> {
-  const state = new ExchangeState(parts, await loadSaved(parts.journal, parts.account.stakeRules));
+  const saved = await loadSaved(parts);
+  const state = new ExchangeState(parts, saved);
   const calls = new OrderCalls(parts, state);
   const unsubscribe = parts.source.subscribe((marketId) => {
     state.follow(marketId);
@@ -75,6 +76,7 @@ export async function openPaperExchange(parts: PaperParts): Promise<PaperExchang
       if (paperMarket) await state.settle(paperMarket, VOID_RESULT);
       state.bookChanged.emit(marketId);
     },
+    damaged: saved.damaged,
     unsaved: () => state.writer.failing,
     subscribe: (listener) => state.accountChanged.on(listener),
     stop() {

@@ -1,5 +1,8 @@
 import type { Market, Money, Price, RunnerKey, StakeRules } from '@greenbook/domain';
 import type { Journal, JournalWrite } from '@greenbook/engine/ports';
+import { sortBy, sumBy } from 'remeda';
+import { z } from 'zod';
+import type { PaperParts } from './api.ts';
 import type { Bet } from './bet.ts';
 import type { LastSeen } from './last-seen.ts';
 import { PaperMarket } from './paper-market.ts';
@@ -29,7 +32,42 @@ export interface Saved {
   results: MarketResult[];
   /** Each settled market's orders, left as text until they are asked for. */
   cleared: Map<string, string>;
+  /** What was set aside, in the trader's words. */
+  damaged: string[];
 }
+
+const numbers = (...names: string[]): Record<string, z.ZodNumber> =>
+  Object.fromEntries(names.map((name) => [name, z.number()]));
+
+/** As much of each record as sums and look-ups rest on. */
+const SHAPES: Record<RecordKind, z.ZodType> = {
+  account: z.union([
+    z.looseObject({ version: z.int().gt(VERSION) }),
+    z.looseObject(numbers('version', 'balance', 'lastBetId')),
+  ]),
+  market: z.looseObject({
+    marketId: z.string(),
+    kind: z.string(),
+    event: z.looseObject({}),
+    ladder: z.looseObject({}),
+    runners: z.array(z.looseObject(numbers('selectionId', 'handicap'))),
+  }),
+  desk: z.looseObject({ sighting: z.looseObject({}), taken: z.array(z.unknown()) }),
+  bet: z.looseObject({
+    order: z.looseObject({
+      betId: z.string(),
+      marketId: z.string(),
+      side: z.enum(['BACK', 'LAY']),
+      ...numbers('selectionId', 'price', 'size', 'sizeMatched', 'sizeRemaining'),
+    }),
+    fills: z.array(z.looseObject(numbers('price', 'size'))),
+  }),
+  result: z.looseObject({ marketId: z.string(), ...numbers('settledAt', 'profit', 'commission') }),
+  cleared: z.array(z.custom(Array.isArray)),
+};
+
+const BALANCE = 'the practice balance (it was worked out again from your results)';
+const OPEN_MARKET = 'the practice bets in one market';
 
 export function matchingRecord({ lastSeen, matchers }: PaperMarket): MatchingRecord {
   const taken: MatchingRecord['taken'] = [];
@@ -51,39 +89,60 @@ function restoreMarket(market: Market, { sighting: lastSeen, taken }: MatchingRe
   return paperMarket;
 }
 
-function parse<T>(text: string | undefined, what: string): T {
-  try {
-    return JSON.parse(text ?? '') as T;
-  } catch (cause) {
-    throw new Error(`The saved practice ${what} cannot be read.`, { cause });
-  }
-}
-
-export async function loadSaved(journal: Journal, rules: StakeRules): Promise<Saved> {
+/** A damaged record is moved to another key and named, and the rest open. */
+export async function loadSaved({ journal, account: { stakeRules }, startingBalance }: PaperParts): Promise<Saved> {
   const records = await journal.load();
-  const ofKind = (kind: RecordKind) => {
+  const setAside: JournalWrite[] = [];
+  const damaged: string[] = [];
+
+  function read<T>(kind: RecordKind, what: string, open: (value: never, id: string) => T): Map<string, T> {
     const prefix = `${PREFIX}${kind}/`;
-    const found = new Map<string, string>();
-    for (const [key, text] of records) if (key.startsWith(prefix)) found.set(key.slice(prefix.length), text);
+    const found = new Map<string, T>();
+    for (const [key, text] of records) {
+      if (!key.startsWith(prefix)) continue;
+      const id = key.slice(prefix.length);
+      try {
+        found.set(id, open(SHAPES[kind].parse(JSON.parse(text)) as never, id));
+      } catch {
+        setAside.push([key, null], [`damaged/${key}`, text]);
+        damaged.push(what);
+      }
+    }
     return found;
-  };
-  const accountText = ofKind('account').get('');
-  const account =
-    accountText === undefined ? undefined : parse<AccountRecord & { version: number }>(accountText, 'balance');
-  if (account && account.version !== VERSION) {
+  }
+
+  const accounts = read('account', BALANCE, (record: AccountRecord & { version: number }) => record);
+  let account: AccountRecord | undefined = accounts.get('');
+  if ((accounts.get('')?.version ?? VERSION) !== VERSION) {
     throw new Error('The practice bets were saved by a newer version of the app. Update it to open them.');
   }
-  const matchingTexts = ofKind('desk');
-  const markets = new Map<string, PaperMarket>();
-  for (const [id, text] of ofKind('market')) {
-    markets.set(id, restoreMarket(parse(text, `market ${id}`), parse(matchingTexts.get(id), `market ${id}`), rules));
+  const matching = read('desk', OPEN_MARKET, (record: MatchingRecord) => record);
+  const markets = read('market', OPEN_MARKET, (market: Market, id) =>
+    restoreMarket(market, matching.get(id) as MatchingRecord, stakeRules),
+  );
+  const bets = read('bet', 'a practice bet', (bet: Bet) => ({ bet, market: markets.get(bet.order.marketId) }));
+  for (const { bet, market } of sortBy([...bets.values()], (each) => Number(each.bet.order.betId)))
+    market?.restore(bet);
+  const results = sortBy(
+    [...read('result', 'a practice result', (result: MarketResult) => result).values()],
+    ({ settledAt }) => settledAt,
+  );
+  const cleared = read(
+    'cleared',
+    'the bets of a settled practice market',
+    (_, id) => records.get(`${PREFIX}cleared/${id}`) as string,
+  );
+
+  if (damaged.includes(BALANCE)) {
+    account = {
+      balance: startingBalance + sumBy(results, ({ profit, commission }) => profit - commission),
+      lastBetId: 0,
+    };
+    setAside.push([`${PREFIX}account/`, JSON.stringify({ ...account, version: VERSION })]);
   }
-  const bets = [...ofKind('bet')].map(([id, text]) => parse<Bet>(text, `bet ${id}`));
-  bets.sort((a, b) => Number(a.order.betId) - Number(b.order.betId));
-  for (const bet of bets) markets.get(bet.order.marketId)?.restore(bet);
-  const results = [...ofKind('result')].map(([id, text]) => parse<MarketResult>(text, `result of ${id}`));
-  results.sort((a, b) => a.settledAt - b.settledAt);
-  return { account, markets: [...markets.values()], results, cleared: ofKind('cleared') };
+  // If this fails, the next start finds the same damage and says so again.
+  if (setAside.length > 0) await journal.write(setAside).catch(() => undefined);
+  return { account, markets: [...markets.values()], results, cleared, damaged };
 }
 
 /**

@@ -4,8 +4,7 @@ import { toastShown } from '../../state/toasts.ts';
 import { LineResultSheet } from './line-result-sheet.tsx';
 import { useAwaitingResult, usePaper } from './use-paper.ts';
 
-const UNSAVED =
-  'Practice bets cannot be saved on this device. Free some storage, or they will be lost when the app closes.';
+const UNSAVED = 'Practice bets cannot be saved on this device. Until they can, they will be lost when the app closes.';
 
 /** Brings up what practice needs from the trader: a line market's runs, asked for once, and room to save. */
 export function LineResultPrompt(): ReactElement | null {

@@ -50,7 +50,9 @@ export function historyStore(open: () => Promise<Database>, scope: string, limit
         matched_at: string;
         points: string | null;
       }>(
-        'SELECT starts, ends, matched_at, prices -> ? AS points FROM stretches WHERE scope = ? AND market = ? ORDER BY starts',
+        // A damaged row shows as a gap in the record.
+        `SELECT starts, ends, matched_at, prices -> ? AS points FROM stretches
+         WHERE scope = ? AND market = ? AND json_valid(prices) AND json_valid(matched_at) ORDER BY starts`,
         `$."${runner}"`,
         scope,
         marketId,
