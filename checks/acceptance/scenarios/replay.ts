@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { gzipSync } from 'node:zlib';
+import { packTar } from 'modern-tar';
 import { placeBet } from '../market-steps.ts';
 import type { Scenario } from '../scenario.ts';
-import { openMarket, openSettings, openTab, signIn } from '../steps.ts';
+import { openMarket, openSettings, openTab, signIn, startPracticeOnly } from '../steps.ts';
 
 const OFF = Date.UTC(2021, 5, 1, 15);
 const MARKET_ID = '1.100';
@@ -32,7 +33,52 @@ const RACE = [
   line(60, definition('CLOSED', ['WINNER', 'LOSER'])),
 ];
 
+/** A month as Betfair packs it: each race has a file, and so has its event. */
+function month(racesADay: number): Promise<Uint8Array> {
+  const files = Array.from({ length: 30 * racesADay }, (_, race) => {
+    const folder = `PRO/2021/Jun/${1 + Math.floor(race / racesADay)}/${race}`;
+    const body = `${RACE[0]}\n${RACE[1]}\n`
+      .replaceAll(MARKET_ID, `1.${race}`)
+      .replace('Fenwick', race % racesADay === 7 ? 'Harlow' : 'Fenwick');
+    return [`1.${race}`, race].map((name) => ({ header: { name: `${folder}/${name}.bz2`, size: body.length }, body }));
+  });
+  return packTar(files.flat());
+}
+
 export const scenarios: Scenario[] = [
+  {
+    name: "days and markets are picked out of a month's archive of 30,000 files",
+    async run({ app }) {
+      await startPracticeOnly(app);
+      await openSettings(app);
+      await app.tap('open-replay');
+      await app.pickFile('replay-choose', { name: 'data.tar', content: await month(500) });
+      await app.expectText('archive-day-2021-06-01', '500 markets');
+      await app.expectDisabled('replay-load');
+      for (const day of [1, 2, 3, 4, 5]) await app.tap(`archive-day-2021-06-0${day}`);
+      await app.expectText('replay-too-many', '2,000 markets at most');
+      await app.screenshot('days');
+      for (const day of [2, 3, 4, 5]) await app.tap(`archive-day-2021-06-0${day}`);
+      await app.expectAccessible();
+
+      await app.tap('archive-open-2021-06-02');
+      await app.expectText({ id: /^archive-entry-/, index: 0 }, '5f Hcap');
+      await app.setViewport(320, 568);
+      await app.screenshot('markets');
+      await app.type('archive-search', 'harlow');
+      await app.expectCount(/^archive-entry-/, 1);
+      await app.tap(/^archive-entry-/);
+      await app.tap('archive-days');
+      await app.expectText('archive-day-2021-06-02', '1 of 500 markets picked');
+      await app.screenshot('days-small');
+      await app.tap('replay-load');
+      await app.expectVisible({ text: '501 markets in data.tar' });
+      await app.tap('replay-repick');
+      await app.tap('archive-day-2021-06-01');
+      await app.tap('replay-load');
+      await app.expectText('replay-market-1.507', 'Harlow');
+    },
+  },
   {
     name: 'a recording is traded in practice to its result, and nothing reaches the exchange',
     async run({ app, markets, exchange }) {
