@@ -57,20 +57,17 @@ export const scenarios: Scenario[] = [
       await app.expectDisabled('replay-load');
       for (const day of [1, 2, 3, 4, 5]) await app.tap(`archive-day-2021-06-0${day}`);
       await app.expectText('replay-too-many', '2,000 markets at most');
-      await app.screenshot('days');
       for (const day of [2, 3, 4, 5]) await app.tap(`archive-day-2021-06-0${day}`);
       await app.expectAccessible();
 
       await app.tap('archive-open-2021-06-02');
       await app.expectText({ id: /^archive-entry-/, index: 0 }, '5f Hcap');
       await app.setViewport(320, 568);
-      await app.screenshot('markets');
       await app.type('archive-search', 'harlow');
       await app.expectCount(/^archive-entry-/, 1);
       await app.tap(/^archive-entry-/);
       await app.tap('archive-days');
       await app.expectText('archive-day-2021-06-02', '1 of 500 markets picked');
-      await app.screenshot('days-small');
       await app.tap('replay-load');
       await app.expectVisible({ text: '501 markets in data.tar' });
       await app.tap('replay-repick');

@@ -50,7 +50,7 @@ export function settingsOf(document: SyncDocument, defaults: SyncedSettings): Sy
     ...defaults,
     ...valuesOf(document.settings),
     ...Object.fromEntries(KEYED_SETTINGS.map((name) => [name, { ...defaults[name], ...valuesOf(document[name]) }])),
-  } as SyncedSettings;
+  };
 }
 
 /** In chip order. The id settles a tie, so that every device shows the same order. */

@@ -17,8 +17,10 @@ async function claim(): Promise<void> {
   }
   await new Promise<void>((granted, refused) => {
     const holdForGood = (): Promise<never> => new Promise(() => granted());
+    const giveUp = new AbortController();
+    setTimeout(() => giveUp.abort(), WAIT_MS);
     navigator.locks
-      .request('greenbook-files', { signal: AbortSignal.timeout(WAIT_MS) }, holdForGood)
+      .request('greenbook-files', { signal: giveUp.signal }, holdForGood)
       .catch((cause: unknown) => refused(new StorageError(OTHER_TAB, { cause })));
   });
 }

@@ -13,9 +13,9 @@ export async function pickFile(): Promise<PickedFile | undefined> {
     name: asset.name,
     size: copy.size,
     // It blocks, so that two readers cannot move each other's offset.
-    async read(offset, length) {
+    read(offset, length) {
       handle.offset = offset;
-      return handle.readBytesSync(length);
+      return Promise.resolve(handle.readBytesSync(length));
     },
     close() {
       handle.close();
