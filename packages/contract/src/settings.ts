@@ -7,6 +7,23 @@ function whole(min: number, max: number): z.ZodInt {
   return z.int(message).min(min, message).max(max, message);
 }
 
+export const MAX_TACTIC_NAME = 10;
+
+const persistence = z.enum(['LAPSE', 'PERSIST', 'MARKET_ON_CLOSE']);
+
+/** What goes with each bet. Its stake stays on the device, with the currency and staking mode that it is in. */
+export const tacticSchema = z.object({
+  name: z.string().trim().min(1, 'Enter a name.').max(MAX_TACTIC_NAME, `Use ${MAX_TACTIC_NAME} letters at most.`),
+  offsetTicks: whole(0, 50),
+  stopTicks: whole(0, 50),
+  trailing: z.boolean(),
+  greened: z.boolean(),
+  persistence,
+  fillOrKill: z.boolean(),
+});
+
+export type TacticTerms = z.infer<typeof tacticSchema>;
+
 /**
  * The settings that follow a trader between devices. Practice mode, one-click and credentials are not here, so that
  * another device can never switch this one to real money. A `z.record` is merged entry by entry; to let an entry be
@@ -24,8 +41,10 @@ export const syncedSettingsSchema = z.object({
   trailingStop: z.boolean(),
   offsetDirection: z.enum(['profit', 'higherLay']),
   offsetStake: z.enum(['equal', 'greened']),
-  defaultPersistence: z.enum(['LAPSE', 'PERSIST', 'MARKET_ON_CLOSE']),
+  defaultPersistence: persistence,
   defaultFillOrKill: z.boolean(),
+  /** By id. Null for one that was deleted. */
+  tactics: z.record(z.string().regex(/^[\w-]{1,40}$/), tacticSchema.nullable()),
   refreshMs: whole(200, 5000),
   oneClickMaxRiskMultiple: whole(1, 100_000),
   oneClickMaxTicksThrough: whole(0, 350),

@@ -12,6 +12,7 @@ export { describeProfit, explain } from './explain.ts';
 export { checkBet } from './gate/check-bet.ts';
 export type { Trader } from './gate/one-click.ts';
 export { type OrderOptions, orderOptions } from './gate/options.ts';
+export { reducesPosition } from './gate/reducing.ts';
 export { type FairPrice, fairPrice } from './markets/fair-price.ts';
 export { describeReason, type Prices, whyNotTradable } from './markets/reason.ts';
 export * from './ports/index.ts';

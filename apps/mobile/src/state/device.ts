@@ -18,11 +18,16 @@ export interface DeviceSettings {
   appKey: string;
   practiceKey: string;
   theme: 'system' | 'dark' | 'light';
-  /** The chosen stake for each `<staking mode>:<currency>`, in hundredths. */
+  /** The chosen stake for each `<staking mode>:<currency>`, with `:<tactic>` for all but Plain, in hundredths. */
   stakes: Record<string, number>;
   marketView: 'grid' | 'ladder';
   ladderColumns: LadderColumn[];
   leftHanded: boolean;
+  compactLadder: boolean;
+  /** The ladder recentres itself while no finger is on the screen. */
+  ladderFollows: boolean;
+  /** The id of the tactic last chosen in each sport. */
+  tacticBySport: Record<string, string>;
   /** The Markets tab shows this filter, or with null this sport. */
   filterId: string | null;
   sportId: string;
@@ -43,6 +48,9 @@ const initialState: DeviceSettings = {
   marketView: 'grid',
   ladderColumns: ['traded'],
   leftHanded: false,
+  compactLadder: false,
+  ladderFollows: false,
+  tacticBySport: {},
   filterId: null,
   sportId: SPORT.soccer,
   marketSort: 'startTime',

@@ -32,6 +32,7 @@ const DEVICE_CHECKS: { [Name in keyof DeviceSettings]?: z.ZodType<DeviceSettings
   jurisdiction: z.enum(['international', 'australia', 'newZealand', 'italy', 'spain', 'romania', 'sweden']),
   theme: z.enum(['system', 'dark', 'light']),
   stakes: z.record(z.string(), z.number()),
+  tacticBySport: z.record(z.string(), z.string()),
   marketView: z.enum(['grid', 'ladder']),
   ladderColumns: z.array(z.enum(['traded', 'hedge', 'queue'])),
   filterId: z.string().nullable(),

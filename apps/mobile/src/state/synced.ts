@@ -27,6 +27,7 @@ const DEFAULT_SETTINGS: SyncedSettings = {
   trailingStop: false,
   defaultPersistence: 'LAPSE',
   defaultFillOrKill: false,
+  tactics: {},
   refreshMs: 1000,
   marketCaps: {},
   strategies: {},

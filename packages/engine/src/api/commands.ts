@@ -6,6 +6,8 @@ export interface ExitTicks {
   offsetTicks: number;
   stopTicks: number;
   trailing: boolean;
+  /** The offset's stake levels the profit, whatever the policy says. */
+  greened?: boolean;
 }
 
 export interface Leg extends RunnerId {

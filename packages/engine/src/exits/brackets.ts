@@ -52,9 +52,14 @@ export class Brackets {
   }
 
   /** The policy is copied, so that a later change of setting does not alter what the slip showed. */
-  open(marketId: string, entry: Stake & { id: string }, { offsetTicks, stopTicks, trailing }: ExitTicks): void {
+  open(
+    marketId: string,
+    entry: Stake & { id: string },
+    { offsetTicks, stopTicks, trailing, greened }: ExitTicks,
+  ): void {
     if (offsetTicks === 0 && stopTicks === 0) return;
-    const { offsetDirection: direction, offsetStake: stake } = this.parts.context.policy;
+    const { offsetDirection: direction, offsetStake } = this.parts.context.policy;
+    const stake = greened ? 'greened' : offsetStake;
     const { id, selectionId, handicap, side } = entry;
     this.add({
       ...{ id, marketId, selectionId, handicap, side },

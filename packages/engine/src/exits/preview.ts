@@ -42,7 +42,7 @@ const RUNNER = { selectionId: 0, handicap: 0 };
 export function previewExits(
   { kind, ladder }: Pick<Market, 'kind' | 'ladder'>,
   entry: PreviewEntry,
-  { offsetTicks, stopTicks }: Pick<ExitTicks, 'offsetTicks' | 'stopTicks'>,
+  { offsetTicks, stopTicks, greened }: Omit<ExitTicks, 'trailing'>,
   policy: Pick<Policy, 'offsetDirection' | 'offsetStake'>,
   rules: StakeRules,
 ): ExitsPreview {
@@ -59,7 +59,11 @@ export function previewExits(
       kind === 'LINE' && price !== entry.price ? (entry.size + size) * (underIsHigher ? 1 : -1) : undefined;
     return { ...exit, ...held(entry, exit), between };
   };
-  const terms = { ticks: offsetTicks, direction: policy.offsetDirection, stake: policy.offsetStake };
+  const terms = {
+    ticks: offsetTicks,
+    direction: policy.offsetDirection,
+    stake: greened ? 'greened' : policy.offsetStake,
+  } as const;
   const price = offsetPrice(ladder, entry, terms);
   const trigger = ticksAgainst(ladder, entry, stopTicks);
   const offset = offsetStake(kind, rules, { ...entry, stake: entry.size, filling: false }, terms, price).size;

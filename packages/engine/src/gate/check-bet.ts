@@ -10,6 +10,7 @@ import { refusal } from '../results.ts';
 import { addsRisk, limitRefusal, type Proposal } from './limits.ts';
 import { confirm, isDistrusted, oneClickConfirm, type Trader } from './one-click.ts';
 import { orderOptions } from './options.ts';
+import { reducesPosition } from './reducing.ts';
 import { sizeLeg } from './sizing.ts';
 
 const MOST_EXIT_TICKS = 50;
@@ -24,6 +25,8 @@ interface Options {
 export interface Allowed extends Options {
   status: 'allowed';
   stakes: Stake[];
+  /** None for bets that reduce the position. */
+  exits: ExitTicks | undefined;
   /** Exits that must go first, since with them the bet could reverse the position past a limit. */
   replaces: Bet[];
 }
@@ -51,10 +54,14 @@ export function judgeBet(trader: Trader, prices: Prices, intent: BetIntent): All
   const replaces = overLimit ? inPlaceOfExits.replaces : [];
   if (replaces.some(isInDoubt)) return refusal('CLOSE_UNDER_WAY');
 
+  const trading = state.trading[intent.marketId];
+  const exits = stakes.every((stake) => reducesPosition(tradable.market.kind, trading, stake))
+    ? undefined
+    : intent.exits;
   const hold =
-    (intent.origin === 'oneClick' ? slipNeeded(trader, tradable, intent, inPlaceOfExits) : undefined) ??
-    exitsRefusal(intent.exits, isDistrusted(state, prices));
-  return hold ?? { status: 'allowed', ...options, stakes, replaces };
+    (intent.origin === 'oneClick' ? slipNeeded(trader, tradable, { ...intent, exits }, inPlaceOfExits) : undefined) ??
+    exitsRefusal(exits, isDistrusted(state, prices));
+  return hold ?? { status: 'allowed', ...options, stakes, exits, replaces };
 }
 
 /** The unmatched exits that close what a single new bet would. */

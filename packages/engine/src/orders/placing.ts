@@ -43,7 +43,7 @@ export class Placing {
 
   place(intent: BetIntent): PlaceResult {
     const { context, conditions, sender, brackets, dutches, funds } = this.parts;
-    const { marketId, marketVersion, origin, exits } = intent;
+    const { marketId, marketVersion, origin } = intent;
     const cell = cellOf(intent);
     this.recentTaps = this.recentTaps.filter(({ at }) => context.now() - at < BOUNCE_MS);
     if (this.recentTaps.some((tap) => tap.cell === cell)) return { status: 'bounce' };
@@ -53,7 +53,7 @@ export class Placing {
     if (verdict.status !== 'allowed') return verdict;
 
     this.recentTaps.push({ cell, at: context.now() });
-    const { stakes, persistence, fillOrKill, replaces } = verdict;
+    const { stakes, exits, persistence, fillOrKill, replaces } = verdict;
     // As a hedge it keeps the offset that it replaces from coming back.
     const purpose = replaces.length > 0 ? 'hedge' : origin === 'dutch' ? 'dutch' : 'entry';
     const bets = stakes.map(
