@@ -38,7 +38,7 @@ function changeElsewhere(scene: Scene): unknown {
   world.witness.meddled.add(market.marketId);
   return world.dice.chance(50)
     ? world.exchange.paper.venue.cancel(market.marketId, [bet.betId])
-    : world.exchange.paper.reduceBet(bet.betId, 100);
+    : world.exchange.paper.venue.reduce(bet.marketId, bet.betId, 100);
 }
 
 function fill(scene: Scene): void {

@@ -67,6 +67,42 @@ const CONTRACT = {
     await reported((order) => order.sizeVoided === 300 && order.sizeMatched === 0);
   },
 
+  async 'part of a bet is cancelled, and the rest keeps its place in the queue'(open) {
+    const { bet, call, market, reported } = await open({ offers: [{ lay: [[300, 1000]] }] });
+    const { betId } = await bet('BACK', 1000, 300);
+    market.trade(0, 300, 2000, { lay: [[300, 5000]] });
+    assert.deepEqual(await call('reduce', market.marketId, betId, 600), { status: 'accepted', sizeCancelled: 600 });
+    assert.equal((await call('reduce', market.marketId, betId, 0)).code, 'INVALID_BET_SIZE');
+    market.trade(0, 300, 800);
+    await reported((order) => order.betId === betId && order.sizeMatched === 400 && order.sizeCancelled === 600);
+  },
+
+  async 'starting-price bets are listed with no size, cannot be cancelled, and are struck at the off'(open) {
+    const { bet, call, market, reported } = await open({ bspMarket: true });
+    const atTheOff = (bspLiability) => ({ bspLiability, persistence: 'MARKET_ON_CLOSE' });
+    const lay = await bet('LAY', 0, 0, atTheOff(3000));
+    const back = await bet('BACK', 0, 500, atTheOff(1000));
+    assert.deepEqual([lay.bspLiability, lay.price, back.bspLiability, back.price], [3000, 0, 1000, 500]);
+    assert.deepEqual(await call('listOrders', {}), [lay, back]);
+    assert.deepEqual(codes(await call('cancel', market.marketId, [lay.betId])), ['BET_TAKEN_OR_LAPSED']);
+    market.goOff([400]);
+    await reported((order) => order.betId === lay.betId && order.sizeMatched === 1000 && !order.bspLiability);
+    market.close([1]);
+    assert.partialDeepStrictEqual(await call('listSettledBets', market.marketId), [
+      { size: 1000, price: 400, profit: 1000, atStartingPrice: true },
+    ]);
+  },
+
+  async 'an each-way bet ties up two stakes, and a place is settled on its terms'(open) {
+    const { bet, call, market } = await open({ kind: 'EACH_WAY_5', offers: [{ back: [[1100, 5000]] }] });
+    await bet('BACK', 1000, 1100);
+    assert.equal((await call('funds')).exposure, 2000);
+    market.close([1], [0]);
+    assert.partialDeepStrictEqual(await call('listSettledBets', market.marketId), [
+      { kind: 'EACH_WAY_5', profit: 1000 },
+    ]);
+  },
+
   async 'fill or kill leaves nothing resting'(open) {
     const { bet } = await open(OFFERS);
     assert.deepEqual(sizes(await bet('BACK', 1000, 300, { fillOrKill: {} })), [0, 0, 1000, 0, 0]);

@@ -60,7 +60,18 @@ export async function openDesk(plan: DeskPlan, parts: DeskParts): Promise<OpenDe
         listSettledMarkets: (range) => venue.listSettledMarkets(range),
         listSettledBets: (marketId) => venue.listSettledBets(marketId),
       },
-      paper: paper && pick(paper, ['balance', 'awaitingResult', 'settleLine', 'voidMarket', 'unsaved', 'subscribe']),
+      paper:
+        paper &&
+        pick(paper, [
+          'balance',
+          'awaitingResult',
+          'settleLine',
+          'deadHeat',
+          'settleDeadHeat',
+          'voidMarket',
+          'unsaved',
+          'subscribe',
+        ]),
     },
     engine,
     async resetPractice() {

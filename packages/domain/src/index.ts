@@ -14,6 +14,7 @@ export * from './money/units.ts';
 export * from './positions/matched-totals.ts';
 export * from './positions/order.ts';
 export * from './positions/position.ts';
+export * from './positions/proviso.ts';
 export * from './positions/runner-position.ts';
 export * from './positions/scoreline.ts';
 export * from './positions/settlement.ts';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { closingBet, planCashOut, stakeRules, validStakesAround } from '../src/index.ts';
-import { back, bands, HANDICAP, id, LINE, lay, marketOf, profits, resting, stake, told } from './fixtures.ts';
+import { back, bands, HANDICAP, id, LINE, lay, marketOf, profits, resting, told } from './fixtures.ts';
 
 const plan = (runners, orders, more = {}, fields = {}, bookFields = {}) =>
   planCashOut({ ...marketOf(runners, fields, bookFields), orders, ...more });
@@ -46,17 +46,12 @@ test('a thin book says how much closes and what stays at risk', () => {
   assert.equal(plan(layAt(), backed).status, 'none');
 });
 
-test('a stop takes nothing past its slippage, and a second pricing nothing past the first', () => {
+test('a leg takes nothing past its limit, and a runner with no limit gets no leg', () => {
+  const onlyLay = (price) => (runner, side) => (runner.selectionId === 1 && side === 'LAY' ? { price } : undefined);
   const runners = layAt([2.5, 6], [2.62, 100]);
-  assert.deepEqual(told(plan(runners, backed, { maxTicksFromBest: 5, slippageTicks: 5 }).legs), ['LAY 1: 6 @ 2.6']);
-  assert.deepEqual(told(plan(runners, backed, { slippageTicks: 5, within: [stake('LAY', 1, 12, 2.54)] }).legs), [
-    'LAY 1: 6 @ 2.54',
-  ]);
-});
-
-test('a second pricing does not get round the limit through another runner', () => {
+  assert.deepEqual(told(plan(runners, backed, { slippageTicks: 5, limitFor: onlyLay(254) }).legs), ['LAY 1: 6 @ 2.54']);
   const moved = [{ lay: [[5, 100]] }, { back: [[1.2, 100]] }];
-  assert.equal(plan(moved, backed, { slippageTicks: 5, within: [stake('LAY', 1, 12, 2.54)] }).status, 'none');
+  assert.equal(plan(moved, backed, { slippageTicks: 5, limitFor: onlyLay(254) }).status, 'none');
 });
 
 test('a remainder that no valid bet betters counts as closed', () => {
@@ -179,7 +174,7 @@ test('a line closes with an equal opposite stake, and says when that raises the 
   assert.deepEqual(close([240.5, 4]).open, [{ ...id(1), reason: 'noMoney', swing: 1200 }]);
 });
 
-test('an each-way position is never traded', () => {
+test('a position in a market of unknown terms is never traded', () => {
   const { status, legs } = plan(layAt([2.5, 100]), backed, {}, { kind: 'UNSUPPORTED' });
   assert.deepEqual([status, legs], ['none', []]);
 });

@@ -9,6 +9,7 @@ import {
   netPosition,
   planCashOut,
   positionOf,
+  provisoOf,
   runnerPosition,
   SPORT,
   stakeFor,
@@ -115,10 +116,8 @@ test('a waiting starting-price lay is counted, so the back that it hedges is not
   market.book.runners[0].projectedPrice = 300;
   const waiting = asUnmatched({ ...stake('LAY', 1, 0, 0), bspLiability: 10_000 });
   const held = back(1, 50, 3);
-  for (const given of [{ orders: [held, waiting] }, { orders: [held], resting: [waiting] }]) {
-    const { legs, profit, after } = planCashOut({ ...market, ...given });
-    assert.deepEqual([legs, profit, after.worst, after.awaitsStartingPrice], [[], 0, -5000, true]);
-  }
+  const { legs, profit, after } = planCashOut({ ...market, orders: [held, waiting] });
+  assert.deepEqual([legs, profit, provisoOf(after)], [[], 0, { profit: -5000, when: 'at the worst starting price' }]);
   assert.equal(worstCase(market.shape, [waiting]), -10_000);
   market.book.runners[0].startingPrice = 300;
   assert.equal(planCashOut({ ...market, orders: [held, waiting] }).after.worst, 0);

@@ -38,6 +38,8 @@ export function act(parts: ActionParts, action: Action): Result | Promise<Result
       return traderCloses.close(action);
     case 'cancel':
       return cancelling.cancel(action.scope);
+    case 'reduce':
+      return amending.reduce(action.bet, action.size);
     case 'move':
       return amending.move(action);
     case 'setPersistence':

@@ -43,6 +43,7 @@ export interface Assembly {
   reconciler: Reconciler;
   watchList: WatchList;
   funds: FundsWatch;
+  limit: DailyLimit;
   accountReads: AccountReads;
   recovery: Recovery;
   publisher: Publisher;

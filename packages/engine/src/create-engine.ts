@@ -1,8 +1,9 @@
+import { tellResults, tellSettled } from './account/settled-news.ts';
 import type { Action, Command } from './api/commands.ts';
 import type { EngineParts, LocalEngine } from './api/engine.ts';
 import type { ResultOf } from './api/results.ts';
 import { type Assembly, assemble } from './assembly.ts';
-import { tellNews, tellSettled } from './bets/news.ts';
+import { tellNews } from './bets/news.ts';
 import { tellStorageHealth } from './journal/storage-news.ts';
 import { refusal } from './results.ts';
 import { Context } from './runtime/context.ts';
@@ -32,6 +33,7 @@ function connect(parts: Assembly): void {
     tellSettled(parts, marketId);
     accountReads.settled();
   });
+  parts.limit.resultsRead.on((results) => tellResults(parts, results));
 }
 
 /** Starts in `recovering`: call `recover` to bring it to `ready`. */

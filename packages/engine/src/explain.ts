@@ -1,4 +1,4 @@
-import type { Money } from '@greenbook/domain';
+import { type Money, type Position, provisoOf, type StakeRules } from '@greenbook/domain';
 
 const SIGN_IN = 'Your exchange session has ended. Sign in again.';
 const APP_KEY = 'The exchange does not accept your app key. Check it in your Betfair account, then sign in again.';
@@ -129,6 +129,8 @@ const ENGINE: Record<string, string> = {
   DELAYED_PRICES: 'Stops and rules cannot be armed on delayed prices. Leave them off, or use a live app key.',
   MARKET_CLOSED: 'This market has closed. Choose another.',
   UNSUPPORTED_MARKET: 'This kind of market can be viewed here but not traded. Use the Betfair website to bet on it.',
+  NO_PLACE_TERMS:
+    'Betfair has not given the place terms of this each-way market, so its results cannot be worked out. Bet on it on the Betfair website.',
   NO_DUTCHING: 'A line market cannot be dutched. Bet on its ladder instead.',
   NO_FLAT_RESULT: 'A line market has no single cash-out figure to aim for. Use a stop or an offset instead.',
   NO_BETS: 'There is no bet to place. Choose a runner.',
@@ -139,6 +141,7 @@ const ENGINE: Record<string, string> = {
   BET_PENDING: 'The exchange has not answered for this bet yet. Try again once it has.',
   SOME_BETS_PENDING:
     'Your unmatched bets were cancelled, but not one that was still on its way. Cancel it once it shows as unmatched.',
+  AWAITING_SP: 'A starting-price bet cannot be cancelled or changed. To undo it, cash out.',
   NOTHING_TO_CANCEL: 'Nothing is unmatched there any more. Check your position.',
   BET_UNKNOWN: 'The outcome of a bet in this market is not known yet. Try again once it has been found.',
   OUTCOME_UNKNOWN:
@@ -196,6 +199,17 @@ export function explain(code: string): string {
   if (/^HTTP_5|32603$/.test(code)) return EXCHANGE_FAULT;
   if (/^(HTTP_4|DSC-)|32(700|60[012])$/.test(code)) return MISUNDERSTOOD;
   return 'The exchange refused, for a reason that this app does not know. Check your bets, and quote the code to Betfair if it happens again.';
+}
+
+export function describeSmallTakeSp({ minBspLiability }: StakeRules, format: { money(amount: Money): string }): string {
+  return `A lay that risks under ${format.money(minBspLiability)} cannot take the starting price. If it is unmatched at the off, it is cancelled.`;
+}
+
+/** Follows a position's figure, where that leaves a result out: ", or 0.00 on a draw". Otherwise empty. */
+export function describeProviso(position: Position, format: { money(amount: Money): string }): string {
+  const proviso = provisoOf(position);
+  if (!proviso) return '';
+  return `, or ${proviso.profit === 0 ? format.money(0) : describeProfit(proviso.profit, format)} ${proviso.when}`;
 }
 
 /** In running text a line can break between a sign and its amount, and a loss would then read as a profit. */

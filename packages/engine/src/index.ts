@@ -8,7 +8,7 @@ export * from './api/state.ts';
 export { type CloseInput, type ClosePlan, dutchBets, planClose, pricingOf, shownTerms } from './closing/plan-close.ts';
 export { createEngine } from './create-engine.ts';
 export { type ExitPreview, type ExitsPreview, previewExits } from './exits/preview.ts';
-export { describeProfit, explain } from './explain.ts';
+export { describeProfit, describeProviso, describeSmallTakeSp, explain } from './explain.ts';
 export { checkBet } from './gate/check-bet.ts';
 export type { Trader } from './gate/one-click.ts';
 export { type OrderOptions, orderOptions } from './gate/options.ts';

@@ -85,7 +85,7 @@ export class Publisher {
     const armed = automation.armedIn(marketId);
     const lists = this.lists(marketId);
     const bets = blotter.inMarket(marketId);
-    const [matched, unmatched] = lists.settled ? [[], []] : [lists.matched, blotter.unmatched(marketId)];
+    const [matched, unmatched] = lists.settled ? [[], []] : [blotter.projected(marketId), blotter.unmatched(marketId)];
     // A bet that turns up in a closed market may mean that it has reopened, which only its prices can tell.
     const closedAt = blotter.settled.get(marketId)?.at ?? Infinity;
     this.setNeeds(
@@ -99,7 +99,8 @@ export class Publisher {
     }
     const shape = directory.shape(marketId);
     const rules = context.ports.account.stakeRules;
-    limit.follow(marketId, { best: positionOf(shape, lists.matched).best, lastBetAt: bets.at(-1)?.placedAt ?? 0 });
+    const { best, ifStands, awaitsStartingPrice } = positionOf(shape, lists.matched);
+    limit.follow(marketId, { best: awaitsStartingPrice ? best : ifStands.best, lastBetAt: bets.at(-1)?.placedAt ?? 0 });
     this.set(marketId, {
       ...lists,
       protection: protectionOf({ ...armed, shape, rules, matched, unmatched }),
@@ -122,6 +123,7 @@ export class Publisher {
       ...{ marketId, stops, rules },
       bets: blotter.inMarket(marketId),
       unmatched: blotter.unmatched(marketId),
+      awaitingSp: blotter.awaitingSp(marketId),
       matched: blotter.matched(marketId),
       dutches: dutches.inMarket(marketId),
       settled: blotter.settled.has(marketId),

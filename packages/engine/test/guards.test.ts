@@ -30,7 +30,7 @@ test('a bet that cannot be valid gets a sentence', async () => {
   const rig = await openRig({ balance: 5000 });
   const market = await rig.open();
   const code = (...terms) => rig.check(rig.intent(...terms)).code;
-  assert.equal(code(await rig.open({ kind: 'UNSUPPORTED' }), 'BACK', 300, 1000), 'UNSUPPORTED_MARKET');
+  assert.equal(code(await rig.open({ kind: 'UNSUPPORTED' }), 'BACK', 300, 1000), 'NO_PLACE_TERMS');
   assert.equal(code(market, 'BACK', 300, 99), 'INVALID_BET_SIZE');
   assert.equal(code(market, 'BACK', 10_000, 10), undefined);
   assert.equal(code(market, 'BACK', 101, 149), 'INVALID_PROFIT_RATIO');

@@ -49,7 +49,7 @@ async function cancelOne(
   if (sizeReduction === undefined) return (await call.paper.venue.cancel(marketId, [betId]))[0] as CancelOutcome;
   if (call.betRecords.find(betId)?.marketId !== marketId) return { status: 'rejected', code: 'INVALID_BET_ID' };
   const size = hundredths(sizeReduction);
-  return size > 0 ? call.paper.reduceBet(betId, size) : { status: 'rejected', code: 'INVALID_BET_SIZE' };
+  return size > 0 ? call.paper.venue.reduce(marketId, betId, size) : { status: 'rejected', code: 'INVALID_BET_SIZE' };
 }
 
 /** Gives the code of a failure. */

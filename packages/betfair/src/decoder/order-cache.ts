@@ -12,6 +12,8 @@ const streamOrder = z.object({
   p: optionalPrice,
   side: z.enum(['B', 'L']),
   pt: z.enum(['L', 'P', 'MOC']).nullish(),
+  ot: z.string().nullish(),
+  bsp: amount,
   pd: z.number(),
   avp: optionalPrice,
   sm: amount,
@@ -65,6 +67,8 @@ function ordersOf(marketId: string, { id, hc, uo }: RunnerChange): Order[] {
       sizeCancelled: order.sc,
       sizeLapsed: order.sl,
       sizeVoided: order.sv,
+      bspLiability: order.bsp,
+      limitOnClose: order.ot === 'LOC',
     }),
   );
 }

@@ -19,12 +19,26 @@ export interface ReportedOrder extends Omit<Order, 'size' | 'price' | 'averagePr
   price: number | undefined;
   averagePrice: number | undefined;
   orderRef: string | null | undefined;
+  /** Whether `price` is a starting-price bet's limit. */
+  limitOnClose?: boolean;
 }
 
-/** Gives nothing for a starting-price bet before the off, which has neither a size nor a price yet. */
-export function toOrders({ price, averagePrice, orderRef, ...order }: ReportedOrder): Order[] {
+/** A starting-price bet before the off has no size, only its liability. A report with neither gives nothing. */
+export function toOrders({
+  price,
+  averagePrice,
+  orderRef,
+  bspLiability,
+  limitOnClose,
+  ...order
+}: ReportedOrder): Order[] {
   const size = order.sizeMatched + order.sizeRemaining + order.sizeCancelled + order.sizeLapsed + order.sizeVoided;
-  if (size === 0) return [];
+  if (size === 0) {
+    const limit = limitOnClose ? fromDecimal(price ?? 0) : 0;
+    return bspLiability
+      ? [{ ...order, size, price: limit, orderRef: orderRef || undefined, averagePriceMatched: 0, bspLiability }]
+      : [];
+  }
   const average = averagePrice || price || 0;
   return [
     {

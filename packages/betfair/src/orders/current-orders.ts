@@ -18,6 +18,8 @@ const currentOrder = z.object({
   handicap,
   side,
   priceSize: z.object({ price: optionalPrice }).optional(),
+  orderType: z.string().optional(),
+  bspLiability: amount,
   persistenceType: persistence,
   placedDate: instant,
   customerOrderRef: z.string().optional(),
@@ -35,10 +37,11 @@ const result = z
   .transform(({ currentOrders, moreAvailable }) => ({ rows: currentOrders, moreAvailable }));
 
 function toOrder(row: z.output<typeof currentOrder>): Order[] {
-  const { priceSize, persistenceType, placedDate, customerOrderRef, averagePriceMatched, ...same } = row;
+  const { priceSize, orderType, persistenceType, placedDate, customerOrderRef, averagePriceMatched, ...same } = row;
   return toOrders({
     ...same,
     price: priceSize?.price,
+    limitOnClose: orderType === 'LIMIT_ON_CLOSE',
     averagePrice: averagePriceMatched,
     persistence: persistenceType,
     placedAt: placedDate,

@@ -1,4 +1,4 @@
-import { type Order, toDecimal } from '@greenbook/domain';
+import { type Money, type Order, type Price, toDecimal } from '@greenbook/domain';
 import {
   type CancelOutcome,
   ORDER_TIMEOUT_MS,
@@ -31,7 +31,7 @@ const PLACINGS_A_CALL = 200;
 const ITALIAN_PLACINGS_A_CALL = 50;
 const CHANGES_A_CALL = 60;
 
-type OrderCalls = Pick<OrderVenue, 'place' | 'cancel' | 'cancelAll' | 'replace' | 'setPersistence'>;
+type OrderCalls = Pick<OrderVenue, 'place' | 'cancel' | 'reduce' | 'cancelAll' | 'replace' | 'setPersistence'>;
 
 const BY_BET_ID = {
   // A bet that is still pending has no id.
@@ -44,8 +44,17 @@ const BY_BET_ID = {
   reportKey: (report: BetReport) => report.instruction?.betId,
 };
 
+function onCloseTerms(bspLiability: Money, limit: Price): object {
+  const liability = toDecimal(bspLiability);
+  return limit === 0
+    ? { orderType: 'MARKET_ON_CLOSE', marketOnCloseOrder: { liability } }
+    : { orderType: 'LIMIT_ON_CLOSE', limitOnCloseOrder: { liability, price: toDecimal(limit) } };
+}
+
 function toInstruction(bet: PlaceInstruction): object {
-  const { selectionId, handicap, side, orderRef, persistence, fillOrKill } = bet;
+  const { selectionId, handicap, side, orderRef, persistence, fillOrKill, bspLiability } = bet;
+  if (bspLiability)
+    return { selectionId, handicap, side, customerOrderRef: orderRef, ...onCloseTerms(bspLiability, bet.price) };
   const terms = fillOrKill
     ? { timeInForce: 'FILL_OR_KILL', minFillSize: fillOrKill.minFill ? toDecimal(fillOrKill.minFill) : undefined }
     : { persistenceType: persistence };
@@ -84,8 +93,9 @@ export function orderCalls(link: BetfairLink, onPlaced: (order: Order) => void):
   async function accept(
     marketId: string,
     report: PlaceReport,
+    bspLiability?: Money,
   ): Promise<{ status: 'accepted'; order: Order } | Unknown> {
-    const reported = placedOrder(marketId, report, link.time.now());
+    const reported = placedOrder(marketId, report, link.time.now(), bspLiability);
     const [order] = reported ? await withLines(link, [reported]).catch(() => []) : [];
     if (order === undefined) return UNREADABLE;
     onPlaced(order);
@@ -95,6 +105,20 @@ export function orderCalls(link: BetfairLink, onPlaced: (order: Order) => void):
   function splitPlacings(bets: PlaceInstruction[]): PlaceInstruction[][] {
     if (link.parts.jurisdiction !== 'italy') return chunk(bets, PLACINGS_A_CALL);
     return partition(bets, ({ side }) => side === 'BACK').flatMap((oneSide) => chunk(oneSide, ITALIAN_PLACINGS_A_CALL));
+  }
+
+  function cancel(marketId: string, bets: { betId: string; sizeReduction?: number }[]): Promise<CancelOutcome[]> {
+    return sendBatch(link, bets, {
+      ...BY_BET_ID,
+      method: 'cancelOrders',
+      marketId,
+      result: betResult,
+      instruction: (bet) => bet,
+      outcome: (report, call): CancelOutcome =>
+        report.status === 'SUCCESS'
+          ? { status: 'accepted', sizeCancelled: report.sizeCancelled }
+          : failure(report, call),
+    });
   }
 
   return {
@@ -109,28 +133,25 @@ export function orderCalls(link: BetfairLink, onPlaced: (order: Order) => void):
         itemKey: (bet) => bet.orderRef,
         reportKey: (report) => report.instruction?.customerOrderRef,
         async outcome(report, call, bet): Promise<PlaceOutcome> {
-          if (report.status === 'SUCCESS') return accept(marketId, { ...report, instruction: echoOf(bet) });
+          if (report.status === 'SUCCESS')
+            return accept(marketId, { ...report, instruction: echoOf(bet) }, bet.bspLiability);
           const failed = failure(report, call);
           return failed.status === 'rejected' && report.betId ? { ...failed, betId: report.betId } : failed;
         },
       }),
 
     cancel: (marketId, betIds) =>
-      sendBatch(
-        link,
+      cancel(
+        marketId,
         betIds.map((betId) => ({ betId })),
-        {
-          ...BY_BET_ID,
-          method: 'cancelOrders',
-          marketId,
-          result: betResult,
-          instruction: ({ betId }) => ({ betId }),
-          outcome: (report, call): CancelOutcome =>
-            report.status === 'SUCCESS'
-              ? { status: 'accepted', sizeCancelled: report.sizeCancelled }
-              : failure(report, call),
-        },
       ),
+
+    async reduce(marketId, betId, sizeReduction) {
+      // The exchange reads a missing reduction as all of it.
+      if (!(sizeReduction > 0)) return { status: 'rejected', code: 'INVALID_BET_SIZE' };
+      const [outcome] = await cancel(marketId, [{ betId, sizeReduction: toDecimal(sizeReduction) }]);
+      return outcome as CancelOutcome;
+    },
 
     cancelAll: (scope) => cancelAll(link, scope),
 

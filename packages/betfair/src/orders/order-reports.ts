@@ -149,7 +149,7 @@ export class OrderReports implements Reader {
 
   private schedule(): void {
     if (this.streaming || this.polling || this.link.closed || !this.events.listened) return this.timer.clear();
-    const unmatched = [...this.known.values()].some((order) => order.sizeRemaining > 0);
+    const unmatched = [...this.known.values()].some((order) => order.sizeRemaining > 0 || order.bspLiability);
     const gapMs = Math.max(
       this.link.refreshMs,
       unmatched ? 0 : IDLE_POLL_MS,
@@ -186,7 +186,8 @@ export class OrderReports implements Reader {
 
     const orders = listed.filter((order) => !isShallowEqual(order, this.known.get(order.betId)));
     const events: VenueEvent[] = orders.length > 0 ? [{ type: 'orders', orders }] : [];
-    if (gone.some((order) => order.sizeRemaining > 0 || order.sizeMatched > 0)) events.push({ type: 'resync' });
+    if (gone.some((order) => order.sizeRemaining > 0 || order.sizeMatched > 0 || order.bspLiability))
+      events.push({ type: 'resync' });
     return [...events, ...closed.map(({ marketId }): VenueEvent => ({ type: 'marketClosed', marketId }))];
   }
 }

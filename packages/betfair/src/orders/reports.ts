@@ -1,4 +1,4 @@
-import type { Order } from '@greenbook/domain';
+import type { Money, Order } from '@greenbook/domain';
 import type { Rejected, Unknown } from '@greenbook/engine/ports';
 import { z } from 'zod';
 import { amount, optionalPrice, toOrders } from '../decoder/orders.ts';
@@ -87,7 +87,12 @@ export function failure(...levels: (Verdict | undefined)[]): Rejected | Unknown 
 }
 
 /** The order that a successful report describes, if it says enough. */
-export function placedOrder(marketId: string, report: PlaceReport, now: number): Order | undefined {
+export function placedOrder(
+  marketId: string,
+  report: PlaceReport,
+  now: number,
+  bspLiability?: Money,
+): Order | undefined {
   const { betId, instruction, sizeMatched, orderStatus } = report;
   const limit = instruction?.limitOrder;
   if (!betId || !instruction || !limit || sizeMatched > limit.size) return undefined;
@@ -110,5 +115,7 @@ export function placedOrder(marketId: string, report: PlaceReport, now: number):
     sizeCancelled: killed ? rest : 0,
     sizeLapsed: ended && !killed ? rest : 0,
     sizeVoided: 0,
+    bspLiability,
+    limitOnClose: true,
   })[0];
 }

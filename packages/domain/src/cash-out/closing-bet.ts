@@ -1,5 +1,5 @@
 import type { MarketKind } from '../markets/market.ts';
-import { isEachWay, PAYOFFS, swingPerHundred } from '../markets/payoff.ts';
+import { isEachWay, priceIsLine, swingPerStake } from '../markets/payoff.ts';
 import { minimumStake, type StakeRules, stakeFault } from '../money/currency.ts';
 import type { Money, Price, Side } from '../money/units.ts';
 import { lowestResult, netPosition, type RunnerPosition } from '../positions/runner-position.ts';
@@ -48,11 +48,11 @@ export function closingBet(
   const holding: Holding = { kind, held, results: ['WON', 'LOST', isEachWay(kind) ? 'PLACED' : undefined] };
   const closedWith = (size: Money): ClosingBet => {
     const after = withBet(holding, side, size, price);
-    return { side, size, ...after, profit: PAYOFFS[kind].priceIsLine ? undefined : lowestResult(after) };
+    return { side, size, ...after, profit: priceIsLine(kind) ? undefined : lowestResult(after) };
   };
   const exact = isEachWay(kind)
     ? bestStake(holding, side, plentyAt(price))
-    : (Math.abs(net) * 100) / swingPerHundred(kind, price);
+    : Math.abs(net) / swingPerStake(kind, price);
   const [below, above] = validStakesAround(exact, kind, price, rules, side);
   const [less, more] = [closedWith(below), closedWith(above)];
   const gain = lowestResult(more) - lowestResult(less);

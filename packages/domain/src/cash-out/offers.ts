@@ -1,4 +1,4 @@
-import { type RunnerId, sameRunner } from '../markets/market.ts';
+import { type RunnerId } from '../markets/market.ts';
 import { stakeFault } from '../money/currency.ts';
 import type { Money, Price, Side } from '../money/units.ts';
 import { emptyLevels, findRunner, type Levels, takes } from '../prices/book.ts';
@@ -19,15 +19,6 @@ function worseBy({ market }: CashOutInput, side: Side, price: Price, ticks: numb
   return addTicks(market.ladder, price, side === 'BACK' ? -ticks : ticks);
 }
 
-/**
- * Priced afresh, a plan may not slip past its limits by way of a bet that was never quoted. The exception is a runner
- * whose unmatched bets may have matched since.
- */
-function wasQuoted({ within = [], resting = [] }: CashOutInput, runner: RunnerId, side: Side): boolean {
-  if (within.length === 0 || within.some((leg) => leg.side === side && sameRunner(leg, runner))) return true;
-  return resting.some((order) => sameRunner(order, runner));
-}
-
 /** More than any stake. */
 export const PLENTY: Money = 100_000_000_000;
 
@@ -40,17 +31,11 @@ function limited(offers: Levels, side: Side, { price, rests }: PriceLimit): Leve
 export function reachOf(input: CashOutInput, runner: RunnerId, side: Side, alone: boolean): Reach {
   const book = findRunner(input.book, runner);
   const given = input.limitFor?.(runner, side);
-  if (book?.status !== 'ACTIVE' || !wasQuoted(input, runner, side) || (input.limitFor && !given))
+  if (book?.status !== 'ACTIVE' || (input.limitFor && !given))
     return { runner, side, offers: emptyLevels(), limit: undefined };
   const resting = (input.resting ?? input.orders).filter((order) => order.sizeRemaining > 0);
   const offers = othersMoney(book, side, resting, alone);
-  if (given) return { runner, side, offers: limited(offers, side, given), limit: given.price };
-
-  const best = offers.prices[0];
-  let limit = input.within?.findLast((leg) => leg.side === side && sameRunner(leg, runner))?.price;
-  if (best !== undefined && input.maxTicksFromBest !== undefined)
-    limit ??= worseBy(input, side, best, input.maxTicksFromBest);
-  return { runner, side, offers: limit === undefined ? offers : offersWithin(offers, side, limit), limit };
+  return { runner, side, offers: given ? limited(offers, side, given) : offers, limit: given?.price };
 }
 
 /**

@@ -13,7 +13,7 @@ import {
   netPosition,
 } from '../positions/runner-position.ts';
 import { afterCommission, commissionRate } from '../positions/settlement.ts';
-import { asProjected, awaitsStartingPrice } from '../positions/starting-price.ts';
+import { awaitsStartingPrice, withProjected } from '../positions/starting-price.ts';
 import { bestLevel } from './best-level.ts';
 import { closeEachWay } from './each-way.ts';
 import { type Gap, levelOut } from './level.ts';
@@ -105,13 +105,17 @@ function choose(input: Pricing, shape: MarketShape): Chosen {
   return shape.kind === 'HANDICAP' ? lineByLine(input, shape, nets) : runnerByRunner(input, nets);
 }
 
-/** Two bets are for when a remainder is all that there is to close. Beside other legs they would add orders for pennies. */
+/**
+ * Two bets are for when a remainder is all that there is to close. Beside other legs they would add orders for pennies,
+ * and beside a projected starting price the remainder is only a guess.
+ */
 function chooseWithRemainders(input: CashOutInput, shape: MarketShape): Chosen {
   const plain = choose(input, shape);
   const onlyRemainders =
+    !input.orders.some(awaitsStartingPrice) &&
     plain.open.some(({ reason }) => reason === 'tooSmall') &&
     (plain.legs.length === 0 || netsToClose(input, shape).length === 1);
-  return onlyRemainders && input.maxTicksFromBest === undefined ? choose({ ...input, twoBets: true }, shape) : plain;
+  return onlyRemainders ? choose({ ...input, twoBets: true }, shape) : plain;
 }
 
 function statusOf({ legs, open }: Closing): CashOutPlan['status'] {
@@ -129,18 +133,10 @@ export function isShortOfOffers({ open }: Pick<CashOutPlan, 'open'>): boolean {
   return open.some(({ reason }) => reason === 'noMoney');
 }
 
-/** A starting-price bet cannot be cancelled, so it is part of what there is to close. */
-function withStartingPrices(input: CashOutInput): CashOutInput {
-  const { orders, resting = [], book } = input;
-  const listed = orders.some(awaitsStartingPrice);
-  const more = listed ? [] : resting.filter(awaitsStartingPrice);
-  if (!listed && more.length === 0) return input;
-  return { ...input, orders: [...orders, ...more].map((order) => asProjected(order, book)) };
-}
-
 /** The best way out of a position on the book as it stands, whatever the market's status. Quote and orders both come from here. */
 export function planCashOut(asked: CashOutInput): CashOutPlan {
-  const input = withStartingPrices(asked);
+  // A starting-price bet cannot be cancelled, so it is part of what there is to close.
+  const input = { ...asked, orders: withProjected(asked.orders, asked.book) };
   const { market, book, orders } = input;
   const shape = marketShape(market, book);
   const found = chooseWithRemainders(input, shape);

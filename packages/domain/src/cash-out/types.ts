@@ -19,7 +19,7 @@ export interface CashOutInput {
   /** Every order in the market. Unmatched parts are taken to be cancelled first, and starting prices to be as projected. */
   orders: readonly PositionOrder[];
   rules: StakeRules;
-  /** The trader's orders whose unmatched money shows in the book. All of `orders` by default. Its starting-price bets count if `orders` has none. */
+  /** The trader's orders whose unmatched money shows in the book. All of `orders` by default. */
   resting?: readonly PositionOrder[];
   /** Close this runner alone. */
   runner?: RunnerId;
@@ -27,10 +27,6 @@ export interface CashOutInput {
   percent?: number;
   /** How far each leg's limit lies beyond the last price that the quote reaches. A line market's legs have none. */
   slippageTicks?: number;
-  /** Take nothing further than this from the best price, as a stop must. */
-  maxTicksFromBest?: number;
-  /** The legs of the quote that was accepted. Priced afresh, no leg goes past their limits. */
-  within?: readonly Stake[];
   /** The worst price that a leg may take. With none for a runner's side, it gets no leg. */
   limitFor?: (runner: RunnerId, side: Side) => PriceLimit | undefined;
   /** The account's discount on commission. */

@@ -13,7 +13,7 @@ import { asMatched, type PositionOrder } from '../positions/runner-position.ts';
 import { fillStake, offersWithin, stakeForPayout } from '../prices/depth.ts';
 import { bookPercent, type DutchMode, dutchSide, dutchStakes } from './stakes.ts';
 
-export type DutchMarket = Pick<CashOutInput, 'market' | 'book' | 'orders' | 'resting' | 'rules' | 'within'>;
+export type DutchMarket = Pick<CashOutInput, 'market' | 'book' | 'orders' | 'resting' | 'rules' | 'limitFor'>;
 
 export interface DutchPick extends RunnerId {
   /** In place of the best price on offer. */

@@ -52,6 +52,10 @@ export function isEachWay(kind: MarketKind): boolean {
   return PAYOFFS[kind].placeDivisor !== undefined;
 }
 
+export function priceIsLine(kind: MarketKind): boolean {
+  return PAYOFFS[kind].priceIsLine;
+}
+
 function singleProfit(size: number, winnings: number, result: SingleResult): number {
   switch (result) {
     case 'WON':
@@ -101,7 +105,19 @@ export function stakeProfit(kind: MarketKind, side: Side, size: Money, price: nu
   return toPenny(exactProfit(kind, side, size, price, result));
 }
 
-/** How far a stake of 100 at this price puts winning from losing. At plain odds that is the price. */
-export function swingPerHundred(kind: MarketKind, price: number): number {
-  return exactProfit(kind, 'BACK', 100, price, 'WON') - exactProfit(kind, 'BACK', 100, price, 'LOST');
+/** How far each unit of stake at this price puts winning from losing. At plain odds that is the odds. */
+export function swingPerStake(kind: MarketKind, price: number): number {
+  return (exactProfit(kind, 'BACK', 100, price, 'WON') - exactProfit(kind, 'BACK', 100, price, 'LOST')) / 100;
+}
+
+/** The price at which a stake has this swing. On a line, where every price does, it is evens. */
+export function priceOfSwing(kind: MarketKind, stake: number, swing: number): number {
+  const atEvens = swingPerStake(kind, 200);
+  const rise = swingPerStake(kind, 300) - atEvens;
+  return rise === 0 ? 200 : 200 + (100 * (swing / stake - atEvens)) / rise;
+}
+
+/** How many stakes a backer loses: two each way. */
+export function stakesPerBet(kind: MarketKind): 1 | 2 {
+  return isEachWay(kind) ? 2 : 1;
 }

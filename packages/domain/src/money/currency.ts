@@ -1,5 +1,5 @@
 import type { MarketKind } from '../markets/market.ts';
-import { PAYOFFS } from '../markets/payoff.ts';
+import { priceIsLine } from '../markets/payoff.ts';
 import type { Money, Price, Side } from './units.ts';
 
 /** Minimum stake, payout and starting-price liability in whole units. No call of the exchange returns them. */
@@ -56,9 +56,7 @@ export function stakeRules(currency: string, country = 'GB'): StakeRules {
 /** The smallest stake that meets the minimum at this price. With no `side`, the smaller of the two sides'. */
 export function minimumStake({ sides, minPayout }: StakeRules, kind: MarketKind, price: Price, side?: Side): Money {
   const least = side ? sides[side].least : Math.min(sides.BACK.least, sides.LAY.least);
-  return PAYOFFS[kind].priceIsLine || minPayout === undefined
-    ? least
-    : Math.min(least, Math.ceil((minPayout * 100) / price));
+  return priceIsLine(kind) || minPayout === undefined ? least : Math.min(least, Math.ceil((minPayout * 100) / price));
 }
 
 /** The exchange refuses a bet whose winnings, rounded to the penny, are under 80% or over 125% of the exact figure. */
@@ -81,5 +79,5 @@ export function stakeFault(
 ): 'INVALID_BET_SIZE' | 'INVALID_PROFIT_RATIO' | undefined {
   if (!Number.isSafeInteger(size) || size < minimumStake(rules, kind, price, side)) return 'INVALID_BET_SIZE';
   if (side && size % rules.sides[side].step !== 0) return 'INVALID_BET_SIZE';
-  return PAYOFFS[kind].priceIsLine || hasFairRounding(size, price) ? undefined : 'INVALID_PROFIT_RATIO';
+  return priceIsLine(kind) || hasFairRounding(size, price) ? undefined : 'INVALID_PROFIT_RATIO';
 }

@@ -1,6 +1,6 @@
 import { fromKeys } from 'remeda';
 import { type MarketKind, runnerKey } from '../markets/market.ts';
-import { PAYOFFS } from '../markets/payoff.ts';
+import { PAYOFFS, priceIsLine } from '../markets/payoff.ts';
 import type { PositionOrder } from './runner-position.ts';
 import { settledProfit } from './settlement.ts';
 
@@ -25,7 +25,7 @@ export class MatchedTotals {
     if (bet.sizeMatched === 0) return;
     const { selectionId, handicap, side, averagePriceMatched: price } = bet;
     // Bets on different lines end differently.
-    const key = `${runnerKey(bet)} ${side} ${PAYOFFS[this.kind].priceIsLine ? price : ''}`;
+    const key = `${runnerKey(bet)} ${side} ${priceIsLine(this.kind) ? price : ''}`;
     const before = this.totals.get(key);
     const sizeMatched = (before?.sizeMatched ?? 0) + sign * bet.sizeMatched;
     if (sizeMatched === 0) return void this.totals.delete(key);

@@ -39,7 +39,7 @@ export function expectedStartingPrice(runner: RunnerBook, side: Side): Price | u
 }
 
 /** A waiting bet as if it were struck at the expected price. Until the real one is known it stays marked as waiting. */
-export function asProjected(order: PositionOrder, book: MarketBook | undefined): PositionOrder {
+function asProjected(order: PositionOrder, book: MarketBook | undefined): PositionOrder {
   const runner = book && order.bspLiability ? findRunner(book, order) : undefined;
   const price = runner && expectedStartingPrice(runner, order.side);
   if (!runner || price === undefined || !order.bspLiability) return order;
@@ -49,6 +49,14 @@ export function asProjected(order: PositionOrder, book: MarketBook | undefined):
     averagePriceMatched: price,
     bspLiability: runner.startingPrice === undefined ? order.bspLiability : undefined,
   };
+}
+
+/** The same list, unless a starting-price bet waits in it. */
+export function withProjected<Orders extends readonly PositionOrder[]>(
+  orders: Orders,
+  book: MarketBook | undefined,
+): Orders | PositionOrder[] {
+  return orders.some(awaitsStartingPrice) ? orders.map((order) => asProjected(order, book)) : orders;
 }
 
 /** The least and the most that a waiting bet can make on this result, at any starting price or none. */

@@ -1,10 +1,10 @@
-import type { Money } from '@greenbook/domain';
+import type { Money, SettledMarket } from '@greenbook/domain';
 import { isDeepEqual, sumBy } from 'remeda';
 import { INITIAL_STATE } from '../api/initial-state.ts';
 import type { Refusal } from '../api/results.ts';
 import type { LossLimit } from '../api/state.ts';
 import type { LimitRecord } from '../journal/records.ts';
-import { backOffMs } from '../ports/index.ts';
+import { backOffMs, Signal } from '../ports/index.ts';
 import { refusal } from '../results.ts';
 import type { Context } from '../runtime/context.ts';
 
@@ -12,7 +12,7 @@ const HOUR_MS = 3_600_000;
 const LOOSENING_MS = 24 * HOUR_MS;
 
 interface Held {
-  /** The market's best result. Below zero, that much is lost however it ends. */
+  /** The market's best result. Below zero, that much is lost unless the bets are voided. */
   best: Money;
   lastBetAt: number;
 }
@@ -20,6 +20,7 @@ interface Held {
 /** The daily loss limit, against the day's settled results and the losses locked in since. */
 export class DailyLimit {
   state: LossLimit = INITIAL_STATE.lossLimit;
+  readonly resultsRead = new Signal<[today: SettledMarket[]]>();
   private readonly context: Context;
   private stored: LimitRecord = { id: 'daily', limit: undefined, next: undefined, reachedOn: undefined };
   /** Undefined until the first read, before which the exchange's time is not known either. */
@@ -82,6 +83,7 @@ export class DailyLimit {
     const profit = sumBy(markets, (market) => market.profit - market.commission);
     this.results = { day, profit, marketIds: new Set(markets.map(({ marketId }) => marketId)) };
     this.update();
+    this.resultsRead.emit(markets);
   }
 
   private today(): number {

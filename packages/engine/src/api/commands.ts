@@ -15,6 +15,11 @@ export interface Leg extends RunnerId {
   /** The engine snaps it to the ladder. */
   price: Price;
   sizing: Sizing;
+  /**
+   * Makes it a starting-price bet, which cannot be cancelled: at `any` price, or with `price` as its `limit`. The sizing
+   * then gives what is at risk, a back's stake or a lay's liability.
+   */
+  atStartingPrice?: 'any' | 'limit';
 }
 
 /** One tap's worth of bets, sent as one request. */
@@ -74,6 +79,8 @@ export type Action =
   | ({ type: 'place' } & BetIntent)
   | ({ type: 'close' } & CloseIntent)
   | { type: 'cancel'; scope: CancelScope }
+  /** Cancels `size` of a bet. The rest keeps its place in the queue. */
+  | { type: 'reduce'; bet: string; size: Money }
   /** A closing bet is sized afresh for its new price. A `oneClick` move is held to the one-click limits. */
   | { type: 'move'; bet: string; price: Price; marketVersion: number; origin: 'slip' | 'oneClick' }
   | { type: 'setPersistence'; bet: string; persistence: Persistence }

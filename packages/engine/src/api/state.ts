@@ -1,9 +1,11 @@
-import type { Market, Money, Order, PositionOrder, Price, RunnerId, Side, Stake } from '@greenbook/domain';
+import type { Market, Money, Order, PositionOrder, Price, Proviso, RunnerId, Side, Stake } from '@greenbook/domain';
 import type { Funds } from '../ports/index.ts';
 import type { RuleRequest } from './commands.ts';
 import type { Policy } from './policy.ts';
 
-export type BetState = 'PENDING' | 'UNKNOWN' | 'EXECUTABLE' | 'EXECUTION_COMPLETE' | 'CANCELLED' | 'LAPSED' | 'FAILED';
+/** AWAITING_SP is a starting-price bet before the off. */
+export type BetState =
+  'PENDING' | 'UNKNOWN' | 'EXECUTABLE' | 'AWAITING_SP' | 'EXECUTION_COMPLETE' | 'CANCELLED' | 'LAPSED' | 'FAILED';
 
 export type BetPurpose = 'entry' | 'dutch' | 'hedge' | 'offset' | 'stop' | 'cashOut' | 'external';
 
@@ -77,6 +79,8 @@ export interface Receipt {
   /** What the trader saw. A rule's close has none. */
   quoted: Money | undefined;
   achieved: Money;
+  /** A result that those two figures leave out. */
+  proviso?: Proviso | undefined;
   /** What happened, and what stays open. */
   message: string;
 }
@@ -100,7 +104,12 @@ export interface MarketTrading {
   bets: Bet[];
   /** Those of `bets` with something unmatched, unanswered ones included. */
   unmatched: Bet[];
-  /** The matched bets added up by runner and side. For sums, it stands in for `bets` however many they are. */
+  /** Those of `bets` that are AWAITING_SP. */
+  awaitingSp: Bet[];
+  /**
+   * What cannot be taken back: the matched bets added up by runner and side, then `awaitingSp`. For sums, it stands in
+   * for `bets` however many they are.
+   */
   matched: PositionOrder[];
   stops: Stop[];
   rules: Rule[];
@@ -142,6 +151,7 @@ export interface Alert {
     | 'betSurfaced'
     | 'betFound'
     | 'cancelAgain'
+    | 'startingPrice'
     | 'exitLapsed'
     | 'exitFailed'
     | 'stopFired'

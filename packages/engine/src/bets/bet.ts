@@ -43,6 +43,7 @@ export interface NewBet extends Stake, Lineage {
   id: string;
   persistence: Persistence;
   fillOrKill?: boolean | undefined;
+  bspLiability?: Money | undefined;
 }
 
 export interface Time {
@@ -59,6 +60,7 @@ export function pendingBet(bet: NewBet & Pick<Bet, 'marketId' | 'orderRef'>, tim
   const placedAt = time.timeOfDay();
   return {
     ...{ id, orderRef, marketId, selectionId, handicap, side, price, size, persistence, fillOrKill },
+    ...(bet.bspLiability && { bspLiability: bet.bspLiability }),
     ...lineageOf(bet),
     parentId: Object.keys(bet.covers ?? {})[0],
     betId: undefined,
@@ -78,18 +80,28 @@ export function pendingBet(bet: NewBet & Pick<Bet, 'marketId' | 'orderRef'>, tim
   };
 }
 
+/** A starting-price bet that ends with no price shows its liability as its size. */
+function withoutStartingPrice<T extends Sizes>(bet: T): T {
+  const size = bet.bspLiability;
+  return size ? { ...bet, size, sizeRemaining: size, bspLiability: undefined } : bet;
+}
+
 export function failedBet(bet: BetRecord, errorCode: string): BetRecord {
-  return { ...bet, state: 'FAILED', errorCode, sizeRemaining: 0, delayEndsAt: undefined };
+  return { ...withoutStartingPrice(bet), state: 'FAILED', errorCode, sizeRemaining: 0, delayEndsAt: undefined };
 }
 
 export function unknownBet(bet: BetRecord, errorCode: string, unknownAt: number): BetRecord {
   return { ...bet, state: 'UNKNOWN', errorCode, unknownAt, delayEndsAt: undefined };
 }
 
-type Sizes = Pick<Order, 'sizeMatched' | 'sizeRemaining' | 'sizeCancelled' | 'sizeLapsed' | 'sizeVoided'>;
+type Sizes = Pick<
+  Order,
+  'sizeMatched' | 'sizeRemaining' | 'sizeCancelled' | 'sizeLapsed' | 'sizeVoided' | 'bspLiability'
+>;
 
 /** The exchange says only whether anything is left unmatched; how a bet ended follows from its sizes. */
 export function stateOf(sizes: Sizes): BetState {
+  if (sizes.bspLiability) return 'AWAITING_SP';
   if (sizes.sizeRemaining > 0) return 'EXECUTABLE';
   if (sizes.sizeLapsed > 0) return 'LAPSED';
   return sizes.sizeCancelled > 0 ? 'CANCELLED' : 'EXECUTION_COMPLETE';
@@ -97,7 +109,8 @@ export function stateOf(sizes: Sizes): BetState {
 
 /** The bet with its unmatched part gone. */
 export function ended<T extends Sizes>(bet: T, how: 'sizeCancelled' | 'sizeLapsed'): T & { state: BetState } {
-  const sizes = { ...bet, sizeRemaining: 0, [how]: bet[how] + bet.sizeRemaining };
+  const open = withoutStartingPrice(bet);
+  const sizes = { ...open, sizeRemaining: 0, [how]: open[how] + open.sizeRemaining };
   return { ...sizes, state: stateOf(sizes) };
 }
 
@@ -110,9 +123,13 @@ export function isResting(bet: Bet): boolean {
   return bet.state === 'EXECUTABLE';
 }
 
+export function isAwaitingSp(bet: Bet): boolean {
+  return bet.state === 'AWAITING_SP';
+}
+
 /** It holds money, or may yet. */
 export function holdsMoney(bet: Sizes): boolean {
-  return bet.sizeRemaining > 0 || bet.sizeMatched > 0;
+  return bet.sizeRemaining > 0 || bet.sizeMatched > 0 || !!bet.bspLiability;
 }
 
 export function totalMatched(bets: readonly Sizes[]): Money {

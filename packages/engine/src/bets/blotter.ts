@@ -1,4 +1,4 @@
-import type { MarketKind, Order, PositionOrder } from '@greenbook/domain';
+import { type MarketKind, type Order, type PositionOrder, withProjected } from '@greenbook/domain';
 import { sortBy } from 'remeda';
 import type { Saved, SettledRecord } from '../journal/records.ts';
 import { ORDER_TIMEOUT_MS, Signal } from '../ports/index.ts';
@@ -76,7 +76,7 @@ export class Blotter {
     return this.byMarket.has(marketId);
   }
 
-  /** Oldest first. This and the next two keep their identity until they change. */
+  /** Oldest first. This and the next three keep their identity until they change. */
   inMarket(marketId: string): BetRecord[] {
     return this.market(marketId).all;
   }
@@ -85,8 +85,18 @@ export class Blotter {
     return this.market(marketId).unmatched;
   }
 
+  awaitingSp(marketId: string): BetRecord[] {
+    return this.market(marketId).awaitingSp;
+  }
+
+  /** The bets that await a starting price are among them, with nothing matched. */
   matched(marketId: string): PositionOrder[] {
     return this.market(marketId).matched(this.kindOf(marketId));
+  }
+
+  /** The same, with those bets struck at the price now expected. It is what there is to close. */
+  projected(marketId: string): PositionOrder[] {
+    return withProjected(this.matched(marketId), this.context.ports.feed.book(marketId));
   }
 
   unansweredMoves(marketId: string): BetRecord[] {

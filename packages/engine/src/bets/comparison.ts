@@ -2,7 +2,16 @@ import type { Order } from '@greenbook/domain';
 import { unique } from 'remeda';
 import { ORDER_TIMEOUT_MS } from '../ports/index.ts';
 import type { Context } from '../runtime/context.ts';
-import { type BetRecord, ended, failedBet, holdsMoney, isResting, KEEP_FINISHED_MS, LONGEST_HOLD_MS } from './bet.ts';
+import {
+  type BetRecord,
+  ended,
+  failedBet,
+  holdsMoney,
+  isAwaitingSp,
+  isResting,
+  KEEP_FINISHED_MS,
+  LONGEST_HOLD_MS,
+} from './bet.ts';
 import type { Blotter } from './blotter.ts';
 import { isRepriced } from './merge.ts';
 import { claimLostMove } from './moves.ts';
@@ -134,7 +143,7 @@ export class Comparison {
             averagePriceMatched: 0,
             sizeVoided: bet.sizeVoided + bet.sizeMatched,
           });
-      } else if (isResting(bet)) {
+      } else if (isResting(bet) || isAwaitingSp(bet)) {
         // The list can lag behind a new bet.
         if (bet.cancelledBy || settled || reading.startedAt - bet.sentAt > SURFACING_MS) this.presume(bet);
         else this.readSoon(bet.marketId, LOOK_AGAIN_MS);

@@ -1,5 +1,5 @@
-import { type MarketKind, MatchedTotals, type PositionOrder } from '@greenbook/domain';
-import type { BetRecord } from './bet.ts';
+import { asUnmatched, type MarketKind, MatchedTotals, type PositionOrder } from '@greenbook/domain';
+import { type BetRecord, isAwaitingSp } from './bet.ts';
 
 function setIf(index: Map<string, BetRecord>, bet: BetRecord, belongs: boolean): boolean {
   return belongs ? index.set(bet.id, bet).size > 0 : index.delete(bet.id);
@@ -9,11 +9,13 @@ function setIf(index: Map<string, BetRecord>, bet: BetRecord, belongs: boolean):
 export class MarketBets {
   readonly unansweredMoves = new Map<string, BetRecord>();
   private readonly byId = new Map<string, BetRecord>();
+  private readonly awaiting = new Map<string, BetRecord>();
   private readonly open = new Map<string, BetRecord>();
   /** The bets in order, with each one's place. Undefined where they must be sorted again. */
   private sorted: { bets: BetRecord[]; places: Map<string, number> } | undefined;
   private totals: MatchedTotals | undefined;
-  private views: { all?: BetRecord[]; unmatched?: BetRecord[]; matched?: PositionOrder[] } = {};
+  private views: { all?: BetRecord[]; unmatched?: BetRecord[]; awaitingSp?: BetRecord[]; matched?: PositionOrder[] } =
+    {};
 
   /** Oldest first, by when we learnt of them and then by the exchange's time. */
   get all(): BetRecord[] {
@@ -30,6 +32,11 @@ export class MarketBets {
     return this.views.unmatched;
   }
 
+  get awaitingSp(): BetRecord[] {
+    this.views.awaitingSp ??= [...this.awaiting.values()];
+    return this.views.awaitingSp;
+  }
+
   /** The kind can arrive after the bets, with the catalogue entry. */
   matched(kind: MarketKind): PositionOrder[] {
     if (this.totals?.kind !== kind) {
@@ -37,7 +44,7 @@ export class MarketBets {
       for (const bet of this.byId.values()) this.totals.add(bet);
       this.views.matched = undefined;
     }
-    this.views.matched ??= this.totals.orders;
+    this.views.matched ??= [...this.totals.orders, ...this.awaitingSp.map(asUnmatched)];
     return this.views.matched;
   }
 
@@ -45,7 +52,10 @@ export class MarketBets {
     this.replace(this.byId.get(bet.id), bet);
     this.byId.set(bet.id, bet);
     setIf(this.unansweredMoves, bet, bet.movedFrom !== undefined && bet.betId === undefined);
-    if (setIf(this.open, bet, bet.sizeRemaining > 0)) this.views.unmatched = undefined;
+    const awaits = isAwaitingSp(bet);
+    if (setIf(this.open, bet, bet.sizeRemaining > 0 || (!!bet.bspLiability && !awaits)))
+      this.views.unmatched = undefined;
+    if (setIf(this.awaiting, bet, awaits)) this.views.awaitingSp = this.views.matched = undefined;
     if (!this.sorted) return;
     const { bets, places } = this.sorted;
     const place = places.get(bet.id) ?? bets.length;
@@ -59,6 +69,7 @@ export class MarketBets {
     this.byId.delete(id);
     this.unansweredMoves.delete(id);
     if (this.open.delete(id)) this.views.unmatched = undefined;
+    if (this.awaiting.delete(id)) this.views.awaitingSp = this.views.matched = undefined;
     this.sorted = undefined;
     return this.byId.size;
   }

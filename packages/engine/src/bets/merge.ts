@@ -11,11 +11,18 @@ type Progress = Pick<
   | 'sizeLapsed'
   | 'sizeVoided'
   | 'averagePriceMatched'
+  | 'bspLiability'
 >;
 
 function progressOf(order: Progress): Progress {
   const { size, price, sizeMatched, sizeRemaining, sizeCancelled, sizeLapsed, sizeVoided, averagePriceMatched } = order;
-  return { size, price, sizeMatched, sizeRemaining, sizeCancelled, sizeLapsed, sizeVoided, averagePriceMatched };
+  const sizes = { size, sizeMatched, sizeRemaining, sizeCancelled, sizeLapsed, sizeVoided };
+  return { ...sizes, price, averagePriceMatched, bspLiability: order.bspLiability };
+}
+
+/** A Take SP bet can go from unmatched to awaiting its starting price, and from there only to struck or ended. */
+function startingPriceStage({ sizeRemaining, bspLiability }: Progress): number {
+  return sizeRemaining > 0 ? 0 : bspLiability ? 1 : 2;
 }
 
 /**
@@ -23,6 +30,8 @@ function progressOf(order: Progress): Progress {
  * falls, the voided size only rises, and a non-runner only lowers prices.
  */
 function join(known: Progress, report: Progress): Progress {
+  if (known.bspLiability || report.bspLiability)
+    return progressOf(startingPriceStage(report) >= startingPriceStage(known) ? report : known);
   const reportIsAhead =
     report.sizeRemaining === known.sizeRemaining
       ? report.sizeVoided >= known.sizeVoided
@@ -56,10 +65,11 @@ export function isRepriced(bet: BetRecord, report: Order): boolean {
  */
 export function merge(bet: BetRecord, report: Order, current: boolean): BetRecord {
   const first = bet.betId === undefined;
-  const overrules = first || (bet.presumed === true && (current || report.sizeRemaining === 0));
+  const overrules =
+    first || (bet.presumed === true && (current || (report.sizeRemaining === 0 && !report.bspLiability)));
   const progress = overrules ? progressOf(report) : join(bet, report);
   if (current && report.sizeMatched === progress.sizeMatched) progress.averagePriceMatched = report.averagePriceMatched;
-  if (current && report.sizeRemaining > 0) progress.price = report.price;
+  if (current && report.sizeRemaining > 0 && !progress.bspLiability) progress.price = report.price;
   const state = stateOf(progress);
   return {
     ...bet,

@@ -3,7 +3,7 @@ import { backOffMs, type VenueEvent } from '../ports/index.ts';
 import { codeOf } from '../results.ts';
 import { batched } from '../runtime/batched.ts';
 import type { Context } from '../runtime/context.ts';
-import { isResting } from './bet.ts';
+import { isAwaitingSp, isResting } from './bet.ts';
 import type { Blotter } from './blotter.ts';
 import { Comparison } from './comparison.ts';
 import { hasUnclaimedExit } from './moves.ts';
@@ -44,7 +44,8 @@ export class Reconciler {
         const bet = this.comparison.report(order, 0);
         // A report can outlive its market, and no later one would end the bet.
         const inDoubt = bet.persistence !== order.persistence || this.blotter.settled.has(bet.marketId);
-        if (isResting(bet) && inDoubt) this.readSoon(bet.marketId, 0);
+        if ((isResting(bet) && inDoubt) || (isAwaitingSp(bet) && this.blotter.settled.has(bet.marketId)))
+          this.readSoon(bet.marketId, 0);
       }
       this.comparison.claimLostMoves(unique(event.orders.map(({ marketId }) => marketId)));
     } else if (event.type === 'marketClosed') {

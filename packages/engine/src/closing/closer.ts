@@ -3,6 +3,7 @@ import {
   type CashOutPlan,
   type Persistence,
   type PositionOrder,
+  priceIsLine,
   type RunnerId,
   sameRunner,
   takes,
@@ -20,7 +21,8 @@ import type { Sender } from '../orders/sender.ts';
 import { refusal } from '../results.ts';
 import type { Context } from '../runtime/context.ts';
 import type { Dutches } from './dutches.ts';
-import { type CloseInput, netOn } from './plan-close.ts';
+import { swingOn } from './outgrown.ts';
+import type { CloseInput } from './plan-close.ts';
 
 /** New bets can arrive while the old are being cancelled, but not for ever. */
 const MOST_CLEARINGS = 3;
@@ -221,9 +223,9 @@ export class Closer {
     const { marketId, marketVersion = book.version, persistence = 'LAPSE' } = terms;
     const id = context.ports.newId();
     const bets = plan.legs.map((leg): ClosingBet => {
-      const close = { id, net: netOn({ market, orders: trading?.matched ?? [] }, leg) };
+      const close = { id, net: swingOn(market.kind, trading?.matched ?? [], leg) };
       // A line's stake does not depend on the line.
-      const sizedAt = market.kind === 'LINE' || lineage.purpose === 'dutch' ? undefined : leg.averagePrice;
+      const sizedAt = priceIsLine(market.kind) || lineage.purpose === 'dutch' ? undefined : leg.averagePrice;
       return { ...leg, ...lineage, id: context.ports.newId(), persistence, close, sizedAt };
     });
     if (bets.length > 0) terms.onSending?.(bets, plan);

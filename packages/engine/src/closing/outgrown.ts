@@ -1,6 +1,19 @@
-import { type MarketKind, netPosition, type PositionOrder, runnerPosition } from '@greenbook/domain';
+import {
+  type MarketKind,
+  type Money,
+  type PositionOrder,
+  type RunnerId,
+  runnerPosition,
+  swingPerStake,
+} from '@greenbook/domain';
 import { type BetRecord, isCloser, isResting } from '../bets/bet.ts';
 import { ROUNDING } from '../exits/holdings.ts';
+
+/** Unlike an each-way net position, it adds up from bet to bet. */
+export function swingOn(kind: MarketKind, orders: readonly PositionOrder[], runner: RunnerId): Money {
+  const { ifWins, ifLoses } = runnerPosition(kind, orders, runner);
+  return ifWins - ifLoses;
+}
 
 /**
  * The waiting bets of cash-outs and hedges that would now go past level, because some of the position that they were
@@ -14,8 +27,7 @@ export function outgrownClosers(
 ): BetRecord[] {
   return unmatched.filter((bet) => {
     if (!bet.close || !isCloser(bet) || !isResting(bet) || bet.changing) return false;
-    const netOf = (orders: PositionOrder[]): number => netPosition(runnerPosition(kind, orders, bet));
-    const change = netOf(matched) - netOf(betsOfClose(bet.close.id)) - bet.close.net;
-    return (bet.side === 'LAY' ? -change : change) * 100 > ROUNDING * (kind === 'LINE' ? 200 : bet.price);
+    const change = swingOn(kind, matched, bet) - swingOn(kind, betsOfClose(bet.close.id), bet) - bet.close.net;
+    return (bet.side === 'LAY' ? -change : change) > ROUNDING * swingPerStake(kind, bet.price);
   });
 }

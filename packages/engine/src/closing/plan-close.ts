@@ -6,6 +6,7 @@ import {
   type CashOutPlan,
   commissionRate,
   completeDutch,
+  isEachWay,
   type Market,
   type MarketBook,
   type Money,
@@ -16,10 +17,13 @@ import {
   type PriceLimit,
   planCashOut,
   positionOf,
+  priceOfSwing,
   type RunnerId,
   runnerPosition,
   type Side,
   sameRunner,
+  swingPerStake,
+  withProjected,
 } from '@greenbook/domain';
 import { pick, sumBy } from 'remeda';
 import type { CloseGoal, ShownTerms } from '../api/commands.ts';
@@ -57,7 +61,7 @@ export interface Held {
 export function pricingOf({ market, book, account, policy, trading }: CloseInput, held: Held = {}): CashOutInput {
   return {
     ...{ market, book, limitFor: held.limitFor },
-    orders: trading?.matched ?? [],
+    orders: withProjected(trading?.matched ?? [], book),
     resting: held.resting ?? trading?.unmatched.filter(isResting) ?? [],
     rules: account.stakeRules,
     discountPercent: account.discountPercent,
@@ -65,13 +69,13 @@ export function pricingOf({ market, book, account, policy, trading }: CloseInput
   };
 }
 
-export function netOn({ market, orders }: Pick<CashOutInput, 'market' | 'orders'>, runner: RunnerId): Money {
+function netOn({ market, orders }: Pick<CashOutInput, 'market' | 'orders'>, runner: RunnerId): Money {
   return netPosition(runnerPosition(market.kind, orders, runner));
 }
 
 /** What some legs pay out, which is how much of a position they close. */
 export function payoutOf({ market }: Pick<CashOutInput, 'market'>, legs: readonly CashOutLeg[]): number {
-  return sumBy(legs, (leg) => (market.kind === 'LINE' ? 2 * leg.size : (leg.size * leg.averagePrice) / 100));
+  return sumBy(legs, (leg) => leg.size * swingPerStake(market.kind, leg.averagePrice));
 }
 
 /** Two bets for a remainder are sent only if the trader has seen them. Otherwise it counts as closed. */
@@ -89,7 +93,7 @@ export interface Share extends RunnerId {
 /** Closes that part alone, with bets on one side only. */
 export function planShare(pricing: CashOutInput, share: Share, limit: PriceLimit): CashOutPlan {
   const size = Math.max(1, Math.round(share.stake));
-  const price = (share.swing * 100) / size;
+  const price = priceOfSwing(pricing.market.kind, size, share.swing);
   return planCashOut({
     ...pricing,
     runner: share,
@@ -154,10 +158,12 @@ function planGoal(pricing: CashOutInput, goal: CloseGoal, trading: CloseInput['t
 function shareClosed(
   pricing: CashOutInput,
   goal: CloseGoal,
-  { legs, before, after, closedPercent }: CashOutPlan,
+  { legs, before: { ifStands: before }, after: { ifStands: after }, closedPercent, open, remainders }: CashOutPlan,
 ): number {
   if (legs.length === 0) return 0;
   if (goal.type !== 'cashOut' || (goal.percent ?? 100) === 100) return closedPercent;
+  // A full each-way close leaves a swing, so the swing closed is no measure of the share.
+  if (isEachWay(pricing.market.kind) && open.length + remainders.length === 0) return goal.percent ?? 100;
   const only = legs.every((leg) => sameRunner(leg, legs[0] as CashOutLeg)) ? legs[0] : undefined;
   const runner = goal.runner ?? (pricing.orders.every((order) => only && sameRunner(order, only)) ? only : undefined);
   if (!runner) return Math.round(100 - (100 * (after.best - after.worst)) / (before.best - before.worst || 1));

@@ -1,4 +1,4 @@
-import { type CashOutPlan, type Money, type OpenPart, positionOf } from '@greenbook/domain';
+import { type CashOutPlan, type Money, type OpenPart, positionOf, provisoOf } from '@greenbook/domain';
 import { sumBy } from 'remeda';
 import type { Receipt } from '../api/state.ts';
 import { type BetRecord, isInDoubt, totalMatched } from '../bets/bet.ts';
@@ -78,13 +78,14 @@ export class Receipts {
   write(attempt: Attempt, id = this.parts.context.ports.newId()): Receipt {
     const { context, blotter, directory } = this.parts;
     const { marketId, quoted, ending, verb = 'closed' } = attempt;
-    const achieved = positionOf(directory.shape(marketId), blotter.matched(marketId)).ifStands.worst;
+    const position = positionOf(directory.shape(marketId), blotter.projected(marketId));
+    const achieved = position.ifStands.worst;
     const cleared = ending.cleared ? ' Its unmatched bets had been cancelled by then.' : '';
     const verdict: Verdict =
       ending.status === 'sent'
         ? this.judge(attempt, ending)
         : { outcome: 'notClosed', message: `Not ${verb}. ${ending.message}${cleared}` };
-    return { id, marketId, at: context.timeOfDay(), quoted, achieved, ...verdict };
+    return { id, marketId, at: context.timeOfDay(), quoted, achieved, proviso: provisoOf(position), ...verdict };
   }
 
   forget(marketId: string): void {

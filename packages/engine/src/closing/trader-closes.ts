@@ -5,15 +5,17 @@ import {
   opposite,
   type Price,
   priceAt,
+  priceIsLine,
   type RunnerId,
   sameRunner,
+  swingPerStake,
 } from '@greenbook/domain';
 import { isDeepEqual, mapValues, sumBy } from 'remeda';
 import type { CloseGoal, CloseIntent } from '../api/commands.ts';
 import type { ActionResult, CloseResult, Confirm, Refusal } from '../api/results.ts';
 import { type BetRecord, isCloser, lineageOf } from '../bets/bet.ts';
 import type { Blotter } from '../bets/blotter.ts';
-import { describeProfit } from '../explain.ts';
+import { describeProfit, describeProviso } from '../explain.ts';
 import { limitRefusal } from '../gate/limits.ts';
 import { confirm, oneClickConfirm, type Trader } from '../gate/one-click.ts';
 import { orderOptions } from '../gate/options.ts';
@@ -83,9 +85,14 @@ export class TraderCloses {
       by: 'trader',
       size: (moment): Sized | Refusal => {
         const { size, sizeMatched, averagePriceMatched } = blotter.get(bet.id) ?? bet;
-        const stake = size - sizeMatched;
+        // What the trader had cancelled of it stays cancelled.
+        const meant = size - bet.sizeCancelled;
+        const stake = meant - sizeMatched;
+        const swingAt = (price: number): number => swingPerStake(moment.market.kind, price);
         const swing =
-          stake === 0 ? 0 : Math.max(0, Math.round((size * sizedAt - sizeMatched * averagePriceMatched) / 100));
+          stake === 0
+            ? 0
+            : Math.max(0, Math.round(meant * swingAt(sizedAt) - sizeMatched * swingAt(averagePriceMatched)));
         const share = { ...bet, side: opposite(bet.side), stake, swing };
         const plan = planShare({ ...pricingOf(moment, moment), slippageTicks: Infinity }, share, {
           price,
@@ -137,7 +144,7 @@ export class TraderCloses {
     const { legs, raisesWorstCase } = planClose(moment, goal, moment);
     const asked =
       legs[0] && oneClickConfirm(this.parts.trader(), prices, { ...legs[0], price: goal.price }, () => false);
-    return !asked && prices.market.kind === 'LINE' && raisesWorstCase
+    return !asked && priceIsLine(prices.market.kind) && raisesWorstCase
       ? confirm('Closing at this line raises your worst case: between the two lines, both bets lose.')
       : asked;
   }
@@ -198,7 +205,8 @@ export class TraderCloses {
       return refusal('NO_OFFERS', describeOpen(directory, marketId, fresh.open));
     const moved =
       held.open.length > 0 ? 'The price has moved past your slippage limit' : 'Your position or the price has changed';
-    const figure = describeProfit(fresh.profit, context.ports.format);
+    const figure =
+      describeProfit(fresh.profit, context.ports.format) + describeProviso(fresh.after, context.ports.format);
     return refusal(
       'TERMS_CHANGED',
       `${changed ? 'The market has changed' : moved} since you saw it. The figure is now ${figure}.`,

@@ -1,16 +1,19 @@
 import {
   addTicks,
   closingBet,
+  isEachWay,
   type Ladder,
   type MarketKind,
   type Money,
   opposite,
   type Price,
+  priceIsLine,
   type RunnerId,
   type Side,
   type StakeRules,
   snap,
   stakeFault,
+  stakeProfit,
   validStakesAround,
 } from '@greenbook/domain';
 import type { Policy } from '../api/policy.ts';
@@ -89,7 +92,7 @@ export interface ToOffset extends Entry {
 
 /** A line has no odds to level, so its offset's stake is always equal. */
 export function isGreened(kind: MarketKind, terms: OffsetTerms): boolean {
-  return terms.stake === 'greened' && kind !== 'LINE';
+  return terms.stake === 'greened' && !priceIsLine(kind);
 }
 
 /** The nearest stake that the exchange takes, or 0 where no bet is better. `covers` is the entry's stake that it closes. */
@@ -101,13 +104,19 @@ export function offsetStake(
   price: Price,
 ): { size: Money; covers: number } {
   const side = opposite(part.side);
-  const exact = Math.round(isGreened(kind, terms) ? (part.stake * part.price) / price : part.stake);
+  const profit = (result: 'WON' | 'LOST' | 'PLACED'): Money =>
+    stakeProfit(kind, part.side, part.stake, part.price, result);
+  const held = {
+    ifWins: profit('WON'),
+    ifLoses: profit('LOST'),
+    ...(isEachWay(kind) && { ifPlaced: profit('PLACED') }),
+  };
+  const greened = isEachWay(kind) ? (closingBet(kind, held, price)?.size ?? 0) : (part.stake * part.price) / price;
+  const exact = Math.round(isGreened(kind, terms) ? greened : part.stake);
   if (!stakeFault(rules, kind, exact, price, side)) return { size: exact, covers: part.stake };
   const [below] = validStakesAround(exact, kind, price, rules, side);
   if (below > 0 || part.filling) return { size: below, covers: (part.stake * below) / (exact || 1) };
-  const backed = { ifWins: Math.round((part.stake * (part.price - 100)) / 100), ifLoses: -Math.round(part.stake) };
-  const held = part.side === 'BACK' ? backed : { ifWins: -backed.ifWins, ifLoses: -backed.ifLoses };
-  const raised = kind === 'LINE' ? 0 : (closingBet(kind, held, price, rules)?.size ?? 0);
+  const raised = priceIsLine(kind) ? 0 : (closingBet(kind, held, price, rules)?.size ?? 0);
   // Raised to the minimum it may be the better bet, but it is never larger than its entry.
   return { size: raised <= Math.round(part.stake) ? raised : 0, covers: part.stake };
 }

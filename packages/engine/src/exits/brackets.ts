@@ -99,12 +99,14 @@ export class Brackets {
     const { context, blotter, directory } = this.parts;
     const inMarket = this.byMarket.get(marketId);
     if (!inMarket || !directory.get(marketId) || blotter.settled.has(marketId)) return NONE;
-    const bookVersion = context.ports.feed.book(marketId)?.version;
+    const book = context.ports.feed.book(marketId);
+    // A starting price that is only projected moves with the book.
+    const bookVersion = blotter.awaitingSp(marketId).length > 0 ? book?.revision : book?.version;
     let worked = this.worked.get(marketId);
     if (!worked || worked.bookVersion !== bookVersion) {
       const holdings = inMarket.holdings({
         shape: directory.shape(marketId),
-        matched: blotter.matched(marketId),
+        matched: blotter.projected(marketId),
         unmatched: blotter.unmatched(marketId),
         rules: context.ports.account.stakeRules,
       });
@@ -119,7 +121,9 @@ export class Brackets {
    * Reports come in any order, so only a read is taken as proof.
    */
   async release(marketId: string): Promise<void> {
-    const { context, reconciler } = this.parts;
+    const { context, blotter, reconciler } = this.parts;
+    // What a starting-price bet closes is not known until it is struck.
+    if (blotter.awaitingSp(marketId).length > 0) return;
     if (this.releasing.has(marketId) || !context.connected || !context.ports.feed.book(marketId)) return;
     this.releasing.add(marketId);
     const suspected = new Map(

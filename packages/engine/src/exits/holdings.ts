@@ -1,4 +1,11 @@
-import { type MarketKind, type Money, type RunnerKey, runnerKey, type StakeRules } from '@greenbook/domain';
+import {
+  type MarketKind,
+  type Money,
+  type RunnerKey,
+  runnerKey,
+  type StakeRules,
+  swingPerStake,
+} from '@greenbook/domain';
 import { sumBy } from 'remeda';
 import { type BetRecord, isInDoubt, totalMatched } from '../bets/bet.ts';
 import { againstEntry, type Bracket, type Entry } from './bracket.ts';
@@ -51,7 +58,7 @@ export function bracketBets(bracket: Bracket, entries: BetRecord[], exits: BetRe
   const asking = (entries.findLast((bet) => bet.sizeRemaining > 0) ?? entries[0])?.price ?? 0;
   const paid = sumBy(entries, (bet) => bet.sizeMatched * bet.averagePriceMatched);
   const price = bracket.held?.price ?? (matched > 0 ? paid / matched : asking);
-  const oddsAt = (at: number): number => (kind === 'LINE' ? 2 : at / 100);
+  const oddsAt = (at: number): number => swingPerStake(kind, at);
   const closed = sumBy(exits, (bet) => coverOf(bracket, bet, bet.sizeMatched));
   // One stop's bet serves several brackets, and levels each exactly.
   const unlevelled = exits.filter(({ purpose }) => purpose !== 'stop');
@@ -59,7 +66,7 @@ export function bracketBets(bracket: Bracket, entries: BetRecord[], exits: BetRe
     ...{ bracket, entries, exits },
     key: runnerKey(bracket),
     entry: { side: bracket.side, price },
-    filling: entries.some((bet) => bet.sizeRemaining > 0),
+    filling: entries.some((bet) => bet.sizeRemaining > 0 || bet.bspLiability),
     odds: oddsAt(price),
     unclosed: Math.max(0, matched - closed - bracket.released),
     leftOver: sumBy(

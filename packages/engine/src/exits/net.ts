@@ -9,6 +9,7 @@ import {
   type RunnerKey,
   runnerPositions,
   type Side,
+  stakesPerBet,
 } from '@greenbook/domain';
 import { againstEntry } from './bracket.ts';
 
@@ -33,7 +34,7 @@ export function withFilled(matched: readonly PositionOrder[], unmatched: readonl
 export function netsOf(shape: MarketShape, orders: readonly PositionOrder[]): NetOf {
   const held = runnerPositions(shape.kind, orders);
   const swingOf = (key: RunnerKey) => netPosition(held.get(key) ?? { ifWins: 0, ifLoses: 0 });
-  const exhaustive = shape.type === 'oneWinner' && shape.complete;
+  const exhaustive = shape.type === 'oneWinner' && shape.complete && shape.voids !== 'absent';
   const swings = exhaustive
     ? shape.runners.filter(({ key }) => !shape.decided.has(key)).map(({ key }) => swingOf(key))
     : [];
@@ -43,6 +44,9 @@ export function netsOf(shape: MarketShape, orders: readonly PositionOrder[]): Ne
     const common = commonToAll + closedByOtherSide(shape, held, key);
     const sign = againstEntry(side);
     const swing = Math.max(0, sign * (swingOf(key) - common));
-    return { swing, stake: common === 0 ? Math.max(0, -sign * (held.get(key)?.ifLoses ?? 0)) : 0 };
+    return {
+      swing,
+      stake: common === 0 ? Math.max(0, (-sign * (held.get(key)?.ifLoses ?? 0)) / stakesPerBet(shape.kind)) : 0,
+    };
   };
 }

@@ -5,6 +5,7 @@ import {
   type Money,
   opposite,
   type Price,
+  priceIsLine,
   type RunnerPosition,
   runnerPosition,
   type Side,
@@ -56,7 +57,7 @@ export function previewExits(
     const exit = { side: opposite(entry.side), price, size };
     const underIsHigher = entry.side === 'BACK' ? entry.price > price : price > entry.price;
     const between =
-      kind === 'LINE' && price !== entry.price ? (entry.size + size) * (underIsHigher ? 1 : -1) : undefined;
+      priceIsLine(kind) && price !== entry.price ? (entry.size + size) * (underIsHigher ? 1 : -1) : undefined;
     return { ...exit, ...held(entry, exit), between };
   };
   const terms = {
@@ -71,7 +72,7 @@ export function previewExits(
   const warnings = [
     offsetTicks > 0 && offset === 0 && 'The offset would be under the minimum stake, so none will be placed.',
     stopTicks > 0 && stop === 0 && "The stop's bet would be under the minimum stake, so it cannot close this.",
-    stopTicks > 0 && kind === 'LINE' && LINE_STOP_WARNING,
+    stopTicks > 0 && priceIsLine(kind) && LINE_STOP_WARNING,
   ].filter(Boolean);
   return {
     offset: offsetTicks > 0 && offset > 0 ? exitAt(price, offset) : undefined,

@@ -6,6 +6,7 @@ import {
   runnerKey,
   type Side,
   type StakeRules,
+  swingPerStake,
 } from '@greenbook/domain';
 import { groupBy, sumBy } from 'remeda';
 import type { Protection } from '../api/state.ts';
@@ -38,8 +39,8 @@ const SIDES: Side[] = ['BACK', 'LAY'];
 export function openSides({ shape, rules, matched }: Pick<Guarding, 'shape' | 'rules' | 'matched'>): OpenSide[] {
   const netOf = netsOf(shape, matched);
   return Object.entries(groupBy(matched, runnerKey)).flatMap(([key, orders]) => {
-    const price = shape.kind === 'LINE' ? 200 : Math.min(...orders.map((order) => order.averagePriceMatched));
-    const least = ((minimumStake(rules, shape.kind, price) - ROUNDING) * price) / 100;
+    const price = Math.min(...orders.map((order) => order.averagePriceMatched || order.price || 200));
+    const least = (minimumStake(rules, shape.kind, price) - ROUNDING) * swingPerStake(shape.kind, price);
     return SIDES.map((side) => ({ key, side, least, swing: netOf(key, side).swing })).filter(
       ({ swing }) => swing >= least,
     );
@@ -49,11 +50,14 @@ export function openSides({ shape, rules, matched }: Pick<Guarding, 'shape' | 'r
 /** The weakest protection that any runner of the market has. */
 export function protectionOf(guarding: Guarding): Protection {
   const { shape, matched, unmatched, guarded, guardedByRule } = guarding;
-  const { worst, best } = positionOf(shape, matched);
+  const { worst, ifStands, voids, awaitsStartingPrice } = positionOf(shape, matched);
   const open = openSides(guarding);
-  const highest = Math.max(200, ...matched.map((bet) => (shape.kind === 'LINE' ? 0 : bet.averagePriceMatched)));
-  if (best - worst <= (ROUNDING * highest) / 100) return 'flat';
-  if (worst >= 0) return open.length > 0 || shape.type === 'oneWinner' ? 'cannotLose' : 'flat';
+  if (awaitsStartingPrice && open.length === 0) return worst >= 0 ? 'cannotLose' : 'exitResting';
+  // Runners that can be voided one by one do not cover each other.
+  const isOneBook = voids !== 'absent';
+  const highest = Math.max(2, ...matched.map((bet) => swingPerStake(shape.kind, bet.averagePriceMatched)));
+  if (isOneBook && ifStands.best - ifStands.worst <= ROUNDING * highest) return 'flat';
+  if (worst >= 0) return open.length > 0 || (isOneBook && shape.type === 'oneWinner') ? 'cannotLose' : 'flat';
   if (open.length === 0) return 'flat';
   if (guardedByRule) return 'guarded';
 

@@ -1,4 +1,4 @@
-import { addTicks, type CashOutPlan, opposite, type Price, sameRunner } from '@greenbook/domain';
+import { addTicks, type CashOutPlan, opposite, type Price, sameRunner, swingPerStake } from '@greenbook/domain';
 import { sumBy } from 'remeda';
 import { type BetRecord, isCloser, isResting } from '../bets/bet.ts';
 import type { Moment, Sized } from '../closing/closer.ts';
@@ -35,7 +35,7 @@ export function planStops(
   const nearest = planFor(share.swing);
   if (!overshoots(nearest)) return nearest;
   const { step } = moment.account.stakeRules.sides[opposite(share.side)];
-  const below = planFor(Math.max(0, share.swing - Math.ceil((step * fair) / 100)));
+  const below = planFor(Math.max(0, share.swing - Math.ceil(step * swingPerStake(moment.market.kind, fair))));
   return overshoots(below) ? { ...below, legs: [] } : below;
 }
 

@@ -7,6 +7,7 @@ import {
   type Side,
   sameRunner,
   snap,
+  swingPerStake,
   ticksBetween,
 } from '@greenbook/domain';
 import { sumBy } from 'remeda';
@@ -66,7 +67,7 @@ export class StopEdits {
     const rest = netOf(runnerKey(runner), side).swing - sumBy(holdings, ({ swing }) => swing);
     if (rest < minStake) return undefined;
     const price = bet.averagePriceMatched;
-    const held = { stake: market.kind === 'LINE' ? rest / 2 : (rest * 100) / price, price, bet: bet.id };
+    const held = { stake: rest / swingPerStake(market.kind, price), price, bet: bet.id };
     brackets.add({ ...place, id: context.ports.newId(), offset: undefined, stop, held });
     return undefined;
   }

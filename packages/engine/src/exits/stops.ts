@@ -1,4 +1,4 @@
-import { findRunner, type Market, opposite, type Price } from '@greenbook/domain';
+import { expectedStartingPrice, findRunner, type Market, opposite, type Price, swingPerStake } from '@greenbook/domain';
 import { groupBy, hasAtLeast } from 'remeda';
 import type { Refusal } from '../api/results.ts';
 import type { Reason, Stop } from '../api/state.ts';
@@ -75,7 +75,8 @@ export class Stops {
   step(market: Market, holdings: Holding[]): StopsView {
     const view: StopsView = { stops: [], guarded: [], firing: new Set(), triggerIds: [], reason: undefined };
     const stopped = holdings.filter(({ bracket, open, filling }) => bracket.stop && (open > 0 || filling));
-    for (const holding of stopped.filter(({ open }) => open === 0)) view.stops.push(stopOf(market, holding, 'pending'));
+    for (const holding of stopped.filter(({ open }) => open === 0))
+      view.stops.push(stopOf(market, this.withExpectedEntry(holding), 'pending'));
     const groups = groupBy(
       stopped.filter(({ open }) => open > 0),
       groupOf,
@@ -83,6 +84,15 @@ export class Stops {
     for (const [id, group] of Object.entries(groups)) this.stepGroup(market, id, group, view);
     if (!view.reason && view.firing.size === 0) this.away.delete(market.marketId);
     return view;
+  }
+
+  /** A starting-price bet's stop is shown from the price that it is expected to get. */
+  private withExpectedEntry(holding: Holding): Holding {
+    const { bracket, entries } = holding;
+    const { book } = this.parts.conditions.prices(bracket.marketId);
+    const runner = book && entries.some((bet) => bet.bspLiability) ? findRunner(book, bracket) : undefined;
+    const price = runner && expectedStartingPrice(runner, bracket.side);
+    return price ? { ...holding, entry: { side: bracket.side, price } } : holding;
   }
 
   private stepGroup(market: Market, id: string, group: StopHoldings, view: StopsView): void {
@@ -210,8 +220,8 @@ export class Stops {
   private rivals({ marketId, kind }: Market, holdings: StopHoldings): (bet: BetRecord) => boolean {
     const { blotter, directory } = this.parts;
     const { key, bracket } = holdings[0];
-    const { swing } = netsOf(directory.shape(marketId), blotter.matched(marketId))(key, bracket.side);
-    return rivalsOf(holdings, blotter.unmatched(marketId), swing, (bet) => (kind === 'LINE' ? 2 : bet.price / 100));
+    const { swing } = netsOf(directory.shape(marketId), blotter.projected(marketId))(key, bracket.side);
+    return rivalsOf(holdings, blotter.unmatched(marketId), swing, (bet) => swingPerStake(kind, bet.price));
   }
 }
 

@@ -1,9 +1,10 @@
-import { marketShape, type Persistence, type Stake, sameRunner } from '@greenbook/domain';
+import { marketShape, type Persistence, priceIsLine, sameRunner, tooSmallToTakeSp } from '@greenbook/domain';
 import type { BetIntent, ExitTicks } from '../api/commands.ts';
 import type { Confirm, Refusal, Verdict } from '../api/results.ts';
 import type { Bet } from '../api/state.ts';
 import { isExit, isInDoubt } from '../bets/bet.ts';
 import { previewExits } from '../exits/preview.ts';
+import { describeSmallTakeSp } from '../explain.ts';
 import { type Prices, type Tradable, whyNotTradable } from '../markets/reason.ts';
 import { runnerName } from '../markets/runner-name.ts';
 import { refusal } from '../results.ts';
@@ -11,7 +12,7 @@ import { addsRisk, limitRefusal, type Proposal } from './limits.ts';
 import { confirm, isDistrusted, oneClickConfirm, type Trader } from './one-click.ts';
 import { orderOptions } from './options.ts';
 import { reducesPosition } from './reducing.ts';
-import { sizeLeg } from './sizing.ts';
+import { type SizedLeg, sizeLeg } from './sizing.ts';
 
 const MOST_EXIT_TICKS = 50;
 /** The exchange accepts or refuses one call's bets together, and a call holds no more. */
@@ -24,7 +25,7 @@ interface Options {
 
 export interface Allowed extends Options {
   status: 'allowed';
-  stakes: Stake[];
+  stakes: SizedLeg[];
   /** None for bets that reduce the position. */
   exits: ExitTicks | undefined;
   /** Exits that must go first, since with them the bet could reverse the position past a limit. */
@@ -40,6 +41,7 @@ export function checkBet(trader: Trader, prices: Prices, intent: BetIntent): Ver
 export function judgeBet(trader: Trader, prices: Prices, intent: BetIntent): Allowed | Refusal | Confirm {
   const { state, format } = trader;
   const reason = whyNotTradable(state, prices, 'bet');
+  if (reason === 'UNSUPPORTED_MARKET' && prices.market?.marketType === 'EACH_WAY') return refusal('NO_PLACE_TERMS');
   if (reason) return refusal(reason);
   const tradable = prices as Prices & Tradable;
   const stakes = sizeLegs(trader, tradable, intent);
@@ -59,8 +61,9 @@ export function judgeBet(trader: Trader, prices: Prices, intent: BetIntent): All
     ? undefined
     : intent.exits;
   const hold =
-    (intent.origin === 'oneClick' ? slipNeeded(trader, tradable, { ...intent, exits }, inPlaceOfExits) : undefined) ??
-    exitsRefusal(exits, isDistrusted(state, prices));
+    (intent.origin === 'oneClick'
+      ? slipNeeded(trader, tradable, { ...intent, ...options, exits }, inPlaceOfExits)
+      : undefined) ?? exitsRefusal(exits, isDistrusted(state, prices));
   return hold ?? { status: 'allowed', ...options, stakes, exits, replaces };
 }
 
@@ -77,8 +80,11 @@ function slipNeeded(
   intent: BetIntent,
   proposal: Proposal,
 ): Confirm | undefined {
-  const { state, account } = trader;
+  const { state, account, format } = trader;
+  if (intent.legs.some((leg) => leg.atStartingPrice)) return confirm('A starting-price bet cannot be cancelled.');
   for (const stake of proposal.stakes) {
+    if (intent.persistence === 'MARKET_ON_CLOSE' && tooSmallToTakeSp(account.stakeRules, stake))
+      return confirm(describeSmallTakeSp(account.stakeRules, format));
     const asked = oneClickConfirm(trader, prices, stake, () => addsRisk(state, proposal));
     if (asked) return asked;
     const exits = intent.exits && !exitsRefusal(intent.exits, false) ? intent.exits : undefined;
@@ -88,11 +94,12 @@ function slipNeeded(
   return undefined;
 }
 
-function sizeLegs(trader: Trader, tradable: Tradable, { legs, origin }: BetIntent): Stake[] | Refusal {
+function sizeLegs(trader: Trader, tradable: Tradable, { legs, origin }: BetIntent): SizedLeg[] | Refusal {
   if (legs.length === 0) return refusal('NO_BETS');
   if (legs.length > MOST_LEGS) return refusal('TOO_MANY_INSTRUCTIONS');
-  if (origin === 'dutch' && tradable.market.kind === 'LINE') return refusal('NO_DUTCHING');
-  const stakes: Stake[] = [];
+  if (origin === 'dutch' && priceIsLine(tradable.market.kind)) return refusal('NO_DUTCHING');
+  if (legs.length > 1 && legs.some((leg) => leg.atStartingPrice)) return refusal('INVALID_ORDER');
+  const stakes: SizedLeg[] = [];
   for (const leg of legs) {
     const stake = sizeLeg(trader, tradable, leg);
     if (!('status' in stake)) stakes.push(stake);
@@ -105,6 +112,7 @@ function sizeLegs(trader: Trader, tradable: Tradable, { legs, origin }: BetInten
 /** A default that this market does not allow falls away on a one-click bet; an option chosen in the slip is refused. */
 function optionsOf({ market, book }: Tradable, intent: BetIntent): Options | Refusal {
   const { persistence = 'LAPSE', fillOrKill = false } = intent;
+  if (intent.legs.some((leg) => leg.atStartingPrice)) return { persistence: 'MARKET_ON_CLOSE', fillOrKill: false };
   if (fillOrKill) return { persistence: 'LAPSE', fillOrKill };
   if (orderOptions(market, book).persistences.includes(persistence)) return { persistence, fillOrKill };
   return intent.origin === 'slip' ? refusal('INVALID_PERSISTENCE_TYPE') : { persistence: 'LAPSE', fillOrKill };

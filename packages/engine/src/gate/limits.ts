@@ -1,5 +1,6 @@
 import {
   asUnmatched,
+  isEachWay,
   type MarketShape,
   type Money,
   type PositionOrder,
@@ -91,7 +92,7 @@ function moneyRefusal(state: EngineState, proposal: Proposal, { money }: Message
   const limit = available < funds.available + funds.exposure - tiedUp ? " within your account's exposure limit" : '';
   return refusal(
     'INSUFFICIENT_FUNDS',
-    `This needs ${money(needed)}, and you have ${money(Math.max(0, available))} to bet with${limit}. Lower the stake, or cancel unmatched bets.`,
+    `${isEachWay(shape.kind) ? 'Each way is two bets. ' : ''}This needs ${money(needed)}, and you have ${money(Math.max(0, available))} to bet with${limit}. Lower the stake, or cancel unmatched bets.`,
   );
 }
 

@@ -1,7 +1,16 @@
-import { hasFairRounding, marketShape, type Persistence, snap } from '@greenbook/domain';
+import {
+  hasFairRounding,
+  type Money,
+  marketShape,
+  minimumStake,
+  type Persistence,
+  priceIsLine,
+  snap,
+  stakeFault,
+} from '@greenbook/domain';
 import type { Action } from '../api/commands.ts';
 import type { ActionResult, Confirm, Refusal } from '../api/results.ts';
-import { type BetRecord, isExit, isInDoubt, isResting, pendingBet } from '../bets/bet.ts';
+import { type BetRecord, isAwaitingSp, isExit, isInDoubt, isResting, pendingBet } from '../bets/bet.ts';
 import type { Blotter } from '../bets/blotter.ts';
 import { resemblesMove } from '../bets/moves.ts';
 import type { Reconciler } from '../bets/reconciler.ts';
@@ -33,7 +42,7 @@ interface AmendingParts {
   trader(): Trader;
 }
 
-/** Changes to an unmatched bet: its price, and what becomes of it at the off. */
+/** Changes to an unmatched bet: its price, its size, and what becomes of it at the off. */
 export class Amending {
   private readonly parts: AmendingParts;
 
@@ -84,9 +93,40 @@ export class Amending {
     return blotter.get(id)?.persistence === persistence ? DONE : resultOf(outcome);
   }
 
+  /** Like any cancel it passes no limit. What it leaves must be a bet that could be placed. */
+  async reduce(id: string, size: Money): Promise<ActionResult> {
+    const { context, blotter, conditions, calls, reconciler } = this.parts;
+    const { account, format, venue } = context.ports;
+    const reason = phaseReason(context.phase, 'close');
+    const bet = reason ? refusal(reason) : this.amendable(id);
+    if ('status' in bet) return bet;
+    if (!Number.isSafeInteger(size) || size <= 0) return refusal('INVALID_AMOUNT');
+    const left = bet.sizeRemaining - size;
+    if (left <= 0)
+      return refusal(
+        'INVALID_AMOUNT',
+        `Only ${format.money(bet.sizeRemaining)} is unmatched. Cancel less, or the whole bet.`,
+      );
+    const kind = conditions.prices(bet.marketId).market?.kind ?? 'ODDS';
+    const fault = stakeFault(account.stakeRules, kind, left, bet.price);
+    const least = format.money(minimumStake(account.stakeRules, kind, bet.price));
+    if (fault)
+      return refusal(
+        fault,
+        fault === 'INVALID_BET_SIZE' ? `Leave at least ${least}, or cancel the whole bet.` : undefined,
+      );
+    blotter.put({ ...bet, changing: 'cancel' });
+    const outcome = await calls.track(venue.reduce(bet.marketId, bet.betId as string, size));
+    // The reply says how much went, and not what matched meanwhile.
+    await reconciler.readNow(bet.marketId);
+    this.unmark(id, 'cancel');
+    return (blotter.get(id)?.sizeCancelled ?? 0) > bet.sizeCancelled ? DONE : resultOf(outcome);
+  }
+
   private amendable(id: string): BetRecord | Refusal {
     const bet = this.parts.blotter.get(id);
     if (bet && (isInDoubt(bet) || bet.changing)) return refusal('BET_PENDING');
+    if (bet && isAwaitingSp(bet)) return refusal('AWAITING_SP');
     return bet && isResting(bet) ? bet : refusal('BET_TAKEN_OR_LAPSED');
   }
 
@@ -107,8 +147,8 @@ export class Amending {
     // A close is sized afresh, or on a line has the same stake whatever the line. A lay moved down only risks less.
     const isSafe =
       bet.sizedAt !== undefined ||
-      (market.kind === 'LINE' ? isExit(bet) : bet.side === 'LAY' && moved.price < bet.price);
-    if (bet.sizedAt === undefined && market.kind !== 'LINE' && !hasFairRounding(moved.size, moved.price))
+      (priceIsLine(market.kind) ? isExit(bet) : bet.side === 'LAY' && moved.price < bet.price);
+    if (bet.sizedAt === undefined && !priceIsLine(market.kind) && !hasFairRounding(moved.size, moved.price))
       return refusal('INVALID_PROFIT_RATIO');
     const refused = isSafe ? undefined : limitRefusal(trader.state, proposal, trader.format);
     if (refused || origin !== 'oneClick') return refused;

@@ -3,7 +3,7 @@ import { groupBy } from 'remeda';
 import type { CancelScope } from '../api/commands.ts';
 import type { ActionResult } from '../api/results.ts';
 import type { Bet } from '../api/state.ts';
-import { type BetRecord, ended, isInDoubt, isResting } from '../bets/bet.ts';
+import { type BetRecord, ended, isAwaitingSp, isInDoubt, isResting } from '../bets/bet.ts';
 import type { Blotter } from '../bets/blotter.ts';
 import type { Reconciler } from '../bets/reconciler.ts';
 import type { GateMemory } from '../gate/gate-memory.ts';
@@ -45,7 +45,10 @@ export class Cancelling {
     const resting = bets.filter(isResting);
     const whole =
       scope === 'account' ? scope : 'marketId' in scope && !scope.runner && !scope.side && { marketId: scope.marketId };
-    if (!whole && resting.length === 0) return refusal(bets.some(isInDoubt) ? 'BET_PENDING' : 'NOTHING_TO_CANCEL');
+    if (!whole && resting.length === 0)
+      return refusal(
+        bets.some(isInDoubt) ? 'BET_PENDING' : bets.some(isAwaitingSp) ? 'AWAITING_SP' : 'NOTHING_TO_CANCEL',
+      );
     const result = await (whole ? this.cancelWhole(whole, resting) : this.cancelBets(resting, 'trader'));
     if (result.status === 'failed' && result.code === 'MARKET_SUSPENDED') {
       for (const { marketId, id } of resting) this.refused.set(marketId, [...(this.refused.get(marketId) ?? []), id]);

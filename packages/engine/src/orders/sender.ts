@@ -122,10 +122,13 @@ export class Sender {
   }
 
   private async place(bets: BetRecord[], { marketId, marketVersion }: Sending): Promise<void> {
-    const instructions = bets.map(({ id, selectionId, handicap, side, price, size, persistence, fillOrKill }) => ({
-      ...{ orderRef: id, selectionId, handicap, side, price, size, persistence },
-      ...(fillOrKill && { fillOrKill: {} }),
-    }));
+    const instructions = bets.map(
+      ({ id, selectionId, handicap, side, price, size, persistence, fillOrKill, bspLiability }) => ({
+        ...{ orderRef: id, selectionId, handicap, side, price, size, persistence },
+        ...(bspLiability && { bspLiability }),
+        ...(fillOrKill && { fillOrKill: {} }),
+      }),
+    );
     const sentAt = this.parts.context.now();
     const call = this.parts.context.ports.venue.place({ marketId, marketVersion, instructions });
     const outcomes = await this.parts.calls.track(call, bets[0]?.delayMs).catch((): PlaceOutcome[] => []);

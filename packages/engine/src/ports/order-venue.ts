@@ -83,6 +83,8 @@ export interface OrderVenue {
   place(request: PlaceRequest): Promise<PlaceOutcome[]>;
   /** An empty list cancels nothing and sends nothing. */
   cancel(marketId: string, betIds: string[]): Promise<CancelOutcome[]>;
+  /** Cancels this much of a bet. The rest keeps its place in the queue. */
+  reduce(marketId: string, betId: string, sizeReduction: Money): Promise<CancelOutcome>;
   /** Every unmatched bet of one market, or of the whole account. */
   cancelAll(scope: { marketId: string } | 'account'): Promise<Outcome>;
   replace(

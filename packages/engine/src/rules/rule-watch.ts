@@ -1,3 +1,4 @@
+import { priceIsLine } from '@greenbook/domain';
 import { omit } from 'remeda';
 import type { Refusal } from '../api/results.ts';
 import type { Reason, Rule } from '../api/state.ts';
@@ -99,7 +100,7 @@ export class RuleWatch {
   private hasOpenSide(marketId: string): boolean {
     const { context, blotter, directory } = this.parts;
     const rules = context.ports.account.stakeRules;
-    return openSides({ shape: directory.shape(marketId), rules, matched: blotter.matched(marketId) }).length > 0;
+    return openSides({ shape: directory.shape(marketId), rules, matched: blotter.projected(marketId) }).length > 0;
   }
 
   private guard(rule: CashOutRule): Guard {
@@ -184,7 +185,7 @@ export class RuleWatch {
     const fair = new FairMarket(moment, fairTerms(context));
     const plan = rule.type === 'cashOutAtProfit' ? fair.taking() : fair.offering();
     if (plan.status === 'none') return refusal('NO_OFFERS', describeOpen(directory, marketId, plan.open));
-    if (moment.market.kind === 'LINE' && plan.raisesWorstCase) return refusal('RAISES_WORST_CASE');
+    if (priceIsLine(moment.market.kind) && plan.raisesWorstCase) return refusal('RAISES_WORST_CASE');
     return { plan, lineage: { purpose: 'cashOut' }, isInTheWay: () => true };
   }
 }

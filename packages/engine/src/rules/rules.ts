@@ -1,4 +1,4 @@
-import { findRunner } from '@greenbook/domain';
+import { findRunner, priceIsLine } from '@greenbook/domain';
 import type { RuleRequest } from '../api/commands.ts';
 import type { Refusal } from '../api/results.ts';
 import type { RuleRecord } from '../journal/records.ts';
@@ -86,7 +86,7 @@ export class Rules {
     if (request.type === 'priceAlert')
       return findRunner(tradable.book, request.runner) ? undefined : refusal('INVALID_RUNNER');
     if (request.type !== 'cashOutBeforeOff')
-      return tradable.market.kind === 'LINE' ? refusal('NO_FLAT_RESULT') : undefined;
+      return priceIsLine(tradable.market.kind) ? refusal('NO_FLAT_RESULT') : undefined;
     return tradable.book.inPlay || dueAt(request, tradable) <= context.timeOfDay() ? refusal('TOO_LATE') : undefined;
   }
 }

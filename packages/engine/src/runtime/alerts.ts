@@ -15,6 +15,7 @@ const KINDS: Record<Alert['kind'], readonly [title: string, urgent: boolean]> = 
   betSurfaced: ['Bet placed after all', true],
   betFound: ['Bet found', false],
   cancelAgain: ['Bets still unmatched', true],
+  startingPrice: ['Starting-price bet', true],
   exitLapsed: ['Exit lapsed', true],
   exitFailed: ['Exit not placed', true],
   stopFired: ['Stop fired', true],

@@ -1,13 +1,5 @@
 import type { Line, Market, Money, Order, RunnerId } from '@greenbook/domain';
-import type {
-  Account,
-  CancelOutcome,
-  Clock,
-  Journal,
-  OrderVenue,
-  PriceFeed,
-  Unsubscribe,
-} from '@greenbook/engine/ports';
+import type { Account, Clock, Journal, OrderVenue, PriceFeed, Unsubscribe } from '@greenbook/engine/ports';
 
 /** How long each call takes to arrive. Placing and replacing then wait out the bet delay. */
 export interface Latency {
@@ -94,8 +86,6 @@ export interface PaperExchange {
   orders(): Order[];
   /** Every order of a settled market, matched or not. */
   clearedOrders(marketId?: string): ClearedOrder[];
-  /** Cancels part of a bet at once, as the exchange's `sizeReduction` does. */
-  reduceBet(betId: string, sizeReduction: Money): Promise<CancelOutcome>;
   /** Matches a resting bet at its own price, by default in full. False if it has nothing unmatched. */
   fillBet(betId: string, size?: Money): boolean;
   /** Voids what a bet has matched. False if that is nothing. */

@@ -1,4 +1,4 @@
-import { type MarketKind, type Money, type Order, PAYOFFS, type Price } from '@greenbook/domain';
+import { type MarketKind, type Money, type Order, type Price, priceIsLine } from '@greenbook/domain';
 import type { PlaceInstruction } from '@greenbook/engine/ports';
 
 export interface Fill {
@@ -52,7 +52,7 @@ export function addFill(bet: Bet, kind: MarketKind, added: Fill): void {
   order.sizeRemaining -= added.size;
   order.sizeMatched += added.size;
   // An average of two lines would mean nothing, so the order shows the worst. Each fill settles at its own.
-  if (!PAYOFFS[kind].priceIsLine) return average(bet);
+  if (!priceIsLine(kind)) return average(bet);
   const lines = fills.map(({ price }) => price);
   order.averagePriceMatched = order.side === 'BACK' ? Math.min(...lines) : Math.max(...lines);
 }

@@ -1,4 +1,4 @@
-import { findRunner, hasFairRounding, type Money, PAYOFFS, type Persistence, type Price } from '@greenbook/domain';
+import { findRunner, hasFairRounding, type Money, type Persistence, type Price, priceIsLine } from '@greenbook/domain';
 import type {
   CancelOutcome,
   Outcome,
@@ -76,9 +76,8 @@ export class OrderCalls {
     return { status: 'accepted' };
   }
 
-  async reduce(betId: string, sizeReduction: Money): Promise<CancelOutcome> {
-    const marketId = this.state.findBet(betId)?.paperMarket.market.marketId;
-    if (marketId === undefined) return rejected('INVALID_BET_ID');
+  async reduce(marketId: string, betId: string, sizeReduction: Money): Promise<CancelOutcome> {
+    if (!(await this.wait(this.latency.cancelMs))) return STOPPED;
     const [outcome] = await this.amend(marketId, [betId], (paperMarket, bet) => {
       if (!Number.isSafeInteger(sizeReduction) || sizeReduction <= 0) return rejected('INVALID_BET_SIZE');
       const left = Math.max(0, bet.order.sizeRemaining - sizeReduction);
@@ -236,5 +235,5 @@ export class OrderCalls {
 }
 
 function roundsFairly({ market }: PaperMarket, size: Money, price: Price): boolean {
-  return PAYOFFS[market.kind].priceIsLine || hasFairRounding(size, price);
+  return priceIsLine(market.kind) || hasFairRounding(size, price);
 }

@@ -86,7 +86,6 @@ export async function openPaperExchange(parts: PaperParts): Promise<PaperExchang
 
     orders: () => currentOrders(state),
     clearedOrders: (marketId) => state.statement.clearedOrders(marketId),
-    reduceBet: (betId, sizeReduction) => calls.reduce(betId, sizeReduction),
     fillBet(betId, size = Infinity) {
       const found = state.findBet(betId);
       const filled = Math.min(size, found?.bet.order.sizeRemaining ?? 0);

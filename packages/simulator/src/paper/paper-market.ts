@@ -10,10 +10,10 @@ import {
   type MarketShape,
   type Money,
   type Order,
-  PAYOFFS,
   type Persistence,
   type PositionOrder,
   type Price,
+  priceIsLine,
   type RunnerBook,
   type RunnerKey,
   runnerKey,
@@ -106,7 +106,7 @@ export class PaperMarket {
     if (!runner) return this.lapse(bet);
     if (awaitsStartingPrice(bet.order)) return void this.awaitingOff.add(bet);
     const minFill = fillOrKill && (fillOrKill.minFill ?? bet.order.size);
-    const boundsAverage = fillOrKill !== undefined && !PAYOFFS[this.market.kind].priceIsLine;
+    const boundsAverage = fillOrKill !== undefined && !priceIsLine(this.market.kind);
     this.matcher(runner.key).arrive(bet, runner, { minFill, boundsAverage });
     if (fillOrKill) this.end(bet, 'sizeCancelled');
   }

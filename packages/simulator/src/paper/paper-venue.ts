@@ -1,4 +1,4 @@
-import { isEachWay, type Order, PAYOFFS, type SettledBet } from '@greenbook/domain';
+import { isEachWay, type Order, priceIsLine, type SettledBet } from '@greenbook/domain';
 import type { OrderVenue } from '@greenbook/engine/ports';
 import type { ClearedOrder } from './api.ts';
 import type { ExchangeState } from './exchange-state.ts';
@@ -44,6 +44,7 @@ export function paperVenue(state: ExchangeState, calls: OrderCalls): OrderVenue 
   return {
     place: (request) => calls.place(request),
     cancel: (marketId, betIds) => calls.cancel(marketId, betIds),
+    reduce: (marketId, betId, sizeReduction) => calls.reduce(marketId, betId, sizeReduction),
     cancelAll: (scope) => calls.cancelAll(scope),
     replace: (marketId, marketVersion, moves) => calls.replace(marketId, marketVersion, moves),
     setPersistence: (marketId, betIds, persistence) => calls.setPersistence(marketId, betIds, persistence),
@@ -64,7 +65,7 @@ export function paperVenue(state: ExchangeState, calls: OrderCalls): OrderVenue 
     listSettledBets(marketId) {
       const matched = state.statement.clearedOrders(marketId).filter((order) => order.sizeMatched > 0);
       const kind = state.statement.kindOf(marketId) ?? 'ODDS';
-      const named = PAYOFFS[kind].priceIsLine || isEachWay(kind);
+      const named = priceIsLine(kind) || isEachWay(kind);
       return Promise.resolve(matched.map((order) => ({ ...toSettledBet(order), ...(named && { kind }) })));
     },
     isReporting: () => true,

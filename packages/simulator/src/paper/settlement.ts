@@ -11,8 +11,8 @@ import {
   type MarketKind,
   type MarketShape,
   marketShape,
-  PAYOFFS,
   type Price,
+  priceIsLine,
   type RunnerId,
   type SettledMarket,
   settledProfit,
@@ -66,7 +66,7 @@ export function resultOf(
   places: number,
   source: Pick<PaperParts, 'lineResult' | 'tiedRunners'>,
 ): { result: Result; awaited?: AwaitedResult } {
-  if (PAYOFFS[market.kind].priceIsLine) {
+  if (priceIsLine(market.kind)) {
     const runs = source.lineResult?.(market.marketId);
     return runs === undefined ? { result: () => undefined, awaited: { type: 'runs' } } : { result: runsResult(runs) };
   }
@@ -90,7 +90,7 @@ export function decides(result: Result, bets: Bet[]): boolean {
 }
 
 function profitOf({ kind }: Market, { order, fills }: Bet, result: Result): number {
-  if (!PAYOFFS[kind].priceIsLine) return settledProfit(kind, order, result(order, order.price) ?? 'VOID');
+  if (!priceIsLine(kind)) return settledProfit(kind, order, result(order, order.price) ?? 'VOID');
   return sumBy(fills, ({ price, size }) => stakeProfit(kind, order.side, size, price, result(order, price) ?? 'VOID'));
 }
 

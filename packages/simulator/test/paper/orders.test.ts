@@ -173,8 +173,8 @@ test('cancelling takes only what is named, and part of a bet can be taken off', 
   ];
   const remaining = () => bets.map((each) => each().sizeRemaining);
   await venue.cancel(market.marketId, []);
-  assert.equal((await exchange.reduceBet(bets[1]().betId, 987)).code, 'INVALID_PROFIT_RATIO');
-  await exchange.reduceBet(bets[0]().betId, 400);
+  assert.equal((await exchange.venue.reduce(bets[1]().marketId, bets[1]().betId, 987)).code, 'INVALID_PROFIT_RATIO');
+  await exchange.venue.reduce(bets[0]().marketId, bets[0]().betId, 400);
   assert.deepEqual(remaining(), [600, 1000, 1000]);
   await venue.cancelAll({ marketId: market.marketId });
   assert.deepEqual(remaining(), [0, 0, 1000]);

@@ -12,6 +12,7 @@ import { Stack } from '../../ui/stack.tsx';
 import { Failed, Loading } from '../../ui/states.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
+import { betType } from './bet-type.ts';
 import { useSettledBetsQuery } from './history-api.ts';
 import { netOf } from './results.ts';
 
@@ -19,12 +20,14 @@ const PAGE = 50;
 
 function BetRow({ bet, result }: { bet: SettledBet; result: SettledMarket }): ReactElement {
   const { format } = useDesk();
+  const type = betType(bet);
   return (
     <View style={useRowStyles().row} testID="history-bet">
       <Stack grow gap="xs">
         <Text numberOfLines={2}>{bet.handicap === 0 ? bet.runnerName : `${bet.runnerName} (${bet.handicap})`}</Text>
         <Stack row wrap gap="s">
           <Tag tone={bet.side} label={sideName(bet.side, bet.kind)} />
+          {type && <Tag label={type} />}
           <Text size="small" color="muted">
             {format.money(bet.size)} at {format.price(bet.price, bet.kind)} ·{' '}
             {format.when(bet.placedAt, result.settledAt)}

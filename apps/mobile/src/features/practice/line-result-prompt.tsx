@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useAppDispatch } from '../../state/store.ts';
 import { toastShown } from '../../state/toasts.ts';
-import { LineResultSheet } from './line-result-sheet.tsx';
+import { ResultSheet } from './result-sheet.tsx';
 import { useAwaitingResult, usePaper } from './use-paper.ts';
 
 const UNSAVED = 'Practice bets cannot be saved on this device. Until they can, they will be lost when the app closes.';
@@ -18,5 +18,5 @@ export function LineResultPrompt(): ReactElement | null {
   const awaiting = useAwaitingResult().map((market) => ({ market, id: market.marketId }));
   const next = awaiting.find(({ id }) => !putOff.includes(id));
   if (!next) return null;
-  return <LineResultSheet key={next.id} market={next.market} onClose={() => setPutOff(awaiting.map(({ id }) => id))} />;
+  return <ResultSheet key={next.id} market={next.market} onClose={() => setPutOff(awaiting.map(({ id }) => id))} />;
 }

@@ -6,8 +6,8 @@ import { useLeaveGuard } from '../../trading/leave-guard.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Row, SwitchRow } from '../../ui/rows.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
-import { LineResultSheet } from './line-result-sheet.tsx';
 import { PracticeKeySheet } from './practice-key-sheet.tsx';
+import { ResultSheet } from './result-sheet.tsx';
 import { useAwaitingResult, usePaper } from './use-paper.ts';
 
 const ON_PRICES = { generated: 'simulated markets', exchange: 'real prices', replay: 'this replay' };
@@ -98,7 +98,8 @@ function DelayedKey(): ReactElement | null {
   );
 }
 
-function LineResults(): ReactElement {
+function AwaitedResults(): ReactElement {
+  const { paper } = useDesk();
   const awaiting = useAwaitingResult();
   const [chosenId, setChosenId] = useState<string>();
   const chosen = awaiting.find(({ marketId }) => marketId === chosenId);
@@ -107,13 +108,13 @@ function LineResults(): ReactElement {
       {awaiting.map(({ marketId, name, event }) => (
         <Row
           key={marketId}
-          title="Enter the runs to settle"
+          title={paper?.deadHeat(marketId) ? 'Say who tied to settle' : 'Enter the runs to settle'}
           detail={`${event.name}, ${name}`}
           testID={`line-result-${marketId}`}
           onPress={() => setChosenId(marketId)}
         />
       ))}
-      {chosen && <LineResultSheet market={chosen} onClose={() => setChosenId(undefined)} />}
+      {chosen && <ResultSheet market={chosen} onClose={() => setChosenId(undefined)} />}
     </>
   );
 }
@@ -124,7 +125,7 @@ export function PracticeSettings(): ReactElement {
       <ModeSwitch />
       <Balance />
       <DelayedKey />
-      <LineResults />
+      <AwaitedResults />
     </>
   );
 }

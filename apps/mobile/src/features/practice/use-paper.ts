@@ -12,7 +12,7 @@ export function usePaper<T extends string | number | boolean>(read: (paper: Pape
   return useSyncExternalStore(paper?.subscribe ?? NEVER_CHANGES, () => paper && read(paper));
 }
 
-/** Closed line markets whose runs the trader has yet to give. */
+/** Closed markets whose runs, or dead heat, the trader has yet to give. */
 export function useAwaitingResult(): Market[] {
   const { paper } = useDesk();
   const ids = usePaper((exchange) =>

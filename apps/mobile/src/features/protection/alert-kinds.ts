@@ -7,6 +7,7 @@ export const ALERT_KINDS: Record<Alert['kind'], { tone: Toast['tone']; noun: str
   stopWaiting: { tone: 'warning', noun: 'stop', happened: 'had to wait' },
   exitFailed: { tone: 'bad', noun: 'exit', happened: 'failed' },
   exitLapsed: { tone: 'warning', noun: 'exit', happened: 'lapsed' },
+  startingPrice: { tone: 'warning', noun: 'starting-price bet', happened: 'changed' },
   stopFired: { tone: 'warning', noun: 'stop', happened: 'fired' },
   ruleUnfilled: { tone: 'bad', noun: 'automatic cash-out', happened: 'did not fill' },
   cancelAgain: { tone: 'warning', noun: 'cancel', happened: 'to make again' },
