@@ -14,6 +14,7 @@ export class CommandLog {
   private readonly context: Context;
   private readonly act: (action: Action) => Result | Promise<Result>;
   private readonly known = new Map<string, { expiresAt: number; result: Promise<Result> }>();
+  private readonly awaitingJournal = new Map<string, (earlier?: Result) => void>();
 
   constructor(context: Context, act: (action: Action) => Result | Promise<Result>) {
     this.context = context;
@@ -22,8 +23,12 @@ export class CommandLog {
 
   restore(records: CommandRecord[]): void {
     const interrupted = resultOf({ status: 'unknown', code: 'INTERRUPTED' });
-    for (const { id, expiresAt, result = interrupted } of records)
+    for (const { id, expiresAt, result = interrupted } of records) {
+      this.awaitingJournal.get(id)?.(result);
       this.remember(id, expiresAt, Promise.resolve(result));
+    }
+    for (const answer of this.awaitingJournal.values()) answer();
+    this.awaitingJournal.clear();
   }
 
   take({ id, expiresAt, action }: Command): Promise<Result> {
@@ -34,10 +39,21 @@ export class CommandLog {
     if (!(leftMs >= 0)) return Promise.resolve(refusal('EXPIRED'));
     if (leftMs > LONGEST_LIFE_MS) return Promise.resolve(refusal('EXPIRY_TOO_FAR'));
     // Without the journal a repeat cannot be told, but a cancel must never wait for it.
-    if (!context.store.loaded && action.type !== 'cancel') return Promise.resolve(refusal('RECOVERING'));
-    const result = this.run({ id, expiresAt }, action).catch(() => failure('ENGINE_FAULT'));
+    const result =
+      context.store.loaded || action.type === 'cancel'
+        ? this.run({ id, expiresAt }, action).catch(() => failure('ENGINE_FAULT'))
+        : this.onceLoaded(id, leftMs);
     this.remember(id, expiresAt, result);
     return result;
+  }
+
+  /** It is not acted on, but the journal may show that it was before a restart. */
+  private onceLoaded(id: string, leftMs: number): Promise<Result> {
+    return new Promise((resolve) => {
+      const answer = (earlier?: Result): void => resolve(earlier ?? refusal('RECOVERING'));
+      this.awaitingJournal.set(id, answer);
+      this.context.timers.after(`command:${id}`, leftMs, answer);
+    });
   }
 
   /** The record goes in the same write as whatever the command sends, so a restart finds both or neither. */

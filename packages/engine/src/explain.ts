@@ -173,6 +173,7 @@ const ENGINE: Record<string, string> = {
   CLOSE_UNFILLED: 'A stop or a rule is due, and has not been able to close. Check your position.',
   MARKET_FAULT: 'The app has a fault in this market, so its stops and rules are not running. Check your position.',
   NO_OFFERS: 'There was not enough money within the slippage limit.',
+  STAKE_REFUSED: 'The exchange refused its stake as too small to close.',
   NOT_DUE: 'Its trigger no longer holds, so nothing was sent.',
   RAISES_WORST_CASE: 'Closing at this line would raise the worst case: between the lines, both bets lose.',
   INVALID_PERCENT: 'That share cannot be closed. Choose between 1% and 100%.',

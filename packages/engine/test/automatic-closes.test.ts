@@ -352,3 +352,14 @@ test('of two stops on a runner only the one that is due fires, and the other kee
     [['armed'], ['guarded', undefined]],
   );
 });
+
+test('a stake that the exchange refuses is not sent again by a stop or a rule', async () => {
+  for (const stop of [0, 3]) {
+    const { rig, market } = await holding('BACK', 1000, { exits: { stop } });
+    if (!stop) await lossRule(rig, market, 100);
+    rig.wire.place = () => [{ status: 'rejected', code: 'INVALID_PROFIT_RATIO' }];
+    await rig.prices(market, 370, 375);
+    await rig.settle(600_000);
+    assert.deepEqual([rig.bets(market).length, rig.standing()[0]], [2, 'Position still open']);
+  }
+});

@@ -9,7 +9,9 @@ test('a repeated command gets its first result and does nothing, also after a re
   const command = { id: 'tap', expiresAt: rig.clock.now() + 2000, action };
   const first = await rig.outcome(rig.engine.send(command), 500);
   assert.deepEqual(await rig.engine.send(command), first);
-  await rig.start();
+  const started = rig.start();
+  assert.deepEqual(await rig.engine.send(command), first);
+  await started;
   assert.deepEqual([await rig.engine.send(command), rig.sent('place').length], [first, 1]);
   await rig.settle(600_000);
   assert.equal((await rig.engine.send(command)).code, 'EXPIRED');

@@ -114,6 +114,11 @@ export function ended<T extends Sizes>(bet: T, how: 'sizeCancelled' | 'sizeLapse
   return { ...sizes, state: stateOf(sizes) };
 }
 
+/** The exchange will refuse the same stake again, so it is never retried. */
+export function isStakeFault(code: string | undefined): boolean {
+  return code === 'INVALID_BET_SIZE' || code === 'INVALID_PROFIT_RATIO';
+}
+
 /** Sent, and the exchange has not said what became of it. */
 export function isInDoubt(bet: Bet): boolean {
   return bet.state === 'PENDING' || bet.state === 'UNKNOWN';

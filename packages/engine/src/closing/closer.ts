@@ -10,7 +10,15 @@ import {
 } from '@greenbook/domain';
 import { partition } from 'remeda';
 import type { Refusal } from '../api/results.ts';
-import { type BetRecord, isInDoubt, isResting, type Lineage, type NewBet } from '../bets/bet.ts';
+import {
+  type BetRecord,
+  isInDoubt,
+  isResting,
+  isStakeFault,
+  type Lineage,
+  type NewBet,
+  sameTerms,
+} from '../bets/bet.ts';
 import type { Blotter } from '../bets/blotter.ts';
 import type { Reconciler } from '../bets/reconciler.ts';
 import type { Conditions } from '../markets/conditions.ts';
@@ -159,6 +167,7 @@ export class Closer {
       const moment = this.moment(tradable);
       const sized = terms.size(moment);
       if ('status' in sized) return sized;
+      if (run.by !== 'trader' && this.wasRefused(marketId, sized.plan.legs)) return refusal('STAKE_REFUSED');
       const inTheWay = blotter
         .unmatched(marketId)
         .filter((bet) => sized.isInTheWay(bet) || wouldMatch(sized.plan.legs, bet));
@@ -175,6 +184,11 @@ export class Closer {
       if (!ahead) return this.send(terms, sized, moment, run);
       await ahead;
     }
+  }
+
+  private wasRefused(marketId: string, legs: readonly CashOutLeg[]): boolean {
+    const refused = this.parts.blotter.inMarket(marketId).filter(({ errorCode }) => isStakeFault(errorCode));
+    return refused.some((bet) => legs.some((leg) => leg.size === bet.size && sameTerms({ ...leg, marketId }, bet)));
   }
 
   /** A slow phone that stored many closes at once would hold them until they were dropped, so they leave one by one. */

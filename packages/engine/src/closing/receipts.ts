@@ -1,7 +1,7 @@
 import { type CashOutPlan, type Money, type OpenPart, positionOf, provisoOf } from '@greenbook/domain';
 import { sumBy } from 'remeda';
 import type { Receipt } from '../api/state.ts';
-import { type BetRecord, isInDoubt, totalMatched } from '../bets/bet.ts';
+import { type BetRecord, isInDoubt, isStakeFault, totalMatched } from '../bets/bet.ts';
 import type { Blotter } from '../bets/blotter.ts';
 import { ROUNDING } from '../exits/holdings.ts';
 import { explain } from '../explain.ts';
@@ -125,7 +125,7 @@ export class Receipts {
     const amounts = waiting.map((bet) => `${format.money(bet.sizeRemaining)} at ${format.price(bet.price)}`);
     if (waiting.length > 0) return `Waiting unmatched: ${amounts.join(', ')}.`;
     const code = bets.find(({ errorCode }) => errorCode)?.errorCode;
-    if (code === 'INVALID_BET_SIZE' || code === 'INVALID_PROFIT_RATIO') return 'What is left is too small to close.';
+    if (isStakeFault(code)) return 'What is left is too small to close.';
     return code ? explain(code) : 'The closing bet ended before it matched in full.';
   }
 

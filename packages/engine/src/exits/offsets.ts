@@ -1,6 +1,6 @@
 import { findRunner, type Ladder, type Market, opposite, type Price, takes } from '@greenbook/domain';
 import { groupBy, sumBy } from 'remeda';
-import { type BetRecord, isResting, type NewBet } from '../bets/bet.ts';
+import { type BetRecord, isResting, isStakeFault, type NewBet } from '../bets/bet.ts';
 import type { Blotter } from '../bets/blotter.ts';
 import type { Reconciler } from '../bets/reconciler.ts';
 import { explain } from '../explain.ts';
@@ -15,8 +15,6 @@ import type { Brackets } from './brackets.ts';
 import { coverOf, type Holding, ROUNDING } from './holdings.ts';
 
 const MOST_FAILURES = 4;
-/** The exchange will refuse the same stake again. */
-const STAKE_FAULTS = ['INVALID_BET_SIZE', 'INVALID_PROFIT_RATIO'];
 
 interface OffsetsParts {
   context: Context;
@@ -146,7 +144,7 @@ export class Offsets {
     const { marketId } = bracket;
     if (errorCode === 'INVALID_PERSISTENCE_TYPE' && persistence !== 'LAPSE') bracket.offset.lapses = true;
     else {
-      bracket.offsetFailures = STAKE_FAULTS.includes(errorCode) ? MOST_FAILURES : bracket.offsetFailures + 1;
+      bracket.offsetFailures = isStakeFault(errorCode) ? MOST_FAILURES : bracket.offsetFailures + 1;
       this.notBefore.set(bracket, context.now() + backOffMs(bracket.offsetFailures + 1));
     }
     brackets.save(bracket);

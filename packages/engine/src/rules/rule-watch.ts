@@ -144,7 +144,8 @@ export class RuleWatch {
     const { status, tries } = triggers.get(marketId, id);
     const fair = new FairMarket(moment, fairTerms(context));
     const value = fair.value();
-    const waiting = status === 'armed' ? [] : unmatched.filter((bet) => bet.purpose === 'cashOut' && isResting(bet));
+    const hasFired = status === 'closing' || status === 'stillOpen';
+    const waiting = hasFired ? unmatched.filter((bet) => bet.purpose === 'cashOut' && isResting(bet)) : [];
     const resting = waiting.length === 0 ? undefined : this.isFair(rule, fair, waiting) ? 'fair' : 'unfair';
     const isOpen = hasMoreThanRemainder(value) || hasBetsToCancel;
     if (rule.type === 'cashOutBeforeOff') return { reason, isOpen, resting, isDue: timeIsUp };

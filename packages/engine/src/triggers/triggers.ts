@@ -20,7 +20,7 @@ import type { Subject, TriggerNews } from './trigger-news.ts';
 export const GUARD_MS = 3000;
 
 /** With these a close has found nothing to take, and trying again at once would not help. */
-const UNFILLED = ['NO_OFFERS', 'RAISES_WORST_CASE'];
+const UNFILLED = ['NO_OFFERS', 'RAISES_WORST_CASE', 'STAKE_REFUSED'];
 const NO_PATIENCE: Patience = { tries: 0, restMs: 0, firstPauseMs: 0, longestPauseMs: 0 };
 
 /** A runner's stops, or a rule, as of one step. */
