@@ -1,5 +1,6 @@
 import { type Exchange, sleep } from './exchange.ts';
 import type { Fault, Faults } from './faults.ts';
+import type { Received } from './received.ts';
 import type { RequestLog } from './request-log.ts';
 import { JsonRpc } from './rpc/json-rpc.ts';
 import type { Caller } from './sessions.ts';
@@ -16,14 +17,6 @@ export interface HttpReply {
   status: number;
   type: 'application/json' | 'text/html';
   body: string;
-}
-
-/** A request that has been read and logged. `answer` carries it out, unless `fault` gives the answer. */
-export interface Received {
-  operations: string[];
-  answer(fault?: Fault): Promise<unknown>;
-  /** Called once the reply has gone. */
-  done?(): void;
 }
 
 export interface DatedReply extends HttpReply {

@@ -1,7 +1,7 @@
 import { isPlainObject } from 'remeda';
 import type { Exchange } from '../exchange.ts';
 import type { Fault } from '../faults.ts';
-import type { Received } from '../http.ts';
+import type { Received } from '../received.ts';
 import type { LoggedRequest, RequestLog } from '../request-log.ts';
 import type { Caller } from '../sessions.ts';
 import { parseJson } from '../wire.ts';

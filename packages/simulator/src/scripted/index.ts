@@ -1,3 +1,3 @@
-export type { MarketScript } from './market-script.ts';
-export type { Offer, Offers, ScriptedMarket } from './scripted-market.ts';
+export type { MarketScript, Offer, Offers } from './market-script.ts';
+export type { ScriptedMarket } from './scripted-market.ts';
 export * from './scripted-markets.ts';

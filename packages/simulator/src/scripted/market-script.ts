@@ -1,5 +1,24 @@
-import { CLASSIC, FINEST, type Market, type MarketKind, type Money, type Runner, SPORT } from '@greenbook/domain';
-import type { Offers } from './scripted-market.ts';
+import {
+  CLASSIC,
+  FINEST,
+  type Market,
+  type MarketKind,
+  type Money,
+  type Price,
+  type Runner,
+  SPORT,
+} from '@greenbook/domain';
+
+/** Hundredths and minor units: `[300, 1000]` is 10.00 at 3.0. */
+export type Offer = readonly [price: Price, size: Money];
+
+/** `back` is what a trader can back now. A list, in any order, replaces that side; a side left out stays. */
+export interface Offers {
+  back?: readonly Offer[];
+  lay?: readonly Offer[];
+  virtualBack?: readonly Offer[];
+  virtualLay?: readonly Offer[];
+}
 
 /** A market to add. Every field has a default, so `{}` is a soccer match that starts in an hour. */
 export interface MarketScript extends Partial<Omit<Market, 'runners' | 'event'>> {

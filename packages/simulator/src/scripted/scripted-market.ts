@@ -13,18 +13,7 @@ import {
   type RunnerId,
 } from '@greenbook/domain';
 import type { Freshness } from '@greenbook/engine/ports';
-import type { MarketScript } from './market-script.ts';
-
-/** Hundredths and minor units: `[300, 1000]` is 10.00 at 3.0. */
-export type Offer = readonly [price: Price, size: Money];
-
-/** `back` is what a trader can back now. A list, in any order, replaces that side; a side left out stays. */
-export interface Offers {
-  back?: readonly Offer[];
-  lay?: readonly Offer[];
-  virtualBack?: readonly Offer[];
-  virtualLay?: readonly Offer[];
-}
+import type { MarketScript, Offer, Offers } from './market-script.ts';
 
 function toLevels(offers: readonly Offer[], direction: 1 | -1): Levels {
   const sorted = offers.filter(([, size]) => size > 0).sort((a, b) => (a[0] - b[0]) * direction);
