@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { setTimeout } from 'node:timers/promises';
 import { SPORT } from '@greenbook/domain';
 import { groupBy } from 'remeda';
-import { type Direction, HOLD_MS } from '../acceptance/driver.ts';
+import { HOLD_MS } from '../acceptance/driver.ts';
 import { oneClickOn, showLadder } from '../acceptance/market-steps.ts';
 import { type BrowserDriver, DIRECTIONS } from '../acceptance/playwright/browser-driver.ts';
 import { hurry } from '../acceptance/playwright/touch-clock.ts';
