@@ -51,6 +51,7 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     ['expo-build-properties', { android: { usesCleartextTraffic: development } }],
     ['expo-dev-client', { addGeneratedScheme: development }],
     // A mirrored layout would put the Back heading over the painted Lay column.

@@ -17,6 +17,14 @@ jest.mock('expo-keep-awake', () => {
     deactivateKeepAwake: async (tag) => void tags.delete(tag),
   };
 });
+jest.mock('expo-audio', () => {
+  const played = [];
+  return {
+    played,
+    setAudioModeAsync: async () => {},
+    createAudioPlayer: (source) => ({ seekTo: async () => {}, play: () => played.push(source) }),
+  };
+});
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = require('node:crypto');
   return {

@@ -1,3 +1,4 @@
+import type { NotedBet } from '@greenbook/domain';
 import type { Account, Catalogue, Engine, LocalEngine, OrderVenue, PriceFeed, Send } from '@greenbook/engine';
 import type { createGeneratedDay, createReplay, PaperExchange } from '@greenbook/simulator';
 
@@ -23,7 +24,7 @@ export interface Desk {
   /** Only the engine may choose what is watched. */
   feed: Omit<PriceFeed, 'watch'>;
   /** The venue's record of results. Orders go through the engine alone. */
-  ledger: Pick<OrderVenue, 'listSettledMarkets' | 'listSettledBets'>;
+  ledger: Pick<OrderVenue, 'listSettledMarkets'> & { listSettledBets(marketId: string): Promise<NotedBet[]> };
   /** In practice. */
   paper?: PracticeAccount | undefined;
   /** Where the prices are the generated day's. */

@@ -12,7 +12,7 @@ const SIMULATED_ACCOUNT: Account = { stakeRules: stakeRules('GBP'), discountPerc
 export interface Markets extends Pick<Desk, 'prices' | 'account' | 'catalogue' | 'day' | 'replay'> {
   feed: PriceFeed;
   source?: MarketSource;
-  store(name: 'journal' | 'paper'): Journal;
+  store(name: 'journal' | 'paper' | 'notes'): Journal;
 }
 
 export function accountOf(plan: DeskPlan): Account {

@@ -2,6 +2,7 @@ import { createOrderVenue } from '@greenbook/betfair';
 import { commandSender, createEngine, type OrderVenue, type PriceFeed } from '@greenbook/engine';
 import { openPaperExchange, type PaperExchange } from '@greenbook/simulator';
 import { pick } from 'remeda';
+import { BetNotes } from './bet-notes.ts';
 import type { Desk, OpenDesk } from './desk.ts';
 import { type Markets, marketsFor } from './markets.ts';
 import type { DeskParts, DeskPlan } from './plan.ts';
@@ -48,6 +49,9 @@ export async function openDesk(plan: DeskPlan, parts: DeskParts): Promise<OpenDe
     journal,
     distrustDelayedPrices: mode === 'live',
   });
+  const notes = new BetNotes({ engine, feed, journal: markets.store('notes') });
+  // A back-test has no History to read them.
+  const stopNoting = plan.kind === 'simulated' ? undefined : notes.start();
   return {
     desk: {
       ...pick(markets, ['prices', 'account', 'catalogue', 'day', 'replay']),
@@ -58,7 +62,7 @@ export async function openDesk(plan: DeskPlan, parts: DeskParts): Promise<OpenDe
       feed,
       ledger: {
         listSettledMarkets: (range) => venue.listSettledMarkets(range),
-        listSettledBets: (marketId) => venue.listSettledBets(marketId),
+        listSettledBets: async (marketId) => notes.annotate(await venue.listSettledBets(marketId)),
       },
       paper:
         paper &&
@@ -81,6 +85,7 @@ export async function openDesk(plan: DeskPlan, parts: DeskParts): Promise<OpenDe
       await journal.write([...(await journal.load()).keys()].map((key) => [key, null]));
     },
     close() {
+      stopNoting?.();
       engine.stop();
       paper?.stop();
       markets.source?.stop();

@@ -19,6 +19,7 @@ export * from './positions/runner-position.ts';
 export * from './positions/scoreline.ts';
 export * from './positions/settlement.ts';
 export * from './positions/starting-price.ts';
+export * from './positions/trades.ts';
 export * from './prices/book.ts';
 export * from './prices/depth.ts';
 export * from './prices/ladder.ts';

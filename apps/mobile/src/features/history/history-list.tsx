@@ -9,17 +9,23 @@ import { betCount, countsOf, HistorySummary } from './history-summary.tsx';
 import { MarketBetsSheet } from './market-bets-sheet.tsx';
 import { ResultRow } from './result-row.tsx';
 import { byDay, bySport, type Group, netOf } from './results.ts';
+import { TradeRecord } from './trade-record.tsx';
+import { TradeRow } from './trade-row.tsx';
 import type { Narrowing } from './use-history.ts';
+import { type MarketTrade, useTrades } from './use-trades.ts';
 
 const MINUTE_MS = 60_000;
 
-export type Breakdown = 'day' | 'sport' | 'market';
+export type Breakdown = 'day' | 'sport' | 'market' | 'trade';
 
 const BREAKDOWNS = [
   { value: 'day', label: 'Days' },
   { value: 'sport', label: 'Sports' },
   { value: 'market', label: 'Markets' },
+  { value: 'trade', label: 'Trades' },
 ] as const;
+
+type HistoryRow = Group | SettledMarket | MarketTrade;
 
 interface Props {
   results: SettledMarket[];
@@ -33,10 +39,12 @@ export function HistoryList({ results, breakdown, onBreakdown, onNarrow, onRefre
   const { format } = useDesk();
   const now = useTimeOfDay(MINUTE_MS);
   const [opened, setOpened] = useState<SettledMarket>();
-  const rows = useMemo<(Group | SettledMarket)[]>(
-    () => (breakdown === 'market' ? results : breakdown === 'day' ? byDay(results) : bySport(results)),
-    [breakdown, results],
-  );
+  const found = useTrades(breakdown === 'trade' ? results : undefined);
+  const { trades } = found;
+  const rows = useMemo<HistoryRow[]>(() => {
+    if (breakdown === 'trade') return trades;
+    return breakdown === 'market' ? results : breakdown === 'day' ? byDay(results) : bySport(results);
+  }, [breakdown, results, trades]);
 
   function marketRow(result: SettledMarket): ReactElement {
     return (
@@ -72,8 +80,12 @@ export function HistoryList({ results, breakdown, onBreakdown, onNarrow, onRefre
       <FlashList
         data={rows}
         extraData={now}
-        keyExtractor={(row) => ('id' in row ? row.id : row.marketId)}
-        renderItem={({ item }) => ('id' in item ? groupRow(item) : marketRow(item))}
+        keyExtractor={(row) => ('key' in row ? row.key : 'id' in row ? row.id : row.marketId)}
+        getItemType={(row) => ('key' in row ? 'trade' : 'result')}
+        renderItem={({ item }) => {
+          if ('key' in item) return <TradeRow trade={item} onPress={() => setOpened(item.result)} />;
+          return 'id' in item ? groupRow(item) : marketRow(item);
+        }}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={false}
         onRefresh={onRefresh}
@@ -87,6 +99,7 @@ export function HistoryList({ results, breakdown, onBreakdown, onNarrow, onRefre
               onChange={onBreakdown}
               testID="history-by"
             />
+            {breakdown === 'trade' && <TradeRecord {...found} of={results.length} />}
           </Block>
         }
       />
