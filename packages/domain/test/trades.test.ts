@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { recordOf, tradesOf } from '../src/index.ts';
 
 /** Bets a second apart, on a runner that lost. */

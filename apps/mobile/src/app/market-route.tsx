@@ -1,4 +1,4 @@
-import { type Market, type RunnerId, SPORT } from '@greenbook/domain';
+import { type Market, type RunnerId, runnerKey, SPORT } from '@greenbook/domain';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { RelatedMarkets } from '../features/find-markets/related-markets.tsx';
@@ -22,7 +22,7 @@ function OpenMarket({ market, runner }: { market: Market; runner: RunnerId | und
 
 export function MarketRoute({ route: { params } }: NativeStackScreenProps<Routes, 'Market'>): ReactElement {
   return (
-    <MarketGate key={params.marketId} marketId={params.marketId}>
+    <MarketGate key={`${params.marketId} ${params.runner && runnerKey(params.runner)}`} marketId={params.marketId}>
       {(market) => <OpenMarket market={market} runner={params.runner} />}
     </MarketGate>
   );

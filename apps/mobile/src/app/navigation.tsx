@@ -1,6 +1,6 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { AccountScreen } from '../features/account/account-screen.tsx';
 import { ChartScreen } from '../features/chart/chart-screen.tsx';
 import { DutchScreen } from '../features/dutch/dutch-screen.tsx';
@@ -9,8 +9,12 @@ import { HistoryScreen } from '../features/history/history-screen.tsx';
 import { AlertsScreen } from '../features/protection/alerts-screen.tsx';
 import { ReplayScreen } from '../features/replay/replay-screen.tsx';
 import { ScorelineScreen } from '../features/scoreline/scoreline-screen.tsx';
+import { ScoreStrip } from '../features/scores/score-strip.tsx';
 import { SafeguardsScreen } from '../features/settings/safeguards-screen.tsx';
-import type { Routes } from '../state/routes.ts';
+import { WatchScreen } from '../features/watch/watch-screen.tsx';
+import { goToMarket, type Routes } from '../state/routes.ts';
+import { sessionChanged } from '../state/session.ts';
+import { useAppDispatch, useAppSelector } from '../state/store.ts';
 import { useDesk } from '../trading/desk.ts';
 import { MarketGate } from '../trading/markets/market-gate.tsx';
 import { Stack } from '../ui/stack.tsx';
@@ -37,17 +41,30 @@ export function Navigation(): ReactElement {
     () => ({ ...DarkTheme, dark: name === 'dark', colors: { ...DarkTheme.colors, background: colors.ground } }),
     [name, colors],
   );
+  const dispatch = useAppDispatch();
+  const container = useNavigationContainerRef<Routes>();
+  const asked = useAppSelector(({ session }) => session.marketAsked);
+  useEffect(() => void dispatch(sessionChanged({ marketInView: undefined })), [dispatch, id]);
+  useEffect(() => {
+    if (asked === undefined) return;
+    if (container.isReady()) goToMarket(container, { marketId: asked });
+    dispatch(sessionChanged({ marketAsked: undefined }));
+  }, [asked, container, dispatch]);
   return (
     // Its size changes with the keyboard, a turn of the phone and the replay's bar.
     <Stack grow onLayout={() => wholeWindow.changed()}>
       <NavigationContainer
         key={id}
+        ref={container}
         theme={theme}
         documentTitle={{ enabled: false }}
         initialState={atSettings ? AT_SETTINGS : undefined}
         onStateChange={(state) => {
           wholeWindow.changed();
-          setShown({ id, route: state?.routes.at(-1)?.name ?? 'Tabs' });
+          const route = state?.routes.at(-1);
+          const market = route?.name === 'Market' ? (route.params as Routes['Market']) : undefined;
+          dispatch(sessionChanged({ marketInView: market?.marketId }));
+          setShown({ id, route: route?.name ?? 'Tabs' });
         }}
       >
         <Navigator
@@ -59,6 +76,7 @@ export function Navigation(): ReactElement {
         >
           <Screen name="Tabs" component={Tabs} />
           <Screen name="Market" component={MarketRoute} />
+          <Screen name="Watch">{({ route }) => <WatchScreen from={route.params?.from} Score={ScoreStrip} />}</Screen>
           <Screen name="Dutch">
             {({ route }) => (
               <MarketGate marketId={route.params.marketId}>{(market) => <DutchScreen market={market} />}</MarketGate>

@@ -35,11 +35,21 @@ function Word(props: TextProps): ReactElement {
   return <Text size="micro" numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.fixed} {...props} />;
 }
 
-function Sum({ name, amount, ink }: { name: string; amount: string; ink: ColorName }): ReactElement {
+function Sum({
+  name,
+  brief = name.slice(0, 3),
+  amount,
+  ink,
+}: {
+  name: string;
+  brief?: string;
+  amount: string;
+  ink: ColorName;
+}): ReactElement {
   return (
     <Stack row style={styles.figure}>
       <Word color={ink} aria-label={`${name} ${amount}`}>
-        {name.slice(0, 3)}{' '}
+        {brief}{' '}
         <Word strong color={ink} testID={name.toLowerCase()}>
           {amount}
         </Word>
@@ -59,6 +69,7 @@ export function StatusStrip(): ReactElement {
   const unreachable = useAppSelector(({ trading }) => trading.recoveryFault !== undefined);
   const slow = useAppSelector(({ trading }) => trading.slow);
   const funds = useAppSelector(({ trading }) => trading.funds);
+  const today = useAppSelector(({ trading: { lossLimit } }) => (lossLimit.known ? lossLimit.profitToday : undefined));
   const halted = useAppSelector(({ trading }) => trading.halted);
   const delayed = usePricesDelayed();
   const down = offline || (recovering && unreachable);
@@ -103,6 +114,7 @@ export function StatusStrip(): ReactElement {
             {funds && (
               <Stack row wrap gap="s" justify="flex-end" style={styles.funds}>
                 <Sum name="Exposure" ink={ink} amount={format.money(funds.exposure)} />
+                {today !== undefined && <Sum name="Today" brief="Day" ink={ink} amount={format.profit(today)} />}
                 <Sum name="Balance" ink={ink} amount={format.money(funds.available)} />
               </Stack>
             )}

@@ -1,9 +1,13 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useId, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
+import { sessionChanged } from '../state/session.ts';
 import { useAppDispatch, useAppSelector } from '../state/store.ts';
 import { selectToast, sheetClosed, sheetOpened, type Toast, toastDismissed, toastKept } from '../state/toasts.ts';
 import { Button, IconButton } from '../ui/button.tsx';
+import { Icon } from '../ui/icon.tsx';
+import { Stack } from '../ui/stack.tsx';
 import { SOFT_TONES } from '../ui/tag.tsx';
 import { Tap } from '../ui/tap.tsx';
 import { Text } from '../ui/text.tsx';
@@ -32,6 +36,7 @@ const useStyles = makeStyles(() => ({
   narrow: { marginRight: BUTTONS_WIDTH },
   passing: { pointerEvents: 'none' },
   words: { flex: 1, justifyContent: 'center', minHeight: TARGET, paddingLeft: space.s },
+  opening: { flexDirection: 'row', alignItems: 'center' },
   unfolded: { paddingVertical: space.xs },
 }));
 
@@ -65,6 +70,29 @@ function FoldingWords({ toast, unfolded, onFold }: { toast: Toast; unfolded: boo
   );
 }
 
+/** News of another market, which a tap opens. An urgent one stays, to be read in full there. */
+function OpeningWords({ toast }: { toast: Toast }): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  return (
+    <Tap
+      role="link"
+      accessibilityHint="Opens the market"
+      testID="toast-open"
+      style={[styles.words, styles.opening]}
+      onPress={() => {
+        dispatch(sessionChanged({ marketAsked: toast.marketId }));
+        if (!toast.urgent) dispatch(toastDismissed(toast.id));
+      }}
+    >
+      <Stack grow>
+        <Words toast={toast} />
+      </Stack>
+      <Icon glyph={ChevronRight} color="muted" size={16} />
+    </Tap>
+  );
+}
+
 function ToastView({ toast }: { toast: Toast }): ReactElement {
   const { id, tone, undo } = toast;
   const styles = useStyles();
@@ -78,6 +106,7 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
     const timer = toast.urgent ? setTimeout(() => setStale(true), WIDE_FOR_MS) : undefined;
     return () => clearTimeout(timer);
   }, [toast.urgent]);
+  const elsewhere = useAppSelector(({ session }) => (toast.marketId ?? session.marketInView) !== session.marketInView);
   const narrow = stale && !unfolded;
   // A finger may be on its way to the toast as it leaves.
   useLayoutEffect(() => () => underToasts.changed(), [narrow]);
@@ -94,7 +123,11 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   }
   return (
     <View testID="toast" style={[box, narrow && styles.narrow]}>
-      <FoldingWords toast={toast} unfolded={unfolded} onFold={() => setUnfolded(!unfolded)} />
+      {elsewhere ? (
+        <OpeningWords toast={toast} />
+      ) : (
+        <FoldingWords toast={toast} unfolded={unfolded} onFold={() => setUnfolded(!unfolded)} />
+      )}
       {undo ? (
         <Button
           label="Undo"

@@ -28,6 +28,7 @@ export interface DeviceSettings {
   ladderFollows: boolean;
   /** The id of the tactic last chosen in each sport. */
   tacticBySport: Record<string, string>;
+  sounds: boolean;
   /** The Markets tab shows this filter, or with null this sport. */
   filterId: string | null;
   sportId: string;
@@ -51,6 +52,7 @@ const initialState: DeviceSettings = {
   compactLadder: false,
   ladderFollows: false,
   tacticBySport: {},
+  sounds: true,
   filterId: null,
   sportId: SPORT.soccer,
   marketSort: 'startTime',

@@ -1,5 +1,5 @@
 import type { RunnerId } from '@greenbook/domain';
-import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import { type NavigatorScreenParams, StackActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 /** Narrows Markets to one match. With no `eventId` it searches for `search`; `label` names the match. */
@@ -20,6 +20,7 @@ export type TabRoutes = {
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Market: { marketId: string; runner?: RunnerId };
+  Watch: { from: string } | undefined;
   Dutch: { marketId: string };
   Chart: { marketId: string; runner?: RunnerId };
   Scoreline: { eventId: string; eventName: string };
@@ -31,6 +32,17 @@ export type Routes = {
   Account: undefined;
   Replay: undefined;
 };
+
+interface Stacked {
+  getState(): { routes: { name: string }[] } | undefined;
+  dispatch(action: ReturnType<typeof StackActions.push | typeof StackActions.popTo>): void;
+}
+
+/** Takes the place of any market that is open, so that Back does not walk through every market of the afternoon. */
+export function goToMarket(navigator: Stacked, params: Routes['Market']): void {
+  const isOpen = navigator.getState()?.routes.some(({ name }) => name === 'Market');
+  navigator.dispatch(StackActions[isOpen ? 'popTo' : 'push']('Market', params));
+}
 
 /** Go to a tab with `popTo('Tabs', { screen })`, since `navigate` would stack a second set of tabs. */
 export function useNavigator(): NativeStackNavigationProp<Routes> {

@@ -13,6 +13,9 @@ export interface SessionState {
   keptRunning: boolean;
   /** The trader has refused them. */
   notificationsOff: boolean;
+  marketInView: string | undefined;
+  /** The market that a tapped alert asks for, until it has been opened. */
+  marketAsked: string | undefined;
   /** Why no desk could be opened. */
   fault: Fault | undefined;
 }
@@ -25,6 +28,8 @@ const initialState: SessionState = {
   foreground: true,
   keptRunning: false,
   notificationsOff: false,
+  marketInView: undefined,
+  marketAsked: undefined,
   fault: undefined,
 };
 

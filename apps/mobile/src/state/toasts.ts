@@ -9,6 +9,8 @@ export interface Toast {
   /** Stays until it is dismissed. */
   urgent?: boolean;
   undo?: UnknownAction;
+  /** From any other screen, a tap opens this market. */
+  marketId?: string;
   /** Names what it speaks of, so that it can follow that. */
   about?: string;
   /** Trouble that comes while a sheet is open shows over that sheet. */

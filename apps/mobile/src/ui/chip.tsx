@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Glyph, Icon } from './icon.tsx';
 import { Tap, type TapProps } from './tap.tsx';
 import { Text } from './text.tsx';
 import { makeStyles, radius, space } from './theme.ts';
 
-interface Props extends TapProps {
+interface Props extends Omit<TapProps, 'children'> {
+  /** After the label. */
+  children?: ReactNode;
   label: string;
   /** Leave it out for a chip that acts rather than selects. */
   selected?: boolean;
@@ -29,7 +31,7 @@ const useStyles = makeStyles((colors) => ({
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
 }));
 
-export function Chip({ label, selected, glyph, style, ...rest }: Props): ReactElement {
+export function Chip({ label, selected, glyph, style, children, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const ink = selected ? 'accent' : 'text';
   return (
@@ -44,6 +46,7 @@ export function Chip({ label, selected, glyph, style, ...rest }: Props): ReactEl
         <Text size="small" strong color={ink} numberOfLines={1}>
           {label}
         </Text>
+        {children}
       </View>
     </Tap>
   );

@@ -1,12 +1,15 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button.tsx';
 import { MOST_IN_CONTROL } from './fonts.ts';
+import { Icon } from './icon.tsx';
 import { Stack } from './stack.tsx';
+import { Tap } from './tap.tsx';
 import { Text } from './text.tsx';
 import { COLUMN_WIDTH, makeStyles, space, TARGET } from './theme.ts';
 import { RegionContext, underToasts } from './touch-region.tsx';
@@ -14,6 +17,8 @@ import { RegionContext, underToasts } from './touch-region.tsx';
 interface Props {
   title: string;
   subtitle?: string;
+  /** Makes the title a button. */
+  onTitle?: { label: string; press(): void };
   /** Icon buttons, at the header's end. */
   actions?: ReactNode;
   /** A tab has a Settings button; any other screen has a back button. */
@@ -36,13 +41,44 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
   },
   titles: { paddingRight: space.s },
+  titleButton: { flex: 1, justifyContent: 'center' },
+  title: { flexShrink: 1 },
   tabTitle: { paddingLeft: space.m },
   column: { flexGrow: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingBottom: space.xl },
   centred: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   footer: { backgroundColor: colors.surface, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
 }));
 
-export function Screen({ title, subtitle, actions, tab, scroll, footer, children, testID }: Props): ReactElement {
+function Titles({ title, subtitle, opens }: Pick<Props, 'title' | 'subtitle'> & { opens?: boolean }): ReactElement {
+  const fit = { numberOfLines: 1, maxFontSizeMultiplier: MOST_IN_CONTROL };
+  return (
+    <>
+      <Stack row>
+        <Text role="heading" size={subtitle === undefined ? 'title' : 'body'} strong style={useStyles().title} {...fit}>
+          {title}
+        </Text>
+        {opens && <Icon glyph={ChevronDown} color="muted" size={16} />}
+      </Stack>
+      {subtitle !== undefined && (
+        <Text size="small" color="muted" {...fit}>
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function Screen({
+  title,
+  subtitle,
+  onTitle,
+  actions,
+  tab,
+  scroll,
+  footer,
+  children,
+  testID,
+}: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation<NavigationProp<{ Settings: undefined }>>();
   const insets = useSafeAreaInsets();
@@ -51,22 +87,20 @@ export function Screen({ title, subtitle, actions, tab, scroll, footer, children
       <RegionContext value={underToasts}>
         <Stack row style={styles.header}>
           {!tab && <IconButton label="Back" glyph={ArrowLeft} testID="back" onPress={() => navigation.goBack()} />}
-          <Stack grow style={[styles.titles, tab && styles.tabTitle]}>
-            <Text
-              role="heading"
-              size={subtitle === undefined ? 'title' : 'body'}
-              strong
-              numberOfLines={1}
-              maxFontSizeMultiplier={MOST_IN_CONTROL}
+          {onTitle ? (
+            <Tap
+              accessibilityHint={onTitle.label}
+              testID="title"
+              style={[styles.titles, styles.titleButton]}
+              onPress={onTitle.press}
             >
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text size="small" color="muted" numberOfLines={1} maxFontSizeMultiplier={MOST_IN_CONTROL}>
-                {subtitle}
-              </Text>
-            )}
-          </Stack>
+              <Titles title={title} subtitle={subtitle} opens />
+            </Tap>
+          ) : (
+            <Stack grow style={[styles.titles, tab && styles.tabTitle]}>
+              <Titles title={title} subtitle={subtitle} />
+            </Stack>
+          )}
           {actions}
           {tab && (
             <IconButton

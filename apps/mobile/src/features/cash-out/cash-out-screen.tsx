@@ -1,4 +1,5 @@
 import type { Market } from '@greenbook/domain';
+import Eye from 'lucide-react-native/icons/eye';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { type ReactElement, useMemo, useState } from 'react';
 import { counted } from '../../state/format.ts';
@@ -8,7 +9,7 @@ import { useOnScreen } from '../../state/use-on-screen.ts';
 import { CashOutManySheet } from '../../trading/cash-out/cash-out-many-sheet.tsx';
 import { CashOutSheet } from '../../trading/cash-out/cash-out-sheet.tsx';
 import { selectOpenMarkets, selectPositionIds, selectPositionMarkets } from '../../trading/position/positions.ts';
-import { Button } from '../../ui/button.tsx';
+import { Button, IconButton } from '../../ui/button.tsx';
 import { List } from '../../ui/list.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Heading } from '../../ui/rows.tsx';
@@ -50,6 +51,7 @@ function NoPositions({ unnamed }: { unnamed: number }): ReactElement {
 }
 
 export function CashOutScreen(): ReactElement {
+  const navigator = useNavigator();
   const markets = useAppSelector(selectPositionMarkets);
   const open = useAppSelector(selectOpenMarkets);
   const unnamed = useAppSelector((state) => selectPositionIds(state).length) - markets.length;
@@ -65,7 +67,15 @@ export function CashOutScreen(): ReactElement {
     />
   );
   return (
-    <Screen tab title="Cash-out" testID="cash-out-screen" footer={footer}>
+    <Screen
+      tab
+      title="Cash-out"
+      testID="cash-out-screen"
+      actions={
+        <IconButton label="Watch list" glyph={Eye} testID="open-watch" onPress={() => navigator.navigate('Watch')} />
+      }
+      footer={footer}
+    >
       {markets.length === 0 ? (
         <NoPositions unnamed={unnamed} />
       ) : (

@@ -8,7 +8,9 @@ import { useDesk } from '../../trading/desk.ts';
 import { myRunner, runnerViewed } from '../../trading/markets/my-runner.ts';
 import { runnerName } from '../../trading/markets/runner-name.ts';
 import { useRunnerOrder } from '../../trading/markets/use-runner-order.ts';
+import { PinButton } from '../../trading/pins/pin-button.tsx';
 import type { RunnerHistory } from '../../trading/price-history/price-history.ts';
+import { usePriceHistory } from '../../trading/price-history/use-price-history.ts';
 import { useBook } from '../../trading/prices/use-book.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { ChipRow } from '../../ui/chip-row.tsx';
@@ -19,10 +21,8 @@ import { Stack } from '../../ui/stack.tsx';
 import { Empty, Loading } from '../../ui/states.tsx';
 import { makeStyles, space, useTheme } from '../../ui/theme.ts';
 import { useLandscape } from '../../ui/use-landscape.ts';
-import { PinButton } from './pin-button.tsx';
 import { PriceChart } from './price-chart.tsx';
 import type { ChartRange } from './series.ts';
-import { useCharting } from './use-charting.ts';
 import { VolumeChart } from './volume-chart.tsx';
 
 const RANGES = [
@@ -41,7 +41,7 @@ const useStyles = makeStyles((colors) => ({
 }));
 
 function useRunnerHistory(marketId: string, runner: RunnerKey): RunnerHistory | undefined {
-  const { history } = useCharting();
+  const history = usePriceHistory();
   const onScreen = useOnScreen();
   const [latest, setLatest] = useState<{ runner: RunnerKey; history: RunnerHistory }>();
   useEffect(
@@ -127,7 +127,7 @@ export function ChartScreen({ market, runner }: { market: Market; runner: Runner
       title={eventTitle(market, format)}
       subtitle={market.name}
       testID="chart"
-      actions={<PinButton marketId={market.marketId} />}
+      actions={<PinButton testID="chart-pin" marketId={market.marketId} />}
       footer={!landscape && controls}
     >
       <Stack grow row={landscape} align="stretch" style={{ backgroundColor: colors.surface }}>

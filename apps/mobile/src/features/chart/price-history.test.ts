@@ -1,10 +1,10 @@
 import { ManualClock, MemoryJournal } from '@greenbook/engine/testing';
 import { createScriptedMarkets } from '@greenbook/simulator';
 import { openDatabase } from '../../platform/database.ts';
+import { MAX_PINS, Pins } from '../../trading/pins/pins.ts';
 import { HISTORY_MIGRATIONS, historyStore } from '../../trading/price-history/history-store.ts';
 import { PriceHistory } from '../../trading/price-history/price-history.ts';
 import { priceAxis } from './axes.ts';
-import { MAX_PINS, Pins } from './pins.ts';
 import { columnsOf, gapsIn } from './series.ts';
 import { volumeBars } from './volume-bars.ts';
 

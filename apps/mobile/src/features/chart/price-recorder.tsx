@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { useAppSelector } from '../../state/store.ts';
-import { useCharting } from './use-charting.ts';
+import { usePins } from '../../trading/pins/use-pins.ts';
+import { usePriceHistory } from '../../trading/price-history/use-price-history.ts';
 
 /** Records prices for as long as a desk is open. */
 export function PriceRecorder(): null {
-  const { history, pins } = useCharting();
+  const history = usePriceHistory();
+  const pins = usePins();
   const foreground = useAppSelector(({ session }) => session.foreground);
   useEffect(() => history.start(), [history]);
   useEffect(() => pins.start(), [pins]);

@@ -1,10 +1,14 @@
 import { isRace, type Market } from '@greenbook/domain';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { sortBy } from 'remeda';
 import { useNavigator } from '../../state/routes.ts';
+import { useAppStore } from '../../state/store.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
+import { HeldFigure } from '../../trading/cash-out/held-figure.tsx';
 import { useDesk } from '../../trading/desk.ts';
 import { useMarketsQuery, useNextRaceQuery } from '../../trading/markets/market-queries.ts';
+import { selectPositionIds } from '../../trading/position/positions.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { ChipRow } from '../../ui/chip-row.tsx';
 
@@ -22,6 +26,9 @@ export function RelatedMarkets({ market }: { market: Market }): ReactElement {
     { search: { eventIds: [market.event.id] }, sort: 'volume' },
     { refetchOnMountOrArgChange: 60 },
   );
+  // Held markets come first, as they stood on opening, so that no chip moves under a finger.
+  const store = useAppStore();
+  const [heldAtFirst] = useState(() => selectPositionIds(store.getState()));
   // A racing event is a whole meeting, of which only this race's markets belong here.
   const others = data?.markets.filter(
     (other) => other.marketId !== marketId && (!racing || other.startTime === startTime),
@@ -38,13 +45,15 @@ export function RelatedMarkets({ market }: { market: Market }): ReactElement {
           onPress={() => navigator.replace('Market', { marketId: next.marketId })}
         />
       )}
-      {others?.map((other) => (
+      {sortBy(others ?? [], (other) => !heldAtFirst.includes(other.marketId)).map((other) => (
         <Chip
           key={other.marketId}
           label={other.name}
           testID={`related-${other.marketId}`}
           onPress={() => navigator.replace('Market', { marketId: other.marketId })}
-        />
+        >
+          <HeldFigure marketId={other.marketId} size="small" />
+        </Chip>
       ))}
     </ChipRow>
   );

@@ -3,6 +3,7 @@ import CircleOff from 'lucide-react-native/icons/circle-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { deviceChanged } from '../../state/device.ts';
+import { useNavigator } from '../../state/routes.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { myRunner, runnerViewed } from '../../trading/markets/my-runner.ts';
@@ -48,6 +49,7 @@ export function MarketScreen({ market: listing, runner: asked, score, related }:
   const { book } = useDefinition(listing.marketId);
   const market = useRunnerOrder(listing, book);
   const dispatch = useAppDispatch();
+  const navigator = useNavigator();
   const usualView = useAppSelector(({ device }) => device.marketView);
   const [view, setView] = useState(asked || market.kind === 'LINE' ? 'ladder' : usualView);
   const [sheet, setSheet] = useState<OpenSheet>();
@@ -96,6 +98,7 @@ export function MarketScreen({ market: listing, runner: asked, score, related }:
     <Screen
       title={eventTitle(market, format)}
       subtitle={onLadder ? `${runnerName(market, runner)} · ${market.name}` : market.name}
+      onTitle={{ label: 'Opens the watch list', press: () => navigator.navigate('Watch', { from: market.marketId }) }}
       testID="market"
       actions={
         <HeaderActions {...{ market, runner, view }} onView={changeView} onMenu={() => setSheet({ name: 'menu' })} />

@@ -23,7 +23,13 @@ function whyNoScore({ scores, delayed }: ScoresState): string {
   return scores ? 'No live score' : 'Loading the score';
 }
 
-function Strip({ market, scores, delayed }: { market: Market } & ScoresState): ReactElement {
+interface Props {
+  market: Market;
+  /** Takes the place of a score that is missing or behind, and leaves out a current one's age. */
+  otherwise?: ReactElement;
+}
+
+function Strip({ market, otherwise, scores, delayed }: Props & ScoresState): ReactElement {
   const { format } = useDesk();
   const matches = scores?.source === 'sample' ? undefined : scores?.matches;
   const match = useMemo(() => {
@@ -31,6 +37,7 @@ function Strip({ market, scores, delayed }: { market: Market } & ScoresState): R
     return findMatchOfEvent({ eventName: market.event.name, startTime: market.startTime }, timed)?.each;
   }, [market, matches]);
 
+  if (otherwise && (!match || delayed || match.status === 'SCHEDULED')) return otherwise;
   if (!scores || !match) {
     return (
       <Text size="micro" color="muted" {...ONE_LINE}>
@@ -50,34 +57,31 @@ function Strip({ market, scores, delayed }: { market: Market } & ScoresState): R
       <Text size="micro" strong color={isUnderWay(match) && !delayed ? 'accent' : 'muted'} {...ONE_LINE}>
         {match.status === 'SCHEDULED' ? `Kick-off ${stage}` : stage}
       </Text>
-      {scores.source !== 'generated' && (
+      {scores.source !== 'generated' && !otherwise && (
         <ScoreAge size="micro" asOf={scores.asOf} delayed={delayed} style={styles.age} />
       )}
     </>
   );
 }
 
-function BackendStrip({ market, backend }: { market: Market; backend: string }): ReactElement {
+function BackendStrip({ backend, ...props }: Props & { backend: string }): ReactElement {
   const { scores, delayed } = useBackendScores(backend);
-  return <Strip market={market} scores={scores} delayed={delayed} />;
+  return <Strip {...props} scores={scores} delayed={delayed} />;
 }
 
-function GeneratedStrip({ market, day }: { market: Market; day: NonNullable<Desk['day']> }): ReactElement {
-  return <Strip market={market} scores={useGeneratedScores(day)} delayed={false} />;
+function GeneratedStrip({ day, ...props }: Props & { day: NonNullable<Desk['day']> }): ReactElement {
+  return <Strip {...props} scores={useGeneratedScores(day)} delayed={false} />;
 }
 
 /**
  * A soccer market's score, minute and age, as separate items for a row that drops what it has no room for.
  * The sample's scores are never shown here, nor today's beside a replay.
  */
-export function ScoreStrip({ market }: { market: Market }): ReactElement | null {
+export function ScoreStrip(props: Props): ReactElement | null {
   const origin = useScoresOrigin();
   const { prices } = useDesk();
   const [openedAt] = useState(Date.now);
-  if (!origin || prices === 'replay' || market.startTime - openedAt > SHOWN_FROM_MS) return null;
-  return 'day' in origin ? (
-    <GeneratedStrip market={market} {...origin} />
-  ) : (
-    <BackendStrip market={market} {...origin} />
-  );
+  if (!origin || prices === 'replay' || props.market.startTime - openedAt > SHOWN_FROM_MS)
+    return props.otherwise ?? null;
+  return 'day' in origin ? <GeneratedStrip {...props} {...origin} /> : <BackendStrip {...props} {...origin} />;
 }

@@ -15,6 +15,7 @@ import { BettingSettings } from './betting-settings.tsx';
 import { ChoiceSetting } from './choice-setting.tsx';
 import { LimitSettings } from './limit-settings.tsx';
 import { NumberSetting } from './number-setting.tsx';
+import { SoundSetting } from './sound-setting.tsx';
 
 const THEMES = [
   { value: 'system', label: 'Automatic' },
@@ -72,6 +73,7 @@ export function SettingsScreen({ practice, account }: { practice: ReactElement; 
         testID="theme"
         onChange={(next) => dispatch(deviceChanged({ theme: next }))}
       />
+      <SoundSetting />
       <Heading>Accounts</Heading>
       {account}
       {signedIn ? (

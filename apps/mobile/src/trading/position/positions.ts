@@ -19,7 +19,7 @@ export const selectPositionIds = createSelector(
   KEEP_IF_SAME,
 );
 
-function soonestFirst(ids: string[], markets: Record<string, Market>): Market[] {
+export function soonestFirst(ids: string[], markets: Record<string, Market>): Market[] {
   return sortBy(
     ids.flatMap((id) => markets[id] ?? []),
     (market) => market.startTime,

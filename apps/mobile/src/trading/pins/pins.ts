@@ -10,8 +10,10 @@ interface Parts {
   now(): number;
 }
 
-/** Markets that stay watched, and so recorded, with their screens closed. A pin goes when its market closes. */
+/** Markets that stay watched, and so recorded and on the watch list, with their screens closed. A pin goes when its market closes. */
 export class Pins {
+  /** A new list with each change. */
+  marketIds: string[] = [];
   private readonly parts: Parts;
   /** Oldest first. */
   private readonly watches = new Map<string, Unsubscribe>();
@@ -62,7 +64,7 @@ export class Pins {
     const unwatch = this.watches.get(marketId);
     this.watches.delete(marketId);
     unwatch?.();
-    for (const listener of this.listeners) listener();
+    this.changed();
     return this.parts.journal.write([[marketId, null]]);
   }
 
@@ -73,6 +75,11 @@ export class Pins {
 
   private watch(marketId: string): void {
     if (!this.has(marketId)) this.watches.set(marketId, this.parts.engine.watch(marketId, 'background'));
+    this.changed();
+  }
+
+  private changed(): void {
+    this.marketIds = [...this.watches.keys()];
     for (const listener of this.listeners) listener();
   }
 
