@@ -54,6 +54,7 @@ export const syncedSettingsSchema = z.object({
   stopSlippageTicks: whole(0, 50),
   stopMaxRepricings: whole(0, 10),
   cashOutSlippageTicks: whole(0, 50),
+  greenRacesSeconds: whole(0, 3600),
   /** The most that one market may stand to lose, in minor units, keyed by currency. Null for no cap. */
   marketCaps: z.record(z.string().regex(/^[A-Z]{3}$/), z.int().positive().nullable()),
   /** Each strategy's file, by its id. Null once deleted. Whether one runs is its engine's record, and never syncs. */

@@ -7,7 +7,15 @@ export type PriceSource = 'exchange' | 'generated' | 'replay';
 /** The paper exchange as a trader uses it: without the controls that tests have, and with no way round the engine. */
 export type PracticeAccount = Pick<
   PaperExchange,
-  'balance' | 'awaitingResult' | 'settleLine' | 'deadHeat' | 'settleDeadHeat' | 'voidMarket' | 'unsaved' | 'subscribe'
+  | 'balance'
+  | 'awaitingResult'
+  | 'settleLine'
+  | 'deadHeat'
+  | 'settleDeadHeat'
+  | 'voidMarket'
+  | 'unsaved'
+  | 'damaged'
+  | 'subscribe'
 >;
 
 /** All that screens trade through. A host can supply each part that is not optional. */

@@ -74,6 +74,7 @@ export async function openDesk(plan: DeskPlan, parts: DeskParts): Promise<OpenDe
           'settleDeadHeat',
           'voidMarket',
           'unsaved',
+          'damaged',
           'subscribe',
         ]),
     },

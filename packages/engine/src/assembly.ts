@@ -21,6 +21,7 @@ import type { Saved } from './journal/records.ts';
 import { MarketSteps } from './market-steps.ts';
 import { Conditions } from './markets/conditions.ts';
 import { Directory } from './markets/directory.ts';
+import { MarketNews } from './markets/market-news.ts';
 import { OwnOffers } from './markets/own-offers.ts';
 import { WatchList } from './markets/watch-list.ts';
 import { Amending } from './orders/amending.ts';
@@ -32,6 +33,7 @@ import { Publisher } from './publisher.ts';
 import { Recovery } from './recovery.ts';
 import { RuleWatch } from './rules/rule-watch.ts';
 import { Rules } from './rules/rules.ts';
+import { StandingRule } from './rules/standing-rule.ts';
 import type { Context } from './runtime/context.ts';
 import { TriggerNews } from './triggers/trigger-news.ts';
 import { Triggers } from './triggers/triggers.ts';
@@ -49,6 +51,7 @@ export interface Assembly {
   publisher: Publisher;
   steps: MarketSteps;
   housekeeping: Housekeeping;
+  standingRule: StandingRule;
   commands: CommandLog;
 }
 
@@ -95,6 +98,8 @@ export function assemble(context: Context): Assembly {
   };
   const commands = new CommandLog(context, (action) => act(actions, action));
 
+  const standingRule = new StandingRule(closing);
+
   function restore(saved: Saved): void {
     context.alerts.restore(saved.alert);
     directory.restore(saved.market);
@@ -106,6 +111,7 @@ export function assemble(context: Context): Assembly {
     closing.brackets.restore(saved.bracket);
     closing.rules.restore(saved.rule);
     closing.triggers.restore(saved.trigger);
+    standingRule.followPolicy();
   }
 
   const running = { ...exits, automation: new Automation(exits), recovery: new Recovery({ ...exits, restore }) };
@@ -113,7 +119,8 @@ export function assemble(context: Context): Assembly {
   return {
     ...{ ...running, publisher, commands },
     accountReads: new AccountReads(known),
-    steps: new MarketSteps({ ...running, publisher }),
+    steps: new MarketSteps({ ...running, publisher, marketNews: new MarketNews(known) }),
+    standingRule,
     housekeeping: new Housekeeping(closing),
   };
 }

@@ -72,6 +72,7 @@ export function createEngine(parts: EngineParts): LocalEngine {
     setPolicy: (policy) =>
       queue.take(() => {
         context.policy = policy;
+        assembly.standingRule.followPolicy();
         recovery.stepAll();
       }),
     stop: () =>

@@ -3,6 +3,7 @@ import type { Blotter } from './bets/blotter.ts';
 import type { Reconciler } from './bets/reconciler.ts';
 import type { Conditions } from './markets/conditions.ts';
 import type { Directory } from './markets/directory.ts';
+import type { MarketNews } from './markets/market-news.ts';
 import type { Cancelling } from './orders/cancelling.ts';
 import type { Publisher } from './publisher.ts';
 import type { Context } from './runtime/context.ts';
@@ -20,6 +21,7 @@ interface MarketStepsParts {
   cancelling: Cancelling;
   automation: Automation;
   publisher: Publisher;
+  marketNews: MarketNews;
 }
 
 /** Steps a market when its prices or its bets change. If a step throws, that market says so and the others go on. */
@@ -64,6 +66,7 @@ export class MarketSteps {
       if (steps > MOST_STEPS) throw new Error('The market never came to rest.');
       automation.step(marketId);
       publisher.update(marketId);
+      this.parts.marketNews.step(marketId);
       context.alerts.end(`fault ${marketId}`);
     });
   }

@@ -69,7 +69,9 @@ export function StatusStrip(): ReactElement {
   const unreachable = useAppSelector(({ trading }) => trading.recoveryFault !== undefined);
   const slow = useAppSelector(({ trading }) => trading.slow);
   const funds = useAppSelector(({ trading }) => trading.funds);
-  const today = useAppSelector(({ trading: { lossLimit } }) => (lossLimit.known ? lossLimit.profitToday : undefined));
+  const today = useAppSelector(({ trading: { lossLimit } }) =>
+    lossLimit.known || lossLimit.profitToday !== 0 ? lossLimit.profitToday : undefined,
+  );
   const halted = useAppSelector(({ trading }) => trading.halted);
   const delayed = usePricesDelayed();
   const down = offline || (recovering && unreachable);
@@ -114,8 +116,8 @@ export function StatusStrip(): ReactElement {
             {funds && (
               <Stack row wrap gap="s" justify="flex-end" style={styles.funds}>
                 <Sum name="Exposure" ink={ink} amount={format.money(funds.exposure)} />
-                {today !== undefined && <Sum name="Today" brief="Day" ink={ink} amount={format.profit(today)} />}
                 <Sum name="Balance" ink={ink} amount={format.money(funds.available)} />
+                {today !== undefined && <Sum name="Today" brief="Day" ink={ink} amount={format.profit(today)} />}
               </Stack>
             )}
           </>

@@ -5,6 +5,8 @@ export interface Notice {
   title: string;
   body?: string;
   urgent: boolean;
+  /** The market that a tap opens. */
+  marketId?: string | undefined;
 }
 
 /** Keeps the app running in the background. */
@@ -23,6 +25,8 @@ export interface Notifier {
   show(notice: Notice): Promise<void>;
   /** The system shows it after the delay, even if the app has gone by then. It replaces one that is waiting or showing. */
   schedule(notice: Notice, delayMs: number): Promise<void>;
+  /** Hears of each tap on a notice about a market, while the app is alive. The result ends that. */
+  onOpen(listener: (marketId: string) => void): () => void;
   withdraw(id: string): Promise<void>;
   /** Undefined where the system suspends the app whatever it does. */
   service: Service | undefined;

@@ -1,8 +1,11 @@
+import { Signal } from '@greenbook/engine';
 import { Platform, TurboModuleRegistry } from 'react-native';
 import notifee, {
   AlarmType,
   AndroidImportance,
   AuthorizationStatus,
+  type Event,
+  EventType,
   type Notification,
   TriggerType,
 } from 'react-native-notify-kit';
@@ -47,18 +50,24 @@ function foregroundService(): Service {
   };
 }
 
-async function toNotification({ urgent, ...notice }: Notice): Promise<Notification> {
+async function toNotification({ urgent, marketId, ...notice }: Notice): Promise<Notification> {
   const channelId = await notifee.createChannel(urgent ? CHANNELS.urgent : CHANNELS.bets);
   // A Focus mode holds back anything less than time-sensitive.
   const ios = { sound: 'default', interruptionLevel: urgent ? 'timeSensitive' : 'active' } as const;
-  return { ...notice, android: { ...ANDROID, channelId }, ios };
+  return { ...notice, data: marketId === undefined ? {} : { marketId }, android: { ...ANDROID, channelId }, ios };
 }
 
 /** Undefined in Expo Go, which lacks the native module: alerts then show only inside the app. */
 export function openNotifier(): Notifier | undefined {
   if (TurboModuleRegistry.get('NotifeeApiModule') == null) return undefined;
-  // A tap only opens the app, but the library wants a handler.
-  notifee.onBackgroundEvent(() => Promise.resolve());
+  const opened = new Signal<[marketId: string]>();
+  const hear = ({ type, detail }: Event): void => {
+    const marketId = detail.notification?.data?.marketId;
+    if (type === EventType.PRESS && typeof marketId === 'string') opened.emit(marketId);
+  };
+  // Android reports a tap from the background, and iOS once the app is in front.
+  notifee.onBackgroundEvent((event) => Promise.resolve(hear(event)));
+  notifee.onForegroundEvent(hear);
 
   return {
     isAllowed: async () =>
@@ -78,6 +87,7 @@ export function openNotifier(): Notifier | undefined {
       });
       await notifee.cancelDisplayedNotification(notice.id);
     },
+    onOpen: (listener) => opened.on(listener),
     withdraw: (id) => notifee.cancelNotification(id),
     service: Platform.OS === 'android' ? foregroundService() : undefined,
   };

@@ -15,6 +15,8 @@ export interface Policy {
   stopSlippageTicks: number;
   stopMaxRepricings: number;
   cashOutSlippageTicks: number;
+  /** Each race that is traded here is cashed out this long before the off. 0 for never. */
+  greenRacesSeconds: number;
   /** The most that one market may stand to lose. */
   marketCap: Money | undefined;
   /** The most that all markets together may stand to lose. */
@@ -34,6 +36,7 @@ export const DEFAULT_POLICY: Policy = {
   stopSlippageTicks: 5,
   stopMaxRepricings: 3,
   cashOutSlippageTicks: 2,
+  greenRacesSeconds: 0,
   marketCap: undefined,
   accountCap: undefined,
   maxTransactionsPerHour: 4500,

@@ -42,7 +42,12 @@ export interface Stop extends RunnerId {
 }
 
 /** `missed` was to close before the off, and the market went off with the position open. */
-export type Rule = RuleRequest & { id: string; status: TriggerStatus | 'missed' };
+export type Rule = RuleRequest & {
+  id: string;
+  status: TriggerStatus | 'missed';
+  /** It comes from the policy's `greenRacesSeconds`. */
+  standing?: boolean;
+};
 
 /** `flat` has no position that could still move. `cannotLose` has one, with no loss in any outcome. */
 export type Protection = 'guarded' | 'exitResting' | 'unguarded' | 'cannotLose' | 'flat';
@@ -162,6 +167,10 @@ export interface Alert {
     | 'ruleUnfilled'
     | 'ruleMissed'
     | 'priceAlert'
+    | 'incident'
+    | 'reopened'
+    | 'off'
+    | 'nonRunner'
     | 'settled'
     | 'lossLimit'
     | 'storage'

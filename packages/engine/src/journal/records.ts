@@ -19,7 +19,7 @@ export interface SettledRecord {
   version?: number | undefined;
 }
 
-export type RuleRecord = RuleRequest & { id: string; missedAt?: number };
+export type RuleRecord = RuleRequest & { id: string; missedAt?: number; standing?: boolean };
 
 export interface LimitRecord extends Pick<LossLimit, 'limit' | 'next'> {
   id: 'daily';

@@ -1,7 +1,6 @@
-import { findRunner, type MarketBook } from '@greenbook/domain';
+import { findRunner, type Market, type MarketBook } from '@greenbook/domain';
 import type { RuleRequest } from '../api/commands.ts';
 import type { Directory } from '../markets/directory.ts';
-import type { Tradable } from '../markets/reason.ts';
 import type { Context } from '../runtime/context.ts';
 
 type RuleOf<Type extends RuleRequest['type']> = Extract<RuleRequest, { type: Type }>;
@@ -23,8 +22,11 @@ export function isValidRule(rule: RuleRequest): boolean {
 }
 
 /** The feed's time for the off wins over the catalogue's, since races are put back. */
-export function dueAt({ seconds }: RuleOf<'cashOutBeforeOff'>, { market, book }: Tradable): number {
-  return (book.startTime ?? market.startTime) - seconds * 1000;
+export function dueAt(
+  { seconds }: RuleOf<'cashOutBeforeOff'>,
+  { market, book }: { market: Market; book: MarketBook | undefined },
+): number {
+  return (book?.startTime ?? market.startTime) - seconds * 1000;
 }
 
 /** Judged on the last traded price, which a thin book cannot fake. */

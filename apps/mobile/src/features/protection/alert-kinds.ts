@@ -1,4 +1,5 @@
 import type { Alert } from '@greenbook/engine';
+import type { Sound } from '../../platform/sounds.ts';
 import type { Toast } from '../../state/toasts.ts';
 
 /** Each kind's tone, and how a summary counts it: the noun, then what happened. */
@@ -20,11 +21,23 @@ export const ALERT_KINDS: Record<Alert['kind'], { tone: Toast['tone']; noun: str
   betFound: { tone: 'neutral', noun: 'bet', happened: 'found at the exchange' },
   matched: { tone: 'good', noun: 'bet', happened: 'matched' },
   priceAlert: { tone: 'neutral', noun: 'price alert', happened: 'went off' },
+  incident: { tone: 'neutral', noun: 'match incident', happened: 'suspended play' },
+  reopened: { tone: 'neutral', noun: 'market', happened: 'reopened' },
+  off: { tone: 'neutral', noun: 'market', happened: 'went in play' },
+  nonRunner: { tone: 'neutral', noun: 'runner', happened: 'withdrawn' },
   settled: { tone: 'neutral', noun: 'market', happened: 'closed' },
   lossLimit: { tone: 'warning', noun: 'loss limit', happened: 'reached' },
   marketFault: { tone: 'bad', noun: 'market', happened: 'had a fault' },
   storage: { tone: 'bad', noun: 'save', happened: 'failed' },
 };
+
+/** What the market's own screen shows as it happens. */
+export const SEEN_ON_THE_MARKET: Alert['kind'][] = ['incident', 'reopened', 'off'];
+
+export function soundOf({ kind, urgent }: Alert): Sound | undefined {
+  if (urgent) return 'warning';
+  return kind === 'matched' ? 'matched' : kind === 'settled' ? undefined : 'market';
+}
 
 /** Their messages name the runner and the market before they say what happened. */
 const NAMES_FIRST: Alert['kind'][] = [

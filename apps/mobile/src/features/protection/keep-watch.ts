@@ -2,12 +2,13 @@ import type { Alert, LocalEngine } from '@greenbook/engine';
 import { tick, warn } from '../../platform/haptics';
 import { keepScreenAwake } from '../../platform/keep-awake.ts';
 import type { Notice, Notifier } from '../../platform/notifier-type.ts';
+import { playSound } from '../../platform/sounds.ts';
 import { onChange } from '../../state/on-change.ts';
 import { sessionChanged } from '../../state/session.ts';
 import type { AppState, AppStore } from '../../state/store.ts';
 import { toastRewritten, toastShown, toastWithdrawn } from '../../state/toasts.ts';
 import type { Desk } from '../../trading/desk.ts';
-import { ALERT_KINDS, newsFirst } from './alert-kinds.ts';
+import { ALERT_KINDS, newsFirst, SEEN_ON_THE_MARKET, soundOf } from './alert-kinds.ts';
 import { awaySummary } from './away-summary.ts';
 import { keepPermission } from './notification-permission.ts';
 
@@ -39,17 +40,24 @@ export function keepWatch(store: AppStore, { engine, mode }: Alerting, notifier:
   let told = new Map<string, Alert>();
 
   function pass(raised: Alert): void {
-    const { session, trading } = store.getState();
+    const { session, trading, device } = store.getState();
     // It is stored before it is told, and can have moved on by then.
     const alert = trading.alerts.find(({ id }) => id === raised.id) ?? raised;
     const { id, kind, title, urgent, over } = alert;
+    const marketId = kind === 'settled' ? undefined : alert.marketId;
     away?.alerts.push(alert);
     if (over) return;
     told.set(id, alert);
-    if (!session.foreground) notify({ id, title, urgent });
+    if (!session.foreground) notify({ id, title, urgent, marketId });
     if (away && !urgent) return;
-    store.dispatch(toastShown({ tone: ALERT_KINDS[kind].tone, message: newsFirst(alert), urgent, about: id }));
-    if (session.foreground) (urgent ? warn : tick)();
+    if (marketId !== session.marketInView || !SEEN_ON_THE_MARKET.includes(kind)) {
+      const { tone } = ALERT_KINDS[kind];
+      store.dispatch(toastShown({ tone, message: newsFirst(alert), urgent, about: id, marketId }));
+    }
+    if (!session.foreground) return;
+    (urgent ? warn : tick)();
+    const sound = device.sounds && soundOf(alert);
+    if (sound) playSound(sound);
   }
 
   /** Keeps the toasts and the tray saying what the state says. */
@@ -62,7 +70,8 @@ export function keepWatch(store: AppStore, { engine, mode }: Alerting, notifier:
       if (!said || said === alert) continue;
       store.dispatch(over ? toastWithdrawn(id) : toastRewritten({ about: id, message: newsFirst(alert) }));
       if (over) void notifier?.withdraw(id).catch(ignore);
-      else if (title !== said.title && !store.getState().session.foreground) notify({ id, title, urgent });
+      else if (title !== said.title && !store.getState().session.foreground)
+        notify({ id, title, urgent, marketId: alert.marketId });
     }
   }
 
@@ -102,6 +111,7 @@ export function keepWatch(store: AppStore, { engine, mode }: Alerting, notifier:
 
   const stops = [
     engine.onAlert(pass),
+    notifier?.onOpen((marketAsked) => store.dispatch(sessionChanged({ marketAsked }))),
     onChange(store, ({ trading }) => trading.alerts, follow),
     onChange(store, ({ trading }) => trading.armed > 0, setArmed),
     notifier && keepPermission(store, notifier, mode === 'live'),

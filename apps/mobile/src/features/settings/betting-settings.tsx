@@ -120,6 +120,13 @@ export function BettingSettings(): ReactElement {
         testID="offset-stake"
         onChange={(offsetStake) => edit({ offsetStake })}
       />
+      <NumberSetting
+        name="greenRacesSeconds"
+        title="Green every race"
+        detail="Seconds before the off, in each race that you trade. 0 for never."
+        step={10}
+        testID="green-races"
+      />
       <Row title="Safeguards and slippage" testID="open-safeguards" onPress={() => navigator.navigate('Safeguards')} />
       {editingPresets && <PresetsSheet onClose={() => setEditingPresets(false)} />}
     </>

@@ -39,7 +39,7 @@ export function WatchScreen({ from, Score }: Props): ReactElement {
   return (
     <Screen
       title="Watch list"
-      subtitle="Cash-out figures, before commission"
+      subtitle="Figures before commission"
       testID="watch-screen"
       actions={from !== undefined && <PinButton marketId={from} testID="watch-pin" />}
     >

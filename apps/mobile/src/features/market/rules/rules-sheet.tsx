@@ -28,7 +28,7 @@ function ruleTitle(rule: Rule, market: Market, format: Format): string {
     case 'cashOutAtLoss':
       return `Cash out at ${format.profit(-rule.loss)}`;
     case 'cashOutBeforeOff':
-      return `Cash out ${counted(rule.seconds, 'second')} before the off`;
+      return `Cash out ${counted(rule.seconds, 'second')} before the off${rule.standing ? ', as in every race' : ''}`;
     case 'priceAlert': {
       const way = rule.direction === 'atOrAbove' ? 'above' : 'below';
       return `Alert when ${runnerName(market, rule.runner)} trades at or ${way} ${format.price(rule.price, market.kind)}`;
