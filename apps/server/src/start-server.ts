@@ -1,16 +1,16 @@
 import type { LiveMatch } from '@greenbook/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { accountRoutes } from './account/account-routes.ts';
+import { accountRoutes, forgetSignInTries } from './account/account-routes.ts';
 import { createAccounts } from './account/accounts.ts';
-import { configuredMail, createOutbox, type SendMail } from './account/mailer.ts';
+import { configuredMail, createOutbox, printMail, type SendMail } from './account/mailer.ts';
 import { resetMail, resetPageRoute } from './account/reset-page.ts';
 import { storedSecret } from './account/secret.ts';
 import { type Config, type Env, readConfig } from './config.ts';
 import { migrate } from './database/migrate.ts';
-import { openEmbedded, openPostgres } from './database/open-database.ts';
-import type { Database } from './database/tables.ts';
+import { type OpenDatabase, openEmbedded, openPostgres } from './database/open-database.ts';
 import { allowOrigins } from './http/cross-origin.ts';
 import { drainOnClose } from './http/drain.ts';
+import { dropForwardedPorts } from './http/forwarded-for.ts';
 import { healthRoute } from './http/health.ts';
 import { type LogStream, loggerOptions } from './http/logging.ts';
 import { limitRates } from './http/rate-limits.ts';
@@ -41,18 +41,28 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+const LOOPBACK = '127.0.0.1';
 const SMALL_BODY_BYTES = 4096;
 const REQUEST_TIMEOUT_MS = 30_000;
 
-async function addRoutes(app: FastifyInstance, db: Database, config: Config, options: ServerOptions): Promise<void> {
+async function addRoutes(
+  app: FastifyInstance,
+  database: OpenDatabase,
+  config: Config,
+  options: ServerOptions,
+): Promise<void> {
   const { log } = app;
-  const outbox = createOutbox(options.sendMail ?? configuredMail(config), log);
+  const { db } = database;
+  const sendMail = options.sendMail ?? configuredMail(config, options.host ?? LOOPBACK);
+  if (!sendMail) log.warn('SMTP_URL is not set, so passwords cannot be reset');
+  const outbox = sendMail && createOutbox(sendMail, log);
   const accounts = await createAccounts({
     db,
     log,
     secret: config.AUTH_SECRET ?? (await storedSecret(db)),
+    onPasswordReset: (email) => forgetSignInTries(db, email),
     // Never from the Host header, which the sender of the request chooses.
-    onResetToken: (email, token) => outbox.post(resetMail(email, config.PUBLIC_URL ?? app.listeningOrigin, token)),
+    onResetToken: (email, token) => outbox?.post(resetMail(email, config.PUBLIC_URL ?? app.listeningOrigin, token)),
   });
   const { FOOTBALL_DATA_URL: url, FOOTBALL_DATA_TOKEN: token } = config;
   const feed =
@@ -60,7 +70,7 @@ async function addRoutes(app: FastifyInstance, db: Database, config: Config, opt
       ? sampleFeed(options.sampleMatches)
       : cachedFeed({ db, log, provider: footballData(url, token) });
 
-  app.addHook('onClose', () => Promise.all([outbox.drain(), feed.close()]));
+  app.addHook('onClose', () => Promise.all([outbox?.drain(), feed.close()]));
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
     done();
@@ -69,8 +79,13 @@ async function addRoutes(app: FastifyInstance, db: Database, config: Config, opt
   await limitRates(app, db, config.REQUESTS_PER_MINUTE);
   answerErrorsAsProblems(app);
 
-  healthRoute(app, db);
-  accountRoutes(app, accounts, config.ACCOUNT_REQUESTS_PER_MINUTE);
+  healthRoute(app, database);
+  accountRoutes(app, accounts, {
+    perMinute: config.ACCOUNT_REQUESTS_PER_MINUTE,
+    // A request that came through a proxy shows a deployment that the settings do not.
+    canMail: ({ headers }) =>
+      sendMail === printMail ? !(headers['x-forwarded-for'] ?? headers.forwarded) : sendMail !== undefined,
+  });
   resetPageRoute(app);
   syncRoute(app, db, accounts);
   scoresRoute(app, feed);
@@ -86,12 +101,15 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     forceCloseConnections: true,
   });
   drainOnClose(app);
-  const database = config.DATABASE_URL ? openPostgres(config.DATABASE_URL, app.log) : openEmbedded(options.dataDir);
+  dropForwardedPorts(app);
+  const database = config.DATABASE_URL
+    ? openPostgres(config.DATABASE_URL, app.log)
+    : await openEmbedded(options.dataDir);
   const close = () => app.close().finally(database.close);
   try {
     await migrate(database.db);
-    await addRoutes(app, database.db, config, options);
-    await app.listen({ port: options.port, host: options.host ?? '127.0.0.1' });
+    await addRoutes(app, database, config, options);
+    await app.listen({ port: options.port, host: options.host ?? LOOPBACK });
     return { url: app.listeningOrigin, close };
   } catch (error) {
     await close();

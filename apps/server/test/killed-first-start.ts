@@ -10,6 +10,6 @@ fs.writeFileSync = (path, ...rest) => {
 };
 syncBuiltinESMExports();
 
-const { db, close } = openEmbedded(process.argv[2]);
+const { db, close } = await openEmbedded(process.argv[2]);
 await db.introspection.getTables();
 await close();

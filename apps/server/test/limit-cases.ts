@@ -39,6 +39,35 @@ export function limitCases(backend) {
     assert.equal((await caller(backend.a).send('/scores/today')).status, 200);
   });
 
+  test('a caller has one allowance, whatever port its proxy writes after the address', async () => {
+    for (const written of [
+      (port) => `10.9.9.9:${port}`,
+      (port) => `[2001:db8::1]:${port}`,
+      (port) => `10.9.9.8:${port}, 127.0.0.1:${port}`,
+      (port) => `_hidden${port}`,
+    ]) {
+      const replies = await Promise.all(
+        Array.from({ length: 41 }, (_, port) =>
+          caller(backend.a).send('/scores/today', undefined, { headers: { 'x-forwarded-for': written(5000 + port) } }),
+        ),
+      );
+      assert.equal(replies.filter(({ status }) => status === 429).length, 1, written(5000));
+    }
+  });
+
+  test('a password reset lifts the lock that wrong guesses put on signing in', async () => {
+    const user = await signedUp(backend.a);
+    const signIn = async (password) => (await user.send('/account/sign-in', { email: user.email, password })).status;
+    await Promise.all(Array.from({ length: 10 }, () => signIn('not the one')));
+    assert.equal(await signIn('not the one'), 429);
+    await user.send('/account/forgot-password', { email: user.email });
+    const [, token] = backend.mails.findLast(({ to }) => to === user.email).text.match(/#(\S+)/);
+    const reset = (sent) => user.send('/account/reset-password', { token: sent, password: 'a fresh password' });
+    for (const broken of [`${token}\0`, '\ud83d', '']) assert.equal((await reset(broken)).body.code, 'LINK_EXPIRED');
+    await reset(token);
+    assert.equal(await signIn('a fresh password'), 200);
+  });
+
   test('one inbox gets ten reset mails at most, from however many addresses they are asked', async () => {
     const { email } = await signedUp(backend.a);
     const statuses = [];

@@ -27,6 +27,7 @@ interface Options {
   secret: string;
   log: FastifyBaseLogger;
   onResetToken(email: string, token: string): void;
+  onPasswordReset(email: string): Promise<void>;
 }
 
 const SESSION_SECONDS = 90 * 24 * 60 * 60;
@@ -63,7 +64,7 @@ function sessionOf(reply: { headers: Headers; response: { user: { email: string 
 }
 
 /** better-auth behind our own few routes, with bearer tokens alone: with no cookie, no other site can act for a user. */
-export async function createAccounts({ db, secret, log, onResetToken }: Options): Promise<Accounts> {
+export async function createAccounts({ db, secret, log, onResetToken, onPasswordReset }: Options): Promise<Accounts> {
   const { api, $context } = betterAuth({
     // Its own routes are not served, so this address is never used.
     baseURL: 'http://127.0.0.1',
@@ -82,6 +83,7 @@ export async function createAccounts({ db, secret, log, onResetToken }: Options)
       // better-auth spends only the link that was used.
       async onPasswordReset({ user }) {
         await db.deleteFrom('verification').where('value', '=', user.id).execute();
+        await onPasswordReset(user.email);
       },
     },
     telemetry: { enabled: false },
@@ -105,7 +107,11 @@ export async function createAccounts({ db, secret, log, onResetToken }: Options)
       return session.user.id;
     },
     forgotPassword: (email) => api.requestPasswordReset({ body: { email } }),
-    resetPassword: (token, newPassword) => api.resetPassword({ body: { token, newPassword } }).catch(refuse),
+    async resetPassword(token, newPassword) {
+      // The token goes into a query as it is, and PostgreSQL fails on a NUL.
+      if (!/^[\w-]+$/.test(token)) throw new Refusal(...DEAD_LINK);
+      await api.resetPassword({ body: { token, newPassword } }).catch(refuse);
+    },
     remove: (authorization, password) =>
       api.deleteUser({ headers: as(authorization), body: { password } }).catch(refuse),
   };

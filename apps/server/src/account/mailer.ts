@@ -17,9 +17,19 @@ export interface Outbox {
 
 const SMTP_TIMEOUT_MS = 10_000;
 
-export function configuredMail({ SMTP_URL, MAIL_FROM }: Config): SendMail {
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[?::1\]?)$/;
+
+export const printMail: SendMail = ({ to, subject, text }) =>
+  Promise.resolve(console.error(`\nTo: ${to}\nSubject: ${subject}\n\n${text}\n`));
+
+/** A reset link opens an account, so it is printed only where the reader of the log is the only user. Undefined: no mail. */
+export function configuredMail(
+  { SMTP_URL, MAIL_FROM, PUBLIC_URL, TRUSTED_PROXIES }: Config,
+  host: string,
+): SendMail | undefined {
   if (SMTP_URL === undefined) {
-    return ({ to, subject, text }) => Promise.resolve(console.error(`\nTo: ${to}\nSubject: ${subject}\n\n${text}\n`));
+    const names = PUBLIC_URL === undefined ? [host] : [host, new URL(PUBLIC_URL).hostname];
+    return TRUSTED_PROXIES.length === 0 && names.every((name) => LOOPBACK.test(name)) ? printMail : undefined;
   }
   const transport = nodemailer.createTransport({
     url: SMTP_URL,
