@@ -129,7 +129,10 @@ export const scenarios: Scenario[] = [
       await browser.expectVisible({ text: /Your password is changed/ });
 
       const before = backend.requests.length;
-      await enter(app, 'sign-up', bob);
+      await submit(app, 'sign-up', bob);
+      await app.expectText('whose-settings', ann);
+      await app.tap('settings-set-aside');
+      await app.expectText('sync-status', 'Synced');
       assert.doesNotMatch(backend.requests.slice(before).join('\n'), /Of Ann/);
       await leaveAccount(app);
       await app.expectVisible({ text: 'Create a filter' });
@@ -146,9 +149,11 @@ export const scenarios: Scenario[] = [
       await submit(app, 'sign-in', bob);
       await app.expectText('account-password-error', 'wrong');
 
-      await enter(app, 'sign-in', ann, 'a brand new password');
+      await submit(app, 'sign-in', ann, 'a brand new password');
+      await app.tap('settings-keep');
+      await app.expectText('sync-status', 'Synced');
       await leaveAccount(app);
-      await expectFilters(app, ['Of Ann']);
+      await expectFilters(app, ['Of Ann', 'Of Bob']);
     },
   },
 ];

@@ -6,6 +6,7 @@ import { CredentialsForm } from './credentials-form.tsx';
 import { SignedInRows } from './signed-in-rows.tsx';
 import type { SyncAccount } from './sync-account.ts';
 import { useAccountState, useSyncAccount } from './use-sync-account.ts';
+import { WhoseSettings } from './whose-settings.tsx';
 
 const TITLE = 'Sync account';
 
@@ -15,6 +16,7 @@ function Account({ account }: { account: SyncAccount }): ReactElement {
     <Screen scroll title={TITLE} subtitle={state.phase === 'signedIn' ? state.email : undefined}>
       {state.phase === 'loading' && <Loading label="Opening your account" />}
       {state.phase === 'signedOut' && <CredentialsForm account={account} email={state.email} ended={state.ended} />}
+      {state.phase === 'choosing' && <WhoseSettings account={account} {...state} />}
       {state.phase === 'signedIn' && <SignedInRows account={account} sync={state.sync} />}
     </Screen>
   );

@@ -33,6 +33,7 @@ interface Parts {
   copy: LocalCopy;
   token: string;
   onStatus(status: SyncStatus): void;
+  onSynced(): void;
   onSettingsArrived(): void;
   onSignedOut(): void;
 }
@@ -124,6 +125,7 @@ export class Syncer {
     const unsent = !sameDocuments(before, sent);
     const fault = leftOut(sent, reply).length > 0 ? OLD_SERVER : undefined;
     this.failures = 0;
+    this.parts.onSynced();
     this.report({ busy: false, unsent, syncedAt: clock.now(), fault });
     this.after(unsent ? AFTER_EDIT_MS : LOOK_FOR_OTHERS_MS);
   }

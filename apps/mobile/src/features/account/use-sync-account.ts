@@ -24,6 +24,7 @@ function openAccount(store: AppStore, { storage }: Services, backend: string): S
     },
     token: { read: () => readSecret(TOKEN), write: (token) => writeSecret(TOKEN, token) },
     tell: (message) => store.dispatch(toastShown({ tone: 'neutral', message })),
+    warn: (message) => store.dispatch(toastShown({ tone: 'warning', urgent: true, message })),
   });
   accounts.set(store, account);
   void account.restore();

@@ -2,12 +2,11 @@ import { type ArchiveDay, type ArchiveEntry, inMegabytes, type RecordingFile } f
 import { matchesText } from '@greenbook/text';
 import { FlashList } from '@shopify/flash-list';
 import { parseISO } from 'date-fns/parseISO';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactElement, useState } from 'react';
 import { sumBy } from 'remeda';
 import type { Format } from '../../state/format.ts';
 import { useDesk } from '../../trading/desk.ts';
-import { Button, IconButton } from '../../ui/button.tsx';
+import { Button } from '../../ui/button.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Heading, Row, useRowStyles } from '../../ui/rows.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
@@ -92,7 +91,7 @@ function DayMarkets({
   return (
     <Stack grow>
       <Stack row gap="s" pad="s">
-        {onBack && <IconButton label="All days" glyph={ArrowLeft} testID="archive-days" onPress={onBack} />}
+        {onBack && <Button label="Days" testID="archive-days" onPress={onBack} />}
         <Stack grow>
           <SearchField label="Search" value={search} onChange={setSearch} testID="archive-search" />
         </Stack>
