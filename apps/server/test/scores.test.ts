@@ -139,7 +139,7 @@ for (const postgres of [false, true]) {
 
     before(async () => {
       scratch = postgres ? await createScratchDatabase(POSTGRES) : undefined;
-      database = postgres ? openPostgres(scratch.url, log) : openEmbedded(null);
+      database = postgres ? openPostgres(scratch.url, log) : await openEmbedded(null);
       await migrate(database.db);
     });
     beforeEach(async () => {
