@@ -7,15 +7,16 @@ const MAY_IMPORT = {
   'packages/domain': [],
   'packages/text': [],
   'packages/strategy': ['packages/domain'],
-  'packages/engine': ['packages/domain'],
+  'packages/engine': ['packages/domain', 'packages/strategy'],
   'packages/betfair': ['packages/domain', 'packages/text', PORTS],
   'packages/simulator': ['packages/domain', 'packages/text', PORTS, 'packages/betfair/src/decoder'],
   'packages/contract': [],
   'packages/desk': ['packages'],
+  'packages/backtest': ['packages'],
   'apps/mobile': ['packages'],
   'apps/server': ['packages/contract'],
   'apps/standin': ['packages/simulator', 'packages/domain'],
-  'apps/cli': ['apps/server', 'apps/standin'],
+  'apps/cli': ['packages', 'apps/server', 'apps/standin'],
 };
 
 const rule = (name, comment, from, to) => ({ name, comment, severity: 'error', from, to });

@@ -1,4 +1,4 @@
-// Writes dist/, which is all that the package holds: the command as one file for Node 20, and the web build.
+// Writes dist/, which is all that the package holds: the command and its back-test worker for Node 20, and the web build.
 import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
@@ -10,8 +10,11 @@ const DIST = join(CHECKOUT, 'dist');
 await rm(DIST, { recursive: true, force: true });
 await cp(await buildWeb(), join(DIST, 'web'), { recursive: true });
 await build({
-  entryPoints: [join(import.meta.dirname, 'packaged.ts')],
-  outfile: join(CHECKOUT, manifest.bin.greenbook),
+  entryPoints: {
+    greenbook: join(import.meta.dirname, 'packaged.ts'),
+    'backtest-worker': join(import.meta.dirname, 'backtest/worker.ts'),
+  },
+  outdir: DIST,
   bundle: true,
   platform: 'node',
   format: 'esm',

@@ -6,4 +6,5 @@ import { runCommand } from './command.ts';
 await runCommand({
   dataDir: envPaths('greenbook', { suffix: '' }).data,
   webBuild: () => Promise.resolve(fileURLToPath(new URL('web', import.meta.url))),
+  backtestWorker: new URL('backtest-worker.js', import.meta.url),
 });

@@ -10,6 +10,8 @@ export interface Installation {
   dataDir: string;
   /** The folder of the web build. */
   webBuild(): Promise<string>;
+  /** The script that each core runs in a back-test. */
+  backtestWorker: URL;
 }
 
 export interface CommandContext extends Installation {

@@ -1,4 +1,4 @@
 export type * from './desk.ts';
-export { accountOf } from './markets.ts';
+export { accountOf, GENERATED_DAY_SEED } from './markets.ts';
 export { openDesk } from './open-desk.ts';
 export type * from './plan.ts';

@@ -6,7 +6,7 @@ import { catalogueOf, createGeneratedDay, createReplay, type MarketSource } from
 import type { Desk } from './desk.ts';
 import type { DeskParts, DeskPlan } from './plan.ts';
 
-const GENERATED_DAY_SEED = 1;
+export const GENERATED_DAY_SEED = 1;
 const SIMULATED_ACCOUNT: Account = { stakeRules: stakeRules('GBP'), discountPercent: 0 };
 
 export interface Markets extends Pick<Desk, 'prices' | 'account' | 'catalogue' | 'day' | 'replay'> {
@@ -35,7 +35,7 @@ export function marketsFor(plan: DeskPlan, { clock, store }: DeskParts): Markets
       return { ...simulated(replay), prices: 'replay', replay };
     }
     case 'simulated':
-      return { ...simulated(plan.source, accountOf(plan)), prices: plan.prices };
+      return { ...simulated(plan.source, accountOf(plan)), prices: plan.prices, store };
     case 'live':
     case 'practiceOnExchange':
       return {

@@ -11,7 +11,7 @@ export type DeskPlan =
   | { kind: 'live' | 'practiceOnExchange'; link: BetfairLink; account: Account; accountId: string }
   | { kind: 'generated' }
   | { kind: 'replay'; recordings: Recordings }
-  /** Practice on markets that the caller moves, as a back-test does. Nothing is stored. */
+  /** Practice on markets that the caller moves, as a back-test does. */
   | { kind: 'simulated'; source: MarketSource; prices: Exclude<PriceSource, 'exchange'>; account?: Account };
 
 export interface DeskParts extends Pick<EngineParts, 'clock' | 'newId' | 'startOfDay' | 'format' | 'policy'> {

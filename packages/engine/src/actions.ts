@@ -11,8 +11,10 @@ import type { Placing } from './orders/placing.ts';
 import { DONE, failure } from './results.ts';
 import type { Rules } from './rules/rules.ts';
 import type { Context } from './runtime/context.ts';
+import type { Strategies } from './strategies/strategies.ts';
 
 interface ActionParts {
+  strategies: Strategies;
   context: Context;
   placing: Placing;
   traderCloses: TraderCloses;
@@ -56,6 +58,12 @@ export function act(parts: ActionParts, action: Action): Result | Promise<Result
       return saved(rules.dropWhere(({ id }) => id === action.ruleId));
     case 'forgetDutch':
       return saved(dutches.dropWhere(({ id }) => id === action.dutchId));
+    case 'startStrategy':
+      return saved(parts.strategies.start(action.strategyId, action.strategy));
+    case 'stopStrategy':
+      return saved(parts.strategies.stop(action.strategyId));
+    case 'forgetStrategy':
+      return saved(parts.strategies.forget(action.strategyId));
     case 'setLossLimit':
       return saved(limit.set(action.limit ?? undefined));
     case 'setHalted':

@@ -35,6 +35,7 @@ import { RuleWatch } from './rules/rule-watch.ts';
 import { Rules } from './rules/rules.ts';
 import { StandingRule } from './rules/standing-rule.ts';
 import type { Context } from './runtime/context.ts';
+import { assembleStrategies } from './strategies/assembly.ts';
 import { TriggerNews } from './triggers/trigger-news.ts';
 import { Triggers } from './triggers/triggers.ts';
 
@@ -87,10 +88,11 @@ export function assemble(context: Context): Assembly {
     offsets: new Offsets(closing),
     stops: new Stops(closing),
     ruleWatch: new RuleWatch(closing),
+    ...assembleStrategies({ ...closing, republish: (marketId) => publisher.update(marketId) }),
   };
   const traderCloses = new TraderCloses(closing);
   const actions = {
-    ...closing,
+    ...exits,
     traderCloses,
     placing: new Placing(closing),
     amending: new Amending({ ...closing, traderCloses }),
@@ -112,6 +114,7 @@ export function assemble(context: Context): Assembly {
     closing.rules.restore(saved.rule);
     closing.triggers.restore(saved.trigger);
     standingRule.followPolicy();
+    exits.strategies.restore(saved);
   }
 
   const running = { ...exits, automation: new Automation(exits), recovery: new Recovery({ ...exits, restore }) };

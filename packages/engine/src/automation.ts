@@ -16,6 +16,8 @@ import type { Cancelling } from './orders/cancelling.ts';
 import { backOffMs } from './ports/index.ts';
 import type { RuleWatch } from './rules/rule-watch.ts';
 import type { Context } from './runtime/context.ts';
+import type { TimedCancels } from './strategies/cancels.ts';
+import type { StrategyCloses } from './strategies/closes.ts';
 import type { Triggers } from './triggers/triggers.ts';
 
 interface AutomationParts {
@@ -30,6 +32,8 @@ interface AutomationParts {
   offsets: Offsets;
   stops: Stops;
   ruleWatch: RuleWatch;
+  strategyCloses: StrategyCloses;
+  timedCancels: TimedCancels;
   triggers: Triggers;
 }
 
@@ -75,7 +79,9 @@ export class Automation {
     const market = directory.get(marketId);
     const stopsView = market && stops.step(market, brackets.holdings(marketId));
     const rulesView = ruleWatch.step(marketId);
-    triggers.keepOnly(marketId, new Set([...(stopsView?.triggerIds ?? []), ...rulesView.triggerIds]));
+    const closesView = this.parts.strategyCloses.step(marketId);
+    const forStrategies = closesView.triggerIds.length + this.parts.timedCancels.step(marketId);
+    triggers.keepOnly(marketId, new Set([stopsView, rulesView, closesView].flatMap((view) => view?.triggerIds ?? [])));
 
     const isFree = ({ bracket }: Holding): boolean => closer.closing(marketId, bracket).length === 0;
     const holdings = brackets.holdings(marketId);
@@ -90,8 +96,12 @@ export class Automation {
     const next: Armed = {
       stops: kept(before.stops, stopsView?.stops ?? []),
       rules: kept(before.rules, rulesView.rules),
-      reason: stopsView?.reason ?? rulesView.reason,
-      count: owed + (stopsView?.stops.length ?? 0) + rulesView.rules.filter(({ status }) => status !== 'missed').length,
+      reason: stopsView?.reason ?? rulesView.reason ?? closesView.reason,
+      count:
+        owed +
+        forStrategies +
+        (stopsView?.stops.length ?? 0) +
+        rulesView.rules.filter(({ status }) => status !== 'missed').length,
       guardedByRule: rulesView.guards,
       guarded: stopsView?.guarded ?? [],
     };

@@ -7,6 +7,7 @@ import type { MarketNews } from './markets/market-news.ts';
 import type { Cancelling } from './orders/cancelling.ts';
 import type { Publisher } from './publisher.ts';
 import type { Context } from './runtime/context.ts';
+import type { Strategies } from './strategies/strategies.ts';
 
 const RETRY_MS = 1000;
 /** No step calls for this many more in one turn, unless it is going round in a circle. */
@@ -20,6 +21,7 @@ interface MarketStepsParts {
   reconciler: Reconciler;
   cancelling: Cancelling;
   automation: Automation;
+  strategies: Strategies;
   publisher: Publisher;
   marketNews: MarketNews;
 }
@@ -53,6 +55,7 @@ export class MarketSteps {
         if (this.versions.get(marketId) !== book?.version) return context.queue.changed(marketId);
       }
       if (automation.armedIn(marketId).count > 0 && automation.step(marketId)) context.queue.changed(marketId);
+      else this.parts.strategies.priced(marketId);
     });
   }
 
@@ -67,6 +70,8 @@ export class MarketSteps {
       automation.step(marketId);
       publisher.update(marketId);
       this.parts.marketNews.step(marketId);
+      // After the exits, and once the gate can see what they have sent.
+      this.parts.strategies.changed(marketId);
       context.alerts.end(`fault ${marketId}`);
     });
   }

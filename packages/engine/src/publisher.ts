@@ -19,6 +19,7 @@ import type { Calls } from './orders/calls.ts';
 import { Signal } from './ports/index.ts';
 import type { Recovery } from './recovery.ts';
 import type { Context } from './runtime/context.ts';
+import type { Strategies } from './strategies/strategies.ts';
 
 interface PublisherParts {
   context: Context;
@@ -34,6 +35,7 @@ interface PublisherParts {
   gateMemory: GateMemory;
   calls: Calls;
   recovery: Recovery;
+  strategies: Strategies;
 }
 
 /** Builds the state from the markets that have changed. Whatever has not keeps its identity. */
@@ -53,6 +55,7 @@ export class Publisher {
 
   state(): EngineState {
     const { context, directory, funds, limit, gateMemory, calls, recovery } = this.parts;
+    const strategies = this.parts.strategies.state();
     const next: EngineState = {
       phase: context.phase,
       recoveryFault: recovery.fault,
@@ -64,7 +67,9 @@ export class Publisher {
       transactionsThisHour: gateMemory.transactionsThisHour,
       markets: directory.markets,
       trading: this.trading(),
-      armed: this.armed,
+      strategies: strategies.runs,
+      strategyBets: strategies.bets,
+      armed: this.armed + strategies.active,
       slow: calls.slow,
       lossLimit: limit.state,
       alerts: context.alerts.list,

@@ -13,6 +13,7 @@ import { codeOf } from './results.ts';
 import type { Rules } from './rules/rules.ts';
 import { batched } from './runtime/batched.ts';
 import type { Context } from './runtime/context.ts';
+import type { Strategies } from './strategies/strategies.ts';
 
 const SESSION_FAULTS = new Set(['INVALID_SESSION_INFORMATION', 'NO_SESSION']);
 /** A poor link may be up for only seconds at a time. */
@@ -26,6 +27,7 @@ interface RecoveryParts {
   offsets: Offsets;
   stops: Stops;
   rules: Rules;
+  strategies: Strategies;
   funds: FundsWatch;
   limit: DailyLimit;
   /** Hands each part its records. */
@@ -78,9 +80,10 @@ export class Recovery {
   }
 
   stepAll(): void {
-    const { context, blotter, rules } = this.parts;
+    const { context, blotter, rules, strategies } = this.parts;
     context.queue.changed();
-    for (const marketId of [...blotter.marketIds(), ...rules.marketIds()]) context.queue.changed(marketId);
+    for (const marketId of [...blotter.marketIds(), ...rules.marketIds(), ...strategies.marketIds()])
+      context.queue.changed(marketId);
   }
 
   private async run(): Promise<void> {

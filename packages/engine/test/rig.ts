@@ -55,6 +55,7 @@ export async function openRig({ policy = {}, balance = 100_000, account = ACCOUN
   let life;
 
   const rig = {
+    markets,
     clock,
     exchange,
     journal: new MemoryJournal(),

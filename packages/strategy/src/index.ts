@@ -2,7 +2,7 @@ export * from './evaluation/evaluate.ts';
 export * from './evaluation/market-past.ts';
 export * from './evaluation/markets.ts';
 export type { Fired, Situation } from './evaluation/situation.ts';
-export type { StartingPriceLeg, Step } from './evaluation/steps.ts';
+export type { Step, StepLeg } from './evaluation/steps.ts';
 export { actsInPlay, nextCheckFor, watchLeadMs } from './evaluation/timing.ts';
 export { checkStrategy, fieldName, type Problem, writeStrategy } from './format/check.ts';
 export { type Condition, everyCondition, isGroup, type Path } from './format/conditions.ts';

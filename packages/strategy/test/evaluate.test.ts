@@ -140,8 +140,8 @@ test("bets are priced on other people's money and sized in each mode", () => {
   const legOf = (action, change = () => {}, fields = {}) => {
     const market = race({ runners: { type: 'card', position: 1 }, do: [action] }, fields);
     change(market);
-    const [{ price, size, liability }] = market.decide().firings[0].steps[0].legs;
-    return liability ?? [price, size];
+    const [{ price, size, bspLiability }] = market.decide().firings[0].steps[0].legs;
+    return bspLiability ?? [price, size];
   };
   assert.deepEqual(legOf({ type: 'lay', at: 'back', ticks: -1, stake: 9.9, staking: 'liabilityFixed' }), [298, 500]);
   assert.deepEqual(legOf({ type: 'back', at: 'lay', stake: 1.5, staking: 'percentBalance' }), [305, 1500]);

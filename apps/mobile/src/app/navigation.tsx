@@ -11,6 +11,10 @@ import { ReplayScreen } from '../features/replay/replay-screen.tsx';
 import { ScorelineScreen } from '../features/scoreline/scoreline-screen.tsx';
 import { ScoreStrip } from '../features/scores/score-strip.tsx';
 import { SafeguardsScreen } from '../features/settings/safeguards-screen.tsx';
+import { BacktestScreen } from '../features/strategies/backtest/backtest-screen.tsx';
+import { EditorScreen } from '../features/strategies/editor/editor-screen.tsx';
+import { RunScreen } from '../features/strategies/running/run-screen.tsx';
+import { StrategiesScreen } from '../features/strategies/strategies-screen.tsx';
 import { WatchScreen } from '../features/watch/watch-screen.tsx';
 import { goToMarket, type Routes } from '../state/routes.ts';
 import { sessionChanged } from '../state/session.ts';
@@ -97,6 +101,10 @@ export function Navigation(): ReactElement {
           <Screen name="History" component={HistoryScreen} />
           <Screen name="Account" component={AccountScreen} />
           <Screen name="Replay" component={ReplayScreen} />
+          <Screen name="Strategies">{({ route }) => <StrategiesScreen {...route.params} />}</Screen>
+          <Screen name="StrategyEditor">{({ route }) => <EditorScreen {...route.params} />}</Screen>
+          <Screen name="StrategyRun">{({ route }) => <RunScreen {...route.params} />}</Screen>
+          <Screen name="Backtest">{({ route }) => <BacktestScreen {...route.params} />}</Screen>
         </Navigator>
       </NavigationContainer>
       <ToastSlot wide={atTabs} />

@@ -1,4 +1,5 @@
 import type { RunnerId } from '@greenbook/domain';
+import type { Strategy } from '@greenbook/strategy';
 import { type NavigatorScreenParams, StackActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
@@ -31,6 +32,11 @@ export type Routes = {
   History: undefined;
   Account: undefined;
   Replay: undefined;
+  Strategies: { marketId?: string };
+  /** With no id, the draft is a new strategy. */
+  StrategyEditor: { draft: Strategy; strategyId?: string; marketId?: string };
+  StrategyRun: { strategyId: string };
+  Backtest: { strategy: Strategy };
 };
 
 interface Stacked {

@@ -72,7 +72,7 @@ export const selectFilters = createSelector(selectDocument, filtersOf);
 
 export function policyOf(settings: SyncedSettings, currency: string): Policy {
   return {
-    ...settings,
+    ...omit(settings, ['strategies']),
     marketCap: settings.marketCaps[currency] ?? undefined,
     accountCap: settings.accountCaps[currency] ?? undefined,
   };

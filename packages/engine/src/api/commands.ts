@@ -1,4 +1,5 @@
 import type { Money, Persistence, Price, RunnerId, Side, Sizing, Stake } from '@greenbook/domain';
+import type { Strategy } from '@greenbook/strategy';
 
 /** The offset and the stop that go with a bet. */
 export interface ExitTicks {
@@ -92,6 +93,12 @@ export type Action =
   | { type: 'removeRule'; ruleId: string }
   /** Its bets stay as they are. */
   | { type: 'forgetDutch'; dutchId: string }
+  /** The id is the sender's. Its loss budget counts from now. With real money it needs both its limits. */
+  | { type: 'startStrategy'; strategyId: string; strategy: Strategy }
+  /** Cancels its unmatched entries. What has matched stays, with its offsets and stops. */
+  | { type: 'stopStrategy'; strategyId: string }
+  /** Stops it, and drops its log. */
+  | { type: 'forgetStrategy'; strategyId: string }
   /** Tightening applies at once, and loosening after 24 hours. Null for none. */
   | { type: 'setLossLimit'; limit: Money | null }
   /** While halted, only cancels and closes are sent. */

@@ -13,6 +13,8 @@ export const INITIAL_STATE: EngineState = {
   transactionsThisHour: 0,
   markets: {},
   trading: {},
+  strategies: {},
+  strategyBets: {},
   armed: 0,
   slow: false,
   lossLimit: { limit: undefined, next: undefined, profitToday: 0, lockedLoss: 0, known: false, reached: false },

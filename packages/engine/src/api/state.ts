@@ -2,6 +2,7 @@ import type { Market, Money, Order, PositionOrder, Price, Proviso, RunnerId, Sid
 import type { Funds } from '../ports/index.ts';
 import type { RuleRequest } from './commands.ts';
 import type { Policy } from './policy.ts';
+import type { FiringTag, StrategyBets, StrategyRun } from './strategies.ts';
 
 /** AWAITING_SP is a starting-price bet before the off. */
 export type BetState =
@@ -18,6 +19,8 @@ export interface Bet extends Omit<Order, 'betId'> {
   purpose: BetPurpose;
   /** The entry that an offset closes; for a stop's bet, the first of the entries that it closes. */
   parentId: string | undefined;
+  /** For a strategy's bet. */
+  firing?: FiringTag | undefined;
   /** The exchange's code, for a FAILED or UNKNOWN bet. */
   errorCode: string | undefined;
   /** In play, when a PENDING bet's delay ends, by the exchange's time. */
@@ -171,6 +174,8 @@ export interface Alert {
     | 'reopened'
     | 'off'
     | 'nonRunner'
+    | 'strategyAlert'
+    | 'strategyHalted'
     | 'settled'
     | 'lossLimit'
     | 'storage'
@@ -205,7 +210,9 @@ export interface EngineState {
   /** Catalogue entries of the markets that are watched or traded. */
   markets: Record<string, Market>;
   trading: Record<string, MarketTrading>;
-  /** How many offsets, stops and rules need the app to keep running. */
+  strategies: Record<string, StrategyRun>;
+  strategyBets: StrategyBets;
+  /** How many offsets, stops, rules and strategies need the app to keep running. */
   armed: number;
   /** An order call has been out for over 3 s. */
   slow: boolean;

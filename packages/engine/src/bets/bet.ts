@@ -8,7 +8,7 @@ export const LONGEST_HOLD_MS = 2000;
 export const KEEP_FINISHED_MS = 30 * 60_000;
 
 /** What a new bet takes from whatever caused it, and hands on if it is moved. */
-export interface Lineage {
+export interface Lineage extends Pick<Bet, 'firing'> {
   purpose: BetPurpose;
   /** For an offset or a stop's bet: by bracket, how much of the entry's stake each unit of this bet's stake closes. */
   covers?: Record<string, number> | undefined;
@@ -18,6 +18,8 @@ export interface Lineage {
   close?: { id: string; net: Money } | undefined;
   /** For an offset: its bracket's `repricings` when it was placed. */
   repricings?: number | undefined;
+  /** For a strategy's entry: when what is unmatched is cancelled, by the exchange's time. */
+  cancelAt?: number | undefined;
 }
 
 /** A bet with what the engine remembers about it. Immutable. */
@@ -51,8 +53,8 @@ export interface Time {
   timeOfDay(): number;
 }
 
-export function lineageOf({ purpose, covers, sizedAt, close, repricings }: Lineage): Lineage {
-  return { purpose, covers, sizedAt, close, repricings };
+export function lineageOf({ purpose, covers, sizedAt, close, repricings, firing, cancelAt }: Lineage): Lineage {
+  return { purpose, covers, sizedAt, close, repricings, firing, cancelAt };
 }
 
 export function pendingBet(bet: NewBet & Pick<Bet, 'marketId' | 'orderRef'>, time: Time, delayMs: number): BetRecord {

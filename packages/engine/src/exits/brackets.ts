@@ -56,9 +56,10 @@ export class Brackets {
     marketId: string,
     entry: Stake & { id: string },
     { offsetTicks, stopTicks, trailing, greened }: ExitTicks,
+    direction = this.parts.context.policy.offsetDirection,
   ): void {
     if (offsetTicks === 0 && stopTicks === 0) return;
-    const { offsetDirection: direction, offsetStake } = this.parts.context.policy;
+    const { offsetStake } = this.parts.context.policy;
     const stake = greened ? 'greened' : offsetStake;
     const { id, selectionId, handicap, side } = entry;
     this.add({

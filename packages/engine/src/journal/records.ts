@@ -5,6 +5,7 @@ import type { Result } from '../api/results.ts';
 import type { Alert, Dutch, LossLimit } from '../api/state.ts';
 import type { BetRecord } from '../bets/bet.ts';
 import type { Bracket } from '../exits/bracket.ts';
+import { FIRING_TAG, STRATEGY_SCHEMAS, type StrategyRecords } from '../strategies/records.ts';
 import type { Trigger } from '../triggers/transitions.ts';
 
 export interface AlertRecord extends Alert {
@@ -42,7 +43,7 @@ export interface CommandRecord {
 }
 
 /** Each kind of record, stored as JSON under the key `kind:id`. */
-export interface Records {
+export interface Records extends StrategyRecords {
   bet: BetRecord;
   bracket: Bracket;
   rule: RuleRecord;
@@ -70,6 +71,7 @@ const inMarket = { id, marketId: id };
 
 /** What each kind must hold for the engine to work with it. Fields that nothing depends on pass through unchecked. */
 export const SCHEMAS: Record<RecordKind, z.ZodType> = {
+  ...STRATEGY_SCHEMAS,
   bet: z.looseObject({
     ...inMarket,
     ...stake,
@@ -93,6 +95,8 @@ export const SCHEMAS: Record<RecordKind, z.ZodType> = {
     covers: z.record(id, number).optional(),
     sizedAt: number.positive().optional(),
     close: z.object({ id, net: number }).optional(),
+    firing: FIRING_TAG.optional(),
+    cancelAt: number.optional(),
   }),
   bracket: z.looseObject({
     ...inMarket,

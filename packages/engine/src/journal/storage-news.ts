@@ -14,6 +14,8 @@ const COSTS: Record<string, string> = {
   bracket: LOST_EXITS,
   plan: LOST_EXITS,
   rule: 'An automatic cash-out or a price alert is lost, so set it again.',
+  strategy: 'A strategy is no longer running.',
+  dealings: 'A strategy makes no more entries in one market.',
   dutch: 'A dutch can no longer be completed as one. Its bets stand.',
   limit: 'Your daily loss limit is lost, so set it again.',
   gate: 'If trading was halted, it no longer is.',

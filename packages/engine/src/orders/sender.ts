@@ -56,10 +56,14 @@ export class Sender {
 
   /** Each bet's id becomes its order reference. */
   send(newBets: NewBet[], sending: Sending): Sent {
-    const { context } = this.parts;
+    const { context, blotter } = this.parts;
     const { marketId } = sending;
     const delayMs = (context.ports.feed.book(marketId)?.betDelaySeconds ?? 0) * 1000;
-    const bets = newBets.map((bet) => pendingBet({ ...bet, marketId, orderRef: bet.id }, context, delayMs));
+    const bets = newBets.map((bet) => {
+      const firing =
+        bet.firing ?? Object.keys(bet.covers ?? {}).flatMap((entry) => blotter.get(entry)?.firing ?? [])[0];
+      return pendingBet({ ...bet, marketId, orderRef: bet.id, firing }, context, delayMs);
+    });
     const dispatched = this.record(bets, sending).then((fault) => {
       if (fault) for (const { id } of bets) this.answer(id, { status: 'rejected', code: fault });
       else void this.place(bets, sending);

@@ -22,7 +22,7 @@ import { describeRule, dueAt, hasReachedPrice } from './rule.ts';
 import type { Rules } from './rules.ts';
 
 /** A rule never runs out of tries: what it cannot take it offers, and moves that offer as the market does. */
-const PATIENCE = { tries: 1, restMs: 0, firstPauseMs: 1000, longestPauseMs: 15_000 };
+export const RULE_PATIENCE = { tries: 1, restMs: 0, firstPauseMs: 1000, longestPauseMs: 15_000 };
 
 type CashOutRule = Exclude<RuleRecord, { type: 'priceAlert' }>;
 
@@ -115,7 +115,7 @@ export class RuleWatch {
       type: 'rule',
       name: describeRule(this.parts, rule),
       standsAside: closer.closing(marketId).length > 0,
-      patience: PATIENCE,
+      patience: RULE_PATIENCE,
       close: async (onSending) => {
         const ending = await closer.close({
           marketId,

@@ -30,6 +30,8 @@ const KINDS: Record<Alert['kind'], readonly [title: string, urgent: boolean]> = 
   reopened: ['Market reopened', false],
   off: ['In play', false],
   nonRunner: ['Non-runner', false],
+  strategyAlert: ['Strategy alert', false],
+  strategyHalted: ['Strategy halted', true],
   settled: ['Market closed', false],
   lossLimit: ['Daily loss limit reached', true],
   storage: ['Storage problem', true],

@@ -1,11 +1,14 @@
 import {
+  isEachWay,
   type Money,
   minimumStake,
   netPosition,
+  priceIsLine,
   type RunnerBook,
   type RunnerPosition,
   runnerPosition,
   sameRunner,
+  swingPerStake,
 } from '@greenbook/domain';
 import { priceOf, type Situation } from './situation.ts';
 
@@ -22,17 +25,18 @@ export function isHolding(situation: Situation, runner: RunnerBook): boolean {
   const matched = situation.bets.findLast((bet) => bet.sizeMatched > 0 && sameRunner(bet, runner));
   if (!matched) return false;
   const { kind } = situation.market;
-  const odds = kind === 'LINE' ? 200 : matched.averagePriceMatched;
-  const closingStake = (100 * Math.abs(netPosition(positionOn(situation, runner)))) / odds;
-  return Math.round(closingStake) >= minimumStake(situation.stakeRules, kind, odds);
+  const price = matched.averagePriceMatched;
+  const closingStake = Math.abs(netPosition(positionOn(situation, runner))) / swingPerStake(kind, price);
+  return Math.round(closingStake) >= minimumStake(situation.stakeRules, kind, price);
 }
 
-/** What closing at the best price would leave, before commission. A line has no such figure. */
+/** What closing at the best price would leave, before commission. A line or an each-way bet has no one such figure. */
 export function profitIfClosed(situation: Situation, runner: RunnerBook): Money | undefined {
+  const { kind } = situation.market;
   const position = positionOn(situation, runner);
   const net = netPosition(position);
   if (net === 0) return position.ifLoses;
   const price = priceOf(situation, runner, net > 0 ? 'lay' : 'back');
-  if (price === undefined || situation.market.kind === 'LINE') return undefined;
+  if (price === undefined || priceIsLine(kind) || isEachWay(kind)) return undefined;
   return position.ifLoses + Math.round((100 * net) / price);
 }

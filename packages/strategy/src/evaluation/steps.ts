@@ -5,6 +5,7 @@ import {
   dutchStakes,
   fromDecimal,
   type Money,
+  type Order,
   type Persistence,
   type Price,
   type RunnerBook,
@@ -17,23 +18,19 @@ import {
 import type { BetAction, RuleAction } from '../format/strategy.ts';
 import { priceOf, type Situation } from './situation.ts';
 
-export interface StartingPriceLeg extends RunnerId {
-  side: Side;
-  /** A back's stake, or what a lay may lose. */
-  liability: Money;
-}
+/** A bet at the starting price has no price or size, and a `bspLiability` in their place. */
+export type StepLeg = Stake & Pick<Order, 'bspLiability'>;
 
 /** An action with its runners, prices and stakes worked out. */
 export type Step =
   | {
       type: 'bet';
-      legs: Stake[];
-      exits: { offsetTicks: number; stopTicks: number; trailing: boolean } | undefined;
+      legs: StepLeg[];
+      exits?: { offsetTicks: number; stopTicks: number; trailing: boolean } | undefined;
       persistence: Persistence;
-      cancelAfterMs: number | undefined;
+      cancelAfterMs?: number | undefined;
     }
-  | { type: 'dutch'; legs: Stake[] }
-  | { type: 'startingPrice'; legs: StartingPriceLeg[] }
+  | { type: 'dutch'; legs: StepLeg[] }
   | { type: 'cancel' | 'close'; runners: RunnerId[] }
   | { type: 'alert'; message: string };
 
@@ -58,8 +55,12 @@ function betStep(action: BetAction, at: Situation, runners: RunnerBook[]): Step 
   if (action.at === 'startingPrice') {
     if (!bspMarket || at.book.inPlay) return 'noStartingPrice';
     // What a back stakes is what it risks, at any price.
-    const liability = sizeAt('BACK', 200);
-    return { type: 'startingPrice', legs: runners.map((runner) => ({ ...idOf(runner), side, liability })) };
+    const terms = { side, price: 0, size: 0, bspLiability: sizeAt('BACK', 200) } as const;
+    return {
+      type: 'bet',
+      legs: runners.map((runner) => ({ ...idOf(runner), ...terms })),
+      persistence: 'MARKET_ON_CLOSE',
+    };
   }
   const legs: Stake[] = [];
   for (const runner of runners) {

@@ -31,8 +31,8 @@ const betSchema = z.strictObject({
   staking: z.enum(['fixed', 'liabilityFixed', 'percentBalance']).default('fixed'),
   at: z.enum([...priceKind.options, 'startingPrice']),
   ticks: whole(-100, 100).default(0),
-  offsetTicks: whole(0, 100).default(0),
-  stopTicks: whole(0, 100).default(0),
+  offsetTicks: whole(0, 50).default(0),
+  stopTicks: whole(0, 50).default(0),
   trailing: z.boolean().default(false),
   cancelAfterSeconds: whole(0, 86_400).default(0),
   atTheOff: z.enum(['lapse', 'keep', 'takeStartingPrice']).default('lapse'),
@@ -88,6 +88,10 @@ export type RunnerChoice = z.infer<typeof runnersSchema>;
 export type RuleAction = z.infer<typeof actionSchema>;
 export type BetAction = z.infer<typeof betSchema>;
 
+export function placesBets(rule: StrategyRule): boolean {
+  return rule.do.some(({ type }) => type === 'back' || type === 'lay' || type === 'dutch');
+}
+
 type Complain = (path: Path, message: string) => void;
 
 function checkBet(bet: BetAction, complain: Complain): void {
@@ -111,6 +115,9 @@ function checkRule(rule: StrategyRule, names: string[], complain: Complain): voi
     if (condition.type === 'fired' && !names.includes(condition.rule)) {
       complain([...path, 'rule'], `No rule is named "${condition.rule}".`);
     }
+  }
+  if (placesBets(rule) && rule.do.some(({ type }) => type === 'close')) {
+    complain(['do'], 'A rule that closes cannot bet as well. Use a second rule.');
   }
   rule.do.forEach((action, index) => {
     if (action.type === 'dutch' && rule.per !== 'market') {

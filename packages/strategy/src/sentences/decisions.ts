@@ -2,7 +2,7 @@ import { type Market, type RunnerBook, type RunnerId, sameRunner } from '@greenb
 import type { Firing, Wait } from '../evaluation/evaluate.ts';
 import { measure } from '../evaluation/measures.ts';
 import type { Situation } from '../evaluation/situation.ts';
-import type { Step } from '../evaluation/steps.ts';
+import type { Step, StepLeg } from '../evaluation/steps.ts';
 import type { Condition } from '../format/conditions.ts';
 import type { Strategy, StrategyRule } from '../format/strategy.ts';
 import { conditionText, measureText } from './conditions.ts';
@@ -32,19 +32,16 @@ function withReading(condition: Condition, at: Situation, runner: RunnerBook, ru
 }
 
 function stepText(step: Step, market: Market, format: AmountFormat): string {
-  const side = ({ side }: { side: string }): string => side.toLowerCase();
+  const legText = ({ side, price, size, bspLiability, ...runner }: StepLeg): string => {
+    const terms = bspLiability
+      ? `at the starting price, risking ${format.money(bspLiability)}`
+      : `for ${format.money(size)} at ${format.price(price)}`;
+    return `${side.toLowerCase()} ${nameOf(market, runner)} ${terms}`;
+  };
   switch (step.type) {
     case 'bet':
     case 'dutch':
-      return step.legs
-        .map((leg) => `${side(leg)} ${nameOf(market, leg)} for ${format.money(leg.size)} at ${format.price(leg.price)}`)
-        .join(', ');
-    case 'startingPrice':
-      return step.legs
-        .map(
-          (leg) => `${side(leg)} ${nameOf(market, leg)} at the starting price, risking ${format.money(leg.liability)}`,
-        )
-        .join(', ');
+      return step.legs.map(legText).join(', ');
     case 'cancel':
     case 'close':
       return `${step.type} ${step.runners.map((runner) => nameOf(market, runner)).join(', ')}`;

@@ -36,7 +36,7 @@ export function HistorySummary({ results }: { results: SettledMarket[] }): React
           </Text>
         </Stack>
       </Stack>
-      <ProfitChart profits={profits} testID="history-chart" />
+      <ProfitChart profits={profits} format={format} testID="history-chart" />
     </Stack>
   );
 }

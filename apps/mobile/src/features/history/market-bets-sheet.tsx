@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { Fault } from '../../state/fault.ts';
 import { sideName } from '../../state/format.ts';
+import { useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { Profit } from '../../trading/position/profit.tsx';
 import { Button } from '../../ui/button.tsx';
@@ -21,6 +22,7 @@ const PAGE = 50;
 function BetRow({ bet, result }: { bet: SettledBet; result: SettledMarket }): ReactElement {
   const { format } = useDesk();
   const type = betType(bet);
+  const strategy = useAppSelector(({ trading }) => trading.strategyBets[bet.marketId]?.[bet.betId]);
   return (
     <View style={useRowStyles().row} testID="history-bet">
       <Stack grow gap="xs">
@@ -28,6 +30,7 @@ function BetRow({ bet, result }: { bet: SettledBet; result: SettledMarket }): Re
         <Stack row wrap gap="s">
           <Tag tone={bet.side} label={sideName(bet.side, bet.kind)} />
           {type && <Tag label={type} />}
+          {strategy !== undefined && <Tag label={strategy} testID="history-bet-strategy" />}
           <Text size="small" color="muted">
             {format.money(bet.size)} at {format.price(bet.price, bet.kind)} ·{' '}
             {format.when(bet.placedAt, result.settledAt)}

@@ -20,6 +20,8 @@ export const ALERT_KINDS: Record<Alert['kind'], { tone: Toast['tone']; noun: str
   betSurfaced: { tone: 'bad', noun: 'bet', happened: 'placed after all' },
   betFound: { tone: 'neutral', noun: 'bet', happened: 'found at the exchange' },
   matched: { tone: 'good', noun: 'bet', happened: 'matched' },
+  strategyHalted: { tone: 'bad', noun: 'strategy run', happened: 'halted' },
+  strategyAlert: { tone: 'neutral', noun: 'strategy alert', happened: 'went off' },
   priceAlert: { tone: 'neutral', noun: 'price alert', happened: 'went off' },
   incident: { tone: 'neutral', noun: 'match incident', happened: 'suspended play' },
   reopened: { tone: 'neutral', noun: 'market', happened: 'reopened' },

@@ -3,6 +3,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement } from 'react';
 import { deviceChanged } from '../../state/device.ts';
 import { useNavigator } from '../../state/routes.ts';
@@ -46,6 +47,13 @@ export function SettingsScreen({ practice, account }: { practice: ReactElement; 
         detail="What your bets and stops have done"
         testID="settings-alerts"
         onPress={() => navigator.navigate('Alerts')}
+      />
+      <Row
+        glyph={Workflow}
+        title="Strategies"
+        detail="Write one, back-test it, and run it with limits"
+        testID="open-strategies"
+        onPress={() => navigator.navigate('Strategies', {})}
       />
       <Heading>Practice</Heading>
       {practice}

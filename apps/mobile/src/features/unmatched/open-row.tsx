@@ -79,9 +79,12 @@ export const OpenRow = memo(function OpenRow({ bet, editing, onEdit }: Props): R
   const spoken = `${side} ${price} on ${name}, ${format.money(bet.sizeRemaining)}`;
   const doubt = doubtOf(bet);
   const matched = bet.sizeMatched > 0 ? `${format.money(bet.sizeMatched)} matched` : undefined;
-  const notes = [matched, PURPOSES[bet.purpose], bet.persistence !== 'LAPSE' && AT_THE_OFF[bet.persistence]].flatMap(
-    (note) => (note ? ` · ${note}` : []),
-  );
+  const notes = [
+    matched,
+    bet.firing?.strategy,
+    PURPOSES[bet.purpose],
+    bet.persistence !== 'LAPSE' && AT_THE_OFF[bet.persistence],
+  ].flatMap((note) => (note ? ` · ${note}` : []));
 
   const cancel = (id: string): void => {
     tick();

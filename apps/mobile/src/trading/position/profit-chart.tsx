@@ -2,10 +2,16 @@ import { type Money, runningProfit } from '@greenbook/domain';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Line, Path, Rect } from 'react-native-svg';
+import type { Format } from '../../state/format.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useTheme } from '../../ui/theme.ts';
-import { useDesk } from '../desk.ts';
+
+interface Props {
+  profits: Money[];
+  format: Pick<Format, 'profit'>;
+  testID: string;
+}
 
 const HEIGHT = 96;
 const INSET = 2;
@@ -14,8 +20,7 @@ const SLICES = 150;
 const styles = StyleSheet.create({ plot: { height: HEIGHT } });
 
 /** The running profit, one step for each market, oldest first: green above zero and red below. */
-export function ProfitChart({ profits, testID }: { profits: Money[]; testID: string }): ReactElement {
-  const { format } = useDesk();
+export function ProfitChart({ profits, format, testID }: Props): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const points = useMemo(() => runningProfit(profits, SLICES), [profits]);

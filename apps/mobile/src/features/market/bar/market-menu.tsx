@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import List from 'lucide-react-native/icons/list';
 import Split from 'lucide-react-native/icons/split';
+import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement } from 'react';
 import { deviceChanged, type LadderColumn } from '../../../state/device.ts';
 import { useNavigator } from '../../../state/routes.ts';
@@ -93,6 +94,15 @@ export function MarketMenu({ market, runner, onRunner, onRules, onClose }: Props
       {book && market.kind !== 'UNSUPPORTED' && (
         <Row title="Automatic cash-out and alerts" glyph={Bell} testID="open-rules" onPress={onRules} />
       )}
+      <Row
+        title="Strategies"
+        glyph={Workflow}
+        testID="market-strategies"
+        onPress={() => {
+          onClose();
+          navigator.navigate('Strategies', { marketId });
+        }}
+      />
       {runner && (
         <>
           <Row

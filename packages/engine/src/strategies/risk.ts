@@ -1,0 +1,23 @@
+import { exposure, type MarketShape, type Money, opposite, type PositionOrder, runnerKey } from '@greenbook/domain';
+import { groupBy, sumBy } from 'remeda';
+import type { Bet } from '../api/state.ts';
+
+export type RiskedBet = PositionOrder & Pick<Bet, 'purpose'>;
+
+export function isEntry({ purpose }: Pick<Bet, 'purpose'>): boolean {
+  return purpose === 'entry' || purpose === 'dutch';
+}
+
+/**
+ * The most that a strategy's bets in one market can lose. The backs and the lays of each runner count apart, each less
+ * what has closed them. None excuses another, because an offset, a close or a non-runner can take either away.
+ */
+export function riskOf(shape: MarketShape, bets: readonly RiskedBet[]): Money {
+  const sides = groupBy(bets, (bet) => `${runnerKey(bet)} ${isEntry(bet) ? bet.side : opposite(bet.side)}`);
+  return sumBy(Object.values(sides), (side) =>
+    exposure(
+      shape,
+      side.map((bet) => (isEntry(bet) ? bet : { ...bet, sizeRemaining: 0 })),
+    ),
+  );
+}
