@@ -13,10 +13,18 @@ const MAY_IMPORT = {
   'packages/contract': [],
   'packages/desk': ['packages'],
   'packages/backtest': ['packages'],
+  'packages/host-link': [
+    'packages/domain',
+    'packages/engine',
+    'packages/strategy',
+    'packages/contract',
+    'packages/desk',
+  ],
+  'apps/host': ['packages'],
   'apps/mobile': ['packages'],
   'apps/server': ['packages/contract'],
   'apps/standin': ['packages/simulator', 'packages/domain'],
-  'apps/cli': ['packages', 'apps/server', 'apps/standin'],
+  'apps/cli': ['packages', 'apps/server', 'apps/standin', 'apps/host'],
 };
 
 const rule = (name, comment, from, to) => ({ name, comment, severity: 'error', from, to });

@@ -1,0 +1,11 @@
+export { actionSchema } from './action-schema.ts';
+export * from './address.ts';
+export { SentBook } from './book-changes.ts';
+export * from './calls.ts';
+export * from './frames.ts';
+export * from './host-link.ts';
+export { diff } from './json-patch.ts';
+export { HostError } from './outbox.ts';
+export { pairWithHost } from './pair.ts';
+export { remoteDesk } from './remote-desk.ts';
+export * from './socket.ts';
