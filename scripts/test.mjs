@@ -15,7 +15,7 @@ const STEPS = {
   lint: 'eslint . --max-warnings 0',
   components: 'jest --config apps/mobile/jest.config.js',
   web: 'node checks/acceptance/playwright/prepare.ts',
-  unit: 'node --test --test-reporter=spec "packages/*/test/**/*.test.ts" "apps/{server,standin,cli}/test/**/*.test.ts" "checks/*/test/**/*.test.ts"',
+  unit: 'node --test --test-reporter=spec "packages/*/test/**/*.test.ts" "apps/{server,standin,host,cli}/test/**/*.test.ts" "checks/*/test/**/*.test.ts"',
   types: PROJECTS.map((project) => `${TSC} -p ${project}`).join(' && '),
   layers: 'depcruise packages apps checks',
   format: 'biome check .',

@@ -3,12 +3,13 @@ import { createServer } from 'node:net';
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { addBacktestCommand } from './backtest-command.ts';
+import { addHostCommand } from './host/host-command.ts';
 import { serveAll } from './serve-all.ts';
 import { addServerCommand } from './server-command.ts';
 import { type CommandContext, HIGHEST_PORT, type Installation, portOption, type Service } from './subcommand.ts';
 
 const PORTS_SERVED = 4;
-const SUBCOMMANDS = [addServerCommand, addBacktestCommand];
+const SUBCOMMANDS = [addServerCommand, addHostCommand, addBacktestCommand];
 
 /** Fails now, and not after a build of half a minute. */
 async function checkPortsFree(first: number): Promise<void> {

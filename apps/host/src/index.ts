@@ -1,0 +1,15 @@
+export * from './exchange/exchange.ts';
+export { loadSignIn } from './exchange/saved-sign-in.ts';
+export { readCertificate, type SignInRequest, signInHost, signOutHost } from './exchange/sign-in.ts';
+export * from './hosted-desk.ts';
+export { checkListening } from './link/http-server.ts';
+export * from './link/link-server.ts';
+export type * from './link/served-desk.ts';
+export { splitTopic } from './ntfy.ts';
+export * from './open-host.ts';
+export { readRecordFilter } from './recording/record-filter.ts';
+export * from './start-host.ts';
+export { openDatabase } from './storage/database.ts';
+export { CODE_LIFE_MS, type Device, type Devices, devicesIn } from './storage/devices.ts';
+export { forgetJournals } from './storage/journals.ts';
+export * from './system-clock.ts';
