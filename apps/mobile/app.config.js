@@ -53,6 +53,14 @@ module.exports = {
   plugins: [
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     ['expo-build-properties', { android: { usesCleartextTraffic: development } }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: "Greenbook reads your host's QR code with the camera.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     ['expo-dev-client', { addGeneratedScheme: development }],
     // A mirrored layout would put the Back heading over the painted Lay column.
     ['expo-localization', { supportsRTL: false }],

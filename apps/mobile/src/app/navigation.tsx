@@ -6,11 +6,13 @@ import { ChartScreen } from '../features/chart/chart-screen.tsx';
 import { DutchScreen } from '../features/dutch/dutch-screen.tsx';
 import { FilterEditorScreen } from '../features/filters/filter-editor-screen.tsx';
 import { HistoryScreen } from '../features/history/history-screen.tsx';
+import { HostScreen } from '../features/host/host-screen.tsx';
 import { AlertsScreen } from '../features/protection/alerts-screen.tsx';
 import { ReplayScreen } from '../features/replay/replay-screen.tsx';
 import { ScorelineScreen } from '../features/scoreline/scoreline-screen.tsx';
 import { ScoreStrip } from '../features/scores/score-strip.tsx';
 import { SafeguardsScreen } from '../features/settings/safeguards-screen.tsx';
+import { SignInForm } from '../features/sign-in/sign-in-form.tsx';
 import { BacktestScreen } from '../features/strategies/backtest/backtest-screen.tsx';
 import { EditorScreen } from '../features/strategies/editor/editor-screen.tsx';
 import { RunScreen } from '../features/strategies/running/run-screen.tsx';
@@ -100,6 +102,7 @@ export function Navigation(): ReactElement {
           <Screen name="Alerts" component={AlertsScreen} />
           <Screen name="History" component={HistoryScreen} />
           <Screen name="Account" component={AccountScreen} />
+          <Screen name="Host">{() => <HostScreen signInForm={<SignInForm />} />}</Screen>
           <Screen name="Replay" component={ReplayScreen} />
           <Screen name="Strategies">{({ route }) => <StrategiesScreen {...route.params} />}</Screen>
           <Screen name="StrategyEditor">{({ route }) => <EditorScreen {...route.params} />}</Screen>

@@ -8,7 +8,8 @@ import type { Storage } from '../platform/storage.ts';
 import { deskApi } from '../state/desk-api.ts';
 import { type DeviceSettings, deviceChanged } from '../state/device.ts';
 import { faultOf } from '../state/fault.ts';
-import type { Recordings, SessionControl, SignInForm } from '../state/services.ts';
+import { hostChanged } from '../state/host.ts';
+import type { PairingForm, Recordings, SessionControl, SignInForm } from '../state/services.ts';
 import { sessionChanged } from '../state/session.ts';
 import type { AppStore } from '../state/store.ts';
 import { policyOf, selectSettings } from '../state/synced.ts';
@@ -16,8 +17,12 @@ import { toastShown, urgentToastsDropped } from '../state/toasts.ts';
 import type { Desk } from '../trading/desk.ts';
 import { linkTo, transportTo } from './exchange.ts';
 import { followDesk } from './follow-desk.ts';
+import { closingOnly, followHost, type HostDesk, openHostDesk } from './host-desk.ts';
 import { type DeviceDesk, openDeviceDesk } from './open-desk.ts';
+import { PairedHost } from './paired-host.ts';
 import { forgetSession, loadSession, type SavedSession, saveSession } from './saved-session.ts';
+
+type ShownDesk = DeviceDesk | HostDesk;
 
 /** Decides which desk is open. There is never more than one, so no two engines share a journal. */
 export class SessionController implements SessionControl {
@@ -26,9 +31,11 @@ export class SessionController implements SessionControl {
   private readonly records: Journal;
   private readonly addresses: Addresses;
   private readonly notifier = openNotifier();
+  private readonly host: PairedHost;
+  /** While paired, it is a direct sign-in for closing, and is never saved. */
   private session: SavedSession | undefined;
   private recordings: Recordings | undefined;
-  private open: (DeviceDesk & { unfollow(): void }) | undefined;
+  private open: (ShownDesk & { unfollow(): void }) | undefined;
   private reopening = Promise.resolve();
 
   constructor(store: AppStore, storage: Storage, addresses: Addresses) {
@@ -36,6 +43,9 @@ export class SessionController implements SessionControl {
     this.storage = storage;
     this.records = storage.store('session');
     this.addresses = addresses;
+    this.host = new PairedHost(store, storage.store('host'), () => {
+      if (!this.open?.engine) void this.reopen();
+    });
   }
 
   get desk(): Desk | undefined {
@@ -43,14 +53,21 @@ export class SessionController implements SessionControl {
   }
 
   async start(): Promise<void> {
+    await this.host.restore();
     // A keystore can lose its key, and signing in again mends that.
-    this.session = await loadSession(this.records).catch(() => undefined);
+    if (!this.host.link) this.session = await loadSession(this.records).catch(() => undefined);
     await this.reopen();
   }
 
   stop(): void {
+    this.host.stop();
+    this.closeDesk();
+  }
+
+  private closeDesk(): void {
     this.open?.unfollow();
     this.open?.close();
+    this.store.dispatch(hostChanged({ desk: undefined, settings: undefined }));
   }
 
   async signIn({ appKey, jurisdiction, ...credentials }: SignInForm): ReturnType<SessionControl['signIn']> {
@@ -84,6 +101,25 @@ export class SessionController implements SessionControl {
         .catch(() => undefined);
   }
 
+  async connectToHost(form: PairingForm): ReturnType<SessionControl['connectToHost']> {
+    const fault = await this.host.pair(form).catch(faultOf);
+    if (fault) return fault;
+    this.store.dispatch(deviceChanged({ practiceMode: false }));
+    await this.signOut();
+    return undefined;
+  }
+
+  async disconnectFromHost(): Promise<void> {
+    await this.host
+      .forget()
+      .catch(() =>
+        this.store.dispatch(
+          toastShown({ tone: 'bad', message: 'The pairing could not be erased. Revoke it on the host.' }),
+        ),
+      );
+    await this.signOut();
+  }
+
   startPracticeOnly(): Promise<void> {
     return this.reopenWith({ practiceOnly: true, practiceMode: true });
   }
@@ -105,7 +141,9 @@ export class SessionController implements SessionControl {
   }
 
   resetPractice(): Promise<void> {
-    return this.reopen((open) => open.resetPractice());
+    const { open } = this;
+    // A host then tells of a new desk by itself.
+    return open && !open.engine ? open.resetPractice() : this.reopen((own) => own.resetPractice());
   }
 
   setReplay(recordings: Recordings | undefined): Promise<void> {
@@ -115,7 +153,7 @@ export class SessionController implements SessionControl {
 
   private async adopt(session: SavedSession): Promise<void> {
     const before = this.session;
-    await saveSession(this.records, session);
+    if (!this.host.link) await saveSession(this.records, session);
     this.session = session;
     const { appKey, jurisdiction } = session;
     this.store.dispatch(deviceChanged({ appKey, jurisdiction, practiceOnly: false }));
@@ -124,7 +162,7 @@ export class SessionController implements SessionControl {
     this.open.link.setToken(session.token);
     this.store.dispatch(sessionChanged({ expired: false }));
     this.store.dispatch(deskApi.internalActions.onOnline());
-    void this.open.engine.recover();
+    void this.open.engine?.recover();
   }
 
   private link(keys: Parameters<typeof linkTo>[1]): BetfairLink {
@@ -138,9 +176,11 @@ export class SessionController implements SessionControl {
     const { session, recordings } = this;
     const { practiceMode, practiceOnly, practiceKey } = this.store.getState().device;
     if (recordings) return { kind: 'replay', recordings };
-    if (!session) return practiceOnly ? { kind: 'generated' } : undefined;
+    if (!session) return practiceOnly || (practiceMode && this.host.link) ? { kind: 'generated' } : undefined;
     const { account, accountId } = session;
-    if (!practiceMode) return { kind: 'live', link: this.link(session), account, accountId };
+    // A journal of its own, so that the stops which this device once had stay asleep.
+    const liveId = this.host.link ? `${accountId}:direct` : accountId;
+    if (!practiceMode) return { kind: 'live', link: this.link(session), account, accountId: liveId };
     if (practiceKey === '') return { kind: 'generated' };
     return { kind: 'practiceOnExchange', link: this.link({ ...session, appKey: practiceKey }), account, accountId };
   }
@@ -150,15 +190,15 @@ export class SessionController implements SessionControl {
     return this.reopen();
   }
 
-  private reopen(beforeClosing?: (open: DeviceDesk) => Promise<void>): Promise<void> {
+  private reopen(beforeClosing?: (open: ShownDesk) => Promise<void>): Promise<void> {
     this.reopening = this.reopening.then(async () => {
       try {
         if (this.open) await beforeClosing?.(this.open);
-        this.stop();
+        this.closeDesk();
         this.store.dispatch(urgentToastsDropped());
         this.show(await this.openPlanned());
       } catch (error) {
-        this.stop();
+        this.closeDesk();
         this.show(undefined);
         this.store.dispatch(sessionChanged({ fault: faultOf(error) }));
       }
@@ -166,16 +206,25 @@ export class SessionController implements SessionControl {
     return this.reopening;
   }
 
-  private async openPlanned(): Promise<DeviceDesk | undefined> {
+  private async openPlanned(): Promise<ShownDesk | undefined> {
+    const { store, host } = this;
     const plan = this.plan();
-    return (
-      plan &&
-      openDeviceDesk(plan, this.storage, (currency) => policyOf(selectSettings(this.store.getState()), currency))
+    if (!plan) return host.link && openHostDesk(store, host.link);
+    const open = await openDeviceDesk(plan, this.storage, (currency) =>
+      policyOf(selectSettings(store.getState()), currency),
     );
+    return host.link && plan.kind === 'live' ? closingOnly(open) : open;
   }
 
-  private show(open: DeviceDesk | undefined): void {
-    this.open = open && { ...open, unfollow: followDesk(this.store, open, this.notifier) };
+  private follow(open: ShownDesk): () => void {
+    const { store, host, notifier } = this;
+    return open.engine ? followDesk(store, open, notifier) : followHost(store, open.desk, host, notifier);
+  }
+
+  private show(open: ShownDesk | undefined): void {
+    if (this.host.link && open?.engine && open.desk.mode === 'live')
+      this.store.dispatch(hostChanged({ desk: 'direct' }));
+    this.open = open && { ...open, unfollow: this.follow(open) };
     this.store.dispatch(deskApi.util.resetApiState());
     const signedIn = this.session !== undefined;
     this.store.dispatch(sessionChanged({ deskId: open?.desk.id, signedIn, expired: false, fault: undefined }));

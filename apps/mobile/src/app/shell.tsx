@@ -20,6 +20,7 @@ import type { SessionController } from './session-controller.ts';
 import { StatusStrip } from './status-strip.tsx';
 import { ToastTimer } from './toast-timer.tsx';
 import { SheetToasts, ToastSlot } from './toast-view.tsx';
+import { WayIn } from './way-in.tsx';
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
@@ -64,7 +65,7 @@ export function Shell({ session }: { session: SessionController }): ReactElement
             </DeskContext>
           ) : (
             <>
-              <SignInScreen />
+              <WayIn />
               <ToastSlot wide top={top} />
             </>
           )}

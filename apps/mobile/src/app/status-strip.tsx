@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type HostPairing, type HostTrouble, selectHostTrouble } from '../state/host.ts';
 import { useServices } from '../state/services.ts';
 import { useAppSelector } from '../state/store.ts';
 import { useDesk } from '../trading/desk.ts';
@@ -12,6 +13,17 @@ import { Text, type TextProps } from '../ui/text.tsx';
 import { type ColorName, space, useTheme } from '../ui/theme.ts';
 
 const SOURCE_NAMES = { generated: 'Simulated', replay: 'Replay', exchange: undefined };
+
+const HOST_TROUBLES: Record<HostTrouble, string> = {
+  hostUnreachable: 'Host out of reach. See Settings, My host.',
+  exchangeUnreachable: 'Your host has lost Betfair.',
+  signedOut: 'Your host is signed out of Betfair.',
+};
+
+function hostNote({ desk, device, standIn }: HostPairing): string | undefined {
+  if (desk !== 'host') return desk && 'Closing only';
+  return device?.readOnly ? 'Watch only' : standIn ? 'Host · Stand-in' : 'Host';
+}
 
 /** Each state's fill and ink. */
 const LOOKS = {
@@ -74,11 +86,13 @@ export function StatusStrip(): ReactElement {
   );
   const halted = useAppSelector(({ trading }) => trading.halted);
   const delayed = usePricesDelayed();
-  const down = offline || (recovering && unreachable);
+  const hostTrouble = useAppSelector(selectHostTrouble);
+  const viaHost = useAppSelector(({ host }) => hostNote(host));
+  const down = hostTrouble !== undefined || offline || (recovering && unreachable);
   // Simulated markets need no signal, so betting on them carries on.
   const carryingOn = useAppSelector(({ session }) => !session.online) && prices !== 'exchange';
   const [fill, ink] = LOOKS[down || carryingOn ? 'offline' : delayed && mode === 'live' ? 'delayed' : mode];
-  const note = recovering ? 'Checking your bets' : (SOURCE_NAMES[prices] ?? (standIn && 'Stand-in'));
+  const note = recovering ? 'Checking your bets' : (SOURCE_NAMES[prices] ?? viaHost ?? (standIn && 'Stand-in'));
 
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.ground }}>
@@ -89,7 +103,11 @@ export function StatusStrip(): ReactElement {
         {halted && <Tag label="HALTED" tone="bad" testID="halted-banner" />}
         {down ? (
           <Word strong role="alert" color={ink} style={styles.shrinks} testID="offline-bar">
-            {offline ? 'Offline. Betting is off until the signal returns.' : 'Cannot check your bets. Trying again.'}
+            {hostTrouble
+              ? HOST_TROUBLES[hostTrouble]
+              : offline
+                ? 'Offline. Betting is off until the signal returns.'
+                : 'Cannot check your bets. Trying again.'}
           </Word>
         ) : (
           <>

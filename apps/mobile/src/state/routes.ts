@@ -31,6 +31,7 @@ export type Routes = {
   Alerts: undefined;
   History: undefined;
   Account: undefined;
+  Host: undefined;
   Replay: undefined;
   Strategies: { marketId?: string };
   /** With no id, the draft is a new strategy. */

@@ -12,11 +12,20 @@ export interface SignInForm extends Credentials {
 
 export type { Recordings };
 
+export interface PairingForm {
+  address: string;
+  code: string;
+  name: string;
+}
+
 /** Each of these may close the desk and open another. Ask through `useLeaveGuard` before one that leaves live trading. */
 export interface SessionControl {
   /** Resolves with why it failed, or with nothing. */
   signIn(form: SignInForm): Promise<(Fault & { codeNeeded?: boolean }) | undefined>;
   signOut(): Promise<void>;
+  /** Resolves with why it failed, or with nothing. It signs this device out of the exchange. */
+  connectToHost(form: PairingForm): Promise<Fault | undefined>;
+  disconnectFromHost(): Promise<void>;
   startPracticeOnly(): Promise<void>;
   /** Leaves "Practice only" for the sign-in screen. */
   askToSignIn(): Promise<void>;

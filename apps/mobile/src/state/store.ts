@@ -2,6 +2,8 @@ import { combineReducers, configureStore, type Store, type ThunkDispatch, type U
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { deskApi, type ThunkExtra } from './desk-api.ts';
 import { deviceSlice } from './device.ts';
+import { hostSlice } from './host.ts';
+import { editHostSettings } from './host-settings.ts';
 import { recentSlice } from './recent.ts';
 import { sessionSlice } from './session.ts';
 import { syncedSlice } from './synced.ts';
@@ -10,6 +12,7 @@ import { tradingReducer } from './trading.ts';
 
 const reducer = combineReducers({
   session: sessionSlice.reducer,
+  host: hostSlice.reducer,
   trading: tradingReducer,
   synced: syncedSlice.reducer,
   device: deviceSlice.reducer,
@@ -31,6 +34,7 @@ export function createAppStore(preloadedState: Partial<AppState>, extraArgument:
       // Both checks walk the whole state on each action, which thousands of bets or markets make too slow.
       defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(
         deskApi.middleware,
+        editHostSettings(extraArgument),
       ),
   });
 }

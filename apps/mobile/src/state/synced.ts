@@ -14,6 +14,7 @@ import {
 import { DEFAULT_POLICY, type Policy } from '@greenbook/engine';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { omit } from 'remeda';
+import type { HostPairing } from './host.ts';
 
 /** The caps are kept by currency. */
 const SYNCED_POLICY = omit(DEFAULT_POLICY, ['marketCap', 'accountCap']);
@@ -67,7 +68,12 @@ export const syncedSlice = createSlice({
 export const { settingsEdited, presetsEdited, filtersSaved, filterDeleted, documentReplaced } = syncedSlice.actions;
 
 export const selectDocument: (state: { synced: SyncDocument }) => SyncDocument = syncedSlice.selectSlice;
-export const selectSettings = createSelector(selectDocument, (document) => settingsOf(document, DEFAULT_SETTINGS));
+const selectOwnSettings = createSelector(selectDocument, (document) => settingsOf(document, DEFAULT_SETTINGS));
+/** While a host's desk is open, its limits and safeguards are the ones that show. */
+export const selectSettings = createSelector(
+  [selectOwnSettings, ({ host }: { host: HostPairing }) => host.settings],
+  (own, hosts): SyncedSettings => (hosts ? { ...own, ...hosts } : own),
+);
 export const selectFilters = createSelector(selectDocument, filtersOf);
 
 export function policyOf(settings: SyncedSettings, currency: string): Policy {

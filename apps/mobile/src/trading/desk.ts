@@ -1,4 +1,5 @@
 import type { Desk as WiredDesk } from '@greenbook/desk';
+import type { HostLink } from '@greenbook/host-link';
 import { createContext, use } from 'react';
 import type { Format } from '../state/format.ts';
 import type { PriceFrames } from './prices/price-frames.ts';
@@ -7,6 +8,8 @@ import type { PriceFrames } from './prices/price-frames.ts';
 export interface Desk extends WiredDesk {
   format: Format;
   frames: PriceFrames;
+  /** Where the engine runs on the trader's host. */
+  host?: Pick<HostLink, 'call'>;
 }
 
 export const DeskContext = createContext<Desk | undefined>(undefined);

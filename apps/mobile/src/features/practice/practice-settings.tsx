@@ -13,9 +13,9 @@ import { useAwaitingResult, usePaper } from './use-paper.ts';
 const ON_PRICES = { generated: 'simulated markets', exchange: 'real prices', replay: 'this replay' };
 
 function ModeSwitch(): ReactElement {
-  const { mode, prices } = useDesk();
+  const { mode, prices, host } = useDesk();
   const { session } = useServices();
-  const signedIn = useAppSelector((state) => state.session.signedIn);
+  const signedIn = useAppSelector((state) => state.session.signedIn || state.host.address !== undefined);
   const { guard, question } = useLeaveGuard();
   const [goingLive, setGoingLive] = useState(false);
   const goLive = (): void => void session.setPracticeMode(false);
@@ -26,6 +26,9 @@ function ModeSwitch(): ReactElement {
     else goLive();
   }
 
+  if (host && mode === 'practice') {
+    return <Row title="Practice mode" detail="Your host trades play money. No bet reaches Betfair." />;
+  }
   return (
     <>
       <SwitchRow

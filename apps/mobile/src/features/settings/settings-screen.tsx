@@ -24,11 +24,15 @@ const THEMES = [
   { value: 'light', label: 'Light' },
 ] as const;
 
-export function SettingsScreen({ practice, account }: { practice: ReactElement; account: ReactElement }): ReactElement {
-  const { session } = useServices();
+type Props = Record<'practice' | 'account' | 'host', ReactElement>;
+
+export function SettingsScreen({ practice, account, host }: Props): ReactElement {
+  const { session, addresses } = useServices();
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
   const signedIn = useAppSelector((state) => state.session.signedIn);
+  const paired = useAppSelector((state) => state.host.address !== undefined);
+  const hosted = useAppSelector((state) => state.host.desk === 'host');
   const theme = useAppSelector(({ device }) => device.theme);
   const { guard, question } = useLeaveGuard();
 
@@ -55,6 +59,7 @@ export function SettingsScreen({ practice, account }: { practice: ReactElement; 
         testID="open-strategies"
         onPress={() => navigator.navigate('Strategies', {})}
       />
+      {host}
       <Heading>Practice</Heading>
       {practice}
       <Row
@@ -64,16 +69,18 @@ export function SettingsScreen({ practice, account }: { practice: ReactElement; 
         onPress={() => navigator.navigate('Replay')}
       />
       <BettingSettings />
-      <Heading>Limits</Heading>
+      <Heading>{hosted ? 'Limits, on your host' : 'Limits'}</Heading>
       <LimitSettings />
       <Heading>Display</Heading>
-      <NumberSetting
-        name="refreshMs"
-        title="Refresh interval"
-        detail="Seconds, when prices cannot be streamed"
-        step={200}
-        testID="refresh-interval"
-      />
+      {!hosted && (
+        <NumberSetting
+          name="refreshMs"
+          title="Refresh interval"
+          detail="Seconds, when prices cannot be streamed"
+          step={200}
+          testID="refresh-interval"
+        />
+      )}
       <ChoiceSetting
         title="Theme"
         options={THEMES}
@@ -92,7 +99,15 @@ export function SettingsScreen({ practice, account }: { practice: ReactElement; 
           onPress={() => guard('Sign out', () => session.signOut())}
         />
       ) : (
-        <Row glyph={LogIn} title="Sign in to Betfair" testID="ask-sign-in" onPress={() => void session.askToSignIn()} />
+        !paired &&
+        !addresses.ownHost && (
+          <Row
+            glyph={LogIn}
+            title="Sign in to Betfair"
+            testID="ask-sign-in"
+            onPress={() => void session.askToSignIn()}
+          />
+        )
       )}
       {question}
     </Screen>

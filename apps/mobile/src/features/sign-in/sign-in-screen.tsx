@@ -1,29 +1,13 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../state/services.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { useLeaveGuard } from '../../trading/leave-guard.tsx';
 import { Button } from '../../ui/button.tsx';
-import { Logo } from '../../ui/logo.tsx';
+import { FrontPage } from '../../ui/front-page.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { makeStyles, space } from '../../ui/theme.ts';
 import { SignInForm } from './sign-in-form.tsx';
-
-const useStyles = makeStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.ground },
-  column: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: space.m,
-    width: '100%',
-    maxWidth: 420,
-    alignSelf: 'center',
-    paddingHorizontal: space.l,
-  },
-}));
 
 function Circumstances(): ReactElement | null {
   const { addresses } = useServices();
@@ -45,32 +29,15 @@ function Circumstances(): ReactElement | null {
   return <Notice message="This is a stand-in exchange, with no real money. Sign in as demo, password demo." />;
 }
 
-export function SignInScreen(): ReactElement {
-  const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+export function SignInScreen({ onConnectToHost }: { onConnectToHost?(): void }): ReactElement {
   const { session } = useServices();
   const expired = useAppSelector((state) => state.session.expired);
   const { guard, question } = useLeaveGuard();
   return (
-    <ScrollView
-      testID="sign-in"
-      style={styles.screen}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.column, { paddingTop: top + space.l, paddingBottom: bottom + space.l }]}
-    >
-      <Stack row gap="m">
-        <Logo size={44} />
-        <Stack grow>
-          <Text role="heading" size="large" strong>
-            Greenbook
-          </Text>
-          <Text size="small" color="muted">
-            Trading on the Betfair Exchange
-          </Text>
-        </Stack>
-      </Stack>
+    <FrontPage testID="sign-in">
       <Circumstances />
       <SignInForm />
+      {onConnectToHost && <Button label="Connect to my host" testID="connect-to-host" onPress={onConnectToHost} />}
       {expired ? (
         <Button label="Sign out" testID="expired-sign-out" onPress={() => guard('Sign out', () => session.signOut())} />
       ) : (
@@ -82,6 +49,6 @@ export function SignInScreen(): ReactElement {
         </Stack>
       )}
       {question}
-    </ScrollView>
+    </FrontPage>
   );
 }

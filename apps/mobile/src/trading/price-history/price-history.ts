@@ -1,6 +1,8 @@
 import type { RunnerKey } from '@greenbook/domain';
 import type { Bet, Clock, PriceFeed, Unsubscribe } from '@greenbook/engine';
+import type { RecordedStretch } from '@greenbook/host-link';
 import { sortBy, uniqueBy } from 'remeda';
+import { fillGaps } from './fill-gaps.ts';
 import type { HistoryStore, MarketStretch } from './history-store.ts';
 import { LONGEST_BREAK_MS, MarketRecord, type TrailPoint } from './market-record.ts';
 import type { Stretch } from './stretch.ts';
@@ -14,6 +16,8 @@ interface Parts {
   feed: Pick<PriceFeed, 'book' | 'freshness' | 'subscribe'>;
   betsIn(marketId: string): readonly Pick<Bet, 'id' | 'sizeMatched'>[];
   store: HistoryStore;
+  /** A host's record, which covers the time when this device was away. */
+  recorded?: ((marketId: string, runner: RunnerKey) => Promise<RecordedStretch[]>) | undefined;
   clock: Clock;
 }
 
@@ -95,10 +99,14 @@ export class PriceHistory {
     void this.saving
       .then(() => this.parts.store.read(marketId, runner))
       .catch(() => undefined)
-      .then((saved) => {
+      .then(async (saved) => {
         const all = uniqueBy([...follower.stretches, ...(saved ?? [])], (stretch) => stretch.from);
         follower.stretches = sortBy(all, (stretch) => stretch.from);
         read = saved ? 'done' : 'failed';
+        follower.announce();
+        const recorded = await this.parts.recorded?.(marketId, runner).catch(() => undefined);
+        if (!recorded) return;
+        follower.stretches = fillGaps(follower.stretches, recorded, runner);
         follower.announce();
       });
     return () => this.followers.delete(follower);

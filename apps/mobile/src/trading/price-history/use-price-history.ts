@@ -20,9 +20,16 @@ export function priceScope(desk: Desk): string {
 function historyOf(desk: Desk): PriceHistory {
   const known = histories.get(desk);
   if (known) return known;
-  const { engine, feed } = desk;
+  const { engine, feed, host } = desk;
   const betsIn = (marketId: string): Bet[] => engine.state().trading[marketId]?.bets ?? NO_BETS;
-  const history = new PriceHistory({ feed, betsIn, clock, store: historyStore(database, priceScope(desk)) });
+  const recorded =
+    host &&
+    (async (marketId: string, runner: string) => {
+      const stretches = await host.call('priceHistory', { marketId, runner });
+      const aheadMs = clock.now() - feed.timeOfDay();
+      return stretches.map(({ from, to, prices }) => ({ from: from + aheadMs, to: to + aheadMs, prices }));
+    });
+  const history = new PriceHistory({ feed, betsIn, clock, recorded, store: historyStore(database, priceScope(desk)) });
   histories.set(desk, history);
   return history;
 }

@@ -35,6 +35,7 @@ const STOP_STATES: Record<Stop['status'], string> = {
   stillOpen: 'Not filled. The position is still open',
   suspended: 'Paused for a cash-out',
 };
+const HOST_STOP_STATES = { ...STOP_STATES, armed: 'Armed on your host' };
 
 function RunnerFigures({ market, runner }: Subject): ReactElement {
   const { format } = useDesk();
@@ -126,13 +127,13 @@ function WorkingRow({ market, bet, own }: { market: Market; bet: Bet; own: numbe
 }
 
 function StopRow({ market, stop }: { market: Market; stop: Stop }): ReactElement {
-  const { format } = useDesk();
+  const { format, host } = useDesk();
   const reason = useMarketTrading(market.marketId)?.reason;
   const send = useSend();
   return (
     <Row
       title={`${stop.trailing ? 'Trailing stop' : 'Stop'} at ${format.price(stop.trigger, market.kind)}`}
-      detail={triggerState(STOP_STATES, stop.status, reason)}
+      detail={triggerState(host ? HOST_STOP_STATES : STOP_STATES, stop.status, reason)}
       testID="runner-stop"
     >
       <Keys
