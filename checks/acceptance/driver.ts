@@ -41,6 +41,8 @@ export interface Driver {
   resumedSession?(): Promise<boolean>;
   /** Opens the app a second time beside the first, as a browser can, and gives what that one shows. */
   openBeside?(target: string): Promise<string>;
+  /** Where a run goes through a host, pairing with it takes the place of signing in. */
+  connectToHost?(account?: { username?: string; password?: string; appKey?: string }): Promise<void>;
   /** Leaves the app for a link, as from a mail. `relaunch` returns. */
   openUrl(url: string): Promise<void>;
 

@@ -24,6 +24,8 @@ export interface Setting extends DeviceOptions {
 
 export interface Scenario extends Setting {
   name: string;
+  /** It is about an engine on the device itself, so it is not run through a host. */
+  ownEngine?: boolean;
   run(world: World): Promise<void>;
 }
 

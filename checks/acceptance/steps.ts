@@ -34,6 +34,7 @@ export async function submitSignIn(app: Driver, fields: SignInFields = {}): Prom
 }
 
 export async function signIn(app: Driver, fields?: SignInFields): Promise<void> {
+  if (app.connectToHost) return app.connectToHost(fields);
   if (await app.resumedSession?.()) return;
   await submitSignIn(app, fields);
   await app.expectGone('sign-in-submit');

@@ -23,7 +23,7 @@ import { hurry, lookBeforeEachTouch } from './touch-clock.ts';
 
 const expect = impatientExpect.configure({ timeout: PATIENCE_MS });
 
-const LOCAL = /^((https?|ws):\/\/127\.0\.0\.1[:/]|data:|blob:)/;
+const LOCAL = /^((https?|wss?):\/\/127\.0\.0\.1[:/]|data:|blob:)/;
 /** A finger that rests this long before it lifts starts no fling. */
 const SETTLE_MS = 150;
 export const DIRECTIONS = { left: [-1, 0], right: [1, 0], up: [0, -1], down: [0, 1] } as const;
@@ -41,6 +41,9 @@ export class BrowserDriver implements Driver {
   readonly consoleErrors: string[] = [];
   readonly page: Page;
   gestures = 0;
+  /** Where a launch goes. */
+  url: string;
+  connectToHost?: Driver['connectToHost'];
   readonly finger: Finger;
   private readonly options: BrowserOptions;
 
@@ -67,6 +70,7 @@ export class BrowserDriver implements Driver {
     this.page = page;
     this.finger = finger;
     this.options = options;
+    this.url = options.url;
     const checkAddress = (request: { url(): string }) => {
       if (!LOCAL.test(request.url())) this.faults.push(`A request left loopback: ${request.url()}`);
     };
@@ -80,7 +84,7 @@ export class BrowserDriver implements Driver {
 
   async launch(): Promise<void> {
     if (this.page.url() !== 'about:blank') return;
-    await this.page.goto(this.options.url);
+    await this.page.goto(this.url);
     assert.equal(await this.page.evaluate('typeof SharedArrayBuffer'), 'undefined', 'Safari has none, so nor may we.');
   }
 

@@ -9,7 +9,7 @@ process.env.GREENBOOK_RESULTS ??= join(CHECKOUT, 'test-results', String(process.
 
 export default defineConfig({
   testDir: '.',
-  testMatch: process.env.TOPIC ? 'scenarios.spec.ts' : '*.spec.ts',
+  testMatch: `${process.env.SPEC ?? (process.env.TOPIC ? 'scenarios' : '!(through-host)')}.spec.ts`,
   globalSetup: './build-app.ts',
   outputDir: process.env.GREENBOOK_RESULTS,
   fullyParallel: true,
