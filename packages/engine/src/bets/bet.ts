@@ -157,7 +157,7 @@ export function isExit(bet: Bet): boolean {
 export function countedOnce<B extends Bet>(unmatched: readonly B[]): B[] {
   const left = new Map(unmatched.map((bet) => [bet.id, bet]));
   for (const moved of unmatched) {
-    const old = left.get(moved.movedFrom ?? '');
+    const old = isInDoubt(moved) && left.get(moved.movedFrom ?? '');
     if (old) left.delete(old.side === 'LAY' && old.price > moved.price ? moved.id : old.id);
   }
   return [...left.values()];

@@ -1,5 +1,5 @@
 import type { Order } from '@greenbook/domain';
-import { unique } from 'remeda';
+import { partition, unique } from 'remeda';
 import { ORDER_TIMEOUT_MS } from '../ports/index.ts';
 import type { Context } from '../runtime/context.ts';
 import {
@@ -73,7 +73,9 @@ export class Comparison {
     const endings = await this.lookUp(absent, reading, urgent).finally(() => this.takeAll(listed, reading));
     this.takeAll(endings.orders, reading);
     for (const marketId of endings.closed) blotter.settle(marketId);
-    this.account(scope, absent, new Set(endings.orders.map((order) => blotter.find(order)?.id)), reading);
+    const [judged, deferred] = partition(absent, ({ marketId }) => endings.answered || this.isTrading(marketId));
+    for (const { marketId } of deferred) this.readSoon(marketId, LOOK_AGAIN_MS);
+    this.account(scope, judged, new Set(endings.orders.map((order) => blotter.find(order)?.id)), reading);
     this.claimLostMoves(scope);
   }
 
@@ -100,21 +102,28 @@ export class Comparison {
     absent: BetRecord[],
     reading: Reading,
     urgent: boolean,
-  ): Promise<{ orders: Order[]; closed: string[] }> {
+  ): Promise<{ orders: Order[]; closed: string[]; answered: boolean }> {
     const { venue, catalogue } = this.context.ports;
     const betIds = absent.flatMap(({ betId }) => betId ?? []);
     const orderRefs = absent.filter((bet) => isOverdue(bet, reading)).flatMap(({ orderRef }) => orderRef ?? []);
     const endings = await Promise.all([
       betIds.length > 0 ? venue.listEndedOrders({ betIds, urgent }) : [],
       orderRefs.length > 0 ? venue.listEndedOrders({ orderRefs, urgent }) : [],
-    ]);
-    const orders = endings.flat().filter((order) => isWholeStory(order, this.blotter.find(order)));
+    ]).catch(() => undefined);
+    const orders = (endings ?? []).flat().filter((order) => isWholeStory(order, this.blotter.find(order)));
     // A matched bet leaves the list when its market is settled, or when it is voided.
     const suspects = unique(
       [...absent, ...orders].filter((bet) => bet.sizeMatched > 0).map((bet) => bet.marketId),
     ).filter((marketId) => !this.blotter.settled.has(marketId));
     const open = suspects.length > 0 ? await catalogue.getMarkets(suspects) : [];
-    return { orders, closed: suspects.filter((marketId) => !open.some((market) => market.marketId === marketId)) };
+    const closed = suspects.filter((marketId) => !open.some((market) => market.marketId === marketId));
+    return { orders, closed, answered: endings !== undefined };
+  }
+
+  /** Until a market closes, a bet that is not among its current orders holds no money, whatever the ended ones would say. */
+  private isTrading(marketId: string): boolean {
+    const status = this.context.ports.feed.book(marketId)?.status;
+    return status !== undefined && status !== 'CLOSED' && !this.blotter.settled.has(marketId);
   }
 
   /** Decides what became of the bets that the list of current orders lacked. */

@@ -91,11 +91,9 @@ interface Run extends Pick<CloseTerms<CashOutPlan>, 'runner' | 'by'> {
   endTurn?: (() => void) | undefined;
 }
 
+/** A bet that is still on its way counts, since it may reach the book first. */
 function wouldMatch(legs: readonly CashOutLeg[], bet: BetRecord): boolean {
-  return (
-    isResting(bet) &&
-    legs.some((leg) => leg.side !== bet.side && sameRunner(leg, bet) && takes(leg.side, leg.price, bet.price))
-  );
+  return legs.some((leg) => leg.side !== bet.side && sameRunner(leg, bet) && takes(leg.side, leg.price, bet.price));
 }
 
 /** The one way to close: size it, clear our own bets out of its way, be sure of the position, size it again, and send. */
@@ -245,12 +243,19 @@ export class Closer {
     if (bets.length > 0) terms.onSending?.(bets, plan);
     // The trader is there to see what becomes of a close, so a full disk does not keep them in a position.
     const sending = { marketId, marketVersion, mayGoUnsaved: run.by === 'trader' && lineage.purpose !== 'dutch' };
-    for (const group of partition(bets, ({ follows }) => !follows).filter((each) => each.length > 0)) {
+    const [following, first] = partition(bets, ({ follows }) => follows === true);
+    const sendAll = async (group: ClosingBet[]): Promise<void> => {
+      if (group.length === 0) return;
       const { dispatched, answered } = sender.send(group, sending);
       void dispatched.then(run.endTurn);
       await answered;
-      if (group.some((bet) => blotter.get(bet.id)?.sizeMatched !== bet.size)) break;
-    }
+    };
+    // The first of two bets for a remainder goes the wrong way, so it must not wait in the market without the second.
+    await sendAll(
+      first.map((bet) => (following.some((next) => sameRunner(bet, next)) ? { ...bet, fillOrKill: true } : bet)),
+    );
+    const matched = first.filter((bet) => blotter.get(bet.id)?.sizeMatched === bet.size);
+    await sendAll(following.filter((next) => matched.some((bet) => sameRunner(bet, next))));
     return { status: 'sent', id, plan, bets };
   }
 }

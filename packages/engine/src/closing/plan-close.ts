@@ -30,6 +30,7 @@ import type { CloseGoal, ShownTerms } from '../api/commands.ts';
 import type { Policy } from '../api/policy.ts';
 import type { Bet, Dutch, MarketTrading } from '../api/state.ts';
 import { isResting } from '../bets/bet.ts';
+import { ROUNDING } from '../exits/holdings.ts';
 import type { Account } from '../ports/index.ts';
 
 /** A smaller reduction factor changes no price in a win market. */
@@ -88,6 +89,12 @@ export interface Share extends RunnerId {
   side: Side;
   stake: number;
   swing: Money;
+}
+
+/** Whether the plan closes more than the share, as a stake raised to a valid one can. */
+export function overshoots(input: Pick<CashOutInput, 'market'>, { legs }: CashOutPlan, share: Share): boolean {
+  const stake = sumBy(legs, (leg) => leg.size);
+  return stake > Math.round(share.stake) && payoutOf(input, legs) * (1 - ROUNDING / stake) > share.swing;
 }
 
 /** Closes that part alone, with bets on one side only. */
@@ -180,8 +187,8 @@ export function planClose(input: CloseInput, goal: CloseGoal, held?: Held): Clos
 
 /** The terms to send with a close. Take them at touch-down. */
 export function shownTerms({ legs, profit }: Pick<ClosePlan, 'legs' | 'profit'>, marketVersion: number): ShownTerms {
-  // Each leg as if it matched wholly at its limit, and a penny for the rounding of its stake.
-  const slippage = sumBy(legs, (leg) => Math.ceil((leg.size * Math.abs(leg.price - leg.averagePrice)) / 100) + 1);
+  // Each leg as if its prices all slipped as far as its limit allows the last one, and a penny for its rounding.
+  const slippage = sumBy(legs, (leg) => Math.ceil((leg.size * Math.abs(leg.price - leg.deepestPrice)) / 100) + 1);
   const limits = legs.map(pick(['selectionId', 'handicap', 'side', 'price', 'size']));
   return { marketVersion, profit, leastProfit: profit - slippage, legs: limits };
 }

@@ -31,6 +31,7 @@ import {
   dutchBets,
   hasMoreThanRemainder,
   type LimitFor,
+  overshoots,
   planClose,
   planShare,
   pricingOf,
@@ -100,6 +101,8 @@ export class TraderCloses {
         });
         const newStake = sumBy(plan.legs, (leg) => leg.size);
         if (newStake === 0) return refusal(stake === 0 ? 'BET_TAKEN_OR_LAPSED' : 'TOO_SMALL_TO_MOVE');
+        // An offset or a stop never closes more than its entries, as a stake raised to the minimum would.
+        if (bet.covers && overshoots(moment, plan, share)) return refusal('TOO_SMALL_TO_MOVE');
         const covers = bet.covers && mapValues(bet.covers, (ratio) => (ratio * stake) / newStake);
         return {
           plan,
@@ -216,6 +219,11 @@ export class TraderCloses {
 
 function planWithin(intent: CloseIntent, moment: Moment): ClosePlan {
   const plan = planClose(moment, intent.goal, { ...moment, limitFor: limitsOf(intent, moment) });
+  const isAsShown = plan.legs.every((leg, index) => {
+    const shown = intent.shown.legs[index];
+    return shown?.side === leg.side && sameRunner(shown, leg);
+  });
+  if (!isAsShown && !hasMoreThanRemainder(plan)) return { ...plan, status: 'flat', legs: [] };
   if (plan.status !== 'none') return plan;
   // An exit that matched under the finger can leave a remainder that faces the other way.
   const fresh = planClose(moment, intent.goal, moment);

@@ -132,7 +132,8 @@ export class Offsets {
       side: opposite(bracket.side),
       purpose: 'offset',
       covers: { [id]: covers / size },
-      sizedAt: isGreened(kind, offset) ? price : undefined,
+      // A stake that was raised to the minimum levels its entry at a lower price than its own.
+      sizedAt: isGreened(kind, offset) ? (covers * entry.price) / size : undefined,
     };
   }
 

@@ -2,9 +2,9 @@ import { addTicks, type CashOutPlan, opposite, type Price, sameRunner, swingPerS
 import { sumBy } from 'remeda';
 import { type BetRecord, isCloser, isResting } from '../bets/bet.ts';
 import type { Moment, Sized } from '../closing/closer.ts';
-import { payoutOf, planShare, pricingOf, type Share } from '../closing/plan-close.ts';
+import { overshoots, payoutOf, planShare, pricingOf, type Share } from '../closing/plan-close.ts';
 import { againstEntry } from './bracket.ts';
-import { type Holding, ROUNDING } from './holdings.ts';
+import type { Holding } from './holdings.ts';
 
 /** Some of one runner's stops, all on one side. */
 export type StopHoldings = [Holding, ...Holding[]];
@@ -27,16 +27,11 @@ export function planStops(
   const price = addTicks(moment.market.ladder, fair, slippageTicks * againstEntry(share.side));
   const planFor = (swing: number): CashOutPlan =>
     planShare({ ...pricingOf(moment, moment), slippageTicks }, { ...share, swing }, { price, rests });
-  // Raised to a valid stake it can be the better bet, but a stop may not close more than there is.
-  const overshoots = ({ legs }: CashOutPlan): boolean => {
-    const stake = sumBy(legs, (leg) => leg.size);
-    return stake > Math.round(share.stake) && payoutOf(moment, legs) * (1 - ROUNDING / stake) > share.swing;
-  };
   const nearest = planFor(share.swing);
-  if (!overshoots(nearest)) return nearest;
+  if (!overshoots(moment, nearest, share)) return nearest;
   const { step } = moment.account.stakeRules.sides[opposite(share.side)];
   const below = planFor(Math.max(0, share.swing - Math.ceil(step * swingPerStake(moment.market.kind, fair))));
-  return overshoots(below) ? { ...below, legs: [] } : below;
+  return overshoots(moment, below, share) ? { ...below, legs: [] } : below;
 }
 
 /**

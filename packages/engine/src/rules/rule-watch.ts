@@ -187,6 +187,8 @@ export class RuleWatch {
     const plan = rule.type === 'cashOutAtProfit' ? fair.taking() : fair.offering();
     if (plan.status === 'none') return refusal('NO_OFFERS', describeOpen(directory, marketId, plan.open));
     if (priceIsLine(moment.market.kind) && plan.raisesWorstCase) return refusal('RAISES_WORST_CASE');
-    return { plan, lineage: { purpose: 'cashOut' }, isInTheWay: () => true };
+    // It may have fired only to cancel.
+    const legs = hasMoreThanRemainder(fair.value()) && hasMoreThanRemainder(plan) ? plan.legs : [];
+    return { plan: { ...plan, legs }, lineage: { purpose: 'cashOut' }, isInTheWay: () => true };
   }
 }

@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { countedOnce } from '../src/bets/bet.ts';
+import { failing, holding, openRig, START } from './rig.ts';
+
+/** A scalp that leaves +0.40 or 0.00, which only two bets can level. */
+async function withRemainder(script) {
+  const { rig, market, id } = await holding('BACK', 1000, { script, exits: { offset: 10 } });
+  await rig.fill(rig.bets(market, 'offset')[0].id);
+  return { rig, market, id };
+}
+
+test('a deep cash-out may slip by its ticks, and not by the whole depth that it reaches', async () => {
+  const { rig, market } = await holding('BACK', 10_000);
+  const offers = (best) => ({
+    lay: [
+      [best, 9000],
+      [500, 50_000],
+    ],
+  });
+  market.setOffers(0, offers(305));
+  await rig.settle();
+  const { lift } = rig.touch(market);
+  market.setOffers(0, offers(450));
+  await rig.settle();
+  assert.equal((await lift()).outcome, 'notClosed');
+  assert.deepEqual(rig.shown(market, 'cashOut'), []);
+});
+
+test('a stop does not match our own bet that is still on its way', async () => {
+  const { rig, market } = await holding('BACK', 1000, { exits: { stop: 3 } });
+  Object.assign(rig.wire, { muted: true, place: rig.replyAfter(500) });
+  await rig.place(rig.intent(market, 'BACK', 325, 200));
+  await rig.settle();
+  rig.wire.place = undefined;
+  await rig.prices(market, 315, 330);
+  await rig.settle(2000);
+  assert.deepEqual(rig.shown(market, 'entry'), ['BACK 1000@300 EXECUTION_COMPLETE', 'BACK 200@325 CANCELLED']);
+  assert.deepEqual(
+    rig.bets(market, 'stop').map(({ averagePriceMatched }) => averagePriceMatched),
+    [330],
+  );
+});
+
+test('a rule that fires only to cancel sends no bets for a remainder', async () => {
+  const { rig, market } = await withRemainder({ startTime: START + 60_000 });
+  await rig.bet(market, 'BACK', 500, 1000);
+  await rig.addRule({ marketId: market.marketId, type: 'cashOutBeforeOff', seconds: 30 });
+  await rig.settle(35_000);
+  assert.deepEqual([rig.shown(market, 'cashOut'), rig.trading(market).unmatched], [[], []]);
+});
+
+test('the first of two bets for a remainder never waits in the market alone', async () => {
+  const { rig, market } = await withRemainder();
+  const { plan, lift } = rig.touch(market);
+  assert.deepEqual(
+    plan.legs.map(({ side }) => side),
+    ['BACK', 'LAY'],
+  );
+  rig.wire.place = (send) => {
+    market.setPrices(0, 250, 305);
+    return send();
+  };
+  assert.equal((await lift()).outcome, 'notClosed');
+  assert.deepEqual([rig.trading(market).unmatched, rig.sent('place').length], [[], 3]);
+});
+
+test('two bets for a remainder are not sent on the terms of another close', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  market.setPrices(1, 400, 410);
+  await rig.bet(market, 'BACK', 300, 1000, { offset: 10 });
+  await rig.fill(rig.bets(market, 'offset')[0].id);
+  await rig.bet(market, 'BACK', 400, 1000, { runner: 1 });
+  await rig.betElsewhere(market, 'LAY', 280, 1000);
+  const { lift } = rig.touch(market);
+  market.setPrices(1, 400, 400);
+  await rig.betElsewhere(market, 'LAY', 400, 1000, 1);
+  await lift();
+  assert.deepEqual(rig.shown(market, 'cashOut'), []);
+});
+
+test('a moved offset closes no more than its entry', async () => {
+  const policy = { offsetStake: 'greened' };
+  const raised = await holding('LAY', 100, { policy, exits: { offset: 6 } });
+  assert.deepEqual(raised.rig.shown(raised.market, 'offset'), ['BACK 100@330 EXECUTABLE']);
+  await raised.rig.prices(raised.market, 250, 252);
+  await raised.rig.move(raised.rig.bets(raised.market, 'offset')[0].id, 250);
+  assert.equal(raised.rig.bets(raised.market, 'offset').at(-1).sizeMatched, 120);
+
+  const { rig, market } = await holding('BACK', 1000, { policy, exits: { offset: 6 } });
+  const [{ id, size }] = rig.bets(market, 'offset');
+  await rig.fill(id, size - 80);
+  assert.equal((await rig.move(id, 290)).code, 'TOO_SMALL_TO_MOVE');
+  assert.equal(rig.find(id).sizeRemaining, 80);
+});
+
+test('a stop fires though the list of ended bets is down, and a bet that was never received is in its way', async () => {
+  const { rig, market } = await holding('BACK', 1000, { exits: { stop: 3 } });
+  Object.assign(rig.wire, { listEndedOrders: failing, place: () => [{ status: 'unknown', code: 'TIMEOUT' }] });
+  const lost = await rig.bet(market, 'LAY', 250, 1000);
+  rig.wire.place = undefined;
+  await rig.prices(market, 315, 320);
+  await rig.settle(25_000);
+  assert.equal(rig.find(lost).state, 'FAILED');
+  assert.deepEqual(
+    rig.bets(market, 'stop').map(({ state }) => state),
+    ['EXECUTION_COMPLETE'],
+  );
+});
+test('an old bet that still rests counts beside a successor that the exchange has', () => {
+  const old = { id: 'old', side: 'LAY', price: 200, state: 'EXECUTABLE' };
+  const ids = (state) =>
+    countedOnce([old, { ...old, id: 'new', price: 202, movedFrom: 'old', state }]).map(({ id }) => id);
+  assert.deepEqual([ids('PENDING'), ids('EXECUTABLE')], [['new'], ['old', 'new']]);
+});
