@@ -1,6 +1,6 @@
 import { type CloseGoal, planClose, shownTerms } from '@greenbook/engine';
 import { duringTouch } from './events.ts';
-import { checkCloseResult, checkShown } from './promises/trader-closes.ts';
+import { checkShown } from './promises/trader-closes.ts';
 import { type Scene, send } from './scene.ts';
 
 /** Reads the figure off the screen at touch-down, and sends it on release. The market may move in between. */
@@ -19,9 +19,7 @@ async function close(scene: Scene, goal: CloseGoal, { isTouched = true, presses 
     duringTouch(scene);
     await new Promise<void>((resolve) => app.clock.after(world.dice.int(0, 400), resolve));
   }
-  const check = checkCloseResult(world, app.desk, intent, touched);
-  const [first] = Array.from({ length: presses }, () => send(scene, { type: 'close', ...intent }));
-  if (first) check(await first);
+  for (let press = 0; press < presses; press++) void send(scene, { type: 'close', ...intent }, { touched });
 }
 
 export function cashOut(scene: Scene): Promise<void> {

@@ -4,6 +4,9 @@ import { SIDE_OPERATIONS } from './network.ts';
 import { type Happenings, type Scene, SIDES } from './scene.ts';
 import { DAY_MS, type World } from './world.ts';
 
+/** How much another device takes off a bet. */
+export const REDUCTION = 100;
+
 function someBet({ world, market }: Scene, size: 'sizeMatched' | 'sizeRemaining'): Order | undefined {
   return world.dice.pick(market.history.latest().bets.filter((bet) => bet[size] > 0));
 }
@@ -38,7 +41,7 @@ function changeElsewhere(scene: Scene): unknown {
   world.witness.meddled.add(market.marketId);
   return world.dice.chance(50)
     ? world.exchange.paper.venue.cancel(market.marketId, [bet.betId])
-    : world.exchange.paper.venue.reduce(bet.marketId, bet.betId, 100);
+    : world.exchange.paper.venue.reduce(bet.marketId, bet.betId, REDUCTION);
 }
 
 function fill(scene: Scene): void {

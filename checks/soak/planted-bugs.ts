@@ -1,31 +1,96 @@
 import { readFileSync } from 'node:fs';
 import { registerHooks } from 'node:module';
+import type { PromiseName } from './witness.ts';
 
-/** Bugs that show the soak can fail. Each rewrites a line of the engine as it is loaded. */
+/** Bugs that show the soak can fail. Each rewrites a line of the engine as it is loaded, and breaks a promise. */
 export const PLANTED_BUGS = {
   'resend-after-timeout': {
     file: 'orders/sender.ts',
     right: 'bets.forEach(({ id }, index) => {',
     wrong:
-      "if (outcomes[0]?.status === 'unknown') void this.place(bets, { book, marketVersion }); else bets.forEach(({ id }, index) => {",
+      "if (outcomes[0]?.status === 'unknown') void this.place(bets, { marketId, marketVersion }); else bets.forEach(({ id }, index) => {",
+    breaks: 'one-bet-a-tap',
   },
   'send-before-storing': {
     file: 'orders/sender.ts',
-    right: "if (!(await core.store.commit())) return 'JOURNAL_WRITE_FAILED';",
-    wrong: 'void core.store.commit();',
+    right: '!(await context.store.commit())',
+    wrong: 'void context.store.commit()',
+    breaks: 'stored-first',
   },
   'trust-late-reports': {
     file: 'bets/merge.ts',
     right: 'overrules ? progressOf(report) : join(bet, report)',
     wrong: 'progressOf(report)',
+    breaks: 'ledger',
   },
   'stop-leaves-offset': {
-    file: 'exits/stop-closer.ts',
-    right: '[...entries.filter(isResting), ...exits, ...others]',
-    wrong: '[...entries.filter(isResting), ...others]',
+    file: 'exits/stop-close.ts',
+    right: " || ids.has(bet.parentId ?? '')",
+    wrong: '',
+    breaks: 'clear-way',
   },
-  'restart-forgets-stops': { file: 'recovery.ts', right: 'plans.restore(saved.plan);', wrong: '' },
-} as const;
+  'restart-forgets-stops': {
+    file: 'assembly.ts',
+    right: 'brackets.restore(saved.bracket)',
+    wrong: 'brackets.restore([])',
+    breaks: 'protected',
+  },
+  'close-ignores-shown-terms': {
+    file: 'closing/trader-closes.ts',
+    right: 'const { marketId, goal, shown } = intent;\n    const changed',
+    wrong:
+      'intent = { ...intent, shown: shownTerms(planClose(moment, intent.goal, moment), moment.book.version) };\n const { marketId, goal, shown } = intent;\n const changed',
+    breaks: 'shown-terms',
+  },
+  'hedge-leaves-exits': {
+    file: 'closing/trader-closes.ts',
+    right: '!runner || sameRunner(runner, bet)',
+    wrong: '!runner',
+    breaks: 'clear-way',
+  },
+  'moved-close-keeps-stake': {
+    file: 'orders/amending.ts',
+    right: 'if (bet.sizedAt !== undefined) return traderCloses',
+    wrong: 'if (false) return traderCloses',
+    breaks: 'no-reversal',
+  },
+  'rule-takes-any-price': {
+    file: 'rules/rule-watch.ts',
+    right: 'fair.taking() : fair.offering()',
+    wrong: 'fair.taking() : fair.atAnyPrice()',
+    breaks: 'fair-price',
+  },
+  'rule-gives-up': {
+    file: 'triggers/triggers.ts',
+    right: "'unfilled' : 'interrupted'",
+    wrong: "'unfilled' : 'closed'",
+    breaks: 'rules-persist',
+  },
+  'guarded-while-held-up': {
+    file: 'exits/stops.ts',
+    right: '!reason && canClose()',
+    wrong: 'canClose()',
+    breaks: 'guarded',
+  },
+  'pennies-move-a-stop': {
+    file: 'markets/fair-price.ts',
+    right: '>= least',
+    wrong: '>= 1',
+    breaks: 'true-trigger',
+  },
+  'dutch-passes-limits': {
+    file: 'gate/check-bet.ts',
+    right: 'limitRefusal(state, alone, format)',
+    wrong: "intent.origin === 'dutch' ? undefined : limitRefusal(state, alone, format)",
+    breaks: 'limits-hold',
+  },
+  'limit-refuses-a-close': {
+    file: 'gate/limits.ts',
+    right: 'export function addsRisk(state: EngineState, proposal: Proposal): boolean {',
+    wrong: 'export function addsRisk(state, proposal) { return true;',
+    breaks: 'closes-pass',
+  },
+} as const satisfies Record<string, { file: string; right: string; wrong: string; breaks: PromiseName }>;
 
 export type PlantedBug = keyof typeof PLANTED_BUGS;
 

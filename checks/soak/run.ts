@@ -11,8 +11,8 @@ import { TRADES } from './trader.ts';
 import type { Fault, PromiseName } from './witness.ts';
 import { createWorld, NO_HAZARDS, type World } from './world.ts';
 
-const TURNS = 30;
-const PAUSES_MS = [0, 0, 20, 150, 400, 400, 1000, 1000, 2500, 7000] as const;
+const TURNS = 40;
+const PAUSES_MS = [0, 0, 0, 20, 150, 150, 400, 400, 400, 1000, 1000, 2500, 7000] as const;
 const ALWAYS = new Set(['bet', 'priceMove']);
 /** The longest that a late reply, a timed-out bet and then a stop's orders can take, with room to spare. */
 const CALM_STEP_MS = 20_000;

@@ -1,9 +1,10 @@
 import type { Side } from '@greenbook/domain';
-import type { Action, Command, ResultOf } from '@greenbook/engine';
+import type { Action, ResultOf } from '@greenbook/engine';
 import { COMMAND_LIFE_MS } from '@greenbook/engine';
 import type { App } from './app.ts';
+import type { Moment } from './audit/market-history.ts';
+import { deliver } from './commands.ts';
 import type { MovingMarket } from './moving-market.ts';
-import type { SentCommand } from './witness.ts';
 import type { World } from './world.ts';
 
 export interface Scene {
@@ -17,37 +18,14 @@ export type Happenings = Record<string, readonly [lots: number, run: (scene: Sce
 
 export const SIDES = ['BACK', 'LAY'] as const satisfies Side[];
 
-/** Hands the engine a command, new or repeated, and notes what it was asked and what it said. */
-export async function deliver<A extends Action>(
-  { world, app }: Scene,
-  sent: SentCommand & { command: Command<A> },
-): Promise<ResultOf<A>> {
-  const { witness } = world;
-  const { id, action } = sent.command as Command;
-  const at = world.clock.now();
-  world.note(() => `  command ${id} ${JSON.stringify(action)}`);
-  if (action.type === 'close') witness.closes.add(action);
-  const result = await app.desk.engine.send<A>(sent.command);
-  world.note(() => `  result ${id} ${JSON.stringify(result)}`);
-  sent.results.push(result);
-  if (action.type === 'close') witness.closes.delete(action);
-  if (action.type === 'place' && result.status === 'sent') {
-    const { marketId, exits, legs } = action;
-    result.ids.forEach((ref, index) => {
-      const leg = legs[index];
-      if (leg && !witness.taps.has(ref)) witness.taps.set(ref, { ...leg, id: ref, at, marketId, exits });
-    });
-  }
-  return result;
-}
-
+/** Sends the action as a new command. */
 export function send<A extends Action>(
-  scene: Scene,
+  { world, app }: Scene,
   action: A,
-  expiresAt = scene.app.desk.feed.timeOfDay() + COMMAND_LIFE_MS,
+  { expiresAt = app.desk.feed.timeOfDay() + COMMAND_LIFE_MS, touched }: { expiresAt?: number; touched?: Moment } = {},
 ): Promise<ResultOf<A>> {
-  const { world } = scene;
-  const sent = { command: { id: world.newId(), expiresAt, action }, results: [], launch: world.launches };
+  const command = { id: world.newId(), expiresAt, action };
+  const sent = { command, touched, deliveries: 0, results: [], launch: world.launches };
   world.witness.commands.push(sent);
-  return deliver<A>(scene, sent);
+  return deliver<A>(world, app.desk, sent);
 }

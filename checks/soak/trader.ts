@@ -1,9 +1,9 @@
 import type { Side } from '@greenbook/domain';
 import type { Bet, BetIntent, Leg, MarketTrading, RuleRequest } from '@greenbook/engine';
 import { cashOut, cashOutAll, completeDutch, hedge } from './closing-trader.ts';
+import { deliver } from './commands.ts';
 import { closingStake } from './events.ts';
-import { checkLimits, checkMoveLimits } from './promises/limits.ts';
-import { deliver, type Happenings, type Scene, SIDES, send } from './scene.ts';
+import { type Happenings, type Scene, SIDES, send } from './scene.ts';
 
 /** Longer ago than the engine's reckoning of the exchange's time can be out. */
 const LONG_EXPIRED_MS = 20_000;
@@ -25,14 +25,11 @@ function placing({ market }: Scene, terms: Terms): { type: 'place' } & BetIntent
 }
 
 async function tap(scene: Scene, terms: Terms): Promise<void> {
-  const { world, app } = scene;
+  const { world } = scene;
   const action = placing(scene, terms);
-  const check = checkLimits(world, app.desk, action);
   const sending = send(scene, action);
   const bouncing = world.dice.chance(15) ? send(scene, action) : undefined;
-  const result = await sending;
-  check(result);
-  if (result.status !== 'sent' || !bouncing) return;
+  if ((await sending).status !== 'sent' || !bouncing) return;
   const { status } = await bouncing;
   world.witness.expect('one-bet-a-tap', status === 'bounce', () => `A bounce was ${status}.`);
 }
@@ -62,7 +59,7 @@ function dutch(scene: Scene): Promise<void> {
 async function expiredBet(scene: Scene): Promise<void> {
   const { clock, witness } = scene.world;
   const action = placing(scene, { origin: 'slip', legs: [someLeg(scene, scene.market.someRunner(), 'BACK')] });
-  const { status } = await send(scene, action, clock.now() - LONG_EXPIRED_MS);
+  const { status } = await send(scene, action, { expiresAt: clock.now() - LONG_EXPIRED_MS });
   witness.expect('commands', status === 'refused', () => `An expired command was ${status}.`);
 }
 
@@ -70,33 +67,36 @@ async function expiredBet(scene: Scene): Promise<void> {
 function repeatCommand(scene: Scene): unknown {
   const { dice, witness } = scene.world;
   const sent = dice.pick(witness.commands.filter(({ command }) => /place|close/.test(command.action.type)).slice(-2));
-  return sent && deliver(scene, sent);
+  return sent && deliver(scene.world, scene.app.desk, sent);
 }
 
 /** One of the unmatched or unanswered bets on screen. */
 function someUnmatched(scene: Scene): Bet | undefined {
-  const chosen = scene.world.dice.pick(tradingIn(scene)?.unmatched ?? []);
-  if (chosen?.parentId) scene.world.witness.meddled.add(chosen.marketId);
-  return chosen;
+  return scene.world.dice.pick(tradingIn(scene)?.unmatched ?? []);
 }
 
-async function move(scene: Scene): Promise<void> {
-  const { world, market, app } = scene;
-  const chosen = someUnmatched(scene);
-  if (!chosen) return;
-  const { runners, version: marketVersion } = market.script.book;
-  const runner = runners.findIndex(({ selectionId }) => selectionId === chosen.selectionId);
-  const price = market.priceFor(runner, chosen.side, world.dice.pick([-30, -8, 0, 0, 1, 2, 4]));
-  const check = checkMoveLimits(world, app.desk, chosen, price);
-  const moving = { marketId: market.marketId, price };
-  world.witness.moves.add(moving);
-  check(await send(scene, { type: 'move', bet: chosen.id, price, marketVersion, origin: 'slip' }));
-  world.witness.moves.delete(moving);
+function indexOf({ market }: Scene, { selectionId }: { selectionId: number }): number {
+  return market.script.book.runners.findIndex((runner) => runner.selectionId === selectionId);
 }
 
-async function addRule(scene: Scene): Promise<void> {
+function move(scene: Scene): unknown {
   const { world, market } = scene;
-  const { dice, witness } = world;
+  const closing = tradingIn(scene)?.unmatched.findLast(({ purpose }) => purpose === 'hedge' || purpose === 'cashOut');
+  const chosen = closing && world.dice.chance(70) ? closing : someUnmatched(scene);
+  if (!chosen) return;
+  const price = market.priceFor(indexOf(scene, chosen), chosen.side, world.dice.pick([-30, -8, 0, 0, 1, 2, 4]));
+  return send(scene, {
+    type: 'move',
+    bet: chosen.id,
+    price,
+    marketVersion: market.script.book.version,
+    origin: 'slip',
+  });
+}
+
+function addRule(scene: Scene): unknown {
+  const { world, market } = scene;
+  const { dice } = world;
   const { marketId } = market;
   const price = market.priceFor(0, 'BACK', 2);
   const rule = dice.pick<[RuleRequest, ...RuleRequest[]]>([
@@ -105,44 +105,30 @@ async function addRule(scene: Scene): Promise<void> {
     { marketId, type: 'cashOutBeforeOff', seconds: dice.int(15, 50) },
     { marketId, type: 'priceAlert', runner: market.script.runner(0), direction: 'atOrAbove', price },
   ]);
-  const ruleIds = () => tradingIn(scene)?.rules.map(({ id }) => id) ?? [];
-  const before = ruleIds();
-  const seenAt = world.clock.now();
-  const adding = send(scene, { type: 'addRule', rule });
-  const after = ruleIds();
-  for (const id of before) if (!after.includes(id)) witness.removed.add(id);
-  const added = after.find((id) => !before.includes(id));
-  if ((await adding).status === 'done' && added) witness.rules.set(added, { ...rule, seenAt });
+  return send(scene, { type: 'addRule', rule });
 }
 
 function setStop(scene: Scene): unknown {
   const { world, market } = scene;
   const { selectionId, handicap, side } = closingStake(scene);
   const runner = { selectionId, handicap };
-  const index = market.script.book.runners.findIndex((each) => each.selectionId === selectionId);
-  const trigger = market.priceFor(index, side, -world.dice.int(1, 6));
-  const { marketId } = market;
-  world.witness.wholeStops.push({ marketId, ...runner });
-  return send(scene, { type: 'setStop', marketId, runner, trigger, trailing: world.dice.chance(30) });
+  const trigger = market.priceFor(indexOf(scene, runner), side, -world.dice.int(1, 6));
+  return send(scene, { type: 'setStop', marketId: market.marketId, runner, trigger, trailing: world.dice.chance(30) });
 }
 
 function changeStop(scene: Scene): unknown {
-  const { dice, witness } = scene.world;
+  const { dice } = scene.world;
   const stop = dice.pick(tradingIn(scene)?.stops ?? []);
   if (!stop) return;
-  if (dice.chance(70)) {
-    witness.movedStops.add(stop.id);
-    return send(scene, { type: 'moveStop', stopId: stop.id, trigger: stop.trigger + dice.int(-20, 20) });
-  }
-  witness.removed.add(stop.id);
-  return send(scene, { type: 'removeStop', stopId: stop.id });
+  return dice.chance(70)
+    ? send(scene, { type: 'moveStop', stopId: stop.id, trigger: stop.trigger + dice.int(-20, 20) })
+    : send(scene, { type: 'removeStop', stopId: stop.id });
 }
 
 function cancelAll(scene: Scene): unknown {
-  const { world, market } = scene;
-  for (const { marketId } of world.markets) world.witness.meddled.add(marketId);
-  const { marketId } = market;
-  const scope = world.dice.pick(['account', { marketId }, { marketId, side: world.dice.pick(SIDES) }] as const);
+  const { dice } = scene.world;
+  const { marketId } = scene.market;
+  const scope = dice.pick(['account', { marketId }, { marketId, side: dice.pick(SIDES) }]);
   return send(scene, { type: 'cancel', scope });
 }
 
@@ -153,11 +139,11 @@ function keepInPlay(scene: Scene): unknown {
 
 export const TRADES: Happenings = {
   bet: [14, bet],
-  hedge: [3, hedge],
-  cashOut: [3, cashOut],
+  hedge: [5, hedge],
+  cashOut: [5, cashOut],
   cashOutAll: [1, cashOutAll],
   closeByHand: [2, closeByHand],
-  addRule: [4, addRule],
+  addRule: [6, addRule],
   dutch: [2, dutch],
   completeDutch: [2, completeDutch],
   cancel: [2, (scene) => send(scene, { type: 'cancel', scope: { ids: [someUnmatched(scene)?.id ?? ''] } })],

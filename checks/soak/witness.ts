@@ -9,6 +9,7 @@ import type {
   Result,
   RuleRequest,
 } from '@greenbook/engine';
+import type { Moment } from './audit/market-history.ts';
 
 export interface Tap extends RunnerId {
   id: string;
@@ -24,12 +25,15 @@ export interface Placing extends PlaceInstruction {
   marketId: string;
   purpose: BetPurpose;
   parentId: string | undefined;
-  /** It left while a close of the trader's was under way. */
+  /** It left for a close of the trader's, or for a closing bet that the trader moved. */
   isTradersClose: boolean;
 }
 
 export interface SentCommand {
   command: Command;
+  /** For a close, its market at touch-down. */
+  touched: Moment | undefined;
+  deliveries: number;
   /** The first, and then each repeat's. */
   results: Result[];
   /** The launch of the app that first took it. */

@@ -82,7 +82,7 @@ export async function createWorld(seed: number, trace: ((line: string) => void) 
   });
   const newMarket = () => new MovingMarket({ dice, clock, exchange, note }, source);
   const markets: World['markets'] = [newMarket()];
-  if (dice.chance(40)) markets.push(newMarket());
+  if (dice.chance(30)) markets.push(newMarket());
   const policy: Policy = {
     ...DEFAULT_POLICY,
     offsetDirection: dice.pick(['profit', 'profit', 'profit', 'higherLay']),

@@ -11,6 +11,19 @@ function describe(legs: readonly Wager[]): string {
   return legs.map(({ side, size, price, selectionId }) => `${side} ${size}@${price} on ${selectionId}`).join(', ');
 }
 
+/** A minimum stake, or the first above it whose winnings round fairly. */
+function isLeast({ size }: Wager): boolean {
+  return size <= MINIMUM_STAKE + 5;
+}
+
+/** How far past level a stake may go: by its rounding or, raised to the minimum, as far as still betters the worst result. */
+function overshootOf(moment: Moment, leg: Wager, legs: readonly Wager[]): number {
+  const odds = oddsOf(moment, leg.price);
+  if (!isLeast(leg)) return 2 * odds;
+  const bettersMarket = legs.length > 1 && endingOf(moment, legs) >= endingOf(moment, []);
+  return 2 * odds + leg.size * (bettersMarket ? odds : leg.side === 'BACK' ? odds - 1 : 1);
+}
+
 /** A lay may be sized at any price from the best on offer up to its limit, and is smallest in effect at the best. */
 function atLeastEffect(moment: Moment, leg: Wager): Wager {
   const best = moment.prices.get(leg.selectionId)?.LAY[0]?.[0] ?? Infinity;
@@ -19,17 +32,20 @@ function atLeastEffect(moment: Moment, leg: Wager): Wager {
 
 /**
  * Whether the legs take a runner past level by more than the nearest valid stake could. A whole market may be levelled
- * to any runner's swing, and a single runner only to none.
+ * to any runner's swing, or with a bet on every runner to any at all, and a single runner only to none.
  */
 function reverses(moment: Moment, legs: readonly Wager[], isWholeMarket: boolean): boolean {
   const matched = matchedOf(moment.bets);
   const least = legs.map((leg) => atLeastEffect(moment, leg));
   const levels = [0, ...(isWholeMarket ? moment.selectionIds.map((id) => swingOf(moment, matched, id)) : [])];
-  let [lowest, highest] = [Math.min(...levels), Math.max(...levels)];
-  for (const { selectionId, price } of legs) {
+  const isEveryRunner =
+    isWholeMarket && !moment.isLine && moment.selectionIds.every((id) => legs.some((leg) => leg.selectionId === id));
+  let [lowest, highest] = isEveryRunner ? [-Infinity, Infinity] : [Math.min(...levels), Math.max(...levels)];
+  for (const leg of legs) {
+    const { selectionId } = leg;
     const change = swingOf(moment, least, selectionId);
     const after = swingOf(moment, matched, selectionId) + change;
-    const allowance = (MINIMUM_STAKE / 2) * oddsOf(moment, price) + roundingOf(matched);
+    const allowance = overshootOf(moment, leg, legs) + roundingOf(matched);
     if (change < 0) highest = Math.min(highest, after + allowance);
     if (change > 0) lowest = Math.max(lowest, after - allowance);
   }
@@ -42,20 +58,32 @@ function endingOf(moment: Moment, legs: readonly Wager[]): number {
 }
 
 /** Two valid bets can close what is too small for one. The first is a minimum stake the wrong way, and is judged with the second. */
-function isFirstOfPair({ shown }: CloseIntent, [leg, ...more]: readonly Wager[]): boolean {
-  const [first, second] = shown.legs.filter(({ selectionId }) => selectionId === leg?.selectionId);
-  return !!second && more.length === 0 && leg?.side === first?.side && (leg?.size ?? 0) <= MINIMUM_STAKE;
+function isFirstOfPair({ shown }: CloseIntent, leg: Wager): boolean {
+  const [first, second] = shown.legs.filter(({ selectionId }) => selectionId === leg.selectionId);
+  return leg.side === first?.side && second?.side === otherSide(leg.side) && isLeast(leg);
+}
+
+/** The engine's bets and its prices may each be of a different moment. */
+function holdsAtSome(moments: Moment[], holds: (moment: Moment) => boolean): boolean {
+  const pricedAt =
+    ({ prices, selectionIds }: Moment) =>
+    (moment: Moment) =>
+      holds({ ...moment, prices, selectionIds });
+  return moments.some(holds) || moments.some((priced) => moments.some(pricedAt(priced)));
 }
 
 function keepsTerms(moment: Moment, legs: readonly Wager[], close: CloseIntent): boolean {
-  const { shown } = close;
-  const isPastLimit = (leg: Wager) =>
-    shown.legs.some(
-      ({ selectionId, side, price }) =>
-        selectionId === leg.selectionId && side === leg.side && ticksWorse(moment, side, leg.price, price) > 0,
-    );
+  const { shown, goal } = close;
+  const isPastLimit = ({ selectionId, side, price }: Wager) => {
+    const own = shown.legs.filter((leg) => leg.selectionId === selectionId && leg.side === side);
+    const limits = goal.type === 'hedge' ? [goal] : own;
+    return limits.length > 0 && limits.every((limit) => ticksWorse(moment, side, price, limit.price) > 0);
+  };
   if (legs.some(isPastLimit)) return false;
-  return isFirstOfPair(close, legs) || endingOf(moment, legs) >= shown.leastProfit - roundingOf(moment.bets);
+  return (
+    legs.some((leg) => isFirstOfPair(close, leg)) ||
+    endingOf(moment, legs) >= shown.leastProfit - roundingOf(moment.bets)
+  );
 }
 
 /** Across a gap no offer is fair, and the most that could be is a sane spread from the other side, or the last trade. */
@@ -69,12 +97,17 @@ function isNearFair({ policy }: World, moment: Moment, leg: Wager, slippageTicks
   return Math.max(pastOffer, pastFair) <= slippageTicks;
 }
 
+/** The trader moved a closing bet to this price. */
+export function isMove({ witness }: World, { marketId, price }: Pick<Placing, 'marketId' | 'price'>): boolean {
+  return [...witness.moves].some((move) => move.marketId === marketId && move.price === price);
+}
+
 /** Of our own bets, those that the close had to cancel first: they could match it, or match after it and reverse it. */
-function isInTheWay({ witness }: World, moment: Moment, leg: Placing, bet: Order): boolean {
+function isInTheWay(world: World, moment: Moment, leg: Placing, bet: Order): boolean {
   if (bet.sizeRemaining === 0 || bet.selectionId !== leg.selectionId) return false;
-  if (leg.purpose !== 'stop') return true;
+  if (leg.purpose !== 'stop' && !isMove(world, leg)) return true;
   const wouldMatch = bet.side !== leg.side && ticksWorse(moment, leg.side, leg.price, bet.price) >= 0;
-  return wouldMatch || (leg.parentId !== undefined && witness.placingOf(bet)?.parentId === leg.parentId);
+  return wouldMatch || (leg.parentId !== undefined && world.witness.placingOf(bet)?.parentId === leg.parentId);
 }
 
 function checkWayIsClear(world: World, moments: Moment[], leg: Placing): void {
@@ -115,9 +148,8 @@ function checkPrice(world: World, moments: Moment[], request: PlaceRequest, legs
   const isStop = legs[0]?.purpose === 'stop';
   const asked = isStop ? [] : [...witness.closes].filter((close) => close.marketId === marketId);
   const keeps = (close: CloseIntent) =>
-    close.shown.marketVersion === marketVersion && moments.some((moment) => keepsTerms(moment, legs, close));
-  const isMove = [...witness.moves].some((move) => move.marketId === marketId && move.price === legs[0]?.price);
-  if (isMove || asked.some(keeps)) return;
+    close.shown.marketVersion === marketVersion && holdsAtSome(moments, (moment) => keepsTerms(moment, legs, close));
+  if (legs.some((leg) => isMove(world, leg)) || asked.some(keeps)) return;
 
   const isAutomatic = isStop || state.trading[marketId]?.rules.some(({ type }) => type !== 'priceAlert');
   const slippage = isStop ? policy.stopSlippageTicks : policy.cashOutSlippageTicks;
@@ -136,7 +168,7 @@ function checkPrice(world: World, moments: Moment[], request: PlaceRequest, legs
 function checkNotReversed(world: World, moments: Moment[], legs: readonly Wager[], purpose: string): void {
   world.witness.expect(
     'no-reversal',
-    moments.some((moment) => !reverses(moment, legs, purpose === 'cashOut')),
+    holdsAtSome(moments, (moment) => !reverses(moment, legs, purpose === 'cashOut')),
     () => `The ${purpose} ${describe(legs)} reverses the position.`,
   );
 }
@@ -146,8 +178,9 @@ export function checkClose(world: World, request: PlaceRequest, placings: Placin
   const [first] = legs;
   if (!first) return;
   const moments = world.market(request.marketId).history.since(world.delays.horizon());
-  if (![...world.witness.closes].some((close) => close.marketId === request.marketId && isFirstOfPair(close, legs)))
-    checkNotReversed(world, moments, legs, first.purpose);
+  const asked = [...world.witness.closes].filter(({ marketId }) => marketId === request.marketId);
+  const alone = legs.filter((leg) => !asked.some((close) => isFirstOfPair(close, leg)));
+  checkNotReversed(world, moments, alone, first.purpose);
   checkPrice(world, moments, request, legs, state);
   for (const leg of legs) checkWayIsClear(world, moments, leg);
   if (first.purpose === 'stop') checkTrigger(world, first, state.trading[request.marketId]?.stops ?? []);

@@ -3,6 +3,7 @@ import type { Order } from '@greenbook/domain';
 import type { Bet, EngineState } from '@greenbook/engine';
 import { sumBy } from 'remeda';
 import { bestOf, matchedOf, roundingOf, unmatchedOf, worstCaseOf } from '../audit/auditor.ts';
+import { REDUCTION } from '../events.ts';
 import { DAY_MS, type World } from '../world.ts';
 
 function termsOf({
@@ -81,7 +82,11 @@ async function compareMoney(world: World, state: EngineState): Promise<string[]>
 /** Each bet that matched in full is announced once at most. A failed write can lose the record of an alert, so then it may repeat. */
 function countAlerts({ witness, exchange }: World): string[] {
   const orders = [...exchange.paper.orders(), ...exchange.paper.clearedOrders()];
-  const filled = orders.filter((order) => order.sizeMatched + order.sizeVoided >= order.size).length;
+  const filled = orders.filter(({ marketId, size, sizeMatched, sizeVoided, sizeCancelled }) => {
+    // The rest of a bet that was reduced elsewhere can match in full.
+    const reduced = witness.meddled.has(marketId) && sizeCancelled % REDUCTION === 0 ? sizeCancelled : 0;
+    return sizeMatched + sizeVoided > 0 && sizeMatched + sizeVoided + reduced >= size;
+  }).length;
   const told = [...witness.alerts.values()].filter(({ title }) => title === 'Bet matched').length;
   return told > filled && !witness.storageFailed ? [`${filled} bets matched, and ${told} alerts said so.`] : [];
 }

@@ -34,7 +34,9 @@ export function contestOf(world: World, marketId: string, book: MarketBook | und
 
 /** An exit is withdrawn once its position is closed, so it is no risk. */
 function withoutRestingExits(bets: readonly Bet[]): Bet[] {
-  return bets.map((bet) => (isExit(bet) ? { ...bet, sizeRemaining: 0 } : bet));
+  // Nor can a bet that is being moved match as well as its successor.
+  const isMoving = ({ id }: Bet) => bets.some(({ movedFrom, betId }) => movedFrom === id && betId === undefined);
+  return bets.map((bet) => (isExit(bet) || isMoving(bet) ? { ...bet, sizeRemaining: 0 } : bet));
 }
 
 /** The tightest limit on what this market may stand to lose. The bets are those on screen, since some are yet to arrive. */
@@ -72,14 +74,17 @@ function breach(world: World, desk: Desk, marketId: string, added: Wager[], move
   return undefined;
 }
 
-/** One bet that betters the worst result and reverses nothing, with nothing unmatched beside it but offsets. */
+/** One bet that closes some of its runner and betters the worst result, with nothing unmatched but that runner's offsets. */
 function isTrueClose(world: World, desk: Desk, marketId: string, [leg, ...more]: Wager[]): boolean {
   const contest = contestOf(world, marketId, desk.feed.book(marketId));
   const bets = desk.engine.state().trading[marketId]?.bets ?? [];
-  if (!leg || more.length > 0 || bets.some((bet) => bet.sizeRemaining > 0 && bet.purpose !== 'offset')) return false;
+  if (!leg || more.length > 0) return false;
+  const isItsOffset = (bet: Bet) =>
+    bet.purpose === 'offset' && bet.selectionId === leg.selectionId && bet.side === leg.side;
+  if (bets.some((bet) => bet.sizeRemaining > 0 && !isItsOffset(bet))) return false;
   const [before, after] = [matchedOf(bets), [...matchedOf(bets), leg]];
-  const isReversed = swingOf(contest, before, leg.selectionId) * swingOf(contest, after, leg.selectionId) < 0;
-  return !isReversed && worstOf(contest, after) > worstOf(contest, before) + roundingOf(bets);
+  const left = swingOf(contest, after, leg.selectionId) / swingOf(contest, before, leg.selectionId);
+  return left >= 0 && left < 1 && worstOf(contest, after) > worstOf(contest, before) + roundingOf(bets);
 }
 
 /** Call it just before the bet is sent, and hand what it returns the result. */

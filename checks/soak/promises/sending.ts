@@ -3,7 +3,7 @@ import type { EngineState, PlaceRequest } from '@greenbook/engine';
 import { isDeepEqual } from 'remeda';
 import { isExit, type Placing } from '../witness.ts';
 import type { World } from '../world.ts';
-import { checkClose, checkMovedClose } from './closes.ts';
+import { checkClose, checkMovedClose, isMove } from './closes.ts';
 import { checkWithinEntry } from './exits.ts';
 
 interface OrderCall {
@@ -36,7 +36,9 @@ export function checkPlacing(world: World, request: PlaceRequest, state: EngineS
     // The engine calls a tapped bet a hedge when it takes the place of exits. It still has the trader's own stake and price.
     const purpose = witness.taps.has(instruction.orderRef) && isExit(bet) ? 'entry' : (bet?.purpose ?? 'external');
     const parentId = bet?.parentId;
-    const isTradersClose = isClosing && ['cashOut', 'hedge', 'dutch'].includes(purpose);
+    const isTradersClose =
+      (isClosing && ['cashOut', 'hedge', 'dutch'].includes(purpose)) ||
+      (isExit({ purpose }) && isMove(world, { marketId, price: instruction.price }));
     return { ...instruction, at: clock.now(), marketId, purpose, parentId, isTradersClose };
   });
   world.note(() => `placing ${JSON.stringify(placings)}`);

@@ -17,6 +17,12 @@ export function openStakeOn(now: Moment, selectionId: number, level = 0): number
   return (swingOf(now, matchedOf(now.bets), selectionId) - level) / oddsOf(now, price);
 }
 
+/** The swing that every runner has, which is no position at all. */
+export function commonSwingOf(now: Moment): number {
+  const swings = now.isLine ? [0] : now.selectionIds.map((id) => swingOf(now, matchedOf(now.bets), id));
+  return Math.max(0, Math.min(...swings)) + Math.min(0, Math.max(...swings));
+}
+
 /** The swings that the market could be levelled to. */
 function levelsOf(now: Moment): number[] {
   return now.isLine ? [0] : [...new Set([0, ...now.selectionIds.map((id) => swingOf(now, matchedOf(now.bets), id))])];

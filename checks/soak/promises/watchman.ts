@@ -6,7 +6,7 @@ import { CLOSABLE, MINIMUM_STAKE, otherSide, priceReaching, ticksWorse } from '.
 import { isExit } from '../witness.ts';
 import type { World } from '../world.ts';
 import { hasWholeStop } from './exits.ts';
-import { hasPassedTrigger, isLevel, isRuleDue, openStakeOn } from './triggers.ts';
+import { commonSwingOf, hasPassedTrigger, isLevel, isRuleDue, openStakeOn } from './triggers.ts';
 
 const LOOK_EVERY_MS = 500;
 
@@ -21,13 +21,16 @@ function allowedMs({ delays }: World): number {
 function isStopDue(world: World, now: Moment, stop: Stop): boolean {
   const { witness } = world;
   const sign = stop.side === 'BACK' ? 1 : -1;
-  if (!hasPassedTrigger(world, now, stop) || sign * openStakeOn(now, stop.selectionId) < CLOSABLE) return false;
+  if (!hasPassedTrigger(world, now, stop) || sign * openStakeOn(now, stop.selectionId, commonSwingOf(now)) < CLOSABLE)
+    return false;
   if (!witness.taps.has(stop.id)) return true;
   const left = sumBy(now.bets, (bet) => {
     if (bet.orderRef === stop.id) return bet.sizeMatched;
     return bet.selectionId === stop.selectionId && bet.side !== stop.side ? -1.25 * bet.sizeMatched : 0;
   });
-  return left >= CLOSABLE;
+  const closedByOtherRunners =
+    openStakeOn(now, stop.selectionId) - openStakeOn(now, stop.selectionId, commonSwingOf(now));
+  return left - 1.25 * Math.abs(closedByOtherRunners) >= CLOSABLE;
 }
 
 /** A trailing stop follows other people's money, never ours or a few pence. */
@@ -86,10 +89,13 @@ export function keepWatch(world: World, look: () => EngineState | undefined): vo
     // A closing bet that waits in the market has left.
     if (now.bets.some((bet) => bet.sizeRemaining > 0 && /stop|cashOut/.test(witness.placingOf(bet)?.purpose ?? '')))
       return [];
-    return [
-      ...stops.filter((stop) => stop.status !== 'pending' && isStopDue(world, now, stop)),
-      ...rules.filter((rule) => rule.status !== 'missed' && rule.type !== 'priceAlert' && isRuleDue(world, now, rule)),
-    ].map(({ id }) => id);
+    // One that has said that it is still open is not what guards the market, if another could be.
+    const guards = [...stops, ...rules.filter(({ type }) => type !== 'priceAlert')];
+    const hasArmed = guards.some(({ status }) => status === 'armed');
+    return guards
+      .filter(({ status }) => status !== 'pending' && status !== 'missed' && !(status === 'stillOpen' && hasArmed))
+      .filter((guard) => ('type' in guard ? isRuleDue(world, now, guard) : isStopDue(world, now, guard)))
+      .map(({ id }) => id);
   }
 
   function checkGuarded(trading: MarketTrading, earlier: Map<string, number>): void {
