@@ -41,6 +41,16 @@ test('a stop does not match our own bet that is still on its way', async () => {
   );
 });
 
+test('our own offer does not narrow a gap for a stop before its reply has come', async () => {
+  const { rig, market } = await holding('BACK', 1000, { exits: { offset: 20, stop: 3 } });
+  await rig.prices(market, 200, 320);
+  Object.assign(rig.wire, { muted: true, place: rig.replyAfter(500) });
+  rig.wire.listOrders = rig.replyAfter(500);
+  await rig.bet(market, 'LAY', 310, 200);
+  await rig.settle(2000);
+  assert.deepEqual([rig.sent('cancel'), rig.trading(market).reason], [[], 'THIN_MARKET']);
+});
+
 test('a rule that fires only to cancel sends no bets for a remainder', async () => {
   const { rig, market } = await withRemainder({ startTime: START + 60_000 });
   await rig.bet(market, 'BACK', 500, 1000);

@@ -13,7 +13,7 @@ import type { Cancelling } from '../orders/cancelling.ts';
 import { refusal } from '../results.ts';
 import type { Context } from '../runtime/context.ts';
 import type { Guard, Triggers } from '../triggers/triggers.ts';
-import { hasReached, type StopTerms, ticksAgainst, triggerOf } from './bracket.ts';
+import { type Bracket, hasReached, type StopTerms, ticksAgainst, triggerOf } from './bracket.ts';
 import type { Brackets } from './brackets.ts';
 import type { Holding } from './holdings.ts';
 import { netsOf } from './net.ts';
@@ -126,7 +126,11 @@ export class Stops {
     const runner = moment && findRunner(moment.book, bracket);
     const fair = runner && fairPrice(market, runner, opposite(bracket.side), moment.resting, fairTerms(context));
     const isInTheWay = (bet: BetRecord): boolean => this.rivals(market, group)(bet);
-    const reason = conditions.whyNotAutomatic(marketId, isInTheWay) ?? (fair?.firm ? undefined : 'THIN_MARKET');
+    const isFirm =
+      fair?.firm &&
+      !!moment &&
+      (!moment.trading?.unmatched.some(isInDoubt) || this.fairLessPending(moment, bracket)?.firm);
+    const reason = conditions.whyNotAutomatic(marketId, isInTheWay) ?? (isFirm ? undefined : 'THIN_MARKET');
     const committed = triggers.get(marketId, id).tries > 0 ? this.fired.get(id) : undefined;
     // With nothing on offer it cannot tell, which is worth a warning unless the market is suspended.
     const holds = (holding: Holding): boolean =>
@@ -140,14 +144,19 @@ export class Stops {
     return { reason, fair, due: isScraps ? [] : due };
   }
 
-  /** A bet that is still on its way may be in the book already, and must not pull the trail along. */
-  private trail({ market, book, resting, trading }: Moment, group: StopHoldings): void {
-    const { context, brackets } = this.parts;
+  /** A bet that is still on its way may be in the book already, and must neither narrow the spread nor pull a trail along. */
+  private fairLessPending({ market, book, resting, trading }: Moment, bracket: Bracket): FairPrice | undefined {
+    const runner = findRunner(book, bracket);
+    const own = [...resting, ...(trading?.unmatched.filter(isInDoubt) ?? [])];
+    return runner && fairPrice(market, runner, opposite(bracket.side), own, fairTerms(this.parts.context));
+  }
+
+  private trail(moment: Moment, group: StopHoldings): void {
+    const { brackets } = this.parts;
+    const { market } = moment;
     const trailing = group.filter(({ bracket }) => bracket.stop?.trailing);
     const { side } = group[0].bracket;
-    const runner = trailing.length > 0 && findRunner(book, group[0].bracket);
-    const own = [...resting, ...(trading?.unmatched.filter(isInDoubt) ?? [])];
-    const fair = runner && fairPrice(market, runner, opposite(side), own, fairTerms(context));
+    const fair = trailing.length > 0 && this.fairLessPending(moment, group[0].bracket);
     if (!fair || !fair.firm) return;
     for (const holding of trailing) {
       const stop = holding.bracket.stop as StopTerms;
