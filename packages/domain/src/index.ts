@@ -5,6 +5,7 @@ export * from './dutch/dutch.ts';
 export * from './dutch/stakes.ts';
 export * from './markets/market.ts';
 export * from './markets/market-shape.ts';
+export * from './markets/names.ts';
 export * from './markets/payoff.ts';
 export * from './markets/void-rules.ts';
 export * from './money/currency.ts';

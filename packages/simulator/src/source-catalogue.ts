@@ -1,5 +1,5 @@
 import type { Catalogue, Choice, MarketQuery } from '@greenbook/engine/ports';
-import { matchesText } from '@greenbook/text';
+import { eventSearch } from '@greenbook/text';
 import { sortBy } from 'remeda';
 import type { Listing, MarketSource } from './market-source.ts';
 
@@ -16,14 +16,16 @@ function answers({ market, summary }: Listing, query: MarketQuery): boolean {
     (!query.inPlayOnly || summary.inPlay) &&
     market.startTime >= (query.startsFrom ?? -Infinity) &&
     market.startTime <= (query.startsBy ?? Infinity) &&
-    summary.totalMatched >= (query.minMatched ?? 0) &&
-    (!query.text || matchesText(market.event.name, query.text))
+    summary.totalMatched >= (query.minMatched ?? 0)
   );
 }
 
 /** Finds a source's markets as the exchange's catalogue would. It never cuts a list. */
 export function catalogueOf(source: MarketSource): Catalogue {
-  const find = (query: MarketQuery): Listing[] => source.list().filter((each) => answers(each, query));
+  function find(query: MarketQuery): Listing[] {
+    const isWanted = eventSearch(query.text ?? '');
+    return source.list().filter((each) => answers(each, query) && (!query.text || isWanted(each.market.event.name)));
+  }
 
   const choices =
     (choiceOf: (market: Listing['market']) => { id: string | undefined; name?: string }) =>

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { findEventOfMatch, findMatchOfEvent, teamSearches } from '../src/index.ts';
+import { eventSearch, findEventOfMatch, findMatchOfEvent, teamSearches } from '../src/index.ts';
 
 const KICKOFF = Date.parse('2030-04-06T14:00:00Z');
 
@@ -104,4 +104,31 @@ test('the fallback searches for both teams, then for each, without their legal f
     'Koln',
     'Valdemora',
   ]);
+});
+
+test('a search finds an event however its teams are usually written, and no other club', () => {
+  const events = [
+    'Larkhill United v Greyport',
+    'Larkhill Rangers v Brighton',
+    'Man Utd v St Mirren',
+    'Isle of Man v FC Kelso',
+    "O'Higgins @ Malmö",
+  ];
+  const found = (query) => events.filter(eventSearch(query));
+  for (const query of [
+    'Larkhill vs Greyport',
+    'larkhill vs. grey',
+    'Larkhill Utd',
+    'Larkhill United FC',
+    'Greyport - Larkhill',
+    'Larkhill U',
+  ]) {
+    assert.deepEqual(found(query), [events[0]], query);
+  }
+  for (const query of ['Manchester United', 'man united', 'Saint Mirren F.C.', 'man uni'])
+    assert.deepEqual(found(query), [events[2]], query);
+  for (const query of ['higgins', 'ohiggins at malmo']) assert.deepEqual(found(query), [events[4]], query);
+  assert.deepEqual(found('fc'), [events[3]]);
+  for (const query of ['Larkhill City', 'Manchester', 'Larkhill Rangers v Greyport'])
+    assert.deepEqual(found(query), [], query);
 });

@@ -90,8 +90,8 @@ export function Navigation(): ReactElement {
           </Screen>
           <Screen name="Chart">
             {({ route: { params } }) => (
-              <MarketGate marketId={params.marketId}>
-                {(market) => <ChartScreen market={market} runner={params.runner} />}
+              <MarketGate evenIfGone marketId={params.marketId}>
+                {(market, gone) => <ChartScreen market={market} runner={params.runner} gone={gone} />}
               </MarketGate>
             )}
           </Screen>

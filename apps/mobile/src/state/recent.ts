@@ -1,4 +1,5 @@
 import type { PriceSource } from '@greenbook/desk';
+import type { Market } from '@greenbook/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionChanged } from './session.ts';
 
@@ -9,6 +10,8 @@ export interface RecentMarket {
   eventName: string;
   marketName: string;
   openedAt: number;
+  /** For its chart, once the exchange no longer lists it. 0.1.0 kept none. */
+  market?: Market;
 }
 
 /** Newest first. Each source has its own list, since its markets exist nowhere else. */

@@ -11,7 +11,8 @@ export interface MatchFocus {
 }
 
 export type TabRoutes = {
-  Markets: { match?: MatchFocus } | undefined;
+  /** A new `filterSavedAt` ends any search, so that the filter shows. */
+  Markets: { match?: MatchFocus; filterSavedAt?: number } | undefined;
   Recent: undefined;
   CashOut: undefined;
   Unmatched: undefined;

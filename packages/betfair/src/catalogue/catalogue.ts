@@ -1,6 +1,6 @@
 import { type Market, type MarketSummary } from '@greenbook/domain';
 import type { Catalogue, Choice, MarketQuery, MarketSort } from '@greenbook/engine/ports';
-import { foldText, matchesText } from '@greenbook/text';
+import { eventSearch, foldText } from '@greenbook/text';
 import { chunk, groupBy, sortBy, sumBy, unique, uniqueBy } from 'remeda';
 import { z } from 'zod';
 import type { BetfairLink } from '../link.ts';
@@ -66,10 +66,11 @@ export function createCatalogue(link: BetfairLink): Catalogue {
    */
   async function filtersFor(query: MarketQuery): Promise<MarketFilter[]> {
     const filter = toFilter(query);
-    const text = foldText(query.text ?? '');
-    if (text === '') return [filter];
+    const { text = '' } = query;
+    if (foldText(text) === '') return [filter];
+    const isWanted = eventSearch(text);
     const matching = (await eventsOf(filter.eventTypeIds))
-      .filter(({ id, name }) => matchesText(name, text) && (filter.eventIds?.includes(id) ?? true))
+      .filter(({ id, name }) => isWanted(name) && (filter.eventIds?.includes(id) ?? true))
       .map(({ id }) => id);
     return chunk(matching, EVENTS_A_FILTER).map((eventIds) => ({ ...filter, eventIds }));
   }

@@ -22,6 +22,7 @@ const itemDescription = z
     marketDesc: text,
     runnerDesc: text,
     marketType: text,
+    marketStartTime: instant.optional().catch(undefined),
     eachWayDivisor: z.number().optional(),
   })
   .prefault({});
@@ -168,6 +169,7 @@ export async function listSettledMarkets(link: BetfairLink, range: Range): Promi
     eventName: names.eventDesc,
     sportId: eventTypeId,
     sportName: names.eventTypeDesc,
+    startTime: names.marketStartTime,
     settledAt: settledDate,
     betCount,
     profit,

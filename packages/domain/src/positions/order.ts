@@ -41,6 +41,8 @@ export interface SettledMarket {
   eventName: string;
   sportId: string;
   sportName: string;
+  /** Absent from the practice results of 0.1.0. */
+  startTime?: number;
   settledAt: number;
   betCount: number;
   /** Before commission. */

@@ -116,6 +116,7 @@ export function settle(market: Market, bets: Bet[], result: Result, account: Acc
     eventName: market.event.name,
     sportId: market.sportId,
     sportName: market.sportName,
+    startTime: market.startTime,
     settledAt,
     betCount: orders.filter((order) => order.sizeMatched > 0).length,
     profit,

@@ -6,22 +6,12 @@ import {
   type Ladder,
   type Market,
   marketKind,
+  marketTypeName,
+  sportName as nameOfSport,
   type Runner,
-  SPORT,
 } from '@greenbook/domain';
-import { capitalize, unique } from 'remeda';
+import { unique } from 'remeda';
 
-const SPORT_NAMES = new Map<string, string>([
-  [SPORT.soccer, 'Soccer'],
-  [SPORT.tennis, 'Tennis'],
-  [SPORT.cricket, 'Cricket'],
-  [SPORT.horseRacing, 'Horse Racing'],
-  [SPORT.greyhounds, 'Greyhound Racing'],
-  ['3', 'Golf'],
-  ['5', 'Rugby Union'],
-  ['6423', 'American Football'],
-  ['7522', 'Basketball'],
-]);
 const THE_DRAW = 58805;
 const LONGEST_NAME = 120;
 
@@ -66,12 +56,12 @@ export function recordedMarket(
   const marketType = text(definition.marketType) ?? 'UNKNOWN';
   const bettingType = text(definition.bettingType) ?? 'ODDS';
   const sportId = text(definition.eventTypeId) ?? '0';
-  const sportName = SPORT_NAMES.get(sportId) ?? `Sport ${sportId}`;
+  const sportName = nameOfSport(sportId);
   const eventId = text(definition.eventId) ?? marketId;
   const venue = text(definition.venue);
   return {
     marketId,
-    name: text(definition.name) ?? marketType.toLowerCase().split('_').map(capitalize()).join(' '),
+    name: text(definition.name) ?? marketTypeName(marketType),
     event: {
       id: eventId,
       name: text(definition.eventName) ?? venue ?? `${sportName} event ${eventId}`,

@@ -7,6 +7,7 @@ import {
   type Price,
   type Runner,
   SPORT,
+  sportName,
 } from '@greenbook/domain';
 
 /** Hundredths and minor units: `[300, 1000]` is 10.00 at 3.0. */
@@ -38,14 +39,6 @@ export interface MarketScript extends Partial<Omit<Market, 'runners' | 'event'>>
 
 const HOUR_MS = 3_600_000;
 const FIRST_SELECTION_ID = 101;
-
-const SPORT_NAMES: Record<string, string> = {
-  [SPORT.soccer]: 'Soccer',
-  [SPORT.tennis]: 'Tennis',
-  [SPORT.cricket]: 'Cricket',
-  [SPORT.horseRacing]: 'Horse Racing',
-  [SPORT.greyhounds]: 'Greyhound Racing',
-};
 
 type Defaults = Pick<Market, 'name' | 'marketType' | 'bettingType' | 'ladder' | 'sportId'> & {
   runners: (string | Partial<Runner>)[];
@@ -115,7 +108,7 @@ export function toMarket(
     name: script.name ?? defaults.name,
     event: { id: made.eventId(eventName), name: eventName, countryCode: 'GB', ...event },
     sportId,
-    sportName: script.sportName ?? SPORT_NAMES[sportId] ?? `Sport ${sportId}`,
+    sportName: script.sportName ?? sportName(sportId),
     competition: script.competition,
     startTime: script.startTime ?? made.now + (script.inPlay ? -HOUR_MS / 6 : HOUR_MS),
     marketType: script.marketType ?? defaults.marketType,

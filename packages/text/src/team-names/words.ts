@@ -69,8 +69,9 @@ function plainWords(name: string): string[] {
   return wordsOf(foldText(bare).replace(WOMEN, '').replace(AGE, '').replace(JUNIOR, '')).filter((word) => word !== '');
 }
 
-const respell = (word: string) => SPELLINGS.get(word) ?? word;
-const isTelling = (word: string) => !FILLER.has(word) && !/^\d+$/.test(word);
+export const isFiller = (word: string): boolean => FILLER.has(word);
+export const respell = (word: string): string => SPELLINGS.get(word) ?? word;
+const isTelling = (word: string) => !isFiller(word) && !/^\d+$/.test(word);
 
 export function readTeamName(name: string): TeamName {
   const words = plainWords(name).map(respell);

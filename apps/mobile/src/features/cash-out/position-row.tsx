@@ -8,6 +8,7 @@ import { closableShare } from '../../trading/cash-out/cash-out-words.ts';
 import { type CloseQuote, hasWork, isClosed, useCloseQuote } from '../../trading/cash-out/close-quote.ts';
 import { useCloseOnPress } from '../../trading/cash-out/use-close.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { StartTime } from '../../trading/markets/start-time.tsx';
 import { reasonLabel } from '../../trading/markets/tradable.ts';
 import { useMarketTrading } from '../../trading/markets/use-market.ts';
 import { outcomeLines } from '../../trading/position/outcome-lines.ts';
@@ -135,7 +136,7 @@ export const PositionRow = memo(function PositionRow({ market, onOpen }: Props):
             {market.event.name}
           </Text>
           <Text size="small" color="muted" numberOfLines={1}>
-            {market.name} · {inPlay ? 'In play' : format.time(market.startTime)}
+            {market.name} · {inPlay ? 'In play' : <StartTime at={market.startTime} />}
           </Text>
         </Tap>
         <QuoteButton market={market} quote={quote} busy={held?.closing ?? false} onRead={() => onOpen(market)} />

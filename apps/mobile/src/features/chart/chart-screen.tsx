@@ -51,9 +51,19 @@ function useRunnerHistory(marketId: string, runner: RunnerKey): RunnerHistory | 
   return latest?.runner === runner ? latest.history : undefined;
 }
 
-function History({ market, runner, range }: { market: Market; runner: RunnerKey; range: ChartRange }): ReactElement {
+function History({
+  market,
+  runner,
+  range,
+  gone,
+}: {
+  market: Market;
+  runner: RunnerKey;
+  range: ChartRange;
+  gone: boolean;
+}): ReactElement {
   const history = useRunnerHistory(market.marketId, runner);
-  const closed = useBook(market.marketId, (book) => book?.status === 'CLOSED');
+  const closed = useBook(market.marketId, (book) => gone || book?.status === 'CLOSED');
   // A running record moves the chart on by itself. This keeps it moving through a gap.
   const now = useNow(5000);
   if (!history) return <Loading label="Reading the price record" />;
@@ -86,7 +96,14 @@ function History({ market, runner, range }: { market: Market; runner: RunnerKey;
   );
 }
 
-export function ChartScreen({ market, runner }: { market: Market; runner: RunnerId | undefined }): ReactElement {
+interface Props {
+  market: Market;
+  runner: RunnerId | undefined;
+  /** The exchange no longer lists the market, so only the record is left. */
+  gone: boolean;
+}
+
+export function ChartScreen({ market, runner, gone }: Props): ReactElement {
   const desk = useDesk();
   const { feed, format } = desk;
   const { runners } = useRunnerOrder(market, feed.book(market.marketId));
@@ -127,15 +144,15 @@ export function ChartScreen({ market, runner }: { market: Market; runner: Runner
       title={eventTitle(market, format)}
       subtitle={market.name}
       testID="chart"
-      actions={<PinButton testID="chart-pin" marketId={market.marketId} />}
+      actions={!gone && <PinButton testID="chart-pin" marketId={market.marketId} />}
       footer={!landscape && controls}
     >
       <Stack grow row={landscape} align="stretch" style={{ backgroundColor: colors.surface }}>
         <Stack grow>
-          <History market={market} runner={chosen} range={range} />
+          <History market={market} runner={chosen} range={range} gone={gone} />
         </Stack>
         <Stack style={[styles.volume, landscape ? styles.beside : styles.below]}>
-          <VolumeChart market={market} runner={chosen} />
+          <VolumeChart market={market} runner={chosen} gone={gone} />
           {landscape && <Stack pad="s">{controls}</Stack>}
         </Stack>
       </Stack>

@@ -24,18 +24,27 @@ const styles = StyleSheet.create({
 });
 
 /** The exchange's own totals for the market's whole life, whatever range the line shows. */
-export function VolumeChart({ market, runner }: { market: Market; runner: RunnerKey }): ReactElement {
+export function VolumeChart({
+  market,
+  runner,
+  gone,
+}: {
+  market: Market;
+  runner: RunnerKey;
+  gone: boolean;
+}): ReactElement {
   const { colors } = useTheme();
-  const { format } = useDesk();
+  const { format, feed } = useDesk();
   const [size, setSize] = useState(UNMEASURED);
   const [scrub, setScrub] = useState<number>();
-  const { bars, lastTraded, closed } = useBook(market.marketId, (book) => {
+  const { bars, lastTraded, closed, delayed } = useBook(market.marketId, (book) => {
     const found = book?.runners.find(({ key }) => key === runner);
     const most = Math.max(1, Math.floor(size.width / BAR.narrowest));
     return {
       bars: volumeBars(found?.traded ?? emptyLevels(), most),
       lastTraded: found?.lastTraded ?? 0,
-      closed: book?.status === 'CLOSED',
+      closed: gone || book?.status === 'CLOSED',
+      delayed: feed.freshness(market.marketId)?.delayed === true,
     };
   });
 
@@ -48,7 +57,7 @@ export function VolumeChart({ market, runner }: { market: Market; runner: Runner
 
   const pricesOf = ({ low, high }: VolumeBar): string =>
     format.price(low, market.kind) + (high > low ? `–${format.price(high, market.kind)}` : '');
-  const nothing = closed ? 'Cleared at settlement' : 'Nothing traded yet';
+  const nothing = closed ? 'Cleared at settlement' : delayed ? 'Not sent with a delayed key' : 'Nothing traded yet';
   const total = `${format.volume(sumBy(bars, (bar) => bar.volume))} in all`;
   const summary = tallest ? `${total}, most at ${pricesOf(tallest)}` : nothing;
 

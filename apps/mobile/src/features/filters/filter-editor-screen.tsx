@@ -1,4 +1,5 @@
 import { MAX_FILTERS } from '@greenbook/contract';
+import { marketTypeName } from '@greenbook/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -12,7 +13,7 @@ import { filterDeleted, filtersSaved, selectFilters } from '../../state/synced.t
 import { toastShown } from '../../state/toasts.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { ChoiceField } from '../../trading/markets/choice-field.tsx';
-import { countryName, marketTypeName } from '../../trading/markets/choice-names.ts';
+import { countryName } from '../../trading/markets/choice-names.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { DiscardGuard } from '../../ui/discard-guard.tsx';
 import { FormField } from '../../ui/form-field.tsx';
@@ -40,7 +41,7 @@ export function FilterEditorScreen({ filterId }: { filterId?: string }): ReactEl
 
   // Leaving waits for a render, so that the guard knows the changes are saved.
   useEffect(() => {
-    if (finished) navigator.popTo('Tabs', { screen: 'Markets', params: {} });
+    if (finished) navigator.popTo('Tabs', { screen: 'Markets', params: { filterSavedAt: Date.now() } });
   }, [finished, navigator]);
 
   const save = handleSubmit((fields) => {

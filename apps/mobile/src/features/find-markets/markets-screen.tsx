@@ -1,3 +1,4 @@
+import { SPORT } from '@greenbook/domain';
 import { foldText } from '@greenbook/text';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
@@ -36,7 +37,10 @@ const useStyles = makeStyles((colors) => ({
 }));
 
 function searchFor(match: MatchFocus | undefined, text: string): MarketSearch | undefined {
-  if (match) return match.eventId === undefined ? { text: match.search } : { eventIds: [match.eventId] };
+  if (match)
+    return match.eventId === undefined
+      ? { sportIds: [SPORT.soccer], text: match.search }
+      : { eventIds: [match.eventId] };
   return text === '' ? undefined : { text };
 }
 
@@ -45,10 +49,15 @@ export function MarketsScreen(): ReactElement {
   const landscape = useLandscape();
   const navigator = useNavigator();
   const tab = useNavigation<BottomTabNavigationProp<TabRoutes, 'Markets'>>();
-  const match = useRoute<RouteProp<TabRoutes, 'Markets'>>().params?.match;
+  const { match, filterSavedAt } = useRoute<RouteProp<TabRoutes, 'Markets'>>().params ?? {};
   const selection = useSelection();
   const [typed, setTyped] = useState('');
   const [showOptions, setShowOptions] = useState(false);
+  const [seenSavedAt, setSeenSavedAt] = useState(filterSavedAt);
+  if (filterSavedAt !== seenSavedAt) {
+    setSeenSavedAt(filterSavedAt);
+    setTyped('');
+  }
 
   const words = foldText(typed).length < SEARCH_MIN_LENGTH ? '' : typed.trim();
   const settled = useDebounced(words, SEARCH_WAIT_MS);
@@ -90,7 +99,16 @@ export function MarketsScreen(): ReactElement {
         </Stack>
       </Stack>
       {match && (
-        <Row title={match.label} style={styles.focus} testID="match-focus">
+        <Row
+          title={match.eventId === undefined ? `No market found for ${match.label}` : match.label}
+          detail={
+            match.eventId === undefined && match.search !== match.label
+              ? `Below are events named “${match.search}”, which may be other matches.`
+              : undefined
+          }
+          style={styles.focus}
+          testID="match-focus"
+        >
           <IconButton label="Show all markets" glyph={X} testID="match-focus-clear" onPress={() => type('')} />
         </Row>
       )}

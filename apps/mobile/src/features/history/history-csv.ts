@@ -14,14 +14,28 @@ function marketCells({ settledAt, sportName, eventName, marketName, marketId }: 
   return [localTime(settledAt), sportName, eventName, marketName, marketId];
 }
 
+/** Last, so that the older columns keep their places. */
+function startCell({ startTime }: SettledMarket): Cell {
+  return startTime === undefined ? '' : localTime(startTime);
+}
+
 export function marketsCsv(results: readonly SettledMarket[], currency: string): string {
   return toCsv(
-    [...MARKET_COLUMNS, 'Bets', 'Profit before commission', 'Commission', 'Profit after commission', 'Currency'],
+    [
+      ...MARKET_COLUMNS,
+      'Bets',
+      'Profit before commission',
+      'Commission',
+      'Profit after commission',
+      'Currency',
+      'Start',
+    ],
     results.map((result) => [
       ...marketCells(result),
       result.betCount,
       ...[result.profit, result.commission, netOf(result)].map(toDecimal),
       currency,
+      startCell(result),
     ]),
   );
 }
@@ -44,6 +58,7 @@ export function betsCsv(markets: readonly MarketBets[], currency: string): strin
       'Stake',
       'Profit before commission',
       'Currency',
+      'Start',
     ],
     markets.flatMap(({ result, bets }) => {
       const market = marketCells(result);
@@ -56,6 +71,7 @@ export function betsCsv(markets: readonly MarketBets[], currency: string): strin
         sideName(bet.side, bet.kind),
         ...[bet.price, bet.size, bet.profit].map(toDecimal),
         currency,
+        startCell(result),
       ]);
     }),
   );

@@ -8,7 +8,7 @@ import { Segmented } from '../../ui/segmented.tsx';
 import { betCount, countsOf, HistorySummary } from './history-summary.tsx';
 import { MarketBetsSheet } from './market-bets-sheet.tsx';
 import { ResultRow } from './result-row.tsx';
-import { byDay, bySport, type Group, netOf } from './results.ts';
+import { byDay, bySport, type Group, netOf, resultTitle } from './results.ts';
 import { TradeRecord } from './trade-record.tsx';
 import { TradeRow } from './trade-row.tsx';
 import type { Narrowing } from './use-history.ts';
@@ -49,8 +49,8 @@ export function HistoryList({ results, breakdown, onBreakdown, onNarrow, onRefre
   function marketRow(result: SettledMarket): ReactElement {
     return (
       <ResultRow
-        title={result.eventName}
-        detail={`${result.marketName} · ${betCount(result.betCount, format)} · ${format.when(result.settledAt, now)}`}
+        title={resultTitle(result, format)}
+        detail={`${result.marketName} · ${betCount(result.betCount, format)} · settled ${format.when(result.settledAt, now)}`}
         net={netOf(result)}
         testID={`history-market-${result.marketId}`}
         onPress={() => setOpened(result)}

@@ -60,6 +60,15 @@ test.each(['=1+1', '+44 Club', '-x', '@home', ' =1', '\t=1', '=a\nb', '2 - 1'])(
 
 test('an ordinary name is exported as it is', () => {
   const eventName = 'München "II", 1860 v St. Pauli';
-  const [row] = parse(marketsCsv([result({ eventName })], 'EUR'), { header: true, delimiter: ',' }).data;
-  expect(row).toMatchObject({ Settled: '2026-06-01 12:00:00', Event: eventName, 'Market id': '1.10', Currency: 'EUR' });
+  const [row] = parse(marketsCsv([result({ eventName, startTime: new Date(2026, 5, 1, 10).getTime() })], 'EUR'), {
+    header: true,
+    delimiter: ',',
+  }).data;
+  expect(row).toMatchObject({
+    Settled: '2026-06-01 12:00:00',
+    Event: eventName,
+    'Market id': '1.10',
+    Currency: 'EUR',
+    Start: '2026-06-01 10:00:00',
+  });
 });

@@ -1,4 +1,4 @@
-import type { Money, SettledBet, SettledMarket } from '@greenbook/domain';
+import { type Money, type SettledBet, type SettledMarket, withHandicap } from '@greenbook/domain';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { Fault } from '../../state/fault.ts';
@@ -15,7 +15,7 @@ import { Tag } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 import { betType } from './bet-type.ts';
 import { useSettledBetsQuery } from './history-api.ts';
-import { netOf } from './results.ts';
+import { netOf, resultTitle } from './results.ts';
 
 const PAGE = 50;
 
@@ -26,7 +26,9 @@ function BetRow({ bet, result }: { bet: SettledBet; result: SettledMarket }): Re
   return (
     <View style={useRowStyles().row} testID="history-bet">
       <Stack grow gap="xs">
-        <Text numberOfLines={2}>{bet.handicap === 0 ? bet.runnerName : `${bet.runnerName} (${bet.handicap})`}</Text>
+        <Text numberOfLines={2}>
+          {bet.handicap === 0 ? bet.runnerName : withHandicap(bet.runnerName, bet.handicap)}
+        </Text>
         <Stack row wrap gap="s">
           <Tag tone={bet.side} label={sideName(bet.side, bet.kind)} />
           {type && <Tag label={type} />}
@@ -60,8 +62,8 @@ export function MarketBetsSheet({ result, onClose }: { result: SettledMarket; on
   return (
     <Sheet
       flush
-      title={result.eventName}
-      subtitle={`${result.marketName} · ${format.date(result.settledAt)} ${format.time(result.settledAt)}`}
+      title={resultTitle(result, format)}
+      subtitle={`${result.marketName} · settled ${format.date(result.settledAt)} ${format.time(result.settledAt)}`}
       testID="history-bets"
       onClose={onClose}
       footer={

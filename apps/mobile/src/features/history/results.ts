@@ -1,5 +1,6 @@
 import type { Money, SettledMarket } from '@greenbook/domain';
 import { startOfDay } from 'date-fns/startOfDay';
+import type { Format } from '../../state/format.ts';
 
 export interface Totals {
   markets: number;
@@ -54,4 +55,9 @@ export function byDay(results: readonly SettledMarket[]): Group[] {
 /** The most profitable first. */
 export function bySport(results: readonly SettledMarket[]): Group[] {
   return groupsBy(results, ({ sportId }) => sportId).sort((a, b) => b.net - a.net);
+}
+
+/** A meeting's races share one event name, so the start tells them apart. The date shows if it settled on another day. */
+export function resultTitle({ eventName, startTime, settledAt }: SettledMarket, format: Format): string {
+  return startTime === undefined ? eventName : `${format.when(startTime, settledAt)} ${eventName}`;
 }

@@ -21,7 +21,7 @@ async function findEvent(catalogue: Catalogue, match: LiveMatch): Promise<{ id: 
   return findEventOfMatch({ ...match, kickoff }, events)?.event;
 }
 
-/** The match's own event if it can be told for sure, or else the narrowest search by name that finds anything. */
+/** The match's own event if it can be told for sure, or else the narrowest search by name that finds anything. A match that is over has none to find. */
 export async function focusOn(catalogue: Catalogue, match: LiveMatch): Promise<MatchFocus> {
   const label = `${match.home} v ${match.away}`;
   const searches = teamSearches(match);
@@ -29,6 +29,7 @@ export async function focusOn(catalogue: Catalogue, match: LiveMatch): Promise<M
   try {
     const event = await findEvent(catalogue, match);
     if (event) return { label: event.name, eventId: event.id, search: event.name };
+    if (match.status === 'FINISHED') return { label, search: label };
     const counts = await Promise.all(searches.map((text) => catalogue.countMarkets({ sportIds, text })));
     return { label, search: searches[counts.findIndex((count) => count > 0)] ?? byBothNames.search };
   } catch {

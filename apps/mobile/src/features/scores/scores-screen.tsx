@@ -7,9 +7,13 @@ import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Empty, Loading } from '../../ui/states.tsx';
+import { Text } from '../../ui/text.tsx';
 import { MatchList } from './match-list.tsx';
 import { ScoreAge } from './score-age.tsx';
 import { useBackendScores, useGeneratedScores, useScoresOrigin } from './use-scores.ts';
+
+/** football-data.org's terms ask for these very words. */
+const PROVIDER_CREDIT = 'Football data provided by the Football-Data.org API';
 
 function Retry({ onRetry, tone }: { onRetry(): Promise<void>; tone?: 'quiet' }): ReactElement | null {
   const [busy, setBusy] = useState(false);
@@ -65,6 +69,13 @@ function BackendScores({ backend }: { backend: string }): ReactElement {
         </Stack>
       )}
       <MatchList matches={scores.matches} current={!sample && !delayed} />
+      {!sample && (
+        <Stack pad="xs">
+          <Text size="micro" color="muted" align="center" testID="scores-credit">
+            {PROVIDER_CREDIT}
+          </Text>
+        </Stack>
+      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { counted } from '../../state/format.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { StartTime } from '../../trading/markets/start-time.tsx';
 import { useBook } from '../../trading/prices/use-book.ts';
 import { useSend } from '../../trading/use-send.ts';
 import { Stack } from '../../ui/stack.tsx';
@@ -53,7 +54,7 @@ export const MarketRow = memo(function MarketRow({
         </Text>
         {market && (
           <Text size="micro" color={status === 'Suspended' ? 'warning' : 'muted'} numberOfLines={1}>
-            {market.name} · {status ?? format.time(market.startTime)}
+            {market.name} · {status ?? <StartTime at={market.startTime} />}
           </Text>
         )}
       </Tap>

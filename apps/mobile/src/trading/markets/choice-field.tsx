@@ -1,3 +1,4 @@
+import { sportName } from '@greenbook/domain';
 import type { Choice } from '@greenbook/engine';
 import { matchesText } from '@greenbook/text';
 import Square from 'lucide-react-native/icons/square';
@@ -84,7 +85,7 @@ export function ChoiceField({ label, of, sportIds, nameOf, value, onChange, test
   // A saved choice stays, even on a day when it has no markets.
   const absent = value.filter((id) => !data.some((choice) => choice.id === id));
   const choices = sortBy(
-    [...data, ...absent.map((id) => ({ id, name: `Sport ${id}`, marketCount: 0 }))],
+    [...data, ...absent.map((id) => ({ id, name: sportName(id), marketCount: 0 }))],
     [({ marketCount }) => marketCount, 'desc'],
   ).map((choice) => ({ ...choice, name: nameOf?.(choice.id) ?? choice.name }));
   const chips = choices.filter(({ id }, index) => index < CHIPS_SHOWN || value.includes(id));
