@@ -33,6 +33,8 @@ export interface ServerOptions {
   logStream?: LogStream;
   /** Takes the place of the bundled sample, where there is no provider. */
   sampleMatches?: () => LiveMatch[];
+  /** The clock that scores are fetched and aged by. */
+  now?: () => number;
 }
 
 export interface RunningServer {
@@ -68,7 +70,7 @@ async function addRoutes(
   const feed =
     token === undefined
       ? sampleFeed(options.sampleMatches)
-      : cachedFeed({ db, log, provider: footballData(url, token) });
+      : cachedFeed({ db, log, provider: footballData(url, token), now: options.now });
 
   app.addHook('onClose', () => Promise.all([outbox?.drain(), feed.close()]));
   app.addHook('onRequest', (_request, reply, done) => {
@@ -88,7 +90,7 @@ async function addRoutes(
   });
   resetPageRoute(app);
   syncRoute(app, db, accounts);
-  scoresRoute(app, feed);
+  scoresRoute(app, feed, options.now);
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {

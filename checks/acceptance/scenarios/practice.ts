@@ -25,11 +25,34 @@ async function practiseOnRealPrices(app: Driver): Promise<void> {
   await app.tap('practice-key-row');
   await app.type('practice-key', ` ${DELAYED_KEY} `);
   await app.tap('practice-key-save');
+  await app.expectGone('practice-key');
   await app.back();
   await switchMode(app, 'practice');
 }
 
 export const scenarios: Scenario[] = [
+  {
+    name: 'leaving Practice only for real money asks first, and a wrong delayed key is refused where it is typed',
+    exchange: { appKeys: ['acceptance-key-1'], delayedAppKeys: [DELAYED_KEY] },
+    async run({ app }) {
+      await startPracticeOnly(app);
+      await openSettings(app);
+      await app.tap('practice-mode');
+      await app.expectText('confirm-sheet', 'Once you sign in, bets will go to your Betfair account');
+      await app.tap('confirm-no');
+      await app.tap('ask-sign-in');
+      await signIn(app);
+      await app.expectVisible('practice-banner');
+
+      await openSettings(app);
+      await app.tap('practice-key-row');
+      await app.type('practice-key', 'a-mistyped-key');
+      await app.tap('practice-key-save');
+      await app.expectText('practice-key-error', 'does not accept this key');
+      await app.tap('sheet-close');
+      await app.expectText('practice-key-row', 'Simulated');
+    },
+  },
   {
     name: 'check 8: a practice bet sends no order, shows the banner and changes the practice balance',
     exchange: { balance: 50_000, delayedAppKeys: [DELAYED_KEY] },

@@ -74,6 +74,18 @@ export const scenarios: Scenario[] = [
       await app.tap('archive-day-2021-06-01');
       await app.tap('replay-load');
       await app.expectText('replay-market-1.507', 'Harlow');
+      await app.tap('replay-start');
+      await app.tap('replay-pause');
+      await openSettings(app);
+      for (const [leave, question] of [
+        ['practice-mode', 'This replay ends'],
+        ['ask-sign-in', 'End this replay?'],
+      ] as const) {
+        await app.tap(leave);
+        await app.expectText('confirm-sheet', question);
+        await app.tap('confirm-no');
+      }
+      await app.expectVisible('replay-bar');
     },
   },
   {

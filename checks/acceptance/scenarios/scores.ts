@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { startServer } from '@greenbook/server';
-import { startFakeProvider } from '@greenbook/server/testing';
+import { type FakeMatch, startFakeProvider } from '@greenbook/server/testing';
+import { expectBets, placeBet } from '../market-steps.ts';
 import { matchedElsewhere } from '../position-steps.ts';
 import type { Scenario } from '../scenario.ts';
 import { openMarket, openTab, signIn, startPracticeOnly } from '../steps.ts';
@@ -23,6 +24,7 @@ export const scenarios: Scenario[] = [
           goals: [0, 0],
           competition: 'Liga Meridiana',
         },
+        { id: 3, kickoff: startTime, status: 'FINISHED', home: 'Ashcombe Rangers', away: 'Brighton', goals: [1, 1] },
       ]);
       const server = await startServer({ port: 0, dataDir: null, env: { ...provider.env, LOG_LEVEL: 'silent' } });
       try {
@@ -42,6 +44,7 @@ export const scenarios: Scenario[] = [
         await app.expectVisible({ text: 'Liga Meridiana' });
         await app.expectText('match-1', /37′\s*Ashcombe United FC\s*2\s*1\. FC Rötbach 05\s*1/);
         await app.expectText('match-2', 'In play');
+        await app.expectText('scores-credit', 'Football data provided by the Football-Data.org API');
         await app.tap('match-1');
         await app.expectText('match-focus', 'Ashcombe Utd v Rotbach');
         await app.expectCount(ROWS, 2);
@@ -57,9 +60,66 @@ export const scenarios: Scenario[] = [
         // No event fits this one, so it is searched for by name.
         await openTab(app, 'scores');
         await app.tap('match-2');
-        await app.expectText('match-focus', 'Real Valdemora CF v CD Montesol');
+        await app.expectText('match-focus', /No market found for Real Valdemora CF v CD Montesol.*other matches/);
         await app.expectVisible(`market-row-${nextWeek.marketId}`);
         await app.expectCount(ROWS, 1);
+
+        // This one is over, and another club of its town is in play.
+        await openTab(app, 'scores');
+        await app.tap('match-3');
+        await app.expectText('match-focus', 'No market found for Ashcombe Rangers v Brighton');
+        await app.expectText('empty', 'No open markets');
+      } finally {
+        provider.close();
+        await server.close();
+      }
+    },
+  },
+  {
+    name: 'a provider that refuses, fails or hangs leaves the last scores, marked delayed, and trading carries on',
+    movesClock: true,
+    async run({ app, markets, exchange, backend, advance }) {
+      const startTime = Date.now() - 10 * MINUTE;
+      const match: FakeMatch = { id: 1, kickoff: startTime, goals: [0, 0], minute: 10 };
+      const provider = await startFakeProvider([match]);
+      const env = { ...provider.env, LOG_LEVEL: 'silent' };
+      const server = await startServer({ port: 0, dataDir: null, env, now: () => exchange.clock.now() });
+      const faults: NonNullable<typeof provider.misbehave>[] = [
+        (reply) => reply.writeHead(403).end('{"message":"Your API token is invalid."}'),
+        (reply) => reply.writeHead(500).end('<html>'),
+        () => undefined,
+      ];
+      try {
+        backend.use(server.url);
+        const market = markets.add({
+          event: 'Ashcombe v Northwick',
+          startTime,
+          offers: [{ back: [[300, 10_000]], lay: [[305, 10_000]] }],
+        });
+        provider.misbehave = faults[0];
+        await signIn(app);
+        await openTab(app, 'scores');
+        await app.expectText('scores-delayed', 'cannot be fetched just now');
+
+        for (const [goals, fault] of faults.entries()) {
+          provider.misbehave = undefined;
+          match.goals = [goals, 0];
+          const shown = new RegExp(`Ashcombe FC\\s*${goals}`);
+          await advance(3 * MINUTE);
+          await app.expectText('match-1', shown);
+          await app.expectGone('scores-delayed');
+
+          provider.misbehave = fault;
+          const asked = provider.requests;
+          await advance(MINUTE);
+          await app.expectText('scores-delayed', 'the last that arrived');
+          await app.expectText('match-1', shown);
+          assert.equal(provider.requests, asked + 1);
+        }
+        await app.tap('match-1');
+        await openMarket(app, market);
+        await placeBet(app, { side: 'back', stake: '10' });
+        await expectBets(exchange, ['BACK 1000@300 =1000']);
       } finally {
         provider.close();
         await server.close();

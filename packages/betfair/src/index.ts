@@ -5,7 +5,7 @@ export { type BetfairLink, openLink } from './link.ts';
 export { createOrderVenue } from './orders/order-venue.ts';
 export { listProfitAndLoss, type MarketProfitAndLoss } from './orders/profit-and-loss.ts';
 export { createPriceFeed } from './prices/price-feed.ts';
-export { signIn, signInWithCertificate } from './session/sign-in.ts';
+export { KEY_FAULTS, signIn, signInWithCertificate } from './session/sign-in.ts';
 export { checkSetUp } from './set-up/check-set-up.ts';
 export { type Finding, findingsAsText } from './set-up/finding.ts';
 export { LineSplitter } from './stream/lines.ts';

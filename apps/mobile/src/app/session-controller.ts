@@ -7,7 +7,7 @@ import { openNotifier } from '../platform/notifier';
 import type { Storage } from '../platform/storage.ts';
 import { deskApi } from '../state/desk-api.ts';
 import { type DeviceSettings, deviceChanged } from '../state/device.ts';
-import { faultOf } from '../state/fault.ts';
+import { type Fault, faultOf } from '../state/fault.ts';
 import { hostChanged } from '../state/host.ts';
 import type { PairingForm, Recordings, SessionControl, SignInForm } from '../state/services.ts';
 import { sessionChanged } from '../state/session.ts';
@@ -134,10 +134,16 @@ export class SessionController implements SessionControl {
     return this.reopenWith({ practiceMode: on, practiceOnly: on && !this.session });
   }
 
-  setPracticeKey(appKey: string): Promise<void> {
-    if (this.desk?.mode === 'practice' && !this.recordings) return this.reopenWith({ practiceKey: appKey });
-    this.store.dispatch(deviceChanged({ practiceKey: appKey }));
-    return Promise.resolve();
+  async setPracticeKey(appKey: string): Promise<Fault | undefined> {
+    if (appKey !== '' && this.session) {
+      const link = this.link({ ...this.session, appKey });
+      const fault = await link.readAccount().then(() => undefined, faultOf);
+      link.close();
+      if (fault) return fault;
+    }
+    if (this.desk?.mode === 'practice' && !this.recordings) await this.reopenWith({ practiceKey: appKey });
+    else this.store.dispatch(deviceChanged({ practiceKey: appKey }));
+    return undefined;
   }
 
   resetPractice(): Promise<void> {

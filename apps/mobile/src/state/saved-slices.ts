@@ -63,7 +63,13 @@ function device(stored: unknown): Salvaged<DeviceSettings> {
 }
 
 const recentMarkets = z.array(
-  z.looseObject({ marketId: z.string(), eventName: z.string(), marketName: z.string(), openedAt: z.number() }),
+  z.looseObject({
+    marketId: z.string(),
+    eventName: z.string(),
+    marketName: z.string(),
+    openedAt: z.number(),
+    market: z.looseObject({ event: z.looseObject({}), runners: z.array(z.looseObject({})) }).optional(),
+  }),
 );
 
 function recent(stored: unknown): Salvaged<AppState['recent']> {

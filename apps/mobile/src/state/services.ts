@@ -31,8 +31,8 @@ export interface SessionControl {
   askToSignIn(): Promise<void>;
   /** Switching it off while signed out leads to the sign-in screen. */
   setPracticeMode(on: boolean): Promise<void>;
-  /** The delayed key that practice reads real prices with. With none, it uses the generated day. */
-  setPracticeKey(appKey: string): Promise<void>;
+  /** The delayed key that practice reads real prices with. With none, it uses the generated day. Resolves with why it was not saved. */
+  setPracticeKey(appKey: string): Promise<Fault | undefined>;
   /** Clears the practice bets and history, and restores the balance. */
   resetPractice(): Promise<void>;
   /** Trades these recordings in practice, or with undefined goes back to the desk before. */

@@ -5,7 +5,7 @@ import { ConfirmSheet } from '../ui/sheet.tsx';
 import { DeskContext } from './desk.ts';
 
 interface LeaveGuard {
-  /** Runs `leave` at once, or after asking if live stops or rules are armed. */
+  /** Runs `leave` at once, or after asking if live stops or rules are armed or a replay would end. */
   guard(confirmLabel: string, leave: () => Promise<void>): void;
   /** Render this. */
   question: ReactElement | null;
@@ -19,11 +19,15 @@ export function useLeaveGuard(): LeaveGuard {
   );
   const [asking, setAsking] = useState<{ confirmLabel: string; leave(): Promise<void> }>();
   return {
-    guard: (confirmLabel, leave) => (armed > 0 ? setAsking({ confirmLabel, leave }) : void leave()),
+    guard: (confirmLabel, leave) => (armed > 0 || desk?.replay ? setAsking({ confirmLabel, leave }) : void leave()),
     question: asking ? (
       <ConfirmSheet
-        title="Your stops will not run"
-        message={`You have ${counted(armed, 'automatic exit')} armed with real money. No stop, offset or rule will fire until you are back in live trading. Bets resting at the exchange stay there.`}
+        title={desk?.replay ? 'End this replay?' : 'Your stops will not run'}
+        message={
+          desk?.replay
+            ? 'Its bets are forgotten when it ends.'
+            : `You have ${counted(armed, 'automatic exit')} armed with real money. No stop, offset or rule will fire until you are back in live trading. Bets resting at the exchange stay there.`
+        }
         confirmLabel={asking.confirmLabel}
         onConfirm={() => void asking.leave()}
         onClose={() => setAsking(undefined)}

@@ -51,7 +51,7 @@ function rememberDays(): (matches: LiveMatch[], timeZone: string, now: number) =
   };
 }
 
-export function scoresRoute(app: FastifyInstance, feed: ScoresFeed): void {
+export function scoresRoute(app: FastifyInstance, feed: ScoresFeed, clock = Date.now): void {
   const dayBody = rememberDays();
   app.get('/scores/today', async ({ query, headers }, reply) => {
     const { tz } = parseInput(querySchema, query);
@@ -60,7 +60,7 @@ export function scoresRoute(app: FastifyInstance, feed: ScoresFeed): void {
     if (scores === null) {
       throw new Refusal(503, { code: 'SCORES_UNAVAILABLE', message: 'The scores provider has not answered yet.' });
     }
-    const now = Date.now();
+    const now = clock();
     const { plain, gzipped } = dayBody(scores.matches, tz, now);
     reply.header(SCORES_HEADERS.age, Math.max(0, Math.floor((now - scores.fetchedAt) / 1000)));
     reply.header(SCORES_HEADERS.delayed, String(scores.delayed));

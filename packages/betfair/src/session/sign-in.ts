@@ -5,7 +5,7 @@ import { jsonRpc } from '../rpc/json-rpc.ts';
 import { certificateLogin, login, logout } from './identity.ts';
 import { signInSentence, WRONG_PASSWORD_OR_CODE } from './sign-in-sentences.ts';
 
-const KEY_FAULTS = /APP_KEY$|^ACCESS_DENIED$|^DSC-003[478]$/;
+export const KEY_FAULTS = /APP_KEY$|^ACCESS_DENIED$|^DSC-003[478]$/;
 /** What a header can hold. */
 const PRINTABLE = /^[!-~]+$/;
 

@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
-import { useAppSelector } from '../../state/store.ts';
+import { useEffect, useSyncExternalStore } from 'react';
+import { damageFound } from '../../state/damage.ts';
+import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { usePins } from '../../trading/pins/use-pins.ts';
-import { usePriceHistory } from '../../trading/price-history/use-price-history.ts';
+import { recordLost, usePriceHistory } from '../../trading/price-history/use-price-history.ts';
 
 /** Records prices for as long as a desk is open. */
 export function PriceRecorder(): null {
@@ -14,5 +15,12 @@ export function PriceRecorder(): null {
     // The system may end the app from here on without warning.
     if (!foreground) void history.save();
   }, [history, foreground]);
+  const dispatch = useAppDispatch();
+  const lost = useSyncExternalStore(recordLost.subscribe, recordLost.get);
+  useEffect(() => {
+    if (!lost) return;
+    dispatch(damageFound(["the charts' record of prices"]));
+    recordLost.set(false);
+  }, [dispatch, lost]);
   return null;
 }

@@ -1,6 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
+import { damageFound } from '../../state/damage.ts';
 import { useAppDispatch } from '../../state/store.ts';
 import { toastShown } from '../../state/toasts.ts';
+import { useDesk } from '../../trading/desk.ts';
 import { ResultSheet } from './result-sheet.tsx';
 import { useAwaitingResult, usePaper } from './use-paper.ts';
 
@@ -13,6 +15,11 @@ export function LineResultPrompt(): ReactElement | null {
   useEffect(() => {
     if (unsaved) dispatch(toastShown({ message: UNSAVED, tone: 'bad', urgent: true }));
   }, [dispatch, unsaved]);
+
+  const damaged = useDesk().paper?.damaged;
+  useEffect(() => {
+    if (damaged?.length) dispatch(damageFound(damaged));
+  }, [dispatch, damaged]);
 
   const [putOff, setPutOff] = useState<string[]>([]);
   const awaiting = useAwaitingResult().map((market) => ({ market, id: market.marketId }));

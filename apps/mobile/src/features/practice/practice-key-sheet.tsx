@@ -1,3 +1,4 @@
+import { KEY_FAULTS } from '@greenbook/betfair';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -13,17 +14,25 @@ import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 
 const schema = z.object({ appKey: appKeySchema });
+const WRONG_KEY = 'Betfair does not accept this key. Copy the delayed one from your developer account.';
 
 export function PracticeKeySheet({ onClose }: { onClose(): void }): ReactElement {
   const { session } = useServices();
   const saved = useAppSelector(({ device }) => device.practiceKey);
   const signInKey = useAppSelector(({ device }) => device.appKey);
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { appKey: saved } });
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { appKey: saved },
+  });
   const typed = useWatch({ control, name: 'appKey' }).trim();
 
-  function keep(appKey: string): void {
-    onClose();
-    if (appKey !== saved) void session.setPracticeKey(appKey);
+  async function keep(appKey: string): Promise<void> {
+    const fault = appKey === saved ? undefined : await session.setPracticeKey(appKey);
+    if (!fault) return onClose();
+    const refused = KEY_FAULTS.test(fault.code ?? '');
+    setError('appKey', {
+      message: refused ? WRONG_KEY : `The key could not be checked, so it was not saved. ${fault.message}`,
+    });
   }
   const save = handleSubmit(({ appKey }) => keep(appKey));
 
@@ -33,8 +42,17 @@ export function PracticeKeySheet({ onClose }: { onClose(): void }): ReactElement
       onClose={onClose}
       footer={
         <Stack row gap="s">
-          {saved !== '' && <Button grow label="Remove key" testID="practice-key-remove" onPress={() => keep('')} />}
-          <Button grow label="Save" tone="primary" testID="practice-key-save" onPress={() => void save()} />
+          {saved !== '' && (
+            <Button grow label="Remove key" testID="practice-key-remove" onPress={() => void keep('')} />
+          )}
+          <Button
+            grow
+            label="Save"
+            tone="primary"
+            busy={formState.isSubmitting}
+            testID="practice-key-save"
+            onPress={() => void save()}
+          />
         </Stack>
       }
     >

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useServices } from '../../state/services.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { GoLiveSheet } from '../../trading/go-live-sheet.tsx';
 import { useLeaveGuard } from '../../trading/leave-guard.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Row, SwitchRow } from '../../ui/rows.tsx';
@@ -18,12 +19,10 @@ function ModeSwitch(): ReactElement {
   const signedIn = useAppSelector((state) => state.session.signedIn || state.host.address !== undefined);
   const { guard, question } = useLeaveGuard();
   const [goingLive, setGoingLive] = useState(false);
-  const goLive = (): void => void session.setPracticeMode(false);
 
   function change(on: boolean): void {
     if (on) guard('Practise', () => session.setPracticeMode(true));
-    else if (signedIn) setGoingLive(true);
-    else goLive();
+    else setGoingLive(true);
   }
 
   if (host && mode === 'practice') {
@@ -42,13 +41,7 @@ function ModeSwitch(): ReactElement {
       />
       {question}
       {goingLive && (
-        <ConfirmSheet
-          title="Trade with real money?"
-          message="Bets will go to your Betfair account. Your practice bets are kept apart, for when you come back."
-          confirmLabel="Go live"
-          onConfirm={goLive}
-          onClose={() => setGoingLive(false)}
-        />
+        <GoLiveSheet signedIn={signedIn} endsReplay={prices === 'replay'} onClose={() => setGoingLive(false)} />
       )}
     </>
   );

@@ -105,7 +105,7 @@ export function SettingsScreen({ practice, account, host }: Props): ReactElement
             glyph={LogIn}
             title="Sign in to Betfair"
             testID="ask-sign-in"
-            onPress={() => void session.askToSignIn()}
+            onPress={() => guard('Sign in', () => session.askToSignIn())}
           />
         )
       )}

@@ -7,13 +7,14 @@ import { FrontPage } from '../../ui/front-page.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
+import { DeskFault } from './desk-fault.tsx';
 import { SignInForm } from './sign-in-form.tsx';
 
 function Circumstances(): ReactElement | null {
   const { addresses } = useServices();
   const { expired, online, fault } = useAppSelector(({ session }) => session);
   const armed = useAppSelector(({ trading }) => trading.armed > 0);
-  if (fault) return <Notice tone="bad" {...fault} />;
+  if (fault) return <DeskFault fault={fault} />;
   if (!online) return <Notice tone="bad" message="You are offline. Signing in needs a signal; practice does not." />;
   if (expired) {
     const stops = armed ? ' Your stops cannot fire until you do.' : '';

@@ -1,4 +1,6 @@
 import type { Engine, Journal, PriceFeed, Unsubscribe } from '@greenbook/engine';
+import { sortBy } from 'remeda';
+import { z } from 'zod';
 
 export const MAX_PINS = 20;
 const VERSION = 1;
@@ -8,6 +10,17 @@ interface Parts {
   feed: Pick<PriceFeed, 'book' | 'subscribe'>;
   journal: Journal;
   now(): number;
+  onDamage?(): void;
+}
+
+const pinSchema = z.object({ version: z.int(), at: z.number().optional() });
+
+function readPin(json: string): Partial<z.infer<typeof pinSchema>> {
+  try {
+    return pinSchema.parse(JSON.parse(json));
+  } catch {
+    return {};
+  }
 }
 
 /** Markets that stay watched, and so recorded and on the watch list, with their screens closed. A pin goes when its market closes. */
@@ -84,11 +97,14 @@ export class Pins {
   }
 
   private restore(saved: Map<string, string>): void {
-    const pins = [...saved]
-      .map(([marketId, json]) => ({ marketId, ...(JSON.parse(json) as { version: number; at: number }) }))
-      .filter(({ version }) => version === VERSION)
-      .sort((a, b) => a.at - b.at);
-    for (const { marketId } of pins) {
+    const pins = [...saved].map(([marketId, json]) => ({ marketId, ...readPin(json) }));
+    const damaged = pins.filter(({ version }) => version === undefined);
+    for (const { marketId } of damaged) this.forget(marketId);
+    if (damaged.length > 0) this.parts.onDamage?.();
+    for (const { marketId } of sortBy(
+      pins.filter(({ version }) => version === VERSION),
+      ({ at = 0 }) => at,
+    )) {
       this.watch(marketId);
       // With no signal there is no answer, and the pin stays.
       void this.parts.engine.loadMarket(marketId).then(

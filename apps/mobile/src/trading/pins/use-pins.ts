@@ -1,7 +1,9 @@
 import { MemoryJournal } from '@greenbook/engine';
 import { useSyncExternalStore } from 'react';
 import { systemClock } from '../../platform/clock.ts';
+import { damageFound } from '../../state/damage.ts';
 import { useServices } from '../../state/services.ts';
+import { useAppDispatch } from '../../state/store.ts';
 import { type Desk, useDesk } from '../desk.ts';
 import { priceScope } from '../price-history/use-price-history.ts';
 import { Pins } from './pins.ts';
@@ -12,11 +14,18 @@ const pinsOfDesks = new WeakMap<Desk, Pins>();
 export function usePins(): Pins {
   const desk = useDesk();
   const { storage } = useServices();
+  const dispatch = useAppDispatch();
   const known = pinsOfDesks.get(desk);
   if (known) return known;
   const { engine, feed, replay } = desk;
   const journal = replay ? new MemoryJournal() : storage.store(`pins:${priceScope(desk)}`);
-  const pins = new Pins({ engine, feed, journal, now: () => systemClock.now() });
+  const pins = new Pins({
+    engine,
+    feed,
+    journal,
+    now: () => systemClock.now(),
+    onDamage: () => dispatch(damageFound(['a pinned market'])),
+  });
   pinsOfDesks.set(desk, pins);
   return pins;
 }

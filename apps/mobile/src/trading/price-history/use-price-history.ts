@@ -2,6 +2,7 @@ import type { Bet } from '@greenbook/engine';
 import { once } from 'remeda';
 import { systemClock as clock } from '../../platform/clock.ts';
 import { openDatabase } from '../../platform/database.ts';
+import { Watched } from '../../state/watched.ts';
 import { type Desk, useDesk } from '../desk.ts';
 import { HISTORY_MIGRATIONS, historyStore, REPLAY_SCOPE } from './history-store.ts';
 import { PriceHistory } from './price-history.ts';
@@ -9,8 +10,15 @@ import { PriceHistory } from './price-history.ts';
 const NO_BETS: Bet[] = [];
 const histories = new WeakMap<Desk, PriceHistory>();
 
+/** The file was damaged, and a new one has taken its place. */
+export const recordLost = new Watched(false);
+
 /** A file of its own, so that a write of prices never holds up the journal of bets. */
-const database = once(() => openDatabase('price-history.db', HISTORY_MIGRATIONS));
+const database = once(() =>
+  openDatabase('price-history.db', HISTORY_MIGRATIONS, () =>
+    Promise.resolve(() => Promise.resolve(recordLost.set(true))),
+  ),
+);
 
 /** Practice reads delayed prices, which must not be mixed into the live record. */
 export function priceScope(desk: Desk): string {
