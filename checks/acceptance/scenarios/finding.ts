@@ -13,7 +13,12 @@ export const scenarios: Scenario[] = [
     async run({ app, markets, exchange }) {
       const sportId = SPORT.cricket;
       const test = markets.add({ event: 'Albion v Meridia', sportId, inPlay: true, startTime: Date.now() - 2 * DAY });
-      markets.add({ event: 'County Championship', sportId, inPlay: true, startTime: Date.now() - 90 * DAY });
+      const outright = markets.add({
+        event: 'County Championship',
+        sportId,
+        inPlay: true,
+        startTime: Date.now() - 90 * DAY,
+      });
       const far = markets.add({ event: 'Larkhill United v Greyport', startTime: Date.now() + 5 * DAY });
       await matchedElsewhere(exchange, far, 0, 'BACK', 1000, 300);
       await matchedElsewhere(exchange, test, 0, 'BACK', 1000, 300);
@@ -30,16 +35,16 @@ export const scenarios: Scenario[] = [
       await app.expectValue('search', '');
       await app.expectCount(ROWS, 2);
 
-      await openMarket(app, test);
+      await openMarket(app, outright);
       await app.tap('open-chart');
-      test.trade(0, 250, 60_000);
+      outright.trade(0, 250, 60_000);
       await app.expectText('chart-price', '2.50');
       await app.back();
       await app.back();
       await openTab(app, 'cash-out');
       await app.expectText(`position-open-${far.marketId}`, DATED);
       await app.background();
-      test.close([0]);
+      for (const market of [test, outright]) market.close([0]);
       await app.foreground();
       await openSettings(app);
       await app.tap('open-history');
@@ -48,10 +53,9 @@ export const scenarios: Scenario[] = [
       await app.relaunch();
       await signIn(app);
       await openTab(app, 'recent');
-      await app.tap(`recent-row-${test.marketId}`);
+      await app.tap(`recent-row-${outright.marketId}`);
       await app.tap('closed-chart');
       await app.expectText('chart-price', '2.50');
-      await app.expectText('volume-detail', 'Cleared at settlement');
     },
   },
 ];

@@ -83,7 +83,12 @@ export const scenarios: Scenario[] = [
       const match: FakeMatch = { id: 1, kickoff: startTime, goals: [0, 0], minute: 10 };
       const provider = await startFakeProvider([match]);
       const env = { ...provider.env, LOG_LEVEL: 'silent' };
-      const server = await startServer({ port: 0, dataDir: null, env, now: () => exchange.clock.now() });
+      let aheadMs = 0;
+      const server = await startServer({ port: 0, dataDir: null, env, now: () => Date.now() + aheadMs });
+      function wait(ms: number): Promise<void> {
+        aheadMs += ms;
+        return advance(ms);
+      }
       const faults: NonNullable<typeof provider.misbehave>[] = [
         (reply) => reply.writeHead(403).end('{"message":"Your API token is invalid."}'),
         (reply) => reply.writeHead(500).end('<html>'),
@@ -105,13 +110,13 @@ export const scenarios: Scenario[] = [
           provider.misbehave = undefined;
           match.goals = [goals, 0];
           const shown = new RegExp(`Ashcombe FC\\s*${goals}`);
-          await advance(3 * MINUTE);
+          await wait(3 * MINUTE);
           await app.expectText('match-1', shown);
           await app.expectGone('scores-delayed');
 
           provider.misbehave = fault;
           const asked = provider.requests;
-          await advance(MINUTE);
+          await wait(MINUTE);
           await app.expectText('scores-delayed', 'the last that arrived');
           await app.expectText('match-1', shown);
           assert.equal(provider.requests, asked + 1);
@@ -155,6 +160,14 @@ export const scenarios: Scenario[] = [
       await app.tap('match-900001');
       await openMarket(app, twin);
       await app.expectText('market-news', 'No live score');
+
+      // The tab and the market share one reading, and nothing is asked while neither shows.
+      const polls = () => backend.requests.filter((request) => request.startsWith('GET /scores')).length;
+      assert.equal(polls(), 4);
+      await app.back();
+      await advance(5 * MINUTE);
+      await openTab(app, 'recent');
+      assert.equal(polls(), 4);
     },
   },
   {

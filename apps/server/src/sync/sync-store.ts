@@ -72,7 +72,10 @@ async function writeFilters(db: Database, userId: string, before: SyncDocument, 
 function refuseIfFull(merged: SyncDocument): void {
   if (Buffer.byteLength(JSON.stringify(merged)) <= MAX_SYNC_BYTES && syncDocumentSchema.safeParse(merged).success)
     return;
-  throw new Refusal(413, { code: 'TOO_LARGE', message: 'Your devices hold too many filters to sync. Delete some.' });
+  throw new Refusal(413, {
+    code: 'TOO_LARGE',
+    message: 'Your devices hold too much to sync. Delete some filters or strategies.',
+  });
 }
 
 /** Resolves with the merged document once it is committed. */

@@ -21,7 +21,11 @@ export function SignedInRows({ account, sync }: { account: SyncAccount; sync: Sy
       <Row glyph={RefreshCw} title="Sync now" detail={detail} onPress={() => void account.syncNow()} testID="sync-now">
         <Tag label={label} tone={tone} testID="sync-status" />
       </Row>
-      <Row glyph={Cloud} title="On every device" detail="Filters, staking, offsets, stop settings and market caps" />
+      <Row
+        glyph={Cloud}
+        title="On every device"
+        detail="Filters, staking, tactics, stop settings, caps and strategy files"
+      />
       <Row
         glyph={Smartphone}
         title="On this device only"

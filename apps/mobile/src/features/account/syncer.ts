@@ -16,6 +16,7 @@ import type { LocalCopy } from './local-copy.ts';
 const AFTER_EDIT_MS = 800;
 const LOOK_FOR_OTHERS_MS = 5 * 60_000;
 const FIRST_RETRY_MS = 5000;
+const TOO_LARGE = 'There is too much to sync. Delete some filters or strategies.';
 const OLD_SERVER = 'The server is older than this app, so it cannot hold the newest settings until it is updated.';
 
 export interface SyncStatus {
@@ -135,7 +136,7 @@ export class Syncer {
       this.parts.onSignedOut();
       return;
     }
-    this.report({ busy: false, fault: problem.message });
+    this.report({ busy: false, fault: problem.code === 'TOO_LARGE' ? TOO_LARGE : problem.message });
     this.after(Math.max(waitMs, Math.min(FIRST_RETRY_MS * 2 ** this.failures++, LOOK_FOR_OTHERS_MS)));
   }
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
+import { systemClock } from '../../platform/clock.ts';
 import { formatDuration } from '../../state/format.ts';
 import { useNow } from '../../state/use-now.ts';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
@@ -14,7 +15,7 @@ interface Props {
 
 /** The age comes first, since a narrow bar may cut the rest. */
 export function ScoreAge({ asOf, delayed, size = 'small', style }: Props): ReactElement {
-  const age = formatDuration(useNow(1000) - asOf);
+  const age = formatDuration(useNow(1000, () => systemClock.now()) - asOf);
   return (
     <Text
       size={size}

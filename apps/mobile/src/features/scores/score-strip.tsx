@@ -6,8 +6,8 @@ import { type Desk, useDesk } from '../../trading/desk.ts';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Text } from '../../ui/text.tsx';
 import { isUnderWay, stageOf } from './match-words.ts';
+import type { ScoresState } from './read-scores.ts';
 import { ScoreAge } from './score-age.tsx';
-import type { ScoresState } from './scores-poller.ts';
 import { useBackendScores, useGeneratedScores, useScoresOrigin } from './use-scores.ts';
 
 /** A market opened further ahead of its start than this has no strip, and causes no polling. */

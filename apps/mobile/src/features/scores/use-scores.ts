@@ -1,23 +1,31 @@
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { systemClock } from '../../platform/clock.ts';
 import { backendAt } from '../../state/backend.ts';
-import { type Services, useServices } from '../../state/services.ts';
-import { useAppSelector } from '../../state/store.ts';
+import { deskApi } from '../../state/desk-api.ts';
+import { useServices } from '../../state/services.ts';
+import { type AppState, useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { useNow } from '../../state/use-now.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
 import { type Desk, useDesk } from '../../trading/desk.ts';
-import { ScoresPoller, type ScoresState } from './scores-poller.ts';
+import { readScores, type ScoresReading, type ScoresState } from './read-scores.ts';
 
 const GENERATED_STEP_MS = 2000;
 
-/** The tab and every market's strip share one. */
-const pollers = new WeakMap<Services, ScoresPoller>();
+const now = (): number => systemClock.now();
 
-function pollerOf(services: Services, backend: string): ScoresPoller {
-  const poller = pollers.get(services) ?? new ScoresPoller(backendAt(backend), systemClock);
-  pollers.set(services, poller);
-  return poller;
-}
+/** The tab and every market's strip share one reading, by the backend's address. */
+const scoresApi = deskApi.injectEndpoints({
+  endpoints: (build) => ({
+    scores: build.query<ScoresReading, string>({
+      async queryFn(backend, { getState }): Promise<{ data: ScoresReading }> {
+        const before = scoresApi.endpoints.scores.select(backend)(getState() as AppState).data;
+        return { data: await readScores(backendAt(backend), now, before) };
+      },
+      // It carries the time of the next try.
+      structuralSharing: false,
+    }),
+  }),
+});
 
 export type ScoresOrigin = { day: NonNullable<Desk['day']> } | { backend: string } | undefined;
 
@@ -30,12 +38,20 @@ export function useScoresOrigin(): ScoresOrigin {
 }
 
 export function useBackendScores(backend: string): ScoresState & { refresh(): Promise<void> } {
-  const poller = pollerOf(useServices(), backend);
   const online = useAppSelector(({ session }) => session.online);
   const wanted = useOnScreen() && online;
-  useEffect(() => (wanted ? poller.want() : undefined), [poller, wanted]);
-  const { scores, delayed } = useSyncExternalStore(poller.state.subscribe, poller.state.get);
-  return { scores, delayed: delayed || !online, refresh: () => poller.refresh() };
+  const dispatch = useAppDispatch();
+  const { data } = scoresApi.endpoints.scores.useQueryState(backend);
+  scoresApi.endpoints.scores.useQuerySubscription(backend, { skip: !wanted });
+  const refresh = useCallback(async () => {
+    await dispatch(scoresApi.endpoints.scores.initiate(backend, { subscribe: false, forceRefetch: true }));
+  }, [dispatch, backend]);
+  // RTK Query's own polling has no back-off, and starts its wait again as screens come and go.
+  useEffect(
+    () => (wanted && data ? systemClock.after(Math.max(0, data.dueAt - now()), () => void refresh()) : undefined),
+    [wanted, data, refresh],
+  );
+  return { scores: data?.scores, delayed: data?.delayed === true || !online, refresh };
 }
 
 export function useGeneratedScores(day: NonNullable<Desk['day']>): NonNullable<ScoresState['scores']> {

@@ -1,9 +1,9 @@
-import type { Market } from '@greenbook/domain';
+import { type Market, marketTypeName } from '@greenbook/domain';
 import type { Strategy } from '@greenbook/strategy';
 import type { ReactElement } from 'react';
 import { counted } from '../../../state/format.ts';
 import { ChoiceField } from '../../../trading/markets/choice-field.tsx';
-import { countryName, marketTypeName } from '../../../trading/markets/choice-names.ts';
+import { countryName } from '../../../trading/markets/choice-names.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Row, SwitchRow } from '../../../ui/rows.tsx';
 import type { Change } from './changes.ts';
