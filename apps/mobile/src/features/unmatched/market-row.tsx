@@ -4,7 +4,6 @@ import { tick } from '../../platform/haptics';
 import { counted } from '../../state/format.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useAppSelector } from '../../state/store.ts';
-import { useDesk } from '../../trading/desk.ts';
 import { StartTime } from '../../trading/markets/start-time.tsx';
 import { useBook } from '../../trading/prices/use-book.ts';
 import { useSend } from '../../trading/use-send.ts';
@@ -34,7 +33,6 @@ export const MarketRow = memo(function MarketRow({
   count: number;
 }): ReactElement {
   const styles = useStyles();
-  const { format } = useDesk();
   const navigator = useNavigator();
   const send = useSend();
   const market = useAppSelector(({ trading }) => trading.markets[marketId]);
