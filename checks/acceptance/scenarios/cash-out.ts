@@ -120,7 +120,7 @@ export const scenarios: Scenario[] = [
       all.at(-1)?.suspend();
       await signIn(app);
       await openTab(app, 'cash-out');
-      await app.expectText('total-quote', '+£68.00');
+      await app.expectText('total-quote', '+£78.00');
       await app.tap('cash-out-all');
       await app.expectText('cash-out-chosen-total', '+£78.00');
       assert.ok((await app.readTexts(/^cash-out-choice-/)).length < 35);

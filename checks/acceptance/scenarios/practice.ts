@@ -143,12 +143,18 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'a real line market is settled by the runs that the trader gives',
+    name: 'a real line market is settled by the runs that the trader gives, and a dead heat by who tied',
     async run({ app, markets }) {
       const market = markets.add({
         kind: 'LINE',
         sportId: SPORT.soccer,
         offers: [{ back: [[16_550, 10_000]], lay: [[16_650, 10_000]] }],
+      });
+      const places = markets.add({
+        marketType: 'PLACE',
+        runners: 8,
+        numberOfWinners: 3,
+        offers: [{ back: [[120, 10_000]] }],
       });
       await signIn(app);
       await practiseOnRealPrices(app);
@@ -157,6 +163,16 @@ export const scenarios: Scenario[] = [
       await placeBet(app, { side: 'back', stake: '10' });
       await app.expectText('exposure', '£10.00');
       await app.back();
+      await openMarket(app, places);
+      await placeBet(app, { side: 'back', stake: '10' });
+      await app.expectText('exposure', '£20.00');
+      await app.back();
+      places.close([0, 1, 2, 3]);
+      await app.tap('dead-heat-103');
+      await app.expectDisabled('dead-heat-settle');
+      await app.tap('dead-heat-104');
+      await app.tap('dead-heat-settle');
+      await app.expectText('balance', '£991.90');
 
       market.close([0]);
       await app.tap('line-result-later');
@@ -168,8 +184,8 @@ export const scenarios: Scenario[] = [
       await app.expectAccessible();
       await app.type('line-result-runs', ' 160 ');
       await app.tap('line-result-settle');
-      await app.expectText('balance', '£1,009.50');
-      await app.expectText('practice-balance', '£1,009.50');
+      await app.expectText('balance', '£1,011.40');
+      await app.expectText('practice-balance', '£1,011.40');
       await app.tap('open-history');
       await app.tap(`history-market-${market.marketId}`);
       await app.expectText('history-bet', /Under.*£10\.00 at 165\.5/);

@@ -117,7 +117,7 @@ test('a waiting starting-price lay is counted, so the back that it hedges is not
   const waiting = asUnmatched({ ...stake('LAY', 1, 0, 0), bspLiability: 10_000 });
   const held = back(1, 50, 3);
   const { legs, profit, after } = planCashOut({ ...market, orders: [held, waiting] });
-  assert.deepEqual([legs, profit, provisoOf(after)], [[], 0, { profit: -5000, when: 'at the worst starting price' }]);
+  assert.deepEqual([legs, profit, provisoOf(after)], [[], 0, { profit: -5000, when: 'at the worst SP' }]);
   assert.equal(worstCase(market.shape, [waiting]), -10_000);
   market.book.runners[0].startingPrice = 300;
   assert.equal(planCashOut({ ...market, orders: [held, waiting] }).after.worst, 0);

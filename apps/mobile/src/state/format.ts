@@ -52,7 +52,11 @@ export function createFormat(locale: string, currency: string): Format {
       return amount < 1_000_000_000 ? `${Math.floor(amount / 100_000)}k` : `${Math.floor(amount / 100_000_000)}m`;
     },
     volume: (amount) => wholeMoney.format(Math.floor(amount / 100)),
-    price: (price, kind) => (price < 1000 && kind !== 'LINE' ? withTwoPlaces : withFewestPlaces)(price),
+    price(price, kind) {
+      if (kind === 'LINE' || price >= 1000) return withFewestPlaces(price);
+      // A starting-price bet with no limit has no price until the off.
+      return price === 0 ? 'SP' : withTwoPlaces(price);
+    },
     plain: withFewestPlaces,
     count: (value) => grouped.format(value),
     symbol: wholeMoney.format(0).replace(grouped.format(0), '').trim(),

@@ -33,7 +33,9 @@ type ByOutcome =
       type: 'oneWinner';
       /** The whole market's profit if that runner wins. */
       runners: (KeyedRunner & { profit: Money })[];
-      /** Only while runners may still be added. */
+      /** What it makes if a runner with no bets wins. */
+      allLose: Money;
+      /** The same, but only while runners may still be added. */
       anyOther: Money | undefined;
     }
   /** Each-way markets too. */
@@ -80,7 +82,7 @@ function oneWinner(
   }));
   const profits = runners.filter((runner) => !decided.has(runner.key)).map((runner) => runner.profit);
   if (!complete) profits.push(allLose);
-  return { type: 'oneWinner', runners, anyOther: complete ? undefined : allLose, ...range(profits) };
+  return { type: 'oneWinner', runners, allLose, anyOther: complete ? undefined : allLose, ...range(profits) };
 }
 
 /** The scores at which some bet's result differs from the score before. */

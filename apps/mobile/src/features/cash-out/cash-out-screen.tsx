@@ -18,7 +18,7 @@ import { Empty, Loading } from '../../ui/states.tsx';
 import { PositionRow } from './position-row.tsx';
 import { Totals } from './totals.tsx';
 
-const LOCKED = 'Locked in, awaiting the result';
+const LOCKED = 'Closed, awaiting the result';
 
 /** Closed positions go to the bottom only between visits, so that no row moves under a finger after a cash-out. */
 function useRows(markets: Market[], open: Market[]): (Market | string)[] {

@@ -1,4 +1,4 @@
-import type { Market, Position } from '@greenbook/domain';
+import { type Market, type Position, provisoOf } from '@greenbook/domain';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -14,6 +14,7 @@ import { useMarketTrading } from '../../trading/markets/use-market.ts';
 import { outcomeLines } from '../../trading/position/outcome-lines.ts';
 import { Profit } from '../../trading/position/profit.tsx';
 import { ProtectionTag } from '../../trading/position/protection-tag.tsx';
+import { withProviso } from '../../trading/position/proviso-words.ts';
 import { useBook } from '../../trading/prices/use-book.ts';
 import { IconButton } from '../../ui/button.tsx';
 import { Figure } from '../../ui/figures.tsx';
@@ -48,7 +49,10 @@ function Outcomes({ market, position }: { market: Market; position: Position }):
   const lines = outcomeLines(market, position);
   const ends = [
     { label: 'Worst result', profits: [position.worst] },
-    { label: 'Best result', profits: [position.best] },
+    {
+      label: position.awaitsStartingPrice ? 'Best, as projected' : 'Best result',
+      profits: [position.awaitsStartingPrice ? position.ifStands.best : position.best],
+    },
   ];
   return (
     <Stack row gap="s" testID={`outcomes-${market.marketId}`}>
@@ -73,9 +77,12 @@ function QuoteButton({ market, quote, busy, onRead }: ButtonProps): ReactElement
   const { format } = useDesk();
   const { colors } = useTheme();
   const { plan, reason, cancels } = quote;
-  const press = useCloseOnPress(quote, { read: { when: ({ plan }) => plan?.raisesWorstCase === true, open: onRead } });
+  const press = useCloseOnPress(quote, {
+    read: { when: ({ plan }) => !!plan && (plan.raisesWorstCase || plan.after.awaitsStartingPrice), open: onRead },
+  });
   const locked = plan !== undefined && isClosed(plan) && cancels === 0;
-  const why = locked ? 'Locked in' : reason ? reasonLabel(reason) : hasWork(quote) ? undefined : 'Cannot close';
+  const closed = plan && provisoOf(plan.after) ? (plan.after.awaitsStartingPrice ? 'About' : 'Closed') : 'Locked in';
+  const why = locked ? closed : reason ? reasonLabel(reason) : hasWork(quote) ? undefined : 'Cannot close';
   if (busy || !plan || why !== undefined) {
     return (
       <Stack style={[styles.button, styles.still]} testID={`cash-out-held-${market.marketId}`}>
@@ -94,7 +101,7 @@ function QuoteButton({ market, quote, busy, onRead }: ButtonProps): ReactElement
   const label = share ? `Cash out ${share}` : 'Cash out';
   return (
     <Tap
-      aria-label={`${label} ${format.profit(plan.profit)} before commission, ${market.event.name}, ${market.name}`}
+      aria-label={`${label} ${withProviso(plan.profit, provisoOf(plan.after), format)} before commission, ${market.event.name}, ${market.name}`}
       testID={`cash-out-${market.marketId}`}
       style={[styles.button, plan.profit < 0 ? styles.loss : styles.gain]}
       {...press}

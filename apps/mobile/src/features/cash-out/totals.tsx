@@ -1,9 +1,9 @@
-import { afterCommission, commissionRate, type Market, type Money } from '@greenbook/domain';
+import { type Market, type Money } from '@greenbook/domain';
+import type { ClosePlan } from '@greenbook/engine';
 import type { ReactElement } from 'react';
 import { sumBy } from 'remeda';
 import { useAppSelector } from '../../state/store.ts';
-import { useCloseQuotes } from '../../trading/cash-out/close-quote.ts';
-import { useDesk } from '../../trading/desk.ts';
+import { type CloseQuote, isClosed, useCloseQuotes } from '../../trading/cash-out/close-quote.ts';
 import { Profit } from '../../trading/position/profit.tsx';
 import { Figure } from '../../ui/figures.tsx';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
@@ -22,27 +22,31 @@ function Total({ amount, testID }: { amount: Money | undefined; testID: string }
   );
 }
 
-/** A market that cannot be closed just now counts at its worst result, so the total never promises too much. */
+/** A market that cannot be closed just now has no figure, and nor has a line whose close would only add a way to lose. */
+function closable({ plan, reason }: CloseQuote): ClosePlan[] {
+  if (!plan) return [];
+  return isClosed(plan) || (reason === undefined && plan.status !== 'none' && !plan.raisesWorstCase) ? [plan] : [];
+}
+
 export function Totals({ markets }: { markets: Market[] }): ReactElement {
-  const { account } = useDesk();
   const held = useAppSelector(({ trading }) => trading.trading);
   const worstOf = ({ marketId }: Market): number => held[marketId]?.worstCase ?? 0;
-  const { profit, net, unquoted } = useCloseQuotes(markets, (quotes) => {
-    const results = markets.map((market, i) => {
-      const { plan, reason } = quotes[i] ?? {};
-      const profit = plan && reason === undefined ? plan.profit : (plan?.before.worst ?? worstOf(market));
-      return { profit, net: afterCommission(profit, commissionRate(market, account.discountPercent)) };
-    });
-    const open = quotes.filter(({ plan }) => plan?.status !== 'flat');
-    const unquoted = open.length > 0 && open.every(({ reason }) => reason !== undefined);
-    return { profit: sumBy(results, (each) => each.profit), net: sumBy(results, (each) => each.net), unquoted };
+  const { profit, net, count } = useCloseQuotes(markets, (quotes) => {
+    const plans = quotes.flatMap(closable);
+    return {
+      profit: sumBy(plans, (plan) => plan.profit),
+      net: sumBy(plans, (plan) => plan.profitAfterCommission),
+      count: plans.length,
+    };
   });
+  const unquoted = count === 0;
+  const caption = unquoted || count === markets.length ? 'If closed now' : `If closed, ${count} of ${markets.length}`;
   return (
     <Stack row wrap style={[useRowStyles().row, { backgroundColor: useTheme().colors.ground }]}>
       <Figure whole caption="Worst case">
         <Total amount={sumBy(markets, worstOf)} testID="total-worst" />
       </Figure>
-      <Figure whole caption="If closed now">
+      <Figure whole caption={caption}>
         <Total amount={unquoted ? undefined : profit} testID="total-quote" />
       </Figure>
       <Figure whole caption="After commission">

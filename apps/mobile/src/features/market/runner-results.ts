@@ -11,6 +11,7 @@ import {
 export interface RunnerResult {
   ifWins: Money;
   ifLoses?: Money;
+  ifPlaced?: Money;
 }
 
 /** The figures beside each runner. A line or a market that cannot be traded has none. */
@@ -22,6 +23,9 @@ export function runnerResults(
   if (position === undefined || position.type === 'runs' || position.type === 'unsupported') return new Map();
   if (position.type === 'oneWinner')
     return new Map(position.runners.map(({ key, profit }) => [key, { ifWins: profit }]));
-  const held = [...runnerPositions(market.kind, bets)];
-  return new Map(held.filter(([, { ifWins, ifLoses }]) => ifWins !== 0 || ifLoses !== 0));
+  const held =
+    position.type === 'severalWinners'
+      ? position.runners.map((runner) => [runner.key, runner] as const)
+      : [...runnerPositions(market.kind, bets)];
+  return new Map(held.filter(([, { ifWins, ifLoses, ifPlaced }]) => ifWins || ifLoses || ifPlaced));
 }

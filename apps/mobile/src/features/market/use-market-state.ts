@@ -63,7 +63,10 @@ export function usePosition(market: Market): Position | undefined {
   const matched = useMatched(market.marketId);
   const definition = useDefinition(market.marketId);
   return useMemo(
-    () => (matched.length > 0 ? positionOf(marketShape(market, definition.book), matched) : undefined),
+    () =>
+      matched.some((order) => order.sizeMatched > 0)
+        ? positionOf(marketShape(market, definition.book), matched)
+        : undefined,
     [market, matched, definition],
   );
 }

@@ -3,8 +3,10 @@ import {
   type Market,
   marketShape,
   positionOf,
+  provisoOf,
   type Score,
   type ScoreProfit,
+  type SettledMarket,
   scorelineGrid,
   settledByScore,
 } from '@greenbook/domain';
@@ -19,14 +21,18 @@ import { useDesk } from '../../trading/desk.ts';
 import { useMatched } from '../../trading/markets/use-market.ts';
 import { selectOpenMarkets, selectPositionMarkets } from '../../trading/position/positions.ts';
 import { Profit } from '../../trading/position/profit.tsx';
+import { withProviso } from '../../trading/position/proviso-words.ts';
 import { useBook } from '../../trading/prices/use-book.ts';
 import { Button } from '../../ui/button.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { Block, Heading, Row } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
+import { Stack } from '../../ui/stack.tsx';
 import { Empty, Loading } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ScoreGrid } from './score-grid.tsx';
+import { useSettled } from './use-settled.ts';
 
 const MAX_GOALS = 6;
 const BASES = [
@@ -40,7 +46,7 @@ function useEventMarkets(select: (state: AppState) => Market[], eventId: string)
 }
 
 /** Profit by score moves with the bets alone, so prices never recompute it. */
-function useGrids(markets: Market[]): { total: ScoreProfit[][]; each: ScoreProfit[][][] } {
+function useGrids(markets: Market[], settled: SettledMarket[]): { total: ScoreProfit[][]; each: ScoreProfit[][][] } {
   const { feed, account } = useDesk();
   const held = useAppSelector(({ trading }) => trading.trading);
   return useMemo(() => {
@@ -50,8 +56,17 @@ function useGrids(markets: Market[]): { total: ScoreProfit[][]; each: ScoreProfi
       orders: held[market.marketId]?.matched ?? [],
     }));
     const gridOf = (some: EventPosition[]): ScoreProfit[][] => scorelineGrid(some, MAX_GOALS, account.discountPercent);
-    return { total: gridOf(positions), each: positions.map((position) => gridOf([position])) };
-  }, [markets, held, feed, account]);
+    const banked = sumBy(settled, ({ profit }) => profit);
+    const charged = sumBy(settled, ({ commission }) => commission);
+    const total = gridOf(positions).map((row) =>
+      row.map((cell) => ({
+        ...cell,
+        profit: cell.profit + banked,
+        profitAfterCommission: cell.profitAfterCommission + banked - charged,
+      })),
+    );
+    return { total, each: positions.map((position) => gridOf([position])) };
+  }, [markets, settled, held, feed, account]);
 }
 
 function OtherPosition({ market }: { market: Market }): ReactElement {
@@ -76,7 +91,8 @@ function OtherPosition({ market }: { market: Market }): ReactElement {
 function Scorelines({ markets }: { markets: Market[] }): ReactElement {
   const navigator = useNavigator();
   const [inGrid, others] = useMemo(() => partition(markets, settledByScore), [markets]);
-  const { total, each } = useGrids(inGrid);
+  const { settled, failed } = useSettled(markets);
+  const { total, each } = useGrids(inGrid, settled);
   const [score, setScore] = useState<Score>({ home: 0, away: 0 });
   const [basis, setBasis] = useState<'gross' | 'net'>('gross');
   const atScore = (grid: ScoreProfit[][] | undefined): number =>
@@ -106,6 +122,12 @@ function Scorelines({ markets }: { markets: Market[] }): ReactElement {
               <Profit amount={atScore(each[i])} />
             </Row>
           ))}
+          {settled.map(({ marketId, marketName, profit, commission }) => (
+            <Row key={marketId} title={marketName} detail="Settled" testID={`score-market-${marketId}`}>
+              <Profit amount={basis === 'net' ? profit - commission : profit} />
+            </Row>
+          ))}
+          {failed && <Notice tone="warning" message="Markets that have settled could not be read, and are left out." />}
         </>
       )}
       {others.length > 0 && <Heading>Not settled by the final score</Heading>}
@@ -132,15 +154,31 @@ function EventCashOut({
     );
     return plans.length === quotes.length ? sumBy(plans, (plan) => plan.profit) : undefined;
   });
+  const provisos = useCloseQuotes(markets, (quotes) =>
+    quotes
+      .flatMap(({ plan }, i) => {
+        const proviso = plan && provisoOf(plan.after);
+        return proviso ? `${markets[i]?.name}: ${withProviso(plan.profit, proviso, format)}` : [];
+      })
+      .join('\n'),
+  );
+  const closed = provisos ? 'Closed' : 'Locked in';
   const figure = profit === undefined ? '' : ` ${format.profit(profit)}`;
   return (
-    <Button
-      tone="primary"
-      label={`${disabled ? 'Locked in' : 'Cash out event'}${figure}`}
-      testID="cash-out-event"
-      disabled={disabled}
-      onPress={onPress}
-    />
+    <Stack gap="xs">
+      {provisos !== '' && (
+        <Text size="small" color="muted" testID="event-provisos">
+          {provisos}
+        </Text>
+      )}
+      <Button
+        tone="primary"
+        label={`${disabled ? closed : 'Cash out event'}${figure}`}
+        testID="cash-out-event"
+        disabled={disabled}
+        onPress={onPress}
+      />
+    </Stack>
   );
 }
 

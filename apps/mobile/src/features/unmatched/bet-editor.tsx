@@ -1,5 +1,13 @@
-import { bestPrice, findRunner, liability, type Market, type Persistence, takes } from '@greenbook/domain';
-import { type Bet, orderOptions } from '@greenbook/engine';
+import {
+  bestPrice,
+  findRunner,
+  liability,
+  type Market,
+  type Persistence,
+  takes,
+  tooSmallToTakeSp,
+} from '@greenbook/domain';
+import { type Bet, describeSmallTakeSp, orderOptions } from '@greenbook/engine';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { tick } from '../../platform/haptics';
@@ -15,6 +23,7 @@ import { Segmented } from '../../ui/segmented.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/theme.ts';
+import { CancelPart } from './cancel-part.tsx';
 
 const styles = StyleSheet.create({ editor: { paddingHorizontal: space.l, paddingBottom: space.m }, half: { flex: 1 } });
 
@@ -28,7 +37,7 @@ const CLOSING: Bet['purpose'][] = ['hedge', 'cashOut', 'stop'];
 
 /** The price is stepped here and sent once, since every move loses the bet its place in the queue. */
 export function BetEditor({ bet, market, onDone }: { bet: Bet; market: Market; onDone(): void }): ReactElement {
-  const { format } = useDesk();
+  const { account, format } = useDesk();
   const send = useSend();
   const [{ price, valid }, setDraft] = useState({ price: bet.price, valid: true });
   const { best, inPlay, version } = useBook(bet.marketId, (book, stale) => {
@@ -83,6 +92,7 @@ export function BetEditor({ bet, market, onDone }: { bet: Bet; market: Market; o
           />
         )}
       </Stack>
+      <CancelPart bet={bet} onDone={onDone} />
       {options.length > 1 && (
         <Segmented
           label="If it is still unmatched at the off"
@@ -94,6 +104,12 @@ export function BetEditor({ bet, market, onDone }: { bet: Bet; market: Market; o
           }
         />
       )}
+      {options.some(({ value }) => value === 'MARKET_ON_CLOSE') &&
+        tooSmallToTakeSp(account.stakeRules, { ...bet, size: bet.sizeRemaining }) && (
+          <Text size="small" color={bet.persistence === 'MARKET_ON_CLOSE' ? 'warning' : 'muted'}>
+            {describeSmallTakeSp(account.stakeRules, format)}
+          </Text>
+        )}
     </Stack>
   );
 }

@@ -56,16 +56,18 @@ export const MarketRow = memo(function MarketRow({
           </Text>
         )}
       </Tap>
-      <Tap
-        aria-label={`Cancel ${counted(count, 'bet')} in ${title}`}
-        testID={`unmatched-cancel-market-${marketId}`}
-        style={styles.cancel}
-        onPress={cancel}
-      >
-        <Text size="small" strong color="loss">
-          Cancel {count}
-        </Text>
-      </Tap>
+      {count > 0 && (
+        <Tap
+          aria-label={`Cancel ${counted(count, 'bet')} in ${title}`}
+          testID={`unmatched-cancel-market-${marketId}`}
+          style={styles.cancel}
+          onPress={cancel}
+        >
+          <Text size="small" strong color="loss">
+            Cancel {count}
+          </Text>
+        </Tap>
+      )}
     </Stack>
   );
 });

@@ -76,7 +76,7 @@ export const OpenRow = memo(function OpenRow({ bet, editing, onEdit }: Props): R
   const side = sideName(bet.side, market?.kind);
   const price = format.price(bet.price, market?.kind);
   const name = runnerName(market, bet);
-  const spoken = `${side} ${price} on ${name}, ${format.money(bet.sizeRemaining)}`;
+  const spoken = `${side} ${price} on ${name}, ${format.money(bet.bspLiability ?? bet.sizeRemaining)}`;
   const doubt = doubtOf(bet);
   const matched = bet.sizeMatched > 0 ? `${format.money(bet.sizeMatched)} matched` : undefined;
   const notes = [
@@ -116,7 +116,7 @@ export const OpenRow = memo(function OpenRow({ bet, editing, onEdit }: Props): R
             </Text>
           </Stack>
           <Text strong maxFontSizeMultiplier={MOST_IN_CONTROL}>
-            {format.money(bet.sizeRemaining)}
+            {format.money(bet.bspLiability ?? bet.sizeRemaining)}
           </Text>
           <PriceKey
             aria-label={`Change ${spoken}`}

@@ -4,7 +4,7 @@ import { sortBy } from 'remeda';
 
 export type UnmatchedRow = { key: string } & (
   | { type: 'market'; marketId: string; count: number }
-  | { type: 'open' | 'finished'; bet: Bet }
+  | { type: 'open' | 'awaitingSp' | 'finished'; bet: Bet }
   | { type: 'none' | 'finishedHeading' }
 );
 
@@ -31,7 +31,7 @@ export function unmatchedList(trading: EngineState['trading'], markets: EngineSt
   );
   const rows: UnmatchedRow[] = [];
   let openCount = 0;
-  for (const { marketId, unmatched } of held) {
+  for (const { marketId, unmatched, awaitingSp } of held) {
     const runners = markets[marketId]?.runners ?? [];
     const open = sortBy(
       unmatched,
@@ -39,13 +39,14 @@ export function unmatchedList(trading: EngineState['trading'], markets: EngineSt
       (bet) => bet.side,
       (bet) => bet.price,
     );
-    if (open.length > 0) rows.push({ type: 'market', key: marketId, marketId, count: open.length });
+    if (open.length + awaitingSp.length > 0) rows.push({ type: 'market', key: marketId, marketId, count: open.length });
     for (const bet of open) rows.push({ type: 'open', key: bet.id, bet });
+    for (const bet of awaitingSp) rows.push({ type: 'awaitingSp', key: bet.id, bet });
     openCount += open.length;
   }
   const finished = held.flatMap(({ bets }) => finishedOf(bets)).sort((a, b) => b.placedAt - a.placedAt);
   if (finished.length > 0) {
-    if (openCount === 0) rows.push({ type: 'none', key: 'none' });
+    if (rows.length === 0) rows.push({ type: 'none', key: 'none' });
     rows.push({ type: 'finishedHeading', key: 'finished' });
     for (const bet of finished) rows.push({ type: 'finished', key: `finished ${bet.id}`, bet });
   }

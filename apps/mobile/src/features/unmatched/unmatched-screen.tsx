@@ -4,6 +4,7 @@ import { tick } from '../../platform/haptics';
 import { useAppSelector } from '../../state/store.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { StartingPriceRow } from '../../trading/position/starting-price-row.tsx';
 import { useSend } from '../../trading/use-send.ts';
 import { Button } from '../../ui/button.tsx';
 import { List } from '../../ui/list.tsx';
@@ -47,6 +48,8 @@ export function UnmatchedScreen(): ReactElement {
           return <MarketRow marketId={item.marketId} count={item.count} />;
         case 'open':
           return <OpenRow bet={item.bet} editing={item.bet.id === editing} onEdit={setEditing} />;
+        case 'awaitingSp':
+          return <StartingPriceRow bet={item.bet} />;
         case 'finished':
           return <FinishedRow bet={item.bet} />;
         case 'finishedHeading':

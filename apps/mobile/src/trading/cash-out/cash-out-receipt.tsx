@@ -6,6 +6,7 @@ import { Tag } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space } from '../../ui/theme.ts';
 import { useDesk } from '../desk.ts';
+import { withProviso } from '../position/proviso-words.ts';
 
 const OUTCOMES = {
   closed: { label: 'Closed', tone: 'good' },
@@ -19,13 +20,13 @@ const styles = StyleSheet.create({ figures: { columnGap: space.s } });
 /** How a close stands: quoted against achieved, and what stays open. */
 export function ReceiptView({ receipt, testID }: { receipt: Receipt; testID: string }): ReactElement {
   const { format } = useDesk();
-  const { outcome, quoted, achieved, at, message } = receipt;
+  const { outcome, quoted, achieved, proviso, at, message } = receipt;
   // The tag already says the message's first words.
   const detail = message.replace(`${OUTCOMES[outcome].label}.`, '').trim();
   const done = outcome === 'closed' || outcome === 'partlyClosed';
   const figures = [
     ...(quoted === undefined ? [] : [`Quoted ${format.profit(quoted)}`]),
-    `${done && quoted !== undefined ? 'Achieved' : 'Worst result'} ${format.profit(achieved)}`,
+    `${done && quoted !== undefined ? 'Achieved' : 'Worst result'} ${withProviso(achieved, proviso, format)}`,
   ];
   return (
     <Stack gap="xs" role="status" testID={testID}>

@@ -2,6 +2,7 @@ import {
   eventTitle,
   type Market,
   netPosition,
+  provisoOf,
   type RunnerId,
   runnerKey,
   runnerPositions,
@@ -153,7 +154,7 @@ export function CashOutSheet({ market, onClose }: { market: Market; onClose(): v
       <SideBySide>
         {plan && (
           <Stack row wrap gap="s">
-            <Figure whole caption="Worst result after">
+            <Figure whole caption={provisoOf(plan.after) ? 'Quoted' : 'Worst result after'}>
               <Profit size="title" amount={plan.profit} testID="cash-out-quote" />
             </Figure>
             <Figure whole caption="After commission">

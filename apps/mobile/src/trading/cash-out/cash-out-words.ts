@@ -1,6 +1,14 @@
-import { type CashOutPlan, isShortOfOffers, type Market, type Money, type OpenReason } from '@greenbook/domain';
+import {
+  type CashOutPlan,
+  isShortOfOffers,
+  type Market,
+  type Money,
+  type OpenReason,
+  provisoOf,
+} from '@greenbook/domain';
 import type { Format } from '../../state/format.ts';
 import { runnerName } from '../markets/runner-name.ts';
+import { withProviso } from '../position/proviso-words.ts';
 import type { CloseQuote } from './close-quote.ts';
 
 const WHY_OPEN: Record<OpenReason, (runners: string) => string> = {
@@ -31,10 +39,16 @@ export function alteredShare({ goal, plan }: CloseQuote): number | undefined {
   return Math.abs(plan.sharePercent - asked) > SHARE_TOLERANCE ? plan.sharePercent : undefined;
 }
 
-/** A close that adds risk, or that does not do what its button says, is read before it is sent. */
+/** A close that adds risk, rests on an estimate, or that does not do what its button says, is read before it is sent. */
 export function needsReading(quote: CloseQuote): boolean {
   const { plan } = quote;
-  return !plan || plan.raisesWorstCase || isShortOfOffers(plan) || alteredShare(quote) !== undefined;
+  return (
+    !plan ||
+    plan.raisesWorstCase ||
+    plan.after.awaitsStartingPrice ||
+    isShortOfOffers(plan) ||
+    alteredShare(quote) !== undefined
+  );
 }
 
 /** What the trader should know before a cash-out that will not simply close the position. */
@@ -45,6 +59,11 @@ export function cashOutCaveat(market: Market, quote: CloseQuote, format: Format)
   const { before, after, status } = plan;
   const open = [...plan.open, ...plan.remainders];
   const said = [];
+  const proviso = provisoOf(after);
+  if (proviso) said.push(`${withProviso(plan.profit, proviso, format)}.`);
+  if (after.awaitsStartingPrice)
+    said.push('A starting-price bet cannot be cancelled. It is counted at its projected price, which will change.');
+  if (after.voids === 'unknown') said.push('Greenbook does not know every way in which this type of market can end.');
   const altered = alteredShare(quote);
   if (altered !== undefined) said.push(`The nearest valid stake closes ${altered}% of the position.`);
   if (plan.raisesWorstCase) {
@@ -59,6 +78,8 @@ export function cashOutCaveat(market: Market, quote: CloseQuote, format: Format)
     said.push(WHY_OPEN[reason](names.length > 2 ? `${names.length} runners` : names.join(' and ')));
   }
   if (open.length > 0)
-    said.push(`The result stays between ${inWords(after.worst, format)} and ${inWords(after.best, format)}.`);
+    said.push(
+      `The result stays between ${inWords(after.ifStands.worst, format)} and ${inWords(after.ifStands.best, format)}.`,
+    );
   return said.length === 0 ? undefined : said.join(' ');
 }

@@ -1,4 +1,5 @@
-import type { Band, Market, Money, Position } from '@greenbook/domain';
+import { type Band, type Market, type Money, type Position, provisoOf } from '@greenbook/domain';
+import { capitalize, partition } from 'remeda';
 import { runnerName } from '../markets/runner-name.ts';
 
 export interface OutcomeLine {
@@ -44,24 +45,20 @@ function bandLines(all: Band[][], label: (span: Span) => string): OutcomeLine[] 
   });
 }
 
-/** In a long field, the runners that share the commonest result become one line. */
-function groupTheField(lines: OutcomeLine[]): OutcomeLine[] {
-  const counts = new Map<string, number>();
-  for (const { profits } of lines) counts.set(profits.join(), (counts.get(profits.join()) ?? 0) + 1);
-  const [common, count] = [...counts].reduce((most, each) => (each[1] > most[1] ? each : most), ['', 0]);
-  const shared = lines.find(({ profits }) => profits.join() === common);
-  if (lines.length <= 3 || count < 2 || shared === undefined) return lines;
-  const named = lines.filter(({ profits }) => profits.join() !== common);
-  return [...named, { label: named.length === 0 ? 'Any runner' : 'Any other runner', profits: shared.profits }];
-}
-
+/** In a long field, the runners that pay what one with no bets would become one line. */
 function winnerLines(market: Market, all: (Position & { type: 'oneWinner' })[]): OutcomeLine[] {
   const lines = (all[0]?.runners ?? []).map((runner, i) => ({
     label: runnerName(market, runner),
     profits: all.map((position) => position.runners[i]?.profit ?? 0),
   }));
-  const unlisted = all.flatMap((position) => position.anyOther ?? []);
-  return groupTheField(unlisted.length === 0 ? lines : [...lines, { label: 'Any other runner', profits: unlisted }]);
+  const allLose = all.map((position) => position.allLose);
+  const rest = { label: 'Any other runner', profits: allLose };
+  if (all[0]?.anyOther !== undefined) lines.push(rest);
+  if (lines.length <= 3) return lines;
+  const [{ profits } = rest] = lines;
+  if (lines.every((line) => line.profits.join() === profits.join())) return [{ label: 'Any runner', profits }];
+  const [unbacked, named] = partition(lines, (line) => line.profits.join() === allLose.join());
+  return unbacked.length < 2 ? lines : [...named, rest];
 }
 
 function placeLines(market: Market, all: (Position & { type: 'severalWinners' })[]): OutcomeLine[] {
@@ -69,17 +66,19 @@ function placeLines(market: Market, all: (Position & { type: 'severalWinners' })
   return (all[0]?.runners ?? []).flatMap((runner, i) => {
     const ifWins = all.map((position) => position.runners[i]?.ifWins ?? 0);
     const ifLoses = all.map((position) => position.runners[i]?.ifLoses ?? 0);
-    if ([...ifWins, ...ifLoses].every((profit) => profit === 0)) return [];
+    const ifPlaced = all.map((position) => position.runners[i]?.ifPlaced ?? 0);
+    const eachWay = all.some((position) => position.runners[i]?.ifPlaced !== undefined);
+    if ([...ifWins, ...ifPlaced, ...ifLoses].every((profit) => profit === 0)) return [];
     const name = runnerName(market, runner);
     return [
       { label: `${name} ${yes}`, profits: ifWins },
+      ...(eachWay ? [{ label: `${name} placed`, profits: ifPlaced }] : []),
       { label: `${name} ${no}`, profits: ifLoses },
     ];
   });
 }
 
-/** Positions in one market side by side, in that market's own terms. */
-export function outcomeLines(market: Market, ...all: Position[]): OutcomeLine[] {
+function standingLines(market: Market, all: Position[]): OutcomeLine[] {
   const bands = all.flatMap((position) => ('bands' in position ? [position.bands] : []));
   switch (all[0]?.type) {
     case 'oneWinner':
@@ -100,4 +99,13 @@ export function outcomeLines(market: Market, ...all: Position[]): OutcomeLine[] 
     default:
       return [];
   }
+}
+
+/** Positions in one market side by side, in that market's own terms. A void result comes last. */
+export function outcomeLines(market: Market, ...all: Position[]): OutcomeLine[] {
+  const lines = standingLines(market, all);
+  const provisos = all.map(provisoOf);
+  const when = provisos[0]?.when;
+  if (when === undefined || lines.length === 0) return lines;
+  return [...lines, { label: capitalize(when), profits: provisos.map((proviso) => proviso?.profit ?? 0) }];
 }

@@ -1,4 +1,4 @@
-import type { Market } from '@greenbook/domain';
+import { type Market, type Position, provisoOf } from '@greenbook/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useState } from 'react';
@@ -9,6 +9,7 @@ import { useDesk } from '../../../trading/desk.ts';
 import { reasonLabel } from '../../../trading/markets/tradable.ts';
 import { useMarketTrading } from '../../../trading/markets/use-market.ts';
 import { profitColor } from '../../../trading/position/profit.tsx';
+import { withProviso } from '../../../trading/position/proviso-words.ts';
 import { IconButton } from '../../../ui/button.tsx';
 import { Tap } from '../../../ui/tap.tsx';
 import { Caption } from '../caption.tsx';
@@ -28,6 +29,13 @@ function Idle({ label }: { label: string }): ReactElement {
   );
 }
 
+/** All that there is room to say of what the figure leaves out. */
+function captionOf({ voids, awaitsStartingPrice }: Position): string {
+  if (awaitsStartingPrice) return 'Cash out, about';
+  if (voids === undefined) return 'Cash out, gross';
+  return `Close, bar a ${voids === 'draw' || voids === 'tie' ? voids : 'void'}`;
+}
+
 function Quoted({ market, onRead }: { market: Market; onRead(): void }): ReactElement {
   const styles = useBarStyles();
   const { format } = useDesk();
@@ -36,11 +44,13 @@ function Quoted({ market, onRead }: { market: Market; onRead(): void }): ReactEl
   const { plan, reason, cancels } = quote;
   if (!plan || (isClosed(plan) && cancels === 0)) return <Idle label="–" />;
   const share = closableShare(plan);
-  const action = share ? `Close ${share}` : 'Cash out, gross';
+  const proviso = provisoOf(plan.after);
+  const action = share ? `Close ${share}` : captionOf(plan.after);
   const figure = format.profit(plan.profit);
   return (
     <Tap
       disabled={reason !== undefined}
+      aria-label={proviso && `Cash out ${withProviso(plan.profit, proviso, format)}`}
       accessibilityHint="The figure is before commission"
       testID="market-cash-out"
       style={[styles.key, styles.cashOut, plan.profit < 0 ? styles.losing : styles.winning]}

@@ -1,7 +1,9 @@
-import type { Market } from '@greenbook/domain';
+import { type Market, provisoOf } from '@greenbook/domain';
+import type { ClosePlan } from '@greenbook/engine';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
+import type { Format } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
 import { ReceiptView } from '../../../trading/cash-out/cash-out-receipt.tsx';
 import { CashOutSheet } from '../../../trading/cash-out/cash-out-sheet.tsx';
@@ -11,6 +13,7 @@ import { useCloseOnPress } from '../../../trading/cash-out/use-close.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { reasonLabel } from '../../../trading/markets/tradable.ts';
 import { Profit } from '../../../trading/position/profit.tsx';
+import { provisoWords } from '../../../trading/position/proviso-words.ts';
 import { Block, Row } from '../../../ui/rows.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
 
@@ -21,6 +24,17 @@ interface Props {
   page: Page;
   onPage(page: Page | undefined): void;
   onRules(): void;
+}
+
+/** A part has no one figure: its worst result would read as a price. */
+function detailOf({ after, profitAfterCommission }: ClosePlan, percent: number, format: Format): string {
+  const proviso = provisoOf(after);
+  const { worst, best } = after.ifStands;
+  const figures =
+    percent < 100
+      ? `Leaves ${format.profit(worst)} to ${format.profit(best)}`
+      : `${format.profit(profitAfterCommission)} at worst, after commission`;
+  return proviso ? `${figures},\n${provisoWords(proviso, format)}` : figures;
 }
 
 function Share({
@@ -38,17 +52,15 @@ function Share({
   const { reason } = quote;
   const plan = hasWork(quote) ? quote.plan : undefined;
   const altered = alteredShare(quote);
-  // The figure comes first, where no line can break between it and its sign.
-  const detail = plan ? `${format.profit(plan.profitAfterCommission)} at worst, after commission` : 'Nothing to close';
   return (
     <Row
       title={altered === undefined ? title : `Cash out ${altered}%, the nearest stake`}
-      detail={reason ? reasonLabel(reason) : detail}
+      detail={reason ? reasonLabel(reason) : plan ? detailOf(plan, percent, format) : 'Nothing to close'}
       disabled={reason !== undefined || !plan}
       testID={`cash-out-share-${percent}`}
       {...press}
     >
-      {plan && <Profit amount={plan.profit} />}
+      {plan && percent === 100 && <Profit amount={plan.profit} />}
     </Row>
   );
 }

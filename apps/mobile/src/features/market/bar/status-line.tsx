@@ -83,7 +83,10 @@ function useSaying(market: Market): Saying {
     const age = (now: number): number => now - (feed.freshness(marketId)?.confirmedAt ?? now);
     return warning(() => `Prices ${formatDuration(age(systemClock.now()))} old`);
   }
-  if (market.kind === 'UNSUPPORTED') return warning('View only: this kind of market cannot be traded');
+  if (market.kind === 'UNSUPPORTED')
+    return warning(
+      `View only: ${market.marketType === 'EACH_WAY' ? 'its place terms are missing' : 'this kind of market cannot be traded'}`,
+    );
   const endsAt = delayEnd(bets);
   if (endsAt > 0) {
     return {

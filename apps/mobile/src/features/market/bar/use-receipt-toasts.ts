@@ -6,6 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../../state/store.ts';
 import { type Toast, toastRewritten, toastShown, toastWithdrawn } from '../../../state/toasts.ts';
 import { useOnScreen } from '../../../state/use-on-screen.ts';
 import { useDesk } from '../../../trading/desk.ts';
+import { withProviso } from '../../../trading/position/proviso-words.ts';
 
 /** A bet on its way, or a hedge that waits at its price, is on the ladder and is no news. A cash-out that missed is. */
 function newsOf(held: MarketTrading | undefined): Receipt | undefined {
@@ -14,10 +15,13 @@ function newsOf(held: MarketTrading | undefined): Receipt | undefined {
   return missed && !held.closing ? held.receipt : undefined;
 }
 
-function wordsOf({ outcome, quoted, achieved, message }: Receipt, format: Format): Pick<Toast, 'tone' | 'message'> {
+function wordsOf(
+  { outcome, quoted, achieved, proviso, message }: Receipt,
+  format: Format,
+): Pick<Toast, 'tone' | 'message'> {
   if (outcome !== 'closed') return { tone: outcome === 'notClosed' ? 'bad' : 'warning', message };
   const quote = quoted === undefined ? '' : `\nQuoted ${format.profit(quoted)}`;
-  return { tone: 'good', message: `Cashed out at ${format.profit(achieved)}${quote}` };
+  return { tone: 'good', message: `Cashed out at ${withProviso(achieved, proviso, format)}${quote}` };
 }
 
 /** Tells how each close stands. It is a toast, since a sheet that opened by itself could land under a finger. */

@@ -53,6 +53,7 @@ export const GridBlock = memo(function GridBlock({ runners, results, grey, ...sh
             status={book && findRunner(book, runner)?.status}
             ifWins={results.get(key)?.ifWins}
             ifLoses={results.get(key)?.ifLoses}
+            ifPlaced={results.get(key)?.ifPlaced}
           />
         );
       })}

@@ -8,6 +8,7 @@ import { sideName } from '../../../state/format.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { useMatched } from '../../../trading/markets/use-market.ts';
 import { Caption, SIDE_INK } from '../caption.tsx';
+import { useMarketTerms } from '../market-terms.ts';
 import { ProfitBands } from '../profit-bands.tsx';
 import { runnerResults } from '../runner-results.ts';
 import type { Ticket } from '../ticket.ts';
@@ -62,10 +63,13 @@ function Heads({ market, layout: { nameAbove, cells } }: { market: Market; layou
   );
 }
 
-function Footnote(): ReactElement {
+function Footnote({ market, held }: { market: Market; held: boolean }): ReactElement | null {
+  const styles = useGridStyles();
+  const notes = [useMarketTerms(market), held && 'Profits are from matched bets, before commission.'].filter(Boolean);
+  if (notes.length === 0) return null;
   return (
-    <Caption color="muted" style={useGridStyles().footnote}>
-      Profits are from matched bets, before commission.
+    <Caption color="muted" numberOfLines={0} style={styles.footnote} testID="grid-footnote">
+      {notes.join(' ')}
     </Caption>
   );
 }
@@ -96,7 +100,7 @@ export const Grid = memo(function Grid({ market, openAt, onTicket, onLadder }: P
       <FlashList
         data={blocks}
         renderItem={renderItem}
-        ListFooterComponent={results.size > 0 ? Footnote : undefined}
+        ListFooterComponent={<Footnote market={market} held={results.size > 0} />}
         initialScrollIndex={firstRow > 0 ? Math.floor(firstRow / ROWS_A_BLOCK) : undefined}
         initialScrollIndexParams={{ viewOffset: (firstRow % ROWS_A_BLOCK) * layout.rowHeight }}
       />

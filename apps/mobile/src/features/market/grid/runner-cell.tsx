@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDesk } from '../../../trading/desk.ts';
 import { profitColor } from '../../../trading/position/profit.tsx';
+import { shortProfit } from '../../../trading/position/short-profit.ts';
 import { Move } from '../../../trading/price-history/move.tsx';
 import { Tap } from '../../../ui/tap.tsx';
 import { Caption } from '../caption.tsx';
@@ -11,6 +12,7 @@ import { RunnerLabel } from '../runner-label.tsx';
 import { runnerTag } from '../ticket.ts';
 import type { GridLayout } from './grid-layout.ts';
 import { useGridStyles } from './grid-styles.ts';
+import { ProjectedPrice } from './projected-price.tsx';
 
 export interface RunnerCellProps {
   market: Market;
@@ -18,6 +20,7 @@ export interface RunnerCellProps {
   layout: GridLayout;
   ifWins: Money | undefined;
   ifLoses: Money | undefined;
+  ifPlaced: Money | undefined;
   out: boolean;
   onLadder(runner: Runner): void;
 }
@@ -37,8 +40,37 @@ function Result({ word, amount, testID }: { word?: string; amount: Money; testID
   );
 }
 
+/** Each way's other two results, which have one line between them. */
+function PlacedOrNot({ ifPlaced, ifLoses, testID }: { ifPlaced: Money; ifLoses: Money; testID: string }): ReactElement {
+  const { format } = useDesk();
+  const figure = (amount: Money): ReactElement => (
+    <Caption strong color={profitColor(amount)}>
+      {shortProfit(format, amount)}
+    </Caption>
+  );
+  return (
+    <Caption
+      color="muted"
+      adjustsFontSizeToFit
+      aria-label={`Placed ${format.profit(ifPlaced)}, not placed ${format.profit(ifLoses)}`}
+      testID={testID}
+    >
+      Plc {figure(ifPlaced)} Not {figure(ifLoses)}
+    </Caption>
+  );
+}
+
 /** A runner's name, its card, its move and its profit. Beside the prices it has three lines, and the profit comes first. */
-export function RunnerCell({ market, runner, layout, ifWins, ifLoses, out, onLadder }: RunnerCellProps): ReactElement {
+export function RunnerCell({
+  market,
+  runner,
+  layout,
+  ifWins,
+  ifLoses,
+  ifPlaced,
+  out,
+  onLadder,
+}: RunnerCellProps): ReactElement {
   const styles = useGridStyles();
   const tag = runnerTag(runner);
   const ink = out ? 'muted' : 'text';
@@ -46,10 +78,12 @@ export function RunnerCell({ market, runner, layout, ifWins, ifLoses, out, onLad
   const twoWay = ifLoses !== undefined;
   const { card } = runner;
   const move = <Move market={market} runner={runner} testID={`move-${tag}`} />;
+  const projected = market.bspMarket && !out && <ProjectedPrice market={market} runner={runner} />;
   const results = (
     <>
       {ifWins !== undefined && <Result word={twoWay ? yes : undefined} amount={ifWins} testID={`profit-${tag}`} />}
-      {twoWay && <Result word={no} amount={ifLoses} testID={`loss-${tag}`} />}
+      {twoWay && ifPlaced === undefined && <Result word={no} amount={ifLoses} testID={`loss-${tag}`} />}
+      {twoWay && ifPlaced !== undefined && <PlacedOrNot {...{ ifPlaced, ifLoses }} testID={`placed-${tag}`} />}
     </>
   );
   const label = <RunnerLabel strong market={market} runner={runner} color={ink} />;
@@ -58,12 +92,13 @@ export function RunnerCell({ market, runner, layout, ifWins, ifLoses, out, onLad
       <View style={styles.nameAbove}>
         {card && <Cloth card={card} />}
         <View style={styles.grows}>{label}</View>
+        {projected}
         {move}
         {results}
       </View>
     );
   }
-  const wraps = !card && !twoWay && market.kind !== 'HANDICAP' && !UNBREAKABLE.test(runner.name);
+  const wraps = !card && !market.bspMarket && !twoWay && market.kind !== 'HANDICAP' && !UNBREAKABLE.test(runner.name);
   return (
     <Tap
       accessibilityHint="Opens its ladder"
@@ -82,16 +117,18 @@ export function RunnerCell({ market, runner, layout, ifWins, ifLoses, out, onLad
         results
       ) : (
         <>
+          {!card && ifWins !== undefined && projected}
           {card && (
             <View style={styles.line}>
               <Cloth card={card} />
               <Caption color="muted" style={styles.shrinks}>
                 {card.jockey}
               </Caption>
+              {ifWins !== undefined && projected}
             </View>
           )}
           <View style={styles.figures}>
-            <View style={styles.grows}>{results}</View>
+            <View style={styles.grows}>{ifWins === undefined ? projected : results}</View>
             {move}
           </View>
         </>

@@ -2,13 +2,16 @@ import {
   asMatched,
   bestPrice,
   findRunner,
+  lowestResult,
   type Market,
   type Money,
   type Price,
+  priceIsLine,
   type RunnerId,
   runnerPosition,
   type Side,
   takes,
+  withProjected,
 } from '@greenbook/domain';
 import type { ClosePlan, MarketTrading, Policy } from '@greenbook/engine';
 import { quoteClose } from '../../../trading/cash-out/close-quote.ts';
@@ -42,10 +45,10 @@ function hedgeOf(desk: Pick<Desk, 'feed' | 'account'>, held: Held, price: Price)
   const { plan } = quoteClose(desk, held, { type: 'hedge', runner, price, origin: 'oneClick' });
   const leg = plan?.legs[0];
   if (!plan || !leg) return undefined;
-  const closed = [...(trading?.matched ?? []), ...plan.legs.map((each) => asMatched(each, each.averagePrice))];
-  const { ifWins, ifLoses } = runnerPosition(market.kind, closed, runner);
+  const before = withProjected(trading?.matched ?? [], desk.feed.book(market.marketId));
+  const closed = [...before, ...plan.legs.map((each) => asMatched(each, each.averagePrice))];
   // A line's close locks no one figure, so its worst band of runs stands for it.
-  const profit = market.kind === 'LINE' ? plan.profit : Math.min(ifWins, ifLoses);
+  const profit = priceIsLine(market.kind) ? plan.profit : lowestResult(runnerPosition(market.kind, closed, runner));
   return { side: leg.side, size: leg.size, profit, plan };
 }
 

@@ -9,6 +9,7 @@ import { sideName } from '../../../state/format.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { runnerName } from '../../../trading/markets/runner-name.ts';
 import { useBets, useMarketTrading } from '../../../trading/markets/use-market.ts';
+import { StartingPriceRow } from '../../../trading/position/starting-price-row.tsx';
 import { useBook } from '../../../trading/prices/use-book.ts';
 import { useMoveBet } from '../../../trading/use-move-bet.ts';
 import { useSend } from '../../../trading/use-send.ts';
@@ -158,6 +159,7 @@ export function RunnerSheet({ market, runner, onClose }: Subject & { onClose(): 
   const stops = useStops(market.marketId).filter((stop) => sameRunner(stop, runner));
   // In the ladder's order. A moved bet is a new one, and by age would jump from under the finger.
   const working = sortBy(bets.filter(isWorking), (bet) => -bet.price);
+  const awaitingSp = bets.filter(({ state }) => state === 'AWAITING_SP');
   const matched = bets.filter((bet) => bet.sizeMatched > 0).reverse();
   const restingAt = (price: number): number =>
     sumBy(working, (bet) => (bet.price === price && bet.state === 'EXECUTABLE' ? bet.sizeRemaining : 0));
@@ -171,6 +173,10 @@ export function RunnerSheet({ market, runner, onClose }: Subject & { onClose(): 
       {working.length > 0 && <Heading>Unmatched</Heading>}
       {working.map((bet) => (
         <WorkingRow key={bet.id} market={market} bet={bet} own={restingAt(bet.price)} />
+      ))}
+      {awaitingSp.length > 0 && <Heading>At the starting price</Heading>}
+      {awaitingSp.map((bet) => (
+        <StartingPriceRow key={bet.id} bet={bet} />
       ))}
       {matched.length > 0 && (
         <Heading>
@@ -187,7 +193,7 @@ export function RunnerSheet({ market, runner, onClose }: Subject & { onClose(): 
           </Text>
         </Row>
       ))}
-      {working.length + matched.length === 0 && <Row title="You have no bets on this runner" />}
+      {working.length + awaitingSp.length + matched.length === 0 && <Row title="You have no bets on this runner" />}
     </Sheet>
   );
 }

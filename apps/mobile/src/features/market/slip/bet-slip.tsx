@@ -1,4 +1,4 @@
-import { liability, type Market, type Stake, winnings } from '@greenbook/domain';
+import { isEachWay } from '@greenbook/domain';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { tick, warn } from '../../../platform/haptics';
@@ -14,10 +14,13 @@ import { SideBySide } from '../../../ui/side-by-side.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { BandsWithBet } from '../bands-with-bet.tsx';
+import { useMarketTerms } from '../market-terms.ts';
 import { SlipExits } from './slip-exits.tsx';
-import { SlipOptions } from './slip-options.tsx';
+import { SlipOptions, SmallTakeSpNotice } from './slip-options.tsx';
 import { confirmLabel, hasBands, SIDES, SlipPrice, type SlipProps, SlipSheet } from './slip-sheet.tsx';
 import { SlipPresets, StakeField, StakingModes } from './slip-stake.tsx';
+import { PricingChoice, StartingPriceNotice } from './slip-starting-price.tsx';
+import { SlipSums } from './slip-sums.tsx';
 import { useSlip } from './use-slip.ts';
 
 /** These are said beside the stake. */
@@ -25,32 +28,13 @@ const STAKE_FAULTS = ['INVALID_BET_SIZE', 'INVALID_PROFIT_RATIO', 'INVALID_AMOUN
 
 const styles = StyleSheet.create({ half: { flex: 1 } });
 
-function Sums({ market, stake }: { market: Market; stake: Stake | undefined }): ReactElement {
-  const { format } = useDesk();
-  const terms = stake && { kind: market.kind, ...stake };
-  const sums = [
-    ['Stake', 'slip-size', terms?.size],
-    ['Liability', 'slip-liability', terms && liability(terms, terms.size)],
-    ['Wins, gross', 'slip-winnings', terms && winnings(terms, terms.size)],
-  ] as const;
-  return (
-    <Stack row wrap gap="s">
-      {sums.map(([caption, testID, amount]) => (
-        <Figure whole key={caption} caption={caption}>
-          <Text strong numberOfLines={1} adjustsFontSizeToFit testID={testID}>
-            {amount === undefined ? '–' : format.money(amount)}
-          </Text>
-        </Figure>
-      ))}
-    </Stack>
-  );
-}
-
 export function BetSlip({ market, ticket, onClose }: SlipProps): ReactElement {
   const { kind } = market;
   const { send, format } = useDesk();
   const slip = useSlip(market, ticket);
   const { bet, choices, choose } = slip;
+  const { atStartingPrice } = choices;
+  const terms = useMarketTerms(market);
   const verdict = useVerdict(market, bet?.intent);
   const [refusal, setRefusal] = useState<string>();
   const sending = useRef(false);
@@ -75,14 +59,17 @@ export function BetSlip({ market, ticket, onClose }: SlipProps): ReactElement {
     });
   });
 
+  const doubled = bet && isEachWay(kind) ? ` (2 × ${format.money(bet.stake.size)})` : '';
   const footer = (
     <>
       {problem !== undefined && <Notice tone="bad" message={problem} testID="slip-problem" />}
+      <StartingPriceNotice slip={slip} />
+      <SmallTakeSpNotice slip={slip} />
       <SideBySide>
-        <Sums market={market} stake={bet?.stake} />
+        <SlipSums market={market} bet={bet} />
         <Button
           tone={choices.side}
-          label={confirmLabel(market, choices.side, choices.price, format)}
+          label={confirmLabel(market, choices.side, atStartingPrice ? 0 : choices.price, format) + doubled}
           testID="slip-confirm"
           disabled={!bet || refused !== undefined}
           {...press}
@@ -100,18 +87,35 @@ export function BetSlip({ market, ticket, onClose }: SlipProps): ReactElement {
         onChange={(side) => choose({ side })}
       />
       <Stack row gap="s" align="flex-start">
-        <SlipPrice
-          style={styles.half}
-          {...{ market, side: choices.side, price: choices.price }}
-          onPrice={(price, priceValid) => choose({ price, priceValid })}
-        />
+        {atStartingPrice === 'any' ? (
+          <Stack style={styles.half}>
+            <Figure whole caption="Projected SP">
+              <Text strong size="title" testID="slip-projected">
+                {bet ? format.price(bet.stake.price) : '–'}
+              </Text>
+            </Figure>
+          </Stack>
+        ) : (
+          <SlipPrice
+            {...(atStartingPrice && { label: choices.side === 'BACK' ? 'Lowest SP' : 'Highest SP' })}
+            style={styles.half}
+            {...{ market, side: choices.side, price: choices.price }}
+            onPrice={(price, priceValid) => choose({ price, priceValid })}
+          />
+        )}
         <StakeField slip={slip} fault={stakeFault} style={styles.half} />
       </Stack>
       <SlipPresets slip={slip} />
+      {terms && (
+        <Text size="small" color="muted" testID="slip-terms">
+          {terms}
+        </Text>
+      )}
+      <PricingChoice slip={slip} />
       {bet && hasBands(market) && <BandsWithBet market={market} stake={bet.stake} testID="slip-bands" />}
       <SlipExits market={market} slip={slip} />
-      <StakingModes slip={slip} />
-      <SlipOptions market={market} slip={slip} />
+      {!atStartingPrice && <StakingModes slip={slip} />}
+      {!atStartingPrice && <SlipOptions market={market} slip={slip} />}
     </SlipSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { bestPrice, findRunner, type Market, takes } from '@greenbook/domain';
+import { bestPrice, findRunner, lowestResult, type Market, takes } from '@greenbook/domain';
 import { type ExitPreview, previewExits } from '@greenbook/engine';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -42,9 +42,11 @@ function Ticks({ slip, name, label }: { slip: Slip; name: 'offset' | 'stop'; lab
   );
 }
 
-function outcomes({ ifWins, ifLoses, between }: ExitPreview, format: Format): string {
+function outcomes({ ifWins, ifLoses, ifPlaced, between }: ExitPreview, format: Format): string {
   if (between !== undefined)
     return `${format.profit(between)} between the lines\n${format.profit(ifWins)} outside them`;
+  if (ifPlaced !== undefined)
+    return `${format.profit(ifWins)} if it wins\n${format.profit(ifPlaced)} placed, ${format.profit(ifLoses)} not`;
   if (ifWins === ifLoses) return `${format.profit(ifWins)} either way`;
   return `${format.profit(ifWins)} if it wins\n${format.profit(ifLoses)} if it loses`;
 }
@@ -65,19 +67,20 @@ export function SlipExits({ market, slip }: { market: Market; slip: Slip }): Rea
   const { bet, choices, choose } = slip;
   const { offset, stop, warning } =
     (bet && previewExits(market, bet.stake, bet.intent.exits, policy, account.stakeRules)) ?? {};
-  const at = ({ price }: ExitPreview): string => `at ${format.price(price, market.kind)}`;
+  const at = ({ price }: ExitPreview): string =>
+    `${choices.atStartingPrice ? 'near' : 'at'} ${format.price(price, market.kind)}`;
   const { delayed } = useMarketState(market);
   const firesAtOnce = useBook(market.marketId, (book) => {
     const live = bet && book && findRunner(book, bet.stake);
     const closing = stop && live && bestPrice(live, stop.side);
     const entry = bet && live && bestPrice(live, bet.stake.side);
-    if (!bet || !stop || closing === undefined || entry === undefined) return false;
+    if (!bet || choices.atStartingPrice || !stop || closing === undefined || entry === undefined) return false;
     return takes(bet.stake.side, bet.stake.price, entry) && takes(bet.stake.side, stop.price, closing);
   });
   const caveat = firesAtOnce
     ? 'The market is there already, so this stop would fire as soon as the bet matched.'
     : warning;
-  const worst = stop && Math.min(stop.ifWins, stop.ifLoses, stop.between ?? Infinity);
+  const worst = stop && Math.min(lowestResult(stop), stop.between ?? Infinity);
   return (
     <Stack gap="s">
       <Stack row gap="s" align="flex-start">

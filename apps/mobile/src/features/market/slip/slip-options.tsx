@@ -1,5 +1,8 @@
-import { type Market, type Persistence, SPORT } from '@greenbook/domain';
+import { type Market, type Persistence, SPORT, tooSmallToTakeSp } from '@greenbook/domain';
+import { describeSmallTakeSp } from '@greenbook/engine';
 import type { ReactElement } from 'react';
+import { useDesk } from '../../../trading/desk.ts';
+import { Notice } from '../../../ui/notice.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { Choice } from './choice.tsx';
@@ -18,6 +21,14 @@ function lapsingInPlay({ sportId }: Market): string {
   return sportId === SPORT.soccer
     ? 'It lapses at a goal, a penalty or a red card.'
     : 'It stays until it matches, unless the exchange clears the market.';
+}
+
+/** It goes beside Confirm, since Take SP can be the default and its choice lie out of sight. */
+export function SmallTakeSpNotice({ slip: { bet, choices } }: { slip: Slip }): ReactElement | null {
+  const { account, format } = useDesk();
+  const takesSp = choices.persistence === 'MARKET_ON_CLOSE' && !choices.atStartingPrice;
+  if (!bet || !takesSp || !tooSmallToTakeSp(account.stakeRules, bet.stake)) return null;
+  return <Notice tone="warning" message={describeSmallTakeSp(account.stakeRules, format)} testID="slip-take-sp" />;
 }
 
 /** What becomes of the unmatched part. Only what the market allows is offered. */

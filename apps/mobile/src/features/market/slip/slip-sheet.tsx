@@ -27,7 +27,9 @@ export function confirmLabel({ kind }: Market, side: Side, price: Price, format:
   return `Confirm ${sideName(side, kind).toLowerCase()} ${kind === 'LINE' ? '' : 'at '}${format.price(price, kind)}`;
 }
 
-export function SlipPrice(props: Omit<ComponentProps<typeof PriceStepper>, 'label'>): ReactElement {
+export function SlipPrice(
+  props: Omit<ComponentProps<typeof PriceStepper>, 'label'> & { label?: string },
+): ReactElement {
   return <PriceStepper label={props.market.kind === 'LINE' ? 'Runs' : 'Price'} testID="slip-price" {...props} />;
 }
 

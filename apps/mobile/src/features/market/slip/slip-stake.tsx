@@ -19,8 +19,10 @@ export function StakeField({
   style: StyleProp<ViewStyle>;
 }): ReactElement {
   const { format } = useDesk();
+  const { atStartingPrice, side } = slip.choices;
   const labels: Record<StakingMode, string> = {
-    fixed: `Stake, ${format.symbol}`,
+    // A starting-price lay has no stake until the off.
+    fixed: `${atStartingPrice && side === 'LAY' ? 'Liability' : 'Stake'}, ${format.symbol}`,
     liabilityFixed: `Liability, ${format.symbol}`,
     percentBalance: '% of balance at risk',
   };

@@ -1,11 +1,22 @@
-import { type Market, type Side, type Stake, type StakingMode, stakeFor } from '@greenbook/domain';
-import { type BetIntent, type OrderOptions, orderOptions } from '@greenbook/engine';
+import {
+  expectedStartingPrice,
+  findRunner,
+  type Market,
+  type Money,
+  type Side,
+  type Stake,
+  type StakingMode,
+  stakeAtStartingPrice,
+  stakeFor,
+} from '@greenbook/domain';
+import { type BetIntent, type Leg, type OrderOptions, orderOptions } from '@greenbook/engine';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type UseFormReturn, useForm, useWatch } from 'react-hook-form';
 import { useAppSelector } from '../../../state/store.ts';
 import { selectSettings } from '../../../state/synced.ts';
 import { useDesk } from '../../../trading/desk.ts';
+import { useBook } from '../../../trading/prices/use-book.ts';
 import { useStake } from '../../../trading/staking/use-stake.ts';
 import { type BetOptions, defaultOptions, type Ticket } from '../ticket.ts';
 import { useDefinition, useMarketState } from '../use-market-state.ts';
@@ -16,6 +27,7 @@ export interface Choices extends Omit<BetOptions, 'exits'> {
   side: Side;
   price: number;
   priceValid: boolean;
+  atStartingPrice: Leg['atStartingPrice'];
   mode: StakingMode;
   trailing: boolean;
 }
@@ -26,8 +38,8 @@ export interface Slip {
   choose(change: Partial<Choices>): void;
   allowed: OrderOptions;
   inPlay: boolean;
-  /** Undefined while a field cannot be read. */
-  bet: { intent: BetIntent & BetOptions; stake: Stake } | undefined;
+  /** Undefined while a field cannot be read. A starting-price bet has `bspLiability`, and its `stake` is as projected. */
+  bet: { intent: BetIntent & BetOptions; stake: Stake; bspLiability?: Money } | undefined;
 }
 
 export function useSlip(market: Market, ticket: Ticket): Slip {
@@ -52,6 +64,7 @@ export function useSlip(market: Market, ticket: Ticket): Slip {
     side: ticket.side,
     price: ticket.price,
     priceValid: true,
+    atStartingPrice: undefined,
     mode: usual.mode,
     trailing: defaults.exits.trailing,
     persistence: defaults.persistence,
@@ -70,19 +83,35 @@ export function useSlip(market: Market, ticket: Ticket): Slip {
     choose: (change: Partial<Choices>) => setChosen((old) => ({ ...old, ...change })),
   };
 
+  const projected = useBook(marketId, (live) => {
+    const runner = chosen.atStartingPrice && live && findRunner(live, ticket.runner);
+    return runner && expectedStartingPrice(runner, chosen.side);
+  });
+
   const typed = slipSchema.safeParse(useWatch({ control: form.control })).data;
-  if (!typed || !chosen.priceValid) return { ...slip, bet: undefined };
-  const { side, price, mode, trailing } = chosen;
+  if (!typed || !(chosen.priceValid || chosen.atStartingPrice === 'any')) return { ...slip, bet: undefined };
+  const { side, price, mode, trailing, atStartingPrice } = chosen;
   const sizing = { mode, amount: typed.stake };
   const intent = {
     marketId,
     marketVersion: book?.version ?? ticket.version,
     origin: 'slip' as const,
-    legs: [{ ...ticket.runner, side, price, sizing }],
+    legs: [{ ...ticket.runner, side, price, sizing, ...(atStartingPrice && { atStartingPrice }) }],
     exits: { offsetTicks: typed.offset, stopTicks: typed.stop, trailing },
     persistence,
     fillOrKill,
   };
+  if (atStartingPrice) {
+    const bspLiability = stakeFor(sizing, { kind, side: 'BACK', price }, balance);
+    const expected = projected ?? price;
+    const stake = {
+      ...ticket.runner,
+      side,
+      price: expected,
+      size: stakeAtStartingPrice(side, bspLiability, 0, expected),
+    };
+    return { ...slip, bet: { intent, stake, bspLiability } };
+  }
   const stake = { ...ticket.runner, side, price, size: stakeFor(sizing, { kind, side, price }, balance) };
   return { ...slip, bet: { intent, stake } };
 }
