@@ -72,9 +72,9 @@ module.exports = {
     ),
     rule(
       'no-cycles',
-      'A cycle makes start-up order matter.',
+      'A cycle makes start-up order matter, and even one of types ties its files into one.',
       {},
-      { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+      { circular: true },
     ),
     rule('no-unresolved', 'An import that does not resolve escapes the rules above.', {}, { couldNotResolve: true }),
   ],
