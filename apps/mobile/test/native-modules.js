@@ -52,3 +52,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(60),
   };
 });
+// Skia's mock cannot load a typeface, so what is painted goes nowhere.
+jest.mock('../src/features/market/painting/use-painter.ts', () => {
+  const paint = () => {};
+  return { usePainter: () => paint };
+});
