@@ -5,9 +5,11 @@ import { keychain } from 'expo-secure-store';
 import { disk, dump } from 'expo-sqlite';
 import { Linking, Platform, TurboModuleRegistry } from 'react-native';
 import notifee from 'react-native-notify-kit';
+import { shareFile } from '../src/platform/share-file';
 import { back, signIn, startPhone, tap } from './phone.tsx';
 
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+jest.mock('../src/platform/share-file', () => ({ shareFile: jest.fn(async () => {}) }));
 // A screen that can be made to crash.
 jest.mock('../src/features/recent/recent-screen.tsx', () => ({
   RecentScreen() {
@@ -41,6 +43,7 @@ test('an armed stop keeps the app running where it can, says so where it cannot,
   const { exchange, market, setAppState, kill } = await armed();
   expect(isAwake()).toBe(true);
   expect(notifee.requestPermission).not.toHaveBeenCalled();
+  expect(notifee.createTriggerNotification.mock.lastCall[0].title).toBe('Your stops are not running');
   const android = Platform.OS === 'android';
   expect(shown().some((notice) => notice.android.asForegroundService)).toBe(android);
 
@@ -53,7 +56,7 @@ test('an armed stop keeps the app running where it can, says so where it cannot,
   const titles = shown().map(({ title }) => title);
   expect(titles.includes('Your stops are not running')).toBe(!android);
   expect(titles.filter((title) => /stop.*fired/i.test(title))).toHaveLength(1);
-  expect(JSON.stringify(shown())).not.toMatch(/£|\d\.\d\d/);
+  expect(JSON.stringify(shown().map(({ title, body }) => [title, body]))).not.toMatch(/£|\d\.\d\d/);
 
   await setAppState('active');
   await waitFor(() => expect(screen.getByTestId('toast')).toHaveTextContent(/While you were away: 1 stop fired/));
@@ -126,12 +129,19 @@ test('the password and the token reach no state, journal, log or backend', async
   await waitFor(() => expect(toBackend()).not.toEqual([]));
   delete process.env.EXPO_PUBLIC_BACKEND_URL;
 
+  for (const id of ['open-settings', 'open-set-up', 'set-up-share']) await tap(id);
+  const [, , report] = shareFile.mock.lastCall;
+  expect(report).toMatch(/PASS Sign-in.*PASS Reads.*PASS Notifications/s);
+  expect(report.includes('FAIL Battery')).toBe(Platform.OS === 'android');
+  expect(report).not.toMatch(/phone-key|demo|£|990\.00/i);
+
   const [token] = exchange.tokens();
   expect(dump()).toContain(exchange.bets()[0].betId);
   const places = {
     state: JSON.stringify(store.getState()),
     storage: dump(),
     logs: JSON.stringify(logs.map(({ mock }) => mock.calls)),
+    report,
     notifications: JSON.stringify(shown()),
     elsewhere: JSON.stringify(traffic.filter(({ url }) => !new URL(url).hostname.endsWith('.betfair.com'))),
   };

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { keychain } from 'expo-secure-store';
 import { databases } from 'expo-sqlite';
+import { accountId } from '../src/platform/ids.ts';
 import { toastShown } from '../src/state/toasts.ts';
 import { signIn, startPhone, tap, type, windowOverlays } from './phone.tsx';
 
@@ -69,4 +70,45 @@ test('deleting the sync account leaves the password picker clear', async () => {
   for (const id of ['account-submit', 'account-delete']) await tap(id);
   await screen.findByTestId('delete-password');
   expect(windowOverlays()).toBe(0);
+});
+
+test("the username and the e-mail address are one account, which keeps the old release's records of both", async () => {
+  const phone = await startPhone();
+  await phone.launch();
+  const { session, storage } = phone.app;
+  const journalOf = async (name) => storage.store(`journal:live:${await accountId('international', name)}`);
+  const signInAs = (username) =>
+    act(() => session.signIn({ username, password: 'demo', appKey: 'phone-key', jurisdiction: 'international' }));
+  const engineState = () => session.desk.engine.state();
+  const { marketId } = phone.markets.add();
+  const rule = {
+    id: 'r',
+    marketId,
+    type: 'priceAlert',
+    runner: { selectionId: 101, handicap: 0 },
+    direction: 'atOrAbove',
+    price: 900,
+    status: 'armed',
+  };
+  const asOldRelease = async (name, limit, ...records) =>
+    (await journalOf(name)).write([
+      ['version', '1'],
+      ['limit:daily', JSON.stringify({ id: 'daily', limit })],
+      ...records,
+    ]);
+  await asOldRelease('demo', 5000);
+  await asOldRelease('demo@example.com', 2000, ['rule:r', JSON.stringify(rule)]);
+
+  await signInAs('demo');
+  await waitFor(() => expect(engineState().lossLimit.limit).toBe(5000));
+  await signInAs('demo@example.com');
+  await waitFor(() => expect(engineState().lossLimit.limit).toBe(2000));
+  await waitFor(() => expect(engineState().trading[marketId]?.rules).toMatchObject([{ price: 900 }]));
+  expect((await (await journalOf('demo@example.com')).load()).size).toBe(0);
+
+  const { id } = session.desk;
+  await signInAs('demo');
+  phone.exchange.inject({ on: 'getDeveloperAppKeys', error: 'UNEXPECTED_ERROR' });
+  await signInAs('demo@example.com');
+  expect(session.desk.id).toBe(id);
 });

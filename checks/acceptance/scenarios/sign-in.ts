@@ -19,7 +19,7 @@ export const scenarios: Scenario[] = [
       await app.expectText('sign-in-error', 'Enter the two-step code');
       await app.type('sign-in-code', '000000');
       await app.tap('sign-in-submit');
-      await app.expectText('sign-in-error', /password.*code/);
+      await app.expectText('sign-in-error', /two-step code is wrong/);
 
       await app.type('sign-in-code', '123 456');
       await app.tap('sign-in-submit');

@@ -14,6 +14,7 @@ export { checkBet } from './gate/check-bet.ts';
 export type { Trader } from './gate/one-click.ts';
 export { type OrderOptions, orderOptions } from './gate/options.ts';
 export { reducesPosition } from './gate/reducing.ts';
+export { mergeJournals } from './journal/merge.ts';
 export { type FairPrice, fairPrice } from './markets/fair-price.ts';
 export { describeReason, type Prices, whyNotTradable } from './markets/reason.ts';
 export * from './ports/index.ts';

@@ -4,6 +4,7 @@ import { onChange } from '../state/on-change.ts';
 import type { AppStore } from '../state/store.ts';
 import { policyOf, selectSettings } from '../state/synced.ts';
 import { tradingChanged } from '../state/trading.ts';
+import { followStream } from './follow-stream.ts';
 import type { DeviceDesk } from './open-desk.ts';
 
 /** Keeps the store and an open desk in step, and starts the engine. The result ends that. */
@@ -25,6 +26,7 @@ export function followDesk(
   mirror();
   const stops = [
     engine.subscribe(mirror),
+    followStream(store, link),
     onChange(store, ({ session }) => session.online, setOnline),
     onChange(
       store,

@@ -11,6 +11,7 @@ import { AlertsScreen } from '../features/protection/alerts-screen.tsx';
 import { ReplayScreen } from '../features/replay/replay-screen.tsx';
 import { ScorelineScreen } from '../features/scoreline/scoreline-screen.tsx';
 import { ScoreStrip } from '../features/scores/score-strip.tsx';
+import { SetUpScreen } from '../features/set-up/set-up-screen.tsx';
 import { SafeguardsScreen } from '../features/settings/safeguards-screen.tsx';
 import { SignInForm } from '../features/sign-in/sign-in-form.tsx';
 import { BacktestScreen } from '../features/strategies/backtest/backtest-screen.tsx';
@@ -98,6 +99,7 @@ export function Navigation(): ReactElement {
           <Screen name="Scoreline">{({ route }) => <ScorelineScreen {...route.params} />}</Screen>
           <Screen name="FilterEditor">{({ route }) => <FilterEditorScreen {...route.params} />}</Screen>
           <Screen name="Settings" component={SettingsRoute} />
+          <Screen name="SetUp" component={SetUpScreen} />
           <Screen name="Safeguards" component={SafeguardsScreen} />
           <Screen name="Alerts" component={AlertsScreen} />
           <Screen name="History" component={HistoryScreen} />

@@ -1,4 +1,4 @@
-import { type BetfairLink, signIn } from '@greenbook/betfair';
+import { type BetfairLink, type Finding, signIn } from '@greenbook/betfair';
 import type { DeskPlan } from '@greenbook/desk';
 import type { Journal } from '@greenbook/engine';
 import type { Addresses } from '../platform/addresses-type.ts';
@@ -15,6 +15,8 @@ import type { AppStore } from '../state/store.ts';
 import { policyOf, selectSettings } from '../state/synced.ts';
 import { toastShown, urgentToastsDropped } from '../state/toasts.ts';
 import type { Desk } from '../trading/desk.ts';
+import { AccountRecords } from './account-records.ts';
+import { checkDevice } from './check-set-up.ts';
 import { linkTo, transportTo } from './exchange.ts';
 import { followDesk } from './follow-desk.ts';
 import { closingOnly, followHost, type HostDesk, openHostDesk } from './host-desk.ts';
@@ -29,6 +31,7 @@ export class SessionController implements SessionControl {
   private readonly store: AppStore;
   private readonly storage: Storage;
   private readonly records: Journal;
+  private readonly accounts: AccountRecords;
   private readonly addresses: Addresses;
   private readonly notifier = openNotifier();
   private readonly host: PairedHost;
@@ -42,6 +45,7 @@ export class SessionController implements SessionControl {
     this.store = store;
     this.storage = storage;
     this.records = storage.store('session');
+    this.accounts = new AccountRecords(storage);
     this.addresses = addresses;
     this.host = new PairedHost(store, storage.store('host'), () => {
       if (!this.open?.engine) void this.reopen();
@@ -57,6 +61,9 @@ export class SessionController implements SessionControl {
     // A keystore can lose its key, and signing in again mends that.
     if (!this.host.link) this.session = await loadSession(this.records).catch(() => undefined);
     await this.reopen();
+    // A session from release 0.1.0 goes by the name that was typed. The next sign-in may use the account's other one.
+    const link = this.open?.link;
+    if (link && this.session) void this.accounts.identify(link, this.session.accountId).catch(() => undefined);
   }
 
   stop(): void {
@@ -78,8 +85,11 @@ export class SessionController implements SessionControl {
       }
       const keys = { appKey, jurisdiction, token: result.token };
       const link = this.link(keys);
-      const account = await link.readAccount().finally(() => link.close());
-      await this.adopt({ ...keys, account, accountId: await accountId(jurisdiction, credentials.username) });
+      const typedId = await accountId(jurisdiction, credentials.username);
+      const [account, id] = await Promise.all([link.readAccount(), this.accounts.identify(link, typedId)]).finally(() =>
+        link.close(),
+      );
+      await this.adopt({ ...keys, account, accountId: id });
       return undefined;
     } catch (error) {
       return faultOf(error);
@@ -157,13 +167,20 @@ export class SessionController implements SessionControl {
     return this.reopen();
   }
 
+  checkSetUp(onFinding: (finding: Finding) => void): Promise<void> {
+    const { addresses, notifier, session, open } = this;
+    return checkDevice({ addresses, notifier, link: session && this.link(session), running: open?.link }, onFinding);
+  }
+
   private async adopt(session: SavedSession): Promise<void> {
     const before = this.session;
     if (!this.host.link) await saveSession(this.records, session);
     this.session = session;
     const { appKey, jurisdiction } = session;
     this.store.dispatch(deviceChanged({ appKey, jurisdiction, practiceOnly: false }));
-    if (!this.open?.link || before?.accountId !== session.accountId || before.appKey !== appKey) return this.reopen();
+    const strays = await this.accounts.hasStrays(session.accountId);
+    if (!this.open?.link || before?.accountId !== session.accountId || before.appKey !== appKey || strays)
+      return this.reopen();
     // The same account carries on where it was, with its screens as they were.
     this.open.link.setToken(session.token);
     this.store.dispatch(sessionChanged({ expired: false }));
@@ -214,6 +231,7 @@ export class SessionController implements SessionControl {
 
   private async openPlanned(): Promise<ShownDesk | undefined> {
     const { store, host } = this;
+    if (this.session) await this.accounts.gather(this.session.accountId);
     const plan = this.plan();
     if (!plan) return host.link && openHostDesk(store, host.link);
     const open = await openDeviceDesk(plan, this.storage, (currency) =>

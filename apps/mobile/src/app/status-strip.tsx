@@ -92,7 +92,9 @@ export function StatusStrip(): ReactElement {
   // Simulated markets need no signal, so betting on them carries on.
   const carryingOn = useAppSelector(({ session }) => !session.online) && prices !== 'exchange';
   const [fill, ink] = LOOKS[down || carryingOn ? 'offline' : delayed && mode === 'live' ? 'delayed' : mode];
-  const note = recovering ? 'Checking your bets' : (SOURCE_NAMES[prices] ?? viaHost ?? (standIn && 'Stand-in'));
+  const polled = useAppSelector(({ session }) => session.whyPolled !== undefined) && !delayed;
+  const source = SOURCE_NAMES[prices] ?? viaHost ?? (standIn && 'Stand-in');
+  const note = recovering ? 'Checking your bets' : polled ? `Polled${source ? ` · ${source}` : ''}` : source;
 
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.ground }}>

@@ -16,7 +16,6 @@ export interface Service {
   stop(): Promise<void>;
   /** Whether battery saving may pause the app all the same. */
   isRestricted(): Promise<boolean>;
-  openBatterySettings(): Promise<void>;
 }
 
 export interface Notifier {

@@ -46,7 +46,6 @@ function foregroundService(): Service {
       await notifee.stopForegroundService();
     },
     isRestricted: () => notifee.isBatteryOptimizationEnabled(),
-    openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
   };
 }
 

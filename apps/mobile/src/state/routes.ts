@@ -28,6 +28,7 @@ export type Routes = {
   Scoreline: { eventId: string; eventName: string };
   FilterEditor: { filterId?: string };
   Settings: undefined;
+  SetUp: undefined;
   Safeguards: undefined;
   Alerts: undefined;
   History: undefined;

@@ -1,4 +1,4 @@
-import type { Credentials, Jurisdiction } from '@greenbook/betfair';
+import type { Credentials, Finding, Jurisdiction } from '@greenbook/betfair';
 import type { Recordings } from '@greenbook/desk';
 import { createContext, use } from 'react';
 import type { Addresses } from '../platform/addresses-type.ts';
@@ -26,6 +26,8 @@ export interface SessionControl {
   /** Resolves with why it failed, or with nothing. It signs this device out of the exchange. */
   connectToHost(form: PairingForm): Promise<Fault | undefined>;
   disconnectFromHost(): Promise<void>;
+  /** Tries the exchange and the phone, with no bet, and leaves the desk open. */
+  checkSetUp(onFinding: (finding: Finding) => void): Promise<void>;
   startPracticeOnly(): Promise<void>;
   /** Leaves "Practice only" for the sign-in screen. */
   askToSignIn(): Promise<void>;

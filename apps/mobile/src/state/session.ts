@@ -8,6 +8,8 @@ export interface SessionState {
   /** The exchange ended the session. Sign-in covers the screens, which stay as they were. */
   expired: boolean;
   online: boolean;
+  /** Set while the exchange's stream cannot be had. */
+  whyPolled: Fault | undefined;
   foreground: boolean;
   /** Android's foreground service keeps the app running out of sight. */
   keptRunning: boolean;
@@ -25,6 +27,7 @@ const initialState: SessionState = {
   signedIn: false,
   expired: false,
   online: true,
+  whyPolled: undefined,
   foreground: true,
   keptRunning: false,
   notificationsOff: false,

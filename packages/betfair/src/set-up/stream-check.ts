@@ -31,7 +31,7 @@ export function tryStream(link: BetfairLink, account: Account, marketId: string 
 export function streamResult({ fault, connectionId }: StreamStatus): Result {
   const references = [fault?.code, connectionId && `connection ${connectionId}`].flatMap((each) => each ?? []);
   if (fault === undefined) return { ...pass('Prices and orders arrive as they change.'), references };
-  const message = `${explainStreamFault(fault)} Until then, prices and orders are polled.`;
+  const message = `${explainStreamFault(fault)} Meanwhile, prices and orders are polled.`;
   return { ...fail(message), references, quote: fault.detail };
 }
 

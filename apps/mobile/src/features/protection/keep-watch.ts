@@ -1,4 +1,5 @@
 import type { Alert, LocalEngine } from '@greenbook/engine';
+import { systemClock } from '../../platform/clock.ts';
 import { tick, warn } from '../../platform/haptics';
 import { keepScreenAwake } from '../../platform/keep-awake.ts';
 import type { Notice, Notifier } from '../../platform/notifier-type.ts';
@@ -10,6 +11,7 @@ import { toastRewritten, toastShown, toastWithdrawn } from '../../state/toasts.t
 import type { Desk } from '../../trading/desk.ts';
 import { ALERT_KINDS, newsFirst, SEEN_ON_THE_MARKET, soundOf } from './alert-kinds.ts';
 import { awaySummary } from './away-summary.ts';
+import { deadMansWarning } from './dead-man.ts';
 import { keepPermission } from './notification-permission.ts';
 
 interface Alerting extends Pick<Desk, 'mode'> {
@@ -35,6 +37,15 @@ export function keepWatch(store: AppStore, { engine, mode }: Alerting, notifier:
   const titled = (title: string): string => (mode === 'practice' ? `Practice: ${title}` : title);
   const notify = (notice: Notice): void =>
     void notifier?.show({ ...notice, title: titled(notice.title) }).catch(ignore);
+
+  const setDeadMansWarning =
+    notifier &&
+    deadMansWarning(notifier, systemClock, {
+      id: 'app-stopped',
+      title: titled('Your stops are not running'),
+      body: 'The phone has paused or closed Greenbook. Tap to open it.',
+      urgent: true,
+    });
 
   /** The alerts that have been passed on, as they then read. */
   let told = new Map<string, Alert>();
@@ -77,6 +88,7 @@ export function keepWatch(store: AppStore, { engine, mode }: Alerting, notifier:
 
   function setArmed(armed: boolean): void {
     keepScreenAwake(armed);
+    setDeadMansWarning?.(armed);
     const service = notifier?.service;
     if (!service) return;
     // Counted on until it is refused, or leaving just after arming would raise a false alarm.

@@ -3,6 +3,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement } from 'react';
 import { deviceChanged } from '../../state/device.ts';
@@ -34,6 +35,7 @@ export function SettingsScreen({ practice, account, host }: Props): ReactElement
   const paired = useAppSelector((state) => state.host.address !== undefined);
   const hosted = useAppSelector((state) => state.host.desk === 'host');
   const theme = useAppSelector(({ device }) => device.theme);
+  const whyPolled = useAppSelector((state) => state.session.whyPolled);
   const { guard, question } = useLeaveGuard();
 
   return (
@@ -60,6 +62,13 @@ export function SettingsScreen({ practice, account, host }: Props): ReactElement
         onPress={() => navigator.navigate('Strategies', {})}
       />
       {host}
+      <Row
+        glyph={Stethoscope}
+        title="Check my set-up"
+        detail={whyPolled?.message ?? 'Tries Betfair and this phone, with no bet'}
+        testID="open-set-up"
+        onPress={() => navigator.navigate('SetUp')}
+      />
       <Heading>Practice</Heading>
       {practice}
       <Row
