@@ -94,6 +94,13 @@ function move(scene: Scene): unknown {
   });
 }
 
+/** A hedge that has missed is soon dragged after the market. */
+async function hedgeAndChase(scene: Scene): Promise<void> {
+  const { app, world } = scene;
+  await hedge(scene);
+  if (world.dice.chance(50)) app.clock.after(world.dice.int(200, 1500), () => move(scene));
+}
+
 function addRule(scene: Scene): unknown {
   const { world, market } = scene;
   const { dice } = world;
@@ -139,7 +146,7 @@ function keepInPlay(scene: Scene): unknown {
 
 export const TRADES: Happenings = {
   bet: [14, bet],
-  hedge: [5, hedge],
+  hedge: [5, hedgeAndChase],
   cashOut: [5, cashOut],
   cashOutAll: [1, cashOutAll],
   closeByHand: [2, closeByHand],
