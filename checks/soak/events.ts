@@ -74,7 +74,8 @@ export function duringTouch(scene: Scene): void {
 }
 
 export const MARKET_EVENTS: Happenings = {
-  priceMove: [16, ({ market }) => market.move()],
+  priceMove: [13, ({ market }) => market.move()],
+  priceTurns: [5, ({ market }) => market.moveAgainstPosition()],
   fill: [6, fill],
   suspend: [
     2,

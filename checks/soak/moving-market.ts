@@ -2,6 +2,7 @@ import { type Price, priceAt, type Side, tickOf } from '@greenbook/domain';
 import type { Clock } from '@greenbook/engine';
 import type { Offer, ScriptedMarket, ScriptedMarkets } from '@greenbook/simulator';
 import type { StandIn } from '@greenbook/standin';
+import { matchedOf, swingOf } from './audit/auditor.ts';
 import { MarketHistory } from './audit/market-history.ts';
 import type { Dice } from './dice.ts';
 
@@ -27,6 +28,7 @@ const POOR_DEPTHS = {
   gapped: levels(PLENTY, 15),
   thin: [[0, 150], ...levels(PLENTY, 25)],
   pennies: [[0, 3], ...levels(PLENTY, 7)],
+  penniesNearby: [[0, 3], ...levels(PLENTY, 4)],
   penniesThenGap: [[0, 3], ...levels(PLENTY, 18)],
   empty: [],
 } satisfies Record<string, Depth>;
@@ -91,11 +93,23 @@ export class MovingMarket {
 
   move(): void {
     const { dice } = this.around;
-    if (this.script.book.status !== 'OPEN') return;
-    const runner = this.someRunner();
     const reach = dice.pick([0, 1, 2, 4, 12, 12]);
+    this.shift(this.someRunner(), dice.int(-reach, reach));
+  }
+
+  /** The way that fires stops and rules. */
+  moveAgainstPosition(): void {
+    const runner = this.someRunner();
+    const now = this.history.latest();
+    const swing = swingOf(now, matchedOf(now.bets), this.script.runner(runner).selectionId);
+    this.shift(runner, Math.sign(swing) * this.around.dice.int(1, 12));
+  }
+
+  private shift(runner: number, ticks: number): void {
+    const { dice } = this.around;
+    if (this.script.book.status !== 'OPEN') return;
     const depth = () => (dice.chance(this.poorness) ? (dice.pick(Object.values(POOR_DEPTHS)) as Depth) : DEEP);
-    this.ticks[runner] = Math.max(30, (this.ticks[runner] as number) + dice.int(-reach, reach));
+    this.ticks[runner] = Math.max(30, (this.ticks[runner] as number) + ticks);
     this.quote(runner, depth(), depth());
   }
 

@@ -62,8 +62,8 @@ export const PLANTED_BUGS = {
   },
   'rule-gives-up': {
     file: 'triggers/triggers.ts',
-    right: "'unfilled' : 'interrupted'",
-    wrong: "'unfilled' : 'closed'",
+    right: "if (ending?.status === 'sent')",
+    wrong: "if (guard.type === 'rule') this.apply(run, 'closed'); else if (ending?.status === 'sent')",
     breaks: 'rules-persist',
   },
   'guarded-while-held-up': {
@@ -76,7 +76,7 @@ export const PLANTED_BUGS = {
     file: 'markets/fair-price.ts',
     right: '>= least',
     wrong: '>= 1',
-    breaks: 'true-trigger',
+    breaks: 'guarded',
   },
   'dutch-passes-limits': {
     file: 'gate/check-bet.ts',

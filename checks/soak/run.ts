@@ -85,6 +85,8 @@ async function trade(world: World, phone: Phone): Promise<void> {
     if (name in MARKET_EVENTS ? !market.isClosed : app.alive) {
       world.note(() => `== ${name} in ${market.marketId}`);
       happenings[name]?.[1]({ world, app, market });
+      // A fault matters most as an exit falls due.
+      if ((name in PHONE_EVENTS || name in linkEvents) && dice.chance(60)) market.moveAgainstPosition();
     }
     await clock.advance(dice.pick(PAUSES_MS));
   }

@@ -7,7 +7,7 @@ import { PLANTED_BUGS } from '../planted-bugs.ts';
 const MOST_SEEDS = 1000;
 
 for (const [bug, { breaks }] of Object.entries(PLANTED_BUGS)) {
-  test(`the planted bug ${bug} breaks the promise ${breaks}`, async (t) => {
+  test(`the planted bug ${bug} breaks the promise ${breaks}`, { timeout: 300_000 }, async (t) => {
     const worker = new Worker(new URL('../worker.ts', import.meta.url), { workerData: bug });
     t.after(() => worker.terminate());
     for (let seed = 1; seed <= MOST_SEEDS; seed++) {
