@@ -152,7 +152,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'a handicap opens at its main line and is sent with the bet, a line shows its bands before the tap, each-way is view only, and the other correct scores can be told apart',
+    name: 'a handicap opens at its main line and is sent with the bet, a line shows its bands before the tap, each way with no terms is view only, and the other correct scores can be told apart',
     async run({ app, markets, exchange }) {
       const handicap = markets.add({ kind: 'HANDICAP', runners: HANDICAPS });
       handicap.setPrices(0, 900, 1200);
@@ -197,7 +197,7 @@ export const scenarios: Scenario[] = [
       await app.back();
 
       await openMarket(app, eachWay);
-      await app.expectText('market-state', 'cannot be traded');
+      await app.expectText('market-state', 'its place terms are missing');
       await app.expectDisabled('grid-101-back-0');
       await showLadder(app);
       await app.expectDisabled('ladder-back-300');

@@ -114,6 +114,6 @@ test('an alert says which race of the meeting it is about', async () => {
   const { title, message } = rig.alerts.at(-1);
   assert.deepEqual(
     [title, message],
-    ['Market closed', '14:35 Alder Park, 1m Hcap has closed. Its result goes to History.'],
+    ['Market closed', 'Closed: 14:35 Alder Park, 1m Hcap. Its result goes to History.'],
   );
 });

@@ -15,7 +15,7 @@ interface Parts {
 
 export function tellSettled({ context, blotter, directory }: Parts, marketId: string): void {
   if (blotter.matched(marketId).length === 0) return;
-  const message = `${directory.marketName(marketId)} has closed. Its result goes to History.`;
+  const message = `Closed: ${directory.marketName(marketId)}. Its result goes to History.`;
   context.alerts.follow(`settled ${marketId}`, { kind: 'settled', marketId, message });
 }
 
@@ -25,7 +25,7 @@ export function tellResults({ context, directory }: Parts, results: readonly Set
     if (kind !== 'settled' || topic === undefined) continue;
     const result = results.find((each) => each.marketId === marketId);
     const figure = result && describeProfit(result.profit - result.commission, context.ports.format);
-    if (figure) context.alerts.end(topic, `${directory.marketName(marketId)} is settled: ${figure} after commission.`);
+    if (figure) context.alerts.end(topic, `Settled at ${figure} after commission: ${directory.marketName(marketId)}.`);
     else if (context.timeOfDay() - at >= LONGEST_WAIT_MS) context.alerts.end(topic, message);
   }
 }

@@ -51,7 +51,6 @@ const NAMES_FIRST: Alert['kind'][] = [
   'ruleMissed',
   'ruleWaiting',
   'ruleFired',
-  'settled',
 ];
 
 /** An alert's words for a toast, whose two lines long names could fill. */
