@@ -35,6 +35,11 @@ export class TouchRule implements TouchListener {
     if (this.latest) this.latest.up = point;
   }
 
+  /** When a finger was last on the screen. It is infinite while one is there. */
+  get touchedAt(): number {
+    return this.latest ? (this.latest.up?.at ?? Infinity) : -Infinity;
+  }
+
   /** Whether the latest touch is the second half of a double tap. */
   get isSecondTap(): boolean {
     const [lifted, landed] = [this.previous?.up, this.latest?.down];

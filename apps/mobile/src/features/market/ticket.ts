@@ -1,6 +1,4 @@
-import type { SyncedSettings } from '@greenbook/contract';
-import type { Price, RunnerId, Side } from '@greenbook/domain';
-import type { BetIntent } from '@greenbook/engine';
+import type { Price, RunnerId, Side, Sizing } from '@greenbook/domain';
 
 /** What a tap on a price asks the slip to open with. */
 export interface Ticket {
@@ -11,22 +9,10 @@ export interface Ticket {
   version: number;
   /** A hedge, whose stake follows its price. */
   closing?: boolean;
+  /** In place of the chosen preset. */
+  sizing?: Sizing;
   /** Why a bet that needs no slip has opened one. */
   reason?: string;
-}
-
-export type BetOptions = Required<Pick<BetIntent, 'exits' | 'persistence' | 'fillOrKill'>>;
-
-export function defaultOptions(settings: SyncedSettings): BetOptions {
-  return {
-    exits: {
-      offsetTicks: settings.defaultTickOffset,
-      stopTicks: settings.defaultStopLossTicks,
-      trailing: settings.trailingStop,
-    },
-    persistence: settings.defaultPersistence,
-    fillOrKill: settings.defaultFillOrKill,
-  };
 }
 
 /** A runner's part of a test id. */

@@ -1,8 +1,9 @@
-import type { Sizing, StakeRules, StakingMode } from '@greenbook/domain';
+import type { Market, Sizing, StakeRules, StakingMode } from '@greenbook/domain';
 import { deviceChanged } from '../../state/device.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { selectSettings } from '../../state/synced.ts';
 import { useDesk } from '../desk.ts';
+import { PLAIN, useTactic } from './tactics.ts';
 
 export const STAKING_MODES = [
   { value: 'fixed', label: 'Stake' },
@@ -30,15 +31,17 @@ export interface StakeChoice {
   keyLabel(amount: number): string;
 }
 
-/** The current stake, shared by everything that sizes a bet. */
-export function useStake(): StakeChoice {
+/** The current stake, shared by everything that sizes a bet. In a market, each tactic remembers its own. */
+export function useStake(market?: Pick<Market, 'sportId'>): StakeChoice {
   const { account, format } = useDesk();
   const dispatch = useAppDispatch();
   const { stakingMode: mode, stakePresets } = useAppSelector(selectSettings);
   const stakes = useAppSelector(({ device }) => device.stakes);
   const presetKey = `${mode}:${account.stakeRules.currency}`;
   const presets = stakePresets[presetKey] ?? defaultPresets(mode, account.stakeRules);
-  const chosen = stakes[presetKey];
+  const tactic = useTactic(market).id;
+  const stakeKey = tactic === PLAIN ? presetKey : `${presetKey}:${tactic}`;
+  const chosen = stakes[stakeKey] ?? stakes[presetKey];
   const label = (amount: number): string => {
     if (mode === 'percentBalance') return `${format.plain(amount)}%`;
     return amount % 100 === 0 ? format.volume(amount) : format.money(amount);
@@ -49,7 +52,7 @@ export function useStake(): StakeChoice {
     sizing: { mode, amount: chosen !== undefined && presets.includes(chosen) ? chosen : Math.min(...presets) },
     presets,
     presetKey,
-    choose: (amount) => dispatch(deviceChanged({ stakes: { ...stakes, [presetKey]: amount } })),
+    choose: (amount) => dispatch(deviceChanged({ stakes: { ...stakes, [stakeKey]: amount } })),
     label,
     keyLabel: bare ? format.plain : label,
   };

@@ -1,12 +1,12 @@
 import { type Market, type Runner, type RunnerId, sameRunner } from '@greenbook/domain';
 import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { chunk } from 'remeda';
 import { sideName } from '../../../state/format.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { useMatched } from '../../../trading/markets/use-market.ts';
+import { useRoom } from '../../../ui/use-room.ts';
 import { Caption, SIDE_INK } from '../caption.tsx';
 import { useMarketTerms } from '../market-terms.ts';
 import { ProfitBands } from '../profit-bands.tsx';
@@ -31,8 +31,8 @@ interface Props {
 const ROWS_ABOVE = 2;
 /** Most races then need one picture, and no picture is taller than a phone's GPU allows. */
 const ROWS_A_BLOCK = 14;
-/** The bars above the grid and the room below it. */
-const BARS_HEIGHT = 250;
+/** The bars above the grid. */
+const BARS_HEIGHT = 210;
 
 function Heads({ market, layout: { nameAbove, cells } }: { market: Market; layout: GridLayout }): ReactElement {
   const styles = useGridStyles();
@@ -77,13 +77,12 @@ function Footnote({ market, held }: { market: Market; held: boolean }): ReactEle
 /** It renders for the trader's own bets and the market's state, never for a price. */
 export const Grid = memo(function Grid({ market, openAt, onTicket, onLadder }: Props): ReactElement {
   const styles = useGridStyles();
-  const [window, { left, right }] = [useWindowDimensions(), useSafeAreaInsets()];
-  const width = window.width - left - right;
+  const { width, height } = useRoom();
   const layout = useMemo(() => gridLayout(width), [width]);
   const blocks = useMemo(() => chunk(market.runners, ROWS_A_BLOCK), [market]);
   const [firstRow] = useState(() => {
     const row = market.runners.findIndex((runner) => sameRunner(runner, openAt));
-    return (row + 1) * layout.rowHeight > window.height - BARS_HEIGHT ? Math.max(0, row - ROWS_ABOVE) : 0;
+    return (row + 1) * layout.rowHeight > height - BARS_HEIGHT ? Math.max(0, row - ROWS_ABOVE) : 0;
   });
   const { canBet, grey } = useMarketState(market);
   const [position, bets] = [usePosition(market), useMatched(market.marketId)];

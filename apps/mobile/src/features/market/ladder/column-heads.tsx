@@ -1,24 +1,30 @@
-import type { MarketKind } from '@greenbook/domain';
+import type { Market } from '@greenbook/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sideName } from '../../../state/format.ts';
 import { Text } from '../../../ui/text.tsx';
 import type { ColorName } from '../../../ui/theme.ts';
+import { useBookPercents } from '../use-book-percents.ts';
 import { type Column, type ColumnName, HEAD_HEIGHT } from './columns.ts';
+
+const ROOM_FOR_BOOK = 74;
 
 const styles = StyleSheet.create({ heads: { flexDirection: 'row', height: HEAD_HEIGHT, paddingTop: 3 } });
 
 /** Each column is named for what a tap on it does. The price column's head is the painted weight of money. */
 export const ColumnHeads = memo(function ColumnHeads({
   columns,
-  kind,
+  market,
 }: {
   columns: Column[];
-  kind: MarketKind;
+  market: Market;
 }): ReactElement {
+  const { kind } = market;
+  const percents = useBookPercents(market);
   const heads: Record<ColumnName, [string, ColorName]> = {
     hedge: ['Hedge', 'muted'],
     traded: ['Traded', 'muted'],
+    trail: ['1 min', 'muted'],
     back: [sideName('BACK', kind), 'backText'],
     price: ['', 'muted'],
     lay: [sideName('LAY', kind), 'layText'],
@@ -38,6 +44,11 @@ export const ColumnHeads = memo(function ColumnHeads({
           style={{ width }}
         >
           {heads[name][0]}
+          {(name === 'back' || name === 'lay') && width >= ROOM_FOR_BOOK && (
+            <Text size="micro" color="muted" maxFontSizeMultiplier={1} testID={`book-${name}`}>
+              {` ${percents[name === 'back' ? 'BACK' : 'LAY']}`.trimEnd()}
+            </Text>
+          )}
         </Text>
       ))}
     </View>

@@ -2,7 +2,7 @@ import { sumBy } from 'remeda';
 import type { LadderColumn } from '../../../state/device.ts';
 import { TARGET } from '../../../ui/theme.ts';
 
-export type ColumnName = 'hedge' | 'traded' | 'back' | 'price' | 'lay' | 'mine';
+export type ColumnName = 'hedge' | 'trail' | 'traded' | 'back' | 'price' | 'lay' | 'mine';
 
 export interface Column {
   name: ColumnName;
@@ -20,8 +20,19 @@ const SHARES: [ColumnName, number][] = [
   ['price', 6],
   ['lay', 7],
   ['traded', 5],
+  ['trail', 4],
   ['mine', 6],
 ];
+
+/** A compact row. It is still above the 24 points that a target must have. */
+const LOWEST_ROW = 26;
+/** Rows shrink, as far as compact ones, to show this many. */
+const FEWEST_ROWS = 6;
+
+export function rowsIn(height: number, compact: boolean): number {
+  const most = Math.max(1, Math.floor(height / LOWEST_ROW));
+  return compact ? most : Math.min(most, Math.max(FEWEST_ROWS, Math.floor(height / TARGET)));
+}
 
 const NARROWEST_SHARE = TARGET / 6;
 
@@ -30,7 +41,10 @@ function widthFor(shares: typeof SHARES): number {
 }
 
 function sharesOf(chosen: readonly LadderColumn[]): typeof SHARES {
-  return SHARES.filter(([name]) => (name !== 'hedge' && name !== 'traded') || chosen.includes(name));
+  return SHARES.filter(([name]) => {
+    const choice = name === 'trail' ? 'traded' : name;
+    return (choice !== 'hedge' && choice !== 'traded') || chosen.includes(choice);
+  });
 }
 
 /** The least width at which every cell that can be tapped is as wide as a thumb. */
@@ -38,11 +52,13 @@ export function narrowestLadder(chosen: readonly LadderColumn[]): number {
   return widthFor(sharesOf(chosen.filter((column) => column !== 'traded')));
 }
 
-/** Where the chosen columns would make a cell narrower than a thumb, the traded volume gives way. */
+/** Where the chosen columns would make a cell narrower than a thumb, the trail gives way, and then the traded volume. */
 export function layColumns(width: number, chosen: readonly LadderColumn[], leftHanded: boolean): Column[] {
   const wanted = sharesOf(chosen);
-  const fits = width >= widthFor(wanted);
-  const shown = wanted.filter(([name]) => fits || name !== 'traded');
+  const withoutTrail = wanted.filter(([name]) => name !== 'trail');
+  const shown =
+    [wanted, withoutTrail].find((each) => width >= widthFor(each)) ??
+    withoutTrail.filter(([name]) => name !== 'traded');
   if (leftHanded) shown.reverse();
   const unit = width / sumBy(shown, ([, share]) => share);
   let shares = 0;

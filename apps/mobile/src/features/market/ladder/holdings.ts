@@ -2,6 +2,7 @@ import { type Market, type Money, type Price, type RunnerId, type Side, sameRunn
 import type { Bet, Stop } from '@greenbook/engine';
 import { isWorking } from '../use-market-state.ts';
 import type { HedgeAt } from './hedges.ts';
+import { type NetStake, netStakeOf } from './net-stake.ts';
 
 /** The trader's unmatched bets at one price, oldest first. */
 export interface OwnOrders {
@@ -17,6 +18,7 @@ export interface Holdings {
   orders: Map<Price, OwnOrders>;
   matched: Map<Price, { side: Side; size: Money }>;
   stops: Map<Price, Stop[]>;
+  net: NetStake | undefined;
   hedgeAt: HedgeAt;
 }
 
@@ -62,6 +64,7 @@ export function holdingsOf(
     orders: ordersByPrice(bets),
     matched: matchedByPrice(market, bets),
     stops,
+    net: netStakeOf(bets, market.kind === 'LINE'),
     hedgeAt,
   };
 }

@@ -1,64 +1,65 @@
 import {
+  bestPrice,
   emptyRunnerBook,
   findRunner,
   type Market,
-  type Money,
+  type MarketBook,
   type Price,
   priceAt,
   type RunnerBook,
   type RunnerId,
+  runnerKey,
   sameRunner,
   tickCount,
   tickOf,
-  weightOfMoney,
 } from '@greenbook/domain';
 import { isShallowEqual } from 'remeda';
 import { touchClock } from '../../../platform/touches';
 import type { Desk } from '../../../trading/desk.ts';
+import type { PriceHistory } from '../../../trading/price-history/price-history.ts';
 import { type Region, touchRule } from '../../../ui/touch-region.tsx';
+import { Centring } from './centring.ts';
 import type { ColumnName } from './columns.ts';
-import type { Holdings } from './holdings.ts';
+import { type Edge, Edges } from './edges.ts';
+import { type FrameInput, Framer, sameFrame } from './framer.ts';
 import type { Frame, Look } from './painter.ts';
-import { queuesOf } from './queue.ts';
-import { ladderRows, type RowsInput } from './rows.ts';
 import { LadderScroll, marketTick } from './scroll.ts';
 import { type Aim, type LadderActions, LadderTouch, type Point, type TouchSurface } from './touch.ts';
-import { ladderWords } from './words.ts';
 
 /** What React decides. Prices are not among it. */
-export interface Scene {
+export interface Scene extends Pick<FrameInput, 'holdings' | 'look' | 'rowCount' | 'showQueue' | 'following'> {
   runner: RunnerId;
-  holdings: Holdings;
-  look: Look;
-  rowCount: number;
-  showQueue: boolean;
   canBet: boolean;
   paint(frame: Frame, look: Look): void;
 }
 
-const COUNTDOWN_MS = 250;
-
-function sameFrame(a: Frame, b: Frame): boolean {
-  return (
-    a.shift === b.shift &&
-    a.weight === b.weight &&
-    isShallowEqual(a.highlight, b.highlight) &&
-    a.rows.length === b.rows.length &&
-    a.rows.every((row, index) => isShallowEqual(row, b.rows[index]))
-  );
+/** Where the rows have come to rest, and whether the outermost ones show the best prices beyond them. */
+export interface RestingView {
+  top: number;
+  topEdge: boolean;
+  bottomEdge: boolean;
 }
+
+interface Parts {
+  desk: Desk;
+  market: Market;
+  history: Pick<PriceHistory, 'subscribe' | 'lastMinute'>;
+  region: Region;
+  onRest(view: RestingView): void;
+}
+
+const COUNTDOWN_MS = 250;
 
 /** Keeps one ladder's picture in step with the book, at most once a frame and only when something in view changes. */
 export class LadderCanvas implements TouchSurface {
   readonly scroll: LadderScroll;
   readonly touch = new LadderTouch(this);
-  private readonly desk: Desk;
-  private readonly market: Market;
-  private readonly region: Region;
+  private readonly parts: Parts;
+  private readonly framer: Framer;
+  private readonly edges = new Edges();
+  private readonly centring = new Centring();
   /** When the trader's orders at each price appeared there. */
   private ordersSince = new Map<Price, number>();
-  private readonly words: RowsInput['words'];
-  private readonly onRest: (top: number) => void;
   private scene: Scene | undefined;
   private handlers!: LadderActions;
   private painted: { frame: Frame; look: Look } | undefined;
@@ -67,24 +68,25 @@ export class LadderCanvas implements TouchSurface {
   private running = false;
   private nextFrame: number | undefined;
   private countdown: ReturnType<typeof setTimeout> | undefined;
-  private restedAt: number | undefined;
+  private rested: RestingView | undefined;
 
-  constructor(desk: Desk, market: Market, region: Region, onRest: (top: number) => void) {
-    this.region = region;
-    this.desk = desk;
-    this.market = market;
-    this.onRest = onRest;
-    this.scroll = new LadderScroll(market.ladder);
-    this.words = ladderWords(desk.format, market.kind);
+  constructor(parts: Parts) {
+    this.parts = parts;
+    this.scroll = new LadderScroll(parts.market.ladder);
+    this.framer = new Framer(parts.desk, parts.market);
   }
 
   /** Follows the prices until the function that it returns is called. */
   start(): () => void {
+    const { desk, market, history } = this.parts;
     this.running = true;
-    this.moved();
-    const unsubscribe = this.desk.frames.subscribe(this.market.marketId, () => this.pricesMoved());
+    this.sample(true);
+    const stops = [
+      desk.frames.subscribe(market.marketId, () => this.pricesMoved()),
+      history.subscribe(() => this.sample()),
+    ];
     return () => {
-      unsubscribe();
+      for (const stop of stops) stop();
       this.running = false;
       if (this.nextFrame !== undefined) cancelAnimationFrame(this.nextFrame);
       this.nextFrame = undefined;
@@ -99,14 +101,16 @@ export class LadderCanvas implements TouchSurface {
   setScene(scene: Scene): void {
     const before = this.scene;
     this.scene = scene;
+    const newRunner = !before || !sameRunner(before.runner, scene.runner);
     if (before?.rowCount !== scene.rowCount) this.scroll.resize(scene.rowCount);
     if (before?.look.columns !== scene.look.columns || before.look.rowHeight !== scene.look.rowHeight)
       this.rowsChanged();
-    if (before?.canBet === false && scene.canBet) this.region.changed();
+    if (before?.canBet === false && scene.canBet) this.parts.region.changed();
     const since = (price: Price): [Price, number] => [price, this.ordersSince.get(price) ?? touchClock()];
     this.ordersSince = new Map([...scene.holdings.orders.keys()].map(since));
+    if (newRunner) this.sample(true);
     // A new width is a turn of the device. A new height alone is the keyboard, which must leave the rows as they were.
-    if (before?.look.width !== scene.look.width || !sameRunner(before.runner, scene.runner)) this.recentre();
+    if (newRunner || before.look.width !== scene.look.width) this.recentre();
     if (before?.paint !== scene.paint) this.painted = undefined;
     // The render that brought it may be within a frame already, and a new bet must show in that one.
     if (this.running) this.draw();
@@ -116,7 +120,7 @@ export class LadderCanvas implements TouchSurface {
     const runner = this.runnerBook();
     this.centred = runner !== undefined;
     if (!runner || !this.scene) return;
-    const { ladder } = this.market;
+    const { ladder } = this.parts.market;
     const unpriced = ladder.type === 'LINE_RANGE' ? tickCount(ladder) / 2 : tickOf(ladder, 200);
     this.scroll.centreOn(marketTick(ladder, runner, this.scene.rowCount) ?? unpriced);
     this.rowsChanged();
@@ -143,22 +147,30 @@ export class LadderCanvas implements TouchSurface {
     const tick = Math.round(this.scroll.top) - row;
     const column = this.scene.look.columns.find((each) => x >= each.x && x < each.x + each.width);
     if (!column || row < 0 || row >= this.scene.rowCount || tick < 0) return undefined;
-    return this.aim(column.name, priceAt(this.market.ladder, tick));
+    return this.aim(column.name, priceAt(this.parts.market.ladder, tick));
   }
 
+  /** `price` names the row. */
   aim(column: ColumnName, price: Price): Aim | undefined {
     if (!this.scene || !this.centred) return undefined;
-    const { runner, holdings, canBet } = this.scene;
-    const { orders, stops } = holdings;
+    const { runner, holdings, canBet, rowCount } = this.scene;
+    const row = Math.round(this.scroll.top) - tickOf(this.parts.market.ladder, price);
+    const edge: Edge | undefined = row === 0 ? 'top' : row === rowCount - 1 ? 'bottom' : undefined;
+    const ordersAt = column === 'mine' ? this.ordersSince.get(price) : undefined;
+    const changedAt = Math.max(ordersAt ?? -Infinity, edge ? this.edges.changedAt[edge] : -Infinity);
+    const cell = { runner, column, price, canBet, changedAt, version: this.seen.version };
+    if (edge && this.edges.shown[edge]) {
+      const side = column === 'back' ? 'BACK' : column === 'lay' ? 'LAY' : undefined;
+      const best = side && this.edges.priceAimedAt(edge, side, touchClock());
+      return { ...cell, price: best ?? price, edge: best === undefined ? 'beside' : 'price' };
+    }
     const hedge = column === 'hedge' ? holdings.hedgeAt(price) : undefined;
-    const { version } = this.seen;
-    return { runner, column, price, version, canBet, orders: orders.get(price), stops: stops.get(price), hedge };
+    return { ...cell, orders: holdings.orders.get(price), stops: holdings.stops.get(price), hedge };
   }
 
-  isMeant({ column, price }: Aim): boolean {
-    const ordersAt = column === 'mine' ? this.ordersSince.get(price) : undefined;
-    const changedAt = Math.max(this.region.changedAt, ordersAt ?? -Infinity);
-    return touchRule.give({ id: this, cell: `${column} ${price}`, changedAt });
+  isMeant({ column, price, edge, changedAt = -Infinity }: Aim): boolean {
+    const cell = `${column} ${edge ?? price}`;
+    return touchRule.give({ id: this, cell, changedAt: Math.max(this.parts.region.changedAt, changedAt) });
   }
 
   moved(): void {
@@ -172,34 +184,69 @@ export class LadderCanvas implements TouchSurface {
   /** Other prices now lie where a finger was aiming. */
   private rowsChanged(): void {
     this.touch.spoil();
-    this.region.changed();
+    this.parts.region.changed();
+  }
+
+  private book(): MarketBook | undefined {
+    return this.parts.desk.feed.book(this.parts.market.marketId);
   }
 
   private runnerBook(): RunnerBook | undefined {
-    const book = this.desk.feed.book(this.market.marketId);
+    const book = this.book();
     return book && this.scene && findRunner(book, this.scene.runner);
+  }
+
+  private sample(afresh = false): void {
+    const { market, history } = this.parts;
+    const lastMinute = this.scene ? history.lastMinute(market.marketId, runnerKey(this.scene.runner)) : [];
+    if (afresh) this.framer.sample(undefined, lastMinute);
+    // What traded while the prices were old would otherwise pass for what has just traded.
+    this.framer.sample(this.scene?.look.grey ? undefined : this.runnerBook(), lastMinute);
+    this.moved();
   }
 
   private pricesMoved(): void {
     // A frame of our own is on its way, and will read the book.
     if (this.nextFrame !== undefined) return;
-    const runner = this.runnerBook();
-    const version = this.desk.feed.book(this.market.marketId)?.version;
-    const { seen } = this;
-    if (runner !== seen.runner || runner?.revision !== seen.revision || version !== seen.version) this.draw();
+    const [runner, { seen }] = [this.runnerBook(), this];
+    if (runner !== seen.runner || runner?.revision !== seen.revision || this.book()?.version !== seen.version)
+      this.draw();
+  }
+
+  private keepMarketInView({ rowCount, following }: Scene, runner: RunnerBook | undefined, now: number): void {
+    const offered = runner && (bestPrice(runner, 'BACK') ?? bestPrice(runner, 'LAY')) !== undefined;
+    const tick = offered ? marketTick(this.parts.market.ladder, runner, rowCount) : undefined;
+    const { top } = this.scroll;
+    const rowsFromEdge = tick === undefined ? undefined : Math.min(top - tick, tick - (top - rowCount + 1));
+    const sight = { now, rowsFromEdge, following, status: this.book()?.status, touchedAt: touchRule.touchedAt };
+    if (this.centring.isDue(sight) || !this.centred) this.recentre();
   }
 
   private draw(): void {
-    const { scene, scroll } = this;
+    const { scene, scroll, edges } = this;
     if (!scene) return;
-    const runner = this.runnerBook();
-    const version = this.desk.feed.book(this.market.marketId)?.version ?? 0;
-    this.seen = { runner, revision: runner?.revision ?? 0, version };
-    if (!this.centred) this.recentre();
-    const now = Date.now();
-    scroll.advance(now);
+    const [book, runner, now] = [this.book(), this.runnerBook(), touchClock()];
+    this.seen = { runner, revision: runner?.revision ?? 0, version: book?.version ?? 0 };
+    this.keepMarketInView(scene, runner, now);
+    scroll.advance(Date.now());
+    const { top } = scroll;
+    const withEdges = book?.inPlay === true && Number.isInteger(top);
+    edges.update(
+      this.parts.market.ladder,
+      withEdges ? runner : undefined,
+      { top, bottom: top - scene.rowCount + 1 },
+      now,
+    );
 
-    const frame = this.frameOf(scene, runner ?? emptyRunnerBook(scene.runner), this.desk.feed.timeOfDay());
+    const frame = this.framer.frameOf({
+      ...scene,
+      runner: runner ?? emptyRunnerBook(scene.runner),
+      priced: runner !== undefined,
+      scrolledTo: top,
+      rowCount: this.centred ? scene.rowCount : 0,
+      edges: edges.shown,
+      lit: this.touch.highlight,
+    });
     if (this.painted?.look !== scene.look || !sameFrame(this.painted.frame, frame)) {
       this.painted = { frame, look: scene.look };
       scene.paint(frame, scene.look);
@@ -208,41 +255,11 @@ export class LadderCanvas implements TouchSurface {
     clearTimeout(this.countdown);
     if (frame.rows.some((row) => row.ownLook === 'pending'))
       this.countdown = setTimeout(() => this.moved(), COUNTDOWN_MS);
+    const view = { top, topEdge: edges.shown.top !== undefined, bottomEdge: edges.shown.bottom !== undefined };
     if (scroll.flinging) this.moved();
-    else if (this.centred && !this.touch.holding && scroll.top !== this.restedAt) {
-      this.restedAt = scroll.top;
-      this.onRest(scroll.top);
+    else if (this.centred && !this.touch.holding && !isShallowEqual(view, this.rested)) {
+      this.rested = view;
+      this.parts.onRest(view);
     }
-  }
-
-  private frameOf({ holdings, look, rowCount, showQueue }: Scene, runner: RunnerBook, now: number): Frame {
-    const { ladder } = this.market;
-    const top = Math.ceil(this.scroll.top);
-    const shift = Math.round((top - this.scroll.top) * look.rowHeight);
-    const shows = (column: ColumnName): boolean => look.columns.some(({ name }) => name === column);
-    // Followed even while hidden, since an estimate is only as good as its first sight of the queue.
-    const ahead = new Map<Price, Money>();
-    for (const [price, { bets, resting }] of this.seen.runner ? holdings.orders : []) {
-      const estimate = queuesOf(this.desk).ahead(bets[0], resting, runner);
-      if (showQueue) ahead.set(price, estimate);
-    }
-    const rows = ladderRows({
-      ladder,
-      runner,
-      holdings,
-      viewport: { top, count: this.centred ? rowCount + Math.sign(shift) : 0 },
-      show: { traded: shows('traded'), hedge: shows('hedge') },
-      ahead,
-      now,
-      words: this.words,
-    });
-    const weight = weightOfMoney(runner);
-    const lit = this.touch.highlight;
-    return {
-      rows,
-      shift,
-      weight: weight === undefined ? undefined : Math.round(weight * 100),
-      highlight: lit && { column: lit.column, row: top - tickOf(ladder, lit.price), carrying: lit.carrying },
-    };
   }
 }

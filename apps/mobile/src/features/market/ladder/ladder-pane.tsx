@@ -1,24 +1,27 @@
-import { displayedOffers, findRunner, type Market, type Price, type RunnerId } from '@greenbook/domain';
+import { displayedOffers, findRunner, type Market, type Price, type RunnerId, type Sizing } from '@greenbook/domain';
 import { SkiaPictureView } from '@shopify/react-native-skia';
 import { memo, type ReactElement, useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { tick } from '../../../platform/haptics';
+import { deviceChanged } from '../../../state/device.ts';
 import { sideName } from '../../../state/format.ts';
-import { useAppSelector } from '../../../state/store.ts';
+import { useAppDispatch, useAppSelector } from '../../../state/store.ts';
 import { useOnScreen } from '../../../state/use-on-screen.ts';
 import { type Desk, useDesk } from '../../../trading/desk.ts';
 import { useBets, useMarketTrading } from '../../../trading/markets/use-market.ts';
+import { usePriceHistory } from '../../../trading/price-history/use-price-history.ts';
 import { useBook } from '../../../trading/prices/use-book.ts';
-import { TARGET, useTheme } from '../../../ui/theme.ts';
+import { useTheme } from '../../../ui/theme.ts';
 import { useRegion } from '../../../ui/touch-region.tsx';
 import { usePainter } from '../painting/use-painter.ts';
 import type { Ticket } from '../ticket.ts';
 import { useMarketState, useStops } from '../use-market-state.ts';
 import { ColumnHeads } from './column-heads.tsx';
-import { type ColumnName, HEAD_HEIGHT, layColumns } from './columns.ts';
+import { type ColumnName, HEAD_HEIGHT, layColumns, rowsIn } from './columns.ts';
 import { hedgesOf } from './hedges.ts';
 import { holdingsOf } from './holdings.ts';
-import { LadderCanvas } from './ladder-canvas.ts';
+import { LadderCanvas, type RestingView } from './ladder-canvas.ts';
 import { type Frame, type Look, paintLadder } from './painter.ts';
 import { sizeAt } from './queue.ts';
 import { Rail } from './rail.tsx';
@@ -30,12 +33,14 @@ import { useLadderOrders } from './use-ladder-orders.ts';
 interface Props {
   market: Market;
   runner: RunnerId;
+  sizing: Sizing;
   /** Which of the ladders side by side this is. */
   pane: number;
   onSwipe(pane: number, direction: 1 | -1): void;
   onPress?(aim: Aim | undefined): void;
   onTicket(ticket: Ticket): void;
   onDetails(runner: RunnerId): void;
+  onHold(runner: RunnerId, price: Price): void;
 }
 
 const styles = StyleSheet.create({
@@ -62,7 +67,7 @@ function readOut({ feed, format }: Desk, market: Market, { runner, price }: Aim)
 
 /** One runner's ladder. It renders for the trader's own bets, never for a price. */
 export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
-  const { market, runner, pane, onSwipe, onPress, onTicket, onDetails } = props;
+  const { market, runner, sizing, pane, onSwipe, onPress, onTicket, onDetails, onHold } = props;
   const { marketId } = market;
   const desk = useDesk();
   const { colors } = useTheme();
@@ -72,15 +77,20 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
   const [canBet, grey] = [state.canBet && running, state.grey || !running];
   const chosen = useAppSelector(({ device }) => device.ladderColumns);
   const leftHanded = useAppSelector(({ device }) => device.leftHanded);
+  const compact = useAppSelector(({ device }) => device.compactLadder);
+  const following = useAppSelector(({ device }) => device.ladderFollows);
+  const dispatch = useAppDispatch();
+  const history = usePriceHistory();
   const [bets, stops] = [useBets(marketId), useStops(marketId)];
   const trading = useMarketTrading(marketId);
   const policy = useAppSelector((app) => app.trading.policy);
-  const orders = useLadderOrders(market, onTicket);
+  const orders = useLadderOrders(market, sizing, onTicket);
 
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const [top, setTop] = useState<number>();
-  const region = useRegion();
-  const [canvas] = useState(() => new LadderCanvas(desk, market, region, setTop));
+  const [resting, onRest] = useState<RestingView>();
+  // Net follows the position, so the stake can change with no tap.
+  const region = useRegion(`${sizing.mode} ${sizing.amount}`);
+  const [canvas] = useState(() => new LadderCanvas({ desk, market, history, region, onRest }));
   const view = useRef<SkiaPictureView>(null);
   const paintWith = usePainter(view);
   const paint = useMemo(
@@ -89,7 +99,7 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
   );
   const gesture = useLadderGesture(canvas.touch);
 
-  const rowCount = Math.max(1, Math.floor((height - HEAD_HEIGHT) / TARGET));
+  const rowCount = rowsIn(height - HEAD_HEIGHT, compact);
   const rowHeight = (height - HEAD_HEIGHT) / rowCount;
   const columns = useMemo(() => layColumns(width, chosen, leftHanded), [width, chosen, leftHanded]);
   const look = useMemo(
@@ -104,12 +114,19 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
   useLayoutEffect(() => {
     canvas.setActions({
       tap(aim) {
-        if (aim.column === 'mine') orders.cancel(aim);
+        if (aim.edge === 'beside') {
+          if (aim.column === 'mine') dispatch(deviceChanged({ ladderFollows: true }));
+          canvas.recentre();
+        } else if (aim.column === 'mine') orders.cancel(aim);
         else if (aim.column === 'price' && aim.stops) onDetails(aim.runner);
         else if (aim.column === 'price') readOut(desk, market, aim);
         else if (aim.column === 'hedge') orders.hedge(aim);
-        else if (aim.column === 'traded' || !aim.canBet) return;
-        else orders.bet(aim, aim.column === 'back' ? 'BACK' : 'LAY');
+        else if (aim.canBet && (aim.column === 'back' || aim.column === 'lay'))
+          orders.bet(aim, aim.column === 'back' ? 'BACK' : 'LAY');
+      },
+      hold(aim) {
+        tick();
+        onHold(aim.runner, aim.price);
       },
       drop: orders.move,
       swipe: (direction) => onSwipe(pane, direction),
@@ -118,14 +135,23 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
   });
   useLayoutEffect(() => {
     if (!paint || look.height <= HEAD_HEIGHT) return;
-    canvas.setScene({ runner, holdings, look, rowCount, showQueue: chosen.includes('queue'), canBet, paint });
-  }, [canvas, runner, holdings, look, rowCount, chosen, canBet, paint]);
+    canvas.setScene({
+      runner,
+      holdings,
+      look,
+      rowCount,
+      showQueue: chosen.includes('queue'),
+      following,
+      canBet,
+      paint,
+    });
+  }, [canvas, runner, holdings, look, rowCount, chosen, following, canBet, paint]);
   useEffect(() => (onScreen ? canvas.start() : undefined), [canvas, onScreen]);
 
   const activate = useCallback(
-    (column: ColumnName, price: Price) => {
+    (how: 'tap' | 'hold', column: ColumnName, price: Price) => {
       const aim = canvas.aim(column, price);
-      if (aim) canvas.actions().tap(aim);
+      if (aim) canvas.actions()[how](aim);
     },
     [canvas],
   );
@@ -141,7 +167,7 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
         {...wheel}
       >
         <SkiaPictureView ref={view} style={styles.canvas} />
-        <ColumnHeads columns={columns} kind={market.kind} />
+        <ColumnHeads columns={columns} market={market} />
         <GestureDetector gesture={gesture}>
           <View
             collapsable={false}
@@ -150,16 +176,17 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
             onTouchStart={({ nativeEvent }) => nativeEvent.touches.length > 1 && canvas.touch.spoil()}
             onTouchEnd={noClick}
           >
-            {top !== undefined && (
+            {resting && (
               <TouchTargets
-                {...{ market, holdings, columns, top, rowCount, rowHeight, canBet }}
+                {...{ market, holdings, columns, rowCount, rowHeight, canBet }}
+                view={resting}
                 onActivate={activate}
               />
             )}
           </View>
         </GestureDetector>
       </View>
-      <Rail {...{ market, runner, holdings, canvas, top, rowCount, leftHanded, width }} />
+      <Rail {...{ market, runner, sizing, holdings, canvas, rowCount, leftHanded, width }} top={resting?.top} />
     </View>
   );
 });

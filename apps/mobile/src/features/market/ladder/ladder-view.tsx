@@ -1,4 +1,4 @@
-import { findRunner, type Market, type MarketBook, type RunnerId } from '@greenbook/domain';
+import { findRunner, type Market, type MarketBook, type Price, type RunnerId, sameRunner } from '@greenbook/domain';
 import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tick } from '../../../platform/haptics';
@@ -8,12 +8,13 @@ import { runnerName } from '../../../trading/markets/runner-name.ts';
 import { space } from '../../../ui/theme.ts';
 import { Caption } from '../caption.tsx';
 import type { Ticket } from '../ticket.ts';
+import { LadderKeys } from './ladder-keys.tsx';
 import { LadderPane } from './ladder-pane.tsx';
 import { RunnerStrip } from './runner-strip.tsx';
 import { RunsChart } from './runs-chart.tsx';
-import { StakeStrip } from './stake-strip.tsx';
 import type { Aim } from './touch.ts';
 import { SIDE_WIDTH, useLadderLayout } from './use-ladder-layout.ts';
+import { type NetShare, useLadderStake, useNetStake } from './use-ladder-stake.ts';
 
 interface Props {
   market: Market;
@@ -24,6 +25,7 @@ interface Props {
   onIndex(index: number): void;
   onTicket(ticket: Ticket): void;
   onDetails(runner: RunnerId): void;
+  onHold(runner: RunnerId, price: Price): void;
 }
 
 const styles = StyleSheet.create({
@@ -49,9 +51,9 @@ function neighbour(
   return undefined;
 }
 
-export function LadderView({ market, index, bars, onIndex, onTicket, onDetails }: Props): ReactElement {
+export function LadderView({ market, index, bars, onIndex, onTicket, onDetails, onHold }: Props): ReactElement {
   const { feed } = useDesk();
-  const { sideways, roomForTwo, strip } = useLadderLayout();
+  const { sideways, roomForTwo, strip, tacticsRoom } = useLadderLayout();
   const leftHanded = useAppSelector(({ device }) => device.leftHanded);
   const runners = useMemo(
     () => market.runners.map(({ selectionId, handicap }) => ({ selectionId, handicap })),
@@ -99,11 +101,24 @@ export function LadderView({ market, index, bars, onIndex, onTicket, onDetails }
     [market, feed, choose],
   );
 
+  const first = runners[index] as RunnerId;
+  const net = useNetStake(market, first);
+  const [netChoice, setNetChoice] = useState<{ runner: RunnerId; share: NetShare }>();
+  // Net and Half belong to one position, and end with it.
+  if (netChoice && (!net || !sameRunner(netChoice.runner, first))) setNetChoice(undefined);
+  const share = netChoice?.share;
+  const onShare = useCallback(
+    (next: NetShare | undefined) => setNetChoice(next && { runner: first, share: next }),
+    [first],
+  );
+  const [sizing, preset] = [useLadderStake(market, net, share), useLadderStake(market, undefined, undefined)];
+  const keys = <LadderKeys {...{ market, net, share, onShare }} room={tacticsRoom} />;
+
   const isLine = market.kind === 'LINE';
   const controls = (
     <>
       {bars}
-      {isLine && <RunsChart market={market} pressed={pressed} />}
+      {isLine && <RunsChart market={market} sizing={sizing} pressed={pressed} />}
       {runners.length > 1 && <RunnerStrip market={market} shown={shown} room={strip} onChoose={choose} />}
     </>
   );
@@ -117,7 +132,8 @@ export function LadderView({ market, index, bars, onIndex, onTicket, onDetails }
             </Caption>
           )}
           <LadderPane
-            {...{ market, pane, onTicket, onDetails }}
+            {...{ market, pane, onTicket, onDetails, onHold }}
+            sizing={pane === 0 ? sizing : preset}
             runner={runners[at] as RunnerId}
             onSwipe={swipe}
             onPress={isLine ? setPressed : undefined}
@@ -130,7 +146,7 @@ export function LadderView({ market, index, bars, onIndex, onTicket, onDetails }
     <View key="sideways" style={[styles.across, leftHanded && styles.mirrored]}>
       <View style={styles.side}>
         <View style={styles.fill}>{controls}</View>
-        <StakeStrip />
+        {keys}
       </View>
       {panes}
     </View>
@@ -138,7 +154,7 @@ export function LadderView({ market, index, bars, onIndex, onTicket, onDetails }
     <View key="upright" style={styles.fill}>
       {controls}
       {panes}
-      <StakeStrip />
+      {keys}
     </View>
   );
 }

@@ -20,10 +20,26 @@ export interface Frame {
   /** The percentage of the money near the best prices that can be backed. */
   weight: number | undefined;
   highlight: { column: ColumnName; row: number; carrying: boolean } | undefined;
+  trail: Trail;
+  edges: EdgeRow[];
+}
+
+/** The last minute's prices, oldest first: each from a share of the way across, at a row that may be out of view. */
+export type Trail = readonly { from: number; row: number }[];
+
+/** An outermost row that shows the best prices beyond it. */
+export interface EdgeRow {
+  row: number;
+  back: string;
+  lay: string;
+  /** Offers to follow the market. */
+  offer: string;
 }
 
 const INSET = 3;
 const BAR = 3;
+/** A row lower than this has no room for a full-sized figure over a note. */
+const TWO_LINES = 38;
 
 function columnFill({ name }: Column, { colors, grey }: Look): string {
   if (name === 'back') return grey ? colors.raised : colors.backSoft;
@@ -46,13 +62,15 @@ function isBest(row: LadderRow, name: ColumnName, look: Look): boolean {
 
 function fillCell(brush: Brush, row: LadderRow, { name, x, width }: Column, y: number, look: Look): void {
   const { colors, rowHeight } = look;
+  const margin = rowHeight < TWO_LINES ? 0 : INSET;
   const inset = (color: string, share = 1): void =>
-    brush.box(x + INSET, y + INSET, (width - 2 * INSET) * share, rowHeight - 2 * INSET - 1, color);
+    brush.box(x + INSET, y + margin, (width - 2 * INSET) * share, rowHeight - 2 * margin - 1, color);
   if (name === 'back' || name === 'lay') {
     if (isBest(row, name, look)) brush.box(x, y, width - 1, rowHeight, colors[name]);
   } else if (name === 'price') {
     if (row.lastTraded) brush.box(x, y, width - 1, rowHeight, look.grey ? colors.muted : colors.text);
     if (row.stop !== '') inset(colors.warningSoft);
+    if (row.average) brush.box(x, y, 4, rowHeight, row.average === 'BACK' ? colors.backText : colors.layText);
   } else if (name === 'traded') {
     if (row.volume > 0) inset(colors.line, row.volume);
   } else if (name === 'mine' && row.ownLook !== undefined) inset(ownColors(row, colors)[0]);
@@ -73,16 +91,19 @@ function letterCell(brush: Brush, row: LadderRow, { name, x, width }: Column, y:
     const ink = isBest(row, name, look) ? colors.onSide : grey ? colors.muted : colors.text;
     brush.text(row[name], centre, middle, room, 'figure', ink);
   } else if (name === 'traded') {
-    brush.text(row.traded, centre, middle, room, 'plain', colors.muted);
+    if (row.justTraded === '') brush.text(row.traded, centre, middle, room, 'plain', colors.muted);
+    else brush.text(row.justTraded, centre, middle, room, 'note', colors.text);
   } else if (name === 'hedge') {
     const ink = grey || row.hedgeSign === 0 ? colors.muted : row.hedgeSign > 0 ? colors.profit : colors.loss;
     brush.text(row.hedge, centre, middle, room, 'plain', ink);
-  } else if (name === 'price' || row.ownLook !== undefined) {
+  } else if (name === 'price' || (name === 'mine' && row.ownLook !== undefined)) {
     const figure = name === 'price' ? row.price : row.own;
     const note = name === 'price' ? row.stop : row.ownNote;
     const ink = name === 'price' ? priceInk(row, look) : ownColors(row, colors)[1];
-    brush.text(figure, centre, note === '' ? middle : middle - 7, room, 'figure', ink);
-    brush.text(note, centre, middle + 9, room, 'note', ink);
+    const low = look.rowHeight < TWO_LINES;
+    if (note === '') brush.text(figure, centre, middle, room, 'figure', ink);
+    else brush.text(figure, centre, middle - (low ? 6 : 7), room, low ? 'note' : 'figure', ink);
+    brush.text(note, centre, middle + (low ? 5 : 9), room, low ? 'size' : 'note', ink);
   }
 }
 
@@ -109,8 +130,32 @@ function paintHeads(brush: Brush, weight: number | undefined, { width, columns, 
   brush.text(words, price.x + price.width / 2, (HEAD_HEIGHT - BAR) / 2, price.width + 12, 'note', colors.muted);
 }
 
+function paintTrail(brush: Brush, trail: Trail, column: Column, yOf: (row: number) => number, color: string): void {
+  const xOf = (share: number): number => Math.round(column.x + INSET + share * (column.width - 2 * INSET - 3));
+  trail.forEach(({ from, row }, index) => {
+    const next = trail[index + 1];
+    const [x, y, end] = [xOf(from), yOf(row), xOf(next?.from ?? 1)];
+    brush.box(x, y, end - x + 1, 1, color);
+    if (next) brush.box(end, Math.min(y, yOf(next.row)), 1, Math.abs(yOf(next.row) - y), color);
+    else brush.box(end - 2, y - 2, 5, 5, color);
+  });
+}
+
+function paintEdge(brush: Brush, edge: EdgeRow, y: number, { width, rowHeight, columns, colors, grey }: Look): void {
+  const middle = y + rowHeight / 2;
+  brush.box(0, y, width, rowHeight - 1, colors.accentSoft);
+  for (const { name, x, width: across } of columns) {
+    const [centre, room] = [x + across / 2, across - 2 * INSET];
+    if (name === 'price') brush.text(edge.row === 0 ? '↑ Best' : '↓ Best', centre, middle, room, 'note', colors.accent);
+    if (name === 'mine') brush.text(edge.offer, centre, middle, room, 'note', colors.accent);
+    if ((name !== 'back' && name !== 'lay') || edge[name] === '') continue;
+    brush.box(x, y, across - 1, rowHeight - 1, grey ? colors.raised : colors[name]);
+    brush.text(`at ${edge[name]}`, centre, middle, room, 'figure', grey ? colors.muted : colors.onSide);
+  }
+}
+
 /** All boxes go before any words, so that the GPU can draw each kind in one batch. */
-export function paintLadder(brush: Brush, { rows, shift, weight, highlight }: Frame, look: Look): void {
+export function paintLadder(brush: Brush, { rows, shift, weight, highlight, trail, edges }: Frame, look: Look): void {
   const { width, height, rowHeight, columns, colors } = look;
   const rowY = (index: number): number => Math.round(HEAD_HEIGHT + index * rowHeight - shift);
   brush.box(0, 0, width, height, colors.ground);
@@ -122,6 +167,11 @@ export function paintLadder(brush: Brush, { rows, shift, weight, highlight }: Fr
   rows.forEach((row, index) => {
     for (const column of columns) letterCell(brush, row, column, rowY(index), look);
   });
+  const trailColumn = columns.find(({ name }) => name === 'trail');
+  const trailY = (row: number): number => rowY(Math.max(-1, Math.min(rows.length + 1, row + 0.5)));
+  // It changes once a second, and the rows many times.
+  if (trailColumn) brush.part(0, trail, () => paintTrail(brush, trail, trailColumn, trailY, colors.muted));
+  for (const edge of edges) paintEdge(brush, edge, rowY(edge.row), look);
   if (highlight) {
     const cell = highlight.carrying ? { x: 0, width } : columns.find(({ name }) => name === highlight.column);
     if (cell) outline(brush, cell.x, rowY(highlight.row), cell.width - 1, rowHeight - 1, colors.accent);

@@ -6,6 +6,7 @@ import {
   opposite,
   type RunnerId,
   type Side,
+  type Sizing,
   stakeFor,
 } from '@greenbook/domain';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
@@ -18,7 +19,6 @@ import { tick } from '../../../platform/haptics';
 import { counted, sideName } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
 import { useDesk } from '../../../trading/desk.ts';
-import { useStake } from '../../../trading/staking/use-stake.ts';
 import { useSend } from '../../../trading/use-send.ts';
 import { IconButton } from '../../../ui/button.tsx';
 import { Tap } from '../../../ui/tap.tsx';
@@ -27,6 +27,7 @@ import { Caption, SIDE_INK } from '../caption.tsx';
 import { useGlance } from '../use-glance.ts';
 import type { Holdings } from './holdings.ts';
 import type { LadderCanvas } from './ladder-canvas.ts';
+import type { NetStake } from './net-stake.ts';
 import { marketTick } from './scroll.ts';
 
 interface Subject {
@@ -34,7 +35,11 @@ interface Subject {
   runner: RunnerId;
 }
 
-interface Props extends Subject {
+interface Staked extends Subject {
+  sizing: Sizing;
+}
+
+interface Props extends Staked {
   holdings: Holdings;
   canvas: LadderCanvas;
   top: number | undefined;
@@ -81,9 +86,8 @@ function CancelSide({ market, runner, holdings, side }: Subject & { holdings: Ho
 }
 
 /** What the chosen stake stands to lose at the best price. */
-function useRisk({ market, runner }: Subject, side: Side): string {
+function useRisk({ market, runner, sizing }: Staked, side: Side): string {
   const { format } = useDesk();
-  const { sizing } = useStake();
   const balance = useAppSelector(({ trading }) => trading.funds?.available ?? 0);
   const risk = useGlance(market.marketId, (book) => {
     const live = book && findRunner(book, runner);
@@ -96,19 +100,8 @@ function useRisk({ market, runner }: Subject, side: Side): string {
   return risk === undefined ? '–' : format.money(risk);
 }
 
-function Risk({ side, ...subject }: Subject & { side: Side }): ReactElement {
-  return (
-    <View accessible style={useStyles().cell} testID={`risk-${side.toLowerCase()}`}>
-      <Caption color="muted">{`${sideName(side, subject.market.kind)} risks`}</Caption>
-      <Caption size="small" strong>
-        {useRisk(subject, side)}
-      </Caption>
-    </View>
-  );
-}
-
-/** Both in one cell, each in its side's colour. */
-function Risks(subject: Subject): ReactElement {
+/** Each side's, in its side's colour. */
+function Risks(subject: Staked): ReactElement {
   const [back, lay] = [useRisk(subject, 'BACK'), useRisk(subject, 'LAY')];
   const spoken = (side: Side, risk: string): string => `${sideName(side, subject.market.kind)} risks ${risk}`;
   return (
@@ -122,10 +115,10 @@ function Risks(subject: Subject): ReactElement {
       <Caption color="muted" maxFontSizeMultiplier={1}>
         Risks
       </Caption>
-      <Caption strong color={SIDE_INK.BACK} maxFontSizeMultiplier={1}>
+      <Caption strong testID="risk-back" color={SIDE_INK.BACK} maxFontSizeMultiplier={1}>
         {back}
       </Caption>
-      <Caption strong color={SIDE_INK.LAY} maxFontSizeMultiplier={1}>
+      <Caption strong testID="risk-lay" color={SIDE_INK.LAY} maxFontSizeMultiplier={1}>
         {lay}
       </Caption>
     </View>
@@ -137,9 +130,10 @@ const PAGING = [
   { name: 'lower', label: 'Show lower prices' },
 ];
 
-/** The rows never follow the market by themselves, so the button points to where it has gone. */
+/** It points to where the market has gone, and is lit while the rows follow it. */
 function Recentre({ market, runner, canvas, top, rowCount }: Props): ReactElement {
   const styles = useStyles();
+  const follows = useAppSelector(({ device }) => device.ladderFollows);
   const away = useGlance(market.marketId, (book) => {
     const live = book && findRunner(book, runner);
     const at = live && marketTick(market.ladder, live, rowCount);
@@ -150,7 +144,7 @@ function Recentre({ market, runner, canvas, top, rowCount }: Props): ReactElemen
     <IconButton
       label={away ? `Recentre: the market is ${away}` : 'Recentre'}
       glyph={away ? { above: ChevronsUp, below: ChevronsDown }[away] : LocateFixed}
-      color={away ? 'accent' : 'text'}
+      color={away || follows ? 'accent' : 'text'}
       testID="recentre"
       style={[styles.narrow, away && styles.away]}
       onPress={() => canvas.recentre()}
@@ -162,19 +156,40 @@ function Recentre({ market, runner, canvas, top, rowCount }: Props): ReactElemen
   );
 }
 
+function Position({ market, net }: { market: Market; net: NetStake | undefined }): ReactElement {
+  const { format } = useDesk();
+  return (
+    <View accessible style={useStyles().cell} testID="ladder-position">
+      {net ? (
+        <>
+          <Caption strong adjustsFontSizeToFit color={SIDE_INK[net.side]} maxFontSizeMultiplier={1}>
+            {`${sideName(net.side, market.kind)} ${format.plain(net.size)}`}
+          </Caption>
+          <Caption strong maxFontSizeMultiplier={1}>{`at ${format.price(Math.round(net.price), market.kind)}`}</Caption>
+        </>
+      ) : (
+        <Caption color="muted" maxFontSizeMultiplier={1}>
+          No position
+        </Caption>
+      )}
+    </View>
+  );
+}
+
 const ROOM_FOR_FIVE = 260;
 
-/** Under the rows, where the thumb rests. */
+/** Under the rows, where the thumb rests. With room for only one of them, a position takes the place of the risks. */
 export function Rail(props: Props): ReactElement {
-  const { market, runner, holdings, leftHanded, width } = props;
-  const tight = width > 0 && width < ROOM_FOR_FIVE;
+  const { market, runner, sizing, holdings, leftHanded, width } = props;
+  const { net } = holdings;
+  const roomy = width === 0 || width >= ROOM_FOR_FIVE;
   const styles = useStyles();
   return (
     <View style={[styles.rail, leftHanded && styles.mirrored]}>
       <CancelSide market={market} runner={runner} holdings={holdings} side="BACK" />
-      {tight ? <Risks market={market} runner={runner} /> : <Risk market={market} runner={runner} side="BACK" />}
+      {(roomy || !net) && <Risks {...{ market, runner, sizing }} />}
       <Recentre {...props} />
-      {!tight && <Risk market={market} runner={runner} side="LAY" />}
+      {(roomy || net) && <Position market={market} net={net} />}
       <CancelSide market={market} runner={runner} holdings={holdings} side="LAY" />
     </View>
   );

@@ -7,10 +7,12 @@ import {
   priceAt,
   type RunnerBook,
   type Side,
+  snap,
 } from '@greenbook/domain';
 import type { Stop } from '@greenbook/engine';
 import type { Holdings, OwnOrders } from './holdings.ts';
 import { sizeAt } from './queue.ts';
+import type { RecentTrades } from './recent-trades.ts';
 
 export type OwnLook = 'resting' | 'pending' | 'unknown' | 'matched';
 
@@ -31,6 +33,10 @@ export interface LadderRow {
   ownSide: Side | undefined;
   ownLook: OwnLook | undefined;
   stop: string;
+  /** The money that has just traded here. */
+  justTraded: string;
+  /** The side of the position whose average price is nearest to this row. */
+  average: Side | undefined;
 }
 
 export interface RowsInput {
@@ -42,6 +48,7 @@ export interface RowsInput {
   show: { traded: boolean; hedge: boolean };
   /** The money ahead of the orders at each price, where it is to be shown. */
   ahead: ReadonlyMap<Price, Money>;
+  recent: Pick<RecentTrades, 'at'>;
   now: number;
   words: { price(price: Price): string; size(amount: Money): string; profit(amount: Money): string };
 }
@@ -91,11 +98,15 @@ export function ladderRows(input: RowsInput): LadderRow[] {
     return size === 0 ? '' : words.size(size);
   };
 
+  const { net } = holdings;
+  const average = net && snap(ladder, Math.round(net.price), net.side);
+
   const rows: LadderRow[] = [];
   for (let tick = viewport.top; tick > viewport.top - viewport.count && tick >= 0; tick--) {
     const price = priceAt(ladder, tick);
     const traded = show.traded ? sizeAt(runner.traded, price) : 0;
     const hedge = show.hedge ? holdings.hedgeAt(price, runner.revision) : undefined;
+    const justTraded = input.recent.at(price, traded);
     const row: LadderRow = {
       price: words.price(price),
       back: offered(toBack, price),
@@ -111,6 +122,8 @@ export function ladderRows(input: RowsInput): LadderRow[] {
       ownSide: undefined,
       ownLook: undefined,
       stop: stopWord(holdings.stops.get(price)?.[0]),
+      justTraded: justTraded === 0 ? '' : `+${words.size(justTraded)}`,
+      average: net && price === average ? net.side : undefined,
     };
     addOwn(row, price, input);
     rows.push(row);

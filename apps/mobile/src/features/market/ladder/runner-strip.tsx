@@ -1,4 +1,4 @@
-import { bestPrice, type Market, type MarketBook, type Money, type Price, runnerKey } from '@greenbook/domain';
+import { bestPrice, isRace, type Market, type MarketBook, type Money, type Price, runnerKey } from '@greenbook/domain';
 import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { type DimensionValue, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { isShallowEqual } from 'remeda';
@@ -6,6 +6,7 @@ import { useDesk } from '../../../trading/desk.ts';
 import { useMatched } from '../../../trading/markets/use-market.ts';
 import { profitColor } from '../../../trading/position/profit.tsx';
 import { shortProfit } from '../../../trading/position/short-profit.ts';
+import { Move } from '../../../trading/price-history/move.tsx';
 import { Tap } from '../../../ui/tap.tsx';
 import { makeStyles, space, TARGET } from '../../../ui/theme.ts';
 import { Caption } from '../caption.tsx';
@@ -26,7 +27,7 @@ interface Props {
   onChoose(index: number, hold: boolean): void;
 }
 
-const TAB_WIDTH = 104;
+const TAB_WIDTH = { wide: 104, narrow: 60 };
 
 const useStyles = makeStyles((colors) => ({
   across: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.surface },
@@ -42,6 +43,7 @@ const useStyles = makeStyles((colors) => ({
   },
   narrow: { paddingLeft: space.xs, paddingRight: 0 },
   chosen: { backgroundColor: colors.accentSoft, borderBottomColor: colors.accent },
+  price: { flexDirection: 'row', gap: 2, overflow: 'hidden' },
   figures: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
 }));
 
@@ -86,9 +88,12 @@ const RunnerTab = memo(function RunnerTab(props: TabProps) {
         <RunnerLabel market={market} runner={runner} strong={chosen} />
       )}
       <View style={!narrow && styles.figures}>
-        <Caption color="muted" maxFontSizeMultiplier={most}>
-          {typeof quote === 'string' ? quote : format.price(quote, market.kind)}
-        </Caption>
+        <View style={styles.price}>
+          <Caption maxFontSizeMultiplier={most} color={typeof quote === 'string' ? 'muted' : 'text'}>
+            {typeof quote === 'string' ? quote : format.price(quote, market.kind)}
+          </Caption>
+          {typeof quote !== 'string' && <Move market={market} runner={runner} testID={`move-${runnerTag(runner)}`} />}
+        </View>
         {profit !== undefined && (
           <Caption
             strong
@@ -120,12 +125,16 @@ const TAB_LIST = {
 } as const;
 
 /** One line of tabs, drawn only near the view, since a market can have hundreds of runners. */
-function LongStrip(props: { tabs: ReactElement[]; horizontal: boolean; centred: number }): ReactElement {
-  const { tabs, horizontal, centred } = props;
+function LongStrip(props: {
+  tabs: ReactElement[];
+  horizontal: boolean;
+  length: number;
+  centred: number;
+}): ReactElement {
+  const { tabs, horizontal, length, centred } = props;
   const styles = useStyles();
   const list = useRef<FlatList<ReactElement>>(null);
   const [room, setRoom] = useState(0);
-  const length = horizontal ? TAB_WIDTH : TARGET;
   useEffect(() => {
     list.current?.scrollToOffset({ offset: Math.max(0, (centred + 0.5) * length - room / 2), animated: false });
   }, [centred, length, room]);
@@ -154,9 +163,10 @@ export const RunnerStrip = memo(function RunnerStrip({ market, shown, room, onCh
 
   // A handicap's tabs differ only by a figure after the name, so they are never narrow.
   const columns = stripColumns(keys.length, room, market.kind === 'HANDICAP' ? WIDE_TAB : TARGET);
-  const narrow = columns !== undefined && room.width / columns < WIDE_TAB;
   const horizontal = columns === undefined && !room.beside;
-  const width: DimensionValue = horizontal ? TAB_WIDTH : `${Math.floor(10_000 / (columns ?? 1)) / 100}%`;
+  const narrow = columns === undefined ? horizontal && isRace(market) : room.width / columns < WIDE_TAB;
+  const tabWidth = TAB_WIDTH[narrow ? 'narrow' : 'wide'];
+  const width: DimensionValue = horizontal ? tabWidth : `${Math.floor(10_000 / (columns ?? 1)) / 100}%`;
 
   const tabs = keys.map((key, index) => (
     <RunnerTab
@@ -168,7 +178,10 @@ export const RunnerStrip = memo(function RunnerStrip({ market, shown, room, onCh
     />
   ));
 
-  if (columns === undefined) return <LongStrip tabs={tabs} horizontal={horizontal} centred={shown[0] ?? 0} />;
+  if (columns === undefined)
+    return (
+      <LongStrip tabs={tabs} horizontal={horizontal} length={horizontal ? tabWidth : TARGET} centred={shown[0] ?? 0} />
+    );
   return (
     <ScrollView {...TAB_LIST} style={room.beside ? styles.down : styles.across} contentContainerStyle={styles.wrapped}>
       {tabs}

@@ -6,19 +6,22 @@ import { type Format, sideName } from '../../../state/format.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import type { Column, ColumnName } from './columns.ts';
 import type { Holdings } from './holdings.ts';
+import type { RestingView } from './ladder-canvas.ts';
 
 interface Props {
   market: Market;
   holdings: Holdings;
   columns: Column[];
-  top: number;
+  view: RestingView;
   rowCount: number;
   rowHeight: number;
   canBet: boolean;
-  onActivate(column: ColumnName, price: Price): void;
+  onActivate(how: 'tap' | 'hold', column: ColumnName, price: Price): void;
 }
 
 const STATE_WORDS: Partial<Record<string, string>> = { PENDING: 'pending', UNKNOWN: 'unknown' };
+
+const HOLD = [{ name: 'longpress', label: 'Put a stop or an alert here' }];
 
 const styles = StyleSheet.create({ target: { position: 'absolute' } });
 
@@ -44,6 +47,12 @@ function labelOf(column: ColumnName, price: Price, { market, holdings }: Props, 
   );
 }
 
+function edgeLabelOf(column: ColumnName, { kind }: Market): string | undefined {
+  if (column === 'back' || column === 'lay')
+    return `${sideName(column === 'back' ? 'BACK' : 'LAY', kind)} at the best price`;
+  return column === 'price' ? 'Go to the best prices' : column === 'mine' ? 'Follow the market' : undefined;
+}
+
 interface TargetProps extends Pick<Props, 'onActivate'>, LayoutRectangle {
   column: ColumnName;
   price: Price;
@@ -63,22 +72,26 @@ const Target = memo(function Target(props: TargetProps): ReactElement {
       aria-disabled={disabled}
       testID={testID}
       style={[styles.target, { left: x, top: y, width, height }]}
-      onAccessibilityTap={() => onActivate(column, price)}
+      onAccessibilityTap={() => onActivate('tap', column, price)}
+      accessibilityActions={column === 'price' ? HOLD : undefined}
+      onAccessibilityAction={() => onActivate('hold', column, price)}
       // A finger's or a mouse's click is the gesture's to judge.
-      onClick={(event) => isByFinger(event) || onActivate(column, price)}
+      onClick={(event) => isByFinger(event) || onActivate('tap', column, price)}
     />
   );
 });
 
 /** A labelled target over each painted cell that does something. */
 export const TouchTargets = memo(function TouchTargets(props: Props): ReactElement {
-  const { market, holdings, columns, top, rowCount, rowHeight, canBet, onActivate } = props;
+  const { market, holdings, columns, view, rowCount, rowHeight, canBet, onActivate } = props;
   const { format } = useDesk();
+  const { top } = view;
   const targets: ReactElement[] = [];
   for (let row = 0; row < rowCount && row <= top; row++) {
     const price = priceAt(market.ladder, top - row);
+    const edge = row === 0 && view.topEdge ? 'top' : row === rowCount - 1 && view.bottomEdge ? 'bottom' : undefined;
     for (const { name, x, width } of columns) {
-      const label = labelOf(name, price, props, format);
+      const label = edge ? edgeLabelOf(name, market) : labelOf(name, price, props, format);
       if (label === undefined) continue;
       targets.push(
         <Target
@@ -88,7 +101,11 @@ export const TouchTargets = memo(function TouchTargets(props: Props): ReactEleme
           y={row * rowHeight}
           height={rowHeight}
           disabled={!canBet && name !== 'mine' && name !== 'price'}
-          testID={`ladder-${name === 'price' && holdings.stops.has(price) ? 'stop' : name}-${price}`}
+          testID={
+            edge
+              ? `ladder-${edge}-${name}`
+              : `ladder-${name === 'price' && holdings.stops.has(price) ? 'stop' : name}-${price}`
+          }
         />,
       );
     }

@@ -12,9 +12,13 @@ export interface Aim {
   price: Price;
   version: number;
   canBet: boolean;
-  orders: OwnOrders | undefined;
-  stops: Stop[] | undefined;
-  hedge: Hedge | undefined;
+  orders?: OwnOrders;
+  stops?: Stop[];
+  hedge?: Hedge;
+  /** On a row that stands for the best prices beyond it. `beside` is any of its cells with no price to bet at. */
+  edge?: 'price' | 'beside';
+  /** When it last came to mean something else, if the other cells did not. */
+  changedAt?: number;
 }
 
 export interface Point {
@@ -24,6 +28,8 @@ export interface Point {
 
 export interface LadderActions {
   tap(aim: Aim): void;
+  /** A finger has rested on a price. */
+  hold(aim: Aim): void;
   /** An order or a stop was dragged to another price. */
   drop(aim: Aim, price: Price): void;
   /** 1 asks for the next runner. */
@@ -43,6 +49,7 @@ export interface TouchSurface {
   moved(): void;
 }
 
+const HOLD_MS = 450;
 const SWIPE_DISTANCE = 48;
 /** In points a second. A finger that leaves faster meant to scroll, and only happened to start on an order. */
 const MAX_DROP_SPEED = 400;
@@ -68,6 +75,7 @@ function canDrag({ column, orders, stops }: Aim): boolean {
 export class LadderTouch {
   private readonly surface: TouchSurface;
   private contact: Contact | undefined;
+  private holdTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(surface: TouchSurface) {
     this.surface = surface;
@@ -89,6 +97,10 @@ export class LadderTouch {
     const aim = scroll.flinging ? undefined : this.surface.aimAt(start);
     scroll.moveTo(scroll.top);
     this.contact = { start, startTop: scroll.top, aim, mode: 'press' };
+    clearTimeout(this.holdTimer);
+    // A stop is held to be dragged.
+    if (aim?.column === 'price' && !aim.stops && !aim.edge)
+      this.holdTimer = setTimeout(() => this.act('hold'), HOLD_MS);
     this.surface.actions().press(aim);
     this.surface.moved();
   }
@@ -106,7 +118,10 @@ export class LadderTouch {
       if (contact.mode !== 'drag') this.spoil();
     }
     if (contact.mode === 'scroll') surface.scroll.moveTo(contact.startTop + dy / surface.rowHeight());
-    if (contact.mode === 'drag') contact.over = surface.aimAt({ x: contact.start.x, y: point.y })?.price;
+    if (contact.mode === 'drag') {
+      const over = surface.aimAt({ x: contact.start.x, y: point.y });
+      contact.over = over?.edge ? undefined : over?.price;
+    }
     surface.moved();
   }
 
@@ -134,6 +149,7 @@ export class LadderTouch {
   /** The touch is over, however it ended. Its tap may be reported before or after this. */
   end(): void {
     const { scroll } = this.surface;
+    clearTimeout(this.holdTimer);
     if (this.contact) {
       if (this.contact.mode !== 'press') this.spoil();
       this.contact.mode = 'lifted';
@@ -144,9 +160,13 @@ export class LadderTouch {
   }
 
   tap(): void {
+    this.act('tap');
+  }
+
+  private act(how: 'tap' | 'hold'): void {
     const aim = this.contact?.mode === 'drag' ? undefined : this.contact?.aim;
     this.spoil();
-    if (aim && this.surface.isMeant(aim)) this.surface.actions().tap(aim);
+    if (aim && this.surface.isMeant(aim)) this.surface.actions()[how](aim);
   }
 
   /** Stops this touch from acting on a cell: a second finger has landed, or the rows have changed under it. */

@@ -1,12 +1,11 @@
-import type { Market, Price, Side } from '@greenbook/domain';
+import type { Market, Price, Side, Sizing } from '@greenbook/domain';
 import { tick, warn } from '../../../platform/haptics';
 import { useAppDispatch, useAppSelector } from '../../../state/store.ts';
-import { selectSettings } from '../../../state/synced.ts';
 import { toastShown } from '../../../state/toasts.ts';
 import { sendClose } from '../../../trading/cash-out/use-close.ts';
-import { useStake } from '../../../trading/staking/use-stake.ts';
+import { optionsOf, useTactic } from '../../../trading/staking/tactics.ts';
 import { useSend } from '../../../trading/use-send.ts';
-import { defaultOptions, type Ticket } from '../ticket.ts';
+import type { Ticket } from '../ticket.ts';
 import type { Aim } from './touch.ts';
 
 interface LadderOrders {
@@ -17,17 +16,16 @@ interface LadderOrders {
 }
 
 /** What the ladder's cells ask of the engine. */
-export function useLadderOrders(market: Market, openSlip: (ticket: Ticket) => void): LadderOrders {
+export function useLadderOrders(market: Market, sizing: Sizing, openSlip: (ticket: Ticket) => void): LadderOrders {
   const { marketId } = market;
   const send = useSend();
   const dispatch = useAppDispatch();
-  const { sizing } = useStake();
   const oneClick = useAppSelector(({ device }) => device.oneClick);
-  const options = defaultOptions(useAppSelector(selectSettings));
+  const options = optionsOf(useTactic(market));
 
   return {
     bet({ runner, price, version }, side) {
-      const ticket = { runner, side, price, version };
+      const ticket = { runner, side, price, version, sizing };
       if (!oneClick) return openSlip(ticket);
       const legs = [{ ...runner, side, price, sizing }];
       void send({ type: 'place', marketId, marketVersion: version, origin: 'oneClick', legs, ...options }).then(

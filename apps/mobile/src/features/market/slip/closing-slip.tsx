@@ -1,12 +1,11 @@
 import { explain } from '@greenbook/engine';
 import { type ReactElement, useState } from 'react';
-import { useAppSelector } from '../../../state/store.ts';
-import { selectSettings } from '../../../state/synced.ts';
 import { cashOutCaveat } from '../../../trading/cash-out/cash-out-words.ts';
 import { useCloseQuote } from '../../../trading/cash-out/close-quote.ts';
 import { useCloseOnPress } from '../../../trading/cash-out/use-close.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { Profit } from '../../../trading/position/profit.tsx';
+import { useTactic } from '../../../trading/staking/tactics.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Figure } from '../../../ui/figures.tsx';
 import { Notice } from '../../../ui/notice.tsx';
@@ -19,7 +18,7 @@ import { confirmLabel, hasBands, SlipPrice, type SlipProps, SlipSheet } from './
 /** A hedge that has to be confirmed. The trader gives only its price: the stake is whatever closes the runner there. */
 export function ClosingSlip({ market, ticket, onClose }: SlipProps): ReactElement {
   const { format } = useDesk();
-  const persistence = useAppSelector((state) => selectSettings(state).defaultPersistence);
+  const { persistence } = useTactic(market);
   const [{ price, valid }, setPrice] = useState({ price: ticket.price, valid: true });
   const quote = useCloseQuote(market, { type: 'hedge', runner: ticket.runner, price, origin: 'slip', persistence });
   const press = useCloseOnPress(quote, { onSent: onClose });

@@ -1,46 +1,24 @@
 import { bestPrice, findRunner, lowestResult, type Market, takes } from '@greenbook/domain';
-import { type ExitPreview, previewExits } from '@greenbook/engine';
+import { type ExitPreview, previewExits, reducesPosition } from '@greenbook/engine';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { clamp } from 'remeda';
 import { type Format, sideName } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
 import { useDesk } from '../../../trading/desk.ts';
+import { useMarketTrading } from '../../../trading/markets/use-market.ts';
 import { useBook } from '../../../trading/prices/use-book.ts';
 import { typeScale } from '../../../ui/fonts.ts';
 import { Notice } from '../../../ui/notice.tsx';
 import { Stack } from '../../../ui/stack.tsx';
-import { Stepper } from '../../../ui/stepper.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { useMarketState } from '../use-market-state.ts';
 import { Choice } from './choice.tsx';
-import { MOST_TICKS, ticks } from './slip-form.ts';
+import { STOP_KINDS, TicksField } from './ticks-field.tsx';
 import type { Slip } from './use-slip.ts';
 
 const styles = StyleSheet.create({ result: { minHeight: 3 * typeScale.micro.lineHeight } });
 
-const STOP_KINDS = [
-  { value: 'fixed', label: 'Fixed' },
-  { value: 'trailing', label: 'Trailing' },
-];
-
-function Ticks({ slip, name, label }: { slip: Slip; name: 'offset' | 'stop'; label: string }): ReactElement {
-  const { field, fieldState } = useController({ control: slip.form.control, name });
-  const step = (by: number): void =>
-    field.onChange(String(clamp((ticks.safeParse(field.value).data ?? 0) + by, { min: 0, max: MOST_TICKS })));
-  return (
-    <Stepper
-      label={label}
-      testID={`slip-${name}`}
-      inputMode="numeric"
-      value={field.value}
-      error={fieldState.error?.message}
-      onChangeText={field.onChange}
-      onStep={step}
-    />
-  );
-}
+const REDUCES = 'None: this bet reduces your position.';
 
 function outcomes({ ifWins, ifLoses, ifPlaced, between }: ExitPreview, format: Format): string {
   if (between !== undefined)
@@ -65,8 +43,10 @@ export function SlipExits({ market, slip }: { market: Market; slip: Slip }): Rea
   const { account, format } = useDesk();
   const policy = useAppSelector(({ trading }) => trading.policy);
   const { bet, choices, choose } = slip;
+  const trading = useMarketTrading(market.marketId);
+  const reduces = bet !== undefined && reducesPosition(market.kind, trading, bet.stake);
   const { offset, stop, warning } =
-    (bet && previewExits(market, bet.stake, bet.intent.exits, policy, account.stakeRules)) ?? {};
+    (bet && !reduces ? previewExits(market, bet.stake, bet.intent.exits, policy, account.stakeRules) : undefined) ?? {};
   const at = ({ price }: ExitPreview): string =>
     `${choices.atStartingPrice ? 'near' : 'at'} ${format.price(price, market.kind)}`;
   const { delayed } = useMarketState(market);
@@ -85,10 +65,10 @@ export function SlipExits({ market, slip }: { market: Market; slip: Slip }): Rea
     <Stack gap="s">
       <Stack row gap="s" align="flex-start">
         <Stack grow gap="xs">
-          <Ticks slip={slip} name="offset" label="Tick offset" />
+          <TicksField control={slip.form.control} name="offset" testID="slip-offset" label="Tick offset" />
           <Result
             testID="slip-offset-result"
-            unset="Places the closing bet once this one matches."
+            unset={reduces ? REDUCES : 'Places the closing bet once this one matches.'}
             words={
               offset &&
               `${sideName(offset.side, market.kind)} ${format.money(offset.size)} ${at(offset)}\n${outcomes(offset, format)}`
@@ -96,10 +76,16 @@ export function SlipExits({ market, slip }: { market: Market; slip: Slip }): Rea
           />
         </Stack>
         <Stack grow gap="xs">
-          <Ticks slip={slip} name="stop" label="Stop loss, ticks" />
+          <TicksField control={slip.form.control} name="stop" testID="slip-stop" label="Stop loss, ticks" />
           <Result
             testID="slip-stop-result"
-            unset={delayed ? 'No stop can be armed on delayed prices.' : 'Closes if the price turns against you.'}
+            unset={
+              reduces
+                ? REDUCES
+                : delayed
+                  ? 'No stop can be armed on delayed prices.'
+                  : 'Closes if the price turns against you.'
+            }
             words={
               stop && `Stop ${at(stop)}\n${format.profit(worst ?? 0)}, or worse in a jump\nOnly while the app runs`
             }

@@ -8,9 +8,9 @@ import { Text } from '../../../ui/text.tsx';
 import { Choice } from './choice.tsx';
 import type { Slip } from './use-slip.ts';
 
-type Handling = Persistence | 'FILL_OR_KILL';
+export type Handling = Persistence | 'FILL_OR_KILL';
 
-const HANDLINGS: Record<Handling, { label: string; meaning: string }> = {
+export const HANDLINGS: Record<Handling, { label: string; meaning: string }> = {
   LAPSE: { label: 'Lapse', meaning: 'It lapses at the off.' },
   PERSIST: { label: 'Keep', meaning: 'It is kept in play.' },
   MARKET_ON_CLOSE: { label: 'Take SP', meaning: 'It takes the starting price.' },

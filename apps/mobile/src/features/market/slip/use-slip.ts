@@ -14,11 +14,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type UseFormReturn, useForm, useWatch } from 'react-hook-form';
 import { useAppSelector } from '../../../state/store.ts';
-import { selectSettings } from '../../../state/synced.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { useBook } from '../../../trading/prices/use-book.ts';
+import { type BetOptions, optionsOf, useTactic } from '../../../trading/staking/tactics.ts';
 import { useStake } from '../../../trading/staking/use-stake.ts';
-import { type BetOptions, defaultOptions, type Ticket } from '../ticket.ts';
+import type { Ticket } from '../ticket.ts';
 import { useDefinition, useMarketState } from '../use-market-state.ts';
 import { type SlipText, type SlipValues, slipSchema } from './slip-form.ts';
 
@@ -48,8 +48,9 @@ export function useSlip(market: Market, ticket: Ticket): Slip {
   const { inPlay, delayed } = useMarketState(market);
   const { book } = useDefinition(marketId);
   const balance = useAppSelector(({ trading }) => trading.funds?.available ?? 0);
-  const defaults = defaultOptions(useAppSelector(selectSettings));
-  const { sizing: usual } = useStake();
+  const defaults = optionsOf(useTactic(market));
+  const { sizing: preset } = useStake(market);
+  const usual = ticket.sizing ?? preset;
 
   const form = useForm<SlipText, unknown, SlipValues>({
     resolver: zodResolver(slipSchema),
@@ -97,7 +98,7 @@ export function useSlip(market: Market, ticket: Ticket): Slip {
     marketVersion: book?.version ?? ticket.version,
     origin: 'slip' as const,
     legs: [{ ...ticket.runner, side, price, sizing, ...(atStartingPrice && { atStartingPrice }) }],
-    exits: { offsetTicks: typed.offset, stopTicks: typed.stop, trailing },
+    exits: { offsetTicks: typed.offset, stopTicks: typed.stop, trailing, greened: defaults.exits.greened },
     persistence,
     fillOrKill,
   };
