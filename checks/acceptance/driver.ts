@@ -22,6 +22,9 @@ export function isOffset(to: Target | Offset): to is Offset {
   return typeof to === 'object' && ('dx' in to || 'dy' in to);
 }
 
+export const IPHONE_SAFE_AREA = { top: 47, bottom: 34 };
+export const IPHONE_SAFE_AREA_SIDEWAYS = { left: 47, right: 47, bottom: 21 };
+
 export const HOLD_MS = 700;
 /** A trader looks before touching. The app takes no touch on what has changed more lately than this. */
 export const LOOK_MS = 400;

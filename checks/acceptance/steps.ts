@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { setTimeout } from 'node:timers/promises';
 import type { Driver } from './driver.ts';
 
@@ -57,4 +58,11 @@ export function openSettings(app: Driver): Promise<void> {
 /** From a list that shows the market. */
 export function openMarket(app: Driver, { marketId }: { marketId: string }): Promise<void> {
   return app.tap(`market-row-${marketId}`);
+}
+
+/** Fails if the action takes more gestures than promised. */
+export async function within(app: Driver, most: number, action: () => Promise<unknown>): Promise<void> {
+  const before = app.gestures;
+  await action();
+  assert.ok(app.gestures - before <= most, `It took ${app.gestures - before} gestures.`);
 }

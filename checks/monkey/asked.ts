@@ -24,6 +24,9 @@ export const ORDER_CALLS = {
 const any = (what: Sent['what'], most = Infinity): Asked => ({ what, most });
 const figure = (text: string | undefined): number => Number(text?.replace(/[^\d.]/g, ''));
 
+/** A closing bet is moved by cancelling it and placing another. */
+const MOVES = [any('move', 1), any('cancel', 1), any('bet', 1)];
+
 const CLOSES = /^(market-cash-out|cash-out-(send|confirm|share-\d+|1\.\d+)|dutch-complete|ladder-hedge-\d+)$/;
 const CANCELS_MANY = /^(cancel-(all|backs|lays)|unmatched-cancel-(all|market-.*)|dutch-cancel)$/;
 const CANCELS_ONE = /^(unmatched-cancel-|runner-bet-\d+-cancel)/;
@@ -37,6 +40,8 @@ export function askedByTap({ id, says }: Seen, { settings, slipStake }: Survey, 
     const size = figure(settings.stake) / 100 || undefined;
     return settings.oneClick === 'true' ? [{ what: 'bet', side: column.toUpperCase(), price, size, most: 1 }] : [];
   }
+  const [, edgeSide] = /^ladder-(?:top|bottom)-(back|lay)$/.exec(id) ?? [];
+  if (edgeSide) return settings.oneClick === 'true' ? [{ what: 'bet', side: edgeSide.toUpperCase(), most: 1 }] : [];
   const [, side, slipPrice] = /^Confirm (back|lay) at (.*)$/.exec(says) ?? [];
   if (side)
     return [{ what: 'bet', side: side.toUpperCase(), price: figure(slipPrice), size: figure(slipStake), most: 1 }];
@@ -44,14 +49,13 @@ export function askedByTap({ id, says }: Seen, { settings, slipStake }: Survey, 
   if (CANCELS_MANY.test(id)) return [any('cancel')];
   if (CANCELS_ONE.test(id)) return [any('cancel', 1)];
   if (id === 'dutch-place') return [any('bet')];
-  if (/^runner-bet-\d+-(up|down)$/.test(id)) return [any('move', taps)];
-  if (/^move-(send|best)$/.test(id)) return [any('move', 1)];
+  if (/^runner-bet-\d+-(up|down)$/.test(id)) return MOVES.map((each) => ({ ...each, most: each.most * taps }));
+  if (id === 'move-send') return MOVES;
   return id.startsWith('unmatched-persistence') ? [any('change', 1)] : [];
 }
 
 export function askedBySwipe({ id }: Seen, leftwards: boolean): Asked[] {
-  // A closing bet is moved by cancelling it and placing another.
-  if (id.startsWith('ladder-mine-')) return [any('move'), any('cancel'), any('bet', 1)];
+  if (id.startsWith('ladder-mine-')) return [...MOVES, any('move')];
   return leftwards && /^unmatched-(edit|cancel)-/.test(id) ? [any('cancel', 1)] : [];
 }
 

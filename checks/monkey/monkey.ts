@@ -6,6 +6,7 @@ import { HOLD_MS } from '../acceptance/driver.ts';
 import { oneClickOn, showLadder } from '../acceptance/market-steps.ts';
 import { type BrowserDriver, DIRECTIONS } from '../acceptance/playwright/browser-driver.ts';
 import { hurry } from '../acceptance/playwright/touch-clock.ts';
+import { betElsewhere } from '../acceptance/position-steps.ts';
 import type { World } from '../acceptance/scenario.ts';
 import { openMarket, signIn } from '../acceptance/steps.ts';
 import { Dice } from '../soak/dice.ts';
@@ -22,7 +23,7 @@ export interface Outing {
 
 /** These arm a stop or a rule, move the rows or leave the screens under test. Only a stray touch can reach them. */
 const NEVER_MEANT =
-  /^(open-(settings|rules|betfair|strateg.*)|slip-(offset|stop|mode)|tactic|set-stop|follow|new-filter|rule-)/;
+  /^(open-(settings|rules|betfair|strateg.*)|slip-(offset|stop|mode)|tactic|stake-(net|half)|set-stop|ladder-(top|bottom)-mine|follow|new-filter|rule-)/;
 /** Most gestures go where money moves. */
 const FAVOURED =
   /^(ladder-(back|lay|mine)|grid-|slip-confirm|unmatched-cancel-|market-row|tab-(unmatched|cash-out)|dutch-(all|place|preset))/;
@@ -138,12 +139,16 @@ export async function runMonkey(world: World & { app: BrowserDriver }, outing: O
   await app.tap(`sport-${SPORT.horseRacing}`);
   await openMarket(app, markets.race);
   await showLadder(app);
-  if (dice.chance(50)) await oneClickOn(app);
+  if (dice.chance(60)) await oneClickOn(app);
+  // Something to cancel and to move from the start.
+  for (const price of [310, 315, 320, 400, 500]) await betElsewhere(exchange, markets.race, 0, 'BACK', 200, price);
 
+  const goesOffAt = dice.int(0, 2 * outing.gestures);
   const monkey = new Monkey(world, dice, outing);
   try {
     for (let done = 0; done < outing.gestures; done++) {
       const seen = await monkey.look();
+      if (done === goesOffAt) markets.race.turnInPlay();
       markets.move();
       await monkey.act(seen);
     }

@@ -22,7 +22,7 @@ export const scenarios: Scenario[] = [
       await app.back();
       await openMarket(app, market);
       await showLadder(app);
-      await app.expectText('bet-defaults', 'trailing stop 3, keep in play');
+      await app.expectLabel('tactic-plain', 'trailing stop 3, keep in play');
       await app.tap('stake-1000');
       await app.tap('ladder-back-305');
       await expectResting(app, 305);

@@ -27,7 +27,7 @@ export const scenarios: Scenario[] = [
       await app.back();
       await openMarket(app, market);
       await showLadder(app);
-      await app.expectText('bet-defaults', 'offset 2');
+      await app.expectLabel('tactic-plain', 'offset 2');
       await app.tap('stake-1000');
       await app.tap('ladder-back-300');
       await expectResting(app, 296);

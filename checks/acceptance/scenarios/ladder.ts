@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { SPORT } from '@greenbook/domain';
 import { chooseFromMenu, confirmSlip, expectBets, expectResting, oneClickOn, showLadder } from '../market-steps.ts';
 import type { Scenario } from '../scenario.ts';
-import { eventually, openMarket, signIn } from '../steps.ts';
+import { eventually, openMarket, signIn, within } from '../steps.ts';
 
 const AT_THREE = { back: [[300, 100_000]], lay: [[305, 100_000]] } as const;
 const AT_FIVE = { back: [[500, 100_000]], lay: [[510, 100_000]] } as const;
@@ -25,29 +25,24 @@ export const scenarios: Scenario[] = [
       await chooseFromMenu(app, 'column-hedge');
       await app.tap('sheet-close');
 
-      const within = async (most: number, action: () => Promise<unknown>): Promise<void> => {
-        const before = app.gestures;
-        await action();
-        assert.ok(app.gestures - before <= most, `It took ${app.gestures - before} gestures.`);
-      };
       const bets: string[] = [];
       const expectNew = (...more: string[]): Promise<void> => {
         bets.push(...more);
         return expectBets(exchange, bets);
       };
 
-      await within(1, () => app.tap('stake-1000'));
+      await within(app, 1, () => app.tap('stake-1000'));
       await app.expectText('risk-lay', '£20.50');
-      await within(1, () => app.tap('ladder-back-315'));
+      await within(app, 1, () => app.tap('ladder-back-315'));
       await expectResting(app, 315);
-      await within(1, () => app.drag('ladder-mine-315', 'ladder-price-325'));
+      await within(app, 1, () => app.drag('ladder-mine-315', 'ladder-price-325'));
       await expectResting(app, 325);
-      await within(1, () => app.tap('ladder-mine-325'));
+      await within(app, 1, () => app.tap('ladder-mine-325'));
       await expectNew('BACK 1000@315 x', 'BACK 1000@325 x');
 
-      await within(1, () => app.tap('ladder-back-300'));
+      await within(app, 1, () => app.tap('ladder-back-300'));
       await app.expectLabel('ladder-hedge-294', 'Close at 2.94 for +£0.20: Lay £10.20');
-      await within(1, () => app.tap('ladder-hedge-294'));
+      await within(app, 1, () => app.tap('ladder-hedge-294'));
       await expectResting(app, 294);
       await app.tap('ladder-hedge-296');
       await expectResting(app, 296);
@@ -56,23 +51,23 @@ export const scenarios: Scenario[] = [
 
       market.setPrices(0, 248, 250);
       await app.expectText('market-cash-out', '+£2.00');
-      await within(2, async () => {
+      await within(app, 2, async () => {
         await app.tap('cash-out-options');
         await app.tap('cash-out-share-50');
       });
       await expectNew('LAY 600@254 =600');
       await app.expectText('profit-101', '+£11.00');
       await app.expectText('market-cash-out', '+£2.00');
-      await within(1, () => app.tap('market-cash-out'));
+      await within(app, 1, () => app.tap('market-cash-out'));
       await app.expectText('profit-101', '+£2.00');
       await app.expectText('profit-103', '+£2.00');
 
-      await within(1, () => app.tap('runner-103'));
+      await within(app, 1, () => app.tap('runner-103'));
       await app.expectVisible('ladder-back-500');
-      await within(1, () => app.tap('next-race'));
+      await within(app, 1, () => app.tap('next-race'));
       await app.expectText('market', 'Harlow');
       await app.expectInView('runner-120');
-      await within(1, () => app.tap('runner-120'));
+      await within(app, 1, () => app.tap('runner-120'));
       await app.expectInView('ladder-back-5000');
       await app.expectInView('runner-101');
       next.setPrices(0, 400, 410);
@@ -187,11 +182,11 @@ export const scenarios: Scenario[] = [
       await advance(12_000);
       await expectResting(app, 320);
 
-      await app.expectText('ladder-heads', /^Back\s*Lay\s*Traded\s*Cancel$/);
+      await app.expectText('ladder-heads', /^Back.*Lay.*Traded\s*1 min\s*Cancel$/s);
       await chooseFromMenu(app, 'left-handed');
       await app.tap('column-traded');
       await app.tap('sheet-close');
-      await app.expectText('ladder-heads', /^Cancel\s*Lay\s*Back$/);
+      await app.expectText('ladder-heads', /^Cancel\s*Lay[\s\d.%]*Back[\s\d.%]*$/);
 
       await app.setViewport(667, 375);
       await app.expectText('ladder-name-1', 'Away');

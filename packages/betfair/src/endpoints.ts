@@ -31,3 +31,8 @@ export function endpointsFor(jurisdiction: Jurisdiction): Endpoints {
     certificateLogin: `https://identitysso-cert.betfair.${domain === 'com.au' ? 'com' : domain}/api/certlogin`,
   };
 }
+
+/** The market's page on Betfair's own site, which has the form, the rules and any live video. */
+export function marketPageUrl(jurisdiction: Jurisdiction, marketId: string): string {
+  return `https://www.betfair.${IDENTITY_DOMAINS[jurisdiction]}/exchange/plus/market/${encodeURIComponent(marketId)}`;
+}

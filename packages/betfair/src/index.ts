@@ -1,6 +1,6 @@
 export * from './api.ts';
 export { createCatalogue } from './catalogue/catalogue.ts';
-export { endpointsAt, endpointsFor, STREAM_HOST } from './endpoints.ts';
+export { endpointsAt, endpointsFor, marketPageUrl, STREAM_HOST } from './endpoints.ts';
 export { type BetfairLink, openLink } from './link.ts';
 export { createOrderVenue } from './orders/order-venue.ts';
 export { listProfitAndLoss, type MarketProfitAndLoss } from './orders/profit-and-loss.ts';

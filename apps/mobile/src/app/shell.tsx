@@ -13,7 +13,9 @@ import { tellSystemOfTheme } from '../platform/system-theme';
 import { useAppSelector } from '../state/store.ts';
 import { DeskContext } from '../trading/desk.ts';
 import { SheetHostContext } from '../ui/sheet.tsx';
+import { Stack } from '../ui/stack.tsx';
 import { ThemeContext, themes } from '../ui/theme.ts';
+import { useRoom } from '../ui/use-room.ts';
 import { Navigation } from './navigation.tsx';
 import { Recoverable, Unnoticed } from './recoverable.tsx';
 import type { SessionController } from './session-controller.ts';
@@ -30,6 +32,7 @@ export function Shell({ session }: { session: SessionController }): ReactElement
   const desk = useAppSelector((state) => (state.session.deskId === undefined ? undefined : session.desk));
   const expired = useAppSelector((state) => state.session.expired);
   const { top, left, right } = useSafeAreaInsets();
+  const { low } = useRoom();
   useEffect(() => tellSystemOfTheme(theme.name, theme.colors.ground), [theme]);
   const sheetHost = useMemo(
     () => ({ underStrip: desk !== undefined && !expired, Toasts: SheetToasts }),
@@ -49,11 +52,13 @@ export function Shell({ session }: { session: SessionController }): ReactElement
           {desk ? (
             <DeskContext value={desk}>
               <CoveredContext value={expired}>
-                <StatusStrip />
-                <Unnoticed key={`practice-${desk.id}`}>
-                  {desk.replay && <ReplayBar />}
-                  {desk.paper && <LineResultPrompt />}
-                </Unnoticed>
+                <Stack row={low} align={low ? 'flex-end' : undefined}>
+                  <Stack grow={low}>
+                    <StatusStrip />
+                  </Stack>
+                  <Unnoticed key={desk.id}>{desk.replay && <ReplayBar />}</Unnoticed>
+                </Stack>
+                <Unnoticed key={`practice-${desk.id}`}>{desk.paper && <LineResultPrompt />}</Unnoticed>
                 <Recoverable>
                   <Navigation />
                 </Recoverable>

@@ -10,6 +10,8 @@ export interface Format {
   profit(amount: Money): string;
   /** A size on offer, rounded down to fit a cell: 0.50, 310, 12k. */
   size(amount: Money): string;
+  /** The trader's own stake where a symbol has no room: 10, 2.50. */
+  stake(amount: Money): string;
   /** £1,234, for matched volume. */
   volume(amount: Money): string;
   /** 3.10, 10.5, 20; a line reads 5.5. */
@@ -51,6 +53,7 @@ export function createFormat(locale: string, currency: string): Format {
       if (amount < 1_000_000) return String(Math.floor(amount / 100));
       return amount < 1_000_000_000 ? `${Math.floor(amount / 100_000)}k` : `${Math.floor(amount / 100_000_000)}m`;
     },
+    stake: (amount) => (amount % 100 === 0 ? withFewestPlaces : withTwoPlaces)(amount),
     volume: (amount) => wholeMoney.format(Math.floor(amount / 100)),
     price(price, kind) {
       if (kind === 'LINE' || price >= 1000) return withFewestPlaces(price);
@@ -74,6 +77,12 @@ export function formatDuration(ms: number): string {
   if (minutes === 0) return `${seconds}s`;
   if (hours === 0) return `${minutes}m`;
   return hours < 24 ? `${hours}h ${minutes % 60}m` : `${Math.floor(hours / 24)}d`;
+}
+
+/** 1:05 */
+export function minutesAndSeconds(ms: number): string {
+  const seconds = Math.max(0, Math.floor(ms / 1000));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
 export function sideName(side: Side, kind: MarketKind | undefined): string {

@@ -1,18 +1,23 @@
-import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { listenToTouches } from '../platform/touches';
-import { TouchRegion } from './touch-region.tsx';
+import { RegionContext, TouchRegion, useRegion } from './touch-region.tsx';
 import { SETTLE_MS } from './touch-rule.ts';
 
 interface Props<Row> extends FlashListProps<Row> {
   data: readonly Row[];
   keyExtractor(row: Row): string;
   renderItem: ListRenderItem<Row>;
+  /** The key of a row that has opened, which is scrolled into view. */
+  opened?: string;
 }
 
 /** A phone does not report the end of a touch whose view has gone. */
 const LONGEST_HOLD_MS = 10_000;
+
+/** The list measures a row that has grown a frame or two later. */
+const MEASURED_MS = 100;
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
@@ -34,7 +39,7 @@ function useRowsUnderFinger<Row>(rows: readonly Row[]): [readonly Row[] | undefi
 }
 
 /** A list whose rows come and go. Under a finger they keep their places, and one that has just moved takes no touch. */
-export function List<Row>({ data, keyExtractor, renderItem, ...rest }: Props<Row>): ReactElement {
+export function List<Row>({ data, keyExtractor, renderItem, opened, ...rest }: Props<Row>): ReactElement {
   const [held, touches] = useRowsUnderFinger(data);
   const rows = useMemo(() => {
     if (held === undefined || held === data) return data;
@@ -45,9 +50,27 @@ export function List<Row>({ data, keyExtractor, renderItem, ...rest }: Props<Row
     (info) => <TouchRegion showing={`${info.index} ${keyExtractor(info.item)}`}>{renderItem(info)}</TouchRegion>,
     [keyExtractor, renderItem],
   );
+  const list = useRef<FlashListRef<Row>>(null);
+  const region = useRegion();
+  const reveal = useEffectEvent(() => {
+    const view = list.current;
+    const row = view?.getLayout(rows.findIndex((each) => keyExtractor(each) === opened));
+    if (!view || !row) return;
+    const top = row.y + view.getFirstItemOffset();
+    const offset = Math.min(top, top + row.height - view.getWindowSize().height);
+    if (offset <= view.getAbsoluteLastScrollOffset()) return;
+    view.scrollToOffset({ offset, animated: false });
+    region.changed();
+  });
+  useEffect(() => {
+    const timer = opened === undefined ? undefined : setTimeout(reveal, MEASURED_MS);
+    return () => clearTimeout(timer);
+  }, [opened]);
   return (
-    <View style={styles.fill} {...touches}>
-      <FlashList data={rows} keyExtractor={keyExtractor} renderItem={renderRow} {...rest} />
-    </View>
+    <RegionContext value={region}>
+      <View style={styles.fill} {...touches}>
+        <FlashList ref={list} data={rows} keyExtractor={keyExtractor} renderItem={renderRow} {...rest} />
+      </View>
+    </RegionContext>
   );
 }

@@ -13,6 +13,7 @@ import { Tap } from './tap.tsx';
 import { Text } from './text.tsx';
 import { COLUMN_WIDTH, makeStyles, space, TARGET } from './theme.ts';
 import { RegionContext, underToasts } from './touch-region.tsx';
+import { useRoom } from './use-room.ts';
 
 interface Props {
   title: string;
@@ -82,6 +83,8 @@ export function Screen({
   const styles = useStyles();
   const navigation = useNavigation<NavigationProp<{ Settings: undefined }>>();
   const insets = useSafeAreaInsets();
+  // With the tabs below it too, a footer would leave a list no height.
+  const footerAbove = useRoom().flat && tab;
   return (
     <View testID={testID} style={[styles.screen, { paddingBottom: tab ? 0 : insets.bottom }]}>
       <RegionContext value={underToasts}>
@@ -102,6 +105,7 @@ export function Screen({
             </Stack>
           )}
           {actions}
+          {footerAbove && footer}
           {tab && (
             <IconButton
               label="Settings"
@@ -125,7 +129,7 @@ export function Screen({
       ) : (
         <Stack grow>{children}</Stack>
       )}
-      {footer ? (
+      {footer && !footerAbove ? (
         <View style={styles.footer}>
           <Stack gap="s" pad="s" style={styles.centred}>
             {footer}

@@ -104,7 +104,13 @@ function Frame({ title, subtitle, onClose, children, footer, testID }: Omit<Shee
         behavior="padding"
         style={[styles.fill, underStrip && { paddingTop: insets.top + STRIP_HEIGHT }]}
       >
-        <View style={[styles.scrim, !underStrip && { paddingTop: insets.top }]}>
+        <View
+          style={[
+            styles.scrim,
+            { paddingLeft: insets.left, paddingRight: insets.right },
+            !underStrip && { paddingTop: insets.top },
+          ]}
+        >
           <RegionContext value={upper}>
             <Scrim onClose={onClose} />
             <View

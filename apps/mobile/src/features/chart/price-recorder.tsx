@@ -1,6 +1,7 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { damageFound } from '../../state/damage.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
+import { useNextRaces } from '../../trading/markets/use-next-races.ts';
 import { usePins } from '../../trading/pins/use-pins.ts';
 import { recordLost, usePriceHistory } from '../../trading/price-history/use-price-history.ts';
 
@@ -9,6 +10,11 @@ export function PriceRecorder(): null {
   const history = usePriceHistory();
   const pins = usePins();
   const foreground = useAppSelector(({ session }) => session.foreground);
+  useNextRaces(
+    useAppSelector(({ device }) => device.sportId),
+    0,
+    foreground,
+  );
   useEffect(() => history.start(), [history]);
   useEffect(() => pins.start(), [pins]);
   useEffect(() => {

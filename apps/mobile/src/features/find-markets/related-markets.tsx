@@ -7,12 +7,11 @@ import { useAppStore } from '../../state/store.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
 import { HeldFigure } from '../../trading/cash-out/held-figure.tsx';
 import { useDesk } from '../../trading/desk.ts';
-import { useMarketsQuery, useNextRaceQuery } from '../../trading/markets/market-queries.ts';
+import { useMarketsQuery } from '../../trading/markets/market-queries.ts';
+import { useNextRaces } from '../../trading/markets/use-next-races.ts';
 import { selectPositionIds } from '../../trading/position/positions.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { ChipRow } from '../../ui/chip-row.tsx';
-
-const REFRESH_MS = 60_000;
 
 /** The next race, then the event's other markets, busiest first. */
 export function RelatedMarkets({ market }: { market: Market }): ReactElement {
@@ -20,8 +19,7 @@ export function RelatedMarkets({ market }: { market: Market }): ReactElement {
   const navigator = useNavigator();
   const { marketId, sportId, startTime } = market;
   const racing = isRace(market);
-  const pollingInterval = useOnScreen() ? REFRESH_MS : 0;
-  const { data: next } = useNextRaceQuery({ marketId, sportId, after: startTime }, { skip: !racing, pollingInterval });
+  const [next] = useNextRaces(sportId, startTime, useOnScreen());
   const { data } = useMarketsQuery(
     { search: { eventIds: [market.event.id] }, sort: 'volume' },
     { refetchOnMountOrArgChange: 60 },

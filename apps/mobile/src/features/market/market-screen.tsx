@@ -1,4 +1,4 @@
-import { eventTitle, type Market, type RunnerId, sameRunner } from '@greenbook/domain';
+import { eventTitle, type Market, type Price, type RunnerId, sameRunner } from '@greenbook/domain';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
@@ -6,7 +6,7 @@ import { deviceChanged } from '../../state/device.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
-import { myRunner, runnerViewed } from '../../trading/markets/my-runner.ts';
+import { heldRunner, myRunner, runnerViewed } from '../../trading/markets/my-runner.ts';
 import { runnerName } from '../../trading/markets/runner-name.ts';
 import { useRunnerOrder } from '../../trading/markets/use-runner-order.ts';
 import { Screen } from '../../ui/screen.tsx';
@@ -20,6 +20,7 @@ import { LadderView } from './ladder/ladder-view.tsx';
 import { RulesSheet } from './rules/rules-sheet.tsx';
 import { RunnerSheet } from './runner/runner-sheet.tsx';
 import { Slip } from './slip/slip.tsx';
+import { StopOrAlertSheet } from './stop-or-alert-sheet.tsx';
 import type { Ticket } from './ticket.ts';
 import { useDefinition } from './use-market-state.ts';
 
@@ -31,7 +32,11 @@ interface Props {
   related: ReactElement;
 }
 
-type OpenSheet = { name: 'slip'; ticket: Ticket } | { name: 'runner'; runner: RunnerId } | { name: 'menu' | 'rules' };
+type OpenSheet =
+  | { name: 'stopOrAlert'; runner: RunnerId; price?: Price }
+  | { name: 'slip'; ticket: Ticket }
+  | { name: 'runner'; runner: RunnerId }
+  | { name: 'menu' | 'rules' };
 
 function idOf({ selectionId, handicap }: RunnerId): RunnerId {
   return { selectionId, handicap };
@@ -68,6 +73,16 @@ export function MarketScreen({ market: listing, runner: asked, score, related }:
   const close = useCallback(() => setSheet(undefined), []);
   const openSlip = useCallback((ticket: Ticket) => setSheet({ name: 'slip', ticket }), []);
   const openRunner = useCallback((chosen: RunnerId) => setSheet({ name: 'runner', runner: chosen }), []);
+  const openStopOrAlert = useCallback(
+    (chosen: RunnerId, price?: Price) => setSheet({ name: 'stopOrAlert', runner: chosen, price }),
+    [],
+  );
+  const guard = useCallback(() => {
+    const { matched = [] } = desk.engine.state().trading[market.marketId] ?? {};
+    const shown = view === 'ladder' ? matched.filter((bet) => runner && sameRunner(bet, runner)) : [];
+    const held = heldRunner(market, shown) ?? heldRunner(market, matched) ?? runner;
+    if (held) openStopOrAlert(idOf(held));
+  }, [desk, market, view, runner, openStopOrAlert]);
   const openRules = useCallback(() => setSheet({ name: 'rules' }), []);
   const openLadder = useCallback((chosen: RunnerId) => {
     setRunner(idOf(chosen));
@@ -86,7 +101,7 @@ export function MarketScreen({ market: listing, runner: asked, score, related }:
   const bars = (
     <>
       <TopBar market={market} related={related} onRules={openRules} />
-      <StatusLine market={market} score={score} />
+      <StatusLine market={market} score={score} onUnguarded={guard} />
     </>
   );
   const body = (): ReactElement => {
@@ -105,7 +120,13 @@ export function MarketScreen({ market: listing, runner: asked, score, related }:
       }
     >
       {view === 'ladder' && index >= 0 ? (
-        <LadderView {...{ market, index, bars }} onIndex={setIndex} onTicket={openSlip} onDetails={openRunner} />
+        <LadderView
+          {...{ market, index, bars }}
+          onIndex={setIndex}
+          onTicket={openSlip}
+          onDetails={openRunner}
+          onHold={openStopOrAlert}
+        />
       ) : (
         <>
           {bars}
@@ -114,12 +135,16 @@ export function MarketScreen({ market: listing, runner: asked, score, related }:
       )}
       {sheet?.name === 'slip' && <Slip market={market} ticket={sheet.ticket} onClose={close} />}
       {sheet?.name === 'runner' && <RunnerSheet market={market} runner={sheet.runner} onClose={close} />}
+      {sheet?.name === 'stopOrAlert' && (
+        <StopOrAlertSheet market={market} runner={sheet.runner} price={sheet.price} onClose={close} />
+      )}
       {sheet?.name === 'rules' && runner && <RulesSheet market={market} runner={runner} onClose={close} />}
       {sheet?.name === 'menu' && (
         <MarketMenu
           market={market}
           runner={view === 'ladder' ? runner : undefined}
           onRunner={openRunner}
+          onStopOrAlert={openStopOrAlert}
           onRules={openRules}
           onClose={close}
         />

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { selectionAsync } from 'expo-haptics';
+import { notificationAsync, selectionAsync } from 'expo-haptics';
 import { dump } from 'expo-sqlite';
 import { Dimensions, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -30,7 +30,11 @@ jest.mock('./ladder/runner-strip.tsx', () => mockCounted('./ladder/runner-strip.
 jest.mock('./painting/use-painter.ts', () => ({ usePainter: () => mockDraw }));
 jest.mock('./ladder/painter.ts', () => ({ paintLadder: (_, frame) => mockPaint(frame) }));
 jest.mock('./grid/grid-painter.ts', () => ({ paintGrid: (...parts) => mockPaintGrid(...parts) }));
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+jest.mock('expo-haptics', () => ({
+  selectionAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  NotificationFeedbackType: {},
+}));
 
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
@@ -155,4 +159,26 @@ test('a bet is stored within its tap, and leaves before any screen hears of it',
   expect(hasLeft()).toBe(false);
   await waitFor(() => expect(heard.length).toBeGreaterThan(0));
   expect(heard[0]).toBe(true);
+});
+
+test('the phone buzzes as the off comes near, but only with a position open', async () => {
+  const { market, exchange } = await openMarket(3);
+  const offIn = async (seconds, words) => {
+    market.update((book) =>
+      Object.assign(book, { inPlay: false, startTime: Date.now() + seconds * 1000, version: book.version + 1 }),
+    );
+    await waitFor(() => expect(screen.getByTestId('market-state')).toHaveTextContent(words));
+  };
+  await offIn(110, /Starts in 1m/);
+  expect(notificationAsync).not.toHaveBeenCalled();
+  await exchange.placeElsewhere({
+    marketId: market.marketId,
+    ...market.runner(0),
+    side: 'BACK',
+    price: 300,
+    size: 200,
+  });
+  await screen.findByTestId('market-protection');
+  await offIn(-5, /Due off \+0:/);
+  expect(notificationAsync).toHaveBeenCalledTimes(1);
 });

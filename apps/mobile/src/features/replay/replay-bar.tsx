@@ -7,16 +7,19 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { formatDuration } from '../../state/format.ts';
+import { formatDuration, minutesAndSeconds } from '../../state/format.ts';
 import { useServices } from '../../state/services.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { IconButton } from '../../ui/button.tsx';
+import { Icon } from '../../ui/icon.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
-import { ConfirmSheet } from '../../ui/sheet.tsx';
+import { ConfirmSheet, Sheet, STRIP_HEIGHT } from '../../ui/sheet.tsx';
 import { Stack } from '../../ui/stack.tsx';
+import { Tap } from '../../ui/tap.tsx';
 import { Text } from '../../ui/text.tsx';
-import { makeStyles, TARGET } from '../../ui/theme.ts';
+import { makeStyles, space, TARGET } from '../../ui/theme.ts';
+import { useRoom } from '../../ui/use-room.ts';
 
 const SPEEDS = [1, 2, 5, 10, 20, 50];
 const REFRESH_MS = 500;
@@ -24,6 +27,15 @@ const HOUR_MS = 3_600_000;
 
 const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.raised },
+  key: {
+    minHeight: STRIP_HEIGHT,
+    width: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    backgroundColor: colors.raised,
+  },
   // Fixed, so that larger text or a longer label never moves the prices below.
   controls: { height: TARGET, overflow: 'hidden' },
 }));
@@ -31,12 +43,11 @@ const useStyles = makeStyles((colors) => ({
 function countdown({ ended, msToOff }: ReplayPosition): string {
   if (ended) return 'Ended';
   const ms = Math.abs(msToOff);
-  const seconds = Math.floor(ms / 1000);
-  const span =
-    ms < HOUR_MS ? `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}` : formatDuration(ms);
+  const span = ms < HOUR_MS ? minutesAndSeconds(ms) : formatDuration(ms);
   return msToOff >= 0 ? `Off in ${span}` : `Off +${span}`;
 }
 
+/** On a low screen it is one key beside the status strip, which opens the rest. */
 export function ReplayBar(): ReactElement | null {
   const { id, replay } = useDesk();
   return replay ? <Controls key={id} replay={replay} /> : null;
@@ -49,6 +60,8 @@ function Controls({ replay }: { replay: Replay }): ReactElement {
   const foreground = useAppSelector((state) => state.session.foreground);
   const [position, setPosition] = useState(() => replay.position(marketId));
   const [leaving, setLeaving] = useState(false);
+  const folded = useRoom().low;
+  const [unfolded, setUnfolded] = useState(false);
   const { paused, speed, ended } = position;
 
   useEffect(() => {
@@ -67,7 +80,7 @@ function Controls({ replay }: { replay: Replay }): ReactElement {
   const slower = SPEEDS.findLast((each) => each < speed);
   const faster = SPEEDS.find((each) => each > speed);
 
-  return (
+  const bar = (
     <View role="toolbar" aria-label="Replay" testID="replay-bar" style={styles.bar}>
       <Stack row style={styles.controls}>
         <IconButton
@@ -122,5 +135,19 @@ function Controls({ replay }: { replay: Replay }): ReactElement {
         />
       )}
     </View>
+  );
+  if (!folded) return bar;
+  return (
+    <>
+      <Tap aria-label="Replay controls" testID="replay-controls" style={styles.key} onPress={() => setUnfolded(true)}>
+        <Icon glyph={paused ? Pause : Play} color="accent" size={14} />
+        <Text size="micro" strong maxFontSizeMultiplier={1}>{`${speed}×`}</Text>
+      </Tap>
+      {unfolded && (
+        <Sheet flush title="Replay" onClose={() => setUnfolded(false)}>
+          {bar}
+        </Sheet>
+      )}
+    </>
   );
 }

@@ -83,6 +83,7 @@ export function UnmatchedScreen(): ReactElement {
           key={openCount === 0 ? 'finished' : 'open'}
           testID="unmatched-list"
           data={rows}
+          opened={rows.find((row) => row.type === 'open' && row.bet.id === editing)?.key}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}
           renderItem={renderItem}

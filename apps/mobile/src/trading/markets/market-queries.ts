@@ -9,6 +9,7 @@ import type { Desk } from '../desk.ts';
 const HOUR = 3_600_000;
 /** A Test match or a golf tournament. A season's outrights are in play for months, and would head every list. */
 const LONGEST_IN_PLAY_MS = 7 * 24 * HOUR;
+const RACES_AHEAD = 3;
 
 /** A query whose times count from the moment that it is sent, so that its cache key holds still. */
 export interface MarketSearch extends Omit<MarketQuery, 'startsFrom' | 'startsBy'> {
@@ -47,7 +48,7 @@ function ask<Answer>(
   return Promise.all(queriesOf(search, feed.timeOfDay()).map(call));
 }
 
-export const { useMarketsQuery, useMarketCountQuery, useChoicesQuery, useNextRaceQuery } = deskApi.injectEndpoints({
+export const { useMarketsQuery, useMarketCountQuery, useChoicesQuery, useNextRacesQuery } = deskApi.injectEndpoints({
   endpoints: (build) => ({
     markets: build.query<MarketPage, { search: MarketSearch; sort: MarketSort; all?: boolean }>({
       queryFn: fromDesk(async ({ catalogue, feed }, { search, ...options }) => {
@@ -75,12 +76,12 @@ export const { useMarketsQuery, useMarketCountQuery, useChoicesQuery, useNextRac
         }));
       }),
     }),
-    nextRace: build.query<MarketPage['markets'][number] | null, { marketId: string; sportId: string; after: number }>({
-      queryFn: fromDesk(async ({ catalogue, feed }, { marketId, sportId, after }) => {
+    nextRaces: build.query<MarketPage['markets'], { sportId: string; after: number }>({
+      queryFn: fromDesk(async ({ catalogue, feed }, { sportId, after }) => {
         const startsFrom = Math.max(after, feed.timeOfDay() - 60_000);
         const query = { sportIds: [sportId], marketTypes: ['WIN'], startsFrom, startsBy: startsFrom + 18 * HOUR };
         const { markets } = await catalogue.listMarkets(query, { sort: 'startTime' });
-        return markets.find((race) => race.marketId !== marketId && race.startTime > after && !race.inPlay) ?? null;
+        return markets.filter((race) => race.startTime > after && !race.inPlay).slice(0, RACES_AHEAD);
       }),
       keepUnusedDataFor: 30,
     }),

@@ -1,21 +1,24 @@
-import type { Market } from '@greenbook/domain';
+import { isRace, type Market } from '@greenbook/domain';
 import { type Bet, describeReason } from '@greenbook/engine';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import { capitalize } from 'remeda';
 import { systemClock } from '../../../platform/clock.ts';
-import { counted, formatDuration } from '../../../state/format.ts';
+import { counted, formatDuration, minutesAndSeconds } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { useUnmatched } from '../../../trading/markets/use-market.ts';
 import { profitColor } from '../../../trading/position/profit.tsx';
 import { ProtectionTag } from '../../../trading/position/protection-tag.tsx';
+import { usePriceHistory } from '../../../trading/price-history/use-price-history.ts';
 import { useBook } from '../../../trading/prices/use-book.ts';
 import { useTimeOfDay } from '../../../trading/use-time-of-day.ts';
 import { Stack } from '../../../ui/stack.tsx';
+import { Tap } from '../../../ui/tap.tsx';
 import { type ColorName, space, useTheme } from '../../../ui/theme.ts';
 import { Caption } from '../caption.tsx';
 import { useMarketState } from '../use-market-state.ts';
+import { countdown, isCounting, type Stage, stageOf, useOffBuzz } from './market-clock.ts';
 
 const HEIGHT = 24;
 
@@ -24,6 +27,7 @@ const styles = StyleSheet.create({
   // What has no room wraps out of sight, last first, since a figure that is cut short would be wrong.
   news: { height: HEIGHT, overflow: 'hidden' },
   state: { height: HEIGHT, maxWidth: '100%', paddingRight: space.xs },
+  protection: { minHeight: HEIGHT, flexDirection: 'row', alignItems: 'center', gap: space.s },
   whole: { flexShrink: 0 },
 });
 
@@ -44,11 +48,12 @@ interface Saying {
 
 const warning = (words: Saying['words']): Saying => ({ words, ink: 'warning', fill: 'warningSoft' });
 
-function beforeTheOff(left: number): string {
-  if (left <= 0) return 'Due to start';
-  const seconds = Math.floor(left / SECOND) % 60;
-  return `Starts in ${formatDuration(left)}${left >= MINUTE && left < 10 * MINUTE ? ` ${seconds}s` : ''}`;
-}
+const CLOCK_LOOKS: Record<Stage, Pick<Saying, 'ink' | 'fill'>> = {
+  far: { ink: 'muted' },
+  near: { ink: 'warning', fill: 'warningSoft' },
+  imminent: { ink: 'loss', fill: 'lossSoft' },
+  due: { ink: 'loss', fill: 'lossSoft' },
+};
 
 function delayEnd(bets: Bet[]): number {
   return Math.max(0, ...bets.map((bet) => (bet.state === 'PENDING' && bet.delayEndsAt) || 0));
@@ -70,7 +75,15 @@ function useSaying(market: Market): Saying {
     delay: book?.betDelaySeconds ?? 0,
     offAt: book?.startTime ?? market.startTime,
   }));
+  const history = usePriceHistory();
+  const inPlayAt = useSyncExternalStore(history.subscribe, () => history.inPlayAt(marketId));
+  // A replay keeps its own time, which can stand still.
+  const toOff = (now: number): number => replay?.position(marketId).msToOff ?? offAt - now;
   const minute = useTimeOfDay(MINUTE);
+  const msToOff = toOff(useTimeOfDay(!inPlay && (replay || isCounting(toOff(minute))) ? SECOND : MINUTE));
+  const stage = inPlay || status === 'CLOSED' ? 'far' : stageOf(msToOff);
+  const open = useAppSelector(({ trading }) => (trading.trading[marketId]?.protection ?? 'flat') !== 'flat');
+  useOffBuzz(stage, open);
 
   const unknown = bets.filter((bet) => bet.state === 'UNKNOWN').length;
   if (unknown > 0) return warning(`${counted(unknown, 'bet')} unknown. Checking, not re-sending.`);
@@ -96,22 +109,23 @@ function useSaying(market: Market): Saying {
     };
   }
   if (unguarded) return warning(capitalize(describeReason(unguarded)));
-  if (inPlay) return { words: delay > 0 ? `In play · ${delay}s delay` : 'In play', brief: 'In play', ink: 'accent' };
-  const soon = offAt - minute < 12 * MINUTE && offAt > minute;
-  // A replay keeps its own time, which can stand still.
-  const countdown = (now: number): string => beforeTheOff(replay?.position(marketId).msToOff ?? offAt - now);
-  return { words: soon ? countdown : countdown(minute), ink: 'muted' };
+  if (!inPlay) return { words: () => countdown(msToOff), ...CLOCK_LOOKS[stage] };
+  const delayWords = delay > 0 ? ` · ${delay}s delay` : '';
+  // A replay runs at its own speed, and a match has a clock of its own.
+  const since = isRace(market) && !replay ? inPlayAt : undefined;
+  const running = (): string => `In play ${minutesAndSeconds(systemClock.now() - (since ?? 0))}${delayWords}`;
+  return { words: since === undefined ? `In play${delayWords}` : running, brief: 'In play', ink: 'accent' };
 }
 
 function Ticking({ words, everyMs }: { words(now: number): string; everyMs: number }): string {
   return words(useTimeOfDay(everyMs));
 }
 
-function Protection({ marketId }: { marketId: string }): ReactElement | null {
+function Protection({ marketId, onUnguarded }: { marketId: string; onUnguarded(): void }): ReactElement | null {
   const { format } = useDesk();
   const held = useAppSelector(({ trading }) => trading.trading[marketId]);
   if (!held || held.settled || (held.protection === 'flat' && held.worstCase === 0)) return null;
-  return (
+  const words = (
     <>
       <ProtectionTag brief protection={held.protection} testID="market-protection" />
       <Caption
@@ -126,16 +140,28 @@ function Protection({ marketId }: { marketId: string }): ReactElement | null {
       </Caption>
     </>
   );
+  if (held.protection !== 'unguarded' && held.protection !== 'exitResting') return words;
+  return (
+    <Tap
+      accessibilityHint="Puts a stop on the position"
+      testID="set-stop-unguarded"
+      style={styles.protection}
+      onPress={onUnguarded}
+    >
+      {words}
+    </Tap>
+  );
 }
 
 interface Props {
   market: Market;
   /** It may draw nothing. */
   score: ReactElement | null;
+  onUnguarded(): void;
 }
 
 /** The market's state, the score and the position's protection. It changes colour and never size, so no price moves. */
-export const StatusLine = memo(function StatusLine({ market, score }: Props): ReactElement {
+export const StatusLine = memo(function StatusLine({ market, score, onUnguarded }: Props): ReactElement {
   const { colors } = useTheme();
   const { words: inFull, brief, everyMs = SECOND, ink, fill } = useSaying(market);
   const [crowded, setCrowded] = useState(false);
@@ -158,7 +184,7 @@ export const StatusLine = memo(function StatusLine({ market, score }: Props): Re
         </Stack>
         {score}
       </Stack>
-      <Protection marketId={market.marketId} />
+      <Protection marketId={market.marketId} onUnguarded={onUnguarded} />
     </Stack>
   );
 });

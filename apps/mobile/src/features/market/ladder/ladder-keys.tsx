@@ -36,7 +36,7 @@ function ShareKeys({ net, share, onShare }: Pick<Props, 'net' | 'share' | 'onSha
       aria-checked={share === value}
       testID={`stake-${value}`}
       label={label}
-      note={net && format.plain(shareOf(net, value))}
+      note={net && format.stake(shareOf(net, value))}
       disabled={!net}
       lit={share === value && 'text'}
       onPress={() => onShare(share === value ? undefined : value)}

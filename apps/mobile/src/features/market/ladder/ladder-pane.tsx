@@ -88,8 +88,7 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
 
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [resting, onRest] = useState<RestingView>();
-  // Net follows the position, so the stake can change with no tap.
-  const region = useRegion(`${sizing.mode} ${sizing.amount}`);
+  const region = useRegion();
   const [canvas] = useState(() => new LadderCanvas({ desk, market, history, region, onRest }));
   const view = useRef<SkiaPictureView>(null);
   const paintWith = usePainter(view);

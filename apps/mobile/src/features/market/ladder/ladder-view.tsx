@@ -6,6 +6,7 @@ import { useAppSelector } from '../../../state/store.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { runnerName } from '../../../trading/markets/runner-name.ts';
 import { space } from '../../../ui/theme.ts';
+import { TouchRegion } from '../../../ui/touch-region.tsx';
 import { Caption } from '../caption.tsx';
 import type { Ticket } from '../ticket.ts';
 import { LadderKeys } from './ladder-keys.tsx';
@@ -123,24 +124,27 @@ export function LadderView({ market, index, bars, onIndex, onTicket, onDetails, 
     </>
   );
   const panes = (
-    <View style={styles.across}>
-      {shown.map((at, pane) => (
-        <View key={pane === 0 ? 'first' : 'second'} style={styles.fill}>
-          {shown.length > 1 && (
-            <Caption size="small" strong align="center" style={styles.name} testID={`ladder-name-${pane}`}>
-              {runnerName(market, runners[at] as RunnerId)}
-            </Caption>
-          )}
-          <LadderPane
-            {...{ market, pane, onTicket, onDetails, onHold }}
-            sizing={pane === 0 ? sizing : preset}
-            runner={runners[at] as RunnerId}
-            onSwipe={swipe}
-            onPress={isLine ? setPressed : undefined}
-          />
-        </View>
-      ))}
-    </View>
+    // Net follows the position, so the stake can change with no tap.
+    <TouchRegion showing={share ? sizing.amount : ''}>
+      <View style={styles.across}>
+        {shown.map((at, pane) => (
+          <View key={pane === 0 ? 'first' : 'second'} style={styles.fill}>
+            {shown.length > 1 && (
+              <Caption size="small" strong align="center" style={styles.name} testID={`ladder-name-${pane}`}>
+                {runnerName(market, runners[at] as RunnerId)}
+              </Caption>
+            )}
+            <LadderPane
+              {...{ market, pane, onTicket, onDetails, onHold }}
+              sizing={pane === 0 ? sizing : preset}
+              runner={runners[at] as RunnerId}
+              onSwipe={swipe}
+              onPress={isLine ? setPressed : undefined}
+            />
+          </View>
+        ))}
+      </View>
+    </TouchRegion>
   );
   return sideways ? (
     <View key="sideways" style={[styles.across, leftHanded && styles.mirrored]}>

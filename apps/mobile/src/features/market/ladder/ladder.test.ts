@@ -6,10 +6,12 @@ import { createFormat } from '../../../state/format.ts';
 import { themes } from '../../../ui/theme.ts';
 import { Region } from '../../../ui/touch-region.tsx';
 import { Brush } from '../painting/brush.ts';
+import { Centring } from './centring.ts';
 import { HEAD_HEIGHT, layColumns } from './columns.ts';
 import { hedgesOf } from './hedges.ts';
 import { holdingsOf } from './holdings.ts';
 import { LadderCanvas } from './ladder-canvas.ts';
+import { netStakeOf } from './net-stake.ts';
 import { paintLadder } from './painter.ts';
 import { QueueEstimates } from './queue.ts';
 import { stripColumns } from './strip-layout.ts';
@@ -65,11 +67,19 @@ function openLadder({ ladder = CLASSIC, bets = [], stops = [], offers = {}, show
     format: createFormat('en-GB', 'GBP'),
     frames,
   };
-  const canvas = new LadderCanvas(desk, market, new Region(), () => {});
+  let sampled;
+  const history = {
+    lastMinute: () => [],
+    subscribe(heard) {
+      sampled = heard;
+      return () => {};
+    },
+  };
+  const canvas = new LadderCanvas({ desk, market, history, region: new Region(), onRest() {} });
   const unmatched = bets.filter(({ sizeRemaining }) => sizeRemaining > 0);
   const trading = { bets, unmatched, matched: bets.filter(({ sizeMatched }) => sizeMatched > 0), dutches: [] };
   const hedgeAt = hedgesOf(desk, { market, runner: RUNNER, policy: DEFAULT_POLICY, trading });
-  const actions = { tap: jest.fn(), drop: jest.fn(), swipe: jest.fn(), press: jest.fn() };
+  const actions = { tap: jest.fn(), hold: jest.fn(), drop: jest.fn(), swipe: jest.fn(), press: jest.fn() };
   const paint = jest.fn();
   const columns = layColumns(390, ['traded', 'hedge'], false);
   const look = {
@@ -88,6 +98,7 @@ function openLadder({ ladder = CLASSIC, bets = [], stops = [], offers = {}, show
   frame();
   return {
     ...{ canvas, touch: canvas.touch, actions, paint, look, book, stop, frame },
+    second: () => sampled(),
     rows: () => paint.mock.lastCall[0].rows,
     at: (name, row) => ({ x: columns.find((column) => column.name === name).x + 5, y: (row + 0.5) * ROW }),
     change(parts) {
@@ -301,4 +312,146 @@ test.each([236, 320, 390, 1024])('every cell that can be tapped is a thumb wide 
     expect(columns.filter((column) => column.name !== 'traded' && column.width < 44)).toEqual([]);
     expect(columns.at(-1).x + columns.at(-1).width).toBe(width);
   }
+});
+
+test("the trader's own stake keeps its pennies", () => {
+  expect(openLadder({ bets: [bet('BACK', 315, 1050)] }).rows()[0].own).toBe('10.50');
+});
+
+test('money that has just traded shows for five seconds', () => {
+  const { rows, change, second, frame } = openLadder({ offers: { traded: levels([300, 100_000]) } });
+  change({ traded: levels([300, 112_000], [305, 3000]) });
+  const shown = () =>
+    rows()
+      .map(({ justTraded }) => justTraded)
+      .join();
+  expect(shown()).toBe(',,+30,+120,,');
+  for (let seconds = 1; seconds <= 5; seconds++) {
+    expect(shown()).not.toBe(',,,,,');
+    second();
+    frame();
+  }
+  expect(shown()).toBe(',,,,,');
+});
+
+test('a held price is no tap, and a price that the finger leaves is not held', () => {
+  const { touch, at, actions } = openLadder();
+  touch.down(at('price', 1));
+  jest.advanceTimersByTime(500);
+  touch.tap();
+  touch.end();
+  touch.down(at('price', 2));
+  touch.move(at('price', 4), Date.now());
+  jest.advanceTimersByTime(500);
+  expect(actions.hold.mock.calls.map(([{ price }]) => price)).toEqual([310]);
+  expect(actions.tap).not.toHaveBeenCalled();
+});
+
+test('in play an edge takes the best for the trader of the prices just shown, and no bet can be dropped on it', () => {
+  const { canvas, book, change, at, touch, actions } = openLadder({ bets: [bet('BACK', 310, 1000)] });
+  book.inPlay = true;
+  const offer = (back, lay) => change({ availableToBack: levels([back, 1000]), availableToLay: levels([lay, 1000]) });
+  const aimed = () => ['back', 'lay'].map((column) => canvas.aimAt(at(column, 5)).price);
+  offer(200, 210);
+  offer(180, 220);
+  expect(aimed()).toEqual([200, 210]);
+  jest.advanceTimersByTime(400);
+  expect(aimed()).toEqual([180, 220]);
+
+  touch.down(at('mine', 1));
+  touch.move(at('mine', 5), Date.now());
+  touch.release(at('mine', 5), 0, Date.now());
+  expect(actions.drop).not.toHaveBeenCalled();
+});
+
+test('the rows follow the market only when no finger has been near for two seconds', () => {
+  const isDue = (sight) =>
+    new Centring().isDue({ now: 10_000, status: 'OPEN', rowsFromEdge: -3, following: true, touchedAt: 8000, ...sight });
+  expect(
+    [{}, { touchedAt: 8001 }, { touchedAt: Infinity }, { following: false }, { rowsFromEdge: 2 }].map(isDue),
+  ).toEqual([true, false, false, false, false]);
+});
+
+test('a reopening recentres when its offers come, unless the trader has touched the screen since', () => {
+  const after = (touchedAt) => {
+    const centring = new Centring();
+    const sights = [
+      ['SUSPENDED', undefined, 0],
+      ['OPEN', undefined, 0],
+      ['OPEN', -9, touchedAt],
+      ['OPEN', -9, touchedAt],
+    ];
+    return sights.map(([status, rowsFromEdge, touchedAt], second) =>
+      centring.isDue({ now: 1000 * (second + 1), status, rowsFromEdge, touchedAt, following: false }),
+    );
+  };
+  expect(after(0)).toEqual([false, false, true, false]);
+  expect(after(2500)).toEqual([false, false, false, false]);
+});
+
+test.each([
+  [
+    'two backs',
+    [
+      ['BACK', 300, 1000],
+      ['BACK', 400, 3000],
+    ],
+    { side: 'BACK', size: 4000, price: 375 },
+  ],
+  [
+    'a part closed',
+    [
+      ['BACK', 300, 1000],
+      ['LAY', 250, 400],
+    ],
+    { side: 'BACK', size: 600, price: 300 },
+  ],
+  [
+    'a scratch',
+    [
+      ['BACK', 300, 1000],
+      ['LAY', 280, 1000],
+    ],
+    undefined,
+  ],
+  [
+    'a green-up',
+    [
+      ['BACK', 300, 1000],
+      ['LAY', 296, 1014],
+    ],
+    undefined,
+  ],
+  [
+    'a loss taken',
+    [
+      ['BACK', 300, 1000],
+      ['LAY', 320, 938],
+    ],
+    undefined,
+  ],
+  [
+    'a trade after a green-up',
+    [
+      ['BACK', 300, 1000],
+      ['LAY', 296, 1014],
+      ['LAY', 280, 500],
+    ],
+    { side: 'LAY', size: 500, price: 280 },
+  ],
+  [
+    'a reversal',
+    [
+      ['BACK', 300, 1000],
+      ['LAY', 310, 2500],
+    ],
+    { side: 'LAY', size: 1500, price: 310 },
+  ],
+])('the net stake after %s', (_, bets, net) => {
+  expect(
+    netStakeOf(
+      bets.map((each) => matched(...each)),
+      false,
+    ),
+  ).toEqual(net);
 });

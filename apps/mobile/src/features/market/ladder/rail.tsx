@@ -163,7 +163,7 @@ function Position({ market, net }: { market: Market; net: NetStake | undefined }
       {net ? (
         <>
           <Caption strong adjustsFontSizeToFit color={SIDE_INK[net.side]} maxFontSizeMultiplier={1}>
-            {`${sideName(net.side, market.kind)} ${format.plain(net.size)}`}
+            {`${sideName(net.side, market.kind)} ${format.stake(net.size)}`}
           </Caption>
           <Caption strong maxFontSizeMultiplier={1}>{`at ${format.price(Math.round(net.price), market.kind)}`}</Caption>
         </>

@@ -50,7 +50,12 @@ export interface RowsInput {
   ahead: ReadonlyMap<Price, Money>;
   recent: Pick<RecentTrades, 'at'>;
   now: number;
-  words: { price(price: Price): string; size(amount: Money): string; profit(amount: Money): string };
+  words: {
+    price(price: Price): string;
+    size(amount: Money): string;
+    stake(amount: Money): string;
+    profit(amount: Money): string;
+  };
 }
 
 const BAR_STEPS = 24;
@@ -74,7 +79,7 @@ function addOwn(row: LadderRow, price: Price, input: RowsInput): void {
   const orders = input.holdings.orders.get(price);
   const held = orders ?? input.holdings.matched.get(price);
   if (held === undefined) return;
-  row.own = input.words.size(held.size);
+  row.own = input.words.stake(held.size);
   row.ownSide = held.side;
   [row.ownLook, row.ownNote] = orders ? ownState(orders, input) : ['matched', 'matched'];
 }

@@ -7,6 +7,7 @@ export function ladderWords(format: Format, kind: MarketKind): RowsInput['words'
   return {
     price: (price) => format.price(price, kind),
     size: format.size,
+    stake: format.stake,
     profit: remembered((amount) => format.profit(amount).replace(format.symbol, '').trim()),
   };
 }

@@ -20,6 +20,7 @@ import { Sheet } from '../../../ui/sheet.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { queuesOf } from '../ladder/queue.ts';
+import { cardWords } from '../race-card.tsx';
 import { triggerState } from '../trigger-state.ts';
 import { isWorking, useStops } from '../use-market-state.ts';
 
@@ -163,8 +164,15 @@ export function RunnerSheet({ market, runner, onClose }: Subject & { onClose(): 
   const matched = bets.filter((bet) => bet.sizeMatched > 0).reverse();
   const restingAt = (price: number): number =>
     sumBy(working, (bet) => (bet.price === price && bet.state === 'EXECUTABLE' ? bet.sizeRemaining : 0));
+  const card = market.runners.find((each) => sameRunner(each, runner))?.card;
   return (
-    <Sheet flush title={runnerName(market, runner)} subtitle={market.name} testID="runner-sheet" onClose={onClose}>
+    <Sheet
+      flush
+      title={runnerName(market, runner)}
+      subtitle={card ? cardWords(card) : market.name}
+      testID="runner-sheet"
+      onClose={onClose}
+    >
       <RunnerFigures market={market} runner={runner} />
       {stops.length > 0 && <Heading>Stops</Heading>}
       {stops.map((stop) => (
