@@ -30,6 +30,7 @@ import { type Aim, type LadderActions, LadderTouch, type Point, type TouchSurfac
 export interface Scene extends Pick<FrameInput, 'holdings' | 'look' | 'rowCount' | 'showQueue' | 'following'> {
   runner: RunnerId;
   canBet: boolean;
+  compact: boolean;
   paint(frame: Frame, look: Look): void;
 }
 
@@ -110,7 +111,7 @@ export class LadderCanvas implements TouchSurface {
     this.ordersSince = new Map([...scene.holdings.orders.keys()].map(since));
     if (newRunner) this.sample(true);
     // A new width is a turn of the device. A new height alone is the keyboard, which must leave the rows as they were.
-    if (newRunner || before.look.width !== scene.look.width) this.recentre();
+    if (newRunner || before.look.width !== scene.look.width || before.compact !== scene.compact) this.recentre();
     if (before?.paint !== scene.paint) this.painted = undefined;
     // The render that brought it may be within a frame already, and a new bet must show in that one.
     if (this.running) this.draw();

@@ -141,10 +141,11 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
       rowCount,
       showQueue: chosen.includes('queue'),
       following,
+      compact,
       canBet,
       paint,
     });
-  }, [canvas, runner, holdings, look, rowCount, chosen, following, canBet, paint]);
+  }, [canvas, runner, holdings, look, rowCount, chosen, following, compact, canBet, paint]);
   useEffect(() => (onScreen ? canvas.start() : undefined), [canvas, onScreen]);
 
   const activate = useCallback(

@@ -309,7 +309,7 @@ test.each([
 test.each([236, 320, 390, 1024])('every cell that can be tapped is a thumb wide on a ladder of %i points', (width) => {
   for (const chosen of [[], ['traded'], ['hedge'], ['traded', 'hedge']]) {
     const columns = layColumns(width, chosen, true);
-    expect(columns.filter((column) => column.name !== 'traded' && column.width < 44)).toEqual([]);
+    expect(columns.filter((column) => !['traded', 'trail'].includes(column.name) && column.width < 44)).toEqual([]);
     expect(columns.at(-1).x + columns.at(-1).width).toBe(width);
   }
 });

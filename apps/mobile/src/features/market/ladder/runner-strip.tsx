@@ -43,7 +43,9 @@ const useStyles = makeStyles((colors) => ({
   },
   narrow: { paddingLeft: space.xs, paddingRight: 0 },
   chosen: { backgroundColor: colors.accentSoft, borderBottomColor: colors.accent },
-  price: { flexDirection: 'row', gap: 2, overflow: 'hidden' },
+  // A move with no room wraps out of sight, since a profit that is cut short would be wrong.
+  price: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 2, height: 15, overflow: 'hidden' },
+  whole: { flexShrink: 0 },
   figures: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
 }));
 
@@ -99,6 +101,7 @@ const RunnerTab = memo(function RunnerTab(props: TabProps) {
             strong
             color={profitColor(profit)}
             maxFontSizeMultiplier={most}
+            style={styles.whole}
             testID={`profit-${runnerTag(runner)}`}
           >
             {narrow || Math.abs(profit) >= TOO_LONG ? shortProfit(format, profit) : format.profit(profit)}
