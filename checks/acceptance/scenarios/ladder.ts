@@ -105,6 +105,7 @@ export const scenarios: Scenario[] = [
       await app.touchDown('ladder-back-315');
       market.goal();
       await app.expectDisabled('ladder-back-315');
+      market.setPrices(0, 300, 305);
       market.reopen();
       await app.expectEnabled('ladder-back-315');
       await app.touchUp();
@@ -123,6 +124,8 @@ export const scenarios: Scenario[] = [
       });
       assert.deepEqual(sent.marketVersion, { version });
 
+      market.setPrices(0, 200, 202);
+      await app.expectLabel('recentre', 'the market is below');
       await app.tap('ladder-lay-300');
       await app.expectText('slip-reason', '49 ticks through the market');
       await app.expectValue('slip-price', '3.00');

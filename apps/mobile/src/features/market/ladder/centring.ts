@@ -5,6 +5,9 @@ const FINGER_GONE_MS = 2000;
 /** Each recentring takes no touch for a moment, so the rows rest in between. */
 const REST_MS = 1200;
 
+/** The first offers after a goal can be far from where the market settles. */
+const FORMING_MS = 3000;
+
 interface Sight {
   now: number;
   status: MarketStatus | undefined;
@@ -17,20 +20,30 @@ interface Sight {
 /** Says when the rows may move by themselves: after a reopening, and to follow the market while no finger is near. */
 export class Centring {
   private suspended = false;
-  private reopenedAt: number | undefined;
+  private reopening: { at: number; offeredAt?: number } | undefined;
   private centredAt = -Infinity;
 
-  isDue({ now, status, rowsFromEdge, following, touchedAt }: Sight): boolean {
-    if (status === 'OPEN' && this.suspended) this.reopenedAt = now;
+  isDue(sight: Sight): boolean {
+    const due = this.isDueAfterReopening(sight) || this.isDueToFollow(sight);
+    if (due) this.centredAt = sight.now;
+    return due;
+  }
+
+  private isDueAfterReopening({ now, status, rowsFromEdge, touchedAt }: Sight): boolean {
+    if (status === 'OPEN' && this.suspended) this.reopening = { at: now };
     this.suspended = status === 'SUSPENDED';
-    // After a goal the offers come back a little later. A trader who has touched the screen since has chosen the view.
-    if (this.reopenedAt !== undefined && this.reopenedAt < now && touchedAt > this.reopenedAt)
-      this.reopenedAt = undefined;
-    if (rowsFromEdge === undefined) return false;
-    const strays =
-      following && rowsFromEdge < 1 && now - touchedAt >= FINGER_GONE_MS && now - this.centredAt >= REST_MS;
-    if (!strays && this.reopenedAt === undefined) return false;
-    [this.reopenedAt, this.centredAt] = [undefined, now];
-    return true;
+    const { reopening } = this;
+    if (!reopening) return false;
+    // A trader who has touched the screen since has chosen the view.
+    const touched = reopening.at < now && touchedAt > reopening.at;
+    if (touched || now - (reopening.offeredAt ?? now) > FORMING_MS) this.reopening = undefined;
+    if (!this.reopening || rowsFromEdge === undefined) return false;
+    const first = reopening.offeredAt === undefined;
+    reopening.offeredAt ??= now;
+    return first || rowsFromEdge < 0;
+  }
+
+  private isDueToFollow({ now, rowsFromEdge = Infinity, following, touchedAt }: Sight): boolean {
+    return following && rowsFromEdge < 1 && now - touchedAt >= FINGER_GONE_MS && now - this.centredAt >= REST_MS;
   }
 }

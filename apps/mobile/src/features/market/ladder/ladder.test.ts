@@ -372,21 +372,19 @@ test('the rows follow the market only when no finger has been near for two secon
   ).toEqual([true, false, false, false, false]);
 });
 
-test('a reopening recentres when its offers come, unless the trader has touched the screen since', () => {
-  const after = (touchedAt) => {
+test('a reopening recentres when its offers come and while they settle, unless the trader has touched the screen', () => {
+  const after = (touch) => {
     const centring = new Centring();
-    const sights = [
-      ['SUSPENDED', undefined, 0],
-      ['OPEN', undefined, 0],
-      ['OPEN', -9, touchedAt],
-      ['OPEN', -9, touchedAt],
-    ];
-    return sights.map(([status, rowsFromEdge, touchedAt], second) =>
-      centring.isDue({ now: 1000 * (second + 1), status, rowsFromEdge, touchedAt, following: false }),
-    );
+    const rowsFromEdge = [undefined, undefined, 2, -9, 2, 2, -9];
+    return rowsFromEdge.flatMap((rows, second) => {
+      const status = second === 0 ? 'SUSPENDED' : 'OPEN';
+      const touchedAt = 1000 * second > touch ? touch : -Infinity;
+      return centring.isDue({ now: 1000 * second, status, rowsFromEdge: rows, touchedAt, following: false })
+        ? second
+        : [];
+    });
   };
-  expect(after(0)).toEqual([false, false, true, false]);
-  expect(after(2500)).toEqual([false, false, false, false]);
+  expect([after(500), after(1500), after(2500)]).toEqual([[2, 3], [], [2]]);
 });
 
 test.each([
