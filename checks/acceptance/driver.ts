@@ -104,7 +104,7 @@ export interface Driver {
   pickFile(target: Target, file: PickedFile): Promise<void>;
   /** Taps the target and reads the file that it saves or shares. */
   download(target: Target): Promise<{ name: string; text: string }>;
-  setViewport(width: number, height: number): Promise<void>;
+  setViewport(width: number, height: number, safeArea?: DeviceOptions['safeArea']): Promise<void>;
   setColorScheme(scheme: 'light' | 'dark'): Promise<void>;
   /** Moves this device's clock alone. The scenario must say `movesClock`. */
   advanceClock(ms: number): Promise<void>;

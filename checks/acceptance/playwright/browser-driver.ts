@@ -276,8 +276,14 @@ export class BrowserDriver implements Driver {
     return { name: file.suggestedFilename(), text: await readFile(await file.path(), 'utf8') };
   }
 
-  setViewport(width: number, height: number): Promise<void> {
-    return this.page.setViewportSize({ width, height });
+  async setViewport(width: number, height: number, safeArea?: DeviceOptions['safeArea']): Promise<void> {
+    if (safeArea) {
+      const session = await this.page.context().newCDPSession(this.page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', {
+        insets: { top: 0, right: 0, bottom: 0, left: 0, ...safeArea },
+      });
+    }
+    await this.page.setViewportSize({ width, height });
   }
 
   setColorScheme(colorScheme: 'light' | 'dark'): Promise<void> {

@@ -2,36 +2,9 @@ import assert from 'node:assert/strict';
 import { gzipSync } from 'node:zlib';
 import { packTar } from 'modern-tar';
 import { placeBet } from '../market-steps.ts';
+import { MARKET_ID, RACE } from '../recorded-race.ts';
 import type { Scenario } from '../scenario.ts';
 import { openMarket, openSettings, openTab, signIn, startPracticeOnly } from '../steps.ts';
-
-const OFF = Date.UTC(2021, 5, 1, 15);
-const MARKET_ID = '1.100';
-
-function line(secondsAfterOff: number, change: object): string {
-  return JSON.stringify({ op: 'mcm', pt: OFF + secondsAfterOff * 1000, mc: [{ id: MARKET_ID, ...change }] });
-}
-
-function definition(status: string, statuses: string[]): object {
-  const runners = ['Paper Kite', 'Slow Tide'].map((name, index) => ({
-    id: 101 + index,
-    name,
-    status: statuses[index],
-  }));
-  const names = { name: '5f Hcap', eventName: 'Fenwick 1st Jun', marketType: 'WIN', eventTypeId: '7' };
-  return {
-    marketDefinition: { ...names, status, runners, marketBaseRate: 5, marketTime: new Date(OFF).toISOString() },
-  };
-}
-
-/** Prices each second from ten minutes before the off to four before, and then the result. */
-const RACE = [
-  line(-600, definition('OPEN', ['ACTIVE', 'ACTIVE'])),
-  ...Array.from({ length: 360 }, (_, second) =>
-    line(second - 600, { rc: [{ id: 101, atb: [[3, 100 + second]], atl: [[3.05, 80]] }] }),
-  ),
-  line(60, definition('CLOSED', ['WINNER', 'LOSER'])),
-];
 
 /** A month as Betfair packs it: each race has a file, and so has its event. */
 function month(racesADay: number): Promise<Uint8Array> {

@@ -27,6 +27,7 @@ import { Stack } from './stack.tsx';
 import { Text } from './text.tsx';
 import { COLUMN_WIDTH, makeStyles, radius, space } from './theme.ts';
 import { Region, RegionContext, useMeant, wholeWindow } from './touch-region.tsx';
+import { useRoom } from './use-room.ts';
 
 /** The status strip's height. A sheet leaves it clear, so that the mode shows while a bet is confirmed. */
 export const STRIP_HEIGHT = 28;
@@ -47,6 +48,8 @@ interface SheetProps {
   children: ReactNode;
   /** Stays in view while the children scroll. */
   footer?: ReactNode;
+  /** On a phone on its side, a tall footer stands beside the children. */
+  tallFooter?: boolean;
   /** For children that are ruled rows, which run edge to edge. */
   flush?: boolean;
   testID?: string;
@@ -66,6 +69,15 @@ const useStyles = makeStyles((colors) => ({
     borderTopRightRadius: radius.sheet,
     // Chromium without a GPU skips the part of a canvas that an opaque layer hides, but upside down, which blanks the rest.
     opacity: Platform.OS === 'web' ? 0.999 : 1,
+  },
+  across: { flex: 1, flexDirection: 'row' },
+  upper: { flexShrink: 1 },
+  aside: {
+    width: '36%',
+    justifyContent: 'flex-end',
+    padding: space.s,
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
   },
   header: { paddingLeft: space.l, paddingRight: space.xs, paddingVertical: space.xs },
   titles: { paddingVertical: space.xs },
@@ -87,9 +99,18 @@ function Scrim({ onClose }: Pick<SheetProps, 'onClose'>): ReactElement {
   );
 }
 
-function Frame({ title, subtitle, onClose, children, footer, testID }: Omit<SheetProps, 'flush'>): ReactElement {
+function Frame({
+  title,
+  subtitle,
+  onClose,
+  children,
+  footer,
+  tallFooter,
+  testID,
+}: Omit<SheetProps, 'flush'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const beside = useRoom().flat && tallFooter;
   const { underStrip, Toasts } = use(SheetHostContext);
   // A sheet grows upwards, which moves all but its footer.
   const [upper] = useState(() => new Region(wholeWindow));
@@ -115,25 +136,27 @@ function Frame({ title, subtitle, onClose, children, footer, testID }: Omit<Shee
             <Scrim onClose={onClose} />
             <View
               testID={testID}
-              style={[styles.sheet, { paddingBottom: insets.bottom }]}
+              style={[styles.sheet, beside && styles.across, { paddingBottom: insets.bottom }]}
               onLayout={() => upper.changed()}
             >
-              <Stack row style={styles.header}>
-                <Stack grow style={styles.titles}>
-                  <Text role="heading" size="title" strong numberOfLines={2} maxFontSizeMultiplier={MOST_IN_CONTROL}>
-                    {title}
-                  </Text>
-                  {subtitle !== undefined && (
-                    <Text size="small" color="muted" numberOfLines={2} maxFontSizeMultiplier={MOST_IN_CONTROL}>
-                      {subtitle}
+              <View style={beside ? styles.fill : styles.upper}>
+                <Stack row style={styles.header}>
+                  <Stack grow style={styles.titles}>
+                    <Text role="heading" size="title" strong numberOfLines={2} maxFontSizeMultiplier={MOST_IN_CONTROL}>
+                      {title}
                     </Text>
-                  )}
+                    {subtitle !== undefined && (
+                      <Text size="small" color="muted" numberOfLines={2} maxFontSizeMultiplier={MOST_IN_CONTROL}>
+                        {subtitle}
+                      </Text>
+                    )}
+                  </Stack>
+                  <IconButton label="Close" glyph={X} testID="sheet-close" onPress={onClose} />
                 </Stack>
-                <IconButton label="Close" glyph={X} testID="sheet-close" onPress={onClose} />
-              </Stack>
-              {children}
+                {children}
+              </View>
               {footer ? (
-                <Stack gap="s" style={styles.footer}>
+                <Stack gap="s" style={beside ? styles.aside : styles.footer}>
                   <RegionContext value={wholeWindow}>{footer}</RegionContext>
                 </Stack>
               ) : null}

@@ -13,7 +13,6 @@ interface Props {
   position: Position | undefined;
   /** Says which bet the position counts in, if it is not only the matched ones. */
   supposing?: string;
-  testID?: string;
 }
 
 const HALF = 14;
@@ -38,7 +37,7 @@ const useStyles = makeStyles((colors) => ({
 const SCALES: Partial<Record<Position['type'], string>> = { margin: 'winning margin', total: 'total' };
 
 /** Profit by runs, margin or total: a step for each band of scores, up for a win and down for a loss. */
-export function ProfitBands({ market, position, supposing, testID = 'profit-bands' }: Props): ReactElement {
+export function ProfitBands({ market, position, supposing }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { format } = useDesk();
@@ -46,7 +45,7 @@ export function ProfitBands({ market, position, supposing, testID = 'profit-band
   const largest = Math.max(1, ...lines.map(({ profits: [profit = 0] }) => Math.abs(profit)));
   const scale = (position && SCALES[position.type]) ?? 'runs';
   return (
-    <View style={styles.chart} testID={testID}>
+    <View style={styles.chart} testID="profit-bands">
       <Caption color="muted" maxFontSizeMultiplier={1} style={styles.title}>
         {supposing === undefined ? `Profit by ${scale}, before commission` : `Profit by ${scale} with ${supposing}`}
       </Caption>

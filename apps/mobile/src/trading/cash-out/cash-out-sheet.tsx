@@ -25,6 +25,7 @@ import { SideBySide } from '../../ui/side-by-side.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { space, TARGET, useTheme } from '../../ui/theme.ts';
+import { useStrayTap } from '../../ui/touch-region.tsx';
 import { useDesk } from '../desk.ts';
 import { runnerName } from '../markets/runner-name.ts';
 import { reasonLabel } from '../markets/tradable.ts';
@@ -57,6 +58,7 @@ const styles = StyleSheet.create({
 
 function ShareChoice({ percent, onChange }: { percent: number; onChange(percent: number): void }): ReactElement {
   const { colors } = useTheme();
+  const isStrayTap = useStrayTap();
   return (
     <Stack>
       <Segmented
@@ -78,7 +80,7 @@ function ShareChoice({ percent, onChange }: { percent: number; onChange(percent:
           maximumValue={100}
           step={5}
           value={percent}
-          onValueChange={onChange}
+          onValueChange={(next) => isStrayTap() || onChange(next)}
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.outline}
           thumbTintColor={colors.accent}

@@ -8,16 +8,14 @@ import { useVerdict } from '../../../trading/markets/tradable.ts';
 import { useTouchDown } from '../../../trading/use-touch-down.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Figure } from '../../../ui/figures.tsx';
-import { Notice } from '../../../ui/notice.tsx';
 import { Segmented } from '../../../ui/segmented.tsx';
 import { SideBySide } from '../../../ui/side-by-side.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { BandsWithBet } from '../bands-with-bet.tsx';
 import { useMarketTerms } from '../market-terms.ts';
 import { SlipExits } from './slip-exits.tsx';
 import { SlipOptions, SmallTakeSpNotice } from './slip-options.tsx';
-import { confirmLabel, hasBands, SIDES, SlipPrice, type SlipProps, SlipSheet } from './slip-sheet.tsx';
+import { confirmLabel, SIDES, SlipPrice, type SlipProps, SlipSheet } from './slip-sheet.tsx';
 import { SlipPresets, StakeField, StakingModes } from './slip-stake.tsx';
 import { PricingChoice, StartingPriceNotice } from './slip-starting-price.tsx';
 import { SlipSums } from './slip-sums.tsx';
@@ -61,24 +59,28 @@ export function BetSlip({ market, ticket, onClose }: SlipProps): ReactElement {
 
   const doubled = bet && isEachWay(kind) ? ` (2 × ${format.money(bet.stake.size)})` : '';
   const footer = (
-    <>
-      {problem !== undefined && <Notice tone="bad" message={problem} testID="slip-problem" />}
-      <StartingPriceNotice slip={slip} />
-      <SmallTakeSpNotice slip={slip} />
-      <SideBySide>
-        <SlipSums market={market} bet={bet} />
-        <Button
-          tone={choices.side}
-          label={confirmLabel(market, choices.side, atStartingPrice ? 0 : choices.price, format) + doubled}
-          testID="slip-confirm"
-          disabled={!bet || refused !== undefined}
-          {...press}
-        />
-      </SideBySide>
-    </>
+    <SideBySide>
+      <SlipSums market={market} bet={bet} />
+      <Button
+        tone={choices.side}
+        label={confirmLabel(market, choices.side, atStartingPrice ? 0 : choices.price, format) + doubled}
+        testID="slip-confirm"
+        disabled={!bet || refused !== undefined}
+        {...press}
+      />
+    </SideBySide>
   );
   return (
-    <SlipSheet {...{ market, ticket, onClose, footer }}>
+    <SlipSheet
+      {...{ market, ticket, onClose, problem, footer }}
+      stake={bet?.stake}
+      notices={
+        <>
+          <StartingPriceNotice slip={slip} />
+          <SmallTakeSpNotice slip={slip} />
+        </>
+      }
+    >
       <Segmented
         label="Side"
         testID="slip-side"
@@ -112,7 +114,6 @@ export function BetSlip({ market, ticket, onClose }: SlipProps): ReactElement {
         </Text>
       )}
       <PricingChoice slip={slip} />
-      {bet && hasBands(market) && <BandsWithBet market={market} stake={bet.stake} testID="slip-bands" />}
       <SlipExits market={market} slip={slip} />
       {!atStartingPrice && <StakingModes slip={slip} />}
       {!atStartingPrice && <SlipOptions market={market} slip={slip} />}

@@ -12,8 +12,7 @@ import { Notice } from '../../../ui/notice.tsx';
 import { SideBySide } from '../../../ui/side-by-side.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { BandsWithBet } from '../bands-with-bet.tsx';
-import { confirmLabel, hasBands, SlipPrice, type SlipProps, SlipSheet } from './slip-sheet.tsx';
+import { confirmLabel, SlipPrice, type SlipProps, SlipSheet } from './slip-sheet.tsx';
 
 /** A hedge that has to be confirmed. The trader gives only its price: the stake is whatever closes the runner there. */
 export function ClosingSlip({ market, ticket, onClose }: SlipProps): ReactElement {
@@ -29,34 +28,30 @@ export function ClosingSlip({ market, ticket, onClose }: SlipProps): ReactElemen
   const caveat = plan && leg && cashOutCaveat(market, quote, format);
 
   const footer = (
-    <>
-      {problem !== undefined && <Notice tone="bad" message={problem} testID="slip-problem" />}
-      <SideBySide>
-        <Stack row wrap gap="s">
-          <Figure whole caption="Stake">
-            <Text strong testID="slip-size">
-              {leg ? format.money(leg.size) : '–'}
-            </Text>
-          </Figure>
-          <Figure whole caption="Worst result after, gross">
-            {plan && leg ? <Profit amount={plan.profit} testID="slip-result" /> : <Text strong>–</Text>}
-          </Figure>
-        </Stack>
-        <Button
-          tone={side}
-          label={confirmLabel(market, side, price, format)}
-          testID="slip-confirm"
-          disabled={!leg || reason !== undefined}
-          {...press}
-        />
-      </SideBySide>
-    </>
+    <SideBySide>
+      <Stack row wrap gap="s">
+        <Figure whole caption="Stake">
+          <Text strong testID="slip-size">
+            {leg ? format.money(leg.size) : '–'}
+          </Text>
+        </Figure>
+        <Figure whole caption="Worst result after, gross">
+          {plan && leg ? <Profit amount={plan.profit} testID="slip-result" /> : <Text strong>–</Text>}
+        </Figure>
+      </Stack>
+      <Button
+        tone={side}
+        label={confirmLabel(market, side, price, format)}
+        testID="slip-confirm"
+        disabled={!leg || reason !== undefined}
+        {...press}
+      />
+    </SideBySide>
   );
   return (
-    <SlipSheet {...{ market, ticket, onClose, footer }}>
+    <SlipSheet {...{ market, ticket, onClose, problem, footer }} stake={leg}>
       <SlipPrice {...{ market, side, price }} onPrice={(next, ok) => setPrice({ price: next, valid: ok })} />
       {caveat !== undefined && <Notice tone="warning" message={caveat} testID="slip-caveat" />}
-      {leg && hasBands(market) && <BandsWithBet market={market} stake={leg} testID="slip-bands" />}
       <Text size="small" color="muted">
         The stake follows the price. Your other unmatched bets on this runner are cancelled first.
       </Text>
