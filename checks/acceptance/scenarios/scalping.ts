@@ -140,6 +140,7 @@ export const scenarios: Scenario[] = [
       market.setPrices(0, 600, 620);
       await app.expectVisible('ladder-back-600');
 
+      await app.tap('ladder-price-600');
       market.setPrices(0, 1500, 1550);
       await app.tap('ladder-top-mine');
       await app.expectVisible('ladder-back-1500');
