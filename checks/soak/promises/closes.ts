@@ -57,6 +57,10 @@ function endingOf(moment: Moment, legs: readonly Wager[]): number {
   return Math.round(worstOf(moment, [...matchedOf(moment.bets), ...fills]));
 }
 
+function isOfPair({ shown }: CloseIntent, { selectionId }: Wager): boolean {
+  return new Set(shown.legs.filter((leg) => leg.selectionId === selectionId).map(({ side }) => side)).size === 2;
+}
+
 /** Two valid bets can close what is too small for one. The first is a minimum stake the wrong way, and is judged with the second. */
 function isFirstOfPair({ shown }: CloseIntent, leg: Wager): boolean {
   const [first, second] = shown.legs.filter(({ selectionId }) => selectionId === leg.selectionId);
@@ -80,9 +84,9 @@ function keepsTerms(moment: Moment, legs: readonly Wager[], close: CloseIntent):
     return limits.length > 0 && limits.every((limit) => ticksWorse(moment, side, price, limit.price) > 0);
   };
   if (legs.some(isPastLimit)) return false;
+  // The first of two bets goes the wrong way. Once it has matched, the second is owed whatever else has happened.
   return (
-    legs.some((leg) => isFirstOfPair(close, leg)) ||
-    endingOf(moment, legs) >= shown.leastProfit - roundingOf(moment.bets)
+    legs.some((leg) => isOfPair(close, leg)) || endingOf(moment, legs) >= shown.leastProfit - roundingOf(moment.bets)
   );
 }
 
@@ -137,7 +141,8 @@ function checkTrigger(world: World, leg: Placing, stops: readonly Stop[]): void 
   world.witness.expect(
     'true-trigger',
     isMoved || stops.some(hasPassed) || !world.delays.none,
-    () => `Stop ${leg.orderRef} was sent, and other people's money never reached its trigger.`,
+    () =>
+      `Stop ${leg.orderRef} was sent, and other people's money never reached its trigger (${stops.map(({ trigger }) => trigger).join(', ')}).`,
   );
 }
 

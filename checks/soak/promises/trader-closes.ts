@@ -2,6 +2,7 @@
 import type { Desk } from '@greenbook/desk';
 import type { MarketBook } from '@greenbook/domain';
 import type { Bet, CloseIntent, CloseResult } from '@greenbook/engine';
+import { sumBy } from 'remeda';
 import { matchedOf, roundingOf, worstOf } from '../audit/auditor.ts';
 import type { Moment } from '../audit/market-history.ts';
 import { fillsOf, priceReaching, pricesOf, ticksWorse } from '../audit/prices.ts';
@@ -15,11 +16,19 @@ export function checkShown(world: World, { marketId, goal, shown }: CloseIntent,
   const resting = bets.filter(({ betId }) => betId !== undefined);
   const wagers = matchedOf(bets);
   let slippage = 0;
-  for (const leg of shown.legs) {
+  for (const [index, leg] of shown.legs.entries()) {
     const runner = book.runners.find(({ selectionId }) => selectionId === leg.selectionId);
     const prices = runner && pricesOf(runner, resting);
     wagers.push(...fillsOf(contest, prices, leg));
-    const deepest = priceReaching(prices?.[leg.side] ?? [], leg.size) ?? leg.price;
+    // A line market's close has a leg for each line that it takes.
+    const alike = shown.legs
+      .slice(0, index + 1)
+      .filter((each) => each.selectionId === leg.selectionId && each.side === leg.side);
+    const deepest =
+      priceReaching(
+        prices?.[leg.side] ?? [],
+        sumBy(alike, ({ size }) => size),
+      ) ?? leg.price;
     const ticks = ticksWorse(contest, leg.side, leg.price, deepest);
     if (ticks > 0) slippage += (leg.size * Math.abs(leg.price - deepest)) / 100;
     expect(

@@ -23,14 +23,18 @@ function isStopDue(world: World, now: Moment, stop: Stop): boolean {
   const sign = stop.side === 'BACK' ? 1 : -1;
   if (!hasPassedTrigger(world, now, stop) || sign * openStakeOn(now, stop.selectionId, commonSwingOf(now)) < CLOSABLE)
     return false;
-  if (!witness.taps.has(stop.id)) return true;
+  const tap = witness.taps.get(stop.id);
+  if (!tap) return true;
   const left = sumBy(now.bets, (bet) => {
     if (bet.orderRef === stop.id) return bet.sizeMatched;
     return bet.selectionId === stop.selectionId && bet.side !== stop.side ? -1.25 * bet.sizeMatched : 0;
   });
-  const closedByOtherRunners =
-    openStakeOn(now, stop.selectionId) - openStakeOn(now, stop.selectionId, commonSwingOf(now));
-  return left - 1.25 * Math.abs(closedByOtherRunners) >= CLOSABLE;
+  // A stop gives up for good what a bet on every other runner has once closed.
+  const closedByOtherRunners = world
+    .market(tap.marketId)
+    .history.since(tap.at)
+    .map((then) => openStakeOn(then, stop.selectionId) - openStakeOn(then, stop.selectionId, commonSwingOf(then)));
+  return left - 1.25 * Math.max(...closedByOtherRunners.map(Math.abs)) >= CLOSABLE;
 }
 
 /** A trailing stop follows other people's money, never ours or a few pence. */

@@ -150,7 +150,7 @@ const ENGINE: Record<string, string> = {
   NOT_RECEIVED: 'The exchange never received this bet. Place it again if you still want it.',
   NOT_SENT: 'The bet could not be sent at once, so it was dropped. Check the price, then try again.',
   CANCEL_FAILED: 'The unmatched bets could not be cancelled first, so nothing was placed. Try again.',
-  POSITION_CHANGED: 'An earlier exit matched first, so this one was not sent. Check your position.',
+  POSITION_CHANGED: 'Your position changed first, so this closing bet was not sent. Check what is open.',
   CLOSE_UNDER_WAY: 'A closing bet is already on its way. Wait for its answer.',
   NO_SUCH_STOP: 'This stop has ended. Check your position.',
   STOP_ALREADY_PASSED:

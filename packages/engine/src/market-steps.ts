@@ -4,6 +4,7 @@ import type { Reconciler } from './bets/reconciler.ts';
 import type { Conditions } from './markets/conditions.ts';
 import type { Directory } from './markets/directory.ts';
 import type { MarketNews } from './markets/market-news.ts';
+import type { OwnOffers } from './markets/own-offers.ts';
 import type { Cancelling } from './orders/cancelling.ts';
 import type { Publisher } from './publisher.ts';
 import type { Context } from './runtime/context.ts';
@@ -20,6 +21,7 @@ interface MarketStepsParts {
   conditions: Conditions;
   reconciler: Reconciler;
   cancelling: Cancelling;
+  ownOffers: OwnOffers;
   automation: Automation;
   strategies: Strategies;
   publisher: Publisher;
@@ -39,13 +41,14 @@ export class MarketSteps {
 
   /** The price path: a few look-ups, and one step where something is armed. */
   priced(marketId: string): void {
-    const { context, blotter, directory, conditions, reconciler, cancelling, automation } = this.parts;
+    const { context, blotter, directory, conditions, reconciler, cancelling, ownOffers, automation } = this.parts;
     this.isolated(marketId, () => {
       const book = context.ports.feed.book(marketId);
       if (book) {
         conditions.observe(book);
         directory.compare(book);
         cancelling.observe(book);
+        ownOffers.observe(book);
       }
       if (this.versions.has(marketId)) {
         if (book?.status === 'CLOSED') reconciler.closed(marketId);

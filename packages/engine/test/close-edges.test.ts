@@ -51,6 +51,46 @@ test('our own offer does not narrow a gap for a stop before its reply has come',
   assert.deepEqual([rig.sent('cancel'), rig.trading(market).reason], [[], 'THIN_MARKET']);
 });
 
+test('our own filled offer does not narrow a gap on a book that is older than the fill', async () => {
+  const { rig, market } = await holding('BACK', 1000, { exits: { stop: 3 } });
+  await rig.prices(market, 200, 320);
+  const own = await rig.bet(market, 'LAY', 310, 200);
+  market.setFreshness({ confirmedAt: rig.clock.now() });
+  await rig.settle(500);
+  rig.report({ ...rig.exchange.orders().at(-1), sizeMatched: 200, sizeRemaining: 0, averagePriceMatched: 310 });
+  await rig.settle(500);
+  assert.deepEqual([rig.find(own).sizeMatched, rig.shown(market, 'stop')], [200, []]);
+});
+
+test('money that joins a level is not taken for the bet that we have just cancelled there', async () => {
+  const { rig, market } = await holding('BACK', 1000, { exits: { stop: 3 } });
+  await rig.prices(market, 300, 310);
+  await rig.cancel({ ids: [await rig.bet(market, 'BACK', 305, 1000)] });
+  market.setOffers(0, {
+    lay: [
+      [305, 1000],
+      [320, 50_000],
+    ],
+  });
+  await rig.settle(500);
+  assert.deepEqual(rig.shown(market, 'stop'), []);
+});
+
+test('a close is not sent if its position is closed elsewhere while it is being stored', async () => {
+  const { rig, market } = await holding('BACK', 1000, { exits: { stop: 3 } });
+  const { journal, clock } = rig;
+  const write = (writes) => new Promise((resolve) => clock.after(500, () => resolve(journal.write(writes))));
+  await rig.start({ journal: { load: () => journal.load(), write } });
+  await rig.settle(2000);
+  await rig.prices(market, 315, 320);
+  await rig.betElsewhere(market, 'LAY', 320, 938);
+  await rig.settle(5000);
+  assert.deepEqual(
+    rig.bets(market, 'stop').map(({ errorCode }) => errorCode),
+    ['POSITION_CHANGED'],
+  );
+});
+
 test('a rule that fires only to cancel sends no bets for a remainder', async () => {
   const { rig, market } = await withRemainder({ startTime: START + 60_000 });
   await rig.bet(market, 'BACK', 500, 1000);
@@ -102,6 +142,16 @@ test('a moved offset closes no more than its entry', async () => {
   await rig.fill(id, size - 80);
   assert.equal((await rig.move(id, 290)).code, 'TOO_SMALL_TO_MOVE');
   assert.equal(rig.find(id).sizeRemaining, 80);
+});
+
+test('a moved hedge leaves out what another bet closes while it is being cancelled', async () => {
+  const { rig, market } = await holding('BACK', 1000);
+  await rig.touchHedge(market, 250).lift();
+  rig.wire.cancel = rig.replyAfter(200);
+  const moving = rig.move(rig.bets(market, 'hedge')[0].id, 305);
+  await rig.betElsewhere(market, 'LAY', 305, 600);
+  await rig.outcome(moving, 1000);
+  assert.deepEqual(rig.shown(market, 'hedge').at(-1), 'LAY 384@305 EXECUTION_COMPLETE');
 });
 
 test('a stop fires though the list of ended bets is down, and a bet that was never received is in its way', async () => {

@@ -29,7 +29,7 @@ import type { Sender } from '../orders/sender.ts';
 import { refusal } from '../results.ts';
 import type { Context } from '../runtime/context.ts';
 import type { Dutches } from './dutches.ts';
-import { swingOn } from './outgrown.ts';
+import { isOutgrown, swingOn } from './outgrown.ts';
 import type { CloseInput } from './plan-close.ts';
 
 /** New bets can arrive while the old are being cancelled, but not for ever. */
@@ -38,6 +38,8 @@ const MOST_CLEARINGS = 3;
 /** The market and the position at the moment of sizing. */
 export interface Moment extends CloseInput {
   resting: PositionOrder[];
+  /** More of our own money, which the book may or may not show. */
+  doubtful: PositionOrder[];
 }
 
 export type ClosingBet = NewBet & CashOutLeg;
@@ -131,6 +133,7 @@ export class Closer {
       account: context.ports.account,
       policy: context.policy,
       resting: ownOffers.in(book),
+      doubtful: ownOffers.doubtful(marketId),
     };
   }
 
@@ -246,7 +249,12 @@ export class Closer {
     const [following, first] = partition(bets, ({ follows }) => follows === true);
     const sendAll = async (group: ClosingBet[]): Promise<void> => {
       if (group.length === 0) return;
-      const { dispatched, answered } = sender.send(group, sending);
+      const last = (): string | undefined => {
+        const own = bets.flatMap((bet) => blotter.get(bet.id) ?? []);
+        const isStale = group.some((bet) => isOutgrown(market.kind, blotter.matched(marketId), bet, own));
+        return isStale ? 'POSITION_CHANGED' : undefined;
+      };
+      const { dispatched, answered } = sender.send(group, { ...sending, last });
       void dispatched.then(run.endTurn);
       await answered;
     };

@@ -26,6 +26,7 @@ import { DONE, refusal, resultOf } from '../results.ts';
 import type { Context } from '../runtime/context.ts';
 import type { Closer, Moment, Sized } from './closer.ts';
 import type { Dutches } from './dutches.ts';
+import { shareLeft } from './moved-close.ts';
 import {
   type ClosePlan,
   dutchBets,
@@ -78,23 +79,17 @@ export class TraderCloses {
   /** A bet that levels a position does so at one price only, so at another it is a new close of what it had left to do. */
   async move(bet: BetRecord, price: Price, marketVersion: number): Promise<ActionResult> {
     const { blotter, closer, receipts } = this.parts;
-    const { marketId, persistence, sizedAt = bet.price } = bet;
+    const { marketId, persistence } = bet;
+    const atFirst = { bet, matched: blotter.matched(marketId) };
     const earlier = receipts.attemptWith(bet);
     const ending = await closer.close({
       ...{ marketId, marketVersion, persistence },
       runner: bet,
       by: 'trader',
       size: (moment): Sized | Refusal => {
-        const { size, sizeMatched, averagePriceMatched } = blotter.get(bet.id) ?? bet;
-        // What the trader had cancelled of it stays cancelled.
-        const meant = size - bet.sizeCancelled;
-        const stake = meant - sizeMatched;
-        const swingAt = (price: number): number => swingPerStake(moment.market.kind, price);
-        const swing =
-          stake === 0
-            ? 0
-            : Math.max(0, Math.round(meant * swingAt(sizedAt) - sizeMatched * swingAt(averagePriceMatched)));
-        const share = { ...bet, side: opposite(bet.side), stake, swing };
+        const now = { bet: blotter.get(bet.id) ?? bet, matched: blotter.matched(marketId) };
+        const share = shareLeft(moment.market.kind, atFirst, now);
+        const { stake } = share;
         const plan = planShare({ ...pricingOf(moment, moment), slippageTicks: Infinity }, share, {
           price,
           rests: true,

@@ -2,7 +2,7 @@ import { expectedStartingPrice, findRunner, type Market, opposite, type Price, s
 import { groupBy, hasAtLeast } from 'remeda';
 import type { Refusal } from '../api/results.ts';
 import type { Reason, Stop } from '../api/state.ts';
-import { type BetRecord, isInDoubt, isResting } from '../bets/bet.ts';
+import { type BetRecord, isResting } from '../bets/bet.ts';
 import type { Blotter } from '../bets/blotter.ts';
 import type { Closer, Moment, Sized } from '../closing/closer.ts';
 import type { Conditions } from '../markets/conditions.ts';
@@ -127,9 +127,7 @@ export class Stops {
     const fair = runner && fairPrice(market, runner, opposite(bracket.side), moment.resting, fairTerms(context));
     const isInTheWay = (bet: BetRecord): boolean => this.rivals(market, group)(bet);
     const isFirm =
-      fair?.firm &&
-      !!moment &&
-      (!moment.trading?.unmatched.some(isInDoubt) || this.fairLessPending(moment, bracket)?.firm);
+      fair?.firm && !!moment && (moment.doubtful.length === 0 || this.fairLessDoubtful(moment, bracket)?.firm);
     const reason = conditions.whyNotAutomatic(marketId, isInTheWay) ?? (isFirm ? undefined : 'THIN_MARKET');
     const committed = triggers.get(marketId, id).tries > 0 ? this.fired.get(id) : undefined;
     // With nothing on offer it cannot tell, which is worth a warning unless the market is suspended.
@@ -144,10 +142,10 @@ export class Stops {
     return { reason, fair, due: isScraps ? [] : due };
   }
 
-  /** A bet that is still on its way may be in the book already, and must neither narrow the spread nor pull a trail along. */
-  private fairLessPending({ market, book, resting, trading }: Moment, bracket: Bracket): FairPrice | undefined {
+  /** Money that may be our own must neither narrow the spread nor pull a trail along. */
+  private fairLessDoubtful({ market, book, resting, doubtful }: Moment, bracket: Bracket): FairPrice | undefined {
     const runner = findRunner(book, bracket);
-    const own = [...resting, ...(trading?.unmatched.filter(isInDoubt) ?? [])];
+    const own = [...resting, ...doubtful];
     return runner && fairPrice(market, runner, opposite(bracket.side), own, fairTerms(this.parts.context));
   }
 
@@ -156,7 +154,7 @@ export class Stops {
     const { market } = moment;
     const trailing = group.filter(({ bracket }) => bracket.stop?.trailing);
     const { side } = group[0].bracket;
-    const fair = trailing.length > 0 && this.fairLessPending(moment, group[0].bracket);
+    const fair = trailing.length > 0 && this.fairLessDoubtful(moment, group[0].bracket);
     if (!fair || !fair.firm) return;
     for (const holding of trailing) {
       const stop = holding.bracket.stop as StopTerms;

@@ -26,6 +26,8 @@ interface SenderParts {
 interface Prerequisites {
   /** What must happen first. It resolves with the reason not to send, if there is one. */
   first?: Promise<string | undefined> | undefined;
+  /** Asked last of all, since a write takes time. It gives the reason not to send, if there is one. */
+  last?(): string | undefined;
   /** Send them even if they cannot be stored. */
   mayGoUnsaved?: boolean;
 }
@@ -72,7 +74,7 @@ export class Sender {
   }
 
   /** Stores pending bets. Resolves with the reason why they must not be sent, if there is one. */
-  async record(bets: BetRecord[], { first, mayGoUnsaved }: Prerequisites = {}): Promise<string | undefined> {
+  async record(bets: BetRecord[], { first, last, mayGoUnsaved }: Prerequisites = {}): Promise<string | undefined> {
     const { context, blotter, gateMemory } = this.parts;
     const startedAt = context.now();
     for (const bet of bets) blotter.put(bet);
@@ -81,7 +83,7 @@ export class Sender {
     // The write waits for the rest of this turn's changes, such as the command's own record.
     await Promise.resolve();
     if (!(await context.store.commit()) && !mayGoUnsaved) return 'JOURNAL_WRITE_FAILED';
-    const obstacle = first && (await first);
+    const obstacle = (first && (await first)) ?? last?.();
     if (obstacle) return obstacle;
     return context.connected && context.now() - startedAt <= LONGEST_HOLD_MS ? undefined : 'NOT_SENT';
   }

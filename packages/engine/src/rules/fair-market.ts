@@ -74,9 +74,13 @@ export class FairMarket {
   }
 
   private fair(id: RunnerId, side: Side): FairPrice | undefined {
-    const { market, book, resting } = this.moment;
+    const { market, book, resting, doubtful } = this.moment;
     const runner = findRunner(book, id);
-    return runner && fairPrice(market, runner, side, resting, this.terms);
+    const fair = runner && fairPrice(market, runner, side, resting, this.terms);
+    if (!runner || doubtful.length === 0) return fair;
+    // Money that may be our own must not narrow the spread.
+    const cautious = fairPrice(market, runner, side, [...resting, ...doubtful], this.terms);
+    return cautious?.firm ? fair : cautious;
   }
 
   private pricing(limitFor: LimitFor | undefined): ReturnType<typeof pricingOf> {

@@ -1,0 +1,30 @@
+import { type MarketKind, opposite, type PositionOrder, swingPerStake } from '@greenbook/domain';
+import type { BetRecord } from '../bets/bet.ts';
+import { swingOn } from './outgrown.ts';
+import type { Share } from './plan-close.ts';
+
+/** A closing bet, and its market's matched bets, at one time. */
+interface Standing {
+  bet: BetRecord;
+  matched: PositionOrder[];
+}
+
+/** What a closing bet that is being moved has left to close, after whatever has matched since the move began. */
+export function shareLeft(kind: MarketKind, atFirst: Standing, now: Standing): Share {
+  const { bet } = atFirst;
+  const { sizeMatched, averagePriceMatched } = now.bet;
+  // What the trader had cancelled of it stays cancelled.
+  const meant = now.bet.size - bet.sizeCancelled;
+  const meantSwing = meant * swingPerStake(kind, bet.sizedAt ?? bet.price);
+  const own =
+    meant === sizeMatched ? 0 : Math.max(0, meantSwing - sizeMatched * swingPerStake(kind, averagePriceMatched));
+
+  const heldWithout = (standing: Standing): number =>
+    (swingOn(kind, standing.matched, bet) - swingOn(kind, [standing.bet], bet)) * (bet.side === 'LAY' ? 1 : -1);
+  // An offset or a stop has only its own entries to close, so the rest of the runner's position may shrink first.
+  const spare = bet.covers ? Math.max(0, heldWithout(atFirst) - meantSwing) : 0;
+  const closedOtherwise = Math.max(0, heldWithout(atFirst) - heldWithout(now) - spare);
+  const swing = Math.max(0, own - closedOtherwise);
+  const stake = swing === 0 ? 0 : ((meant - sizeMatched) * swing) / own;
+  return { ...bet, side: opposite(bet.side), stake, swing: Math.round(swing) };
+}
