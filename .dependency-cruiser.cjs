@@ -76,7 +76,16 @@ module.exports = {
       {},
       { circular: true },
     ),
-    rule('no-unresolved', 'An import that does not resolve escapes the rules above.', {}, { couldNotResolve: true }),
+    rule(
+      'no-unresolved',
+      'An import that does not resolve escapes the rules above.',
+      {},
+      {
+        couldNotResolve: true,
+        // The socket benchmark makes this copy of the library as it runs.
+        pathNot: '^unpatched-socket$',
+      },
+    ),
   ],
   options: {
     doNotFollow: { path: 'node_modules' },

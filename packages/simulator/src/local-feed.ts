@@ -1,4 +1,4 @@
-import type { Clock, PriceFeed } from '@greenbook/engine/ports';
+import { type Clock, type PriceFeed, Signal } from '@greenbook/engine/ports';
 
 /** A book made on the device is always current. This is only far enough off never to be reached between reads. */
 const FRESH_FOR_MS = 24 * 3_600_000;
@@ -9,7 +9,7 @@ export interface LocalFeed extends PriceFeed {
 
 /** The parts of a feed that every source on the device shares. */
 export function localFeed(clock: Clock, books: Pick<PriceFeed, 'watch' | 'book'>): LocalFeed {
-  const listeners = new Set<(marketId: string) => void>();
+  const changed = new Signal<[marketId: string]>();
   return {
     watch: books.watch,
     book: books.book,
@@ -20,11 +20,10 @@ export function localFeed(clock: Clock, books: Pick<PriceFeed, 'watch' | 'book'>
     },
     timeOfDay: () => clock.now(),
     subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      return changed.on(listener);
     },
     notify(marketId) {
-      for (const listener of listeners) listener(marketId);
+      changed.emit(marketId);
     },
   };
 }

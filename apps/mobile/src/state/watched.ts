@@ -1,7 +1,9 @@
+import { Signal } from '@greenbook/engine';
+
 /** A value for `useSyncExternalStore`. */
 export class Watched<Value> {
   private value: Value;
-  private readonly listeners = new Set<() => void>();
+  private readonly changed = new Signal();
 
   constructor(value: Value) {
     this.value = value;
@@ -10,12 +12,11 @@ export class Watched<Value> {
   readonly get = (): Value => this.value;
 
   readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.changed.on(listener);
   };
 
   set(value: Value): void {
     this.value = value;
-    for (const listener of this.listeners) listener();
+    this.changed.emit();
   }
 }

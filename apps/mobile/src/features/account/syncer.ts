@@ -7,7 +7,7 @@ import {
   settingsOf,
   syncDocumentSchema,
 } from '@greenbook/contract';
-import type { Clock } from '@greenbook/engine';
+import { backOffMs, type Clock, Timer } from '@greenbook/engine';
 import { isDeepEqual } from 'remeda';
 import { type BackendError, backendErrorOf, type CallBackend } from '../../state/backend.ts';
 import type { LocalCopy } from './local-copy.ts';
@@ -55,10 +55,11 @@ export class Syncer {
   private foreground = false;
   private stopped = false;
   private syncing: Promise<void> | undefined;
-  private cancel: (() => void) | undefined;
+  private readonly timer: Timer;
 
   constructor(parts: Parts) {
     this.parts = parts;
+    this.timer = new Timer(parts.clock);
     this.seen = parts.copy.get();
     this.unsubscribe = parts.copy.subscribe(() => this.noticeEdit());
   }
@@ -67,13 +68,13 @@ export class Syncer {
   setConditions(online: boolean, foreground: boolean): void {
     this.online = online;
     this.foreground = foreground;
-    this.cancel?.();
+    this.timer.clear();
     if (online && (foreground || this.status.unsent)) void this.syncNow();
   }
 
   /** Never rejects: the status tells how it went. */
   syncNow(): Promise<void> {
-    this.cancel?.();
+    this.timer.clear();
     this.syncing ??= this.exchange().finally(() => {
       this.syncing = undefined;
     });
@@ -82,7 +83,7 @@ export class Syncer {
 
   stop(): void {
     this.stopped = true;
-    this.cancel?.();
+    this.timer.clear();
     this.unsubscribe();
   }
 
@@ -92,8 +93,8 @@ export class Syncer {
   }
 
   private after(delayMs: number): void {
-    this.cancel?.();
-    if (this.online && this.foreground) this.cancel = this.parts.clock.after(delayMs, () => void this.syncNow());
+    if (this.online && this.foreground) this.timer.set(delayMs, () => void this.syncNow());
+    else this.timer.clear();
   }
 
   private noticeEdit(): void {
@@ -137,6 +138,6 @@ export class Syncer {
       return;
     }
     this.report({ busy: false, fault: problem.code === 'TOO_LARGE' ? TOO_LARGE : problem.message });
-    this.after(Math.max(waitMs, Math.min(FIRST_RETRY_MS * 2 ** this.failures++, LOOK_FOR_OTHERS_MS)));
+    this.after(Math.max(waitMs, backOffMs(++this.failures, LOOK_FOR_OTHERS_MS, FIRST_RETRY_MS)));
   }
 }

@@ -5,6 +5,7 @@ import {
   type ScoresSource,
   scoresSourceSchema,
 } from '@greenbook/contract';
+import { backOffMs } from '@greenbook/engine';
 import { z } from 'zod';
 import { backendErrorOf, type CallBackend } from '../../state/backend.ts';
 
@@ -50,7 +51,7 @@ export async function readScores(call: CallBackend, now: () => number, before?: 
   } catch (error) {
     const failures = (before?.failures ?? 0) + 1;
     const refusedUntil = now() + Math.min(backendErrorOf(error).waitMs, MAX_BACK_OFF_MS);
-    const dueAt = Math.max(refusedUntil, now() + Math.min(POLL_MS * 2 ** failures, MAX_BACK_OFF_MS));
+    const dueAt = Math.max(refusedUntil, now() + backOffMs(failures, MAX_BACK_OFF_MS, 2 * POLL_MS));
     return { scores: before?.scores, delayed: true, failures, dueAt, refusedUntil };
   }
 }

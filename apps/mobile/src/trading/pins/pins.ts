@@ -1,4 +1,4 @@
-import type { Engine, Journal, PriceFeed, Unsubscribe } from '@greenbook/engine';
+import { type Engine, type Journal, type PriceFeed, Signal, type Unsubscribe } from '@greenbook/engine';
 import { sortBy } from 'remeda';
 import { z } from 'zod';
 
@@ -30,7 +30,7 @@ export class Pins {
   private readonly parts: Parts;
   /** Oldest first. */
   private readonly watches = new Map<string, Unsubscribe>();
-  private readonly listeners = new Set<() => void>();
+  private readonly signal = new Signal();
 
   constructor(parts: Parts) {
     this.parts = parts;
@@ -60,8 +60,7 @@ export class Pins {
   }
 
   subscribe = (listener: () => void): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.signal.on(listener);
   };
 
   /** Past the limit the oldest pin gives way. Resolves with whether one did. */
@@ -93,7 +92,7 @@ export class Pins {
 
   private changed(): void {
     this.marketIds = [...this.watches.keys()];
-    for (const listener of this.listeners) listener();
+    this.signal.emit();
   }
 
   private restore(saved: Map<string, string>): void {

@@ -1,5 +1,5 @@
 import type { RunnerKey } from '@greenbook/domain';
-import type { Bet, Clock, PriceFeed, Unsubscribe } from '@greenbook/engine';
+import { type Bet, type Clock, type PriceFeed, Signal, type Unsubscribe } from '@greenbook/engine';
 import type { RecordedStretch } from '@greenbook/host-link';
 import { sortBy, uniqueBy } from 'remeda';
 import { fillGaps } from './fill-gaps.ts';
@@ -40,7 +40,7 @@ export class PriceHistory {
   private readonly records = new Map<string, MarketRecord>();
   private readonly unsaved = new Map<Stretch, string>();
   private readonly followers = new Set<Follower>();
-  private readonly listeners = new Set<() => void>();
+  private readonly changed = new Signal();
   private cancelTimer: Unsubscribe | undefined;
   private saving = Promise.resolve();
   private savedAt = 0;
@@ -65,8 +65,7 @@ export class PriceHistory {
 
   /** Tells of each round of samples, once a second. */
   readonly subscribe = (listener: () => void): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.changed.on(listener);
   };
 
   /** Empty while the record has stopped, since an old minute is not the last one. */
@@ -140,7 +139,7 @@ export class PriceHistory {
   private tick(): void {
     const { clock } = this.parts;
     for (const [marketId, record] of this.records) this.sample(marketId, record);
-    for (const listener of this.listeners) listener();
+    this.changed.emit();
     const idle = this.records.size === 0;
     if (idle || Math.abs(clock.now() - this.savedAt) >= SAVE_MS) void this.save();
     this.cancelTimer = idle ? undefined : clock.after(SAMPLE_MS, () => this.tick());
