@@ -134,6 +134,7 @@ test("history gives each market's commission, and a closed line market's bets ke
       eventName: 'Home v Away',
       sportId: '1',
       sportName: 'Soccer',
+      startTime: START + 3_600_000,
       settledAt: START,
       betCount: 1,
       profit: 2000,
