@@ -127,7 +127,6 @@ export class HostLink implements Engine {
     this.welcome = { device, desk };
     this.seenUntil ??= time - 1;
     this.feed.restart(time);
-    this.outbox.resume();
     this.sendWatches();
     this.show('connected', state);
   }
@@ -143,6 +142,8 @@ export class HostLink implements Engine {
     this.status = status;
     this.host = host;
     this.shown = host && status === 'connected' ? host.engine : { ...this.shown, phase: 'offline' };
+    // A host that has not yet read its journal could not tell a repeat from a new command.
+    if (this.shown.phase === 'ready') this.outbox.resume();
     this.changed.emit();
     this.tellAlerts();
   }

@@ -8,6 +8,8 @@ const DRIFT = 0.001;
  * Each use takes the end that is safe: a command expires early, and a price turns stale early.
  */
 export class HostTime {
+  /** Rises each time that the host's time turns out to have gone back, which makes every earlier expiry too late. */
+  setbacks = 0;
   private readonly clock: Clock;
   /** The bounds of the exchange's time less this device's. */
   private least = 0;
@@ -34,6 +36,7 @@ export class HostTime {
     const drift = (now - (this.boundedAt ?? -Infinity)) * DRIFT;
     const least = Math.max(time - now, this.least - drift);
     const most = Math.min(time - askedAt, this.most + drift);
+    if (time - askedAt < this.least - drift) this.setbacks++;
     // Ranges that do not meet mean that a clock has stepped, as when a phone has slept.
     [this.least, this.most] = least <= most ? [least, most] : [time - now, time - askedAt];
     this.boundedAt = now;

@@ -31,6 +31,10 @@ const unreachable = (): HostError => new HostError('HOST_UNREACHABLE', 'Your hos
 
 interface Unanswered {
   command: Command;
+  /** The clock's, when it was made. */
+  setbacks: number;
+  /** It went into a connection that has since been lost. */
+  stranded: boolean;
   result: Promise<Result>;
   resolve(result: Result): void;
 }
@@ -56,7 +60,13 @@ export class Outbox {
     this.connection.send({ type: 'command', ...command });
     let resolve!: Unanswered['resolve'];
     const result = new Promise<Result>((settle) => (resolve = settle));
-    this.commands.set(command.id, { command, result, resolve });
+    this.commands.set(command.id, {
+      command,
+      result,
+      resolve,
+      setbacks: this.connection.time.setbacks,
+      stranded: false,
+    });
     return result;
   }
 
@@ -81,10 +91,15 @@ export class Outbox {
 
   /** With its id and expiry unchanged, a command that did arrive gets its first result, and a late one is refused. */
   resume(): void {
+    if (!this.doubt.pending) return;
     this.doubt.clear();
-    for (const { command } of this.commands.values()) {
-      const forgotten = this.connection.time.now() > command.expiresAt + REMEMBERED_MS;
-      if (forgotten) this.answer({ type: 'result', id: command.id, result: IN_DOUBT });
+    const { time } = this.connection;
+    for (const unanswered of this.commands.values()) {
+      const { command, stranded, setbacks } = unanswered;
+      if (!stranded) continue;
+      unanswered.stranded = false;
+      const isSafe = setbacks === time.setbacks && time.now() <= command.expiresAt + REMEMBERED_MS;
+      if (!isSafe) this.answer({ type: 'result', id: command.id, result: IN_DOUBT });
       else this.connection.send({ type: 'command', ...command });
     }
   }
@@ -92,13 +107,19 @@ export class Outbox {
   lost(): void {
     for (const call of this.calls.values()) call.reject(unreachable());
     this.calls.clear();
-    if (this.commands.size > 0 && !this.doubt.pending) this.doubt.set(DOUBT_MS, () => this.abandon());
+    for (const unanswered of this.commands.values()) unanswered.stranded = true;
+    if (this.commands.size > 0 && !this.doubt.pending) this.doubt.set(DOUBT_MS, () => this.giveUp());
   }
 
   abandon(): void {
-    this.doubt.clear();
-    for (const { resolve } of this.commands.values()) resolve(IN_DOUBT);
-    this.commands.clear();
     this.lost();
+    this.giveUp();
+  }
+
+  private giveUp(): void {
+    this.doubt.clear();
+    for (const { command, stranded } of this.commands.values()) {
+      if (stranded) this.answer({ type: 'result', id: command.id, result: IN_DOUBT });
+    }
   }
 }

@@ -6,7 +6,6 @@ import type { HostTime } from './host-time.ts';
 
 interface Quote {
   book: MarketBook | undefined;
-  /** By the exchange's time. */
   freshness: Freshness | undefined;
 }
 
@@ -29,9 +28,7 @@ export class RemoteFeed implements Omit<PriceFeed, 'watch'> {
   }
 
   freshness(marketId: string): Freshness | undefined {
-    const told = this.quotes.get(marketId)?.freshness;
-    if (!told) return undefined;
-    return { ...told, confirmedAt: this.time.toLocal(told.confirmedAt), staleAt: this.time.toLocal(told.staleAt) };
+    return this.quotes.get(marketId)?.freshness;
   }
 
   timeOfDay(): number {
@@ -87,7 +84,8 @@ export class RemoteFeed implements Omit<PriceFeed, 'watch'> {
     else if (change.fresh === null) quote.freshness = undefined;
     else {
       const [confirmed, stale, delayed = false, source = 'stream'] = change.fresh;
-      quote.freshness = { confirmedAt: this.frameTime + confirmed, staleAt: this.frameTime + stale, delayed, source };
+      const sentAt = this.time.toLocal(this.frameTime);
+      quote.freshness = { confirmedAt: sentAt + confirmed, staleAt: sentAt + stale, delayed, source };
     }
   }
 }

@@ -6,6 +6,8 @@ import type { Peer, ServedDesk } from './served-desk.ts';
 import { Updates } from './updates.ts';
 
 const MOST_CALLS_AT_ONCE = 100;
+/** Less than this is the exchange's time being learnt more exactly. */
+const SETBACK_MS = 500;
 
 const READ_ONLY = { code: 'READ_ONLY', message: 'This device is paired to watch only, so nothing was done.' };
 
@@ -27,6 +29,8 @@ export class DeviceSession {
   private readonly desk: ServedDesk;
   private readonly peer: Peer;
   private readonly updates: Updates;
+  private readonly clock: Clock;
+  private mostAheadMs: number;
   private watches: Unsubscribe[] = [];
   private calls = 0;
   private ended = false;
@@ -35,6 +39,8 @@ export class DeviceSession {
     this.device = device;
     this.desk = desk;
     this.peer = peer;
+    this.clock = clock;
+    this.mostAheadMs = desk.feed.timeOfDay() - clock.now();
     this.updates = new Updates(desk, peer, clock, { name: device.name, readOnly: device.readOnly });
   }
 
@@ -51,6 +57,13 @@ export class DeviceSession {
       case 'ping':
         return this.peer.send(JSON.stringify({ type: 'pong', time: this.desk.feed.timeOfDay() }));
     }
+  }
+
+  /** Whether the host has found the exchange's time to be earlier than it told this device, whose expiries are then too late. */
+  hasWrongTime(): boolean {
+    const aheadMs = this.desk.feed.timeOfDay() - this.clock.now();
+    this.mostAheadMs = Math.max(this.mostAheadMs, aheadMs);
+    return this.mostAheadMs - aheadMs > SETBACK_MS;
   }
 
   end(): void {

@@ -103,7 +103,8 @@ export class LinkServer {
       else this.greet(connection, frame.version, frame.key);
     } else if (!session || (frame.type !== 'ack' && !this.parts.devices.isPaired(session.device.id))) {
       this.refuse(connection, 'NOT_PAIRED');
-    } else session.receive(frame);
+    } else if (session.hasWrongTime()) this.drop(connection);
+    else session.receive(frame);
   }
 
   private pair(connection: Connection, code: string, name: string): void {
@@ -128,7 +129,8 @@ export class LinkServer {
     for (const connection of this.connections) {
       const { session, heardAt } = connection;
       if (session && !devices.isPaired(session.device.id)) this.refuse(connection, 'NOT_PAIRED');
-      else if (clock.now() - heardAt >= (session ? SILENCE_MS : HELLO_MS)) this.drop(connection);
+      else if (session?.hasWrongTime() || clock.now() - heardAt >= (session ? SILENCE_MS : HELLO_MS))
+        this.drop(connection);
     }
     if (this.connections.size > 0) this.timer.set(CHECK_MS, () => this.check());
   }
