@@ -1,5 +1,5 @@
 import { type BetfairLink, endpointsAt, openLink } from '@greenbook/betfair';
-import { type Desk, openDesk } from '@greenbook/desk';
+import { type Desk, type OpenDesk, openDesk } from '@greenbook/desk';
 import { stakeRules } from '@greenbook/domain';
 import {
   type Clock,
@@ -18,6 +18,7 @@ const ACCOUNT = { stakeRules: stakeRules('GBP'), discountPercent: 0 };
 /** One life of the app: the real live desk on the real client. Once killed, nothing that it does reaches the world. */
 export class App implements Caller {
   alive = true;
+  open!: OpenDesk;
   desk!: Desk;
   readonly clock: Clock;
   private engine!: LocalEngine;
@@ -27,7 +28,7 @@ export class App implements Caller {
   static async launch(world: World): Promise<App> {
     const app = new App(world);
     const { newId, policy, witness } = world;
-    const { desk, engine } = await openDesk(
+    app.open = await openDesk(
       { kind: 'live', link: app.link, account: ACCOUNT, accountId: 'soak' },
       {
         ...{ clock: app.clock, newId, policy },
@@ -37,6 +38,7 @@ export class App implements Caller {
         wrapVenue: (venue) => app.watchedVenue(venue),
       },
     );
+    const { desk, engine } = app.open;
     app.desk = desk;
     app.engine = engine;
     engine.onAlert((alert) => app.alive && witness.sawAlert(alert));

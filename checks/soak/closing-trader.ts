@@ -1,12 +1,13 @@
 import { type CloseGoal, planClose, shownTerms } from '@greenbook/engine';
 import { duringTouch } from './events.ts';
 import { checkShown } from './promises/trader-closes.ts';
-import { type Scene, send } from './scene.ts';
+import { type Scene, screenOf, send } from './scene.ts';
 
 /** Reads the figure off the screen at touch-down, and sends it on release. The market may move in between. */
 async function close(scene: Scene, goal: CloseGoal, { isTouched = true, presses = 1 } = {}): Promise<void> {
   const { world, app } = scene;
-  const { engine, feed, account } = app.desk;
+  const { engine, feed } = screenOf(scene);
+  const { account } = app.desk;
   const { marketId } = scene.market;
   const { markets, trading, policy } = engine.state();
   const [market, book] = [markets[marketId], feed.book(marketId)];
@@ -14,10 +15,11 @@ async function close(scene: Scene, goal: CloseGoal, { isTouched = true, presses 
   const plan = planClose({ market, book, account, policy, trading: trading[marketId] }, goal);
   const intent = { marketId, goal, shown: shownTerms(plan, book.version) };
   checkShown(world, intent, book, trading[marketId]?.bets ?? []);
-  const touched = scene.market.history.latest();
+  // A device's book may be older than the market.
+  const touched = scene.device ? undefined : scene.market.history.latest();
   if (isTouched && world.dice.chance(50)) {
     duringTouch(scene);
-    await new Promise<void>((resolve) => app.clock.after(world.dice.int(0, 400), resolve));
+    await new Promise<void>((resolve) => (scene.device ?? app).clock.after(world.dice.int(0, 400), resolve));
   }
   for (let press = 0; press < presses; press++) void send(scene, { type: 'close', ...intent }, { touched });
 }
@@ -43,6 +45,6 @@ export function hedge(scene: Scene): Promise<void> {
 }
 
 export function completeDutch(scene: Scene): unknown {
-  const dutch = scene.app.desk.engine.state().trading[scene.market.marketId]?.dutches.at(-1);
+  const dutch = screenOf(scene).engine.state().trading[scene.market.marketId]?.dutches.at(-1);
   return dutch && close(scene, { type: 'completeDutch', dutchId: dutch.id });
 }

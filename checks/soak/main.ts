@@ -5,7 +5,7 @@ import { Worker } from 'node:worker_threads';
 import { PLANTED_BUGS, type PlantedBug, plant } from './planted-bugs.ts';
 import type { Outcome } from './run.ts';
 
-const USAGE = 'Usage: npm run soak -- [--seed S] [--runs N] [--jobs N] [--trace] [--plant BUG]';
+const USAGE = 'Usage: npm run soak -- [--seed S] [--runs N] [--jobs N] [--host] [--trace] [--plant BUG]';
 /** Hundreds of times what a run takes, so that only a loop reaches it. */
 const LONGEST_RUN_MS = 30_000;
 const LARGEST = 2 ** 31 - 1;
@@ -15,12 +15,20 @@ function refuse(message: string): never {
   process.exit(2);
 }
 
-function readOptions(): { seed: number; runs: number; jobs: number; trace: boolean; bug: PlantedBug | undefined } {
+function readOptions(): {
+  seed: number;
+  runs: number;
+  jobs: number;
+  host: boolean;
+  trace: boolean;
+  bug: PlantedBug | undefined;
+} {
   const text = (value: number) => ({ type: 'string', default: String(value) }) as const;
   const options = {
     seed: text(1),
     runs: text(3000),
     jobs: text(availableParallelism()),
+    host: { type: 'boolean', default: false },
     trace: { type: 'boolean', default: false },
     plant: { type: 'string' },
   } as const;
@@ -35,13 +43,20 @@ function readOptions(): { seed: number; runs: number; jobs: number; trace: boole
     const bugs = Object.keys(PLANTED_BUGS) as PlantedBug[];
     const bug = bugs.find((name) => name === values.plant);
     if (values.plant !== undefined && !bug) refuse(`--plant takes one of ${bugs.join(', ')}.`);
-    return { bug, seed: whole('seed', 0), runs: whole('runs', 1), jobs: whole('jobs', 1), trace: values.trace };
+    return {
+      bug,
+      seed: whole('seed', 0),
+      runs: whole('runs', 1),
+      jobs: whole('jobs', 1),
+      host: values.host,
+      trace: values.trace,
+    };
   } catch (error) {
     return refuse((error as Error).message);
   }
 }
 
-const { seed, runs, jobs, trace, bug } = readOptions();
+const { seed, runs, jobs, host, trace, bug } = readOptions();
 const seenIn = new Map<string, number>();
 const brokenIn = new Map<string, number>();
 let passed = 0;
@@ -77,7 +92,8 @@ function count(runSeed: number, outcome: Outcome): void {
 
 /** One seed at a time, so that a run which never ends can be named, and its worker replaced. */
 async function keepBusy(): Promise<void> {
-  const start = () => new Worker(new URL('./worker.ts', import.meta.url), { workerData: bug });
+  const start = () =>
+    new Worker(new URL('./worker.ts', import.meta.url), { workerData: bug, argv: host ? ['--host'] : [] });
   let worker = start();
   while (handedOut < runs) {
     const next = seed + handedOut++;
@@ -101,13 +117,14 @@ async function keepBusy(): Promise<void> {
 if (trace) {
   if (bug) plant(bug);
   const { runOnce } = await import('./run.ts');
-  count(seed, await runOnce(seed, console.log));
+  count(seed, await runOnce(seed, host, console.log));
 } else {
   await Promise.all(Array.from({ length: Math.min(jobs, runs) }, keepBusy));
 }
 
 console.log(`Runs with each bet or alert: ${list(seenIn)}`);
 if (failed > 0) console.log(`Runs that broke each promise: ${list(brokenIn)}`);
-if (failed > 0 && !trace) console.log('To follow one run step by step: npm run soak -- --seed S --trace');
+if (failed > 0 && !trace)
+  console.log(`To follow one run step by step: npm run soak -- --seed S${host ? ' --host' : ''} --trace`);
 console.log(`${passed} passed, ${failed} failed`);
 process.exitCode = failed > 0 ? 1 : 0;

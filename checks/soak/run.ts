@@ -2,6 +2,7 @@ import type { EngineState } from '@greenbook/engine';
 import { App } from './app.ts';
 import type { Dice } from './dice.ts';
 import { LINK_EVENTS, MARKET_EVENTS, PHONE_EVENTS } from './events.ts';
+import { DEVICE_EVENTS, Hosting } from './host/hosting.ts';
 import { checkLedger } from './promises/ledger.ts';
 import { checkProtection } from './promises/protection.ts';
 import { checkCommands } from './promises/sending.ts';
@@ -34,10 +35,13 @@ function drawLots(dice: Dice, happenings: Happenings): string[] {
 /** The app as the trader keeps it: opened again soon after it dies, with the markets on screen. */
 class Phone {
   app!: App;
+  /** Where the app is a host. */
+  readonly hosting: Hosting | undefined;
   private readonly world: World;
 
-  constructor(world: World) {
+  constructor(world: World, hosted: boolean) {
     this.world = world;
+    this.hosting = hosted ? new Hosting(world) : undefined;
   }
 
   state(): EngineState {
@@ -50,6 +54,7 @@ class Phone {
     world.note(() => 'launch');
     if (world.launches > 0) world.delays.note('calls');
     this.app = await App.launch(world);
+    if (this.hosting) return this.hosting.serve(this.app);
     // Left closed, a market is watched only for what is armed or held in it.
     for (const { marketId } of world.markets) if (world.dice.chance(90)) this.app.desk.engine.watch(marketId, 'open');
   }
@@ -74,21 +79,30 @@ class Phone {
 async function trade(world: World, phone: Phone): Promise<void> {
   const { dice, clock } = world;
   const linkEvents: Happenings = world.soundLink ? {} : { ...LINK_EVENTS, loseSignal: [1, () => phone.loseSignal()] };
-  const happenings = { ...TRADES, ...MARKET_EVENTS, ...PHONE_EVENTS, ...linkEvents };
+  const happenings = {
+    ...TRADES,
+    ...MARKET_EVENTS,
+    ...PHONE_EVENTS,
+    ...linkEvents,
+    ...(phone.hosting && DEVICE_EVENTS),
+  };
   const lots = drawLots(dice, happenings);
-  await clock.advance(100);
+  await clock.advance(phone.hosting ? 1000 : 100);
   for (let turn = 0; turn < TURNS; turn++) {
     if (dice.chance(60)) await phone.open();
     const { app } = phone;
     const name = dice.pick(lots) as string;
     const market = dice.pick(world.markets);
-    if (name in MARKET_EVENTS ? !market.isClosed : app.alive) {
+    const device = phone.hosting && dice.pick(phone.hosting.devices);
+    // A trader taps whether or not the host is there.
+    if (name in MARKET_EVENTS ? !market.isClosed : app.alive || (device && name in TRADES)) {
       world.note(() => `== ${name} in ${market.marketId}`);
-      happenings[name]?.[1]({ world, app, market });
+      happenings[name]?.[1]({ world, app, market, device });
       // A fault matters most as an exit falls due.
       if ((name in PHONE_EVENTS || name in linkEvents) && dice.chance(60)) market.moveAgainstPosition();
     }
     await clock.advance(dice.pick(PAUSES_MS));
+    phone.hosting?.checkTurn();
   }
 }
 
@@ -111,6 +125,7 @@ async function awaitPromise(
 /** Ends the faults and lets the engine find its own feet: nothing tells it to recover. */
 async function calmDown(world: World, phone: Phone): Promise<void> {
   Object.assign(world.hazards, NO_HAZARDS);
+  phone.hosting?.calm();
   world.note(() => '== calm');
   await phone.open();
   await world.clock.advance(CALM_STEP_MS);
@@ -119,12 +134,13 @@ async function calmDown(world: World, phone: Phone): Promise<void> {
   world.conditions.down.clear();
   await awaitPromise(world, 'ledger', () => checkLedger(world, phone.state()));
   await awaitPromise(world, 'protected', () => checkProtection(world, phone.state()));
+  await awaitPromise(world, 'link', () => phone.hosting?.differences(phone.app) ?? []);
 }
 
-export async function runOnce(seed: number, trace?: (line: string) => void): Promise<Outcome> {
+export async function runOnce(seed: number, hosted: boolean, trace?: (line: string) => void): Promise<Outcome> {
   const world = await createWorld(seed, trace);
   const { witness } = world;
-  const phone = new Phone(world);
+  const phone = new Phone(world, hosted);
   await phone.open();
   keepWatch(world, () => (phone.app.alive ? phone.state() : undefined));
   await trade(world, phone);
@@ -132,6 +148,7 @@ export async function runOnce(seed: number, trace?: (line: string) => void): Pro
   checkCommands(world);
   world.note(() => JSON.stringify(phone.state().trading));
   const seen = [
+    ...(phone.hosting?.finish() ?? []),
     ...[...witness.placings.values()].map(({ purpose }) => purpose),
     ...[...witness.alerts.values()].map(({ kind }) => kind),
   ];

@@ -1,15 +1,14 @@
 import type { Side } from '@greenbook/domain';
 import type { Bet, BetIntent, Leg, MarketTrading, RuleRequest } from '@greenbook/engine';
 import { cashOut, cashOutAll, completeDutch, hedge } from './closing-trader.ts';
-import { deliver } from './commands.ts';
 import { closingStake } from './events.ts';
-import { type Happenings, type Scene, SIDES, send } from './scene.ts';
+import { type Happenings, type Scene, SIDES, screenOf, send, transmit } from './scene.ts';
 
 /** Longer ago than the engine's reckoning of the exchange's time can be out. */
 const LONG_EXPIRED_MS = 20_000;
 
-function tradingIn({ app, market }: Scene): MarketTrading | undefined {
-  return app.desk.engine.state().trading[market.marketId];
+function tradingIn(scene: Scene): MarketTrading | undefined {
+  return screenOf(scene).engine.state().trading[scene.market.marketId];
 }
 
 function someLeg({ world: { dice }, market }: Scene, runner: number, side: Side): Leg {
@@ -29,7 +28,8 @@ async function tap(scene: Scene, terms: Terms): Promise<void> {
   const action = placing(scene, terms);
   const sending = send(scene, action);
   const bouncing = world.dice.chance(15) ? send(scene, action) : undefined;
-  if ((await sending).status !== 'sent' || !bouncing) return;
+  // A link can part two taps by more than a bounce.
+  if ((await sending).status !== 'sent' || !bouncing || scene.device) return;
   const { status } = await bouncing;
   world.witness.expect('one-bet-a-tap', status === 'bounce', () => `A bounce was ${status}.`);
 }
@@ -60,14 +60,18 @@ async function expiredBet(scene: Scene): Promise<void> {
   const { clock, witness } = scene.world;
   const action = placing(scene, { origin: 'slip', legs: [someLeg(scene, scene.market.someRunner(), 'BACK')] });
   const { status } = await send(scene, action, { expiresAt: clock.now() - LONG_EXPIRED_MS });
-  witness.expect('commands', status === 'refused', () => `An expired command was ${status}.`);
+  witness.expect(
+    'commands',
+    status === 'refused' || (status === 'unknown' && !!scene.device),
+    () => `An expired command was ${status}.`,
+  );
 }
 
 /** As a link does when it has heard no answer. */
 function repeatCommand(scene: Scene): unknown {
   const { dice, witness } = scene.world;
   const sent = dice.pick(witness.commands.filter(({ command }) => /place|close/.test(command.action.type)).slice(-2));
-  return sent && deliver(scene.world, scene.app.desk, sent);
+  return sent && transmit(scene, Object.assign(sent, { repeated: true }));
 }
 
 /** One of the unmatched or unanswered bets on screen. */
@@ -160,7 +164,7 @@ export const TRADES: Happenings = {
   setStop: [2, setStop],
   changeStop: [1, changeStop],
   setLossLimit: [1, (scene) => send(scene, { type: 'setLossLimit', limit: scene.world.dice.pick([20, 500]) })],
-  halt: [1, (scene) => send(scene, { type: 'setHalted', halted: !scene.app.desk.engine.state().halted })],
+  halt: [1, (scene) => send(scene, { type: 'setHalted', halted: !screenOf(scene).engine.state().halted })],
   repeatCommand: [3, repeatCommand],
   expiredBet: [1, expiredBet],
 };

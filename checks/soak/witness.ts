@@ -34,6 +34,8 @@ export interface SentCommand {
   /** For a close, its market at touch-down. */
   touched: Moment | undefined;
   deliveries: number;
+  /** The trader's side sent it again on purpose. */
+  repeated?: boolean;
   /** The first, and then each repeat's. */
   results: Result[];
   /** The launch of the app that first took it. */
@@ -58,6 +60,7 @@ export type PromiseName =
   | 'protected'
   | 'ledger'
   | 'alerts'
+  | 'link'
   | 'no-crash';
 
 export interface Fault {

@@ -14,7 +14,10 @@ function describe(error: unknown): Fault {
 
 async function run(seed: number): Promise<void> {
   escaped = [];
-  const { faults, seen } = await runOnce(seed).catch((error: unknown) => ({ faults: [describe(error)], seen: [] }));
+  const { faults, seen } = await runOnce(seed, process.argv.includes('--host')).catch((error: unknown) => ({
+    faults: [describe(error)],
+    seen: [],
+  }));
   parentPort?.postMessage({ faults: [...escaped, ...faults], seen } satisfies Outcome);
 }
 
