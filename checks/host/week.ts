@@ -9,6 +9,7 @@ import { ManualClock } from '@greenbook/engine/testing';
 import { openDatabase } from '@greenbook/host';
 import { createScriptedMarkets, type ScriptedMarkets } from '@greenbook/simulator';
 import { createStandIn, type StandIn } from '@greenbook/standin';
+import { eventually } from '../acceptance/steps.ts';
 import { openMemoryHost } from './memory-host.ts';
 
 const DAYS = 7;
@@ -16,7 +17,8 @@ const RACES_A_DAY = 48;
 const RACE_EVERY_MS = 86_400_000 / RACES_A_DAY;
 const MOST_GROWTH_MB = 1;
 
-setFlagsFromString('--expose-gc');
+// Code that is let go would hide growth.
+setFlagsFromString('--expose-gc --no-flush-bytecode');
 const collectGarbage = runInNewContext('gc') as () => void;
 const clock = new ManualClock(new Date(2030, 4, 1).getTime(), setImmediate);
 
@@ -48,11 +50,12 @@ async function race(): Promise<void> {
   const send = commandSender(link, randomUUID, () => link.feed.timeOfDay());
   const legs = [{ ...market.runner(0), side: 'BACK', price: 200, sizing: { mode: 'fixed', amount: 1000 } } as const];
   const exits = { offsetTicks: 5, stopTicks: 10, trailing: false };
-  void send({ type: 'place', marketId, marketVersion: market.book.version, origin: 'slip', legs, exits });
+  const placing = send({ type: 'place', marketId, marketVersion: market.book.version, origin: 'slip', legs, exits });
   for (let price = 202; price < 260; price += 2) {
     await clock.advance(1000);
     market.trade(0, price, 2000, { back: [[price, 100_000]], lay: [[price + 2, 100_000]] });
   }
+  assert.partialDeepStrictEqual(await placing, { status: 'sent' });
   assert.deepEqual(
     link.state().trading[marketId]?.bets.map(({ purpose }) => purpose),
     ['entry', 'offset', 'stop'],
@@ -62,7 +65,10 @@ async function race(): Promise<void> {
   await clock.advance(startedAt + RACE_EVERY_MS - clock.now());
 }
 
-const countRecords = openDatabase(host.folder).prepare('SELECT count(*) AS records FROM records');
+// History's notes on bets are apart from it, and are kept for 100 days.
+const countRecords = openDatabase(host.folder).prepare(
+  "SELECT count(*) AS records FROM records WHERE store LIKE 'journal:%'",
+);
 const days: { heapMb: number; records: number }[] = [];
 for (let day = 1; day <= DAYS; day++) {
   for (let count = 0; count < RACES_A_DAY; count++) await race();
@@ -70,6 +76,11 @@ for (let day = 1; day <= DAYS; day++) {
   await newExchange();
   await host.signIn();
   await clock.advance(60_000);
+  // The host reads the new sign-in from the disk, which takes real time.
+  await eventually(async () => {
+    await clock.advance(2000);
+    assert.partialDeepStrictEqual(host.hosted.served.state(), { exchange: 'connected', engine: { phase: 'ready' } });
+  });
   collectGarbage();
   const heapMb = Math.round(process.memoryUsage().heapUsed / 1e4) / 100;
   days.push({ heapMb, records: (countRecords.get() as { records: number }).records });

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { registerHooks } from 'node:module';
 import type { PromiseName } from './witness.ts';
 
-/** Bugs that show the soak can fail. Each rewrites a line of the engine as it is loaded, and breaks a promise. */
+/** Bugs that show the soak can fail. Each rewrites a line of the engine or the host as it is loaded, and breaks a promise. */
 export const PLANTED_BUGS = {
   'resend-after-timeout': {
     file: 'orders/sender.ts',
@@ -90,7 +90,22 @@ export const PLANTED_BUGS = {
     wrong: 'export function addsRisk(state, proposal) { return true;',
     breaks: 'closes-pass',
   },
-} as const satisfies Record<string, { file: string; right: string; wrong: string; breaks: PromiseName }>;
+  'host-obeys-late-taps': {
+    inHost: true,
+    file: 'link/device-session.ts',
+    right: 'expiresAt, action: data',
+    wrong:
+      'expiresAt: expiresAt > this.desk.feed.timeOfDay() - 15_000 ? this.desk.feed.timeOfDay() + 1 : 0, action: data',
+    breaks: 'link',
+  },
+  'host-obeys-repeats': {
+    inHost: true,
+    file: 'link/device-session.ts',
+    right: 'this.desk.engine.send({ id: ',
+    wrong: 'this.desk.engine.send({ id: this.clock.now() + ',
+    breaks: 'commands',
+  },
+} as const satisfies Record<string, { inHost?: true; file: string; right: string; wrong: string; breaks: PromiseName }>;
 
 export type PlantedBug = keyof typeof PLANTED_BUGS;
 
@@ -100,7 +115,7 @@ export function plant(bug: PlantedBug): void {
   registerHooks({
     load(url, context, nextLoad) {
       const loaded = nextLoad(url, context);
-      if (!url.endsWith(`/engine/src/${file}`)) return loaded;
+      if (!url.endsWith(`/${'inHost' in PLANTED_BUGS[bug] ? 'host' : 'engine'}/src/${file}`)) return loaded;
       const source = readFileSync(new URL(url), 'utf8');
       if (!source.includes(right)) throw new Error(`${bug} cannot be planted: ${file} has changed.`);
       return { ...loaded, source: source.replace(right, wrong) };

@@ -6,9 +6,12 @@ import { PLANTED_BUGS } from '../planted-bugs.ts';
 
 const MOST_SEEDS = 1000;
 
-for (const [bug, { breaks }] of Object.entries(PLANTED_BUGS)) {
+for (const [bug, { breaks, inHost }] of Object.entries(PLANTED_BUGS)) {
   test(`the planted bug ${bug} breaks the promise ${breaks}`, { timeout: 300_000 }, async (t) => {
-    const worker = new Worker(new URL('../worker.ts', import.meta.url), { workerData: bug });
+    const worker = new Worker(new URL('../worker.ts', import.meta.url), {
+      workerData: bug,
+      argv: inHost ? ['--host'] : [],
+    });
     t.after(() => worker.terminate());
     for (let seed = 1; seed <= MOST_SEEDS; seed++) {
       worker.postMessage(seed);

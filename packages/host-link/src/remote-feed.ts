@@ -1,7 +1,7 @@
 import type { MarketBook } from '@greenbook/domain';
 import { type Freshness, type PriceFeed, Signal, type Unsubscribe } from '@greenbook/engine';
 import { applyBookChange } from './book-changes.ts';
-import type { MarketChange, PriceFrame } from './frames.ts';
+import { HEARTBEAT_MS, type MarketChange, type PriceFrame } from './frames.ts';
 import type { HostTime } from './host-time.ts';
 
 interface Quote {
@@ -17,7 +17,8 @@ export class RemoteFeed implements Omit<PriceFeed, 'watch'> {
   private readonly slots = new Map<number, string>();
   private frameTime = 0;
   private revision = 0;
-  private resuming = false;
+  /** By then a new connection has sent the markets that are still wanted. */
+  private resumedAt = Infinity;
 
   constructor(time: HostTime) {
     this.time = time;
@@ -43,7 +44,7 @@ export class RemoteFeed implements Omit<PriceFeed, 'watch'> {
   restart(time: number): void {
     this.frameTime = time;
     this.slots.clear();
-    this.resuming = true;
+    this.resumedAt = time + HEARTBEAT_MS;
   }
 
   apply([timeStep, ...markets]: PriceFrame): void {
@@ -52,9 +53,8 @@ export class RemoteFeed implements Omit<PriceFeed, 'watch'> {
     this.revision++;
     const moved = new Set<string>();
     for (const [slot, ...changes] of markets) for (const change of changes) this.change(slot, change, moved);
-    // The first heartbeat comes after the markets that are still wanted.
-    if (this.resuming && markets.length === 0) {
-      this.resuming = false;
+    if (this.frameTime >= this.resumedAt) {
+      this.resumedAt = Infinity;
       const sent = new Set(this.slots.values());
       for (const marketId of this.quotes.keys()) if (!sent.has(marketId)) this.drop(marketId, moved);
     }
