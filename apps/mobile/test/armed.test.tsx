@@ -1,11 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { played } from 'expo-audio';
 import { isAwake } from 'expo-keep-awake';
 import { keychain } from 'expo-secure-store';
 import { disk, dump } from 'expo-sqlite';
 import { Linking, Platform, TurboModuleRegistry } from 'react-native';
-import notifee from 'react-native-notify-kit';
 import { shareFile } from '../src/platform/share-file';
+import notifee, { EventType } from 'react-native-notify-kit';
+import { deviceChanged } from '../src/state/device.ts';
+import { settingsEdited } from '../src/state/synced.ts';
 import { back, signIn, startPhone, tap } from './phone.tsx';
 
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
@@ -81,6 +84,37 @@ test('the summary counts what happened even if the return is quicker than the di
     await act(async () => freeing.resolve());
   }
   expect(screen.getByTestId('toast')).toHaveTextContent(/While you were away: 1 market closed/);
+});
+
+test('a warning leaves the screen and the tray once it is over, and a notification opens its market', async () => {
+  const { market, store, setAppState } = await armed();
+  const waiting = () => store.getState().toasts.waiting.map(({ message }) => message);
+  await act(async () => store.dispatch(settingsEdited({ stopAlertAfterWaitingMs: 1000 })));
+  await tap('back');
+  await setAppState('background');
+  await act(async () => market.setPrices(0, 200, 1000));
+  await waitFor(() => expect(waiting()).toEqual([expect.stringMatching(/Stop is waiting/)]));
+  const notice = shown().find(({ title }) => title === 'Stop is waiting');
+
+  await act(async () => market.setPrices(0, 300, 305));
+  await waitFor(() => expect(waiting()).toEqual([]));
+  expect(notifee.cancelNotification).toHaveBeenCalledWith(notice.id);
+
+  const [hear] = notifee.onForegroundEvent.mock.lastCall;
+  await act(async () => hear({ type: EventType.PRESS, detail: { notification: notice } }));
+  await screen.findByTestId('market-protection');
+});
+
+test('a matched bet and a goal each make a sound, until sounds are switched off', async () => {
+  played.length = 0;
+  const { market, store } = await armed();
+  await waitFor(() => expect(played).toHaveLength(1));
+  await act(async () => market.goal());
+  await waitFor(() => expect(played).toHaveLength(2));
+  await act(async () => store.dispatch(deviceChanged({ sounds: false })));
+  await act(async () => market.removeRunner(2));
+  await waitFor(() => expect(screen.getByTestId('toast')).toHaveTextContent(/Non-runner/));
+  expect(played).toHaveLength(2);
 });
 
 test('refused notifications and a refused service are both told to the trader', async () => {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { keychain } from 'expo-secure-store';
 import { databases } from 'expo-sqlite';
 import { accountId } from '../src/platform/ids.ts';
@@ -51,11 +51,39 @@ test('the renewed sign-in leaves the password picker clear, and the slip is as i
   phone.exchange.expireSessions();
   await screen.findByTestId('session-expired');
   expect(windowOverlays()).toBe(0);
-  await type('sign-in-username', 'demo');
+  expect(screen.getByTestId('sign-in-username')).toHaveDisplayValue('demo');
   await type('sign-in-password', 'demo');
   await tap('sign-in-submit');
   await waitFor(() => expect(screen.queryByTestId('sign-in')).not.toBeOnTheScreen());
   expect(screen.getByTestId('slip-stake')).toHaveDisplayValue('7');
+});
+
+test('a cancel that an expired session refuses is said over the sign-in, and until it is dismissed', async () => {
+  const phone = await signedIn();
+  await tap(`market-row-${phone.market.marketId}`);
+  await tap('grid-101-lay-0');
+  await type('slip-price', '2');
+  await tap('slip-confirm');
+  await waitFor(() => expect(phone.app.store.getState().trading.funds.exposure).toBe(200));
+  phone.exchange.expireSessions();
+  await tap('cancel-all');
+  await screen.findByTestId('session-expired');
+  await waitFor(() => expect(screen.getAllByTestId('toast').at(-1)).toHaveTextContent(/Not cancelled.*session/));
+  expect(phone.app.store.getState().toasts.waiting).toMatchObject([{ urgent: true }]);
+});
+
+test("practice's daily loss limit is offered on going live with none", async () => {
+  const { app } = await signedIn();
+  const limit = () => app.store.getState().trading.lossLimit.limit;
+  await act(() => app.session.setPracticeMode(true));
+  await waitFor(() => expect(app.store.getState().trading.phase).toBe('ready'));
+  await act(() => app.session.desk.send({ type: 'setLossLimit', limit: 2000 }));
+  await waitFor(() => expect(app.store.getState().device.practiceLossLimit).toBe(2000));
+  await act(() => app.session.setPracticeMode(false));
+  await screen.findByText(/Set it at £20\.00 here too/);
+  expect(limit()).toBeUndefined();
+  await fireEvent.press(screen.getByText('Set the limit'));
+  await waitFor(() => expect([app.session.desk.mode, limit()]).toEqual(['live', 2000]));
 });
 
 test('deleting the sync account leaves the password picker clear', async () => {

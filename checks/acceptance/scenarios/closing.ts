@@ -54,6 +54,10 @@ export const scenarios: Scenario[] = [
       await app.tap('cash-out-done');
 
       await app.tap(`cash-out-options-${id}`);
+      market.setPrices(0, 980, 1000);
+      await app.tap('cash-out-share-25');
+      await app.expectText('cash-out-send', 'Cash out 33%');
+      await app.tap('cash-out-share-100');
       await touchThenJump('cash-out-send', 'cash-out-quote');
       await app.expectGone('cash-out-sheet');
 
@@ -101,10 +105,14 @@ export const scenarios: Scenario[] = [
       await app.expectText(`cash-out-held-${id}`, 'Locked in');
       await betElsewhere(exchange, market, 0, 'LAY', 5000, 200);
       await app.expectText(`quote-note-${id}`, '1 unmatched bet could still match');
+      const other = markets.add({ event: 'Cedar v Damson' });
+      await betElsewhere(exchange, other, 0, 'BACK', 500, 900);
+      await app.expectText('tab-unmatched', '2');
       await app.tap('cash-out-all');
-      await app.expectText(`cash-out-choice-${id}`, 'Cancels 1 unmatched bet');
+      for (const each of [id, other.marketId])
+        await app.expectText(`cash-out-choice-${each}`, 'Cancels 1 unmatched bet');
       await app.tap('cash-out-confirm');
-      await app.expectText('cash-out-results', '1 of 1 market closed');
+      await app.expectText('cash-out-results', '2 of 2 markets closed');
       assert.equal(unmatchedCount(exchange), 0);
     },
   },

@@ -74,7 +74,17 @@ export const scenarios: Scenario[] = [
       assert.equal(exchange.requests('placeOrders').length, 1);
       await app.expectAccessible();
       await app.back();
+      await app.tap('cancel-all');
       await openDutch(app);
+      await app.expectCount(/^dutch-leg-/, 2);
+      await app.expectText('dutch-leg-102:0', /£4\.00 matched\s*To complete: £8\.00 at 3\.00Short/);
+      await app.touchDown('dutch-complete');
+      market.setPrices(1, 200, 410);
+      await app.expectText('dutch-leg-102:0', 'To complete: £12.00 at 2.00');
+      await app.touchUp();
+      await app.expectText('dutch-shortfall', 'Not completed');
+      market.setPrices(1, 300, 410);
+      await app.expectText('dutch-leg-102:0', 'To complete: £8.00 at 3.00');
       await app.tap('dutch-complete');
       await app.expectText('dutch-outcomes', 'NowHome+£8.00Away+£8.00The Draw-£32.00');
       assert.deepEqual(matchedBets(exchange, market), ['BACK 101 20 at 2', 'BACK 102 4 at 4', 'BACK 102 8 at 3']);

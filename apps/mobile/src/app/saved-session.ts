@@ -12,6 +12,8 @@ export interface SavedSession {
   appKey: string;
   jurisdiction: Jurisdiction;
   accountId: string;
+  /** As it was typed, for the form when the session expires. Release 0.1.0 stored none. */
+  username?: string;
   account: Account;
 }
 

@@ -56,6 +56,10 @@ export class SessionController implements SessionControl {
     return this.open?.desk;
   }
 
+  get username(): string | undefined {
+    return this.session?.username;
+  }
+
   async start(): Promise<void> {
     await this.host.restore();
     // A keystore can lose its key, and signing in again mends that.
@@ -89,7 +93,7 @@ export class SessionController implements SessionControl {
       const [account, id] = await Promise.all([link.readAccount(), this.accounts.identify(link, typedId)]).finally(() =>
         link.close(),
       );
-      await this.adopt({ ...keys, account, accountId: id });
+      await this.adopt({ ...keys, account, accountId: id, username: credentials.username });
       return undefined;
     } catch (error) {
       return faultOf(error);

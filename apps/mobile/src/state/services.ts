@@ -20,6 +20,8 @@ export interface PairingForm {
 
 /** Each of these may close the desk and open another. Ask through `useLeaveGuard` before one that leaves live trading. */
 export interface SessionControl {
+  /** Who is signed in, or was until the session expired. */
+  readonly username: string | undefined;
   /** Resolves with why it failed, or with nothing. */
   signIn(form: SignInForm): Promise<(Fault & { codeNeeded?: boolean }) | undefined>;
   signOut(): Promise<void>;

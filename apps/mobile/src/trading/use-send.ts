@@ -8,7 +8,7 @@ import { useDesk } from './desk.ts';
 function toastOf({ type }: Action, { status, code, message }: Mishap): Omit<Toast, 'id'> {
   return {
     tone: status === 'unknown' ? 'warning' : 'bad',
-    message,
+    message: type === 'cancel' && status !== 'unknown' ? `Not cancelled. ${message}` : message,
     // A refusal's code is ours, and would mean nothing to the trader.
     code: status === 'refused' ? undefined : code,
     // A bet that the trader believes gone may still match, so that is said until it is read.

@@ -9,7 +9,7 @@ import {
   sameRunner,
 } from '@greenbook/domain';
 import { type Bet, type ClosePlan, type Dutch, dutchBets, explain } from '@greenbook/engine';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { sumBy } from 'remeda';
 import { sideName } from '../../state/format.ts';
 import { useCloseQuote } from '../../trading/cash-out/close-quote.ts';
@@ -88,10 +88,20 @@ export function DutchProgress({ header, market, dutch, onNew }: Props): ReactEle
   const { marketId } = market;
   const send = useSend();
   const bets = useBets(marketId);
-  const { closing, receipt } = useMarketTrading(marketId) ?? {};
+  const closing = useMarketTrading(marketId)?.closing;
+  const [shortfall, setShortfall] = useState<string>();
   const placed = useMemo(() => dutchBets(dutch, bets), [dutch, bets]);
   const quote = useCloseQuote(market, { type: 'completeDutch', dutchId: dutch.id });
-  const press = useCloseOnPress(quote);
+  const press = useCloseOnPress(quote, {
+    onSent(sending) {
+      setShortfall(undefined);
+      void sending.then((result) => {
+        // A leg that waits says so on its own row, which stays true as it matches.
+        if (result.status === 'ended' && ['notClosed', 'partlyClosed'].includes(result.receipt.outcome))
+          setShortfall(result.receipt.message);
+      });
+    },
+  });
   const { plan: completion, reason } = quote;
   const topUps = completion?.legs ?? [];
   const positions = useBook(marketId, (book) => {
@@ -103,7 +113,6 @@ export function DutchProgress({ header, market, dutch, onNew }: Props): ReactEle
   const waiting = placed.filter((bet) => bet.sizeRemaining > 0);
   const inDoubt = waiting.some((bet) => bet.state !== 'EXECUTABLE');
   const failure = placed.at(-1)?.state === 'FAILED' ? placed.at(-1)?.errorCode : undefined;
-  const shortfall = receipt && receipt.outcome !== 'closed' && !closing ? receipt.message : undefined;
 
   const startAnother = (): void => {
     // One that still waits is kept, so that it can be completed later.
@@ -140,7 +149,9 @@ export function DutchProgress({ header, market, dutch, onNew }: Props): ReactEle
   return (
     <Screen scroll {...header} footer={footer}>
       {failure !== undefined && <Notice tone="bad" message={explain(failure)} code={failure} testID="dutch-failed" />}
-      {shortfall !== undefined && <Notice tone="warning" message={shortfall} testID="dutch-shortfall" />}
+      {shortfall !== undefined && completion?.status !== 'flat' && (
+        <Notice tone="warning" message={shortfall} testID="dutch-shortfall" />
+      )}
       <Heading>Legs</Heading>
       {dutch.legs.map((leg) => (
         <LegRow

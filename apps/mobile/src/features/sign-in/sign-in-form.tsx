@@ -31,7 +31,12 @@ export function SignInForm(): ReactElement {
   const [revealed, setRevealed] = useState(false);
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { username: '', password: '', appKey: device.appKey || (addresses.standIn ? 'demo' : ''), code: '' },
+    defaultValues: {
+      username: session.username ?? '',
+      password: '',
+      appKey: device.appKey || (addresses.standIn ? 'demo' : ''),
+      code: '',
+    },
   });
 
   const send = handleSubmit(async (form) => {

@@ -62,7 +62,7 @@ const ChoiceRow = memo(function ChoiceRow({ market, choice, onChoose }: ChoicePr
             {caveat}
           </Text>
         )}
-        {cancels > 0 && (
+        {cancels > 0 && !reason && (
           <Text size="small" color="muted">
             Cancels {counted(cancels, 'unmatched bet')}
           </Text>

@@ -18,7 +18,7 @@ export function sendClose(send: Send, quote: ShownClose): Promise<CloseResult> {
 interface Options {
   /** Some quotes are to be read in full before they are sent. */
   read?: { when(quote: CloseQuote): boolean; open(): void };
-  onSent?(): void;
+  onSent?(result: Promise<CloseResult>): void;
 }
 
 /** The handlers of a control that shows this quote. It closes on the terms that it showed at touch-down. */
@@ -26,8 +26,8 @@ export function useCloseOnPress(quote: CloseQuote, { read, onSent }: Options = {
   const send = useSend();
   return useTouchDown(quote, (touched) => {
     if (read?.when(touched)) return read.open();
-    void sendClose(send, touched);
+    const result = sendClose(send, touched);
     tick();
-    onSent?.();
+    onSent?.(result);
   });
 }
