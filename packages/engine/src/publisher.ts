@@ -96,7 +96,7 @@ export class Publisher {
     this.setNeeds(
       marketId,
       armed.count,
-      matched.length + unmatched.length > 0 || (bets.at(-1)?.sentAt ?? 0) > closedAt,
+      matched.length + unmatched.length > 0 || lists.closing || (bets.at(-1)?.sentAt ?? 0) > closedAt,
     );
     if (bets.length + armed.rules.length === 0) {
       limit.follow(marketId, undefined);

@@ -173,3 +173,14 @@ test('an old bet that still rests counts beside a successor that the exchange ha
     countedOnce([old, { ...old, id: 'new', price: 202, movedFrom: 'old', state }]).map(({ id }) => id);
   assert.deepEqual([ids('PENDING'), ids('EXECUTABLE')], [['new'], ['old', 'new']]);
 });
+
+test('a market that is off screen, with only an unmatched bet, keeps its prices until its close has ended', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  await rig.bet(market, 'BACK', 900, 500);
+  market.leave();
+  await rig.settle();
+  const { outcome, message } = await rig.outcome(rig.cashOut(market), 1000);
+  assert.equal(outcome, 'closed', message);
+  assert.deepEqual(rig.watched, []);
+});

@@ -38,7 +38,7 @@ async function tradesIn(desk: Desk, result: SettledMarket): Promise<MarketTrade[
   const cache = cacheOf(desk);
   const known = cache.get(keyOf(result));
   if (known) return known;
-  const trades = tradesOf(await desk.ledger.listSettledBets(result.marketId))
+  const trades = tradesOf(await desk.ledger.listSettledBets(result.marketId), result.startTime)
     .map((trade, index) => ({ ...trade, result, key: `${result.marketId} ${index}` }))
     .reverse();
   cache.set(keyOf(result), trades);
