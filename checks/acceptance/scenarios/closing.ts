@@ -54,7 +54,7 @@ export const scenarios: Scenario[] = [
       await app.tap('cash-out-done');
 
       await app.tap(`cash-out-options-${id}`);
-      market.setPrices(0, 980, 1000);
+      market.setOffers(0, { back: [], lay: [[1000, 100_000]] });
       await app.tap('cash-out-share-25');
       await app.expectText('cash-out-send', 'Cash out 33%');
       await app.tap('cash-out-share-100');
@@ -174,6 +174,14 @@ export const scenarios: Scenario[] = [
       await app.tap('slip-confirm');
       await eventually(() => assert.deepEqual(matchedBets(exchange, resting).slice(1), ['LAY 101 12 at 2.5']));
       assert.equal(unmatchedCount(exchange), 0);
+
+      // A drag is held to the one-click limit of 100.
+      resting.setPrices(0, 345, 350);
+      await betElsewhere(exchange, resting, 0, 'LAY', 4900, 300);
+      await expectResting(app, 300);
+      await app.drag('ladder-mine-300', 'ladder-back-310');
+      await app.expectText('toast', /Not moved.*£102\.90/);
+      assert.equal(exchange.requests('replaceOrders').length, 0);
     },
   },
   {

@@ -207,7 +207,7 @@ export class TraderCloses {
       describeProfit(fresh.profit, context.ports.format) + describeProviso(fresh.after, context.ports.format);
     return refusal(
       'TERMS_CHANGED',
-      `${changed ? 'The market has changed' : moved} since you saw it. The figure is now ${figure}.`,
+      `${changed ? 'The market has changed' : moved} since you saw it. The figure had become ${figure}.`,
     );
   }
 }
