@@ -56,7 +56,9 @@ export const scenarios: Scenario[] = [
       await app.tap(`cash-out-options-${id}`);
       market.setOffers(0, { back: [], lay: [[1000, 100_000]] });
       await app.tap('cash-out-share-25');
-      await app.expectText('cash-out-send', 'Cash out 33%');
+      await app.expectText('cash-out-send', 'Too small to close');
+      market.setOffers(0, { lay: [[800, 100_000]] });
+      await app.expectText('cash-out-send', 'Cash out 27%');
       await app.tap('cash-out-share-100');
       await touchThenJump('cash-out-send', 'cash-out-quote');
       await app.expectGone('cash-out-sheet');

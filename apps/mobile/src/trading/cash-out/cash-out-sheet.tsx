@@ -33,8 +33,8 @@ import { useMatched } from '../markets/use-market.ts';
 import { outcomeLines } from '../position/outcome-lines.ts';
 import { OutcomeTable } from '../position/outcome-table.tsx';
 import { Profit } from '../position/profit.tsx';
-import { alteredShare, cashOutCaveat } from './cash-out-words.ts';
-import { hasWork, isClosed, useCloseQuote } from './close-quote.ts';
+import { alteredShare, cashOutCaveat, whyNoBets } from './cash-out-words.ts';
+import { hasWork, useCloseQuote } from './close-quote.ts';
 import { LegList } from './leg-list.tsx';
 import { useCloseOnPress } from './use-close.ts';
 
@@ -136,7 +136,7 @@ export function CashOutSheet({ market, onClose }: { market: Market; onClose(): v
   const caveat = cashOutCaveat(market, quote, format);
   const share = alteredShare(quote) ?? percent;
   const action = `Cash out${share < 100 ? ` ${share}%` : ''}${plan?.raisesWorstCase ? ' anyway' : ''}`;
-  const idle = cancels > 0 ? `Cancel ${counted(cancels, 'bet')}` : 'Nothing to close';
+  const idle = cancels > 0 ? `Cancel ${counted(cancels, 'bet')}` : whyNoBets(quote);
 
   const showScores = (): void => {
     onClose();
@@ -166,7 +166,7 @@ export function CashOutSheet({ market, onClose }: { market: Market; onClose(): v
         )}
         <Button
           tone={plan?.raisesWorstCase ? 'danger' : 'primary'}
-          label={reason ? reasonLabel(reason) : plan && isClosed(plan) ? idle : action}
+          label={reason ? reasonLabel(reason) : plan?.legs.length === 0 ? idle : action}
           testID="cash-out-send"
           busy={busy}
           disabled={reason !== undefined || !hasWork(quote)}

@@ -29,14 +29,20 @@ export function closableShare(plan: CashOutPlan): string | undefined {
   return plan.closedPercent === 0 && plan.legs.length > 0 ? '<1%' : `${plan.closedPercent}%`;
 }
 
-/** Rounding moves a share by this many points without its being news. */
-const SHARE_TOLERANCE = 2;
+/** Rounding moves a share by a point without its being news. */
+const SHARE_TOLERANCE = 1;
 
 /** The share that a part cash-out really closes, where the minimum stake makes that other than was asked. */
 export function alteredShare({ goal, plan }: CloseQuote): number | undefined {
   const asked = goal.type === 'cashOut' ? (goal.percent ?? 100) : 100;
   if (!plan?.legs.length || asked === 100 || isShortOfOffers(plan)) return undefined;
   return Math.abs(plan.sharePercent - asked) > SHARE_TOLERANCE ? plan.sharePercent : undefined;
+}
+
+/** Why a close has no bet to place. */
+export function whyNoBets({ plan }: CloseQuote): string {
+  if (plan?.open.length) return 'Too little on offer';
+  return plan?.remainders.length ? 'Too small to close' : 'Nothing to close';
 }
 
 /** A close that adds risk, rests on an estimate, or that does not do what its button says, is read before it is sent. */

@@ -7,7 +7,7 @@ import type { Format } from '../../../state/format.ts';
 import { useAppSelector } from '../../../state/store.ts';
 import { ReceiptView } from '../../../trading/cash-out/cash-out-receipt.tsx';
 import { CashOutSheet } from '../../../trading/cash-out/cash-out-sheet.tsx';
-import { alteredShare, needsReading } from '../../../trading/cash-out/cash-out-words.ts';
+import { alteredShare, needsReading, whyNoBets } from '../../../trading/cash-out/cash-out-words.ts';
 import { hasWork, useCloseQuote } from '../../../trading/cash-out/close-quote.ts';
 import { useCloseOnPress } from '../../../trading/cash-out/use-close.ts';
 import { useDesk } from '../../../trading/desk.ts';
@@ -55,7 +55,7 @@ function Share({
   return (
     <Row
       title={altered === undefined ? title : `Cash out ${altered}%, the nearest stake`}
-      detail={reason ? reasonLabel(reason) : plan ? detailOf(plan, percent, format) : 'Nothing to close'}
+      detail={reason ? reasonLabel(reason) : plan ? detailOf(plan, percent, format) : whyNoBets(quote)}
       disabled={reason !== undefined || !plan}
       testID={`cash-out-share-${percent}`}
       {...press}
