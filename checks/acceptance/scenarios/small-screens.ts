@@ -72,10 +72,10 @@ export const scenarios: Scenario[] = [
       await fillSlip(app, { runner: '101@-0.75', side: 'back', stake: '2000' });
       for (const [name, turn] of Object.entries({ upright, sideways })) {
         await turn(app);
+        await app.screenshot(`slip-${name}`);
         await app.expectCount('slip-band', 3);
         for (const index of [0, 1, 2]) await app.expectInView({ id: 'slip-band', index });
         for (const id of ['slip-problem', 'slip-stake', 'slip-liability', 'slip-confirm']) await app.expectInView(id);
-        await app.screenshot(`slip-${name}`);
       }
       await app.type('slip-stake', '10');
       await confirmSlip(app);
@@ -86,7 +86,9 @@ export const scenarios: Scenario[] = [
       await app.tap('set-alert');
       await app.expectGone('stop-or-alert');
       market.trade(0, 204, 1000);
-      await app.expectVisible('toast-dismiss');
+      // Once read, it stays until it is dismissed.
+      await app.tap('toast-words');
+      await app.tap('toast-words');
       await app.tap('view-grid');
       await app.expectVisible('toast-dismiss');
       await app.screenshot('alert-upright');

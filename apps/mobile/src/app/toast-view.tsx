@@ -14,7 +14,7 @@ import { Text } from '../ui/text.tsx';
 import { COLUMN_WIDTH, makeStyles, radius, space, TARGET, useTheme } from '../ui/theme.ts';
 import { underToasts } from '../ui/touch-region.tsx';
 
-/** After this long, an alert that stays leaves the header's buttons clear. */
+/** After this long, a toast leaves a market's buttons clear. */
 const WIDE_FOR_MS = 3000;
 /** A market's Grid and Chart buttons. */
 const BUTTONS_WIDTH = 2 * TARGET + space.xs;
@@ -103,11 +103,12 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   const [unfolded, setUnfolded] = useState(false);
   const [stale, setStale] = useState(false);
   useEffect(() => {
-    const timer = toast.urgent ? setTimeout(() => setStale(true), WIDE_FOR_MS) : undefined;
+    const timer = setTimeout(() => setStale(true), WIDE_FOR_MS);
     return () => clearTimeout(timer);
-  }, [toast.urgent]);
+  }, []);
   const elsewhere = useAppSelector(({ session }) => (toast.marketId ?? session.marketInView) !== session.marketInView);
-  const narrow = stale && !unfolded;
+  const overMarket = useAppSelector(({ session }) => session.marketInView !== undefined);
+  const narrow = stale && overMarket && !unfolded;
   // A finger may be on its way to the toast as it leaves.
   useLayoutEffect(() => () => underToasts.changed(), [narrow]);
   const dismiss = (): void => void dispatch(toastDismissed(id));

@@ -12,6 +12,7 @@ import { Segmented } from '../../../ui/segmented.tsx';
 import { SideBySide } from '../../../ui/side-by-side.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { useRoom } from '../../../ui/use-room.ts';
 import { useMarketTerms } from '../market-terms.ts';
 import { SlipExits } from './slip-exits.tsx';
 import { SlipOptions, SmallTakeSpNotice } from './slip-options.tsx';
@@ -58,6 +59,17 @@ export function BetSlip({ market, ticket, onClose }: SlipProps): ReactElement {
   });
 
   const doubled = bet && isEachWay(kind) ? ` (2 × ${format.money(bet.stake.size)})` : '';
+  // On a phone on its side the price and the stake come first, so that an error leaves them in view.
+  const { flat } = useRoom();
+  const sides = (
+    <Segmented
+      label="Side"
+      testID="slip-side"
+      options={SIDES.map((side) => ({ value: side, side, label: sideName(side, kind) }))}
+      value={choices.side}
+      onChange={(side) => choose({ side })}
+    />
+  );
   const footer = (
     <SideBySide>
       <SlipSums market={market} bet={bet} />
@@ -81,13 +93,7 @@ export function BetSlip({ market, ticket, onClose }: SlipProps): ReactElement {
         </>
       }
     >
-      <Segmented
-        label="Side"
-        testID="slip-side"
-        options={SIDES.map((side) => ({ value: side, side, label: sideName(side, kind) }))}
-        value={choices.side}
-        onChange={(side) => choose({ side })}
-      />
+      {!flat && sides}
       <Stack row gap="s" align="flex-start">
         {atStartingPrice === 'any' ? (
           <Stack style={styles.half}>
@@ -107,6 +113,7 @@ export function BetSlip({ market, ticket, onClose }: SlipProps): ReactElement {
         )}
         <StakeField slip={slip} fault={stakeFault} style={styles.half} />
       </Stack>
+      {flat && sides}
       <SlipPresets slip={slip} />
       {terms && (
         <Text size="small" color="muted" testID="slip-terms">
