@@ -45,6 +45,7 @@ export const scenarios: Scenario[] = [
       await sideways(app);
       await app.expectInView('tactic-scalp');
       await app.expectInView('stake-5000');
+      await app.expectInView('runner-102');
       await expectRows(app, 5);
       await app.screenshot('replay-sideways');
       await app.back();

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useAppSelector } from '../../../state/store.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { selectTactics, tacticMarks, tacticWords, useTactic } from '../../../trading/staking/tactics.ts';
-import { TARGET } from '../../../ui/theme.ts';
+import { space, TARGET } from '../../../ui/theme.ts';
 import { TacticsSheet } from '../tactics/tactics-sheet.tsx';
 import { useChooseTactic } from '../tactics/use-choose-tactic.ts';
 import { Key, useKeyStyles } from './key.tsx';
@@ -51,7 +51,7 @@ export const LadderKeys = memo(function LadderKeys({ market, net, share, room, o
   const [tactics, chosen] = [useAppSelector(selectTactics), useTactic(market)];
   const choose = useChooseTactic(market);
   const [open, setOpen] = useState(false);
-  const ownRow = (tactics.length + SHARES.length + 1) * TARGET <= room;
+  const ownRow = (tactics.length + SHARES.length + 1) * TARGET + space.s <= room;
   const shareAndClose = (next: NetShare | undefined): void => {
     onShare(next);
     setOpen(false);
@@ -67,7 +67,11 @@ export const LadderKeys = memo(function LadderKeys({ market, net, share, room, o
             style={styles.fixed}
             onPress={() => setOpen(true)}
           />
-          <View role="radiogroup" aria-label="Tactic" style={[styles.group, { flex: tactics.length }]}>
+          <View
+            role="radiogroup"
+            aria-label="Tactic"
+            style={[styles.group, { flex: tactics.length, minWidth: tactics.length * TARGET }]}
+          >
             {tactics.map((tactic) => (
               <Key
                 key={tactic.id}

@@ -70,7 +70,8 @@ function fillCell(brush: Brush, row: LadderRow, { name, x, width }: Column, y: n
   } else if (name === 'price') {
     if (row.lastTraded) brush.box(x, y, width - 1, rowHeight, look.grey ? colors.muted : colors.text);
     if (row.stop !== '') inset(colors.warningSoft);
-    if (row.average) brush.box(x, y, 4, rowHeight, row.average === 'BACK' ? colors.backText : colors.layText);
+    if (row.average)
+      brush.box(x + 2, y + 2, 3, rowHeight - 5, row.average === 'BACK' ? colors.backText : colors.layText);
   } else if (name === 'traded') {
     if (row.volume > 0) inset(colors.line, row.volume);
   } else if (name === 'mine' && row.ownLook !== undefined) inset(ownColors(row, colors)[0]);
