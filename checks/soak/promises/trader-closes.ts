@@ -1,6 +1,6 @@
 // Promises about a close that the trader asks for: its figures are true, and nothing needless stands in its way.
 import type { Desk } from '@greenbook/desk';
-import type { MarketBook } from '@greenbook/domain';
+import type { Levels, MarketBook, RunnerBook } from '@greenbook/domain';
 import type { Bet, CloseIntent, CloseResult } from '@greenbook/engine';
 import { sumBy } from 'remeda';
 import { matchedOf, roundingOf, worstOf } from '../audit/auditor.ts';
@@ -9,9 +9,17 @@ import { fillsOf, priceReaching, pricesOf, ticksWorse } from '../audit/prices.ts
 import type { World } from '../world.ts';
 import { contestOf, isLimitRefusal } from './limits.ts';
 
+/** Polling reads the best offers and the full depth in separate calls. The soak's markets have no cross-matched money. */
+function isOfTwoAges({ virtualToBack, virtualToLay, availableToBack, availableToLay }: RunnerBook): boolean {
+  const differ = (best: Levels, full: Levels) =>
+    best.prices.some((price, level) => price !== full.prices[level] || best.sizes[level] !== full.sizes[level]);
+  return differ(virtualToBack, availableToBack) || differ(virtualToLay, availableToLay);
+}
+
 /** The figure on screen is what the legs would make on the screen's book, and the least is that less their slippage. */
 export function checkShown(world: World, { marketId, goal, shown }: CloseIntent, book: MarketBook, bets: Bet[]): void {
   const expect = (holds: boolean, fault: () => string) => world.witness.expect('shown-terms', holds, fault);
+  if (book.runners.some(isOfTwoAges)) return;
   const contest = contestOf(world, marketId, book);
   const resting = bets.filter(({ betId }) => betId !== undefined);
   const wagers = matchedOf(bets);

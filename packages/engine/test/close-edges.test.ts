@@ -154,6 +154,14 @@ test('a moved hedge leaves out what another bet closes while it is being cancell
   assert.deepEqual(rig.shown(market, 'hedge').at(-1), 'LAY 384@305 EXECUTION_COMPLETE');
 });
 
+test('a hedge that was raised to the minimum is sized from the position when it is moved', async () => {
+  const { rig, market } = await holding('BACK', 100);
+  await rig.prices(market, 400, 410);
+  await rig.touchHedge(market, 350).lift();
+  await rig.move(rig.bets(market, 'hedge')[0].id, 200);
+  assert.deepEqual(rig.shown(market, 'hedge'), ['LAY 100@350 CANCELLED', 'LAY 150@200 EXECUTABLE']);
+});
+
 test('a stop fires though the list of ended bets is down, and a bet that was never received is in its way', async () => {
   const { rig, market } = await holding('BACK', 1000, { exits: { stop: 3 } });
   Object.assign(rig.wire, { listEndedOrders: failing, place: () => [{ status: 'unknown', code: 'TIMEOUT' }] });

@@ -24,7 +24,9 @@ export function shareLeft(kind: MarketKind, atFirst: Standing, now: Standing): S
   // An offset or a stop has only its own entries to close, so the rest of the runner's position may shrink first.
   const spare = bet.covers ? Math.max(0, heldWithout(atFirst) - meantSwing) : 0;
   const closedOtherwise = Math.max(0, heldWithout(atFirst) - heldWithout(now) - spare);
-  const swing = Math.max(0, own - closedOtherwise);
+  // A hedge that was raised to the minimum stake stands for more than there is.
+  const most = bet.purpose === 'hedge' ? heldWithout(now) - (meantSwing - own) : Infinity;
+  const swing = Math.max(0, Math.min(most, own - closedOtherwise));
   const stake = swing === 0 ? 0 : ((meant - sizeMatched) * swing) / own;
   return { ...bet, side: opposite(bet.side), stake, swing: Math.round(swing) };
 }
