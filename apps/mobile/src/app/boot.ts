@@ -1,16 +1,13 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
-import { loadAsync } from 'expo-font';
 import { AppState } from 'react-native';
-import { loadAddresses } from '../platform/addresses';
 import { onNetworkChange } from '../platform/network';
-import { openStorage } from '../platform/storage.ts';
 import { damageFound } from '../state/damage.ts';
 import { deskApi } from '../state/desk-api.ts';
 import { keepPreferencesSaved, loadPreferences } from '../state/preferences.ts';
 import type { Services } from '../state/services.ts';
 import { sessionChanged } from '../state/session.ts';
 import { type AppStore, createAppStore } from '../state/store.ts';
-import { fontFiles } from '../ui/fonts.ts';
+import { loadDeviceParts } from './device-parts.ts';
 import { SessionController } from './session-controller.ts';
 
 export interface RunningApp extends Services {
@@ -21,7 +18,7 @@ export interface RunningApp extends Services {
 
 /** Starts everything that lives outside React, so that a screen which crashes takes no stop down with it. */
 export async function boot(): Promise<RunningApp> {
-  const [addresses, storage] = await Promise.all([loadAddresses(), openStorage(), loadAsync(fontFiles)]);
+  const [addresses, storage] = await loadDeviceParts();
   const preferences = storage.store('preferences');
   const { state: saved, lost } = await loadPreferences(preferences, storage.repaired);
   const store: AppStore = createAppStore(saved, { desk: () => session.desk });
