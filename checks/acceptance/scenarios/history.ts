@@ -72,13 +72,16 @@ export const scenarios: Scenario[] = [
           .trim()
           .split('\r\n')
           .slice(1)
-          .map((row) => row.split(',').slice(7).join()),
+          .map((row) => row.split(',').slice(7, -1).join()),
         [`"'=HYPERLINK(""x"")",0,Back,3,10,20,GBP`, `"'=HYPERLINK(""x"")",0,Lay,3,4,-8,GBP`],
       );
       await app.tap('history-every-sport');
       await app.tap('history-export');
       const { text } = await app.download('export-markets');
-      assert.match(text, /Marlow Downs,.*,2,12,0\.6,11\.4,GBP\r\n.*Old Town v New Town,.*,1,-5,0,-5,GBP\r\n$/);
+      assert.match(
+        text,
+        /Marlow Downs,.*,2,12,0\.6,11\.4,GBP,[\d :-]{19}\r\n.*Old Town v New Town,.*,1,-5,0,-5,GBP,[\d :-]{19}\r\n$/,
+      );
 
       exchange.inject({ on: 'listClearedOrders', error: 'INVALID_INPUT_DATA', times: 100 });
       await app.tap('history-period-30');
