@@ -22,7 +22,12 @@ export function leastCover({ market }: World, exit: Placing, entryIds = [exit.pa
   const moments = market(exit.marketId).history.since(-Infinity);
   if (moments[0]?.isLine) return 1;
   const slippage = exit.purpose === 'stop' && exit.side === 'LAY' ? 0.8 : 1;
-  return Math.min(1, (exit.price * slippage) / entryPriceOf(moments, entryIds));
+  // One that the trader moved through the market is sized at what is on offer.
+  const offered = moments.flatMap(
+    ({ at, prices }) => (at <= exit.at && prices.get(exit.selectionId)?.LAY[0]?.[0]) || [],
+  );
+  const price = exit.isTradersClose && exit.side === 'LAY' ? Math.min(exit.price, ...offered) : exit.price;
+  return Math.min(1, (price * slippage) / entryPriceOf(moments, entryIds));
 }
 
 /** An offset closes its own entry. A stop's bet may close every entry with a stop on its runner. */

@@ -162,6 +162,34 @@ test('a hedge that was raised to the minimum is sized from the position when it 
   assert.deepEqual(rig.shown(market, 'hedge'), ['LAY 100@350 CANCELLED', 'LAY 150@200 EXECUTABLE']);
 });
 
+test('a rule stands while one runner has no offers, whatever remainder another has', async () => {
+  const { rig, market } = await withRemainder({ startTime: START + 60_000 });
+  market.setPrices(1, 400, 410);
+  await rig.bet(market, 'BACK', 400, 1000, { runner: 1 });
+  await rig.bet(market, 'BACK', 900, 1000, { runner: 1 });
+  await rig.addRule({ marketId: market.marketId, type: 'cashOutBeforeOff', seconds: 30 });
+  market.setOffers(1, { back: [], lay: [[600, 50_000]] });
+  await rig.settle(35_000);
+  assert.deepEqual(
+    rig.trading(market).rules.map(({ status }) => status),
+    ['stillOpen'],
+  );
+});
+
+test('a halt refuses a bet that adds risk once just one of the unmatched bets is cancelled', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  for (const runner of [1, 2]) market.setPrices(runner, 300, 305);
+  await rig.bet(market, 'BACK', 300, 1000);
+  await rig.bet(market, 'BACK', 300, 1000, { runner: 2 });
+  await rig.bet(market, 'BACK', 500, 1000);
+  await rig.bet(market, 'LAY', 250, 1000);
+  await rig.send({ type: 'setHalted', halted: true });
+  // With the waiting lay matched and the waiting back cancelled, the worst would go from -20.00 to -23.00.
+  assert.equal(rig.check(rig.intent(market, 'BACK', 300, 1800, { runner: 1 })).code, 'HALTED');
+  assert.equal(rig.check(rig.intent(market, 'BACK', 300, 1000, { runner: 1 })).status, 'allowed');
+});
+
 test('a stop fires though the list of ended bets is down, and a bet that was never received is in its way', async () => {
   const { rig, market } = await holding('BACK', 1000, { exits: { stop: 3 } });
   Object.assign(rig.wire, { listEndedOrders: failing, place: () => [{ status: 'unknown', code: 'TIMEOUT' }] });

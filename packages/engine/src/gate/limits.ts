@@ -4,11 +4,12 @@ import {
   type MarketShape,
   type Money,
   type PositionOrder,
+  runnerKey,
   type Stake,
   sameRunner,
   worstCase,
 } from '@greenbook/domain';
-import { sumBy } from 'remeda';
+import { sumBy, uniqueBy } from 'remeda';
 import type { MessageFormat } from '../api/engine.ts';
 import type { Refusal } from '../api/results.ts';
 import type { Bet, EngineState } from '../api/state.ts';
@@ -49,6 +50,11 @@ export function addsRisk(state: EngineState, proposal: Proposal): boolean {
     unmatched,
     unmatched.filter((bet) => isOn(bet, true)),
     unmatched.filter((bet) => !isOn(bet, false)),
+    // For each winner, just the bets that would lose by it.
+    unmatched.filter(({ side }) => side === 'BACK'),
+    ...uniqueBy(unmatched, runnerKey).map((winner) =>
+      unmatched.filter((bet) => sameRunner(bet, winner) === (bet.side === 'LAY')),
+    ),
   ];
   return subsets.some((subset) => {
     const others = [...matched, ...subset];

@@ -185,10 +185,13 @@ export class RuleWatch {
     if (reason || !isDue || !stands) return refusal(reason ?? 'NOT_DUE');
     const fair = new FairMarket(moment, fairTerms(context));
     const plan = rule.type === 'cashOutAtProfit' ? fair.taking() : fair.offering();
-    if (plan.status === 'none') return refusal('NO_OFFERS', describeOpen(directory, marketId, plan.open));
-    if (priceIsLine(moment.market.kind) && plan.raisesWorstCase) return refusal('RAISES_WORST_CASE');
+    const clearing = { lineage: { purpose: 'cashOut' }, isInTheWay: () => true } as const;
+    const isAllOnOffer = plan.open.length === 0;
     // It may have fired only to cancel.
-    const legs = hasMoreThanRemainder(fair.value()) && hasMoreThanRemainder(plan) ? plan.legs : [];
-    return { plan: { ...plan, legs }, lineage: { purpose: 'cashOut' }, isInTheWay: () => true };
+    if (!hasMoreThanRemainder(fair.value()) || (isAllOnOffer && !hasMoreThanRemainder(plan)))
+      return { ...clearing, plan: { ...plan, legs: [] } };
+    if (!hasMoreThanRemainder(plan)) return refusal('NO_OFFERS', describeOpen(directory, marketId, plan.open));
+    if (priceIsLine(moment.market.kind) && plan.raisesWorstCase) return refusal('RAISES_WORST_CASE');
+    return { ...clearing, plan };
   }
 }
