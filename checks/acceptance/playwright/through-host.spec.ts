@@ -3,7 +3,8 @@ import { CADDY_BIN } from '../../host/programs.ts';
 import { loadScenarios } from '../scenario.ts';
 import { runThroughHost } from './through-host.ts';
 
-const TRADING_TOPICS = /^(cash-out|closing|defaults-and-rules|dutch|exits|history|ladder|market|scoreline|unmatched):/;
+const TRADING_TOPICS =
+  /^(cash-out|closing|defaults-and-rules|dutch|exits|history|ladder|market|scoreline|strategies|unmatched):/;
 
 const scenarios = (await loadScenarios()).filter(({ name, ownEngine }) => TRADING_TOPICS.test(name) && !ownEngine);
 

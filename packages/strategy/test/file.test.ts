@@ -95,7 +95,7 @@ test('everything that the editor can add is valid, and each part of its sentence
 test('a rule reads as sentences', () => {
   const lines = ruleLines(findTemplate('back-steamer').strategy, 0, format).map(({ sentence }) => plainText(sentence));
   assert.equal(lines[0], 'Act from 300 s before the off on each runner');
-  assert.equal(lines[1], 'If the fall from its high at the last traded price is at least 3 ticks');
+  assert.equal(lines[1], "If the last traded price's fall from its high is at least 3 ticks");
   assert.equal(lines.at(-1), 'Do so once for each runner');
 });
 

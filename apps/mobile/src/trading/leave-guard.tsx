@@ -26,7 +26,7 @@ export function useLeaveGuard(): LeaveGuard {
         message={
           desk?.replay
             ? 'Its bets are forgotten when it ends.'
-            : `You have ${counted(armed, 'automatic exit')} armed with real money. No stop, offset or rule will fire until you are back in live trading. Bets resting at the exchange stay there.`
+            : `You have ${counted(armed, 'automatic exit')} armed with real money. No stop, offset, rule or strategy will fire until you are back in live trading. Bets resting at the exchange stay there.`
         }
         confirmLabel={asking.confirmLabel}
         onConfirm={() => void asking.leave()}

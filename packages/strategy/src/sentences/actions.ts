@@ -13,7 +13,7 @@ const ACTIONS = {
 } as const;
 
 const STAKING = { fixed: 'as the stake', liabilityFixed: 'as the liability', percentBalance: 'of the balance' };
-const BET_PRICES = { ...PRICE_WORDS, startingPrice: 'starting price' };
+const BET_PRICES = { ...PRICE_WORDS, lastTraded: 'last traded price', startingPrice: 'starting price' };
 const AT_THE_OFF = { lapse: 'lapses', keep: 'is kept', takeStartingPrice: 'takes the starting price' };
 const DUTCH_MODES = {
   totalStake: 'backing for a total stake of',
@@ -73,14 +73,14 @@ function betTerms(bet: BetAction, path: Path): Sentence {
     'and',
     numberPart(exit('stop', stopTicks), field('stopTicks'), 'Stop ticks', '0 for none.'),
     ...(stopTicks > 0 || trailing ? [trailPart] : []),
-    'What is unmatched',
+    'while what is unmatched',
     numberPart(
       seconds > 0 ? `is cancelled after ${seconds} s` : 'waits',
       field('cancelAfterSeconds'),
       'Seconds before cancelling',
       '0 to let it wait.',
     ),
-    'and at the off it',
+    'and at the off',
     choicePart(AT_THE_OFF, bet.atTheOff, field('atTheOff'), 'At the off'),
   ];
 }

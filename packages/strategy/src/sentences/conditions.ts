@@ -22,10 +22,10 @@ const MEASURES: { [C in Measured as C['type']]: [words: string, unit: Unit, exam
   price: ['price', 'price', { price: 'back', is: 'atMost', value: 10 }],
   priceAtOff: ['price at the off', 'price', { price: 'lastTraded', is: 'atLeast', value: 3 }],
   spread: ['spread', 'ticks', { is: 'atMost', value: 2 }],
-  move: ['recent move', 'move', { price: 'lastTraded', seconds: 30, is: 'atMost', value: -3 }],
-  moveSinceOff: ['move since the off', 'move', { price: 'lastTraded', is: 'atLeast', value: 10 }],
-  belowHigh: ['fall from its high', 'ticks', { price: 'lastTraded', is: 'atLeast', value: 3 }],
-  aboveLow: ['rise from its low', 'ticks', { price: 'lastTraded', is: 'atLeast', value: 3 }],
+  move: ["price's move", 'move', { price: 'lastTraded', seconds: 30, is: 'atMost', value: -3 }],
+  moveSinceOff: ["price's move since the off", 'move', { price: 'lastTraded', is: 'atLeast', value: 10 }],
+  belowHigh: ["price's fall from its high", 'ticks', { price: 'lastTraded', is: 'atLeast', value: 3 }],
+  aboveLow: ["price's rise from its low", 'ticks', { price: 'lastTraded', is: 'atLeast', value: 3 }],
   runnerVolume: ["runner's volume", 'money', { is: 'atLeast', value: 1000 }],
   marketVolume: ["market's volume", 'money', { is: 'atLeast', value: 10_000 }],
   weightOfMoney: ['weight of money', 'percent', { depth: 3, is: 'atLeast', value: 70 }],
@@ -96,8 +96,8 @@ function subject(condition: Measured, path: Path, name: Part): Sentence {
   const { back, lay } = PRICE_WORDS;
   const words = condition.type === 'bookPercent' ? ({ back, lay } as typeof PRICE_WORDS) : PRICE_WORDS;
   const price = choicePart(words, condition.price, [...path, 'price'], 'Which price');
-  if (condition.type !== 'move') return [name, 'at the', price];
-  return [name, 'at the', price, 'over', numberPart(`${condition.seconds} s`, [...path, 'seconds'], 'Seconds')];
+  if (condition.type !== 'move') return [price, name];
+  return [price, name, 'over the last', numberPart(`${condition.seconds} s`, [...path, 'seconds'], 'Seconds')];
 }
 
 /** One condition. A group's members have sentences of their own. */

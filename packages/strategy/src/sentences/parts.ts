@@ -48,4 +48,4 @@ export function choicePart<Key extends string>(words: Record<Key, string>, key: 
   return { text: words[key], edit: { type: 'choice', path, label, choices } };
 }
 
-export const PRICE_WORDS = { back: 'best back', lay: 'best lay', lastTraded: 'last traded price' } as const;
+export const PRICE_WORDS = { back: 'best back', lay: 'best lay', lastTraded: 'last traded' } as const;

@@ -50,9 +50,12 @@ function runnersSentence({ runners }: StrategyRule, path: Path): Sentence {
       return [
         'the',
         numberPart(ordinal(runners.from), [...path, 'from'], 'First rank', '1 is the favourite.'),
-        'to the',
-        numberPart(ordinal(runners.to), [...path, 'to'], 'Last rank', '1 is the favourite.'),
         named('in the betting'),
+        numberPart(
+          runners.to === runners.from ? 'alone' : `down to the ${ordinal(runners.to)}`,
+          [...path, 'to'],
+          'Last rank',
+        ),
       ];
     case 'card':
       return ['the', numberPart(ordinal(runners.position), [...path, 'position'], 'Place'), named('on the card')];

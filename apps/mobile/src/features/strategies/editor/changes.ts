@@ -27,6 +27,9 @@ export function changed(strategy: Strategy, path: Path, value: unknown): Strateg
   if (inRule === 'do' && rest.length === 1 && (value as RuleAction | undefined)?.type === 'dutch') {
     return withValue(next, [...path.slice(0, 2), 'per'], 'market');
   }
+  if (path.at(-1) === 'from' && valueAt(strategy, path) === valueAt(strategy, [...parent, 'to'])) {
+    return withValue(next, [...parent, 'to'], value);
+  }
   if (path.at(-1) === 'stopTicks' && value === 0) return withValue(next, [...parent, 'trailing'], false);
   const emptiedGroup = parent.at(-1) === 'of' && (valueAt(next, parent) as unknown[]).length === 0;
   return emptiedGroup ? changed(strategy, parent.slice(0, -1), undefined) : next;

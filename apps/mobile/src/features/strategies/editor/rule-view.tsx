@@ -53,6 +53,12 @@ export function RuleView({ strategy, index, problems, preview, onEdit, onChange 
           />
         )}
       </Stack>
+      {problems.map((problem) => (
+        <Notice key={problem} tone="bad" message={problem} testID="strategy-problem" />
+      ))}
+      {preview && (
+        <Notice tone={preview.fires ? 'good' : 'neutral'} message={preview.text} testID={`rule-${index}-preview`} />
+      )}
       {ruleLines(strategy, index, format).map(({ kind, path: at, depth, sentence }) => {
         const group = kind === 'condition' && isGroup(valueAt(strategy, at) as Condition);
         const end = group ? (valueAt(strategy, [...at, 'of']) as unknown[]).length : 0;
@@ -84,12 +90,6 @@ export function RuleView({ strategy, index, problems, preview, onEdit, onChange 
           onPress={() => add('action', [...path, 'do'])}
         />
       </Stack>
-      {problems.map((problem) => (
-        <Notice key={problem} tone="bad" message={problem} testID="strategy-problem" />
-      ))}
-      {preview && (
-        <Notice tone={preview.fires ? 'good' : 'neutral'} message={preview.text} testID={`rule-${index}-preview`} />
-      )}
     </Block>
   );
 }
