@@ -105,6 +105,18 @@ export const PLANTED_BUGS = {
     wrong: 'this.desk.engine.send({ id: this.clock.now() + ',
     breaks: 'commands',
   },
+  'restart-forgets-firings': {
+    file: 'strategies/strategies.ts',
+    right: 'dealings.restore(saved.dealings)',
+    wrong: 'dealings.restore(saved.dealings.map((record) => ({ ...record, fired: [] })))',
+    breaks: 'strategy-entries',
+  },
+  'strategy-passes-budget': {
+    file: 'strategies/entries.ts',
+    right: 'const left = budgetLeft(run);',
+    wrong: 'const left = Infinity;',
+    breaks: 'strategy-limits',
+  },
 } as const satisfies Record<string, { inHost?: true; file: string; right: string; wrong: string; breaks: PromiseName }>;
 
 export type PlantedBug = keyof typeof PLANTED_BUGS;

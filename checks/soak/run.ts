@@ -6,15 +6,17 @@ import { DEVICE_EVENTS, Hosting } from './host/hosting.ts';
 import { checkLedger } from './promises/ledger.ts';
 import { checkProtection } from './promises/protection.ts';
 import { checkCommands } from './promises/sending.ts';
+import { checkStrategy } from './promises/strategies.ts';
 import { keepWatch } from './promises/watchman.ts';
 import type { Happenings } from './scene.ts';
+import { STRATEGY_EVERY, strategyTrades } from './strategy-trader.ts';
 import { TRADES } from './trader.ts';
 import type { Fault, PromiseName } from './witness.ts';
 import { createWorld, NO_HAZARDS, type World } from './world.ts';
 
 const TURNS = 40;
 const PAUSES_MS = [0, 0, 0, 20, 150, 150, 400, 400, 400, 1000, 1000, 2500, 7000] as const;
-const ALWAYS = new Set(['bet', 'priceMove']);
+const ALWAYS = new Set(['bet', 'startStrategy', 'priceMove']);
 /** The longest that a late reply, a timed-out bet and then a stop's orders can take, with room to spare. */
 const CALM_STEP_MS = 20_000;
 const MOST_CALM_STEPS = 6;
@@ -78,9 +80,10 @@ class Phone {
 
 async function trade(world: World, phone: Phone): Promise<void> {
   const { dice, clock } = world;
+  const trades = world.seed % STRATEGY_EVERY === 0 ? strategyTrades(world) : TRADES;
   const linkEvents: Happenings = world.soundLink ? {} : { ...LINK_EVENTS, loseSignal: [1, () => phone.loseSignal()] };
   const happenings = {
-    ...TRADES,
+    ...trades,
     ...MARKET_EVENTS,
     ...PHONE_EVENTS,
     ...linkEvents,
@@ -133,6 +136,7 @@ async function calmDown(world: World, phone: Phone): Promise<void> {
   world.note(() => '== every call is up');
   world.conditions.down.clear();
   await awaitPromise(world, 'ledger', () => checkLedger(world, phone.state()));
+  await awaitPromise(world, 'strategy-limits', () => checkStrategy(world, phone.state()));
   await awaitPromise(world, 'protected', () => checkProtection(world, phone.state()));
   await awaitPromise(world, 'link', () => phone.hosting?.differences(phone.app) ?? []);
 }

@@ -9,6 +9,7 @@ import type {
   Result,
   RuleRequest,
 } from '@greenbook/engine';
+import type { Strategy } from '@greenbook/strategy';
 import type { Moment } from './audit/market-history.ts';
 
 export interface Tap extends RunnerId {
@@ -25,6 +26,8 @@ export interface Placing extends PlaceInstruction {
   marketId: string;
   purpose: BetPurpose;
   parentId: string | undefined;
+  /** The strategy's rule that caused it. */
+  rule: string | undefined;
   /** It left for a close of the trader's, or for a closing bet that the trader moved. */
   isTradersClose: boolean;
 }
@@ -55,6 +58,8 @@ export type PromiseName =
   | 'true-trigger'
   | 'limits-hold'
   | 'closes-pass'
+  | 'strategy-entries'
+  | 'strategy-limits'
   | 'guarded'
   | 'rules-persist'
   | 'protected'
@@ -97,6 +102,8 @@ export class Witness {
   readonly meddled = new Set<string>();
   /** Exits that stood as failed when another was sent in their market. */
   readonly replaced = new Set<string>();
+  /** In a run that has one. */
+  strategy: Strategy | undefined;
   storageFailed = false;
   private readonly note: (line: () => string) => void;
 

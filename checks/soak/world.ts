@@ -36,6 +36,7 @@ export interface Conditions {
 
 /** Everything that outlives the app. */
 export interface World {
+  seed: number;
   dice: Dice;
   clock: ManualClock;
   exchange: StandIn;
@@ -106,7 +107,7 @@ export async function createWorld(seed: number, trace: ((line: string) => void) 
   note(() => JSON.stringify({ soundLink, hazards, streams, clockErrorMs, policy, endedBets, movedRefs }));
   let ids = 0;
   return {
-    ...{ dice, clock, exchange, markets, policy, soundLink, hazards, streams, note },
+    ...{ seed, dice, clock, exchange, markets, policy, soundLink, hazards, streams, note },
     journal: new MemoryJournal(),
     conditions: { online: true, diskFull: false, down: new Set(), laggingSince: undefined, clockErrorMs },
     delays: new Delays(clock, streams),

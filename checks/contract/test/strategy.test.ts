@@ -66,7 +66,8 @@ async function throughStandIn(recording, strategy) {
 
 for (const id of ['back-steamer', 'lay-in-running', 'scalp']) {
   test(`${id} sends the same bets in a back-test and live through the stand-in`, async () => {
-    const recording = await generatedRace(1);
+    // Generated prices change on the second, and no link can be held to which of a timer and a message is first.
+    const recording = (await generatedRace(1)).replace(/"pt":(\d+)/g, (_, pt) => `"pt":${Number(pt) + 7}`);
     const strategy = { ...template(id), limits: { perMarket: 500, lossBudget: 500 } };
     const [{ bets, profit, commission }] = (
       await backtestFile(fileOf(recording), { strategies: [strategy], keepBets: true })

@@ -109,7 +109,9 @@ export function isMove({ witness }: World, { marketId, price }: Pick<Placing, 'm
 /** Of our own bets, those that the close had to cancel first: they could match it, or match after it and reverse it. */
 function isInTheWay(world: World, moment: Moment, leg: Placing, bet: Order): boolean {
   if (bet.sizeRemaining === 0 || bet.selectionId !== leg.selectionId) return false;
-  if (leg.purpose !== 'stop' && !isMove(world, leg)) return true;
+  // A strategy's close clears its own bets, and leaves the trader's unless they would match it.
+  const clearsAll = leg.rule === undefined || world.witness.placingOf(bet)?.rule !== undefined;
+  if (leg.purpose !== 'stop' && !isMove(world, leg) && clearsAll) return true;
   const wouldMatch = bet.side !== leg.side && ticksWorse(moment, leg.side, leg.price, bet.price) >= 0;
   return wouldMatch || (leg.parentId !== undefined && world.witness.placingOf(bet)?.parentId === leg.parentId);
 }
@@ -156,7 +158,8 @@ function checkPrice(world: World, moments: Moment[], request: PlaceRequest, legs
     close.shown.marketVersion === marketVersion && holdsAtSome(moments, (moment) => keepsTerms(moment, legs, close));
   if (legs.some((leg) => isMove(world, leg)) || asked.some(keeps)) return;
 
-  const isAutomatic = isStop || state.trading[marketId]?.rules.some(({ type }) => type !== 'priceAlert');
+  const isAutomatic =
+    isStop || legs[0]?.rule !== undefined || state.trading[marketId]?.rules.some(({ type }) => type !== 'priceAlert');
   const slippage = isStop ? policy.stopSlippageTicks : policy.cashOutSlippageTicks;
   if (isAutomatic && legs.every((leg) => moments.some((moment) => isNearFair(world, moment, leg, slippage)))) return;
 

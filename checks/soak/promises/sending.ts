@@ -5,6 +5,7 @@ import { isExit, type Placing } from '../witness.ts';
 import type { World } from '../world.ts';
 import { checkClose, checkMovedClose, isMove } from './closes.ts';
 import { checkWithinEntry } from './exits.ts';
+import { checkStrategyEntries } from './strategies.ts';
 
 interface OrderCall {
   method: string;
@@ -39,9 +40,10 @@ export function checkPlacing(world: World, request: PlaceRequest, state: EngineS
     const isTradersClose =
       (isClosing && ['cashOut', 'hedge', 'dutch'].includes(purpose)) ||
       (isExit({ purpose }) && isMove(world, { marketId, price: instruction.price }));
-    return { ...instruction, at: clock.now(), marketId, purpose, parentId, isTradersClose };
+    return { ...instruction, at: clock.now(), marketId, purpose, parentId, isTradersClose, rule: bet?.firing?.rule };
   });
   world.note(() => `placing ${JSON.stringify(placings)}`);
+  checkStrategyEntries(world, placings);
   // Settlement ends the exchange's list, but an exit on its way cannot know that. The market will refuse it.
   if (!world.market(marketId).isClosed) {
     checkClose(world, request, placings, state);

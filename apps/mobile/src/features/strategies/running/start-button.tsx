@@ -10,7 +10,7 @@ import { ConfirmSheet } from '../../../ui/sheet.tsx';
 
 /** Starts a strategy, or stops it. With real money it asks first. */
 export function StartButton({ id, strategy }: { id: string; strategy: Strategy }): ReactElement {
-  const { mode, format } = useDesk();
+  const { mode, format, host } = useDesk();
   const send = useSend();
   const navigator = useNavigator();
   const running = useAppSelector(({ trading }) => trading.strategies[id]?.status === 'running');
@@ -28,7 +28,7 @@ export function StartButton({ id, strategy }: { id: string; strategy: Strategy }
     const [budget, inOne] = [lossBudget, Math.min(perMarket, lossBudget)].map((limit) =>
       format.money(fromDecimal(limit)),
     );
-    const message = `“${strategy.name}” will bet real money without asking again. The most that it can lose is ${budget} in all, counted from now, and ${inOne} in any one market. It halts when that budget is spent.`;
+    const message = `“${strategy.name}” will bet real money without asking again. The most that it can lose is ${budget} in all, counted from now, and ${inOne} in any one market. It halts when that budget is spent. ${host ? 'It runs on your host.' : 'It runs only while this app does.'}`;
     setAsking({ strategy, message });
   }
 
