@@ -44,6 +44,13 @@ test('a file is read as people save it', () => {
   for (const end of ['\n', '\r\n', '\r']) assert.deepEqual(read(`\uFEFF${saved.replaceAll('\n', end)}`), read(FILE));
 });
 
+test('a code is read in either case', () => {
+  const { markets } = read(
+    FILE.replace('"rules"', '"markets": { "countries": [" gb"], "marketTypes": ["Win"] }, "rules"'),
+  );
+  assert.deepEqual([markets.countries, markets.marketTypes], [['GB'], ['WIN']]);
+});
+
 test('a mistake gets its line, field and cause', () => {
   const mistakes = [
     ['"value": 2', '"value": "2"', /^mine.json, line 9, rules\[0\].if\[0\].value: Use a whole number from 0 to 1000/],
@@ -54,6 +61,7 @@ test('a mistake gets its line, field and cause', () => {
     ['2.3', '2,3', /line 10: This is not valid JSON/],
     ['"when": { "type": "inPlay" },', '', /line 5, rules\[0\].when: It is missing/],
     ['"name": "Lay",', '"name": "Lay", "name": "Back",', /line 6, rules\[0\].name: It is given twice/],
+    ['"version": 1', '"version": 1, "markets": { "sports": ["Tennis"] }', /line 2, markets.sports\[0\]: Use the exch/],
     ['"version": 1', '"version": 2, "later": true', /line 2, version: .*needs a later Greenbook/],
     ['"version": 1', '"version": 1, "__proto__": {}', /line 2, __proto__: There is no such field/],
     ['"spread", "is": "atMost", "value": 2', '"fired", "rule": "Other"', /line 9, .*rule: No rule is named "Other"/],

@@ -117,7 +117,8 @@ export class Dealings {
 
   /** Brings each strategy's risk and matched bets up to date. The record outlasts the blotter's copy of the bets. */
   follow(marketId: string): void {
-    const { blotter, directory } = this.parts;
+    const { blotter, directory, runs } = this.parts;
+    if (!this.open.has(marketId) && runs.all().length === 0) return;
     const all = blotter.inMarket(marketId);
     for (const strategyId of unique(all.flatMap(({ firing }) => firing?.strategyId ?? []))) {
       if (this.isSettled(strategyId, marketId)) continue;

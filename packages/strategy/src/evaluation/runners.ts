@@ -8,6 +8,7 @@ import { priceOf, type Situation } from './situation.ts';
 const plainName = (name: string): string =>
   name
     .replace(/^\d+\.\s+/, '')
+    .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();
 

@@ -4,9 +4,19 @@ import { decimal, name, priceKind, whole } from './fields.ts';
 import { STRATEGY_LIMITS } from './limits.ts';
 
 const runnerName = z.string('Use a name in quotes.').trim().min(1, 'Give the name.').max(120);
-const codes = z.array(z.string('Put it in quotes.').trim().min(1).max(60)).max(300).default([]);
 
-const marketsSchema = z.strictObject({ sports: codes, countries: codes, marketTypes: codes, ids: codes });
+/** A code that the exchange does not use would match no market, and the strategy would never say why. */
+function codes(pattern: RegExp, example: string) {
+  const message = `Use the exchange's code, in quotes, such as ${example}.`;
+  return z.array(z.string(message).trim().toUpperCase().max(60).regex(pattern, message)).max(300).default([]);
+}
+
+const marketsSchema = z.strictObject({
+  sports: codes(/^\d+$/, '"7" for horse racing'),
+  countries: codes(/^[A-Z]+$/, '"GB"'),
+  marketTypes: codes(/^[\w/+-]+(\.\w+)*$/, '"MATCH_ODDS"'),
+  ids: codes(/^\d+\.\d+$/, '"1.234567890"'),
+});
 
 const whenSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('beforeOff'), seconds: whole(0, 86_400) }),
@@ -65,7 +75,7 @@ const ruleSchema = z.strictObject({
 });
 
 const fieldsSchema = z.strictObject({
-  version: z.literal(1, 'This Greenbook reads version 1. A later version needs a later Greenbook.'),
+  version: z.literal(1, 'Use the number 1. A later version needs a later Greenbook.'),
   name,
   markets: marketsSchema.prefault({}),
   offers: z.enum(['displayed', 'real']).default('displayed'),
