@@ -36,6 +36,14 @@ function startsOf({ witness }: World): number {
 }
 
 function checkLimits(world: World, { limits }: Strategy, added: Placing[]): void {
+  // A void can leave an exit standing without its entry, which no limit can foresee.
+  const isVoided = (order: Order): boolean =>
+    order.sizeVoided > 0 && world.market(order.marketId).history.latest().selectionIds.includes(order.selectionId);
+  const voids = world.markets.flatMap(({ history }) =>
+    history.since(-Infinity).flatMap(({ bets }) => ownOrders(world, bets).filter(isVoided)),
+  );
+  const exits = [...world.witness.placings.values()].filter(isExit);
+  if (voids.some((order) => exits.some(({ marketId }) => marketId === order.marketId))) return;
   const worsts = world.markets.map((market) =>
     worstIn(
       world,

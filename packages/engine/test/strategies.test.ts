@@ -200,6 +200,28 @@ test("a close levels its own position, leaves the trader's, and does not reverse
   }
 });
 
+test("once it has closed, its offset and stop do not go on to close the trader's position", async () => {
+  const rig = await openRig();
+  const market = add(rig);
+  await start(rig, [rule({ do: [{ ...BACK, offsetTicks: 5, stopTicks: 5, atTheOff: 'keep' }] }), CLOSE]);
+  await rig.bet(market, 'BACK', 300, 5000);
+  market.turnInPlay();
+  await rig.settle(5000);
+  await rig.prices(market, 400, 410);
+  assert.deepEqual(rig.shown(market).slice(1), [
+    'LAY 1000@290 CANCELLED',
+    'BACK 5000@300 EXECUTION_COMPLETE',
+    'LAY 984@315 EXECUTION_COMPLETE',
+  ]);
+});
+
+test('on a line a bet counts twice, since it and its stop can both lose', async () => {
+  const rig = await openRig();
+  rig.markets.add({ kind: 'LINE', startTime: START + 60_000 }).setPrices(0, 23_350, 23_450);
+  await start(rig, [rule({ do: [{ ...BACK, stopTicks: 3 }] })]);
+  assert.equal(run(rig).atRisk, 2000);
+});
+
 test('a close keeps on, over a restart, until it has closed', async () => {
   const rig = await openRig();
   const market = add(rig);

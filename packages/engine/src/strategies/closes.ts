@@ -14,6 +14,7 @@ import type { Blotter } from '../bets/blotter.ts';
 import type { Closer, Moment, Sized } from '../closing/closer.ts';
 import { hasMoreThanRemainder, type LimitFor, pricingOf } from '../closing/plan-close.ts';
 import { describeOpen } from '../closing/receipts.ts';
+import type { Brackets } from '../exits/brackets.ts';
 import { netsOf } from '../exits/net.ts';
 import type { Conditions } from '../markets/conditions.ts';
 import type { Directory } from '../markets/directory.ts';
@@ -33,6 +34,7 @@ interface ClosesParts {
   directory: Directory;
   conditions: Conditions;
   closer: Closer;
+  brackets: Brackets;
   triggers: Triggers;
   dealings: Dealings;
 }
@@ -80,7 +82,16 @@ export class StrategyCloses {
       resting: waiting.length === 0 ? undefined : isFair ? 'fair' : 'unfair',
       standsAside: closer.closing(marketId, task).length > 0,
       close: (onSending) =>
-        closer.close({ marketId, runner: task, by: 'rule', size: (now) => this.size(now, task), onSending }),
+        closer.close({
+          marketId,
+          runner: task,
+          by: 'rule',
+          size: (now) => this.size(now, task),
+          onSending: (bets) => {
+            this.dropBrackets(marketId, task);
+            onSending(bets);
+          },
+        }),
       onFinished: () => this.drop(marketId, task),
     };
   }
@@ -130,6 +141,12 @@ export class StrategyCloses {
     if (priceIsLine(kind) && plan.raisesWorstCase) return refusal('RAISES_WORST_CASE');
     const lineage = { purpose: 'cashOut', firing: task.firing } as const;
     return { plan: hasMoreThanRemainder(plan) ? plan : { ...plan, legs: [] }, lineage, isInTheWay };
+  }
+
+  /** The close takes their place. Left on, they would go on to close whatever the trader holds on the runner. */
+  private dropBrackets(marketId: string, task: CloseTask): void {
+    const { blotter, brackets } = this.parts;
+    brackets.dropWhere(marketId, ({ id }) => blotter.withOrderRef(id).some((entry) => isOwnOn(task, entry)));
   }
 
   private drop(marketId: string, task: CloseTask): void {

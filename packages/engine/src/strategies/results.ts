@@ -59,7 +59,10 @@ export class StrategyResults {
       for (const record of dealings.inMarket(marketId)) {
         const isWhole = Object.keys(record.matched).every((betId) => listed.has(betId));
         if (!isWhole && context.timeOfDay() < record.at + GIVE_UP_MS) continue;
-        this.count(record, Math.round(sumBy(settled, ({ betId, profit }) => profit * (record.matched[betId] ?? 0))));
+        // A bet that was taken to have lapsed may have matched after all.
+        const own = new Map(dealings.bets(record.strategyId, marketId).map(({ betId, share }) => [betId, share]));
+        const profit = sumBy(settled, (bet) => bet.profit * (record.matched[bet.betId] ?? own.get(bet.betId) ?? 0));
+        this.count(record, Math.round(profit));
       }
     });
   }
@@ -71,8 +74,8 @@ export class StrategyResults {
   }
 }
 
-function mayYetMatch({ firing, sizeRemaining, bspLiability, presumed }: BetRecord): boolean {
-  return firing !== undefined && (sizeRemaining > 0 || bspLiability !== undefined || presumed === true);
+function mayYetMatch({ firing, sizeRemaining, bspLiability }: BetRecord): boolean {
+  return firing !== undefined && (sizeRemaining > 0 || bspLiability !== undefined);
 }
 
 function isEmpty({ matched }: DealingsRecord): boolean {

@@ -1,4 +1,12 @@
-import { exposure, type MarketShape, type Money, opposite, type PositionOrder, runnerKey } from '@greenbook/domain';
+import {
+  exposure,
+  type MarketShape,
+  type Money,
+  opposite,
+  type PositionOrder,
+  priceIsLine,
+  runnerKey,
+} from '@greenbook/domain';
 import { groupBy, sumBy } from 'remeda';
 import type { Bet } from '../api/state.ts';
 
@@ -14,10 +22,10 @@ export function isEntry({ purpose }: Pick<Bet, 'purpose'>): boolean {
  */
 export function riskOf(shape: MarketShape, bets: readonly RiskedBet[]): Money {
   const sides = groupBy(bets, (bet) => `${runnerKey(bet)} ${isEntry(bet) ? bet.side : opposite(bet.side)}`);
-  return sumBy(Object.values(sides), (side) =>
-    exposure(
-      shape,
-      side.map((bet) => (isEntry(bet) ? bet : { ...bet, sizeRemaining: 0 })),
-    ),
-  );
+  return sumBy(Object.values(sides), (side) => {
+    const counted = side.map((bet) => (isEntry(bet) ? bet : { ...bet, sizeRemaining: 0 }));
+    const unclosed = sumBy(counted, (bet) => (isEntry(bet) ? bet.sizeMatched + bet.sizeRemaining : -bet.sizeMatched));
+    // Between an entry's line and the worse one at which it is closed, both bets lose.
+    return exposure(shape, counted) + (priceIsLine(shape.kind) ? Math.max(0, unclosed) : 0);
+  });
 }
