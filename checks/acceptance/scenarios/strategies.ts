@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { gzipSync } from 'node:zlib';
 import type { Driver } from '../driver.ts';
 import { chooseFromMenu, expectBets } from '../market-steps.ts';
+import { RACE } from '../recorded-race.ts';
 import type { Scenario } from '../scenario.ts';
 import { openMarket, openSettings, signIn } from '../steps.ts';
-import { RACE } from '../recorded-race.ts';
 
 const OFFERS = [{ back: [[300, 10_000]], lay: [[305, 10_000]] }] as const;
 

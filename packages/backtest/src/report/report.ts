@@ -6,6 +6,7 @@ import { type Statistics, statisticsOf } from './statistics.ts';
 
 /** A sweep chooses on about this share of the markets. */
 const EARLIER_SHARE = 0.7;
+const NEAR_ENOUGH = 0.15;
 const DAY_MS = 86_400_000;
 
 export interface Sweep {
@@ -64,7 +65,7 @@ function budgetSpentAt({ limits }: Strategy, results: TradedMarket<unknown>[]): 
   return results.find((result) => (left += afterCommission(result)) <= 0)?.startTime ?? null;
 }
 
-/** Between two days (UTC) where there are several, since one day's markets share their weather and their money. */
+/** Between two days (UTC) where that is near enough, since one day's markets share their weather and their money. */
 function firstLaterStart(markets: MarketResult[]): number | undefined {
   const changes = (unit: number): number[] =>
     markets.flatMap(({ startTime }, index) => {
@@ -73,7 +74,9 @@ function firstLaterStart(markets: MarketResult[]): number | undefined {
     });
   const nearest = (unit: number): number | undefined =>
     firstBy(changes(unit), (index) => Math.abs(index - EARLIER_SHARE * markets.length));
-  return markets[nearest(DAY_MS) ?? nearest(1) ?? -1]?.startTime;
+  const byDay = nearest(DAY_MS) ?? Infinity;
+  const isNear = Math.abs(byDay / markets.length - EARLIER_SHARE) <= NEAR_ENOUGH;
+  return markets[isNear ? byDay : (nearest(1) ?? -1)]?.startTime;
 }
 
 /** Gathers files' results in any order, and gives the same report. `Place` says where a market's recording is. */

@@ -47,6 +47,7 @@ export function BacktestScreen({ strategy }: { strategy: Strategy }): ReactEleme
   const { backtest, start, reset } = useBacktest(strategy);
   const [choice, setChoice] = useState<'file' | number>('file');
   const [sweep, setSweep] = useState<SweepForm>({ parameter: undefined, values: '' });
+  const [loading, setLoading] = useState(false);
   const [sweepError, setSweepError] = useState<string>();
   const complain = (error: unknown): void =>
     void dispatch(toastShown({ tone: 'bad', message: faultOf(error).message }));
@@ -61,14 +62,15 @@ export function BacktestScreen({ strategy }: { strategy: Strategy }): ReactEleme
 
   async function replay({ marketId, place: load }: TradedMarket<LoadReplay>): Promise<void> {
     if (blocked) throw new Error('A replay would stop what is armed with real money.');
-    dispatch(toastShown({ tone: 'neutral', message: 'Loading the replay.' }));
-    const recording = await load();
+    setLoading(true);
+    const recording = await load().finally(() => setLoading(false));
     await session.setReplay([
       { ...recording, markets: recording.markets.filter(({ market }) => market.marketId === marketId) },
     ]);
   }
 
   function footer(): ReactElement {
+    if (loading) return <Button busy label="Loading the replay" />;
     if (backtest.status === 'running') return <Button label="Cancel" testID="backtest-cancel" onPress={reset} />;
     if (backtest.status !== 'done') {
       const label = choice === 'file' ? 'Choose a file' : 'Run';
@@ -89,7 +91,7 @@ export function BacktestScreen({ strategy }: { strategy: Strategy }): ReactEleme
   return (
     <Screen scroll title="Back-test" subtitle={subtitle} testID="backtest" footer={footer()}>
       {backtest.status === 'done' && (
-        <ReportView report={backtest.report} onReplay={(market) => void replay(market).catch(complain)} />
+        <ReportView report={backtest.report} onReplay={(market) => void (loading || replay(market).catch(complain))} />
       )}
       {backtest.status === 'running' && (
         <Block testID="backtest-running">
@@ -100,7 +102,7 @@ export function BacktestScreen({ strategy }: { strategy: Strategy }): ReactEleme
       )}
       {(backtest.status === 'idle' || backtest.status === 'failed') && (
         <>
-          <Heading>Which markets?</Heading>
+          <Heading>Recorded markets, or generated ones?</Heading>
           <Block>
             <Segmented<'file' | number>
               label="Markets"

@@ -11,7 +11,7 @@ import {
 } from '@greenbook/strategy';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useDesk } from '../../../trading/desk.ts';
 import { Button, IconButton } from '../../../ui/button.tsx';
 import { Notice } from '../../../ui/notice.tsx';
@@ -28,6 +28,16 @@ interface Props {
   preview: RulePreview | undefined;
   onEdit(edit: Edit): void;
   onChange: Change;
+}
+
+/** Its words change with the prices. It never shrinks, so the parts below do not move up and down under a finger. */
+function Preview({ fires, text, testID }: RulePreview & { testID: string }): ReactElement {
+  const [minHeight, setMinHeight] = useState(0);
+  return (
+    <Stack style={{ minHeight }} onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}>
+      <Notice tone={fires ? 'good' : 'neutral'} message={text} testID={testID} />
+    </Stack>
+  );
 }
 
 export function RuleView({ strategy, index, problems, preview, onEdit, onChange }: Props): ReactElement {
@@ -56,9 +66,7 @@ export function RuleView({ strategy, index, problems, preview, onEdit, onChange 
       {problems.map((problem) => (
         <Notice key={problem} tone="bad" message={problem} testID="strategy-problem" />
       ))}
-      {preview && (
-        <Notice tone={preview.fires ? 'good' : 'neutral'} message={preview.text} testID={`rule-${index}-preview`} />
-      )}
+      {preview && <Preview {...preview} testID={`rule-${index}-preview`} />}
       {ruleLines(strategy, index, format).map(({ kind, path: at, depth, sentence }) => {
         const group = kind === 'condition' && isGroup(valueAt(strategy, at) as Condition);
         const end = group ? (valueAt(strategy, [...at, 'of']) as unknown[]).length : 0;
