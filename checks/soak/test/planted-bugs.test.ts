@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { Worker } from 'node:worker_threads';
 import { PLANTED_BUGS } from '../planted-bugs.ts';
+import { STRATEGY_EVERY } from '../strategy-trader.ts';
 
 const MOST_SEEDS = 1000;
 
@@ -13,7 +14,8 @@ for (const [bug, { breaks, inHost }] of Object.entries(PLANTED_BUGS)) {
       argv: inHost ? ['--host'] : [],
     });
     t.after(() => worker.terminate());
-    for (let seed = 1; seed <= MOST_SEEDS; seed++) {
+    const step = breaks.startsWith('strategy') ? STRATEGY_EVERY : 1;
+    for (let seed = step; seed <= MOST_SEEDS; seed += step) {
       worker.postMessage(seed);
       const [{ faults }] = await once(worker, 'message');
       if (faults.some(({ promise }) => promise === breaks)) return t.diagnostic(`Seed ${seed} caught it.`);
