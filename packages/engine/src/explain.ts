@@ -167,7 +167,7 @@ const ENGINE: Record<string, string> = {
   RESULTS_UNREAD: "Today's results have not been read, and your loss limit depends on them. Try again in a moment.",
   FUNDS_UNREAD: 'Your balance has not been read, so a percentage of it cannot be staked. Use a fixed stake.',
   ORDERS_UNREAD: 'Your bets in this market could not be confirmed with the exchange. Try again in a moment.',
-  STORAGE_FAILING: 'Bets cannot be saved. Check that the device has free space.',
+  STORAGE_FAILING: 'Bets cannot be saved. The storage alert says why.',
   JUST_REOPENED: 'The market has only just reopened. Wait a moment for its prices.',
   THIN_MARKET: 'The spread is too wide, or too little is on offer. Wait for the market to fill.',
   CLOSE_UNFILLED: 'A stop or a rule is due, and has not been able to close. Check your position.',
@@ -185,9 +185,8 @@ const ENGINE: Record<string, string> = {
   TOO_SMALL_TO_MOVE: 'At that price this closing bet would be under the minimum stake. Choose another, or cash out.',
   CANCEL_REFUSED_IN_SUSPENSION:
     'The exchange would not cancel while the market is suspended. You will be told when it reopens: cancel again then.',
-  JOURNAL_WRITE_FAILED: 'This bet could not be saved, so it was not sent. Check that the device has free space.',
-  NOT_SAVED:
-    'This applies now, but could not be saved, so it may not outlast a restart. Check that the device has free space.',
+  JOURNAL_WRITE_FAILED: 'This bet could not be saved, so it was not sent. The storage alert says why.',
+  NOT_SAVED: 'This applies now, but could not be saved, so it may not outlast a restart. The storage alert says why.',
   JOURNAL_UNREADABLE:
     'The saved record of your bets could not be opened. Restart the app; you can still cancel all bets.',
   JOURNAL_TOO_NEW:

@@ -151,9 +151,10 @@ test('a rule that cannot act is unguarded at once, with its reason, and alerts a
 
 test("with a full disk a stop keeps its offset, and the trader's own cash-out still goes", async () => {
   const { rig, market } = await holding('BACK', 1000, { exits: { offset: 2, stop: 3 } });
-  rig.journal.write = () => Promise.reject(new Error('full'));
+  rig.journal.write = () => Promise.reject(new Error('The disk is full.'));
   await rig.prices(market, 370, 375);
   await rig.settle(20_000);
+  assert.match(rig.reads('storage'), /^Bets cannot be saved\. The disk is full\./);
   assert.deepEqual(
     [rig.shown(market).slice(1), rig.trading(market).reason],
     [['LAY 1000@296 EXECUTABLE'], 'STORAGE_FAILING'],

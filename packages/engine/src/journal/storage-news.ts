@@ -37,7 +37,6 @@ export function tellStorageHealth({ alerts, store, timers }: Context): void {
       alerts.follow(TOPIC, { kind: 'storage', message: 'Saving failed for a while, and is working again.' });
     return timers.after(TOPIC, QUIET_MS, () => alerts.end(TOPIC));
   }
-  const message =
-    'Bets cannot be saved. Until they can, no bet, offset or stop is sent; you can still cancel and cash out. Check that the device has free space.';
+  const message = `Bets cannot be saved. ${store.cause} Until they can, no bet, offset or stop is sent; you can still cancel and cash out.`;
   alerts.follow(TOPIC, { kind: 'storage', message });
 }

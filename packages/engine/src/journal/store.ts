@@ -13,6 +13,8 @@ const LONGEST_RETRY_MS = 2000;
  */
 export class Store {
   loaded = false;
+  /** Why the last write failed, in the journal's own sentence. */
+  cause = '';
   /** Writes have begun to fail, or to work again. */
   readonly healthChanged = new Signal();
   /** Resolves true once all that was put so far would survive a kill. */
@@ -76,7 +78,8 @@ export class Store {
       this.failures = 0;
       if (wasFailing) this.healthChanged.emit();
       return true;
-    } catch {
+    } catch (error) {
+      this.cause = error instanceof Error ? error.message : String(error);
       this.unsaved = new Map([...batch, ...this.unsaved]);
       this.timers.after('journal', backOffMs(++this.failures, LONGEST_RETRY_MS), () => void this.commit());
       if (this.failures === 1) this.healthChanged.emit();
