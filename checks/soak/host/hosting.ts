@@ -3,7 +3,7 @@ import { MemoryJournal } from '@greenbook/engine/testing';
 import { HostedDesk, LinkServer, type ServedDesk } from '@greenbook/host';
 import type { App } from '../app.ts';
 import { deliver } from '../commands.ts';
-import type { Happenings } from '../scene.ts';
+import type { Happenings, Scene } from '../scene.ts';
 import type { World } from '../world.ts';
 import { Device, type Tap } from './device.ts';
 import { checkArrival, checkFreshness, checkTaps, differences } from './promises.ts';
@@ -18,8 +18,8 @@ const PAIRED = {
 };
 
 export const DEVICE_EVENTS: Happenings = {
-  tunnel: [2, ({ device }) => device?.enterTunnel()],
-  deviceWakes: [1, ({ device }) => device?.link.wake()],
+  tunnel: [2, ({ device }: Scene): unknown => device?.enterTunnel()],
+  deviceWakes: [1, ({ device }: Scene): unknown => device?.link.wake()],
 };
 
 /** Makes the run's app a host, and has the trader use two devices that are paired with it. */

@@ -67,6 +67,13 @@ function isFirstOfPair({ shown }: CloseIntent, leg: Wager): boolean {
   return leg.side === first?.side && second?.side === otherSide(leg.side) && isLeast(leg);
 }
 
+/** The second of two bets is sized with the first, before it is known that the first will get a better price. */
+function asSized(moment: Moment): Moment {
+  const first = moment.bets.findLast((bet) => isLeast(bet) && bet.sizeMatched === bet.size);
+  const bets = moment.bets.map((bet) => (bet === first ? { ...bet, averagePriceMatched: bet.price } : bet));
+  return { ...moment, bets };
+}
+
 /** The engine's bets and its prices may each be of a different moment. */
 function holdsAtSome(moments: Moment[], holds: (moment: Moment) => boolean): boolean {
   const pricedAt =
@@ -188,7 +195,8 @@ export function checkClose(world: World, request: PlaceRequest, placings: Placin
   const moments = world.market(request.marketId).history.since(world.delays.horizon());
   const asked = [...world.witness.closes].filter(({ marketId }) => marketId === request.marketId);
   const alone = legs.filter((leg) => !asked.some((close) => isFirstOfPair(close, leg)));
-  checkNotReversed(world, moments, alone, first.purpose);
+  const isSecond = alone.some((leg) => asked.some((close) => isOfPair(close, leg)));
+  checkNotReversed(world, isSecond ? [...moments, ...moments.map(asSized)] : moments, alone, first.purpose);
   checkPrice(world, moments, request, legs, state);
   for (const leg of legs) checkWayIsClear(world, moments, leg);
   if (first.purpose === 'stop') checkTrigger(world, first, state.trading[request.marketId]?.stops ?? []);

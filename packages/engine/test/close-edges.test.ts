@@ -190,6 +190,13 @@ test('a halt refuses a bet that adds risk once just one of the unmatched bets is
   assert.equal(rig.check(rig.intent(market, 'BACK', 300, 1000, { runner: 1 })).status, 'allowed');
 });
 
+test('a stop that is between its tries takes no new trigger, which it would not obey', async () => {
+  const { rig, market, id } = await holding('BACK', 1000, { exits: { stop: 3 } });
+  await rig.prices(market, 315, 320, 300);
+  assert.equal(rig.bets(market, 'stop')[0].sizeMatched, 300);
+  assert.equal((await rig.send({ type: 'moveStop', stopId: id, trigger: 900 })).code, 'CLOSE_UNDER_WAY');
+});
+
 test('a stop fires though the list of ended bets is down, and a bet that was never received is in its way', async () => {
   const { rig, market } = await holding('BACK', 1000, { exits: { stop: 3 } });
   Object.assign(rig.wire, { listEndedOrders: failing, place: () => [{ status: 'unknown', code: 'TIMEOUT' }] });

@@ -2,13 +2,11 @@ import {
   type CashOutPlan,
   isOnLadder,
   marketShape,
-  opposite,
   type Price,
   priceAt,
   priceIsLine,
   type RunnerId,
   sameRunner,
-  swingPerStake,
 } from '@greenbook/domain';
 import { isDeepEqual, mapValues, sumBy } from 'remeda';
 import type { CloseGoal, CloseIntent } from '../api/commands.ts';

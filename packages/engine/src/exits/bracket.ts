@@ -60,6 +60,11 @@ export interface Entry {
   price: number;
 }
 
+/** The stops on one side of a runner share a trigger. */
+export function stopTriggerId(marketId: string, key: string, side: Side): string {
+  return `stop ${marketId} ${key} ${side}`;
+}
+
 /** A back loses as the price rises, and a lay as it falls. */
 export function againstEntry(side: Side): 1 | -1 {
   return side === 'BACK' ? 1 : -1;

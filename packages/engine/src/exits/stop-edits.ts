@@ -19,7 +19,8 @@ import type { Directory } from '../markets/directory.ts';
 import { fairPrice, fairTerms } from '../markets/fair-price.ts';
 import { refusal } from '../results.ts';
 import type { Context } from '../runtime/context.ts';
-import { hasReached, type StopTerms } from './bracket.ts';
+import type { Triggers } from '../triggers/triggers.ts';
+import { hasReached, type StopTerms, stopTriggerId } from './bracket.ts';
 import type { Brackets } from './brackets.ts';
 import { netsOf } from './net.ts';
 
@@ -30,6 +31,7 @@ interface StopEditsParts {
   conditions: Conditions;
   closer: Closer;
   brackets: Brackets;
+  triggers: Triggers;
 }
 
 interface Place extends RunnerId {
@@ -99,10 +101,12 @@ export class StopEdits {
 
   /** A trail keeps the distance from `from`: an entry's price until it matches, and after that the market's. */
   private termsAt(place: Place, asked: Price, trailing: boolean, from: Price | undefined): StopTerms | Refusal {
-    const { context, conditions, closer } = this.parts;
+    const { context, conditions, closer, triggers } = this.parts;
     const { marketId, side } = place;
     const { market, book } = conditions.prices(marketId);
-    if (closer.closing(marketId, place).includes('stop')) return refusal('CLOSE_UNDER_WAY');
+    // A stop that has sent an order sees its tries through, whatever its trigger is by then.
+    const hasFired = triggers.get(marketId, stopTriggerId(marketId, runnerKey(place), side)).tries > 0;
+    if (hasFired || closer.closing(marketId, place).includes('stop')) return refusal('CLOSE_UNDER_WAY');
     if (!Number.isFinite(asked)) return refusal('INVALID_ODDS');
     const runner = book && findRunner(book, place);
     if (!market || !runner) return refusal('NO_PRICES');

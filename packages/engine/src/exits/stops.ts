@@ -13,7 +13,7 @@ import type { Cancelling } from '../orders/cancelling.ts';
 import { refusal } from '../results.ts';
 import type { Context } from '../runtime/context.ts';
 import type { Guard, Triggers } from '../triggers/triggers.ts';
-import { type Bracket, hasReached, type StopTerms, ticksAgainst, triggerOf } from './bracket.ts';
+import { type Bracket, hasReached, type StopTerms, stopTriggerId, ticksAgainst, triggerOf } from './bracket.ts';
 import type { Brackets } from './brackets.ts';
 import type { Holding } from './holdings.ts';
 import { netsOf } from './net.ts';
@@ -51,7 +51,7 @@ interface Look {
   due: Holding[];
 }
 
-const groupOf = ({ bracket, key }: Holding): string => `stop ${bracket.marketId} ${key} ${bracket.side}`;
+const groupOf = ({ bracket, key }: Holding): string => stopTriggerId(bracket.marketId, key, bracket.side);
 const triggerFor = ({ ladder }: Market, { entry, bracket }: Holding): Price =>
   triggerOf(ladder, entry, bracket.stop as StopTerms);
 
