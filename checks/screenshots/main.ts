@@ -1,4 +1,4 @@
-// `npm run screenshots`: the README's pictures, from a practice trade on a generated race.
+// `npm run screenshots`: the manual's pictures, from the practice trade that docs/first-trade.md describes.
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
@@ -43,6 +43,7 @@ await driveApp({ outputDir: join(CHECKOUT, 'test-results'), movesClock: true }, 
   await app.page.clock.setSystemTime(MOMENT);
   await startPracticeOnly(app);
   await app.tap(`sport-${SPORT.horseRacing}`);
+  await shoot('markets');
   await app.tap({ text: /Hcap|Stks|Mdn/, index: 1 });
   await app.expectVisible('grid');
   await letTrade(240);
@@ -53,6 +54,7 @@ await driveApp({ outputDir: join(CHECKOUT, 'test-results'), movesClock: true }, 
   await app.type('slip-stake', '25');
   await app.type('slip-offset', '4');
   await app.type('slip-stop', '4');
+  await shoot('slip');
   await confirmSlip(app);
   await letTrade(HELD_SECONDS);
   await shoot('grid');
@@ -68,4 +70,7 @@ await driveApp({ outputDir: join(CHECKOUT, 'test-results'), movesClock: true }, 
   await app.tap(/^cash-out-options-/);
   await app.expectVisible('cash-out-send');
   await shoot('cash-out');
+  await app.tap('cash-out-send');
+  await letTrade(2);
+  await shoot('closed');
 });

@@ -18,7 +18,10 @@ test("the demo pairs the manual's script, lists and revokes it, and each bad sta
     'main.mjs',
     `await (await import(${command})).runCommand({ dataDir: 'data', webBuild: async () => process.cwd() });`,
   );
-  await write('script.mjs', /```js\n(.*?)```/s.exec(await readFile(join(CHECKOUT, 'docs/host-link.md'), 'utf8'))[1]);
+  await write(
+    'script.mjs',
+    /```js\n(.*?)```/s.exec(await readFile(join(CHECKOUT, 'docs/maintainers/host-link.md'), 'utf8'))[1],
+  );
   await write('filter.json', '\uFEFF{"sport": ["7"]}\r\n');
   // Below the ports that the system hands out, since a demo needs several in a row.
   const options = { cwd: folder, env: { PORT: String(20_000 + 4 * (process.pid % 2500)) } };

@@ -1,4 +1,4 @@
-// See docs/host-link.md.
+// See docs/maintainers/host-link.md.
 import type { PracticeAccount } from '@greenbook/desk';
 import type { Market, Money } from '@greenbook/domain';
 import type { Account, EngineState, Freshness, Result } from '@greenbook/engine';
