@@ -127,6 +127,23 @@ class Monkey {
   }
 }
 
+/** The monkey reads labels, and without a GPU the browser spends more on showing the canvases than the app does on anything. */
+function showNoPixels(): void {
+  for (const draw of [
+    'drawArrays',
+    'drawArraysInstanced',
+    'drawElements',
+    'drawElementsInstanced',
+    'drawRangeElements',
+    'clear',
+  ] as const) {
+    WebGL2RenderingContext.prototype[draw] = () => undefined;
+  }
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync('canvas { visibility: hidden }');
+  document.adoptedStyleSheets.push(sheet);
+}
+
 /** Gives how many bets, cancels and moves it asked for and saw arrive. */
 export async function runMonkey(world: World & { app: BrowserDriver }, outing: Outing): Promise<Monkey['counts']> {
   const { app, exchange } = world;
@@ -135,6 +152,7 @@ export async function runMonkey(world: World & { app: BrowserDriver }, outing: O
   exchange.paper.setBalance(10_000_000);
   const [width, height] = SCREENS[outing.seed % SCREENS.length] ?? SCREENS[0];
   await app.setViewport(width, height);
+  await app.page.addInitScript(showNoPixels);
   await signIn(app);
   await app.tap(`sport-${SPORT.horseRacing}`);
   await openMarket(app, markets.race);
