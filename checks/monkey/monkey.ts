@@ -94,7 +94,8 @@ class Monkey {
     }
     const way = DIRECTIONS[dice.pick(['left', 'right', 'up', 'down'])];
     const gapMs = dice.int(120, 200);
-    const gesture = kind > 88 ? 'swipe' : kind > 85 ? 'hold' : kind % 2 === 0 ? 'double tap' : 'tap';
+    const drags = control.id.startsWith('ladder-mine-') && kind > 50;
+    const gesture = drags || kind > 88 ? 'swipe' : kind > 85 ? 'hold' : kind % 2 === 0 ? 'double tap' : 'tap';
     const asked =
       gesture === 'swipe'
         ? askedBySwipe(control, way[0] < 0)
@@ -109,7 +110,10 @@ class Monkey {
     } else {
       await finger.down(control);
       if (gesture === 'hold') await finger.rest(HOLD_MS);
-      if (gesture === 'swipe') await finger.move({ dx: way[0] * gapMs, dy: way[1] * gapMs }, dice.int(3, 8));
+      if (drags) {
+        await finger.move({ dy: dice.pick([-1, 1]) * dice.int(40, 90) }, 4);
+        await finger.rest(gapMs);
+      } else if (gesture === 'swipe') await finger.move({ dx: way[0] * gapMs, dy: way[1] * gapMs }, dice.int(3, 8));
       await finger.up();
     }
     this.asked.push(...asked.map((each) => ({ ...each, until: Date.now() + ASKED_FOR_MS })));

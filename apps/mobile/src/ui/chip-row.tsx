@@ -2,6 +2,7 @@ import { Children, isValidElement, type ReactElement, type ReactNode, useEffect,
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { sumBy } from 'remeda';
 import { space, TARGET } from './theme.ts';
+import { TouchRegion } from './touch-region.tsx';
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, minHeight: TARGET },
@@ -43,7 +44,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
         reveal();
       }}
     >
-      {chips.map((chip) => (
+      {chips.map((chip, index) => (
         <View
           key={chip.key}
           onLayout={({ nativeEvent }) => {
@@ -51,7 +52,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
             reveal();
           }}
         >
-          {chip}
+          <TouchRegion showing={index}>{chip}</TouchRegion>
         </View>
       ))}
     </ScrollView>

@@ -35,6 +35,10 @@ export class TouchRule implements TouchListener {
     if (this.latest) this.latest.up = point;
   }
 
+  get landedAt(): number {
+    return this.latest?.down.at ?? -Infinity;
+  }
+
   /** When a finger was last on the screen. It is infinite while one is there. */
   get touchedAt(): number {
     return this.latest ? (this.latest.up?.at ?? Infinity) : -Infinity;

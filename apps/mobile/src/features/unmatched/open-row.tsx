@@ -15,6 +15,7 @@ import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { makeStyles, space } from '../../ui/theme.ts';
+import { useMeant } from '../../ui/touch-region.tsx';
 import { BetAge } from './bet-age.tsx';
 import { AT_THE_OFF, BetEditor } from './bet-editor.tsx';
 
@@ -70,6 +71,7 @@ export const OpenRow = memo(function OpenRow({ bet, editing, onEdit }: Props): R
   const { format } = useDesk();
   const send = useSend();
   const market = useAppSelector(({ trading }) => trading.markets[bet.marketId]);
+  const meant = useMeant();
   const swipeable = useRef<SwipeableMethods>(null);
   // The list reuses this row for other bets, so a swipe cancels the one that it began on.
   const swiped = useRef(bet.id);
@@ -103,7 +105,7 @@ export const OpenRow = memo(function OpenRow({ bet, editing, onEdit }: Props): R
         }}
         onSwipeableWillOpen={() => {
           swipeable.current?.reset();
-          cancel(swiped.current);
+          if (meant()) cancel(swiped.current);
         }}
       >
         <Stack row gap="s" style={styles.row}>

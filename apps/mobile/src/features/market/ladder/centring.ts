@@ -14,6 +14,8 @@ interface Sight {
   /** How many rows the market is from the nearer edge: negative beyond it, and undefined with no offers. */
   rowsFromEdge: number | undefined;
   following: boolean;
+  /** When a finger last landed, and when one was last on the screen, which is infinite while it stays. */
+  landedAt: number;
   touchedAt: number;
 }
 
@@ -29,15 +31,15 @@ export class Centring {
     return due;
   }
 
-  private isDueAfterReopening({ now, status, rowsFromEdge, touchedAt }: Sight): boolean {
+  private isDueAfterReopening({ now, status, rowsFromEdge, landedAt, touchedAt }: Sight): boolean {
     if (status === 'OPEN' && this.suspended) this.reopening = { at: now };
     this.suspended = status === 'SUSPENDED';
     const { reopening } = this;
     if (!reopening) return false;
     // A trader who has touched the screen since has chosen the view.
-    const touched = reopening.at < now && touchedAt > reopening.at;
+    const touched = landedAt > reopening.at;
     if (touched || now - (reopening.offeredAt ?? now) > FORMING_MS) this.reopening = undefined;
-    if (!this.reopening || rowsFromEdge === undefined) return false;
+    if (!this.reopening || rowsFromEdge === undefined || touchedAt === Infinity) return false;
     const first = reopening.offeredAt === undefined;
     reopening.offeredAt ??= now;
     return first || rowsFromEdge < 0;

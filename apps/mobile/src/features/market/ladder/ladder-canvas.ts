@@ -219,7 +219,8 @@ export class LadderCanvas implements TouchSurface {
     const tick = offered ? marketTick(this.parts.market.ladder, runner, rowCount) : undefined;
     const { top } = this.scroll;
     const rowsFromEdge = tick === undefined ? undefined : Math.min(top - tick, tick - (top - rowCount + 1));
-    const sight = { now, rowsFromEdge, following, status: this.book()?.status, touchedAt: touchRule.touchedAt };
+    const { landedAt, touchedAt } = touchRule;
+    const sight = { now, rowsFromEdge, following, landedAt, touchedAt, status: this.book()?.status };
     if (this.centring.isDue(sight) || !this.centred) this.recentre();
   }
 

@@ -372,19 +372,20 @@ test('the rows follow the market only when no finger has been near for two secon
   ).toEqual([true, false, false, false, false]);
 });
 
-test('a reopening recentres when its offers come and while they settle, unless the trader has touched the screen', () => {
-  const after = (touch) => {
+test('a reopening recentres when its offers come and while they settle, but never under a finger or after a new touch', () => {
+  const secondsDue = (lands, lifts) => {
     const centring = new Centring();
-    const rowsFromEdge = [undefined, undefined, 2, -9, 2, 2, -9];
-    return rowsFromEdge.flatMap((rows, second) => {
+    return [undefined, undefined, 2, -9, 2, 2, -9].flatMap((rowsFromEdge, second) => {
+      const now = 1000 * second;
+      const [landedAt, touchedAt] = now < lands ? [-Infinity, -Infinity] : [lands, now < lifts ? Infinity : lifts];
       const status = second === 0 ? 'SUSPENDED' : 'OPEN';
-      const touchedAt = 1000 * second > touch ? touch : -Infinity;
-      return centring.isDue({ now: 1000 * second, status, rowsFromEdge: rows, touchedAt, following: false })
-        ? second
-        : [];
+      return centring.isDue({ now, status, rowsFromEdge, landedAt, touchedAt, following: false }) ? second : [];
     });
   };
-  expect([after(500), after(1500), after(2500)]).toEqual([[2, 3], [], [2]]);
+  expect(secondsDue(500, 600)).toEqual([2, 3]);
+  expect(secondsDue(500, 3500)).toEqual([4, 6]);
+  expect(secondsDue(1500, 1600)).toEqual([]);
+  expect(secondsDue(2500, 2600)).toEqual([2]);
 });
 
 test.each([
