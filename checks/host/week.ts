@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { setFlagsFromString } from 'node:v8';
+import { getHeapCodeStatistics, setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 import { commandSender } from '@greenbook/engine';
 import { ManualClock } from '@greenbook/engine/testing';
@@ -82,7 +82,9 @@ for (let day = 1; day <= DAYS; day++) {
     assert.partialDeepStrictEqual(host.hosted.served.state(), { exchange: 'connected', engine: { phase: 'ready' } });
   });
   collectGarbage();
-  const heapMb = Math.round(process.memoryUsage().heapUsed / 1e4) / 100;
+  // The compiler goes on adding code for days.
+  const codeBytes = getHeapCodeStatistics().code_and_metadata_size;
+  const heapMb = Math.round((process.memoryUsage().heapUsed - codeBytes) / 1e4) / 100;
   days.push({ heapMb, records: (countRecords.get() as { records: number }).records });
   console.log(`Day ${day}: ${heapMb} MB of heap, ${days.at(-1)?.records} records`);
 }

@@ -83,7 +83,7 @@ withHost(
     await app.tap('host-connect');
     await app.expectVisible({ text: 'Your stops stay behind' });
     await app.tap('confirm-yes');
-    await app.expectText('price-source', 'Host');
+    await app.expectText('price-source', 'Demo host');
     await openTab(app, 'cash-out');
     await app.expectText(`protection-${marketId}`, 'Unguarded');
     await eventually(() => assert.equal(exchange.tokens().length, 1));
@@ -119,7 +119,7 @@ withHost(
 
     await host.start({ allowedOrigins: [app.url] });
     await app.relaunch();
-    await app.expectText('price-source', 'Host');
+    await app.expectText('price-source', 'Demo host');
     host.devices.revoke(1);
     await app.expectText('host-trouble', 'Pair it again');
     assert.equal(exchange.bets().length, 3);

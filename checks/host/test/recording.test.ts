@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { createReplay, loadFile } from '@greenbook/simulator';
 import { withDiskFile } from '@greenbook/simulator/node';
 import { sumBy } from 'remeda';
+import { fillGaps } from '../../../apps/mobile/src/trading/price-history/fill-gaps.ts';
 import { AT_THREE, rig, until } from './rig.ts';
 
 test("a filter's markets are recorded with no device there, over a restart and a cut line, for charts and for replay", async (t) => {
@@ -76,4 +77,15 @@ test('recordings stay within their limit, and a file that had to go starts again
     sizes.slice(sizes.indexOf(0)).some((size) => size > 0),
     String(sizes),
   );
+});
+
+test("a chart takes the host's record only where the device has none, opening with the price then standing", () => {
+  const stretch = (from, to, points) => ({ from, to, prices: { a: points }, matchedAt: {} });
+  const own = [stretch(10_000, 20_000, [0, 999]), stretch(40_000, 50_000, [0, 999])];
+  assert.deepEqual(fillGaps(own, [stretch(0, 45_000, [0, 200, 15, 210, 30, 220, 44, 230])], 'a'), [
+    stretch(0, 10_000, [0, 200]),
+    own[0],
+    stretch(20_000, 40_000, [0, 210, 10, 220]),
+    own[1],
+  ]);
 });

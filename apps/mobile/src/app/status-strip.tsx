@@ -22,7 +22,7 @@ const HOST_TROUBLES: Record<HostTrouble, string> = {
 
 function hostNote({ desk, device, standIn }: HostPairing): string | undefined {
   if (desk !== 'host') return desk && 'Closing only';
-  return device?.readOnly ? 'Watch only' : standIn ? 'Host · Stand-in' : 'Host';
+  return device?.readOnly ? 'Watch only' : standIn ? 'Demo host' : 'Host';
 }
 
 /** Each state's fill and ink. */

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../state/services.ts';
 import { useAppSelector } from '../../state/store.ts';
 import { useLeaveGuard } from '../../trading/leave-guard.tsx';
@@ -7,8 +8,11 @@ import { FrontPage } from '../../ui/front-page.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
+import { space } from '../../ui/theme.ts';
 import { DeskFault } from './desk-fault.tsx';
 import { SignInForm } from './sign-in-form.tsx';
+
+const styles = StyleSheet.create({ wayIn: { flexGrow: 1, paddingHorizontal: space.s } });
 
 function Circumstances(): ReactElement | null {
   const { addresses } = useServices();
@@ -38,14 +42,26 @@ export function SignInScreen({ onConnectToHost }: { onConnectToHost?(): void }):
     <FrontPage testID="sign-in">
       <Circumstances />
       <SignInForm />
-      {onConnectToHost && <Button label="Connect to my host" testID="connect-to-host" onPress={onConnectToHost} />}
       {expired ? (
         <Button label="Sign out" testID="expired-sign-out" onPress={() => guard('Sign out', () => session.signOut())} />
       ) : (
         <Stack gap="xs">
-          <Button label="Practice only" testID="practice-only" onPress={() => void session.startPracticeOnly()} />
+          <Stack row wrap gap="s">
+            <Button
+              style={styles.wayIn}
+              label="Practice only"
+              testID="practice-only"
+              onPress={() => void session.startPracticeOnly()}
+            />
+            <Button
+              style={styles.wayIn}
+              label="Connect to my host"
+              testID="connect-to-host"
+              onPress={onConnectToHost}
+            />
+          </Stack>
           <Text size="small" color="muted" align="center">
-            Simulated markets, with no account needed.
+            Practice has simulated markets, and needs no account.
           </Text>
         </Stack>
       )}
