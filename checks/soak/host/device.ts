@@ -11,6 +11,7 @@ export interface Tap {
   sent: SentCommand;
   /** By the true time. */
   expiresAt: number;
+  wasOffline: boolean;
   /** What the trader was told. */
   told?: Result;
 }
@@ -45,8 +46,15 @@ export class Device {
   async send(sent: SentCommand): Promise<Result> {
     const { id } = sent.command;
     const earlier = this.taps.get(id);
+    // What was refused for want of a link is never sent later.
+    if (earlier?.wasOffline) return earlier.told as Result;
     if (earlier) return earlier.device.link.send(sent.command);
-    const tap: Tap = { device: this, sent, expiresAt: this.world.clock.now() + COMMAND_LIFE_MS };
+    const tap: Tap = {
+      device: this,
+      sent,
+      wasOffline: this.link.status !== 'connected',
+      expiresAt: this.world.clock.now() + COMMAND_LIFE_MS,
+    };
     this.taps.set(id, tap);
     this.world.note(() => `  tap ${id}`);
     tap.told = await this.link.send(sent.command);

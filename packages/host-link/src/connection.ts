@@ -60,6 +60,8 @@ export class Connection {
 
   send(frame: DeviceFrame): void {
     if (this.up) this.socket?.send(JSON.stringify(frame));
+    // A link can fail one way only, and a close may rightly take long to answer.
+    if (this.up && frame.type === 'command') this.ping();
   }
 
   wake(): void {
@@ -133,7 +135,7 @@ export class Connection {
 
   private watch(): void {
     const now = this.parts.clock.now();
-    const leftMs = this.heardAt + SILENCE_MS - now;
+    const leftMs = (this.asking ? Math.min(this.askedAt, this.heardAt) : this.heardAt) + SILENCE_MS - now;
     if (leftMs <= 0) return this.lose();
     if (now - this.askedAt >= PING_MS) this.ping();
     this.timer.set(leftMs, () => this.watch());
