@@ -99,7 +99,7 @@ function actionsOf(object: typeof z.strictObject) {
 /** For the host. A field that it does not know is refused: a misspelt `exits` must not place a bet without its stop. */
 export const actionSchema = actionsOf(z.strictObject);
 
-const trimming = actionsOf(z.object as typeof z.strictObject);
+const trimming = actionsOf(z.object);
 
 /** For a typed caller, which may name a runner by its whole catalogue entry. A bad action is left for the host to name. */
 export function withoutExtras(action: Action): Action {
