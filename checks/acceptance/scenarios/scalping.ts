@@ -53,7 +53,7 @@ export const scenarios: Scenario[] = [
       exchange.paper.fillBet(exchange.bets()[1]?.betId ?? '');
       await app.expectText('profit-102', '+0.06');
       await app.expectText('profit-101', '+0.07');
-      await app.expectText('ladder-position', 'No position');
+      await app.expectText('ladder-position', 'No net stake');
 
       await within(app, 1, () => app.tap('tactic-plain'));
       await app.expectChosen('stake-500', true);

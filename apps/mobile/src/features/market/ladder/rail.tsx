@@ -169,7 +169,7 @@ function Position({ market, net }: { market: Market; net: NetStake | undefined }
         </>
       ) : (
         <Caption color="muted" maxFontSizeMultiplier={1}>
-          No position
+          No net stake
         </Caption>
       )}
     </View>
