@@ -103,7 +103,7 @@ export class LadderCanvas implements TouchSurface {
     const before = this.scene;
     this.scene = scene;
     const newRunner = !before || !sameRunner(before.runner, scene.runner);
-    if (before?.rowCount !== scene.rowCount) this.scroll.resize(scene.rowCount);
+    if (before?.rowCount !== scene.rowCount) this.scroll.setRowCount(scene.rowCount);
     if (before?.look.columns !== scene.look.columns || before.look.rowHeight !== scene.look.rowHeight)
       this.rowsChanged();
     if (before?.canBet === false && scene.canBet) this.parts.region.changed();

@@ -30,7 +30,7 @@ export class LadderScroll {
     return this.fling !== undefined;
   }
 
-  resize(rowCount: number): void {
+  setRowCount(rowCount: number): void {
     this.rowCount = rowCount;
     this.moveTo(Math.round(this.top));
   }
