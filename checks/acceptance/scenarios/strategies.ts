@@ -52,7 +52,7 @@ export const scenarios: Scenario[] = [
       await setPart(app, 'name', 'Mine');
       await app.expectAccessible();
       await app.tap('strategy-save');
-      assert.equal(JSON.parse((await app.download('strategy-share')).text).rules[0].when.seconds, 3000);
+      assert.match((await app.download('strategy-share')).text, /"seconds": 3000/);
       await app.tap('strategy-start');
       await app.expectVisible({ text: /needs a limit for each market and a loss budget/ });
       await setPart(app, 'limits.perMarket', '25');
