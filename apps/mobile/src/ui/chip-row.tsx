@@ -1,4 +1,14 @@
-import { Children, isValidElement, type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  Children,
+  isValidElement,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { sumBy } from 'remeda';
 import { space, TARGET } from './theme.ts';
@@ -7,7 +17,39 @@ import { TouchRegion } from './touch-region.tsx';
 const styles = StyleSheet.create({
   row: { flexGrow: 0, minHeight: TARGET },
   chips: { gap: space.s, paddingHorizontal: space.s },
+  longRow: { height: TARGET },
+  longChips: { paddingRight: space.s },
+  longChip: { paddingLeft: space.s },
 });
+
+const MOST_DRAWN = 24;
+
+/** Draws only the chips near the view. */
+function LongChipRow({ chips, selected }: { chips: ReactElement[]; selected: number }): ReactElement {
+  const [first] = useState(selected);
+  const list = useRef<FlashListRef<ReactElement>>(null);
+  const revealed = useRef(selected);
+  useEffect(() => {
+    if (selected < 0 || selected === revealed.current || !list.current) return;
+    revealed.current = selected;
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    if (selected < startIndex || selected > endIndex) void list.current.scrollToIndex({ index: selected });
+  }, [selected]);
+  return (
+    <View style={styles.longRow}>
+      <FlashList
+        ref={list}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.longChips}
+        data={chips}
+        initialScrollIndex={first > 0 ? first : undefined}
+        renderItem={({ item }) => <View style={styles.longChip}>{item}</View>}
+      />
+    </View>
+  );
+}
 
 /** Chips in one row that scrolls sideways, and brings the selected one into view. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
@@ -29,6 +71,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   const onSelected = useEffectEvent(reveal);
   useEffect(() => onSelected(), [selected]);
 
+  if (chips.length > MOST_DRAWN) return <LongChipRow chips={chips} selected={selected} />;
   return (
     <ScrollView
       ref={list}

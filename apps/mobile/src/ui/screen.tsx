@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button.tsx';
 import { MOST_IN_CONTROL } from './fonts.ts';
@@ -69,6 +69,17 @@ function Titles({ title, subtitle, opens }: Pick<Props, 'title' | 'subtitle'> & 
   );
 }
 
+/** What a form scrolls with. A form that is a long list gives it to its own list. */
+export function useScroller(): ScrollViewProps {
+  return {
+    testID: 'scroller',
+    tabIndex: 0,
+    keyboardDismissMode: 'interactive',
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: useStyles().column,
+  };
+}
+
 export function Screen({
   title,
   subtitle,
@@ -82,6 +93,7 @@ export function Screen({
 }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation<NavigationProp<{ Settings: undefined }>>();
+  const scroller = useScroller();
   const insets = useSafeAreaInsets();
   // With the tabs below it too, a footer would leave a list no height.
   const footerAbove = useRoom().flat && tab;
@@ -116,19 +128,7 @@ export function Screen({
           )}
         </Stack>
       </RegionContext>
-      {scroll ? (
-        <ScrollView
-          testID="scroller"
-          tabIndex={0}
-          keyboardDismissMode="interactive"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.column}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <Stack grow>{children}</Stack>
-      )}
+      {scroll ? <ScrollView {...scroller}>{children}</ScrollView> : <Stack grow>{children}</Stack>}
       {footer && !footerAbove ? (
         <View style={styles.footer}>
           <Stack gap="s" pad="s" style={styles.centred}>

@@ -1,4 +1,5 @@
 import {
+  type DutchPick,
   type DutchPlan,
   dutchPrice,
   dutchSide,
@@ -11,7 +12,8 @@ import {
   runnerKey,
 } from '@greenbook/domain';
 import { parseHundredths } from '@greenbook/text';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { FlatList } from 'react-native';
 import { mapToObj, omit } from 'remeda';
 import { tick } from '../../platform/haptics';
 import { decimalSeparator } from '../../platform/locale.ts';
@@ -26,7 +28,7 @@ import { Button } from '../../ui/button.tsx';
 import { Figure } from '../../ui/figures.tsx';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Notice } from '../../ui/notice.tsx';
-import { Screen } from '../../ui/screen.tsx';
+import { Screen, useScroller } from '../../ui/screen.tsx';
 import { SideBySide } from '../../ui/side-by-side.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -35,6 +37,9 @@ import { dutchIntent } from './dutch-intent.ts';
 import { DutchSizing } from './dutch-sizing.tsx';
 import { bookWarning, problemSentence } from './modes.ts';
 import { AnyOtherRow, ColumnHeadings, RunnerRow } from './runner-row.tsx';
+
+/** A screenful. Later rows are drawn as they come near, and never recycled, since one may hold a field. */
+const FIRST_ROWS = 12;
 
 interface Priced {
   runners: { runner: RunnerId; best: Price | undefined }[];
@@ -132,6 +137,14 @@ function PricedForm(props: Props & { priced: Priced; amount: Money; error: strin
   const everyRunner = mapToObj(priced.runners, ({ runner }) => [runnerKey(runner), runner]);
   const all = priced.runners.length > 0 && Object.keys(everyRunner).every((key) => key in picks);
 
+  const legs = new Map(sized ? plan.legs.map((leg) => [runnerKey(leg), leg]) : []);
+  const scroller = useScroller();
+  const onPick = useCallback(
+    (key: RunnerKey, pick: DutchPick | undefined) =>
+      onDraft({ ...draft, picks: pick ? { ...draft.picks, [key]: pick } : omit(draft.picks, [key]) }),
+    [draft, onDraft],
+  );
+
   const press = useTouchDown(intent, (touched) => {
     if (sending.current) return;
     sending.current = true;
@@ -168,34 +181,48 @@ function PricedForm(props: Props & { priced: Priced; amount: Money; error: strin
     </>
   );
   return (
-    <Screen scroll {...header} footer={footer}>
-      <DutchSizing draft={draft} error={error} onDraft={onDraft} />
-      <ColumnHeadings all={all} onAll={() => onDraft({ ...draft, picks: all ? {} : { ...everyRunner, ...picks } })} />
-      {priced.runners.map(({ runner, best }) => {
-        const key = runnerKey(runner);
-        return (
-          <RunnerRow
-            key={key}
-            market={market}
-            runner={runner}
-            side={plan.side}
-            best={best}
-            pick={picks[key]}
-            leg={sized ? plan.legs.find((leg) => runnerKey(leg) === key) : undefined}
-            grey={reason !== undefined}
-            editing={editing?.key === key}
-            onEdit={(open) => setEditing(open ? { key, valid: true } : undefined)}
-            onValid={(valid) => setEditing({ key, valid })}
-            onPick={(pick) => onDraft({ ...draft, picks: pick ? { ...picks, [key]: pick } : omit(picks, [key]) })}
-          />
-        );
-      })}
-      {sized && plan.anyOther !== undefined && <AnyOtherRow profit={plan.anyOther} />}
-      <Stack pad="m">
-        <Text size="micro" color="muted">
-          Results are for these bets alone, before commission. Tap a price to set your own.
-        </Text>
-      </Stack>
+    <Screen {...header} footer={footer}>
+      <FlatList
+        {...scroller}
+        data={priced.runners}
+        keyExtractor={({ runner }) => runnerKey(runner)}
+        initialNumToRender={FIRST_ROWS}
+        windowSize={5}
+        removeClippedSubviews={false}
+        ListHeaderComponent={
+          <>
+            <DutchSizing draft={draft} error={error} onDraft={onDraft} />
+            <ColumnHeadings
+              all={all}
+              onAll={() => onDraft({ ...draft, picks: all ? {} : { ...everyRunner, ...picks } })}
+            />
+          </>
+        }
+        renderItem={({ item: { runner, best } }) => {
+          const key = runnerKey(runner);
+          return (
+            <RunnerRow
+              {...{ market, runner, best, onPick }}
+              side={plan.side}
+              pick={picks[key]}
+              leg={legs.get(key)}
+              grey={reason !== undefined}
+              editing={editing?.key === key}
+              onEdit={setEditing}
+            />
+          );
+        }}
+        ListFooterComponent={
+          <>
+            {sized && plan.anyOther !== undefined && <AnyOtherRow profit={plan.anyOther} />}
+            <Stack pad="m">
+              <Text size="micro" color="muted">
+                Results are for these bets alone, before commission. Tap a price to set your own.
+              </Text>
+            </Stack>
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -4,11 +4,13 @@ import {
   type Market,
   type Price,
   type RunnerId,
+  type RunnerKey,
   runnerKey,
   type Side,
 } from '@greenbook/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isDeepEqual } from 'remeda';
 import { useDesk } from '../../trading/desk.ts';
 import { runnerName } from '../../trading/markets/runner-name.ts';
 import { Profit } from '../../trading/position/profit.tsx';
@@ -84,14 +86,14 @@ interface Props {
   /** The prices on offer are old, or cannot be had. */
   grey: boolean;
   editing: boolean;
-  onPick(pick: DutchPick | undefined): void;
-  onEdit(editing: boolean): void;
-  /** Whether the text typed for an own price can be read. */
-  onValid(valid: boolean): void;
+  onPick(key: RunnerKey, pick: DutchPick | undefined): void;
+  /** `valid` is whether the text typed for an own price can be read. With nothing, the editor closes. */
+  onEdit(editing?: { key: RunnerKey; valid: boolean }): void;
 }
 
-export function RunnerRow(props: Props): ReactElement {
-  const { market, runner, side, best, pick, leg, grey, editing, onPick, onEdit, onValid } = props;
+/** Each plan makes every runner and leg anew, so they are compared by value. */
+export const RunnerRow = memo(function RunnerRow(props: Props): ReactElement {
+  const { market, runner, side, best, pick, leg, grey, editing, onPick, onEdit } = props;
   const styles = useStyles();
   const { format } = useDesk();
   const key = runnerKey(runner);
@@ -109,7 +111,7 @@ export function RunnerRow(props: Props): ReactElement {
           aria-checked={pick !== undefined}
           testID={`dutch-pick-${key}`}
           style={styles.name}
-          onPress={() => onPick(pick ? undefined : runner)}
+          onPress={() => onPick(key, pick ? undefined : runner)}
         >
           <TickBox ticked={pick !== undefined} />
           <Stack grow>
@@ -137,8 +139,8 @@ export function RunnerRow(props: Props): ReactElement {
           caption={own ? 'Own' : undefined}
           grey={grey && !own}
           onPress={() => {
-            if (!editing && price === undefined) onPick({ ...runner, ownPrice: EVENS });
-            onEdit(!editing);
+            if (!editing && price === undefined) onPick(key, { ...runner, ownPrice: EVENS });
+            onEdit(editing ? undefined : { key, valid: true });
           }}
         />
         <View style={styles.figures}>
@@ -168,8 +170,8 @@ export function RunnerRow(props: Props): ReactElement {
             side={side}
             price={price ?? EVENS}
             onPrice={(ownPrice, valid) => {
-              onPick({ ...runner, ownPrice });
-              onValid(valid);
+              onPick(key, { ...runner, ownPrice });
+              onEdit({ key, valid });
             }}
           />
           <Button
@@ -177,12 +179,12 @@ export function RunnerRow(props: Props): ReactElement {
             label="Follow the best"
             testID="dutch-follow-best"
             onPress={() => {
-              onPick(pick && runner);
-              onEdit(false);
+              onPick(key, pick && runner);
+              onEdit();
             }}
           />
         </Stack>
       )}
     </View>
   );
-}
+}, isDeepEqual);
