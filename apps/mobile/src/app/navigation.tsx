@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
+import { isShallowEqual } from 'remeda';
 import { AccountScreen } from '../features/account/account-screen.tsx';
 import { ChartScreen } from '../features/chart/chart-screen.tsx';
 import { DutchScreen } from '../features/dutch/dutch-screen.tsx';
@@ -37,6 +38,49 @@ const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 
 const AT_SETTINGS = { routes: [{ name: 'Tabs' }, { name: 'Settings' }] };
 
+/** Apart, so that what `Navigation` keeps track of does not render every open screen again. */
+const Screens = memo(function Screens(): ReactElement {
+  return (
+    <Navigator
+      // A sideways swipe belongs to the ladder, the chart and the rows, so going back starts at the edge.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      screenLayout={({ children, navigation }) => (
+        <Recoverable onBack={() => navigation.goBack()}>{children}</Recoverable>
+      )}
+    >
+      <Screen name="Tabs" component={Tabs} />
+      <Screen name="Market" component={MarketRoute} />
+      <Screen name="Watch">{({ route }) => <WatchScreen from={route.params?.from} Score={ScoreStrip} />}</Screen>
+      <Screen name="Dutch">
+        {({ route }) => (
+          <MarketGate marketId={route.params.marketId}>{(market) => <DutchScreen market={market} />}</MarketGate>
+        )}
+      </Screen>
+      <Screen name="Chart">
+        {({ route: { params } }) => (
+          <MarketGate evenIfGone marketId={params.marketId}>
+            {(market, gone) => <ChartScreen market={market} runner={params.runner} gone={gone} />}
+          </MarketGate>
+        )}
+      </Screen>
+      <Screen name="Scoreline">{({ route }) => <ScorelineScreen {...route.params} />}</Screen>
+      <Screen name="FilterEditor">{({ route }) => <FilterEditorScreen {...route.params} />}</Screen>
+      <Screen name="Settings" component={SettingsRoute} />
+      <Screen name="SetUp" component={SetUpScreen} />
+      <Screen name="Safeguards" component={SafeguardsScreen} />
+      <Screen name="Alerts" component={AlertsScreen} />
+      <Screen name="History" component={HistoryScreen} />
+      <Screen name="Account" component={AccountScreen} />
+      <Screen name="Host">{() => <HostScreen signInForm={<SignInForm />} />}</Screen>
+      <Screen name="Replay" component={ReplayScreen} />
+      <Screen name="Strategies">{({ route }) => <StrategiesScreen {...route.params} />}</Screen>
+      <Screen name="StrategyEditor">{({ route }) => <EditorScreen {...route.params} />}</Screen>
+      <Screen name="StrategyRun">{({ route }) => <RunScreen {...route.params} />}</Screen>
+      <Screen name="Backtest">{({ route }) => <BacktestScreen {...route.params} />}</Screen>
+    </Navigator>
+  );
+});
+
 /** A new desk has other markets, so it starts afresh; a trader who changed it from Settings stays there. */
 export function Navigation(): ReactElement {
   const { id } = useDesk();
@@ -71,46 +115,11 @@ export function Navigation(): ReactElement {
           const route = state?.routes.at(-1);
           const market = route?.name === 'Market' ? (route.params as Routes['Market']) : undefined;
           dispatch(sessionChanged({ marketInView: market?.marketId }));
-          setShown({ id, route: route?.name ?? 'Tabs' });
+          const now = { id, route: route?.name ?? 'Tabs' };
+          if (!isShallowEqual(now, shown)) setShown(now);
         }}
       >
-        <Navigator
-          // A sideways swipe belongs to the ladder, the chart and the rows, so going back starts at the edge.
-          screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-          screenLayout={({ children, navigation }) => (
-            <Recoverable onBack={() => navigation.goBack()}>{children}</Recoverable>
-          )}
-        >
-          <Screen name="Tabs" component={Tabs} />
-          <Screen name="Market" component={MarketRoute} />
-          <Screen name="Watch">{({ route }) => <WatchScreen from={route.params?.from} Score={ScoreStrip} />}</Screen>
-          <Screen name="Dutch">
-            {({ route }) => (
-              <MarketGate marketId={route.params.marketId}>{(market) => <DutchScreen market={market} />}</MarketGate>
-            )}
-          </Screen>
-          <Screen name="Chart">
-            {({ route: { params } }) => (
-              <MarketGate evenIfGone marketId={params.marketId}>
-                {(market, gone) => <ChartScreen market={market} runner={params.runner} gone={gone} />}
-              </MarketGate>
-            )}
-          </Screen>
-          <Screen name="Scoreline">{({ route }) => <ScorelineScreen {...route.params} />}</Screen>
-          <Screen name="FilterEditor">{({ route }) => <FilterEditorScreen {...route.params} />}</Screen>
-          <Screen name="Settings" component={SettingsRoute} />
-          <Screen name="SetUp" component={SetUpScreen} />
-          <Screen name="Safeguards" component={SafeguardsScreen} />
-          <Screen name="Alerts" component={AlertsScreen} />
-          <Screen name="History" component={HistoryScreen} />
-          <Screen name="Account" component={AccountScreen} />
-          <Screen name="Host">{() => <HostScreen signInForm={<SignInForm />} />}</Screen>
-          <Screen name="Replay" component={ReplayScreen} />
-          <Screen name="Strategies">{({ route }) => <StrategiesScreen {...route.params} />}</Screen>
-          <Screen name="StrategyEditor">{({ route }) => <EditorScreen {...route.params} />}</Screen>
-          <Screen name="StrategyRun">{({ route }) => <RunScreen {...route.params} />}</Screen>
-          <Screen name="Backtest">{({ route }) => <BacktestScreen {...route.params} />}</Screen>
-        </Navigator>
+        <Screens />
       </NavigationContainer>
       <ToastSlot wide={atTabs} />
     </Stack>

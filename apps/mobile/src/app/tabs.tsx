@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -6,7 +6,7 @@ import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Trophy from 'lucide-react-native/icons/trophy';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CashOutScreen } from '../features/cash-out/cash-out-screen.tsx';
@@ -74,7 +74,10 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-function TabButton({ tab, selected, onPress }: { tab: Tab; selected: boolean; onPress(): void }): ReactElement {
+const TabButton = memo(function TabButton(
+  props: { tab: Tab; selected: boolean } & Pick<BottomTabBarProps, 'navigation'>,
+): ReactElement {
+  const { tab, selected, navigation } = props;
   const styles = useStyles();
   const count = useAppSelector((state) => tab.count?.(state) ?? 0);
   const id = tab.label.toLowerCase();
@@ -86,7 +89,7 @@ function TabButton({ tab, selected, onPress }: { tab: Tab; selected: boolean; on
       aria-label={count > 0 ? `${tab.label}, ${count}` : tab.label}
       testID={`tab-${id}`}
       style={styles.tab}
-      onPress={onPress}
+      onPress={() => navigation.navigate(tab.name)}
     >
       <Icon glyph={tab.glyph} color={ink} />
       <Text size="micro" strong={selected} color={ink} numberOfLines={1} maxFontSizeMultiplier={1}>
@@ -101,7 +104,7 @@ function TabButton({ tab, selected, onPress }: { tab: Tab; selected: boolean; on
       )}
     </Tap>
   );
-}
+});
 
 /** A browser would still lay out, and tab into, the tabs that lie under the one in view. */
 function Scene({ children }: { children: ReactElement }): ReactElement {
@@ -125,12 +128,7 @@ export function Tabs(): ReactElement {
       tabBar={({ state, navigation }) => (
         <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
           {TABS.map((tab, index) => (
-            <TabButton
-              key={tab.name}
-              tab={tab}
-              selected={index === state.index}
-              onPress={() => navigation.navigate(tab.name)}
-            />
+            <TabButton key={tab.name} tab={tab} selected={index === state.index} navigation={navigation} />
           ))}
         </View>
       )}

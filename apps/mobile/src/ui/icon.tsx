@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type ColorName, useTheme } from './theme.ts';
 
 /** Import each glyph by its own path, `lucide-react-native/icons/x`: the package's index would bundle them all. */
@@ -11,6 +11,6 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ glyph: Shape, color = 'text', size = 20 }: Props): ReactElement {
+export const Icon = memo(function Icon({ glyph: Shape, color = 'text', size = 20 }: Props): ReactElement {
   return <Shape aria-hidden color={useTheme().colors[color]} size={size} />;
-}
+});

@@ -1,7 +1,7 @@
 import { eventTitle, type Market, type Price, type RunnerId, sameRunner } from '@greenbook/domain';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
 import { deviceChanged } from '../../state/device.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useAppDispatch, useAppSelector } from '../../state/store.ts';
@@ -17,6 +17,7 @@ import { StatusLine } from './bar/status-line.tsx';
 import { TopBar } from './bar/top-bar.tsx';
 import { Grid } from './grid/grid.tsx';
 import { LadderView } from './ladder/ladder-view.tsx';
+import { useLadderLayout } from './ladder/use-ladder-layout.ts';
 import { RulesSheet } from './rules/rules-sheet.tsx';
 import { RunnerSheet } from './runner/runner-sheet.tsx';
 import { Slip } from './slip/slip.tsx';
@@ -98,12 +99,17 @@ export function MarketScreen({ market: listing, runner: asked, score, related }:
 
   // The strip may have room for only the start of the runner's name.
   const onLadder = view === 'ladder' && runner !== undefined && market.runners.length > 3;
-  const bars = (
-    <>
-      <TopBar market={market} related={related} onRules={openRules} />
-      <StatusLine market={market} score={score} onUnguarded={guard} />
-    </>
+  const bars = useMemo(
+    () => (
+      <>
+        <TopBar market={market} related={related} onRules={openRules} />
+        <StatusLine market={market} score={score} onUnguarded={guard} />
+      </>
+    ),
+    [market, related, score, openRules, guard],
   );
+  const showsLadder = view === 'ladder' && index >= 0;
+  const barsAside = useLadderLayout().sideways && showsLadder;
   const body = (): ReactElement => {
     if (!runner && !book) return <NoPrices />;
     if (!runner) return <Empty glyph={CircleOff} title="This market has no runners yet" />;
@@ -119,7 +125,8 @@ export function MarketScreen({ market: listing, runner: asked, score, related }:
         <HeaderActions {...{ market, runner, view }} onView={changeView} onMenu={() => setSheet({ name: 'menu' })} />
       }
     >
-      {view === 'ladder' && index >= 0 ? (
+      {!barsAside && bars}
+      {showsLadder ? (
         <LadderView
           {...{ market, index, bars }}
           onIndex={setIndex}
@@ -128,10 +135,7 @@ export function MarketScreen({ market: listing, runner: asked, score, related }:
           onHold={openStopOrAlert}
         />
       ) : (
-        <>
-          {bars}
-          {body()}
-        </>
+        body()
       )}
       {sheet?.name === 'slip' && <Slip market={market} ticket={sheet.ticket} onClose={close} />}
       {sheet?.name === 'runner' && <RunnerSheet market={market} runner={sheet.runner} onClose={close} />}

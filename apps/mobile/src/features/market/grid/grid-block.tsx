@@ -1,7 +1,8 @@
 import { findRunner, type Market, type Runner, type RunnerKey, runnerKey } from '@greenbook/domain';
-import { SkiaPictureView } from '@shopify/react-native-skia';
 import { memo, type ReactElement, useLayoutEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
+import { PictureView } from '../../../platform/picture-view';
+import type { PictureHandle } from '../../../platform/picture-view-type.ts';
 import { useOnScreen } from '../../../state/use-on-screen.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { useTheme } from '../../../ui/theme.ts';
@@ -34,7 +35,7 @@ export const GridBlock = memo(function GridBlock({ runners, results, grey, ...sh
   const onScreen = useOnScreen();
   const { book } = useDefinition(market.marketId);
   const canvas = useMemo(() => new GridCanvas(desk, market, runners), [desk, market, runners]);
-  const view = useRef<SkiaPictureView>(null);
+  const view = useRef<PictureHandle>(null);
   const paint = usePainter(view);
   useLayoutEffect(
     () => (paint && onScreen ? canvas.start(paint, { ...layout, colors, grey }) : undefined),
@@ -42,7 +43,7 @@ export const GridBlock = memo(function GridBlock({ runners, results, grey, ...sh
   );
   return (
     <View style={styles.block}>
-      <SkiaPictureView ref={view} style={styles.canvas} />
+      <PictureView ref={view} />
       {runners.map((runner, row) => {
         const key = runnerKey(runner);
         return (

@@ -9,7 +9,6 @@ export const useGridStyles = makeStyles((colors) => ({
   footnote: { padding: space.s },
   head: { paddingHorizontal: space.s },
   block: { backgroundColor: colors.surface },
-  canvas: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   nameBeside: { height: '100%', justifyContent: 'center', paddingLeft: space.s, paddingRight: space.xs },
   nameAbove: {
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import type { Market } from '@greenbook/domain';
+import type { Market, Side } from '@greenbook/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sideName } from '../../../state/format.ts';
@@ -11,6 +11,14 @@ const ROOM_FOR_BOOK = 74;
 
 const styles = StyleSheet.create({ heads: { flexDirection: 'row', height: HEAD_HEIGHT, paddingTop: 3 } });
 
+function BookPercent({ market, side }: { market: Market; side: Side }): ReactElement {
+  return (
+    <Text size="micro" color="muted" maxFontSizeMultiplier={1} testID={`book-${side.toLowerCase()}`}>
+      {` ${useBookPercents(market)[side]}`.trimEnd()}
+    </Text>
+  );
+}
+
 /** Each column is named for what a tap on it does. The price column's head is the painted weight of money. */
 export const ColumnHeads = memo(function ColumnHeads({
   columns,
@@ -20,7 +28,6 @@ export const ColumnHeads = memo(function ColumnHeads({
   market: Market;
 }): ReactElement {
   const { kind } = market;
-  const percents = useBookPercents(market);
   const heads: Record<ColumnName, [string, ColorName]> = {
     hedge: ['Hedge', 'muted'],
     traded: ['Traded', 'muted'],
@@ -45,9 +52,7 @@ export const ColumnHeads = memo(function ColumnHeads({
         >
           {heads[name][0]}
           {(name === 'back' || name === 'lay') && width >= ROOM_FOR_BOOK && (
-            <Text size="micro" color="muted" maxFontSizeMultiplier={1} testID={`book-${name}`}>
-              {` ${percents[name === 'back' ? 'BACK' : 'LAY']}`.trimEnd()}
-            </Text>
+            <BookPercent market={market} side={name === 'back' ? 'BACK' : 'LAY'} />
           )}
         </Text>
       ))}

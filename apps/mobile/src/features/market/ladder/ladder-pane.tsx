@@ -1,9 +1,10 @@
 import { displayedOffers, findRunner, type Market, type Price, type RunnerId, type Sizing } from '@greenbook/domain';
-import { SkiaPictureView } from '@shopify/react-native-skia';
 import { memo, type ReactElement, useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { tick } from '../../../platform/haptics';
+import { PictureView } from '../../../platform/picture-view';
+import type { PictureHandle } from '../../../platform/picture-view-type.ts';
 import { deviceChanged } from '../../../state/device.ts';
 import { sideName } from '../../../state/format.ts';
 import { useAppDispatch, useAppSelector } from '../../../state/store.ts';
@@ -29,6 +30,7 @@ import type { Aim } from './touch.ts';
 import { TouchTargets } from './touch-targets.tsx';
 import { useLadderGesture } from './use-ladder-gesture.ts';
 import { useLadderOrders } from './use-ladder-orders.ts';
+import { useSize } from './use-size.ts';
 
 interface Props {
   market: Market;
@@ -45,7 +47,6 @@ interface Props {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  canvas: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });
 
 /** A browser follows a touch with a click, which would land on the slip that the touch has just opened. */
@@ -86,11 +87,11 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
   const policy = useAppSelector((app) => app.trading.policy);
   const orders = useLadderOrders(market, sizing, onTicket);
 
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [{ width, height }, sized] = useSize();
   const [resting, onRest] = useState<RestingView>();
   const region = useRegion();
   const [canvas] = useState(() => new LadderCanvas({ desk, market, history, region, onRest }));
-  const view = useRef<SkiaPictureView>(null);
+  const view = useRef<PictureHandle>(null);
   const paintWith = usePainter(view);
   const paint = useMemo(
     () => paintWith && ((frame: Frame, look: Look) => paintWith((brush) => paintLadder(brush, frame, look))),
@@ -160,13 +161,8 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
 
   return (
     <View style={styles.fill} testID={`ladder-pane-${pane}`}>
-      <View
-        style={styles.fill}
-        testID="ladder-frame"
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
-        {...wheel}
-      >
-        <SkiaPictureView ref={view} style={styles.canvas} />
+      <View style={styles.fill} testID="ladder-frame" {...sized} {...wheel}>
+        <PictureView ref={view} />
         <ColumnHeads columns={columns} market={market} />
         <GestureDetector gesture={gesture}>
           <View

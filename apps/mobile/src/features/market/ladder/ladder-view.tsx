@@ -1,5 +1,5 @@
 import { findRunner, type Market, type MarketBook, type Price, type RunnerId, sameRunner } from '@greenbook/domain';
-import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tick } from '../../../platform/haptics';
 import { useAppSelector } from '../../../state/store.ts';
@@ -21,7 +21,7 @@ interface Props {
   market: Market;
   /** The runner on the first ladder. */
   index: number;
-  /** The screen's own bars, which move to the side when it is too low for them. */
+  /** The screen's own bars, for when it is too low for them to stay above. */
   bars: ReactElement;
   onIndex(index: number): void;
   onTicket(ticket: Ticket): void;
@@ -52,7 +52,8 @@ function neighbour(
   return undefined;
 }
 
-export function LadderView({ market, index, bars, onIndex, onTicket, onDetails, onHold }: Props): ReactElement {
+export const LadderView = memo(function LadderView(props: Props): ReactElement {
+  const { market, index, bars, onIndex, onTicket, onDetails, onHold } = props;
   const { feed } = useDesk();
   const { sideways, roomForTwo, strip, tacticsRoom } = useLadderLayout();
   const leftHanded = useAppSelector(({ device }) => device.leftHanded);
@@ -118,7 +119,7 @@ export function LadderView({ market, index, bars, onIndex, onTicket, onDetails, 
   const isLine = market.kind === 'LINE';
   const controls = (
     <>
-      {bars}
+      {sideways && bars}
       {isLine && <RunsChart market={market} sizing={sizing} pressed={pressed} />}
       {runners.length > 1 && <RunnerStrip market={market} shown={shown} room={strip} onChoose={choose} />}
     </>
@@ -161,4 +162,4 @@ export function LadderView({ market, index, bars, onIndex, onTicket, onDetails, 
       {keys}
     </View>
   );
-}
+});

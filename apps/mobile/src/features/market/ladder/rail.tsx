@@ -12,7 +12,7 @@ import {
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sumBy } from 'remeda';
 import { tick } from '../../../platform/haptics';
@@ -62,10 +62,10 @@ const useStyles = makeStyles((colors) => ({
   away: { backgroundColor: colors.accentSoft, borderRadius: radius.control },
 }));
 
-function CancelSide({ market, runner, holdings, side }: Subject & { holdings: Holdings; side: Side }): ReactElement {
+const CancelSide = memo(function CancelSide(props: Subject & { count: number; side: Side }): ReactElement {
+  const { market, runner, count, side } = props;
   const send = useSend();
   const styles = useStyles();
-  const count = sumBy([...holdings.orders.values()], (own) => (own.side === side ? own.bets.length : 0));
   const name = sideName(side, market.kind).toLowerCase();
   return (
     <Tap
@@ -83,7 +83,7 @@ function CancelSide({ market, runner, holdings, side }: Subject & { holdings: Ho
       </Caption>
     </Tap>
   );
-}
+});
 
 /** What the chosen stake stands to lose at the best price. */
 function useRisk({ market, runner, sizing }: Staked, side: Side): string {
@@ -101,7 +101,7 @@ function useRisk({ market, runner, sizing }: Staked, side: Side): string {
 }
 
 /** Each side's, in its side's colour. */
-function Risks(subject: Staked): ReactElement {
+const Risks = memo(function Risks(subject: Staked): ReactElement {
   const [back, lay] = [useRisk(subject, 'BACK'), useRisk(subject, 'LAY')];
   const spoken = (side: Side, risk: string): string => `${sideName(side, subject.market.kind)} risks ${risk}`;
   return (
@@ -123,7 +123,7 @@ function Risks(subject: Staked): ReactElement {
       </Caption>
     </View>
   );
-}
+});
 
 const PAGING = [
   { name: 'higher', label: 'Show higher prices' },
@@ -182,15 +182,17 @@ const ROOM_FOR_FIVE = 260;
 export function Rail(props: Props): ReactElement {
   const { market, runner, sizing, holdings, leftHanded, width } = props;
   const { net } = holdings;
+  const countOf = (side: Side): number =>
+    sumBy([...holdings.orders.values()], (own) => (own.side === side ? own.bets.length : 0));
   const roomy = width === 0 || width >= ROOM_FOR_FIVE;
   const styles = useStyles();
   return (
     <View style={[styles.rail, leftHanded && styles.mirrored]}>
-      <CancelSide market={market} runner={runner} holdings={holdings} side="BACK" />
+      <CancelSide market={market} runner={runner} count={countOf('BACK')} side="BACK" />
       {(roomy || !net) && <Risks {...{ market, runner, sizing }} />}
       <Recentre {...props} />
       {(roomy || net) && <Position market={market} net={net} />}
-      <CancelSide market={market} runner={runner} holdings={holdings} side="LAY" />
+      <CancelSide market={market} runner={runner} count={countOf('LAY')} side="LAY" />
     </View>
   );
 }

@@ -1,5 +1,24 @@
-import { bestPrice, isRace, type Market, type MarketBook, type Money, type Price, runnerKey } from '@greenbook/domain';
-import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  bestPrice,
+  isRace,
+  type Market,
+  type MarketBook,
+  type Money,
+  type Price,
+  type RunnerId,
+  runnerKey,
+} from '@greenbook/domain';
+import {
+  createContext,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { type DimensionValue, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { isShallowEqual } from 'remeda';
 import { useDesk } from '../../../trading/desk.ts';
@@ -55,8 +74,6 @@ interface TabProps extends Pick<Props, 'market' | 'onChoose'> {
   narrow: boolean;
   index: number;
   chosen: boolean;
-  /** The best back price, or a word for a runner that has stopped trading. */
-  quote: Price | string;
   profit: Money | undefined;
 }
 
@@ -66,8 +83,36 @@ const TOO_LONG = 100_000;
 /** A narrow tab would show only the words that these three correct scores share. */
 const ANY_OTHER_SCORE = /^Any Other (Home|Away|Draw)\b.*/i;
 
+/** The best back price, or a word for a runner that has stopped trading. */
+type Quote = Price | string;
+
+/** They go past the tabs, so that a new price renders only its own figures. */
+const QuotesContext = createContext<Quote[]>([]);
+
+interface PriceProps {
+  market: Market;
+  runner: RunnerId;
+  most: number;
+}
+
+const QuoteLine = memo(function QuoteLine({ market, runner, most, quote }: PriceProps & { quote: Quote }) {
+  const { format } = useDesk();
+  return (
+    <View style={useStyles().price}>
+      <Caption maxFontSizeMultiplier={most} color={typeof quote === 'string' ? 'muted' : 'text'}>
+        {typeof quote === 'string' ? quote : format.price(quote, market.kind)}
+      </Caption>
+      {typeof quote !== 'string' && <Move market={market} runner={runner} testID={`move-${runnerTag(runner)}`} />}
+    </View>
+  );
+});
+
+function TabPrice({ index, ...rest }: PriceProps & { index: number }): ReactElement {
+  return <QuoteLine {...rest} quote={use(QuotesContext)[index] ?? ''} />;
+}
+
 const RunnerTab = memo(function RunnerTab(props: TabProps) {
-  const { market, index, chosen, quote, profit, width, narrow, onChoose } = props;
+  const { market, index, chosen, profit, width, narrow, onChoose } = props;
   const styles = useStyles();
   const { format } = useDesk();
   const runner = market.runners[index];
@@ -90,12 +135,7 @@ const RunnerTab = memo(function RunnerTab(props: TabProps) {
         <RunnerLabel market={market} runner={runner} strong={chosen} />
       )}
       <View style={!narrow && styles.figures}>
-        <View style={styles.price}>
-          <Caption maxFontSizeMultiplier={most} color={typeof quote === 'string' ? 'muted' : 'text'}>
-            {typeof quote === 'string' ? quote : format.price(quote, market.kind)}
-          </Caption>
-          {typeof quote !== 'string' && <Move market={market} runner={runner} testID={`move-${runnerTag(runner)}`} />}
-        </View>
+        <TabPrice {...{ market, runner, index, most }} />
         {profit !== undefined && (
           <Caption
             strong
@@ -112,12 +152,17 @@ const RunnerTab = memo(function RunnerTab(props: TabProps) {
   );
 });
 
-function quotesOf(keys: string[], book: MarketBook | undefined): TabProps['quote'][] {
+function quotesOf(keys: string[], book: MarketBook | undefined): Quote[] {
   return keys.map((key, index) => {
     const listed = book?.runners[index];
     const runner = listed?.key === key ? listed : book?.runners.find((each) => each.key === key);
     return (runner && (statusWord(runner.status) ?? bestPrice(runner, 'BACK') ?? runner.lastTraded)) ?? '–';
   });
+}
+
+function Quotes({ marketId, keys, children }: { marketId: string; keys: string[]; children: ReactNode }): ReactElement {
+  const quotes = useGlance(marketId, (book) => quotesOf(keys, book), isShallowEqual);
+  return <QuotesContext value={quotes}>{children}</QuotesContext>;
 }
 
 const TAB_LIST = {
@@ -160,7 +205,6 @@ function LongStrip(props: {
 export const RunnerStrip = memo(function RunnerStrip({ market, shown, room, onChoose }: Props): ReactElement {
   const styles = useStyles();
   const keys = useMemo(() => market.runners.map(runnerKey), [market]);
-  const quotes = useGlance(market.marketId, (book) => quotesOf(keys, book), isShallowEqual);
   const [position, bets] = [usePosition(market), useMatched(market.marketId)];
   const results = useMemo(() => runnerResults(market, position, bets), [market, position, bets]);
 
@@ -176,18 +220,28 @@ export const RunnerStrip = memo(function RunnerStrip({ market, shown, room, onCh
       key={key}
       {...{ market, index, width, narrow, onChoose }}
       chosen={shown.includes(index)}
-      quote={quotes[index] ?? ''}
       profit={results.get(key)?.ifWins}
     />
   ));
 
-  if (columns === undefined)
-    return (
-      <LongStrip tabs={tabs} horizontal={horizontal} length={horizontal ? tabWidth : TARGET} centred={shown[0] ?? 0} />
-    );
   return (
-    <ScrollView {...TAB_LIST} style={room.beside ? styles.down : styles.across} contentContainerStyle={styles.wrapped}>
-      {tabs}
-    </ScrollView>
+    <Quotes marketId={market.marketId} keys={keys}>
+      {columns === undefined ? (
+        <LongStrip
+          tabs={tabs}
+          horizontal={horizontal}
+          length={horizontal ? tabWidth : TARGET}
+          centred={shown[0] ?? 0}
+        />
+      ) : (
+        <ScrollView
+          {...TAB_LIST}
+          style={room.beside ? styles.down : styles.across}
+          contentContainerStyle={styles.wrapped}
+        >
+          {tabs}
+        </ScrollView>
+      )}
+    </Quotes>
   );
 });

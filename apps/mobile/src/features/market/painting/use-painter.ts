@@ -1,6 +1,6 @@
-import { loadData, Skia, type SkiaPictureView, type SkTypeface } from '@shopify/react-native-skia';
-import { type RefObject, useEffect, useState } from 'react';
-import { showPicture } from '../../../platform/show-picture';
+import { loadData, Skia, type SkTypeface } from '@shopify/react-native-skia';
+import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
+import type { PictureHandle } from '../../../platform/picture-view-type.ts';
 import { fontFiles } from '../../../ui/fonts.ts';
 import { Brush, type Typefaces } from './brush.ts';
 
@@ -11,11 +11,12 @@ async function loadTypeface(file: number): Promise<SkTypeface> {
 }
 
 let typefaces: Promise<Typefaces> | undefined;
+let loaded: Typefaces | undefined;
 
 /** Once for the life of the app: Skia's own hooks would load them for each canvas, and free none. */
 function loadTypefaces(): Promise<Typefaces> {
   typefaces ??= Promise.all([loadTypeface(fontFiles.PlexRegular), loadTypeface(fontFiles.PlexSemiBold)]).then(
-    ([regular, strong]) => ({ regular, strong }),
+    ([regular, strong]) => (loaded = { regular, strong }),
     (error: unknown) => {
       typefaces = undefined;
       throw error;
@@ -27,36 +28,43 @@ function loadTypefaces(): Promise<Typefaces> {
 /** Shows in the view what `draw` draws. */
 export type Paint = (draw: (brush: Brush) => void) => void;
 
-/** Paints into the view. Undefined until the typefaces are there. */
-export function usePainter(view: RefObject<SkiaPictureView | null>): Paint | undefined {
-  const [paint, setPaint] = useState<Paint>();
+/** After their first use they are there in the first render, so that a screen is not rendered twice. */
+function useTypefaces(): Typefaces | undefined {
+  const [faces, setFaces] = useState(loaded);
   useEffect(() => {
-    let brush: Brush | undefined;
-    let gone = false;
-    const paintWithBrush: Paint = (draw) => {
-      const [target, held] = [view.current, brush];
-      if (gone || !target || !held) return;
+    if (faces) return;
+    // Thrown in a render, it reaches the screen's error boundary.
+    loadTypefaces().then(setFaces, (error: unknown) =>
+      setFaces(() => {
+        throw error;
+      }),
+    );
+  }, [faces]);
+  return faces;
+}
+
+/** Paints into the view. Undefined until the typefaces are there. */
+export function usePainter(view: RefObject<PictureHandle | null>): Paint | undefined {
+  const faces = useTypefaces();
+  const brush = useRef<Brush>(undefined);
+  useEffect(
+    () => () => {
+      brush.current?.dispose();
+      brush.current = undefined;
+    },
+    [],
+  );
+  const paint = useCallback<Paint>(
+    (draw) => {
+      const target = view.current;
+      if (!target || !faces) return;
+      const held = (brush.current ??= new Brush(faces));
       held.record(
         () => draw(held),
-        (picture) => showPicture(target, picture),
+        (picture) => target.show(picture),
       );
-    };
-    loadTypefaces().then(
-      (loaded) => {
-        if (gone) return;
-        brush = new Brush(loaded);
-        setPaint(() => paintWithBrush);
-      },
-      // Thrown in a render, it reaches the screen's error boundary.
-      (error: unknown) =>
-        setPaint(() => {
-          throw error;
-        }),
-    );
-    return () => {
-      gone = true;
-      brush?.dispose();
-    };
-  }, [view]);
-  return paint;
+    },
+    [view, faces],
+  );
+  return faces && paint;
 }

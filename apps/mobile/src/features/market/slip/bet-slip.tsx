@@ -1,5 +1,5 @@
 import { isEachWay } from '@greenbook/domain';
-import { type ReactElement, useRef, useState } from 'react';
+import { memo, type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { tick, warn } from '../../../platform/haptics';
 import { sideName } from '../../../state/format.ts';
@@ -20,17 +20,18 @@ import { confirmLabel, SIDES, SlipPrice, type SlipProps, SlipSheet } from './sli
 import { SlipPresets, StakeField, StakingModes } from './slip-stake.tsx';
 import { PricingChoice, StartingPriceNotice } from './slip-starting-price.tsx';
 import { SlipSums } from './slip-sums.tsx';
-import { useSlip } from './use-slip.ts';
+import { type Slip, useSlip, useSlipForm } from './use-slip.ts';
 
 /** These are said beside the stake. */
 const STAKE_FAULTS = ['INVALID_BET_SIZE', 'INVALID_PROFIT_RATIO', 'INVALID_AMOUNT'];
 
 const styles = StyleSheet.create({ half: { flex: 1 } });
 
-export function BetSlip({ market, ticket, onClose }: SlipProps): ReactElement {
+const SlipFields = memo(function SlipFields(props: SlipProps & Pick<Slip, 'form'>): ReactElement {
+  const { market, ticket, onClose, form } = props;
   const { kind } = market;
   const { send, format } = useDesk();
-  const slip = useSlip(market, ticket);
+  const slip = useSlip(market, ticket, form);
   const { bet, choices, choose } = slip;
   const { atStartingPrice } = choices;
   const terms = useMarketTerms(market);
@@ -126,4 +127,9 @@ export function BetSlip({ market, ticket, onClose }: SlipProps): ReactElement {
       {!atStartingPrice && <SlipOptions market={market} slip={slip} />}
     </SlipSheet>
   );
+});
+
+/** A form renders its owner again once it is ready, so the fields are apart from it. */
+export function BetSlip(props: SlipProps): ReactElement {
+  return <SlipFields {...props} form={useSlipForm(props.market, props.ticket)} />;
 }

@@ -42,25 +42,31 @@ export interface Slip {
   bet: { intent: BetIntent & BetOptions; stake: Stake; bspLiability?: Money } | undefined;
 }
 
-export function useSlip(market: Market, ticket: Ticket): Slip {
-  const { marketId, kind } = market;
+export function useSlipForm(market: Market, ticket: Ticket): Slip['form'] {
   const { format } = useDesk();
-  const { inPlay, delayed } = useMarketState(market);
+  const { delayed } = useMarketState(market);
+  const { exits } = optionsOf(useTactic(market));
+  const { sizing: preset } = useStake(market);
+  return useForm<SlipText, unknown, SlipValues>({
+    resolver: zodResolver(slipSchema),
+    mode: 'onChange',
+    defaultValues: {
+      stake: format.plain((ticket.sizing ?? preset).amount),
+      offset: String(exits.offsetTicks),
+      stop: String(delayed ? 0 : exits.stopTicks),
+    },
+  });
+}
+
+export function useSlip(market: Market, ticket: Ticket, form: Slip['form']): Slip {
+  const { marketId, kind } = market;
+  const { inPlay } = useMarketState(market);
   const { book } = useDefinition(marketId);
   const balance = useAppSelector(({ trading }) => trading.funds?.available ?? 0);
   const defaults = optionsOf(useTactic(market));
   const { sizing: preset } = useStake(market);
   const usual = ticket.sizing ?? preset;
 
-  const form = useForm<SlipText, unknown, SlipValues>({
-    resolver: zodResolver(slipSchema),
-    mode: 'onChange',
-    defaultValues: {
-      stake: format.plain(usual.amount),
-      offset: String(defaults.exits.offsetTicks),
-      stop: String(delayed ? 0 : defaults.exits.stopTicks),
-    },
-  });
   const [chosen, setChosen] = useState<Choices>({
     side: ticket.side,
     price: ticket.price,
