@@ -1,5 +1,5 @@
 import { dutchSide, type Side, type Sizing, stakeFor } from '@greenbook/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { mapValues, omit } from 'remeda';
 import { useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** The side, the mode and the amount. */
-export function DutchSizing({ draft, error, onDraft }: Props): ReactElement {
+export const DutchSizing = memo(function DutchSizing({ draft, error, onDraft }: Props): ReactElement {
   const { format } = useDesk();
   const balance = useAppSelector(({ trading }) => trading.funds?.available ?? 0);
   const { mode, picks } = draft;
@@ -63,4 +63,4 @@ export function DutchSizing({ draft, error, onDraft }: Props): ReactElement {
       </SideBySide>
     </Block>
   );
-}
+});
