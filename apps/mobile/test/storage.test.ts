@@ -122,7 +122,7 @@ test('damaged preferences are set aside and named once, and never switch a devic
 
 describe("a browser's log of urgent writes", () => {
   function browser() {
-    const held = { rows: new Map(), log: null, gate: Promise.resolve() };
+    const held = { rows: new Map(), log: null, puts: 0, gate: Promise.resolve() };
     const table = {
       read: async (store) =>
         new Map(
@@ -130,6 +130,7 @@ describe("a browser's log of urgent writes", () => {
         ),
       async put(rows) {
         await held.gate;
+        held.puts++;
         for (const row of rows) held.rows.set(`${row[0]} ${row[1]}`, row);
       },
     };
@@ -146,6 +147,18 @@ describe("a browser's log of urgent writes", () => {
     held.gate = Promise.resolve();
     expect(Object.fromEntries(await (await open()).read('live'))).toEqual({ stop: 'armed', bet: 'sent' });
     expect(held.log).toBeNull();
+  });
+
+  test('gives SQLite a burst in one write, but never lets a read see a later one', async () => {
+    const { held, open } = browser();
+    const records = await open();
+    const bet = (value) => records.write([['live', 'bet', value]], true);
+    for (let count = 1; count <= 100; count++) void bet(`number ${count}`);
+    await records.write([['live', 'stop', 'armed']], false);
+    expect([held.puts, held.log, held.rows.get('live bet')[2]]).toEqual([3, null, 'number 100']);
+
+    const [, , read] = await Promise.all([bet('first'), bet('second'), records.read('live'), bet('third')]);
+    expect(read.get('bet')).toBe('second');
   });
 
   test('that was never cleared undoes nothing', async () => {

@@ -34,6 +34,7 @@ export async function openLoggedRecords(table: Pick<RecordsTable, 'read' | 'put'
   let last = unwritten.at(-1)?.number ?? written;
   let logged = last;
   let failing = false;
+  let readsWaiting = 0;
 
   function keepLog(batches: Batch[]): boolean {
     try {
@@ -62,12 +63,19 @@ export async function openLoggedRecords(table: Pick<RecordsTable, 'read' | 'put'
     if (wasLogging && logged <= written) keepLog([]);
   }
 
+  /** A burst of bets, as in Cash out all, costs the table one write and not one each. A read must not see a later one. */
+  async function putWithLogged(number: number): Promise<void> {
+    if (number > written) await put(readsWaiting > 0 ? number : Math.max(number, logged));
+  }
+
   if (unwritten.length > 0) await put(last);
 
   return {
     read(store) {
       const upTo = last;
+      readsWaiting++;
       return inTurn(async () => {
+        readsWaiting--;
         const records = await table.read(store);
         for (const [name, key, value] of unwritten.filter(({ number }) => number <= upTo).flatMap(({ rows }) => rows)) {
           if (name === store && value === null) records.delete(key);
@@ -81,7 +89,7 @@ export async function openLoggedRecords(table: Pick<RecordsTable, 'read' | 'put'
       unwritten.push({ number, rows });
       // While the table refuses writes, a bet must hear of that.
       if (urgent && !failing && keepLog(unwritten)) logged = number;
-      const inTable = inTurn(() => put(number));
+      const inTable = inTurn(() => putWithLogged(number));
       return logged === number ? Promise.resolve() : inTable;
     },
   };

@@ -45,16 +45,30 @@ const ResultRow = memo(function ResultRow(props: { market: Market; receipt: Rece
   );
 });
 
+/** Those that have come. However many there are, they take one render a frame. */
+function useResults(sent: SentClose[]): Record<string, CloseResult> {
+  const [results, setResults] = useState<Record<string, CloseResult>>({});
+  useEffect(() => {
+    const all: typeof results = {};
+    let frame: number | undefined;
+    for (const { market, result } of sent)
+      void result.then((ended) => {
+        all[market.marketId] = ended;
+        frame ??= requestAnimationFrame(() => {
+          frame = undefined;
+          setResults({ ...all });
+        });
+      });
+  }, [sent]);
+  return results;
+}
+
 /** How each market of a cash-out stands now, with those that stay open first once all have answered. */
 export function CashOutResults({ sent, onClose }: { sent: SentClose[]; onClose(): void }): ReactElement {
   const { feed } = useDesk();
   const [sentAt] = useState(() => feed.timeOfDay());
   const held = useAppSelector(({ trading }) => trading.trading);
-  const [results, setResults] = useState<Record<string, CloseResult>>({});
-  useEffect(() => {
-    for (const { market, result } of sent)
-      void result.then((ended) => setResults((all) => ({ ...all, [market.marketId]: ended })));
-  }, [sent]);
+  const results = useResults(sent);
 
   const rows = sent.map(({ market }) => {
     const result = results[market.marketId];
