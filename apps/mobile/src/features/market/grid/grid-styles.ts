@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { makeStyles, space } from '../../../ui/theme.ts';
 import { NAME_ABOVE_HEIGHT } from './grid-layout.ts';
 
