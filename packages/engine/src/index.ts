@@ -6,6 +6,7 @@ export * from './api/results.ts';
 export * from './api/sender.ts';
 export * from './api/state.ts';
 export * from './api/strategies.ts';
+export { isExit } from './bets/bet.ts';
 export { type CloseInput, type ClosePlan, dutchBets, planClose, pricingOf, shownTerms } from './closing/plan-close.ts';
 export { createEngine } from './create-engine.ts';
 export { type ExitPreview, type ExitsPreview, previewExits } from './exits/preview.ts';

@@ -32,8 +32,9 @@ const bet = (side, price, size, more = {}) => ({
   size,
   ...more,
 });
-const matched = (side, price, size) =>
+const matched = (side, price, size, purpose = 'entry') =>
   bet(side, price, size, {
+    purpose,
     state: 'EXECUTION_COMPLETE',
     sizeRemaining: 0,
     sizeMatched: size,
@@ -426,6 +427,16 @@ test.each([
     [
       ['BACK', 300, 1000],
       ['LAY', 320, 938],
+    ],
+    undefined,
+  ],
+  [
+    'an offset, then a cash-out',
+    [
+      ['BACK', 274, 2500],
+      ['LAY', 268, 2500, 'offset'],
+      ['BACK', 264, 100, 'cashOut'],
+      ['LAY', 268, 154, 'cashOut'],
     ],
     undefined,
   ],

@@ -1,5 +1,5 @@
 import type { Money, Price, Side } from '@greenbook/domain';
-import type { Bet } from '@greenbook/engine';
+import { type Bet, isExit } from '@greenbook/engine';
 
 /** The open part of a runner's trades: its stake, and the average price of the bets that opened it. */
 export interface NetStake {
@@ -28,13 +28,12 @@ function leftAfter(open: Open, closing: Open): Open | undefined {
  * From one runner's bets, oldest first. A trade that was scratched or greened is finished, and does not colour the
  * average of the next. On a line, whose prices are runs, only equal stakes close.
  */
-export function netStakeOf(
-  bets: readonly Pick<Bet, 'side' | 'sizeMatched' | 'averagePriceMatched'>[],
-  isLine: boolean,
-): NetStake | undefined {
+export function netStakeOf(bets: readonly Bet[], isLine: boolean): NetStake | undefined {
   let open: Open | undefined;
-  for (const { side, sizeMatched: size, averagePriceMatched: price } of bets) {
-    if (size === 0) continue;
+  for (const [index, bet] of bets.filter(({ sizeMatched }) => sizeMatched > 0).entries()) {
+    // An exit after a finished trade only spreads its result over the runners.
+    if (!open && index > 0 && isExit(bet)) continue;
+    const { side, sizeMatched: size, averagePriceMatched: price } = bet;
     const payout = isLine ? size : size * price;
     if (!open) open = { side, size, price, payout };
     else if (open.side === side) {
