@@ -74,6 +74,20 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'a projected starting price stays whole beside a race card and a profit',
+    async run({ app, markets, exchange }) {
+      const runners = [{ name: 'Late Post', card: { cloth: '12', draw: '10', jockey: 'A Longsurname' } }, 'Slow Tide'];
+      const race = markets.add({ ...RACE, runners, marketType: 'WIN', bspMarket: true, offers: [at(4400, 4600)] });
+      race.project(0, 4522);
+      await matchedElsewhere(exchange, race, 0, 'BACK', 1000, 4400);
+      await signIn(app);
+      await openMarket(app, race);
+      await app.expectText('profit-101', '+£430.00');
+      await app.expectText('sp-101', 'SP ~45.22');
+      await app.expectUncut('sp-101');
+    },
+  },
+  {
     name: 'an each-way bet and a starting-price bet go from the slip to History',
     async run({ app, markets, exchange }) {
       const eachWay = markets.add({ ...RACE, kind: 'EACH_WAY_5', numberOfWinners: 3, offers: [at(1100, 1150)] });

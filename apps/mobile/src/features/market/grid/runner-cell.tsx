@@ -117,15 +117,21 @@ export function RunnerCell({
         results
       ) : (
         <>
-          {!card && ifWins !== undefined && projected}
-          {card && (
+          {ifWins !== undefined && projected ? (
+            // The profit has taken the starting price's place, so the draw and the jockey give way to it.
             <View style={styles.line}>
-              <Cloth card={card} />
-              <Caption color="muted" style={styles.shrinks}>
-                {card.jockey}
-              </Caption>
-              {ifWins !== undefined && projected}
+              {card && <Cloth card={{ ...card, draw: undefined }} />}
+              {projected}
             </View>
+          ) : (
+            card && (
+              <View style={styles.line}>
+                <Cloth card={card} />
+                <Caption color="muted" style={styles.shrinks}>
+                  {card.jockey}
+                </Caption>
+              </View>
+            )
           )}
           <View style={styles.figures}>
             <View style={styles.grows}>{ifWins === undefined ? projected : results}</View>
