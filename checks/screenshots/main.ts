@@ -46,13 +46,13 @@ await driveApp({ outputDir: join(CHECKOUT, 'test-results'), movesClock: true }, 
   await shoot('markets');
   await app.tap({ text: /Hcap|Stks|Mdn/, index: 1 });
   await app.expectVisible('grid');
-  await letTrade(240);
+  await letTrade(136);
 
   // A race opens with its favourite first.
   const favourite = 0;
   await app.tap({ id: BEST_BACKS, index: favourite });
   await app.type('slip-stake', '25');
-  await app.type('slip-offset', '4');
+  await app.type('slip-offset', '3');
   await app.type('slip-stop', '4');
   await shoot('slip');
   await confirmSlip(app);
@@ -69,8 +69,6 @@ await driveApp({ outputDir: join(CHECKOUT, 'test-results'), movesClock: true }, 
   await openTab(app, 'cash-out');
   await app.tap(/^cash-out-options-/);
   await app.expectVisible('cash-out-send');
+  await letTrade(4);
   await shoot('cash-out');
-  await app.tap('cash-out-send');
-  await letTrade(2);
-  await shoot('closed');
 });
