@@ -79,7 +79,7 @@ export class Brackets {
   /** Call it after changing a bracket. `resized` says that what it guards may have changed too. */
   save(bracket: Bracket, resized = false): void {
     const { store, queue } = this.parts.context;
-    if (resized) this.resize(bracket.marketId, bracket.id);
+    if (resized) this.measureAgain(bracket.marketId, bracket.id);
     store.put('bracket', bracket.id, bracket);
     queue.changed(bracket.marketId);
   }
@@ -89,7 +89,7 @@ export class Brackets {
     for (const { id } of [...(inMarket?.all.values() ?? [])].filter(isDone)) {
       this.byId.delete(id);
       inMarket?.all.delete(id);
-      this.resize(marketId, id);
+      this.measureAgain(marketId, id);
       this.parts.context.store.put('bracket', id, null);
     }
     if (inMarket?.all.size === 0) this.byMarket.delete(marketId);
@@ -107,7 +107,8 @@ export class Brackets {
     if (!worked || worked.bookVersion !== bookVersion) {
       const holdings = inMarket.holdings({
         shape: directory.shape(marketId),
-        matched: blotter.projected(marketId),
+        matched: blotter.matched(marketId),
+        projected: blotter.projected(marketId),
         unmatched: blotter.unmatched(marketId),
         rules: context.ports.account.stakeRules,
       });
@@ -154,16 +155,16 @@ export class Brackets {
     this.byId.set(id, bracket);
     this.byMarket.set(marketId, inMarket);
     inMarket.all.set(id, bracket);
-    this.resize(marketId, id);
+    this.measureAgain(marketId, id);
   }
 
-  private resize(marketId: string, bracketId: string): void {
+  private measureAgain(marketId: string, bracketId: string): void {
     this.worked.delete(marketId);
     this.byMarket.get(marketId)?.outdate(bracketId);
   }
 
   private outdate({ marketId, orderRef = '', covers = {} }: BetRecord): void {
-    for (const id of [orderRef, ...Object.keys(covers)]) this.resize(marketId, id);
+    for (const id of [orderRef, ...Object.keys(covers)]) this.measureAgain(marketId, id);
   }
 
   private follow(bet: BetRecord, before: BetRecord): void {

@@ -3,11 +3,13 @@ import { groupBy, sortBy } from 'remeda';
 import { type BetRecord, isCloser } from '../bets/bet.ts';
 import { againstEntry, type Bracket } from './bracket.ts';
 import { type BracketBets, type Holding, holdingsOnRunner, isActive } from './holdings.ts';
-import { netsOf, withFilled } from './net.ts';
+import { leastOf, netsOf, withFilled } from './net.ts';
 
 export interface MarketBetsNow {
   shape: MarketShape;
   matched: PositionOrder[];
+  /** The same, with starting-price bets as projected. */
+  projected: PositionOrder[];
   unmatched: BetRecord[];
   rules: StakeRules;
 }
@@ -31,12 +33,15 @@ export class MarketBrackets {
   }
 
   /** Oldest first within each runner. */
-  holdings({ shape, matched, unmatched, rules }: MarketBetsNow): Holding[] {
+  holdings({ shape, matched, projected, unmatched, rules }: MarketBetsNow): Holding[] {
     for (const id of this.changed) this.work(id, shape.kind);
     this.changed.clear();
     if (this.active.size === 0) return [];
-    const now = netsOf(shape, matched);
-    const afterClosers = netsOf(shape, withFilled(matched, unmatched.filter(isCloser)));
+    // A starting-price bet that will close some of a position leaves less to guard. One that adds to it may yet lapse.
+    const readings = projected === matched ? [matched] : [matched, projected];
+    const closers = unmatched.filter(isCloser);
+    const now = leastOf(readings.map((orders) => netsOf(shape, orders)));
+    const afterClosers = leastOf(readings.map((orders) => netsOf(shape, withFilled(orders, closers))));
     const oldestFirst = sortBy([...this.active.values()], ({ bracket }) => bracket.openedAt);
     return Object.entries(groupBy(oldestFirst, ({ key }) => key))
       .flatMap(([key, all]) =>

@@ -50,3 +50,7 @@ export function netsOf(shape: MarketShape, orders: readonly PositionOrder[]): Ne
     };
   };
 }
+
+export function leastOf(readings: NetOf[]): NetOf {
+  return (key, side) => readings.map((netOf) => netOf(key, side)).reduce((a, b) => (b.swing < a.swing ? b : a));
+}
