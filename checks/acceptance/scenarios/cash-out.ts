@@ -80,6 +80,8 @@ export const scenarios: Scenario[] = [
       await signIn(app);
       await openTab(app, 'cash-out');
       await app.expectText(`cash-out-held-${suspended.marketId}`, 'Suspended');
+      await app.expectVisible({ text: 'If closed, 1 of 3' });
+      await app.expectText('total-quote', '+£4.00');
 
       await app.tap(`cash-out-options-${open.marketId}`);
       await app.drag('cash-out-slider', { dx: -400 });

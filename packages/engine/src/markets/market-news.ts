@@ -1,7 +1,7 @@
 import { isRace, type Market, type MarketBook, type RunnerBook, type RunnerKey } from '@greenbook/domain';
 import type { Blotter } from '../bets/blotter.ts';
 import { planClose } from '../closing/plan-close.ts';
-import { describeProfit } from '../explain.ts';
+import { describeProfit, describeProviso } from '../explain.ts';
 import type { News } from '../runtime/alerts.ts';
 import type { Context } from '../runtime/context.ts';
 import type { Conditions } from './conditions.ts';
@@ -95,7 +95,10 @@ export class MarketNews {
     const plan = planClose({ ...tradable, account, policy: context.policy, trading }, { type: 'cashOut' });
     // With a level position and nothing waiting, the new prices change nothing.
     if (plan.status === 'flat' && trading.unmatched.length === 0) return;
-    const figure = plan.status === 'full' ? `, cashing out at ${describeProfit(plan.profit, format)}` : '';
+    const figure =
+      plan.status === 'full'
+        ? `, cashing out at ${describeProfit(plan.profit, format)}${describeProviso(plan.after, format)}`
+        : '';
     const message = `Reopened${figure}: ${directory.marketName(marketId)}.`;
     context.alerts.raise({ kind: 'reopened', marketId, message });
   }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { stakeRules } from '@greenbook/domain';
 import { ANY_VERSION, TYPICAL_LATENCY } from '../../src/paper/index.ts';
 import { rig } from './rig.ts';
 
@@ -196,4 +197,18 @@ test('a call under way when the exchange stops answers unknown', async () => {
   const placing = place('BACK', 1000, 300);
   exchange.stop();
   assert.equal((await placing).status, 'unknown');
+});
+
+test('an Italian account backs from 2.00 in steps of 0.50, and lays from 0.50', async () => {
+  const { place } = await rig({}, { account: { stakeRules: stakeRules('EUR', 'IT'), discountPercent: 0 } });
+  const answers = [];
+  for (const [side, size] of [
+    ['BACK', 150],
+    ['BACK', 5446],
+    ['BACK', 5450],
+    ['LAY', 49],
+    ['LAY', 51],
+  ])
+    answers.push((await place(side, size, side === 'BACK' ? 400 : 200)).code ?? 'taken');
+  assert.deepEqual(answers, ['INVALID_BET_SIZE', 'INVALID_BET_SIZE', 'taken', 'INVALID_BET_SIZE', 'taken']);
 });

@@ -18,6 +18,7 @@ import { mapToObj, omit } from 'remeda';
 import { tick } from '../../platform/haptics';
 import { decimalSeparator } from '../../platform/locale.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { useMarketTerms } from '../../trading/markets/market-terms.ts';
 import { reasonLabel, useVerdict, useWhyNotTradable } from '../../trading/markets/tradable.ts';
 import { useMatched, useUnmatched } from '../../trading/markets/use-market.ts';
 import { Profit } from '../../trading/position/profit.tsx';
@@ -180,6 +181,7 @@ function PricedForm(props: Props & { priced: Priced; amount: Money; error: strin
       </SideBySide>
     </>
   );
+  const terms = useMarketTerms(market);
   return (
     <Screen {...header} footer={footer}>
       <FlatList
@@ -217,7 +219,7 @@ function PricedForm(props: Props & { priced: Priced; amount: Money; error: strin
             {sized && plan.anyOther !== undefined && <AnyOtherRow profit={plan.anyOther} />}
             <Stack pad="m">
               <Text size="micro" color="muted">
-                Results are for these bets alone, before commission. Tap a price to set your own.
+                Results are for these bets alone, before commission. Tap a price to set your own. {terms}
               </Text>
             </Stack>
           </>
