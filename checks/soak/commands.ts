@@ -56,6 +56,9 @@ function noteAction(world: World, desk: Desk, { command: { action }, touched, de
       if (action.scope !== 'account' && 'ids' in action.scope) action.scope.ids.forEach(meddleWith);
       else for (const { marketId } of world.markets) witness.meddled.add(marketId);
       return [];
+    case 'reduce':
+      for (const { marketId } of unmatched(action.bet)) witness.meddled.add(marketId);
+      return [];
     case 'setPersistence':
       meddleWith(action.bet);
       return [];

@@ -1,5 +1,6 @@
 import type { Order, Stake } from '@greenbook/domain';
 import { matchedOf, oddsOf, swingOf } from './audit/auditor.ts';
+import { endAnyhow } from './market-kinds.ts';
 import { SIDE_OPERATIONS } from './network.ts';
 import { type Happenings, type Scene, SIDES } from './scene.ts';
 import { DAY_MS, type World } from './world.ts';
@@ -86,21 +87,14 @@ export const MARKET_EVENTS: Happenings = {
         () => market.isClosed || market.script.reopen(),
       ),
   ],
-  turnInPlay: [
-    1,
-    ({ world, market }) => market.script.book.inPlay || market.script.turnInPlay(world.dice.pick([1, 5])),
-  ],
+  turnInPlay: [1, ({ world, market }) => market.script.book.inPlay || market.goInPlay(world.dice.pick([1, 5]))],
   void: [1, (scene) => scene.world.exchange.paper.voidBet(someBet(scene, 'sizeMatched')?.betId ?? '')],
   nonRunner: [
     1,
     ({ world, market }) =>
       market.activeRunners().length > 2 && market.script.removeRunner(world.dice.pick(market.activeRunners()) ?? 0, 12),
   ],
-  settle: [
-    1,
-    ({ market }) =>
-      market.script.close(market.script.market.kind === 'LINE' ? { line: 23_400 } : [market.someRunner()]),
-  ],
+  settle: [1, ({ world, market }) => endAnyhow(market.script, world.dice, market.activeRunners())],
   betElsewhere: [2, betElsewhere],
   closeElsewhere: [2, (scene) => placeElsewhere(scene, closingStake(scene))],
   changeElsewhere: [1, changeElsewhere],

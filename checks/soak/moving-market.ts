@@ -5,6 +5,7 @@ import type { StandIn } from '@greenbook/standin';
 import { matchedOf, swingOf } from './audit/auditor.ts';
 import { MarketHistory } from './audit/market-history.ts';
 import type { Dice } from './dice.ts';
+import type { OtherKind } from './market-kinds.ts';
 
 const OPENING_PRICES: [Price[], ...Price[][]] = [
   [198, 200],
@@ -51,10 +52,10 @@ export class MovingMarket {
   /** How often a side of a book is poor, as a percentage. */
   private readonly poorness: number;
 
-  constructor(around: Surroundings, source: ScriptedMarkets) {
+  constructor(around: Surroundings, source: ScriptedMarkets, other?: OtherKind) {
     const { dice, clock, exchange } = around;
-    const prices = dice.pick(OPENING_PRICES);
-    const inPlay = dice.chance(20);
+    const prices = other?.prices ?? dice.pick(OPENING_PRICES);
+    const inPlay = !other?.script.bspMarket && dice.chance(20);
     this.around = around;
     this.poorness = dice.pick([10, 25, 50]);
     this.script = source.add({
@@ -63,6 +64,7 @@ export class MovingMarket {
       startTime: clock.now() + (inPlay ? -60_000 : 60_000),
       inPlay,
       betDelaySeconds: inPlay ? dice.pick([1, 5]) : 0,
+      ...other?.script,
     });
     this.marketId = this.script.marketId;
     this.ticks = prices.map((price) => tickOf(this.script.market.ladder, price));
@@ -111,6 +113,17 @@ export class MovingMarket {
     const depth = () => (dice.chance(this.poorness) ? (dice.pick(Object.values(POOR_DEPTHS)) as Depth) : DEEP);
     this.ticks[runner] = Math.max(30, (this.ticks[runner] as number) + ticks);
     this.quote(runner, depth(), depth());
+  }
+
+  /** A starting price can lie between ticks, and far from the last price. */
+  goInPlay(betDelaySeconds: number): void {
+    const { dice } = this.around;
+    const { market, book } = this.script;
+    for (const runner of market.bspMarket ? this.activeRunners() : []) {
+      const startingPrice = this.priceFor(runner, 'BACK', dice.pick([0, 0, 2, -2, 25, -25])) + dice.int(0, 3);
+      Object.assign(book.runners[runner] ?? {}, { startingPrice });
+    }
+    this.script.turnInPlay(betDelaySeconds);
   }
 
   private quote(runner: number, back: Depth, lay: Depth): void {

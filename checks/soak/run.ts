@@ -4,11 +4,13 @@ import type { Dice } from './dice.ts';
 import { LINK_EVENTS, MARKET_EVENTS, PHONE_EVENTS } from './events.ts';
 import { DEVICE_EVENTS, Hosting } from './host/hosting.ts';
 import { checkLedger } from './promises/ledger.ts';
+import { checkPayout } from './promises/payout.ts';
 import { checkProtection } from './promises/protection.ts';
 import { checkCommands } from './promises/sending.ts';
 import { checkStrategy } from './promises/strategies.ts';
 import { keepWatch } from './promises/watchman.ts';
 import type { Happenings } from './scene.ts';
+import { STARTING_PRICE_TRADES } from './starting-price-trader.ts';
 import { STRATEGY_EVERY, strategyTrades } from './strategy-trader.ts';
 import { TRADES } from './trader.ts';
 import type { Fault, PromiseName } from './witness.ts';
@@ -16,7 +18,7 @@ import { createWorld, NO_HAZARDS, type World } from './world.ts';
 
 const TURNS = 40;
 const PAUSES_MS = [0, 0, 0, 20, 150, 150, 400, 400, 400, 1000, 1000, 2500, 7000] as const;
-const ALWAYS = new Set(['bet', 'startStrategy', 'priceMove']);
+const ALWAYS = new Set(['bet', 'betAtSp', 'startStrategy', 'priceMove']);
 /** The longest that a late reply, a timed-out bet and then a stop's orders can take, with room to spare. */
 const CALM_STEP_MS = 20_000;
 const MOST_CALM_STEPS = 6;
@@ -84,6 +86,7 @@ async function trade(world: World, phone: Phone): Promise<void> {
   const linkEvents: Happenings = world.soundLink ? {} : { ...LINK_EVENTS, loseSignal: [1, () => phone.loseSignal()] };
   const happenings = {
     ...trades,
+    ...(world.markets[0].script.market.bspMarket && STARTING_PRICE_TRADES),
     ...MARKET_EVENTS,
     ...PHONE_EVENTS,
     ...linkEvents,
@@ -153,8 +156,11 @@ export async function runOnce(seed: number, hosted: boolean, trace?: (line: stri
   world.note(() => JSON.stringify(phone.state().trading));
   const seen = [
     ...(phone.hosting?.finish() ?? []),
+    ...new Set(world.markets.map(({ script }) => script.market.marketType)),
+    ...[...witness.placings.values()].flatMap(({ bspLiability }) => (bspLiability ? 'atStartingPrice' : [])),
     ...[...witness.placings.values()].map(({ purpose }) => purpose),
     ...[...witness.alerts.values()].map(({ kind }) => kind),
   ];
+  if (witness.faults.length === 0) await checkPayout(world, phone.state());
   return { faults: witness.faults, seen };
 }

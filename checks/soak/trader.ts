@@ -1,7 +1,7 @@
 import type { Side } from '@greenbook/domain';
 import type { Bet, BetIntent, Leg, MarketTrading, RuleRequest } from '@greenbook/engine';
 import { cashOut, cashOutAll, completeDutch, hedge } from './closing-trader.ts';
-import { closingStake } from './events.ts';
+import { closingStake, REDUCTION } from './events.ts';
 import { type Happenings, type Scene, SIDES, screenOf, send, transmit } from './scene.ts';
 
 /** Longer ago than the engine's reckoning of the exchange's time can be out. */
@@ -148,6 +148,10 @@ function keepInPlay(scene: Scene): unknown {
   return send(scene, { type: 'setPersistence', bet: someUnmatched(scene)?.id ?? '', persistence });
 }
 
+function cancelPart(scene: Scene): unknown {
+  return send(scene, { type: 'reduce', bet: someUnmatched(scene)?.id ?? '', size: REDUCTION });
+}
+
 export const TRADES: Happenings = {
   bet: [14, bet],
   hedge: [5, hedgeAndChase],
@@ -158,6 +162,7 @@ export const TRADES: Happenings = {
   dutch: [2, dutch],
   completeDutch: [2, completeDutch],
   cancel: [2, (scene) => send(scene, { type: 'cancel', scope: { ids: [someUnmatched(scene)?.id ?? ''] } })],
+  cancelPart: [1, cancelPart],
   move: [4, move],
   keepInPlay: [1, keepInPlay],
   cancelAll: [1, cancelAll],

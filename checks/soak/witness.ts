@@ -64,6 +64,7 @@ export type PromiseName =
   | 'rules-persist'
   | 'protected'
   | 'ledger'
+  | 'pays-as-shown'
   | 'alerts'
   | 'link'
   | 'no-crash';

@@ -6,6 +6,7 @@ import { createScriptedMarkets, NO_LATENCY, TYPICAL_LATENCY } from '@greenbook/s
 import { createStandIn, type StandIn } from '@greenbook/standin';
 import { Delays } from './delays.ts';
 import { Dice } from './dice.ts';
+import { OTHER_KINDS, type OtherKind } from './market-kinds.ts';
 import { MovingMarket } from './moving-market.ts';
 import { Witness } from './witness.ts';
 
@@ -81,8 +82,11 @@ export async function createWorld(seed: number, trace: ((line: string) => void) 
   exchange.paper.venue.subscribe((event) => {
     if (event.type === 'orders') for (const order of event.orders) note(() => describe(order));
   });
-  const newMarket = () => new MovingMarket({ dice, clock, exchange, note }, source);
-  const markets: World['markets'] = [newMarket()];
+  const newMarket = (other?: OtherKind) => new MovingMarket({ dice, clock, exchange, note }, source, other);
+  // Every third run, so that a few seeds reach every kind.
+  const markets: World['markets'] = [
+    newMarket(seed % 3 === 0 ? OTHER_KINDS[(seed / 3) % OTHER_KINDS.length] : undefined),
+  ];
   if (dice.chance(30)) markets.push(newMarket());
   const policy: Policy = {
     ...DEFAULT_POLICY,

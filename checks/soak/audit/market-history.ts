@@ -2,6 +2,7 @@ import type { Order } from '@greenbook/domain';
 import type { Clock } from '@greenbook/engine';
 import type { ScriptedMarket } from '@greenbook/simulator';
 import type { StandIn } from '@greenbook/standin';
+import { termsOf } from '../market-kinds.ts';
 import type { Contest } from './auditor.ts';
 import { pricesOf, type RunnerPrices } from './prices.ts';
 
@@ -13,6 +14,11 @@ export interface Moment extends Contest {
   bets: readonly Order[];
   /** By selection id. */
   prices: ReadonlyMap<number, RunnerPrices>;
+}
+
+/** The engine then closes by a projection, which the auditor does not follow. */
+export function awaitsOff({ bets }: Pick<Moment, 'bets'>): boolean {
+  return bets.some((bet) => bet.bspLiability);
 }
 
 /** The exchange's truth over time. The engine hears of it late, so a promise is judged against a stretch of it. */
@@ -60,6 +66,7 @@ export class MarketHistory {
     this.revision = script.book.revision;
     this.moments.push({
       at: this.clock.now(),
+      ...termsOf(script),
       isLine: script.market.kind === 'LINE',
       selectionIds: active.map(({ selectionId }) => selectionId),
       isOpen: book.status === 'OPEN',

@@ -2,7 +2,7 @@
 import type { Order } from '@greenbook/domain';
 import type { CloseIntent, EngineState, PlaceRequest, Stop } from '@greenbook/engine';
 import { matchedOf, oddsOf, roundingOf, swingOf, type Wager, worstOf } from '../audit/auditor.ts';
-import type { Moment } from '../audit/market-history.ts';
+import { awaitsOff, type Moment } from '../audit/market-history.ts';
 import { fillsOf, MINIMUM_STAKE, otherSide, priceReaching, ticksWorse } from '../audit/prices.ts';
 import { isExit, type Placing } from '../witness.ts';
 import type { World } from '../world.ts';
@@ -93,7 +93,9 @@ function keepsTerms(moment: Moment, legs: readonly Wager[], close: CloseIntent):
   if (legs.some(isPastLimit)) return false;
   // The first of two bets goes the wrong way. Once it has matched, the second is owed whatever else has happened.
   return (
-    legs.some((leg) => isOfPair(close, leg)) || endingOf(moment, legs) >= shown.leastProfit - roundingOf(moment.bets)
+    awaitsOff(moment) ||
+    legs.some((leg) => isOfPair(close, leg)) ||
+    endingOf(moment, legs) >= shown.leastProfit - roundingOf(moment.bets)
   );
 }
 
@@ -183,7 +185,7 @@ function checkPrice(world: World, moments: Moment[], request: PlaceRequest, legs
 function checkNotReversed(world: World, moments: Moment[], legs: readonly Wager[], purpose: string): void {
   world.witness.expect(
     'no-reversal',
-    holdsAtSome(moments, (moment) => !reverses(moment, legs, purpose === 'cashOut')),
+    moments.some(awaitsOff) || holdsAtSome(moments, (moment) => !reverses(moment, legs, purpose === 'cashOut')),
     () => `The ${purpose} ${describe(legs)} reverses the position.`,
   );
 }

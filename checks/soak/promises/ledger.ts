@@ -14,11 +14,12 @@ function termsOf({
   sizeVoided,
   averagePriceMatched,
   persistence,
+  bspLiability = 0,
 }: Order | Bet): string {
   const winnings = Math.round((sizeMatched * averagePriceMatched) / 100);
   // A non-runner can cut the price of a bet as it is cancelled, after which the exchange may never list it.
-  const at = sizeMatched + sizeRemaining > 0 ? ` at ${price}` : '';
-  return `${side}${at}, matched ${sizeMatched} to return ${winnings}, unmatched ${sizeRemaining} ${sizeRemaining > 0 ? persistence : ''}, void ${sizeVoided}`;
+  const at = sizeMatched + sizeRemaining + bspLiability > 0 ? ` at ${price}` : '';
+  return `${side}${at}, matched ${sizeMatched} to return ${winnings}, unmatched ${sizeRemaining} ${sizeRemaining > 0 ? persistence : ''}, void ${sizeVoided}, at SP ${bspLiability}`;
 }
 
 function compareBets({ witness, market }: World, marketId: string, ours: Bet[], worstCase: number): string[] {
@@ -34,7 +35,7 @@ function compareBets({ witness, market }: World, marketId: string, ours: Bet[], 
     if (copies.length > 1) faults.push(`Bet ${order.betId} is listed ${copies.length} times.`);
     else if (bet && termsOf(bet) !== termsOf(order))
       faults.push(`Bet ${order.betId} is ${termsOf(order)}, but we have ${termsOf(bet)}.`);
-    else if (!bet && order.sizeMatched + order.sizeRemaining > 0)
+    else if (!bet && (order.sizeMatched + order.sizeRemaining > 0 || order.bspLiability))
       faults.push(`Bet ${order.betId} is lost: ${termsOf(order)}.`);
     if (witness.replaced.has(order.orderRef ?? '') && order.sizeLapsed < order.size)
       faults.push(`Exit ${order.orderRef} was replaced, and then surfaced.`);
@@ -52,9 +53,7 @@ function compareBets({ witness, market }: World, marketId: string, ours: Bet[], 
 function lockedLossOf({ markets }: World): number {
   const open = markets.filter(({ isClosed }) => !isClosed).map(({ history }) => history.latest());
   return sumBy(open, (now) =>
-    now.bets.some((bet) => bet.sizeRemaining > 0)
-      ? 0
-      : Math.max(0, -bestOf(now, matchedOf(now.bets)) - roundingOf(now.bets)),
+    unmatchedOf(now.bets).length > 0 ? 0 : Math.max(0, -bestOf(now, matchedOf(now.bets)) - roundingOf(now.bets)),
   );
 }
 

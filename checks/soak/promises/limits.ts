@@ -2,7 +2,7 @@
 import type { Desk } from '@greenbook/desk';
 import type { MarketBook } from '@greenbook/domain';
 import type { Bet, BetIntent, Result } from '@greenbook/engine';
-import { sumBy } from 'remeda';
+import { partition, sumBy } from 'remeda';
 import {
   type Contest,
   matchedOf,
@@ -14,6 +14,7 @@ import {
   worstCaseOf,
   worstOf,
 } from '../audit/auditor.ts';
+import { termsOf } from '../market-kinds.ts';
 import { isExit } from '../witness.ts';
 import type { World } from '../world.ts';
 
@@ -29,7 +30,11 @@ export function isLimitRefusal(result: Result): boolean {
 export function contestOf(world: World, marketId: string, book: MarketBook | undefined): Contest {
   const { script } = world.market(marketId);
   const running = (book ?? script.book).runners.filter(({ status }) => status === 'ACTIVE');
-  return { isLine: script.market.kind === 'LINE', selectionIds: running.map(({ selectionId }) => selectionId) };
+  return {
+    ...termsOf(script),
+    isLine: script.market.kind === 'LINE',
+    selectionIds: running.map(({ selectionId }) => selectionId),
+  };
 }
 
 /** An exit is withdrawn once its position is closed, so it is no risk. */
@@ -63,9 +68,14 @@ function breach(world: World, desk: Desk, marketId: string, added: Wager[], move
   const contest = contestOf(world, marketId, desk.feed.book(marketId));
   const bets = desk.engine.state().trading[marketId]?.bets ?? [];
   const matched = matchedOf(bets);
-  const unmatched = unmatchedOf(withoutRestingExits(bets.filter(({ id }) => id !== moved?.id)));
+  const [fixed, cancellable] = partition(
+    bets.filter(({ id }) => id !== moved?.id),
+    (bet) => !!bet.bspLiability,
+  );
+  const unmatched = unmatchedOf(withoutRestingExits(cancellable));
   const rounding = roundingOf([...bets, ...added]);
-  for (const staying of subsetsOf(unmatched.slice(-MOST_UNMATCHED))) {
+  for (const subset of subsetsOf(unmatched.slice(-MOST_UNMATCHED))) {
+    const staying = [...subset, ...unmatchedOf(fixed)];
     const before = worstCaseOf(contest, matched, [...staying, ...unmatchedOf(moved ? [moved] : [])]);
     const after = worstCaseOf(contest, matched, [...staying, ...added]);
     if (after < Math.min(before, -most) - rounding)
@@ -81,7 +91,7 @@ function isTrueClose(world: World, desk: Desk, marketId: string, [leg, ...more]:
   if (!leg || more.length > 0) return false;
   const isItsOffset = (bet: Bet) =>
     bet.purpose === 'offset' && bet.selectionId === leg.selectionId && bet.side === leg.side;
-  if (bets.some((bet) => bet.sizeRemaining > 0 && !isItsOffset(bet))) return false;
+  if (bets.some((bet) => bet.bspLiability || (bet.sizeRemaining > 0 && !isItsOffset(bet)))) return false;
   const [before, after] = [matchedOf(bets), [...matchedOf(bets), leg]];
   const left = swingOf(contest, after, leg.selectionId) / swingOf(contest, before, leg.selectionId);
   return left >= 0 && left < 1 && worstOf(contest, after) > worstOf(contest, before) + roundingOf(bets);
@@ -89,9 +99,13 @@ function isTrueClose(world: World, desk: Desk, marketId: string, [leg, ...more]:
 
 /** Call it just before the bet is sent, and hand what it returns the result. */
 export function checkLimits(world: World, desk: Desk, { marketId, legs }: BetIntent): (result: Result) => void {
-  const added = legs.map((leg) => ({ ...leg, size: 'amount' in leg.sizing ? leg.sizing.amount : 0 }));
+  const added = legs.map((leg) => ({
+    ...leg,
+    price: leg.atStartingPrice ? 200 : leg.price,
+    size: 'amount' in leg.sizing ? leg.sizing.amount : 0,
+  }));
   const fault = breach(world, desk, marketId, added);
-  const closes = isTrueClose(world, desk, marketId, added);
+  const closes = !legs[0]?.atStartingPrice && isTrueClose(world, desk, marketId, added);
   return (result) => {
     const say = () => JSON.stringify(result);
     world.witness.expect('limits-hold', !fault || result.status !== 'sent', () => `${say()} ${fault}.`);

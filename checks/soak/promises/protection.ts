@@ -2,8 +2,8 @@
 import type { Order } from '@greenbook/domain';
 import type { Alert, EngineState, MarketTrading } from '@greenbook/engine';
 import { sumBy } from 'remeda';
-import { matchedOf, oddsOf, roundingOf, swingOf, worstOf } from '../audit/auditor.ts';
-import type { Moment } from '../audit/market-history.ts';
+import { matchedOf, oddsOf, roundingOf, swingOf, unmatchedOf, worstCaseOf } from '../audit/auditor.ts';
+import { awaitsOff, type Moment } from '../audit/market-history.ts';
 import { CLOSABLE } from '../audit/prices.ts';
 import type { MovingMarket } from '../moving-market.ts';
 import { SIDES } from '../scene.ts';
@@ -42,6 +42,7 @@ function isUndisturbed({ world, now, market }: Case, tap: Tap): boolean {
   const everyRunnerHeld = !now.isLine && selectionIds.every((id) => traded.some((bet) => bet.selectionId === id));
   return (
     !opposed &&
+    !awaitsOff(now) &&
     !everyRunnerHeld &&
     !traded.some((bet) => witness.placingOf(bet)?.purpose === 'cashOut') &&
     selectionIds.length === market.script.book.runners.length
@@ -117,14 +118,15 @@ function checkRestingExits({ world, now }: Case): string[] {
 function checkLabel({ world, trading, now }: Case): string[] {
   const matched = matchedOf(now.bets);
   const swings = now.selectionIds.map((id) => swingOf(now, matched, id));
+  const worst = worstCaseOf(now, matched, unmatchedOf(now.bets.filter((bet) => bet.bspLiability)));
   const justified = {
     flat: Math.max(...swings) - Math.min(...swings, ...(now.isLine ? [0] : [])) < 100 || isLevel(world, now),
-    cannotLose: worstOf(now, matched) >= -roundingOf(matched),
+    cannotLose: worst >= -roundingOf(matched),
     guarded:
       trading.stops.some(({ status }) => status !== 'pending' && status !== 'stillOpen') ||
       trading.rules.some(({ status }) => status !== 'missed'),
-    exitResting: now.bets.some((bet) => bet.sizeRemaining > 0),
-    unguarded: worstOf(now, matched) < roundingOf(matched),
+    exitResting: unmatchedOf(now.bets).length > 0,
+    unguarded: worst < roundingOf(matched),
   };
   return justified[trading.protection] ? [] : [`Market ${trading.marketId} claims to be ${trading.protection}.`];
 }

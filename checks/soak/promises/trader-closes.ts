@@ -47,7 +47,7 @@ export function checkShown(world: World, { marketId, goal, shown }: CloseIntent,
   const profit = Math.round(worstOf(contest, wagers));
   const rounding = roundingOf(wagers);
   expect(
-    contest.isLine || Math.abs(shown.profit - profit) <= rounding,
+    contest.isLine || bets.some((bet) => bet.bspLiability) || Math.abs(shown.profit - profit) <= rounding,
     () => `A close shows ${shown.profit}, and would make ${profit}.`,
   );
   expect(

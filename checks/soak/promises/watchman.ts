@@ -1,7 +1,7 @@
 // Promises that hold all through a run, which are looked at twice a second.
 import type { EngineState, MarketTrading, Stop } from '@greenbook/engine';
 import { sumBy } from 'remeda';
-import type { Moment } from '../audit/market-history.ts';
+import { awaitsOff, type Moment } from '../audit/market-history.ts';
 import { CLOSABLE, MINIMUM_STAKE, otherSide, priceReaching, ticksWorse } from '../audit/prices.ts';
 import { isExit } from '../witness.ts';
 import type { World } from '../world.ts';
@@ -13,7 +13,9 @@ const LOOK_EVERY_MS = 500;
 /** How long a market may read Guarded with an exit due, before its closing bet leaves. A bet delay comes on top. */
 const GUARDED_WITHIN_MS = { soundLink: 1500, poorStream: 8000, failingCalls: 30_000 };
 
-function allowedMs({ delays }: World): number {
+function allowedMs({ delays }: World, { reason }: MarketTrading): number {
+  // A call that failed is still being looked into, after calls have come right.
+  if (reason === 'BET_UNKNOWN') return GUARDED_WITHIN_MS.failingCalls;
   if (delays.none) return GUARDED_WITHIN_MS.soundLink;
   return delays.lately('calls') ? GUARDED_WITHIN_MS.failingCalls : GUARDED_WITHIN_MS.poorStream;
 }
@@ -89,7 +91,7 @@ export function keepWatch(world: World, look: () => EngineState | undefined): vo
 
   function dueIn({ marketId, protection, stops, rules }: MarketTrading): string[] {
     const now = world.market(marketId).history.latest();
-    if (protection !== 'guarded') return [];
+    if (protection !== 'guarded' || awaitsOff(now)) return [];
     // A closing bet that waits in the market has left.
     if (now.bets.some((bet) => bet.sizeRemaining > 0 && /stop|cashOut/.test(witness.placingOf(bet)?.purpose ?? '')))
       return [];
@@ -109,7 +111,7 @@ export function keepWatch(world: World, look: () => EngineState | undefined): vo
       dueSince.set(id, since);
       const closes = [...witness.placings.values()].filter((bet) => bet.marketId === marketId && isExit(bet));
       const waitedMs = clock.now() - Math.max(since, closes.findLast(({ purpose }) => purpose !== 'offset')?.at ?? 0);
-      const mostMs = allowedMs(world) + world.market(marketId).script.book.betDelaySeconds * 1000;
+      const mostMs = allowedMs(world, trading) + world.market(marketId).script.book.betDelaySeconds * 1000;
       witness.expect(
         'guarded',
         waitedMs <= mostMs,
