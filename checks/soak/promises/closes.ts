@@ -1,7 +1,7 @@
 // Promises about a closing bet as it leaves. Each must hold at some moment that the engine could still take for the present.
 import type { Order } from '@greenbook/domain';
 import type { CloseIntent, EngineState, PlaceRequest, Stop } from '@greenbook/engine';
-import { matchedOf, oddsOf, roundingOf, swingOf, type Wager, worstOf } from '../audit/auditor.ts';
+import { matchedOf, oddsOf, resultsOf, roundingOf, swingOf, type Wager, worstOf } from '../audit/auditor.ts';
 import { awaitsOff, type Moment } from '../audit/market-history.ts';
 import { fillsOf, MINIMUM_STAKE, otherSide, priceReaching, ticksWorse } from '../audit/prices.ts';
 import { isExit, type Placing } from '../witness.ts';
@@ -30,6 +30,13 @@ function atLeastEffect(moment: Moment, leg: Wager): Wager {
   return leg.side === 'LAY' ? { ...leg, price: Math.min(leg.price, best) } : leg;
 }
 
+/** Each way no stake levels all three results, so a close may go on for as long as the runner's worst one improves. */
+function isWorthItsStake(moment: Moment, leg: Wager): boolean {
+  const worstWith = (size: number) =>
+    Math.min(...resultsOf(moment, [...matchedOf(moment.bets), { ...leg, size }], leg.selectionId));
+  return worstWith(leg.size) >= worstWith(leg.size - 5);
+}
+
 /**
  * Whether the legs take a runner past level by more than the nearest valid stake could. A whole market may be levelled
  * to any runner's swing, or with a bet on every runner to any at all, and a single runner only to none.
@@ -37,6 +44,7 @@ function atLeastEffect(moment: Moment, leg: Wager): Wager {
 function reverses(moment: Moment, legs: readonly Wager[], isWholeMarket: boolean): boolean {
   const matched = matchedOf(moment.bets);
   const least = legs.map((leg) => atLeastEffect(moment, leg));
+  if (moment.placeDivisor && least.every((leg) => isWorthItsStake(moment, leg))) return false;
   const levels = [0, ...(isWholeMarket ? moment.selectionIds.map((id) => swingOf(moment, matched, id)) : [])];
   const isEveryRunner =
     isWholeMarket && !moment.isLine && moment.selectionIds.every((id) => legs.some((leg) => leg.selectionId === id));
