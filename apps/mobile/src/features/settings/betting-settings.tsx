@@ -44,7 +44,7 @@ const OFFSET_STAKES = [
 ] as const;
 
 export function BettingSettings(): ReactElement {
-  const { format } = useDesk();
+  const { format, host } = useDesk();
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
   const settings = useAppSelector(selectSettings);
@@ -96,7 +96,7 @@ export function BettingSettings(): ReactElement {
       <NumberSetting
         name="defaultStopLossTicks"
         title="Stop loss, in ticks"
-        detail="It works only while the app runs."
+        detail={host ? 'It runs on your host.' : 'It works only while the app runs.'}
         testID="default-stop"
       />
       <SwitchRow

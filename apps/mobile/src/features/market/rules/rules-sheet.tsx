@@ -44,14 +44,14 @@ interface Props {
 }
 
 export function RulesSheet({ market, runner, onClose }: Props): ReactElement {
-  const { format } = useDesk();
+  const { format, host } = useDesk();
   const send = useSend();
   const { rules = [], reason } = useMarketTrading(market.marketId) ?? {};
   return (
     <Sheet
       flush
       title="Automatic cash-out and alerts"
-      subtitle="They work only while the app is running"
+      subtitle={host ? 'They run on your host' : 'They work only while the app is running'}
       testID="rules-sheet"
       onClose={onClose}
     >

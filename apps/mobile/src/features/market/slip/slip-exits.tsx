@@ -40,7 +40,7 @@ function Result({ words, unset, testID }: { words: string | undefined; unset: st
 
 /** The tick offset and the stop, each with the price and the result that it would have. */
 export function SlipExits({ market, slip }: { market: Market; slip: Slip }): ReactElement {
-  const { account, format } = useDesk();
+  const { account, format, host } = useDesk();
   const policy = useAppSelector(({ trading }) => trading.policy);
   const { bet, choices, choose } = slip;
   const trading = useMarketTrading(market.marketId);
@@ -87,7 +87,8 @@ export function SlipExits({ market, slip }: { market: Market; slip: Slip }): Rea
                   : 'Closes if the price turns against you.'
             }
             words={
-              stop && `Stop ${at(stop)}\n${format.profit(worst ?? 0)}, or worse in a jump\nOnly while the app runs`
+              stop &&
+              `Stop ${at(stop)}\n${format.profit(worst ?? 0)}, or worse in a jump\n${host ? 'Runs on your host' : 'Only while the app runs'}`
             }
           />
         </Stack>
