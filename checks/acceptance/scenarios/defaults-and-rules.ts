@@ -31,6 +31,7 @@ export const scenarios: Scenario[] = [
 
       await app.tap('ladder-back-300');
       await app.expectLabel('ladder-stop-315', 'Trailing stop at 3.15');
+      await eventually(() => assert.deepEqual(matchedBets(exchange, market), ['BACK 101 10 at 3']));
       market.setPrices(0, 288, 290);
       await app.expectLabel('ladder-stop-296', 'Trailing stop at 2.96');
       market.setPrices(0, 294, 296);

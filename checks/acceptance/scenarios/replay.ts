@@ -47,6 +47,7 @@ export const scenarios: Scenario[] = [
       await app.tap('archive-day-2021-06-01');
       await app.tap('replay-load');
       await app.expectText('replay-market-1.507', 'Harlow');
+      await app.setViewport(390, 844);
       await app.tap('replay-start');
       await app.tap('replay-pause');
       await openSettings(app);
