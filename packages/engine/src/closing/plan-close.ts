@@ -7,6 +7,7 @@ import {
   commissionRate,
   completeDutch,
   isEachWay,
+  LEAST_WIN_FACTOR,
   type Market,
   type MarketBook,
   type Money,
@@ -32,9 +33,6 @@ import type { Bet, Dutch, MarketTrading } from '../api/state.ts';
 import { isResting } from '../bets/bet.ts';
 import { ROUNDING } from '../exits/holdings.ts';
 import type { Account } from '../ports/index.ts';
-
-/** A smaller reduction factor changes no price in a win market. */
-const LEAST_FACTOR = 2.5;
 
 export type LimitFor = NonNullable<CashOutInput['limitFor']>;
 
@@ -116,7 +114,7 @@ export function dutchBets<B extends Bet>({ orderRefs }: Dutch, bets: readonly B[
 /** A non-runner cuts the legs that have matched, so the rest are topped up to the smaller payout. */
 function reductionSince({ removed }: Dutch, book: MarketBook): number {
   return book.runners.reduce((share, { key, status, adjustmentFactor = 0 }) => {
-    const cuts = status.startsWith('REMOVED') && !removed.includes(key) && adjustmentFactor >= LEAST_FACTOR;
+    const cuts = status.startsWith('REMOVED') && !removed.includes(key) && adjustmentFactor >= LEAST_WIN_FACTOR;
     return cuts ? share * (1 - adjustmentFactor / 100) : share;
   }, 1);
 }

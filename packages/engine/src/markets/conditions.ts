@@ -1,4 +1,4 @@
-import type { MarketBook } from '@greenbook/domain';
+import { LEAST_WIN_FACTOR, type MarketBook } from '@greenbook/domain';
 import type { Refusal } from '../api/results.ts';
 import type { Reason } from '../api/state.ts';
 import { type BetRecord, repricing } from '../bets/bet.ts';
@@ -9,8 +9,6 @@ import type { Context } from '../runtime/context.ts';
 import type { Directory } from './directory.ts';
 import { isBlind, marketReason, type Prices, type Purpose, phaseReason, type Tradable } from './reason.ts';
 
-/** A smaller reduction factor changes no price in a win market. */
-const LEAST_FACTOR = 2.5;
 /** How far apart the book and the order reports may tell of one non-runner. */
 const REPRICING_MS = 10_000;
 const READ_AGAIN_MS = 1000;
@@ -64,7 +62,7 @@ export class Conditions {
     Object.assign(recent, { version, factors });
     if (change === 0 || blotter.matched(marketId).length === 0) return;
     recent.disturbedAt = Math.max(recent.disturbedAt, context.now());
-    if (change >= LEAST_FACTOR) recent.nonRunnerAt = context.now();
+    if (change >= LEAST_WIN_FACTOR) recent.nonRunnerAt = context.now();
     reconciler.doubt(marketId);
     reconciler.readSoon(marketId, 0);
   }

@@ -1,6 +1,5 @@
-import type { Price } from '@greenbook/domain';
+import { LEAST_WIN_FACTOR, type Price } from '@greenbook/domain';
 
-const LEAST_WIN_FACTOR = 2.5;
 const LEAST_FACTOR_TO_CANCEL_PLACE_LAYS = 4;
 const LOWEST_ODDS = 101;
 
