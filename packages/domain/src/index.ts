@@ -24,3 +24,4 @@ export * from './positions/trades.ts';
 export * from './prices/book.ts';
 export * from './prices/depth.ts';
 export * from './prices/ladder.ts';
+export * from './prices/non-runner.ts';

@@ -271,6 +271,21 @@ test('a non-runner does not fire a stop, however late our new price is reported'
   assert.deepEqual([rig.bets(market, 'stop'), rig.trading(market).stops[0].trigger], [[], 375]);
 });
 
+test('in a place market a small non-runner also holds a stop until our new price is known', async () => {
+  const rig = await openRig();
+  const market = await rig.open({ runners: 9, numberOfWinners: 3 });
+  await rig.prices(market, 298, 300);
+  await rig.bet(market, 'LAY', 300, 5000, { stop: 2 });
+  const before = rig.exchange.orders().map((order) => ({ ...order }));
+  Object.assign(rig.wire, { muted: true, listOrders: () => before });
+  market.removeRunner(1, 2);
+  await rig.prices(market, 296, 298);
+  await rig.settle(5000);
+  delete rig.wire.listOrders;
+  await rig.settle(30_000);
+  assert.deepEqual([rig.bets(market, 'stop'), rig.trading(market).stops[0].trigger], [[], 292]);
+});
+
 test('an offset and a moved stop follow the entry through a non-runner and its return', async () => {
   for (const [side, trigger, prices] of [
     ['BACK', 400, [296, 236, 296]],

@@ -10,9 +10,6 @@ export interface Levels {
 
 export type RunnerStatus = 'ACTIVE' | 'WINNER' | 'LOSER' | 'PLACED' | 'REMOVED' | 'REMOVED_VACANT' | 'HIDDEN';
 
-/** A smaller `adjustmentFactor` changes no price in a win market. */
-export const LEAST_WIN_FACTOR = 2.5;
-
 export interface RunnerBook extends RunnerId {
   key: RunnerKey;
   status: RunnerStatus;

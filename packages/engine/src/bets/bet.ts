@@ -172,9 +172,13 @@ export function sameTerms(a: Terms, b: Terms): boolean {
 /** A smaller change in an average price is the exchange's rounding. */
 const LEAST_REPRICING = 0.01;
 
+export function isRepricing(ratio: number): boolean {
+  return Math.abs(ratio - 1) > LEAST_REPRICING;
+}
+
 /** What a non-runner, or its return, has just multiplied this bet's matched price by. */
 export function repricing(bet: BetRecord, before: BetRecord | undefined): number | undefined {
   if (!before?.sizeMatched || before.sizeMatched !== bet.sizeMatched) return undefined;
   const ratio = bet.averagePriceMatched / before.averagePriceMatched;
-  return Math.abs(ratio - 1) > LEAST_REPRICING ? ratio : undefined;
+  return isRepricing(ratio) ? ratio : undefined;
 }

@@ -1,7 +1,7 @@
-import { LEAST_WIN_FACTOR, type MarketBook } from '@greenbook/domain';
+import { type MarketBook, paysPlaces, reducedPrice } from '@greenbook/domain';
 import type { Refusal } from '../api/results.ts';
 import type { Reason } from '../api/state.ts';
-import { type BetRecord, repricing } from '../bets/bet.ts';
+import { type BetRecord, isRepricing, repricing } from '../bets/bet.ts';
 import type { Blotter } from '../bets/blotter.ts';
 import type { Reconciler } from '../bets/reconciler.ts';
 import { refusal } from '../results.ts';
@@ -48,7 +48,7 @@ export class Conditions {
   }
 
   observe(book: MarketBook): void {
-    const { context, blotter, reconciler } = this.parts;
+    const { context, blotter, directory, reconciler } = this.parts;
     const { marketId, status, version } = book;
     const recent = this.recentIn(marketId);
     if (status === 'SUSPENDED') recent.disturbedAt = Infinity;
@@ -62,7 +62,10 @@ export class Conditions {
     Object.assign(recent, { version, factors });
     if (change === 0 || blotter.matched(marketId).length === 0) return;
     recent.disturbedAt = Math.max(recent.disturbedAt, context.now());
-    if (change >= LEAST_WIN_FACTOR) recent.nonRunnerAt = context.now();
+    const isPlaceMarket = paysPlaces(directory.kind(marketId), book);
+    const isCut = ({ sizeMatched, averagePriceMatched: price }: BetRecord): boolean =>
+      sizeMatched > 0 && isRepricing(reducedPrice(price, change, isPlaceMarket) / price);
+    if (blotter.inMarket(marketId).some(isCut)) recent.nonRunnerAt = context.now();
     reconciler.doubt(marketId);
     reconciler.readSoon(marketId, 0);
   }

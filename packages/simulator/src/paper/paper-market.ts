@@ -2,9 +2,9 @@ import {
   addTicks,
   asUnmatched,
   awaitsStartingPrice,
+  cancelsLays,
   exposure,
   findRunner,
-  isEachWay,
   type Market,
   type MarketBook,
   type MarketShape,
@@ -13,9 +13,11 @@ import {
   type Persistence,
   type PositionOrder,
   type Price,
+  paysPlaces,
   priceIsLine,
   type RunnerBook,
   type RunnerKey,
+  reducedPrice,
   runnerKey,
   type StakeRules,
   snap,
@@ -23,7 +25,6 @@ import {
 import type { PlaceInstruction } from '@greenbook/engine/ports';
 import { addFill, type Bet, type Ending, endRemainder, reduceFills, voidFills } from './bet.ts';
 import { type LastSeen, type MarketEvents, shapeLastSeen } from './last-seen.ts';
-import { cancelsLays, reducedPrice } from './non-runner.ts';
 import { Overlay } from './overlay.ts';
 import { RunnerMatcher } from './runner-matcher.ts';
 import type { AwaitedResult } from './settlement.ts';
@@ -179,7 +180,7 @@ export class PaperMarket {
 
   private removeRunner({ key, adjustmentFactor = 0 }: RunnerBook, book: MarketBook): void {
     // Each way takes the win market's factors.
-    const isPlaceMarket = this.lastSeen.numberOfWinners > 1 && !isEachWay(this.market.kind);
+    const isPlaceMarket = paysPlaces(this.market.kind, this.lastSeen);
     const reduce = (price: Price) => reducedPrice(price, adjustmentFactor, isPlaceMarket);
     const lapsesLays = cancelsLays(adjustmentFactor, isPlaceMarket);
     // Old volume has moved to reduced prices, in a suspension that may not have been seen.
