@@ -187,7 +187,7 @@ test('cash out all reads the orders for all its markets together, and a stuck ma
   for (const market of others) await rig.bet(market, 'BACK', 300, 1000);
   rig.calls.length = 0;
   rig.wire.polled = true;
-  rig.wire.cancel = rig.replyAfter(9000);
+  rig.wire.cancel = (send) => new Promise((resolve) => rig.clock.after(9000, () => resolve(send())));
   void Promise.all([stuck, ...others].map((market) => rig.cashOut(market)));
   await rig.settle();
   assert.deepEqual(
@@ -199,6 +199,24 @@ test('cash out all reads the orders for all its markets together, and a stuck ma
     rig.sent('place').map(([, { marketId }]) => marketId),
     [...others, stuck].map(({ marketId }) => marketId),
   );
+});
+
+test('cash out all lets timers and prices through between its markets once it has kept the thread for long', async () => {
+  const rig = await openRig();
+  const markets = [];
+  for (let count = 0; count < 10; count++) markets.push(await rig.open());
+  for (const market of markets) await rig.bet(market, 'BACK', 300, 1000);
+  let busyMs = 0;
+  await rig.start({ clock: { now: () => rig.clock.now() + busyMs, after: (ms, run) => rig.clock.after(ms, run) } });
+  rig.wire.place = (send) => {
+    busyMs += 20;
+    return send();
+  };
+  rig.calls.length = 0;
+  let sentBeforeTimer;
+  rig.clock.after(0, () => (sentBeforeTimer = rig.sent('place').length));
+  await rig.outcome(Promise.all(markets.map((market) => rig.cashOut(market))));
+  assert.deepEqual([sentBeforeTimer, rig.sent('place').length], [3, 10]);
 });
 
 test('cash out all on a slow device sends one market at a time, so that none is held too long', async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { stakeRules } from '@greenbook/domain';
 import { DEFAULT_POLICY, previewExits } from '../src/index.ts';
-import { openRig } from './rig.ts';
+import { never, openRig } from './rig.ts';
 
 /** A back at 3.0 that has matched, with a stop at 3.15. */
 async function armed(exits = {}, size = 5000) {
@@ -107,6 +107,13 @@ test('a cancel that loses the race to the offset finds the position closed, and 
   await rig.settle(60_000);
   assert.deepEqual(rig.shown(market).slice(1), ['LAY 5000@296 EXECUTION_COMPLETE']);
   assert.deepEqual([rig.sent('cancel').length, rig.trading(market).stops, rig.told('stopFired')], [1, [], []]);
+});
+
+test('a stop goes on once its offset is reported cancelled, though the reply never comes', async () => {
+  const { rig, market } = await armed({ offset: 2 });
+  rig.wire.cancel = (send) => send().then(never);
+  await rig.prices(market, 350, 355);
+  assert.deepEqual(rig.shown(market).slice(1), ['LAY 5000@296 CANCELLED', 'LAY 4225@380 EXECUTION_COMPLETE']);
 });
 
 test('a stop closes only what its offset and bets from elsewhere, heard of or not, have left', async () => {

@@ -2,7 +2,6 @@ import {
   type CashOutLeg,
   type CashOutPlan,
   type Persistence,
-  type PositionOrder,
   priceIsLine,
   type RunnerId,
   sameRunner,
@@ -22,7 +21,7 @@ import {
 import type { Blotter } from '../bets/blotter.ts';
 import type { Reconciler } from '../bets/reconciler.ts';
 import type { Conditions } from '../markets/conditions.ts';
-import type { OwnOffers } from '../markets/own-offers.ts';
+import type { OwnMoney, OwnOffers } from '../markets/own-offers.ts';
 import type { Tradable } from '../markets/reason.ts';
 import type { Cancelling } from '../orders/cancelling.ts';
 import type { Sender } from '../orders/sender.ts';
@@ -31,16 +30,13 @@ import type { Context } from '../runtime/context.ts';
 import type { Dutches } from './dutches.ts';
 import { isOutgrown, swingOn } from './outgrown.ts';
 import type { CloseInput } from './plan-close.ts';
+import { type Turn, Turns } from './turns.ts';
 
 /** New bets can arrive while the old are being cancelled, but not for ever. */
 const MOST_CLEARINGS = 3;
 
 /** The market and the position at the moment of sizing. */
-export interface Moment extends CloseInput {
-  resting: PositionOrder[];
-  /** More of our own money, which the book may or may not show. */
-  doubtful: PositionOrder[];
-}
+export type Moment = CloseInput & OwnMoney;
 
 export type ClosingBet = NewBet & CashOutLeg;
 
@@ -89,8 +85,7 @@ interface CloserParts {
 
 interface Run extends Pick<CloseTerms<CashOutPlan>, 'runner' | 'by'> {
   cleared: boolean;
-  /** Lets the next close be sent. */
-  endTurn?: (() => void) | undefined;
+  turn?: Turn | undefined;
 }
 
 /** A bet that is still on its way counts, since it may reach the book first. */
@@ -102,11 +97,11 @@ function wouldMatch(legs: readonly CashOutLeg[], bet: BetRecord): boolean {
 export class Closer {
   private readonly parts: CloserParts;
   private readonly runs = new Map<string, Run[]>();
-  /** Resolves once the trader's closes so far have left. */
-  private lastTurn: Promise<void> | undefined;
+  private readonly turns: Turns;
 
   constructor(parts: CloserParts) {
     this.parts = parts;
+    this.turns = new Turns(parts.context.ports.clock);
   }
 
   /** Who is closing this runner now. With no runner given, any of the market. */
@@ -132,8 +127,7 @@ export class Closer {
       trading,
       account: context.ports.account,
       policy: context.policy,
-      resting: ownOffers.in(book),
-      doubtful: ownOffers.doubtful(marketId),
+      ...ownOffers.in(book),
     };
   }
 
@@ -148,7 +142,7 @@ export class Closer {
     try {
       return { ...(await this.run(terms, run)), cleared: run.cleared };
     } finally {
-      run.endTurn?.();
+      run.turn?.end();
       const others = (this.runs.get(marketId) ?? []).filter((each) => each !== run);
       if (others.length > 0) this.runs.set(marketId, others);
       else this.runs.delete(marketId);
@@ -175,34 +169,21 @@ export class Closer {
       const isKnown = clearings > 0 ? reconciler.isSure(marketId) : reconciler.isCurrent(marketId);
       if (inTheWay.length > 0 || !isKnown) {
         if (++clearings > MOST_CLEARINGS) return refusal(isKnown ? 'CANCEL_FAILED' : 'ORDERS_UNREAD');
-        run.endTurn?.();
-        run.endTurn = undefined;
+        run.turn?.end();
+        run.turn = undefined;
         const fault = await this.clear(marketId, inTheWay, run);
         if (fault) return refusal(fault);
         continue;
       }
-      const ahead = run.by === 'trader' && !run.endTurn ? this.takeTurn(run) : undefined;
-      if (!ahead) return this.send(terms, sized, moment, run);
-      await ahead;
+      const turn = run.by === 'trader' && !run.turn ? (run.turn = this.turns.take()) : undefined;
+      if (!turn?.begins) return this.send(terms, sized, moment, run);
+      await turn.begins;
     }
   }
 
   private wasRefused(marketId: string, legs: readonly CashOutLeg[]): boolean {
     const refused = this.parts.blotter.inMarket(marketId).filter(({ errorCode }) => isStakeFault(errorCode));
     return refused.some((bet) => legs.some((leg) => leg.size === bet.size && sameTerms({ ...leg, marketId }, bet)));
-  }
-
-  /** A slow phone that stored many closes at once would hold them until they were dropped, so they leave one by one. */
-  private takeTurn(run: Run): Promise<void> | undefined {
-    const ahead = this.lastTurn;
-    const turn = new Promise<void>((resolve) => {
-      run.endTurn = () => {
-        if (this.lastTurn === turn) this.lastTurn = undefined;
-        resolve();
-      };
-    });
-    this.lastTurn = turn;
-    return ahead;
   }
 
   /** Resolves with the reason why the close cannot go on, if there is one. */
@@ -214,12 +195,12 @@ export class Closer {
       if (latest().some(isInDoubt)) await reconciler.readNow(marketId);
       if (latest().some(isInDoubt)) return 'BET_UNKNOWN';
     }
-    const resting = latest().filter(isResting);
     // An offset is better than nothing, so it stays unless the bet that replaces it can be stored.
-    if (resting.length > 0 && run.by !== 'trader') {
+    if (latest().some(isResting) && run.by !== 'trader') {
       context.store.hurry();
       if (!(await context.store.commit())) return 'STORAGE_FAILING';
     }
+    const resting = latest().filter(isResting);
     run.cleared ||= resting.length > 0;
     const [fault] = await Promise.all([
       reconciler.isCurrent(marketId) ? undefined : reconciler.readNow(marketId),
@@ -255,7 +236,7 @@ export class Closer {
         return isStale ? 'POSITION_CHANGED' : undefined;
       };
       const { dispatched, answered } = sender.send(group, { ...sending, last });
-      void dispatched.then(run.endTurn);
+      void dispatched.then(run.turn?.end);
       await answered;
     };
     // The first of two bets for a remainder goes the wrong way, so it must not wait in the market without the second.

@@ -124,7 +124,7 @@ export class Stops {
     const { marketId } = market;
     const { bracket } = group[0];
     const runner = moment && findRunner(moment.book, bracket);
-    const fair = runner && fairPrice(market, runner, opposite(bracket.side), moment.resting, fairTerms(context));
+    const fair = runner && fairPrice(market, runner, opposite(bracket.side), moment.inBook, fairTerms(context));
     const isInTheWay = (bet: BetRecord): boolean => this.rivals(market, group)(bet);
     const isFirm =
       fair?.firm && !!moment && (moment.doubtful.length === 0 || this.fairLessDoubtful(moment, bracket)?.firm);
@@ -143,9 +143,9 @@ export class Stops {
   }
 
   /** Money that may be our own must neither narrow the spread nor pull a trail along. */
-  private fairLessDoubtful({ market, book, resting, doubtful }: Moment, bracket: Bracket): FairPrice | undefined {
+  private fairLessDoubtful({ market, book, inBook, doubtful }: Moment, bracket: Bracket): FairPrice | undefined {
     const runner = findRunner(book, bracket);
-    const own = [...resting, ...doubtful];
+    const own = [...inBook, ...doubtful];
     return runner && fairPrice(market, runner, opposite(bracket.side), own, fairTerms(this.parts.context));
   }
 

@@ -13,13 +13,31 @@ import type { Context } from '../runtime/context.ts';
 
 /** By then the book has caught up with a cancel. */
 const LINGER_MS = 2000;
+/** A heartbeat confirms a book without a word to the engine. */
+const LOOK_AGAIN_MS = 500;
+
+/** The trader's own money, as one book may have it. */
+export interface OwnMoney {
+  /** What a close must not count on taking. */
+  resting: PositionOrder[];
+  /** The part of it that the book is new enough to show. */
+  inBook: PositionOrder[];
+  /** More of our money, which the book may or may not show. */
+  doubtful: PositionOrder[];
+}
 
 interface Leaving {
+  /** Its `sizeRemaining` is what its level has yet to fall by. */
   bet: BetRecord;
-  /** The money at its price when it was cancelled. */
+  /** The money at its price when last seen. */
   level: Money;
-  /** The least that has been there since. Money that joins the level later is not this bet's. */
-  lowest: Money;
+  at: number;
+}
+
+/** A change to our own money, and when we heard of it. */
+interface News {
+  type: 'rested' | 'filled';
+  bet: BetRecord;
   at: number;
 }
 
@@ -29,71 +47,86 @@ function sizeAtLevel(book: MarketBook | undefined, order: PositionOrder): Money 
   return offers?.sizes[offers.prices.indexOf(order.price)] ?? 0;
 }
 
-/** How much of a book is the trader's own money. A book can drop a cancelled bet before its reply comes, or after. */
+/** How much of a book is the trader's own money. A book can tell of a bet, or of its end, before its report or after. */
 export class OwnOffers {
   private readonly context: Context;
   private readonly blotter: Blotter;
   private readonly leaving = new Map<string, Map<string, Leaving>>();
-  /** By market, what has matched of resting bets, and when we heard. */
-  private readonly filled = new Map<string, { order: PositionOrder; at: number }[]>();
+  private readonly news = new Map<string, News[]>();
 
   constructor(context: Context, blotter: Blotter) {
     this.context = context;
     this.blotter = blotter;
     blotter.betChanged.on((bet, before) => {
-      if (before && isResting(before) && bet.sizeMatched > before.sizeMatched) {
-        const order = { ...before, sizeRemaining: bet.sizeMatched - before.sizeMatched };
-        this.filled.set(bet.marketId, [...this.filledSinceBook(bet.marketId), { order, at: context.now() }]);
+      if (!before || !isResting(before)) {
+        if (isResting(bet)) this.hear('rested', bet);
+      } else if (bet.sizeMatched > before.sizeMatched) {
+        this.hear('filled', { ...before, sizeRemaining: bet.sizeMatched - before.sizeMatched });
       }
-      if (before?.changing || (bet.changing !== 'cancel' && bet.changing !== 'move')) return;
-      const level = sizeAtLevel(context.ports.feed.book(bet.marketId), bet);
-      const inMarket = this.leaving.get(bet.marketId) ?? new Map<string, Leaving>();
-      this.leaving.set(bet.marketId, inMarket.set(bet.id, { bet, level, lowest: level, at: context.now() }));
+      if (!before?.changing && (bet.changing === 'cancel' || bet.changing === 'move')) this.leave(bet);
     });
   }
 
+  /** Each fall of a level is put down to the bets that are leaving it. Money that joins it later is not theirs. */
   observe(book: MarketBook): void {
-    for (const each of this.stillLeaving(book.marketId)?.values() ?? [])
-      each.lowest = Math.min(each.lowest, sizeAtLevel(book, each.bet));
-  }
-
-  /** A bet that is still on its way may be in the book already, and a fill that is newer than the book may still be. */
-  doubtful(marketId: string): PositionOrder[] {
-    const unanswered = this.blotter.unmatched(marketId).filter(isInDoubt);
-    return [...unanswered, ...this.filledSinceBook(marketId).map(({ order }) => order)];
-  }
-
-  /** The resting bets, and of those being cancelled, whatever their levels have not yet fallen by. */
-  in(book: MarketBook): PositionOrder[] {
     const leaving = this.stillLeaving(book.marketId);
-    const staying = this.blotter.unmatched(book.marketId).filter((bet) => isResting(bet) && !leaving?.has(bet.id));
-    if (!leaving) return staying;
+    if (!leaving) return;
     const explained = new Map<string, Money>();
-    const lingering = [...leaving.values()].map(({ bet, level, lowest }) => {
+    for (const each of leaving.values()) {
+      const { bet } = each;
       const key = `${runnerKey(bet)} ${bet.side} ${bet.price}`;
+      const level = sizeAtLevel(book, bet);
       const byOthers = explained.get(key) ?? 0;
-      const gone = Math.min(
-        bet.sizeRemaining,
-        Math.max(0, level - byOthers - Math.min(lowest, sizeAtLevel(book, bet))),
-      );
+      const gone = Math.min(bet.sizeRemaining, Math.max(0, each.level - level - byOthers));
       explained.set(key, byOthers + gone);
-      return { ...bet, sizeRemaining: bet.sizeRemaining - gone };
-    });
-    return [...staying, ...lingering.filter(({ sizeRemaining }) => sizeRemaining > 0)];
+      Object.assign(each, { level, bet: { ...bet, sizeRemaining: bet.sizeRemaining - gone } });
+    }
+  }
+
+  in(book: MarketBook): OwnMoney {
+    const { marketId } = book;
+    this.observe(book);
+    const leaving = this.leaving.get(marketId);
+    const unmatched = this.blotter.unmatched(marketId);
+    const resting = unmatched.filter((bet) => isResting(bet) && !leaving?.has(bet.id));
+    for (const { bet } of leaving?.values() ?? []) if (bet.sizeRemaining > 0) resting.push(bet);
+    const unanswered = unmatched.filter(isInDoubt);
+    const news = this.newerThanBook(marketId);
+    if (news.length === 0) return { resting, inBook: resting, doubtful: unanswered };
+    this.context.wake(marketId, this.context.now() + LOOK_AGAIN_MS);
+    const newer = new Set(news.flatMap(({ type, bet }) => (type === 'rested' ? bet.id : [])));
+    const filled = news.flatMap(({ type, bet }) => (type === 'filled' ? bet : []));
+    return {
+      resting,
+      inBook: resting.filter(({ id }) => !newer.has(id)),
+      doubtful: [...unanswered, ...filled, ...resting.filter(({ id }) => newer.has(id))],
+    };
   }
 
   forget(marketId: string): void {
     this.leaving.delete(marketId);
-    this.filled.delete(marketId);
+    this.news.delete(marketId);
   }
 
-  private filledSinceBook(marketId: string): { order: PositionOrder; at: number }[] {
-    const filled = this.filled.get(marketId) ?? [];
-    if (filled.length === 0) return filled;
+  private hear(type: News['type'], bet: BetRecord): void {
+    const news = this.newerThanBook(bet.marketId);
+    news.push({ type, bet, at: this.context.now() });
+    this.news.set(bet.marketId, news);
+  }
+
+  private leave(bet: BetRecord): void {
+    const book = this.context.ports.feed.book(bet.marketId);
+    const inMarket = this.leaving.get(bet.marketId) ?? new Map<string, Leaving>();
+    inMarket.set(bet.id, { bet, level: sizeAtLevel(book, bet), at: this.context.now() });
+    this.leaving.set(bet.marketId, inMarket);
+  }
+
+  private newerThanBook(marketId: string): News[] {
+    const news = this.news.get(marketId) ?? [];
+    if (news.length === 0) return news;
     const confirmedAt = this.context.ports.feed.freshness(marketId)?.confirmedAt ?? Infinity;
-    const newer = filled.filter(({ at }) => at > confirmedAt);
-    this.filled.set(marketId, newer);
-    return newer;
+    news.splice(0, news.findLastIndex(({ at }) => at <= confirmedAt) + 1);
+    return news;
   }
 
   private stillLeaving(marketId: string): Map<string, Leaving> | undefined {

@@ -58,11 +58,21 @@ export class Cancelling {
     return result.status === 'done' && slippedBy ? failure('SOME_BETS_PENDING') : result;
   }
 
-  /** The engine's own cancel. Resolves true if none of the bets is left unmatched. */
-  async withdraw(bets: readonly Bet[]): Promise<boolean> {
+  /** The engine's own cancel. Resolves true if none of the bets is left unmatched, which a report may say before the reply. */
+  withdraw(bets: readonly Bet[]): Promise<boolean> {
     const { blotter } = this.parts;
-    await this.cancelBets(bets, 'engine');
-    return bets.every(({ id }) => !blotter.get(id)?.sizeRemaining);
+    const isLeft = (id: string): boolean => !!blotter.get(id)?.sizeRemaining;
+    const left = new Set(bets.map(({ id }) => id).filter(isLeft));
+    return new Promise((resolve, reject) => {
+      const end = (): void => {
+        stopListening();
+        resolve(![...left].some(isLeft));
+      };
+      const stopListening = blotter.betChanged.on(({ id }) => {
+        if (!isLeft(id) && left.delete(id) && left.size === 0) end();
+      });
+      this.cancelBets(bets, 'engine').then(end, reject);
+    });
   }
 
   /** A refused cancel is not sent again unasked, but is offered again as its market reopens. */

@@ -74,12 +74,12 @@ export class FairMarket {
   }
 
   private fair(id: RunnerId, side: Side): FairPrice | undefined {
-    const { market, book, resting, doubtful } = this.moment;
+    const { market, book, inBook, doubtful } = this.moment;
     const runner = findRunner(book, id);
-    const fair = runner && fairPrice(market, runner, side, resting, this.terms);
+    const fair = runner && fairPrice(market, runner, side, inBook, this.terms);
     if (!runner || doubtful.length === 0) return fair;
     // Money that may be our own must not narrow the spread.
-    const cautious = fairPrice(market, runner, side, [...resting, ...doubtful], this.terms);
+    const cautious = fairPrice(market, runner, side, [...inBook, ...doubtful], this.terms);
     return cautious?.firm ? fair : cautious;
   }
 
