@@ -9,6 +9,7 @@ import {
   type OrderVenue,
   type VenueEvent,
 } from '@greenbook/engine';
+import { MemoryJournal } from '@greenbook/engine/testing';
 import { type Caller, mortalSockets, unreliableFetch } from './network.ts';
 import { checkMove, checkPlacing } from './promises/sending.ts';
 import { DAY_MS, type World } from './world.ts';
@@ -34,7 +35,7 @@ export class App implements Caller {
         ...{ clock: app.clock, newId, policy },
         startOfDay: (time) => time - (time % DAY_MS),
         format: { money: String, price: String, time: String },
-        store: () => app.unreliableJournal(),
+        store: (name) => app.unreliableJournal(name),
         wrapVenue: (venue) => app.watchedVenue(venue),
       },
     );
@@ -136,8 +137,10 @@ export class App implements Caller {
   }
 
   /** Writes fail, before or after they take effect, and the app dies on either side of them. */
-  private unreliableJournal(): Journal {
-    const { dice, hazards, journal, witness, conditions, delays } = this.world;
+  private unreliableJournal(name: string): Journal {
+    const { dice, hazards, stores, witness, conditions, delays } = this.world;
+    const journal = stores.get(name) ?? new MemoryJournal();
+    stores.set(name, journal);
     const someTrouble = () => (dice.chance(hazards.storage) ? dice.pick(['refused', 'doubtful', 'slow']) : undefined);
     return {
       load: () => (dice.chance(hazards.storage) ? Promise.reject(new Error('The disk is busy.')) : journal.load()),

@@ -129,6 +129,7 @@ export class Witness {
     this.expect('alerts', !this.alerts.has(id), () => `An alert was raised twice: ${message}`);
     this.expect('alerts', !/NaN|Infinity|undefined/.test(message), () => `An alert is not a sentence: ${message}`);
     this.expect('no-crash', kind !== 'marketFault', () => `A market's step threw: ${message}`);
+    this.expect('stored-first', !/damaged/.test(message), () => `The engine could not read what it stored: ${message}`);
     this.alerts.set(id, alert);
   }
 }

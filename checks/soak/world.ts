@@ -42,7 +42,8 @@ export interface World {
   clock: ManualClock;
   exchange: StandIn;
   markets: [MovingMarket, ...MovingMarket[]];
-  journal: MemoryJournal;
+  /** By name. */
+  stores: Map<string, MemoryJournal>;
   policy: Policy;
   /** Nothing comes between the phone and the exchange in this run, so its promises hold to the instant. */
   soundLink: boolean;
@@ -63,6 +64,10 @@ export interface World {
 function describe(order: Order): string {
   const { marketId, betId, selectionId, side, size, price, sizeMatched, sizeRemaining, sizeVoided } = order;
   return `exchange: bet ${betId} ${marketId} ${selectionId} ${side} ${size}@${price} matched ${sizeMatched}@${order.averagePriceMatched} left ${sizeRemaining} void ${sizeVoided}`;
+}
+
+export function storedRecords({ stores }: World): string[] {
+  return [...stores.values()].flatMap(({ records }) => [...records.values()]);
 }
 
 export async function createWorld(seed: number, trace: ((line: string) => void) | undefined): Promise<World> {
@@ -112,7 +117,7 @@ export async function createWorld(seed: number, trace: ((line: string) => void) 
   let ids = 0;
   return {
     ...{ seed, dice, clock, exchange, markets, policy, soundLink, hazards, streams, note },
-    journal: new MemoryJournal(),
+    stores: new Map(),
     conditions: { online: true, diskFull: false, down: new Set(), laggingSince: undefined, clockErrorMs },
     delays: new Delays(clock, streams),
     witness: new Witness(note),

@@ -4,7 +4,7 @@ import type { ScriptedMarket } from '@greenbook/simulator';
 import type { StandIn } from '@greenbook/standin';
 import { termsOf } from '../market-kinds.ts';
 import type { Contest } from './auditor.ts';
-import { pricesOf, type RunnerPrices } from './prices.ts';
+import { lessOurs, offersOf, type RunnerPrices } from './prices.ts';
 
 /** A market as the exchange had it at one time. */
 export interface Moment extends Contest {
@@ -12,7 +12,9 @@ export interface Moment extends Contest {
   isOpen: boolean;
   inPlay: boolean;
   bets: readonly Order[];
-  /** By selection id. */
+  /** Everyone's money, by selection id. */
+  offers: ReadonlyMap<number, RunnerPrices>;
+  /** Other people's. */
   prices: ReadonlyMap<number, RunnerPrices>;
 }
 
@@ -39,6 +41,9 @@ export class MarketHistory {
     exchange.paper.venue.subscribe((event) => {
       if (event.type === 'orders' && !event.orders.some((order) => order.marketId === marketId)) return;
       const bets = exchange.bets().filter((bet) => bet.marketId === marketId);
+      // The book can tell of a bet from another device before its report does, and it then passes for other people's.
+      const unheard = bets.slice(this.bets.length).filter((bet) => !bet.orderRef && bet.sizeRemaining > 0);
+      if (unheard.length > 0) this.record(unheard);
       // Until a bet is settled, the exchange does not say that it matched at a better line.
       this.bets =
         script.market.kind === 'LINE' ? bets.map((bet) => ({ ...bet, averagePriceMatched: bet.price })) : bets;
@@ -58,11 +63,15 @@ export class MarketHistory {
     return this.moments.slice(Math.max(0, first));
   }
 
-  private record(): void {
+  private record(unheard: readonly Order[] = []): void {
     const { script, exchange } = this;
     const book = exchange.paper.feed.book(script.marketId) ?? script.book;
     const active = book.runners.filter(({ status }) => status === 'ACTIVE');
-    const ours = exchange.paper.orders().filter((bet) => bet.marketId === script.marketId && bet.sizeRemaining > 0);
+    const isHeard = ({ betId }: Order) => !unheard.some((bet) => bet.betId === betId);
+    const ours = exchange.paper
+      .orders()
+      .filter((bet) => bet.marketId === script.marketId && bet.sizeRemaining > 0 && isHeard(bet));
+    const offers = new Map(active.map((runner) => [runner.selectionId, offersOf(runner)]));
     this.revision = script.book.revision;
     this.moments.push({
       at: this.clock.now(),
@@ -72,7 +81,8 @@ export class MarketHistory {
       isOpen: book.status === 'OPEN',
       inPlay: book.inPlay,
       bets: this.bets,
-      prices: new Map(active.map((runner) => [runner.selectionId, pricesOf(runner, ours)])),
+      offers,
+      prices: new Map([...offers].map(([id, each]) => [id, lessOurs(id, each, ours)])),
     });
   }
 }

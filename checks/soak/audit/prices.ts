@@ -10,7 +10,7 @@ export const CLOSABLE = 200;
 /** Best first. */
 export type Offers = readonly (readonly [price: number, size: number])[];
 
-/** Other people's money, by the side of the bet that would take it. */
+/** Money on offer, by the side of the bet that would take it. */
 export type RunnerPrices = Record<Side, Offers> & { lastTraded: number | undefined };
 
 interface ShownRunner {
@@ -52,19 +52,21 @@ export function otherSide(side: Side): Side {
   return side === 'BACK' ? 'LAY' : 'BACK';
 }
 
-export function pricesOf(runner: ShownRunner, ours: readonly ReportedBet[]): RunnerPrices {
-  const others = (side: Side, { prices, sizes }: ShownRunner['availableToBack']): Offers =>
-    prices.flatMap((price, level) => {
+export function offersOf({ availableToBack, availableToLay, lastTraded }: ShownRunner): RunnerPrices {
+  const paired = ({ prices, sizes }: ShownRunner['availableToBack']): Offers =>
+    prices.map((price, level) => [price, sizes[level] as number]);
+  return { BACK: paired(availableToBack), LAY: paired(availableToLay), lastTraded };
+}
+
+export function lessOurs(selectionId: number, offers: RunnerPrices, ours: readonly ReportedBet[]): RunnerPrices {
+  const others = (side: Side): Offers =>
+    offers[side].flatMap(([price, offered]) => {
       const size = ours
-        .filter((bet) => bet.selectionId === runner.selectionId && bet.side !== side && bet.price === price)
-        .reduce((left, bet) => left - bet.sizeRemaining, sizes[level] as number);
+        .filter((bet) => bet.selectionId === selectionId && bet.side !== side && bet.price === price)
+        .reduce((left, bet) => left - bet.sizeRemaining, offered);
       return size > 0 ? [[price, size] as const] : [];
     });
-  return {
-    BACK: others('BACK', runner.availableToBack),
-    LAY: others('LAY', runner.availableToLay),
-    lastTraded: runner.lastTraded,
-  };
+  return { BACK: others('BACK'), LAY: others('LAY'), lastTraded: offers.lastTraded };
 }
 
 /** The price at which the offers add up to this stake. */

@@ -2,6 +2,7 @@
 import type { Order } from '@greenbook/domain';
 import type { CloseIntent, EngineState, PlaceRequest, Stop } from '@greenbook/engine';
 import { matchedOf, oddsOf, resultsOf, roundingOf, swingOf, type Wager, worstOf } from '../audit/auditor.ts';
+import { holdsAtSome } from '../audit/beliefs.ts';
 import { awaitsOff, type Moment } from '../audit/market-history.ts';
 import { fillsOf, MINIMUM_STAKE, otherSide, priceReaching, ticksWorse } from '../audit/prices.ts';
 import { isExit, type Placing } from '../witness.ts';
@@ -21,7 +22,8 @@ function overshootOf(moment: Moment, leg: Wager, legs: readonly Wager[]): number
   const odds = oddsOf(moment, leg.price);
   if (!isLeast(leg)) return 2 * odds;
   const bettersMarket = legs.length > 1 && endingOf(moment, legs) >= endingOf(moment, []);
-  return 2 * odds + leg.size * (bettersMarket ? odds : leg.side === 'BACK' ? odds - 1 : 1);
+  const stakes = moment.placeDivisor ? 2 : 1;
+  return 2 * odds + leg.size * (bettersMarket ? odds : leg.side === 'BACK' ? odds - stakes : stakes);
 }
 
 /** A lay may be sized at any price from the best on offer up to its limit, and is smallest in effect at the best. */
@@ -80,15 +82,6 @@ function asSized(moment: Moment): Moment {
   const first = moment.bets.findLast((bet) => isLeast(bet) && bet.sizeMatched === bet.size);
   const bets = moment.bets.map((bet) => (bet === first ? { ...bet, averagePriceMatched: bet.price } : bet));
   return { ...moment, bets };
-}
-
-/** The engine's bets and its prices may each be of a different moment. */
-function holdsAtSome(moments: Moment[], holds: (moment: Moment) => boolean): boolean {
-  const pricedAt =
-    ({ prices, selectionIds }: Moment) =>
-    (moment: Moment) =>
-      holds({ ...moment, prices, selectionIds });
-  return moments.some(holds) || moments.some((priced) => moments.some(pricedAt(priced)));
 }
 
 function keepsTerms(moment: Moment, legs: readonly Wager[], close: CloseIntent): boolean {

@@ -4,7 +4,7 @@ import type { Bet, EngineState } from '@greenbook/engine';
 import { sumBy } from 'remeda';
 import { bestOf, matchedOf, roundingOf, unmatchedOf, worstCaseOf } from '../audit/auditor.ts';
 import { REDUCTION } from '../events.ts';
-import { DAY_MS, type World } from '../world.ts';
+import { DAY_MS, storedRecords, type World } from '../world.ts';
 
 function termsOf({
   side,
@@ -102,7 +102,7 @@ export async function checkLedger(world: World, state: EngineState): Promise<str
     const held = bets.some((bet) => bet.sizeRemaining > 0 || (bet.sizeMatched > 0 && !settled));
     return held ? [`Market ${marketId} is settled, but we still hold bets in it.`] : [];
   });
-  const stored = [...world.journal.records.values()].join();
+  const stored = storedRecords(world).join();
   if (world.exchange.tokens().some((token) => stored.includes(token)))
     faults.push('The session token is in the journal.');
   return [...faults, ...(await compareMoney(world, state)), ...countAlerts(world)];

@@ -2,7 +2,7 @@
 import type { EngineState, PlaceRequest } from '@greenbook/engine';
 import { isDeepEqual } from 'remeda';
 import { isExit, type Placing } from '../witness.ts';
-import type { World } from '../world.ts';
+import { storedRecords, type World } from '../world.ts';
 import { checkClose, checkMovedClose, isMove } from './closes.ts';
 import { checkWithinEntry } from './exits.ts';
 import { checkStrategyEntries } from './strategies.ts';
@@ -13,13 +13,14 @@ interface OrderCall {
 }
 
 /** An order call on the wire. */
-export function checkRequest({ witness, journal }: World, body: string): void {
+export function checkRequest(world: World, body: string): void {
+  const { witness } = world;
   const { method, params } = JSON.parse(body) as OrderCall;
   witness.expect('one-bet-a-tap', params.instructions?.length !== 0, () => `${method} was sent with no instructions.`);
   for (const orderRef of params.instructions?.flatMap(({ customerOrderRef }) => customerOrderRef ?? []) ?? []) {
     witness.expect('one-bet-a-tap', !witness.sentRefs.has(orderRef), () => `Bet ${orderRef} was sent twice.`);
     witness.sentRefs.add(orderRef);
-    const isStored = [...journal.records.values()].some((record) => record.includes(`"orderRef":"${orderRef}"`));
+    const isStored = storedRecords(world).some((record) => record.includes(`"orderRef":"${orderRef}"`));
     // A failing disk must not trap the trader in a position.
     const isExcused = witness.storageFailed && witness.placingOf({ orderRef })?.isTradersClose === true;
     witness.expect('stored-first', isStored || isExcused, () => `Bet ${orderRef} was sent before it was stored.`);

@@ -5,7 +5,7 @@ import type { Bet, CloseIntent, CloseResult } from '@greenbook/engine';
 import { sumBy } from 'remeda';
 import { matchedOf, roundingOf, worstOf } from '../audit/auditor.ts';
 import type { Moment } from '../audit/market-history.ts';
-import { fillsOf, priceReaching, pricesOf, ticksWorse } from '../audit/prices.ts';
+import { fillsOf, lessOurs, offersOf, priceReaching, ticksWorse } from '../audit/prices.ts';
 import type { World } from '../world.ts';
 import { contestOf, isLimitRefusal } from './limits.ts';
 
@@ -26,7 +26,7 @@ export function checkShown(world: World, { marketId, goal, shown }: CloseIntent,
   let slippage = 0;
   for (const [index, leg] of shown.legs.entries()) {
     const runner = book.runners.find(({ selectionId }) => selectionId === leg.selectionId);
-    const prices = runner && pricesOf(runner, resting);
+    const prices = runner && lessOurs(leg.selectionId, offersOf(runner), resting);
     wagers.push(...fillsOf(contest, prices, leg));
     // A line market's close has a leg for each line that it takes.
     const alike = shown.legs
