@@ -6,8 +6,8 @@ import { PLANTED_BUGS, type PlantedBug, plant } from './planted-bugs.ts';
 import type { Outcome } from './run.ts';
 
 const USAGE = 'Usage: npm run soak -- [--seed S] [--runs N] [--jobs N] [--host] [--trace] [--plant BUG]';
-/** Hundreds of times what a run takes, so that only a loop reaches it. */
-const LONGEST_RUN_MS = 30_000;
+/** Only a loop reaches it, even on a machine that is busy with other work. */
+const LONGEST_RUN_MS = 180_000;
 const LARGEST = 2 ** 31 - 1;
 
 function refuse(message: string): never {

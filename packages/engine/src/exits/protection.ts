@@ -63,13 +63,8 @@ export function protectionOf(guarding: Guarding): Protection {
 
   const now = netsOf(shape, matched);
   const isExit = (bet: BetRecord): boolean => now(runnerKey(bet), bet.side).swing === 0 || bet.purpose === 'cashOut';
-  const afterExits = netsOf(
-    shape,
-    withFilled(
-      matched,
-      unmatched.filter((bet) => isResting(bet) && isExit(bet)),
-    ),
-  );
+  const exits = unmatched.filter((bet) => isResting(bet) && isExit(bet));
+  const afterExits = exits.length === 0 ? now : netsOf(shape, withFilled(matched, exits));
   const found = open.map(({ key, side, swing, least }): Protection => {
     const stopped = sumBy(guarded, (holding) =>
       holding.key === key && holding.bracket.side === side ? holding.swing : 0,
