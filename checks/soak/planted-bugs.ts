@@ -68,8 +68,8 @@ export const PLANTED_BUGS = {
   },
   'guarded-while-held-up': {
     file: 'exits/stops.ts',
-    right: '!reason && canClose()',
-    wrong: 'canClose()',
+    right: '!reason && moment && canClose(',
+    wrong: 'moment && canClose(',
     breaks: 'guarded',
   },
   'pennies-move-a-stop': {

@@ -41,7 +41,8 @@ export class MarketBrackets {
     const readings = projected === matched ? [matched] : [matched, projected];
     const closers = unmatched.filter(isCloser);
     const now = leastOf(readings.map((orders) => netsOf(shape, orders)));
-    const afterClosers = closers.length === 0 ? now : leastOf(readings.map((orders) => netsOf(shape, withFilled(orders, closers))));
+    const afterClosers =
+      closers.length === 0 ? now : leastOf(readings.map((orders) => netsOf(shape, withFilled(orders, closers))));
     const oldestFirst = sortBy([...this.active.values()], ({ bracket }) => bracket.openedAt);
     return Object.entries(groupBy(oldestFirst, ({ key }) => key))
       .flatMap(([key, all]) =>

@@ -34,6 +34,13 @@ export function planStops(
   return overshoots(moment, below, share) ? { ...below, legs: [] } : below;
 }
 
+/** Whether some valid bet at this price would better these stops' position. What none can counts as closed. */
+export function canClose(moment: Moment, holdings: StopHoldings, price: Price): boolean {
+  const stake = shareOf(holdings).swing / swingPerStake(moment.market.kind, price);
+  // A plan is dear on the price path, and twice the minimum always has one.
+  return stake >= 2 * moment.account.stakeRules.minStake || planStops(moment, holdings, price, 0, true).legs.length > 0;
+}
+
 /**
  * The bets that could close these stops' position, or add to it, while they do. `netSwing` is the runner's whole position:
  * the trader's own exits stay only if what the stops leave of it has room for them.

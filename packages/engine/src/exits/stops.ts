@@ -17,7 +17,7 @@ import { type Bracket, hasReached, type StopTerms, stopTriggerId, ticksAgainst, 
 import type { Brackets } from './brackets.ts';
 import type { Holding } from './holdings.ts';
 import { netsOf } from './net.ts';
-import { planStops, rivalsOf, type StopHoldings, stopLineage } from './stop-close.ts';
+import { canClose, planStops, rivalsOf, type StopHoldings, stopLineage } from './stop-close.ts';
 
 const PATIENCE = { restMs: 1000, firstPauseMs: 10_000, longestPauseMs: 60_000 };
 
@@ -81,7 +81,9 @@ export class Stops {
       stopped.filter(({ open }) => open > 0),
       groupOf,
     );
-    for (const [id, group] of Object.entries(groups)) this.stepGroup(market, id, group, view);
+    const { book } = this.parts.conditions.prices(market.marketId);
+    const moment = book && stopped.length > 0 ? this.parts.closer.moment({ market, book }) : undefined;
+    for (const [id, group] of Object.entries(groups)) this.stepGroup(market, moment, id, group, view);
     if (!view.reason && view.firing.size === 0) this.away.delete(market.marketId);
     return view;
   }
@@ -95,26 +97,26 @@ export class Stops {
     return price ? { ...holding, entry: { side: bracket.side, price } } : holding;
   }
 
-  private stepGroup(market: Market, id: string, group: StopHoldings, view: StopsView): void {
-    const { context, conditions, closer, triggers } = this.parts;
+  private stepGroup(
+    market: Market,
+    moment: Moment | undefined,
+    id: string,
+    group: StopHoldings,
+    view: StopsView,
+  ): void {
+    const { closer, triggers } = this.parts;
     const { marketId } = market;
-    const { book } = conditions.prices(marketId);
-    const moment = book && closer.moment({ market, book });
     const look = this.look(market, moment, id, group);
     if (moment && look.fair && !look.reason) this.trail(moment, group);
     const standsAside = closer.closing(marketId, group[0].bracket).some((by) => by !== 'stop');
     const { status, reason } = triggers.step(this.guard(id, group, look, standsAside));
     const due = new Set(look.due);
-    const { minStake } = context.ports.account.stakeRules;
     for (const holding of group) {
       const isFiring = due.has(holding) || this.fired.get(id)?.has(holding.bracket.id) === true;
       view.stops.push(stopOf(market, holding, standsAside ? 'suspended' : isFiring ? status : 'armed'));
       if (isFiring && (status === 'closing' || status === 'stillOpen')) view.firing.add(holding.bracket.id);
     }
-    const canClose = (): boolean =>
-      group.some(({ open }) => open >= 2 * minStake) ||
-      (!!moment && planStops(moment, group, triggerFor(market, group[0]), 0, true).legs.length > 0);
-    if (!reason && canClose()) view.guarded.push(...group);
+    if (!reason && moment && canClose(moment, group, triggerFor(market, group[0]))) view.guarded.push(...group);
     view.triggerIds.push(id);
     view.reason ??= reason;
   }
@@ -136,10 +138,8 @@ export class Stops {
         ? reason === 'THIN_MARKET'
         : hasReached(bracket.side, fair.offered, triggerFor(market, holding));
     const due = group.filter((holding) => committed?.has(holding.bracket.id) || (!isBlind(reason) && holds(holding)));
-    // What no valid bet can better counts as closed.
-    const isScraps =
-      moment && fair && hasAtLeast(due, 1) && planStops(moment, due, fair.price, 0, true).legs.length === 0;
-    return { reason, fair, due: isScraps ? [] : due };
+    const isRemainder = moment && fair && hasAtLeast(due, 1) && !canClose(moment, due, fair.price);
+    return { reason, fair, due: isRemainder ? [] : due };
   }
 
   /** Money that may be our own must neither narrow the spread nor pull a trail along. */
