@@ -18,9 +18,6 @@ const logSchema = z.array(
 /** The number of the last batch in the table. A log that was not cleared must not undo later writes. */
 const [STORE, WRITTEN] = ['storage', 'v1/written'];
 
-/** A burst that has kept ahead of the table for this long waits for it, so that prices and replies get through. */
-const BURST_MS = 50;
-
 function batchesIn(log: Log): Batch[] {
   try {
     return logSchema.parse(JSON.parse(log.read() ?? '[]'));
@@ -38,7 +35,6 @@ export async function openLoggedRecords(table: Pick<RecordsTable, 'read' | 'put'
   let logged = last;
   let failing = false;
   let readsWaiting = 0;
-  let aheadSince = 0;
 
   function keepLog(batches: Batch[]): boolean {
     try {
@@ -90,12 +86,11 @@ export async function openLoggedRecords(table: Pick<RecordsTable, 'read' | 'put'
     },
     write(rows, urgent) {
       const number = ++last;
-      if (logged <= written) aheadSince = performance.now();
       unwritten.push({ number, rows });
       // While the table refuses writes, a bet must hear of that.
       if (urgent && !failing && keepLog(unwritten)) logged = number;
       const inTable = inTurn(() => putWithLogged(number));
-      return logged === number && performance.now() - aheadSince < BURST_MS ? Promise.resolve() : inTable;
+      return logged === number ? Promise.resolve() : inTable;
     },
   };
 }
