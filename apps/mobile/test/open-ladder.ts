@@ -34,8 +34,15 @@ export const matched = (side, price, size, purpose = 'entry') =>
   });
 
 /** Six rows, from 3.15 down to 2.96, on a book at 3.00 / 3.05. */
-export function openLadder({ ladder = CLASSIC, bets = [], stops = [], offers = {}, showQueue = false } = {}) {
-  const market = { marketId: '1.1', kind: 'ODDS', ladder, runners: [RUNNER], commissionPercent: 5 };
+export function openLadder({
+  ladder = CLASSIC,
+  bets = [],
+  stops = [],
+  offers = {},
+  showQueue = false,
+  marketType,
+} = {}) {
+  const market = { marketId: '1.1', kind: 'ODDS', marketType, ladder, runners: [RUNNER], commissionPercent: 5 };
   const runner = Object.assign(emptyRunnerBook(RUNNER), {
     availableToBack: levels([300, 10_000], [298, 20_000], [150, 500]),
     availableToLay: levels([305, 5000], [310, 7000], [315, 100]),

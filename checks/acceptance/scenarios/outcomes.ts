@@ -41,6 +41,7 @@ export const scenarios: Scenario[] = [
 
       await openTab(app, 'cash-out');
       await app.expectText(`quote-note-${noDraw.marketId}`, said);
+      await app.expectText('total-proviso', 'or +£2.00 on a draw');
       odds.suspend();
       await app.expectText('total-quote', '+£33.33');
       await app.expectVisible({ text: 'If closed, 1 of 2' });
@@ -161,6 +162,9 @@ export const scenarios: Scenario[] = [
       await app.tap(`history-market-${eachWay.marketId}`);
       await app.expectText({ id: 'history-bet', index: 0 }, /BackEach way£10\.00 at 11.*\+£10\.00/);
       await app.expectText('history-bets-total', 'Before commission+£3.08');
+      await app.tap('sheet-close');
+      await app.tap('history-by-trade');
+      await app.expectVisible({ text: 'Back £10.00 each way at 11, out at 9.00' });
     },
   },
 ];

@@ -60,6 +60,15 @@ test('greening a scalp later, or closing through another runner, opens no trade'
   assert.deepEqual(brief(through), ['BACK 1000 undefined 1000 cashOut 200']);
 });
 
+test('an each-way close with the best worst result ends the trade, whichever way the price went', () => {
+  const kind = 'EACH_WAY_5';
+  const closed = (size, price) => brief(settled(['BACK', 1000, 1100, { kind }], ['LAY', size, price, { kind }]));
+  assert.deepEqual(
+    [...closed(1154, 900), ...closed(538, 2100)],
+    ['BACK 1000 7 1000 bet 154', 'BACK 1000 -19 1000 bet -462'],
+  );
+});
+
 test('a line counts runs, and an under gains as the line falls', () => {
   const line = { kind: 'LINE' };
   assert.deepEqual(brief(settled(['BACK', 1000, 23_350, line], ['LAY', 1000, 23_050, line])), [

@@ -1,4 +1,4 @@
-import type { Trade } from '@greenbook/domain';
+import { isEachWay, type Trade } from '@greenbook/domain';
 import type { ReactElement } from 'react';
 import { counted, type Format, formatDuration, sideName } from '../../state/format.ts';
 import { useDesk } from '../../trading/desk.ts';
@@ -20,7 +20,8 @@ const ENDINGS: Record<Trade['ending'], string> = {
 
 function pricesOf({ opening: { kind }, size, entryPrice, exitPrice }: Trade, format: Format): string {
   const exit = exitPrice === undefined ? '' : `, out at ${format.price(Math.round(exitPrice), kind)}`;
-  return `${format.money(size)} at ${format.price(Math.round(entryPrice), kind)}${exit}`;
+  const halves = kind && isEachWay(kind) ? ' each way' : '';
+  return `${format.money(size)}${halves} at ${format.price(Math.round(entryPrice), kind)}${exit}`;
 }
 
 function storyOf({ opening, ticks, heldMs, ending, inPlay }: Trade): string {

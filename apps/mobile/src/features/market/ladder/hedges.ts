@@ -6,7 +6,9 @@ import {
   type Market,
   type Money,
   type Price,
+  type Proviso,
   priceIsLine,
+  provisoOf,
   type RunnerId,
   runnerPosition,
   type Side,
@@ -22,6 +24,8 @@ export interface Hedge {
   size: Money;
   /** What the runner's bets then make at worst, before commission. */
   profit: Money;
+  /** The result that `profit` leaves out. */
+  proviso: Proviso | undefined;
   plan: ClosePlan;
 }
 
@@ -49,7 +53,10 @@ function hedgeOf(desk: Pick<Desk, 'feed' | 'account'>, held: Held, price: Price)
   const closed = [...before, ...plan.legs.map((each) => asMatched(each, each.averagePrice))];
   // A line's close locks no one figure, so its worst band of runs stands for it.
   const profit = priceIsLine(market.kind) ? plan.profit : lowestResult(runnerPosition(market.kind, closed, runner));
-  return { side: leg.side, size: leg.size, profit, plan };
+  const whole = provisoOf(plan.after);
+  // The figure is this runner's alone, and a void runner pays nothing whatever the others do.
+  const proviso = whole && !plan.after.awaitsStartingPrice ? { ...whole, profit: 0 } : whole;
+  return { side: leg.side, size: leg.size, profit, proviso, plan };
 }
 
 /** The hedge column of one runner. Only a cell that would match at once is worked out again as prices move. */

@@ -96,7 +96,9 @@ function letterCell(brush: Brush, row: LadderRow, { name, x, width }: Column, y:
     else brush.text(row.justTraded, centre, middle, room, 'note', colors.text);
   } else if (name === 'hedge') {
     const ink = grey || row.hedgeSign === 0 ? colors.muted : row.hedgeSign > 0 ? colors.profit : colors.loss;
-    brush.text(row.hedge, centre, middle, room, 'plain', ink);
+    if (row.hedgeNote === '') return brush.text(row.hedge, centre, middle, room, 'plain', ink);
+    brush.text(row.hedge, centre, middle - 6, room, 'note', ink);
+    brush.text(row.hedgeNote, centre, middle + 6, room, 'size', colors.muted);
   } else if (name === 'price' || (name === 'mine' && row.ownLook !== undefined)) {
     const figure = name === 'price' ? row.price : row.own;
     const note = name === 'price' ? row.stop : row.ownNote;

@@ -1,6 +1,7 @@
 import {
   bestPrice,
   findRunner,
+  isEachWay,
   liability,
   type Market,
   opposite,
@@ -163,7 +164,7 @@ function Position({ market, net }: { market: Market; net: NetStake | undefined }
       {net ? (
         <>
           <Caption strong adjustsFontSizeToFit color={SIDE_INK[net.side]} maxFontSizeMultiplier={1}>
-            {`${sideName(net.side, market.kind)} ${format.stake(net.size)}`}
+            {`${sideName(net.side, market.kind)} ${isEachWay(market.kind) ? '2×' : ''}${format.stake(net.size)}`}
           </Caption>
           <Caption strong maxFontSizeMultiplier={1}>{`at ${format.price(Math.round(net.price), market.kind)}`}</Caption>
         </>

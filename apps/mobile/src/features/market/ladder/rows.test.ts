@@ -29,6 +29,15 @@ describe('rows', () => {
     expect(rows().findIndex(({ lastTraded }) => lastTraded)).toBe(3);
   });
 
+  test('say under a hedge what it makes if the stakes are returned', () => {
+    const hedgeIn = (marketType) => {
+      const { hedge, hedgeNote } = openLadder({ marketType, bets: [matched('BACK', 300, 1000)] }).rows()[5];
+      return [hedge, hedgeNote];
+    };
+    expect(hedgeIn('DRAW_NO_BET')).toEqual(['+0.13', 'or 0.00']);
+    expect(hedgeIn('WIN')).toEqual(['+0.13', '']);
+  });
+
   test('show cross-matched money in place of the real offers, never added to them', () => {
     const { rows } = openLadder({ offers: { virtualToBack: levels([300, 15_000]) } });
     expect(rows().map(({ back }) => back)).toEqual(['', '', '', '150', '200', '']);

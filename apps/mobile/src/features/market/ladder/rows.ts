@@ -27,6 +27,7 @@ export interface LadderRow {
   /** The volume bar, from 0 to 1. */
   volume: number;
   hedge: string;
+  hedgeNote: string;
   hedgeSign: number;
   own: string;
   ownNote: string;
@@ -121,6 +122,7 @@ export function ladderRows(input: RowsInput): LadderRow[] {
       traded: traded === 0 ? '' : words.size(traded),
       volume: Math.ceil((traded / mostTraded) * BAR_STEPS) / BAR_STEPS,
       hedge: hedge ? words.profit(hedge.profit) : '',
+      hedgeNote: hedge?.proviso ? `or ${words.profit(hedge.proviso.profit)}` : '',
       hedgeSign: Math.sign(hedge?.profit ?? 0),
       own: '',
       ownNote: '',

@@ -4,6 +4,7 @@ import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { isByFinger } from '../../../platform/touches';
 import { type Format, sideName } from '../../../state/format.ts';
 import { useDesk } from '../../../trading/desk.ts';
+import { withProviso } from '../../../trading/position/proviso-words.ts';
 import type { Column, ColumnName } from './columns.ts';
 import type { Holdings } from './holdings.ts';
 import type { RestingView } from './ladder-canvas.ts';
@@ -43,7 +44,7 @@ function labelOf(column: ColumnName, price: Price, { market, holdings }: Props, 
   const hedge = column === 'hedge' ? holdings.hedgeAt(price) : undefined;
   return (
     hedge &&
-    `Close ${at} for ${format.profit(hedge.profit)}: ${sideName(hedge.side, market.kind)} ${format.money(hedge.size)}`
+    `Close ${at} for ${withProviso(hedge.profit, hedge.proviso, format)}: ${sideName(hedge.side, market.kind)} ${format.money(hedge.size)}`
   );
 }
 
