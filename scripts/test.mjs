@@ -6,13 +6,13 @@ import { join } from 'node:path';
 
 const root = join(import.meta.dirname, '..');
 
-// TypeScript 7 checks four times as fast. ESLint still needs version 6.
+// TypeScript 7 checks four times as fast. dependency-cruiser still needs version 6.
 const TSC = 'node node_modules/typescript-native/bin/tsc';
 const PROJECTS = ['.', 'apps/mobile', 'checks/acceptance/detox', 'checks/bench/app'];
 
 // Longest first, so that the cores finish together.
 const STEPS = {
-  lint: 'eslint . --max-warnings 0',
+  lint: 'oxlint',
   components: 'jest --config apps/mobile/jest.config.js',
   web: 'node checks/acceptance/playwright/prepare.ts',
   unit: 'node --test --test-reporter=spec "packages/*/test/**/*.test.ts" "apps/{server,standin,host,cli}/test/**/*.test.ts" "checks/*/test/**/*.test.ts"',

@@ -25,12 +25,11 @@ export async function addWebApp(
   folder: string,
   config: AppConfig | { host: true },
 ): Promise<void> {
-  server.addHook('onRequest', async (_request, reply) => {
+  server.addHook('onSend', (request, reply, _payload, done) => {
     reply.header('x-content-type-options', 'nosniff');
-  });
-  server.addHook('onSend', async (request, reply) => {
     const lasting = reply.statusCode < 400 && HASHED.test(request.url);
     reply.header('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+    done();
   });
   server.get('/config.json', () => config);
   await server.register(fastifyStatic, { root: folder, preCompressed: true, cacheControl: false });

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { copyFileSync, mkdirSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { ESLint, Linter } from 'eslint';
-import { pickBy } from 'remeda';
 
+const ROOT = join(import.meta.dirname, '../../..');
 const LACKED = [
   'map.getOrInsert(1, 2)',
   'map.getOrInsertComputed(1, make)',
@@ -17,13 +19,29 @@ const LACKED = [
   '/[a--b]/v',
   'new RegExp(text, "gv")',
   'list.toSorted()',
+  'Buffer.from(text)',
+  'process.env[name]',
+  'const { EXPO_PUBLIC_URL } = process.env',
 ];
+const LINES = [...LACKED, '/[a-b]/u.test(atob(text))', 'process.env.EXPO_PUBLIC_URL'];
 
-for (const file of ['packages/betfair/src/link.ts', 'apps/mobile/src/app/boot.ts']) {
-  test(`what Hermes lacks is refused in ${file}`, async () => {
-    const config = await new ESLint({ cwd: join(import.meta.dirname, '../../..') }).calculateConfigForFile(file);
-    const rules = pickBy(config.rules, (_, name) => name.startsWith('no-restricted-'));
-    const isRefused = (code) => new Linter().verify(code, { rules }).some(({ ruleId }) => ruleId in rules);
-    assert.deepEqual([...LACKED, '/[a-b]/u.test(atob(text))'].filter(isRefused), LACKED);
+for (const folder of ['packages/betfair/src', 'apps/mobile/src']) {
+  test(`what a phone lacks is refused in ${folder}`, (t) => {
+    const cwd = mkdtempSync(join(tmpdir(), 'greenbook-lint-'));
+    t.after(() => rmSync(cwd, { recursive: true }));
+    copyFileSync(join(ROOT, 'oxlint.config.ts'), join(cwd, 'oxlint.config.ts'));
+    symlinkSync(join(ROOT, 'node_modules'), join(cwd, 'node_modules'));
+    mkdirSync(join(cwd, folder), { recursive: true });
+    writeFileSync(join(cwd, folder, 'sample.ts'), LINES.join(';\n'));
+
+    const oxlint = join(ROOT, 'node_modules/oxlint/bin/oxlint');
+    const { stdout } = spawnSync(process.execPath, [oxlint, '--format=json', folder], { cwd, encoding: 'utf8' });
+    const refused = JSON.parse(stdout)
+      .diagnostics.filter(({ code }) => code.includes('no-restricted-'))
+      .map(({ labels }) => labels[0].span.line);
+    assert.deepEqual(
+      LINES.filter((_, index) => refused.includes(index + 1)),
+      LACKED,
+    );
   });
 }

@@ -9,7 +9,7 @@ interface SocketLibrary {
 /** Undefined in Expo Go, which lacks the native module: the client then polls. */
 export function streamSocket(address: string): OpenSocket | undefined {
   if (NativeModules.TcpSockets == null) return undefined;
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- loading it throws where the module is absent
+  // oxlint-disable-next-line typescript/no-require-imports -- loading it throws where the module is absent
   const { connectTLS } = require('react-native-tcp-socket') as SocketLibrary;
   // iOS checks the host name in the handshake, and then reveals no certificate. Android checks only the chain.
   return verifiedSocket(connectTLS, { host: address, port: 443, systemChecksHost: Platform.OS === 'ios' });
