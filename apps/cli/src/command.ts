@@ -4,7 +4,6 @@ import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { addBacktestCommand } from './backtest-command.ts';
 import { addHostCommand } from './host/host-command.ts';
-import { serveAll } from './serve-all.ts';
 import { addServerCommand } from './server-command.ts';
 import { type CommandContext, HIGHEST_PORT, type Installation, portOption, type Service } from './subcommand.ts';
 
@@ -24,7 +23,7 @@ function explain(error: Error & { code?: string; port?: number }): string {
   return error.code === 'EADDRINUSE' ? `Port ${error.port} is in use. Set PORT to choose another.` : error.message;
 }
 
-/** The `greenbook` command. */
+/** The `greenbook` command. The backend takes a second to load, so only an action that needs it imports it. */
 export async function runCommand(defaults: Installation): Promise<void> {
   const services: Service[] = [];
 
@@ -49,6 +48,7 @@ export async function runCommand(defaults: Installation): Promise<void> {
     .addHelpText('after', `\nAccounts and synced settings are kept in ${context.dataDir}. Set DATA_DIR to move them.`)
     .action(async ({ port, replay = [] }: { port: number; replay?: string[] }) => {
       await checkPortsFree(port);
+      const { serveAll } = await import('./serve-all.ts');
       await serveAll({ port, replay }, context);
     });
 

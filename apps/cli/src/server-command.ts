@@ -1,4 +1,3 @@
-import { startServer } from '@greenbook/server';
 import { type Command, Option } from 'commander';
 import { chosenPort, portOption, type Subcommand } from './subcommand.ts';
 
@@ -10,6 +9,7 @@ export const addServerCommand: Subcommand = (program, { dataDir, started }) => {
     .addOption(new Option('--host <address>', 'the address to listen on').env('HOST').default('127.0.0.1'))
     .action(async ({ host }: { host: string }, server: Command) => {
       if (program.opts().replay) throw new Error('The backend alone plays no recordings. Leave out --replay.');
+      const { startServer } = await import('@greenbook/server');
       const { url } = started(
         await startServer({ port: chosenPort(program, server), host, dataDir, env: process.env }),
       );

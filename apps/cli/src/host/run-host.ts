@@ -10,8 +10,6 @@ import {
   startHost,
   systemClock,
 } from '@greenbook/host';
-import { SAMPLE_FIXTURES } from '@greenbook/server';
-import { loadDemoMarkets, startStandIn } from '@greenbook/standin';
 import type { CommandContext } from '../subcommand.ts';
 import { addWebApp } from '../web-server.ts';
 import { printPairingCode } from './device-commands.ts';
@@ -28,6 +26,8 @@ interface Access {
 }
 
 async function demoAccess({ port, folder }: Flags, { started }: CommandContext): Promise<Access> {
+  const { SAMPLE_FIXTURES } = await import('@greenbook/server');
+  const { loadDemoMarkets, startStandIn } = await import('@greenbook/standin');
   const { source } = await loadDemoMarkets(SAMPLE_FIXTURES, []);
   const exchange = exchangeAt(
     systemClock,
