@@ -22,7 +22,7 @@ const MAY_IMPORT = {
   ],
   'apps/host': ['packages'],
   'apps/mobile': ['packages'],
-  'apps/server': ['packages/contract'],
+  'apps/server': ['packages/contract', PORTS],
   'apps/standin': ['packages/simulator', 'packages/domain'],
   'apps/cli': ['packages', 'apps/server', 'apps/standin', 'apps/host'],
 };

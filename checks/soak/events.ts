@@ -1,8 +1,8 @@
-import type { Order, Stake } from '@greenbook/domain';
+import { type Order, SIDES, type Stake } from '@greenbook/domain';
 import { matchedOf, oddsOf, swingOf } from './audit/auditor.ts';
 import { endAnyhow } from './market-kinds.ts';
 import { SIDE_OPERATIONS } from './network.ts';
-import { type Happenings, type Scene, SIDES } from './scene.ts';
+import { type Happenings, type Scene } from './scene.ts';
 import { DAY_MS, type World } from './world.ts';
 
 /** How much another device takes off a bet. */

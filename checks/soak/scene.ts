@@ -1,5 +1,4 @@
 import type { Desk } from '@greenbook/desk';
-import type { Side } from '@greenbook/domain';
 import type { Action, Result, ResultOf } from '@greenbook/engine';
 import { COMMAND_LIFE_MS } from '@greenbook/engine';
 import type { App } from './app.ts';
@@ -20,8 +19,6 @@ export interface Scene {
 
 /** Things that can happen, each with how many of a run's lots it holds. */
 export type Happenings = Record<string, readonly [lots: number, run: (scene: Scene) => unknown]>;
-
-export const SIDES = ['BACK', 'LAY'] as const satisfies Side[];
 
 /** The state and prices that the trader sees. */
 export function screenOf({ app, device }: Scene): Pick<Desk, 'engine' | 'feed'> {

@@ -1,4 +1,5 @@
-import { type Happenings, type Scene, SIDES, send } from './scene.ts';
+import { SIDES } from '@greenbook/domain';
+import { type Happenings, type Scene, send } from './scene.ts';
 
 function betOnClose(scene: Scene, takeSp: boolean): unknown {
   const { dice } = scene.world;

@@ -1,8 +1,8 @@
-import type { Side } from '@greenbook/domain';
+import { SIDES, type Side } from '@greenbook/domain';
 import type { Bet, BetIntent, Leg, MarketTrading, RuleRequest } from '@greenbook/engine';
 import { cashOut, cashOutAll, completeDutch, hedge } from './closing-trader.ts';
 import { closingStake, REDUCTION } from './events.ts';
-import { type Happenings, type Scene, SIDES, screenOf, send, transmit } from './scene.ts';
+import { type Happenings, type Scene, screenOf, send, transmit } from './scene.ts';
 
 /** Longer ago than the engine's reckoning of the exchange's time can be out. */
 const LONG_EXPIRED_MS = 20_000;

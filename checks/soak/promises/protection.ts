@@ -1,12 +1,11 @@
 // Once the faults have ended: every entry has the exits that it asked for, and the market's label is true.
-import type { Order } from '@greenbook/domain';
+import { type Order, SIDES } from '@greenbook/domain';
 import type { Alert, EngineState, MarketTrading } from '@greenbook/engine';
 import { sumBy } from 'remeda';
 import { matchedOf, oddsOf, roundingOf, swingOf, unmatchedOf, worstCaseOf } from '../audit/auditor.ts';
 import { awaitsOff, type Moment } from '../audit/market-history.ts';
 import { CLOSABLE } from '../audit/prices.ts';
 import type { MovingMarket } from '../moving-market.ts';
-import { SIDES } from '../scene.ts';
 import type { Tap } from '../witness.ts';
 import type { World } from '../world.ts';
 import { hasWholeStop, leastCover } from './exits.ts';

@@ -1,7 +1,18 @@
 import type { Account, Clock, Unsubscribe } from '@greenbook/engine/ports';
 import type { StreamStatus } from './stream/status.ts';
 
-export type Jurisdiction = 'international' | 'australia' | 'newZealand' | 'italy' | 'spain' | 'romania' | 'sweden';
+/** Where an account can be held, in the trader's words. */
+export const JURISDICTIONS = {
+  international: 'UK and international',
+  australia: 'Australia',
+  newZealand: 'New Zealand',
+  italy: 'Italy',
+  spain: 'Spain',
+  romania: 'Romania',
+  sweden: 'Sweden',
+};
+
+export type Jurisdiction = keyof typeof JURISDICTIONS;
 
 export interface Endpoints {
   /** Ends in `/api/`. */

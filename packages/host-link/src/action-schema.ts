@@ -1,3 +1,4 @@
+import { SIDES } from '@greenbook/domain';
 import type { Action } from '@greenbook/engine';
 import type { Strategy } from '@greenbook/strategy';
 import { z } from 'zod';
@@ -13,7 +14,7 @@ export const marketId = z
 const id = z.string().min(1).max(200);
 const whole = z.int();
 const ticks = z.int().min(0).max(1000);
-const side = z.enum(['BACK', 'LAY']);
+const side = z.enum(SIDES);
 const persistence = z.enum(['LAPSE', 'PERSIST', 'MARKET_ON_CLOSE']);
 const origin = z.enum(['slip', 'oneClick']);
 const runnerFields = { selectionId: whole, handicap: z.number() };

@@ -1,17 +1,7 @@
 import { resolve } from 'node:path';
-import type { Jurisdiction } from '@greenbook/betfair';
+import { JURISDICTIONS, type Jurisdiction } from '@greenbook/betfair';
 import { type Exchange, loadSignIn, readCertificate, type SignInRequest, signInHost } from '@greenbook/host';
 import { input, password, select } from '@inquirer/prompts';
-
-const JURISDICTIONS: Record<Jurisdiction, string> = {
-  international: 'UK, Ireland and most others',
-  australia: 'Australia',
-  newZealand: 'New Zealand',
-  italy: 'Italy',
-  spain: 'Spain',
-  romania: 'Romania',
-  sweden: 'Sweden',
-};
 
 export interface SignInFlags {
   cert?: string;

@@ -1,4 +1,6 @@
+import { JURISDICTIONS } from '@greenbook/betfair';
 import { salvageDocument } from '@greenbook/contract';
+import { keys } from 'remeda';
 import { z } from 'zod';
 import { type DeviceSettings, deviceSlice } from './device.ts';
 import { recentSlice } from './recent.ts';
@@ -29,7 +31,7 @@ function synced(stored: unknown): Salvaged<AppState['synced']> {
 
 /** Any other setting only has to be of its default's type. */
 const DEVICE_CHECKS: { [Name in keyof DeviceSettings]?: z.ZodType<DeviceSettings[Name]> } = {
-  jurisdiction: z.enum(['international', 'australia', 'newZealand', 'italy', 'spain', 'romania', 'sweden']),
+  jurisdiction: z.enum(keys(JURISDICTIONS)),
   theme: z.enum(['system', 'dark', 'light']),
   stakes: z.record(z.string(), z.number()),
   tacticBySport: z.record(z.string(), z.string()),

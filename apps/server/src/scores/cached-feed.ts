@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { LiveMatch } from '@greenbook/contract';
+import { backOffMs } from '@greenbook/engine/ports';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../database/tables.ts';
 import { ProviderError, type ScoresProvider } from './football-data.ts';
@@ -53,9 +54,10 @@ export function cachedFeed({ db, provider, log, now = Date.now, patienceMs = 200
       return { matches: JSON.stringify(matches), fetched_at: now(), failures: 0, next_fetch_at };
     } catch (err) {
       log.warn({ err }, 'the scores provider failed');
-      const backOffMs = Math.min(REFRESH_MS * 2 ** failuresSoFar, MAX_BACK_OFF_MS);
-      const waitMs = Math.max(backOffMs, err instanceof ProviderError ? err.waitMs : 0);
-      return { failures: failuresSoFar + 1, next_fetch_at: now() + waitMs };
+      const failures = failuresSoFar + 1;
+      const askedMs = err instanceof ProviderError ? err.waitMs : 0;
+      const waitMs = Math.max(backOffMs(failures, MAX_BACK_OFF_MS, REFRESH_MS), askedMs);
+      return { failures, next_fetch_at: now() + waitMs };
     }
   }
 

@@ -1,3 +1,4 @@
+import { SIDES } from '@greenbook/domain';
 import { z } from 'zod';
 import type { Exchange } from '../exchange.ts';
 import { integer } from '../wire.ts';
@@ -69,7 +70,7 @@ export function within(range: z.output<typeof timeRange>, at: number): boolean {
   return at >= (range?.from ?? -Infinity) && at <= (range?.to ?? Infinity);
 }
 
-export const side = z.enum(['BACK', 'LAY']);
+export const side = z.enum(SIDES);
 
 const PAGE_SIZE = 1000;
 

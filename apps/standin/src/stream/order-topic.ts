@@ -1,4 +1,4 @@
-import { runnerKey, type Side, toDecimal } from '@greenbook/domain';
+import { runnerKey, SIDES, type Side, toDecimal } from '@greenbook/domain';
 import type { Unsubscribe } from '@greenbook/simulator';
 import { sumBy } from 'remeda';
 import type { Bet } from '../bet-records.ts';
@@ -145,7 +145,7 @@ export class OrderTopic implements Topic {
   }
 
   private matched(name: string, bets: Bet[]): object | undefined {
-    const [mb, ml] = (['BACK', 'LAY'] as const).map((side) => this.ladderDelta(name, side, bets));
+    const [mb, ml] = SIDES.map((side) => this.ladderDelta(name, side, bets));
     return (mb ?? ml) && { mb, ml };
   }
 

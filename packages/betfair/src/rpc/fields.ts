@@ -1,3 +1,4 @@
+import { SIDES } from '@greenbook/domain';
 import { z } from 'zod';
 
 /** A date on the wire as epoch milliseconds. */
@@ -15,7 +16,7 @@ export function listOf<T>(item: z.ZodType<T>): z.ZodType<T[]> {
     .transform((items) => items ?? []);
 }
 
-export const side = z.enum(['BACK', 'LAY']);
+export const side = z.enum(SIDES);
 /** A cleared starting-price bet may have an empty one. */
 export const persistence = z
   .enum(['LAPSE', 'PERSIST', 'MARKET_ON_CLOSE'])

@@ -15,8 +15,10 @@ export type Line = number & { readonly unit?: 'line' };
 /** What the exchange calls `price`: odds, or the line in a line market. */
 export type Price = Odds | Line;
 
+export const SIDES = ['BACK', 'LAY'] as const;
+
 /** On a line market BACK is Under and LAY is Over. */
-export type Side = 'BACK' | 'LAY';
+export type Side = (typeof SIDES)[number];
 
 export function opposite(side: Side): Side {
   return side === 'BACK' ? 'LAY' : 'BACK';

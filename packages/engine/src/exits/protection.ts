@@ -4,6 +4,7 @@ import {
   type PositionOrder,
   positionOf,
   runnerKey,
+  SIDES,
   type Side,
   type StakeRules,
   swingPerStake,
@@ -32,8 +33,6 @@ interface OpenSide {
   swing: number;
   least: number;
 }
-
-const SIDES: Side[] = ['BACK', 'LAY'];
 
 /** A push, or a score between two lines, can still change the result of a position that has no open side. */
 export function openSides({ shape, rules, matched }: Pick<Guarding, 'shape' | 'rules' | 'matched'>): OpenSide[] {

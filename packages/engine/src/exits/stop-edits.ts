@@ -4,6 +4,7 @@ import {
   type Price,
   type RunnerId,
   runnerKey,
+  SIDES,
   type Side,
   sameRunner,
   snap,
@@ -38,8 +39,6 @@ interface Place extends RunnerId {
   marketId: string;
   side: Side;
 }
-
-const SIDES: Side[] = ['BACK', 'LAY'];
 
 /** The trader's changes to stops. Each gives the reason why it was not made, if there is one. */
 export class StopEdits {

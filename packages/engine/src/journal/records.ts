@@ -1,4 +1,4 @@
-import type { Market, Money } from '@greenbook/domain';
+import { type Market, type Money, SIDES } from '@greenbook/domain';
 import { z } from 'zod';
 import type { RuleRequest } from '../api/commands.ts';
 import type { Result } from '../api/results.ts';
@@ -64,7 +64,7 @@ export type Saved = { [Kind in RecordKind]: Records[Kind][] };
 const id = z.string().min(1);
 const number = z.number();
 const amount: z.ZodType<Money> = z.int().nonnegative();
-const side = z.enum(['BACK', 'LAY']);
+const side = z.enum(SIDES);
 const runner = { selectionId: z.int(), handicap: number };
 const stake = { ...runner, side, price: number, size: amount };
 const inMarket = { id, marketId: id };

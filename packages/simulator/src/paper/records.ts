@@ -1,4 +1,4 @@
-import type { Market, Money, Price, RunnerKey, StakeRules } from '@greenbook/domain';
+import { type Market, type Money, type Price, type RunnerKey, SIDES, type StakeRules } from '@greenbook/domain';
 import type { Journal, JournalWrite } from '@greenbook/engine/ports';
 import { sortBy, sumBy } from 'remeda';
 import { z } from 'zod';
@@ -57,7 +57,7 @@ const SHAPES: Record<RecordKind, z.ZodType> = {
     order: z.looseObject({
       betId: z.string(),
       marketId: z.string(),
-      side: z.enum(['BACK', 'LAY']),
+      side: z.enum(SIDES),
       ...numbers('selectionId', 'price', 'size', 'sizeMatched', 'sizeRemaining'),
     }),
     fills: z.array(z.looseObject(numbers('price', 'size'))),

@@ -51,9 +51,7 @@ export function CredentialsForm({ account, email = '', ended }: Props): ReactEle
       <FormField
         control={form.control}
         {...EMAIL_PROPS}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        onNext={() => form.setFocus('password')}
         testID="account-email"
       />
       <FormField
@@ -63,8 +61,7 @@ export function CredentialsForm({ account, email = '', ended }: Props): ReactEle
         hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters. Do not reuse your Betfair password.` : undefined}
         secureTextEntry
         autoComplete={isNew ? 'new-password' : 'current-password'}
-        returnKeyType="go"
-        onSubmitEditing={form.submit}
+        onGo={form.submit}
         testID="account-password"
       />
       {form.fault !== undefined && <Notice tone="bad" message={form.fault} testID="account-error" />}

@@ -9,7 +9,7 @@ import { Block } from '../../ui/rows.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
 import { SideBySide } from '../../ui/side-by-side.tsx';
 import type { Draft } from './draft.ts';
-import { AMOUNT_LABELS, DEFAULT_MODE, MODES, modeForPreset, SIDES } from './modes.ts';
+import { AMOUNT_LABELS, DEFAULT_MODE, MODES, modeForPreset, SIDE_OPTIONS } from './modes.ts';
 
 interface Props {
   draft: Draft;
@@ -36,7 +36,7 @@ export const DutchSizing = memo(function DutchSizing({ draft, error, onDraft }: 
   return (
     <Block>
       <SideBySide>
-        <Segmented label="Back or lay" options={SIDES} value={side} testID="dutch-side" onChange={changeSide} />
+        <Segmented label="Back or lay" options={SIDE_OPTIONS} value={side} testID="dutch-side" onChange={changeSide} />
         <Segmented
           label="Size by"
           options={MODES[side]}

@@ -3,7 +3,7 @@ import type { Format } from '../../state/format.ts';
 import { runnerName } from '../../trading/markets/runner-name.ts';
 import type { Option } from '../../ui/segmented.tsx';
 
-export const SIDES: Option<Side>[] = [
+export const SIDE_OPTIONS: Option<Side>[] = [
   { value: 'BACK', label: 'Dutch (back)', side: 'BACK' },
   { value: 'LAY', label: 'Book (lay)', side: 'LAY' },
 ];

@@ -1,8 +1,11 @@
-import type { SettledBet, SettledMarket } from '@greenbook/domain';
+import type { NotedBet, SettledMarket } from '@greenbook/domain';
 import { endOfDay } from 'date-fns/endOfDay';
 import { deskApi, fromDesk } from '../../state/desk-api.ts';
 
-export const { useSettledMarketsQuery, useSettledBetsQuery } = deskApi.injectEndpoints({
+/** With its time and profit, so that a market that is settled again, or in stages, is read again. */
+type Settlement = Pick<SettledMarket, 'marketId' | 'settledAt' | 'profit'>;
+
+const historyApi = deskApi.injectEndpoints({
   endpoints: (build) => ({
     /** Those settled since a time, newest first. */
     settledMarkets: build.query<SettledMarket[], number>({
@@ -12,11 +15,13 @@ export const { useSettledMarketsQuery, useSettledBetsQuery } = deskApi.injectEnd
       }),
       structuralSharing: false,
     }),
-    settledBets: build.query<SettledBet[], string>({
-      queryFn: fromDesk(async ({ ledger }, marketId: string) =>
+    settledBets: build.query<NotedBet[], Settlement>({
+      queryFn: fromDesk(async ({ ledger }, { marketId }: Settlement) =>
         (await ledger.listSettledBets(marketId)).sort((a, b) => a.placedAt - b.placedAt),
       ),
-      keepUnusedDataFor: 0,
     }),
   }),
 });
+
+export const { useSettledMarketsQuery, useSettledBetsQuery } = historyApi;
+export const { settledBets } = historyApi.endpoints;

@@ -57,7 +57,8 @@ function Sum({ label, amount, strong }: { label: string; amount: Money; strong?:
 
 export function MarketBetsSheet({ result, onClose }: { result: SettledMarket; onClose(): void }): ReactElement {
   const { format } = useDesk();
-  const { data: bets, error, isFetching, refetch } = useSettledBetsQuery(result.marketId);
+  const { marketId, settledAt, profit } = result;
+  const { data: bets, error, isFetching, refetch } = useSettledBetsQuery({ marketId, settledAt, profit });
   const [shown, setShown] = useState(PAGE);
   return (
     <Sheet

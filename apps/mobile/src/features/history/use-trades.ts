@@ -1,8 +1,9 @@
 import { type SettledMarket, type Trade, tradesOf } from '@greenbook/domain';
 import { useEffect, useMemo, useState } from 'react';
 import { chunk } from 'remeda';
-import { type Fault, faultOf } from '../../state/fault.ts';
-import { type Desk, useDesk } from '../../trading/desk.ts';
+import { type Fault } from '../../state/fault.ts';
+import { type AppDispatch, useAppDispatch } from '../../state/store.ts';
+import { settledBets } from './history-api.ts';
 
 /** Betfair gives bets market by market, so they are read a page at a time. */
 export const MARKETS_A_PAGE = 50;
@@ -23,31 +24,17 @@ interface Trades {
   readMore(): void;
 }
 
-const caches = new WeakMap<Desk, Map<string, MarketTrade[]>>();
-
-function cacheOf(desk: Desk): Map<string, MarketTrade[]> {
-  const cache = caches.get(desk) ?? new Map<string, MarketTrade[]>();
-  caches.set(desk, cache);
-  return cache;
-}
-
-/** A market that is settled again, or in stages, is read again. */
-const keyOf = ({ marketId, settledAt, profit }: SettledMarket): string => `${marketId} ${settledAt} ${profit}`;
-
-async function tradesIn(desk: Desk, result: SettledMarket): Promise<MarketTrade[]> {
-  const cache = cacheOf(desk);
-  const known = cache.get(keyOf(result));
-  if (known) return known;
-  const trades = tradesOf(await desk.ledger.listSettledBets(result.marketId), result.startTime)
-    .map((trade, index) => ({ ...trade, result, key: `${result.marketId} ${index}` }))
+async function tradesIn(dispatch: AppDispatch, result: SettledMarket): Promise<MarketTrade[]> {
+  const { marketId, settledAt, profit } = result;
+  const bets = await dispatch(settledBets.initiate({ marketId, settledAt, profit }, { subscribe: false })).unwrap();
+  return tradesOf(bets, result.startTime)
+    .map((trade, index) => ({ ...trade, result, key: `${marketId} ${index}` }))
     .reverse();
-  cache.set(keyOf(result), trades);
-  return trades;
 }
 
 /** The trades of the newest of these markets, which come newest first. With none given, nothing is read. */
 export function useTrades(results: SettledMarket[] | undefined): Trades {
-  const desk = useDesk();
+  const dispatch = useAppDispatch();
   const [asked, setAsked] = useState({ count: MARKETS_A_PAGE });
   const wanted = useMemo(() => results?.slice(0, asked.count) ?? [], [results, asked]);
   const [progress, setProgress] = useState<{ wanted: SettledMarket[]; markets: MarketTrade[][]; fault?: Fault }>();
@@ -57,15 +44,15 @@ export function useTrades(results: SettledMarket[] | undefined): Trades {
     const markets: MarketTrade[][] = [];
     const read = async (): Promise<void> => {
       for (const some of chunk(wanted, MARKETS_A_RENDER)) {
-        for (const result of some) if (current) markets.push(await tradesIn(desk, result));
+        for (const result of some) if (current) markets.push(await tradesIn(dispatch, result));
         if (current) setProgress({ wanted, markets: [...markets] });
       }
     };
-    read().catch((error: unknown) => current && setProgress({ wanted, markets, fault: faultOf(error) }));
+    read().catch((fault: Fault) => current && setProgress({ wanted, markets, fault }));
     return () => {
       current = false;
     };
-  }, [desk, wanted]);
+  }, [dispatch, wanted]);
 
   const { markets, fault } = progress?.wanted === wanted ? progress : {};
   const read = markets?.length ?? 0;

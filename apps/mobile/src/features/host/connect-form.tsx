@@ -86,9 +86,7 @@ export function ConnectForm({ confirm }: { confirm?(connect: () => Promise<void>
           name="address"
           label="Host address"
           inputMode="url"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('code')}
+          onNext={() => setFocus('code')}
           testID="host-address"
         />
       )}
@@ -99,8 +97,7 @@ export function ConnectForm({ confirm }: { confirm?(connect: () => Promise<void>
         hint='Run "greenbook host pair" on the host to get one.'
         autoCapitalize="characters"
         autoComplete="one-time-code"
-        returnKeyType="go"
-        onSubmitEditing={submit}
+        onGo={submit}
         testID="host-code"
       />
       <FormField
@@ -108,8 +105,7 @@ export function ConnectForm({ confirm }: { confirm?(connect: () => Promise<void>
         name="name"
         label="Name of this device"
         autoCapitalize="sentences"
-        returnKeyType="go"
-        onSubmitEditing={submit}
+        onGo={submit}
         testID="host-device-name"
       />
       {fault && <Notice tone="bad" {...fault} testID="host-error" />}

@@ -1,4 +1,4 @@
-import type { Jurisdiction } from '@greenbook/betfair';
+import { JURISDICTIONS, type Jurisdiction } from '@greenbook/betfair';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
@@ -9,16 +9,6 @@ import { Sheet } from '../../ui/sheet.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Tap } from '../../ui/tap.tsx';
 import { Text } from '../../ui/text.tsx';
-
-const NAMES: Record<Jurisdiction, string> = {
-  international: 'UK and international',
-  australia: 'Australia',
-  newZealand: 'New Zealand',
-  italy: 'Italy',
-  spain: 'Spain',
-  romania: 'Romania',
-  sweden: 'Sweden',
-};
 
 export function JurisdictionField({
   value,
@@ -36,14 +26,14 @@ export function JurisdictionField({
             Account
           </Text>
           <Stack grow>
-            <Text align="right">{NAMES[value]}</Text>
+            <Text align="right">{JURISDICTIONS[value]}</Text>
           </Stack>
           <Icon glyph={ChevronDown} color="muted" />
         </Stack>
       </Tap>
       {open && (
         <Sheet flush title="Where is your account held?" onClose={() => setOpen(false)}>
-          {entries(NAMES).map(([jurisdiction, name]) => (
+          {entries(JURISDICTIONS).map(([jurisdiction, name]) => (
             <Row
               key={jurisdiction}
               title={name}

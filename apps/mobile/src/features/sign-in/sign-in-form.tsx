@@ -54,9 +54,7 @@ export function SignInForm(): ReactElement {
         name="username"
         label="Betfair username"
         autoComplete="username"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        onNext={() => setFocus('password')}
         testID="sign-in-username"
       />
       <FormField
@@ -73,8 +71,7 @@ export function SignInForm(): ReactElement {
           />
         }
         autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={submit}
+        onGo={submit}
         testID="sign-in-password"
       />
       {askCode && (
@@ -95,8 +92,7 @@ export function SignInForm(): ReactElement {
           name="appKey"
           label="App key"
           hint={addresses.standIn ? undefined : 'Betfair gives you one at developer.betfair.com.'}
-          returnKeyType="go"
-          onSubmitEditing={submit}
+          onGo={submit}
           testID="sign-in-app-key"
         />
         <JurisdictionField value={jurisdiction} onChange={setJurisdiction} />

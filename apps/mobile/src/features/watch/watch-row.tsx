@@ -1,4 +1,4 @@
-import { bestPrice, eventTitle, findRunner, type Market, type RunnerId, SPORT } from '@greenbook/domain';
+import { bestPrice, eventTitle, findRunner, type Market, type RunnerId, SIDES, SPORT } from '@greenbook/domain';
 import { type ComponentType, memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { pick } from 'remeda';
@@ -65,7 +65,7 @@ function RunnerPrices({ market, runner }: { market: Market; runner: RunnerId }):
   const { format } = useDesk();
   const { back, lay, grey } = useBook(market.marketId, (book, stale) => {
     const live = book && findRunner(book, runner);
-    const [back, lay] = (['BACK', 'LAY'] as const).map((side) => {
+    const [back, lay] = SIDES.map((side) => {
       const price = live && bestPrice(live, side);
       return price === undefined ? '–' : format.price(price, market.kind);
     });

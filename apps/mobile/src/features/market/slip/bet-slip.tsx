@@ -1,4 +1,4 @@
-import { isEachWay } from '@greenbook/domain';
+import { isEachWay, SIDES } from '@greenbook/domain';
 import { memo, type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { tick, warn } from '../../../platform/haptics';
@@ -16,7 +16,7 @@ import { Text } from '../../../ui/text.tsx';
 import { useRoom } from '../../../ui/use-room.ts';
 import { SlipExits } from './slip-exits.tsx';
 import { SlipOptions, SmallTakeSpNotice } from './slip-options.tsx';
-import { confirmLabel, SIDES, SlipPrice, type SlipProps, SlipSheet } from './slip-sheet.tsx';
+import { confirmLabel, SlipPrice, type SlipProps, SlipSheet } from './slip-sheet.tsx';
 import { SlipPresets, StakeField, StakingModes } from './slip-stake.tsx';
 import { PricingChoice, StartingPriceNotice } from './slip-starting-price.tsx';
 import { SlipSums } from './slip-sums.tsx';

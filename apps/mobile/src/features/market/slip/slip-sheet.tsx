@@ -1,4 +1,4 @@
-import { bestPrice, findRunner, type Market, type Price, type Side, type Stake } from '@greenbook/domain';
+import { bestPrice, findRunner, type Market, type Price, SIDES, type Side, type Stake } from '@greenbook/domain';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { type Format, sideName } from '../../../state/format.ts';
 import { useDesk } from '../../../trading/desk.ts';
@@ -17,8 +17,6 @@ export interface SlipProps {
   ticket: Ticket;
   onClose(): void;
 }
-
-export const SIDES = ['BACK', 'LAY'] as const;
 
 /** Whether a bet's result is shown by the score or the runs. */
 function hasBands({ kind, bettingType }: Market): boolean {
