@@ -7,16 +7,18 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { type ComponentType, memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CashOutScreen } from '../features/cash-out/cash-out-screen.tsx';
 import { MarketsScreen } from '../features/find-markets/markets-screen.tsx';
 import { RecentScreen } from '../features/recent/recent-screen.tsx';
 import { ScoresScreen } from '../features/scores/scores-screen.tsx';
 import { UnmatchedScreen } from '../features/unmatched/unmatched-screen.tsx';
+import { Dormant } from '../state/dormant.tsx';
 import type { TabRoutes } from '../state/routes.ts';
 import { type AppState, useAppSelector } from '../state/store.ts';
 import { type Glyph, Icon } from '../ui/icon.tsx';
+import { OUT_OF_SIGHT } from '../ui/out-of-sight.ts';
 import { Tap } from '../ui/tap.tsx';
 import { Text } from '../ui/text.tsx';
 import { makeStyles, space } from '../ui/theme.ts';
@@ -48,9 +50,6 @@ const TABS: Tab[] = [
   { name: 'Scores', label: 'Scores', glyph: Trophy, screen: ScoresScreen },
 ];
 
-// Unlike `display: none`, this keeps a list's size and place.
-const HIDDEN_IN_BROWSER: object = { visibility: 'hidden' };
-
 const useStyles = makeStyles((colors) => ({
   bar: {
     flexDirection: 'row',
@@ -59,7 +58,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
   },
   scene: { flex: 1 },
-  hidden: { flex: 1, ...HIDDEN_IN_BROWSER },
+  hidden: { flex: 1, ...(Platform.OS === 'web' && OUT_OF_SIGHT) },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 52 },
   badge: {
     position: 'absolute',
@@ -109,9 +108,12 @@ const TabButton = memo(function TabButton(
 /** A browser would still lay out, and tab into, the tabs that lie under the one in view. */
 function Scene({ children }: { children: ReactElement }): ReactElement {
   const styles = useStyles();
+  const focused = useIsFocused();
   return (
-    <View style={useIsFocused() ? styles.scene : styles.hidden}>
-      <Recoverable>{children}</Recoverable>
+    <View style={focused ? styles.scene : styles.hidden}>
+      <Dormant when={!focused}>
+        <Recoverable>{children}</Recoverable>
+      </Dormant>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { MOST_IN_CONTROL } from './fonts.ts';
 import { type Glyph, Icon } from './icon.tsx';
 import { Tap, type TapProps } from './tap.tsx';
 import { Text } from './text.tsx';
-import { type ColorName, radius, space, useTheme } from './theme.ts';
+import { type ColorName, radius, space, useFills, useTheme } from './theme.ts';
 
 /** Each tone's fill and ink. */
 const TONES = {
@@ -53,12 +53,13 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const fills = useFills();
   const [fill, ink] = TONES[tone];
   return (
     <Tap
       aria-busy={busy}
       disabled={busy || disabled}
-      style={[styles.button, fill && { backgroundColor: colors[fill] }, grow && styles.grow, style]}
+      style={[styles.button, fill && fills[fill], grow && styles.grow, style]}
       {...rest}
     >
       {busy ? (

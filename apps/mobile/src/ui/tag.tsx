@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MOST_IN_CONTROL } from './fonts.ts';
 import { Text } from './text.tsx';
-import { type ColorName, radius, space, useTheme } from './theme.ts';
+import { type ColorName, radius, space, useFills } from './theme.ts';
 
 /** Each tone's fill and ink. */
 export const SOFT_TONES = {
@@ -31,7 +31,7 @@ export function Tag({
 }): ReactElement {
   const [fill, ink] = SOFT_TONES[tone];
   return (
-    <View testID={testID} style={[styles.tag, { backgroundColor: useTheme().colors[fill] }]}>
+    <View testID={testID} style={[styles.tag, useFills()[fill]]}>
       <Text size="micro" strong color={ink} numberOfLines={1} maxFontSizeMultiplier={MOST_IN_CONTROL}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import { enlarged, fontFamily, MOST_ENLARGED, typeScale } from './fonts.ts';
-import { type ColorName, useTheme } from './theme.ts';
+import { type ColorName, useInks } from './theme.ts';
 
 export interface TextProps extends NativeTextProps {
   size?: keyof typeof typeScale;
@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   right: { textAlign: 'right' },
 });
 
-export function Text({
+export const Text = memo(function Text({
   size = 'body',
   strong,
   color = 'text',
@@ -27,7 +27,7 @@ export function Text({
   maxFontSizeMultiplier,
   ...rest
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const inks = useInks();
   const most = maxFontSizeMultiplier ?? MOST_ENLARGED[size];
   return (
     <NativeText
@@ -37,10 +37,10 @@ export function Text({
         enlarged(size, most),
         strong ? styles.strong : styles.regular,
         align && styles[align],
-        { color: colors[color] },
+        inks[color],
         style,
       ]}
       {...rest}
     />
   );
-}
+});

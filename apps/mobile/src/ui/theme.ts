@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { mapValues } from 'remeda';
 
 const dark = {
   ground: '#0B1110',
@@ -102,3 +103,7 @@ export function makeStyles<T extends Record<string, ViewStyle | TextStyle | Imag
     return sheetFor(useTheme());
   };
 }
+
+/** Each colour as a style. One that is made during a render must be worked out again for every view that has it. */
+export const useInks = makeStyles((colors) => mapValues(colors, (color) => ({ color })));
+export const useFills = makeStyles((colors) => mapValues(colors, (backgroundColor) => ({ backgroundColor })));

@@ -1,3 +1,4 @@
+import type { MarketSort } from '@greenbook/engine';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import type { Fault } from '../../state/fault.ts';
@@ -27,19 +28,30 @@ interface Props {
   empty: ReactElement;
 }
 
+const keyOf = ({ key }: ListItem): string => key;
+const typeOf = ({ type }: ListItem): string => type;
+const NOTHING = {};
+
+/** Apart from the list, so that leaving the tab or coming back to it renders no row. */
+function Refresher({ search, sort }: { search: MarketSearch; sort: MarketSort }): null {
+  const { prices } = useDesk();
+  const pollingInterval = useOnScreen() ? REFRESH_MS[prices] : 0;
+  useMarketsQuery({ search, sort, all: false }, { pollingInterval, selectFromResult: () => NOTHING });
+  return null;
+}
+
 /** Key it by its search, so that each starts at the top with its first page. */
 export function MarketList({ search, header, empty }: Props): ReactElement {
-  const { format, prices } = useDesk();
+  const { format } = useDesk();
   const sort = useAppSelector(({ device }) => device.marketSort);
   const grouped = useAppSelector(({ device }) => device.groupByEvent);
   const offline = useAppSelector(({ trading }) => trading.phase === 'offline');
-  const onScreen = useOnScreen();
   const [all, setAll] = useState(false);
   const [pulled, setPulled] = useState(false);
   // `data` is the last result, which stays while a longer or re-sorted one loads.
   const { data, error, isFetching, refetch } = useMarketsQuery(
     { search, sort, all },
-    { refetchOnMountOrArgChange: true, pollingInterval: onScreen && !all && !offline ? REFRESH_MS[prices] : 0 },
+    { refetchOnMountOrArgChange: true },
   );
   const items = useMemo(() => listItems(data?.markets ?? [], sort, grouped), [data, sort, grouped]);
   const renderItem = useCallback(
@@ -53,11 +65,21 @@ export function MarketList({ search, header, empty }: Props): ReactElement {
   );
   const fault = isFetching ? undefined : (error as Fault | undefined);
 
+  const refresher = !all && !offline && <Refresher search={search} sort={sort} />;
+
   if (!data) {
     if (offline)
       return <Empty glyph={WifiOff} title="You are offline" detail="Markets will load when the signal returns." />;
-    if (fault) return <Failed title="Markets did not load" fault={fault} onRetry={() => void refetch()} />;
-    return <Loading label="Finding markets" />;
+    return (
+      <Stack grow>
+        {refresher}
+        {fault ? (
+          <Failed title="Markets did not load" fault={fault} onRetry={() => void refetch()} />
+        ) : (
+          <Loading label="Finding markets" />
+        )}
+      </Stack>
+    );
   }
 
   function pull(): void {
@@ -67,6 +89,7 @@ export function MarketList({ search, header, empty }: Props): ReactElement {
 
   return (
     <Stack grow>
+      {refresher}
       {items.length === 0 ? (
         empty
       ) : (
@@ -74,8 +97,8 @@ export function MarketList({ search, header, empty }: Props): ReactElement {
           testID="market-list"
           data={items}
           ListHeaderComponent={header}
-          keyExtractor={({ key }) => key}
-          getItemType={({ type }) => type}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
           renderItem={renderItem}
           maintainVisibleContentPosition={NO_ANCHOR}
           keyboardShouldPersistTaps="handled"

@@ -2,8 +2,8 @@ import type { MarketSummary } from '@greenbook/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../state/format.ts';
-import { useNavigator } from '../../state/routes.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { useMarketLink } from '../../trading/markets/use-market-link.ts';
 import { useTimeOfDay } from '../../trading/use-time-of-day.ts';
 import { useRowStyles } from '../../ui/rows.tsx';
 import { Stack } from '../../ui/stack.tsx';
@@ -44,15 +44,10 @@ export const MarketRow = memo(function MarketRow({
   grouped: boolean;
 }): ReactElement {
   const { format } = useDesk();
-  const navigator = useNavigator();
   const now = useTimeOfDay(MINUTE);
   const { marketId, event, name } = market;
   return (
-    <Tap
-      testID={`market-row-${marketId}`}
-      style={useRowStyles().row}
-      onPress={() => navigator.navigate('Market', { marketId })}
-    >
+    <Tap testID={`market-row-${marketId}`} style={useRowStyles().row} {...useMarketLink(marketId)}>
       <Stack grow gap="xs">
         <Stack row gap="s" align="baseline">
           <Stack grow>

@@ -10,6 +10,7 @@ import { heldRunner, myRunner, runnerViewed } from '../../trading/markets/my-run
 import { runnerName } from '../../trading/markets/runner-name.ts';
 import { useRunnerOrder } from '../../trading/markets/use-runner-order.ts';
 import { Screen } from '../../ui/screen.tsx';
+import { Stack } from '../../ui/stack.tsx';
 import { Empty, Loading } from '../../ui/states.tsx';
 import { HeaderActions } from './bar/header-actions.tsx';
 import { MarketMenu } from './bar/market-menu.tsx';
@@ -24,6 +25,7 @@ import { Slip } from './slip/slip.tsx';
 import { StopOrAlertSheet } from './stop-or-alert-sheet.tsx';
 import type { Ticket } from './ticket.ts';
 import { useDefinition } from './use-market-state.ts';
+import { ViewLayer } from './view-layer.tsx';
 
 interface Props {
   market: Market;
@@ -89,13 +91,17 @@ export function MarketScreen({ market: listing, runner: asked, score, related }:
     setRunner(idOf(chosen));
     setView('ladder');
   }, []);
-  const changeView = (marketView: typeof view): void => {
-    // A bet on the grid may have made another runner the one held.
-    const mine = marketView === 'ladder' ? myRunner(desk, market) : undefined;
-    if (mine) setRunner(idOf(mine));
-    setView(marketView);
-    if (market.kind !== 'LINE') dispatch(deviceChanged({ marketView }));
-  };
+  const openMenu = useCallback(() => setSheet({ name: 'menu' }), []);
+  const changeView = useCallback(
+    (marketView: typeof view): void => {
+      // A bet on the grid may have made another runner the one held.
+      const mine = marketView === 'ladder' ? myRunner(desk, market) : undefined;
+      if (mine) setRunner(idOf(mine));
+      setView(marketView);
+      if (market.kind !== 'LINE') dispatch(deviceChanged({ marketView }));
+    },
+    [desk, market, dispatch],
+  );
 
   // The strip may have room for only the start of the runner's name.
   const onLadder = view === 'ladder' && runner !== undefined && market.runners.length > 3;
@@ -109,11 +115,30 @@ export function MarketScreen({ market: listing, runner: asked, score, related }:
     [market, related, score, openRules, guard],
   );
   const showsLadder = view === 'ladder' && index >= 0;
-  const barsAside = useLadderLayout().sideways && showsLadder;
+  const { sideways } = useLadderLayout();
+  const barsAside = sideways && showsLadder;
   const body = (): ReactElement => {
     if (!runner && !book) return <NoPrices />;
     if (!runner) return <Empty glyph={CircleOff} title="This market has no runners yet" />;
-    return <Grid market={market} openAt={runner} onTicket={openSlip} onLadder={openLadder} />;
+    return (
+      <Stack grow>
+        <ViewLayer shown={!showsLadder}>
+          <Grid market={market} openAt={runner} onTicket={openSlip} onLadder={openLadder} />
+        </ViewLayer>
+        {index >= 0 && (
+          <ViewLayer shown={showsLadder}>
+            <LadderView
+              {...{ market, index }}
+              bars={barsAside ? bars : null}
+              onIndex={setIndex}
+              onTicket={openSlip}
+              onDetails={openRunner}
+              onHold={openStopOrAlert}
+            />
+          </ViewLayer>
+        )}
+      </Stack>
+    );
   };
   return (
     <Screen
@@ -121,22 +146,10 @@ export function MarketScreen({ market: listing, runner: asked, score, related }:
       subtitle={onLadder ? `${runnerName(market, runner)} · ${market.name}` : market.name}
       onTitle={{ label: 'Opens the watch list', press: () => navigator.navigate('Watch', { from: market.marketId }) }}
       testID="market"
-      actions={
-        <HeaderActions {...{ market, runner, view }} onView={changeView} onMenu={() => setSheet({ name: 'menu' })} />
-      }
+      actions={<HeaderActions {...{ market, runner, view }} onView={changeView} onMenu={openMenu} />}
     >
       {!barsAside && bars}
-      {showsLadder ? (
-        <LadderView
-          {...{ market, index, bars }}
-          onIndex={setIndex}
-          onTicket={openSlip}
-          onDetails={openRunner}
-          onHold={openStopOrAlert}
-        />
-      ) : (
-        body()
-      )}
+      {body()}
       {sheet?.name === 'slip' && <Slip market={market} ticket={sheet.ticket} onClose={close} />}
       {sheet?.name === 'runner' && <RunnerSheet market={market} runner={sheet.runner} onClose={close} />}
       {sheet?.name === 'stopOrAlert' && (

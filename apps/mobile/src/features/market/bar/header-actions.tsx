@@ -3,7 +3,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Rows3 from 'lucide-react-native/icons/rows-3';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DeviceSettings } from '../../../state/device.ts';
 import { useNavigator } from '../../../state/routes.ts';
@@ -35,7 +35,8 @@ function NamedButton({ label, glyph, ...tap }: TapProps & { label: string; glyph
   );
 }
 
-export function HeaderActions({ market: { marketId }, runner, view, onView, onMenu }: Props): ReactElement {
+export const HeaderActions = memo(function HeaderActions(props: Props): ReactElement {
+  const { market, runner, view, onView, onMenu } = props;
   const navigator = useNavigator();
   const other = view === 'grid' ? 'ladder' : 'grid';
   return (
@@ -45,9 +46,9 @@ export function HeaderActions({ market: { marketId }, runner, view, onView, onMe
         label="Chart"
         glyph={ChartLine}
         testID="open-chart"
-        onPress={() => navigator.navigate('Chart', { marketId, runner })}
+        onPress={() => navigator.navigate('Chart', { marketId: market.marketId, runner })}
       />
       <IconButton label="More for this market" glyph={EllipsisVertical} testID="market-menu" onPress={onMenu} />
     </>
   );
-}
+});

@@ -1,6 +1,5 @@
-import { type Market, type Runner, type RunnerId, sameRunner } from '@greenbook/domain';
-import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type Market, type Runner, type RunnerId, runnerKey, sameRunner } from '@greenbook/domain';
+import { memo, type ReactElement, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { chunk } from 'remeda';
 import { sideName } from '../../../state/format.ts';
@@ -17,11 +16,12 @@ import { useGlance } from '../use-glance.ts';
 import { useMarketState, usePosition } from '../use-market-state.ts';
 import { GridBlock } from './grid-block.tsx';
 import { type GridLayout, gridLayout } from './grid-layout.ts';
+import { GridScroller, ROWS_A_BLOCK } from './grid-scroller.tsx';
 import { useGridStyles } from './grid-styles.ts';
 
 interface Props {
   market: Market;
-  /** The runner that must be in view at first. */
+  /** The runner that must be in view as the grid comes into sight. */
   openAt: RunnerId;
   onTicket(ticket: Ticket): void;
   onLadder(runner: RunnerId): void;
@@ -29,8 +29,6 @@ interface Props {
 
 /** Rows left showing above the one that the grid opens at. */
 const ROWS_ABOVE = 2;
-/** Most races then need one picture, and no picture is taller than a phone's GPU allows. */
-const ROWS_A_BLOCK = 14;
 /** The bars above the grid. */
 const BARS_HEIGHT = 210;
 
@@ -80,10 +78,8 @@ export const Grid = memo(function Grid({ market, openAt, onTicket, onLadder }: P
   const { width, height } = useRoom();
   const layout = useMemo(() => gridLayout(width), [width]);
   const blocks = useMemo(() => chunk(market.runners, ROWS_A_BLOCK), [market]);
-  const [firstRow] = useState(() => {
-    const row = market.runners.findIndex((runner) => sameRunner(runner, openAt));
-    return (row + 1) * layout.rowHeight > height - BARS_HEIGHT ? Math.max(0, row - ROWS_ABOVE) : 0;
-  });
+  const row = market.runners.findIndex((runner) => sameRunner(runner, openAt));
+  const firstRow = (row + 1) * layout.rowHeight > height - BARS_HEIGHT ? Math.max(0, row - ROWS_ABOVE) : 0;
   const { canBet, grey } = useMarketState(market);
   const [position, bets] = [usePosition(market), useMatched(market.marketId)];
   const results = useMemo(() => runnerResults(market, position, bets), [market, position, bets]);
@@ -96,12 +92,11 @@ export const Grid = memo(function Grid({ market, openAt, onTicket, onLadder }: P
   return (
     <View style={styles.grows} testID="grid">
       <Heads market={market} layout={layout} />
-      <FlashList
-        data={blocks}
-        renderItem={renderItem}
-        ListFooterComponent={<Footnote market={market} held={results.size > 0} />}
-        initialScrollIndex={firstRow > 0 ? Math.floor(firstRow / ROWS_A_BLOCK) : undefined}
-        initialScrollIndexParams={{ viewOffset: (firstRow % ROWS_A_BLOCK) * layout.rowHeight }}
+      <GridScroller
+        {...{ blocks, renderItem, firstRow }}
+        runner={runnerKey(openAt)}
+        rowHeight={layout.rowHeight}
+        footer={<Footnote market={market} held={results.size > 0} />}
       />
       {position && 'bands' in position && <ProfitBands market={market} position={position} />}
     </View>

@@ -6,6 +6,7 @@ import { tick } from '../../../platform/haptics';
 import { PictureView } from '../../../platform/picture-view';
 import type { PictureHandle } from '../../../platform/picture-view-type.ts';
 import { deviceChanged } from '../../../state/device.ts';
+import { useDormant } from '../../../state/dormant.tsx';
 import { sideName } from '../../../state/format.ts';
 import { useAppDispatch, useAppSelector } from '../../../state/store.ts';
 import { useOnScreen } from '../../../state/use-on-screen.ts';
@@ -147,6 +148,9 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
       paint,
     });
   }, [canvas, runner, holdings, look, rowCount, chosen, following, compact, canBet, paint]);
+  const dormant = useDormant();
+  // Coming from the grid, it opens at the market.
+  useLayoutEffect(() => (dormant ? undefined : canvas.recentre()), [canvas, dormant]);
   useEffect(() => (onScreen ? canvas.start() : undefined), [canvas, onScreen]);
 
   const activate = useCallback(

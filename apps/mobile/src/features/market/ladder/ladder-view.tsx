@@ -2,6 +2,7 @@ import { findRunner, type Market, type MarketBook, type Price, type RunnerId, sa
 import { memo, type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tick } from '../../../platform/haptics';
+import { useDormant } from '../../../state/dormant.tsx';
 import { useAppSelector } from '../../../state/store.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { runnerName } from '../../../trading/markets/runner-name.ts';
@@ -22,7 +23,7 @@ interface Props {
   /** The runner on the first ladder. */
   index: number;
   /** The screen's own bars, for when it is too low for them to stay above. */
-  bars: ReactElement;
+  bars: ReactElement | null;
   onIndex(index: number): void;
   onTicket(ticket: Ticket): void;
   onDetails(runner: RunnerId): void;
@@ -106,8 +107,9 @@ export const LadderView = memo(function LadderView(props: Props): ReactElement {
   const first = runners[index] as RunnerId;
   const net = useNetStake(market, first);
   const [netChoice, setNetChoice] = useState<{ runner: RunnerId; share: NetShare }>();
-  // Net and Half belong to one position, and end with it.
-  if (netChoice && (!net || !sameRunner(netChoice.runner, first))) setNetChoice(undefined);
+  const dormant = useDormant();
+  // Net and Half belong to one position and one visit to the ladder, and end with either.
+  if (netChoice && (dormant || !net || !sameRunner(netChoice.runner, first))) setNetChoice(undefined);
   const share = netChoice?.share;
   const onShare = useCallback(
     (next: NetShare | undefined) => setNetChoice(next && { runner: first, share: next }),
@@ -119,7 +121,7 @@ export const LadderView = memo(function LadderView(props: Props): ReactElement {
   const isLine = market.kind === 'LINE';
   const controls = (
     <>
-      {sideways && bars}
+      {bars}
       {isLine && <RunsChart market={market} sizing={sizing} pressed={pressed} />}
       {runners.length > 1 && <RunnerStrip market={market} shown={shown} room={strip} onChoose={choose} />}
     </>
