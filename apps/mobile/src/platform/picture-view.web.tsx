@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { firstBy, once } from 'remeda';
 import type { PictureViewProps } from './picture-view-type.ts';
 
-const MOST_SPARE = 3;
+const MOST_SPARE = 4;
 const UNDER = { position: 'absolute', inset: 0, overflow: 'clip', pointerEvents: 'none' } as const;
 
 const blank = once(() => createPicture(() => undefined));

@@ -1,12 +1,19 @@
 import type { Price } from '@greenbook/domain';
-import { Canvas, Path, Skia, type SkPath } from '@shopify/react-native-skia';
+import {
+  PaintStyle,
+  type SkCanvas,
+  Skia,
+  type SkPaint,
+  type SkPath,
+  type SkPathBuilder,
+} from '@shopify/react-native-skia';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { type GraphPoint, LineGraph } from 'react-native-graph';
 import { useTheme } from '../../ui/theme.ts';
 import type { PriceAxis } from './axes.ts';
 import type { Size } from './scrub-area.tsx';
 import type { Column } from './series.ts';
+import { Sketch } from './sketch.tsx';
 
 /** The graph draws a point every two pixels, and silently drops any that falls elsewhere. */
 export const COLUMN_WIDTH = 2;
@@ -28,6 +35,12 @@ function pointsOf(columns: (Column | undefined)[], axis: PriceAxis): GraphPoint[
   return points;
 }
 
+function pathOf(builder: SkPathBuilder): SkPath {
+  const path = builder.build();
+  builder.dispose();
+  return path;
+}
+
 /** A price holds until the next trade, and then jumps. The line breaks where there is no record. */
 function stepsOf(columns: (Column | undefined)[], yOf: (price: Price) => number): SkPath {
   const steps = Skia.PathBuilder.Make();
@@ -38,20 +51,11 @@ function stepsOf(columns: (Column | undefined)[], yOf: (price: Price) => number)
     else steps.moveTo(x, yOf(column.price));
     steps.lineTo(x, yOf(column.price));
   });
-  return steps.build();
+  return pathOf(steps);
 }
 
-interface Props extends Size {
-  /** Over hours a step is narrower than the line, and the graph's smoothing calms it. */
-  smoothed: boolean;
-  columns: (Column | undefined)[];
-  axis: PriceAxis;
-}
-
-/** The line, over a band that reaches each column's highest and lowest price. */
-export const PriceLine = memo(function PriceLine({ columns, axis, smoothed, width, height }: Props): ReactElement {
-  const { colors } = useTheme();
-  const yOf = (price: Price): number => height * (1 - axis.heightOf(price));
+/** The band reaches each column's highest and lowest price. */
+function bandOf(columns: (Column | undefined)[], yOf: (price: Price) => number): SkPath {
   const band = Skia.PathBuilder.Make();
   columns.forEach((column, index) => {
     if (!column) return;
@@ -61,12 +65,33 @@ export const PriceLine = memo(function PriceLine({ columns, axis, smoothed, widt
     const [top, bottom] = [yOf(column.high), yOf(column.low)];
     band.addRect({ x: index * COLUMN_WIDTH - 1, y: top, width: COLUMN_WIDTH, height: bottom - top });
   });
+  return pathOf(band);
+}
+
+interface Props extends Size {
+  /** Over hours a step is narrower than the line, and the graph's smoothing calms it. */
+  smoothed: boolean;
+  columns: (Column | undefined)[];
+  axis: PriceAxis;
+}
+
+export const PriceLine = memo(function PriceLine({ columns, axis, smoothed, width, height }: Props): ReactElement {
+  const { colors } = useTheme();
+  const yOf = (price: Price): number => height * (1 - axis.heightOf(price));
+  function draw(canvas: SkCanvas, paint: SkPaint): void {
+    const [band, steps] = [bandOf(columns, yOf), stepsOf(columns, yOf)];
+    paint.setColor(Skia.Color(colors.outline));
+    paint.setAlphaf(0.45);
+    canvas.drawPath(band, paint);
+    paint.setColor(Skia.Color(colors.text));
+    paint.setStyle(PaintStyle.Stroke);
+    paint.setStrokeWidth(THICKNESS);
+    if (!smoothed) canvas.drawPath(steps, paint);
+    for (const path of [band, steps]) path.dispose();
+  }
   return (
     <>
-      <Canvas style={StyleSheet.absoluteFill}>
-        <Path path={band.build()} color={colors.outline} opacity={0.45} />
-        {!smoothed && <Path path={stepsOf(columns, yOf)} color={colors.text} style="stroke" strokeWidth={THICKNESS} />}
-      </Canvas>
+      <Sketch draw={draw} />
       {smoothed && (
         <LineGraph
           animated={false}

@@ -1,5 +1,5 @@
 import { emptyLevels, type Market, type RunnerKey } from '@greenbook/domain';
-import { Canvas, Rect } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { firstBy, sumBy } from 'remeda';
@@ -11,6 +11,7 @@ import { Text } from '../../ui/text.tsx';
 import { space, useTheme } from '../../ui/theme.ts';
 import { PRICE_AXIS_WIDTH, TIME_AXIS_HEIGHT } from './price-marks.tsx';
 import { ScrubArea, UNMEASURED } from './scrub-area.tsx';
+import { Sketch } from './sketch.tsx';
 import { type VolumeBar, volumeBars } from './volume-bars.ts';
 
 const BAR = { narrowest: 4, widest: 44 };
@@ -88,22 +89,17 @@ export function VolumeChart({
         onSize={setSize}
         onScrub={setScrub}
       >
-        <Canvas style={StyleSheet.absoluteFill}>
-          {bars.map((bar, index) => {
-            const height = Math.max(1, (size.height * bar.volume) / (tallest?.volume ?? 1));
-            const color = bar === lit ? colors.accent : colors.outline;
-            return (
-              <Rect
-                key={bar.low}
-                x={index * pitch}
-                y={size.height - height}
-                width={pitch * 0.8}
-                height={height}
-                color={color}
-              />
-            );
-          })}
-        </Canvas>
+        {tallest && (
+          <Sketch
+            draw={(canvas, paint) =>
+              bars.forEach((bar, index) => {
+                const height = Math.max(1, (size.height * bar.volume) / tallest.volume);
+                paint.setColor(Skia.Color(bar === lit ? colors.accent : colors.outline));
+                canvas.drawRect({ x: index * pitch, y: size.height - height, width: pitch * 0.8, height }, paint);
+              })
+            }
+          />
+        )}
         {tallest && (
           <Text size="micro" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.scale}>
             {format.size(tallest.volume)}

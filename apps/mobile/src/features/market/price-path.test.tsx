@@ -4,6 +4,7 @@ import { dump } from 'expo-sqlite';
 import { Dimensions, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { signIn, startPhone, tap } from '../../../test/phone.tsx';
+import { deviceChanged } from '../../state/device.ts';
 import { settingsEdited } from '../../state/synced.ts';
 import { stageOf, useOffBuzz } from './bar/market-clock.ts';
 
@@ -66,6 +67,7 @@ async function openLadder() {
 test("in a grid of 40 runners in play, a price renders no row, and one runner's change draws only that runner again", async () => {
   const { market } = await openMarket(40);
   await screen.findByTestId('grid-row-105');
+  await screen.findByTestId('ladder-frame', { includeHiddenElements: true });
   mockRenders.length = 0;
   mockPaintGrid.mockClear();
   market.setPrices(2, 400, 410);
@@ -84,6 +86,22 @@ test("in a grid of 40 runners in play, a price renders no row, and one runner's 
   await waitFor(() => expect(mockPaintGrid).toHaveBeenCalledTimes(2));
   expect(mockPaintGrid.mock.lastCall[1].flatMap((row, index) => (row === rows[index] ? [] : index))).toEqual([3]);
   expect(mockRenders).toEqual([]);
+});
+
+test('the ladder waits out of sight under the grid, where no change renders it, and is up to date once shown', async () => {
+  const { market, app } = await openMarket(3);
+  await screen.findByTestId('ladder-frame', { includeHiddenElements: true });
+  expect(screen.queryByTestId('ladder-frame')).toBeNull();
+  mockRenders.length = 0;
+  await act(async () => app.store.dispatch(deviceChanged({ leftHanded: true })));
+  market.setPrices(0, 400, 410);
+  await waitFor(() => expect(mockPaintGrid.mock.lastCall[1][0].cells[2].odds).toBe('4.00'));
+  expect(mockRenders).toEqual([]);
+
+  await tap('view-ladder');
+  expect(screen.queryByTestId('grid')).toBeNull();
+  expect(screen.getByTestId('runner-101')).toHaveTextContent(/4\.00/);
+  expect(screen.getByTestId('risks').parent).toHaveStyle({ flexDirection: 'row-reverse' });
 });
 
 test('a runner shows its last traded price only while it has no offers', async () => {
