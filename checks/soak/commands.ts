@@ -50,7 +50,8 @@ function noteAction(world: World, desk: Desk, { command: { action }, touched, de
       return unmatched(action.bet).flatMap((bet) => {
         const move = { marketId: bet.marketId, price: action.price };
         witness.moves.add(move);
-        return [() => witness.moves.delete(move), checkMoveLimits(world, desk, bet, action.price)];
+        const checks = deliveries === 1 ? [checkMoveLimits(world, desk, bet, action.price)] : [];
+        return [() => witness.moves.delete(move), ...checks];
       });
     case 'cancel':
       if (action.scope !== 'account' && 'ids' in action.scope) action.scope.ids.forEach(meddleWith);
@@ -62,9 +63,11 @@ function noteAction(world: World, desk: Desk, { command: { action }, touched, de
     case 'setPersistence':
       meddleWith(action.bet);
       return [];
-    case 'setStop':
-      witness.wholeStops.push({ marketId: action.marketId, ...action.runner });
-      return [];
+    case 'setStop': {
+      const stop = { marketId: action.marketId, ...action.runner, at: world.clock.now() };
+      witness.wholeStops.push(stop);
+      return [({ status }) => Object.assign(stop, { refused: status === 'refused' })];
+    }
     case 'moveStop':
       witness.movedStops.add(action.stopId);
       return [];

@@ -149,11 +149,12 @@ export async function runOnce(seed: number, hosted: boolean, trace?: (line: stri
   const { witness } = world;
   const phone = new Phone(world, hosted);
   await phone.open();
+  witness.describe = () => `state ${JSON.stringify(phone.state().trading)}`;
   keepWatch(world, () => (phone.app.alive ? phone.state() : undefined));
   await trade(world, phone);
   await calmDown(world, phone);
   checkCommands(world);
-  world.note(() => JSON.stringify(phone.state().trading));
+  world.note(witness.describe);
   const seen = [
     ...(phone.hosting?.finish() ?? []),
     ...new Set(world.markets.map(({ script }) => script.market.marketType)),

@@ -86,6 +86,8 @@ export class Witness {
   readonly taps = new Map<string, Tap>();
   readonly placings = new Map<string, Placing>();
   readonly sentRefs = new Set<string>();
+  /** Those that passed a failing disk, each with the launch that sent it. */
+  readonly unstored = new Map<string, number>();
   readonly alerts = new Map<string, Alert>();
   /** The trader's closes that have no result yet. */
   readonly closes = new Set<CloseIntent>();
@@ -94,7 +96,7 @@ export class Witness {
   /** Rules that were stored, each with when it was last seen to stand. */
   readonly rules = new Map<string, RuleRequest & { seenAt: number }>();
   /** Runners that were given a stop on their whole position. */
-  readonly wholeStops: (RunnerId & { marketId: string })[] = [];
+  readonly wholeStops: (RunnerId & { marketId: string; at: number; refused?: boolean })[] = [];
   /** Stops and rules that the trader removed or replaced. */
   readonly removed = new Set<string>();
   /** Stops whose trigger the trader set. */
@@ -106,6 +108,8 @@ export class Witness {
   /** In a run that has one. */
   strategy: Strategy | undefined;
   storageFailed = false;
+  /** The engine's view, for the trace of a fault. */
+  describe = (): string => '';
   private readonly note: (line: () => string) => void;
 
   constructor(note: (line: () => string) => void) {
@@ -116,6 +120,7 @@ export class Witness {
     if (holds) return;
     const message = fault();
     if (!this.faults.some((known) => known.message === message)) this.faults.push({ promise, message });
+    this.note(this.describe);
     this.note(() => `FAULT ${promise}: ${message}`);
   }
 

@@ -21,6 +21,7 @@ export function checkRequest(world: World, body: string): void {
     witness.expect('one-bet-a-tap', !witness.sentRefs.has(orderRef), () => `Bet ${orderRef} was sent twice.`);
     witness.sentRefs.add(orderRef);
     const isStored = storedRecords(world).some((record) => record.includes(`"orderRef":"${orderRef}"`));
+    if (!isStored) witness.unstored.set(orderRef, world.launches);
     // A failing disk must not trap the trader in a position.
     const isExcused = witness.storageFailed && witness.placingOf({ orderRef })?.isTradersClose === true;
     witness.expect('stored-first', isStored || isExcused, () => `Bet ${orderRef} was sent before it was stored.`);

@@ -20,21 +20,29 @@ function allowedMs({ delays }: World, { reason }: MarketTrading): number {
   return delays.lately('calls') ? GUARDED_WITHIN_MS.failingCalls : GUARDED_WITHIN_MS.poorStream;
 }
 
-function isStopDue(world: World, now: Moment, stop: Stop): boolean {
+function isStopDue(world: World, marketId: string, now: Moment, stop: Stop): boolean {
   const { witness } = world;
-  const sign = stop.side === 'BACK' ? 1 : -1;
-  if (!hasPassedTrigger(world, now, stop) || sign * openStakeOn(now, stop.selectionId, commonSwingOf(now)) < CLOSABLE)
-    return false;
+  const isOpenWith = ({ bets }: Moment) => {
+    const held = { ...now, bets };
+    return (stop.side === 'BACK' ? 1 : -1) * openStakeOn(held, stop.selectionId, commonSwingOf(held)) >= CLOSABLE;
+  };
+  if (!hasPassedTrigger(world, now, stop) || !isOpenWith(now)) return false;
+  const { history } = world.market(marketId);
   const tap = witness.taps.get(stop.id);
-  if (!tap) return true;
+  if (!tap) {
+    // A stop on a whole position guards what has been held ever since, and none of the later entries.
+    const set = witness.wholeStops.findLast(
+      (each) => each.marketId === marketId && each.selectionId === stop.selectionId && !each.refused,
+    );
+    return history.since(set?.at ?? -Infinity).every(isOpenWith);
+  }
   const left = sumBy(now.bets, (bet) => {
     if (bet.orderRef === stop.id) return bet.sizeMatched;
     return bet.selectionId === stop.selectionId && bet.side !== stop.side ? -1.25 * bet.sizeMatched : 0;
   });
   // A stop gives up for good what a bet on every other runner has once closed.
-  const closedByOtherRunners = world
-    .market(tap.marketId)
-    .history.since(tap.at)
+  const closedByOtherRunners = history
+    .since(tap.at)
     .map((then) => openStakeOn(then, stop.selectionId) - openStakeOn(then, stop.selectionId, commonSwingOf(then)));
   return left - 1.25 * Math.max(...closedByOtherRunners.map(Math.abs)) >= CLOSABLE;
 }
@@ -100,7 +108,7 @@ export function keepWatch(world: World, look: () => EngineState | undefined): vo
     const hasArmed = guards.some(({ status }) => status === 'armed');
     return guards
       .filter(({ status }) => status !== 'pending' && status !== 'missed' && !(status === 'stillOpen' && hasArmed))
-      .filter((guard) => ('type' in guard ? isRuleDue(world, now, guard) : isStopDue(world, now, guard)))
+      .filter((guard) => ('type' in guard ? isRuleDue(world, now, guard) : isStopDue(world, marketId, now, guard)))
       .map(({ id }) => id);
   }
 

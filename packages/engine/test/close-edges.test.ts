@@ -114,6 +114,17 @@ test('the first of two bets for a remainder never waits in the market alone', as
   assert.deepEqual([rig.trading(market).unmatched, rig.sent('place').length], [[], 3]);
 });
 
+test('the second of two bets for a remainder does not take a bet of ours that came meanwhile', async () => {
+  const { rig, market } = await withRemainder();
+  rig.wire.place = async (send) => {
+    delete rig.wire.place;
+    await rig.betElsewhere(market, 'BACK', 305, 500);
+    return send();
+  };
+  assert.equal((await rig.cashOut(market)).outcome, 'closed');
+  assert.deepEqual(rig.shown(market, 'external'), ['BACK 500@305 CANCELLED']);
+});
+
 test('two bets for a remainder are not sent on the terms of another close', async () => {
   const rig = await openRig();
   const market = await rig.open();

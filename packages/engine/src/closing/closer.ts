@@ -154,7 +154,7 @@ export class Closer {
     terms: CloseTerms<Plan>,
     run: Run,
   ): Promise<{ status: 'sent'; id: string; plan: Plan; bets: ClosingBet[] } | Refusal> {
-    const { blotter, reconciler, conditions } = this.parts;
+    const { reconciler, conditions } = this.parts;
     const { marketId } = terms;
     for (let clearings = 0; ; ) {
       const tradable = conditions.tradable(marketId, 'close');
@@ -163,9 +163,7 @@ export class Closer {
       const sized = terms.size(moment);
       if ('status' in sized) return sized;
       if (run.by !== 'trader' && this.wasRefused(marketId, sized.plan.legs)) return refusal('STAKE_REFUSED');
-      const inTheWay = blotter
-        .unmatched(marketId)
-        .filter((bet) => sized.isInTheWay(bet) || wouldMatch(sized.plan.legs, bet));
+      const inTheWay = this.inTheWay(marketId, sized);
       const isKnown = clearings > 0 ? reconciler.isSure(marketId) : reconciler.isCurrent(marketId);
       if (inTheWay.length > 0 || !isKnown) {
         if (++clearings > MOST_CLEARINGS) return refusal(isKnown ? 'CANCEL_FAILED' : 'ORDERS_UNREAD');
@@ -179,6 +177,10 @@ export class Closer {
       if (!turn?.begins) return this.send(terms, sized, moment, run);
       await turn.begins;
     }
+  }
+
+  private inTheWay(marketId: string, { plan, isInTheWay }: Sized): BetRecord[] {
+    return this.parts.blotter.unmatched(marketId).filter((bet) => isInTheWay(bet) || wouldMatch(plan.legs, bet));
   }
 
   private wasRefused(marketId: string, legs: readonly CashOutLeg[]): boolean {
@@ -211,11 +213,12 @@ export class Closer {
 
   private async send<Plan extends CashOutPlan>(
     terms: CloseTerms<Plan>,
-    { plan, lineage }: Sized<Plan>,
+    sized: Sized<Plan>,
     { market, book, trading }: Moment,
     run: Run,
   ): Promise<{ status: 'sent'; id: string; plan: Plan; bets: ClosingBet[] }> {
     const { context, blotter, sender } = this.parts;
+    const { plan, lineage } = sized;
     const { marketId, marketVersion = book.version, persistence = 'LAPSE' } = terms;
     const id = context.ports.newId();
     const bets = plan.legs.map((leg): ClosingBet => {
@@ -244,7 +247,12 @@ export class Closer {
       first.map((bet) => (following.some((next) => sameRunner(bet, next)) ? { ...bet, fillOrKill: true } : bet)),
     );
     const matched = first.filter((bet) => blotter.get(bet.id)?.sizeMatched === bet.size);
-    await sendAll(following.filter((next) => matched.some((bet) => sameRunner(bet, next))));
+    const owed = following.filter((next) => matched.some((bet) => sameRunner(bet, next)));
+    // Bets may have joined the runner since the first left.
+    const rivals = (): BetRecord[] =>
+      this.inTheWay(marketId, sized).filter((bet) => owed.some((next) => sameRunner(bet, next)));
+    if (rivals().length > 0) await this.clear(marketId, rivals(), run);
+    if (rivals().length === 0) await sendAll(owed);
     return { status: 'sent', id, plan, bets };
   }
 }
