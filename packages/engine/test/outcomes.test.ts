@@ -180,6 +180,17 @@ test('each way, a cash-out, a stop and a greened offset each leave the best wors
   }
 });
 
+test('each way, a hedge that is moved closes what it would have, and no more', async () => {
+  const rig = await openRig();
+  const market = await rig.open({ ...EACH_WAY, offers: undefined });
+  await rig.bet(market, 'BACK', 300, 1000);
+  await rig.touchHedge(market, 300).lift();
+  await rig.move(rig.bets(market, 'hedge')[0].id, 250);
+  // A win and a loss lie 4.4 stakes apart at 3.0, and 3.8 at 2.5.
+  const moved = rig.bets(market, 'hedge').at(-1);
+  assert.ok(moved.price === 250 && Math.abs(moved.size - 4400 / 3.8) < 2, rig.shown(market, 'hedge').join());
+});
+
 test('part of a bet is cancelled once, even with the reply lost, and never down to less than a valid stake', async () => {
   const { rig, market } = await holding('BACK', 1000, { exits: { offset: 2 } });
   const [{ id }] = rig.bets(market, 'offset');

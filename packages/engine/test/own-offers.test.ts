@@ -58,6 +58,22 @@ test('a bet that is newer than the book hides none of its money, so it fires no 
   }
 });
 
+test('a bet that has left the book unheard hides none of the money that is there', async () => {
+  const { rig, market } = await holding('BACK', 1000, { exits: { stop: 2 } });
+  market.setOffers(0, {
+    back: [[300, 9000]],
+    lay: [
+      [305, 400],
+      [310, 9000],
+    ],
+  });
+  const id = await rig.bet(market, 'BACK', 305, 500);
+  rig.wire.muted = true;
+  await rig.exchange.venue.cancel(market.marketId, [rig.find(id).betId]);
+  await rig.settle(1000);
+  assert.deepEqual([rig.sent('cancel'), rig.bets(market, 'stop')], [[], []]);
+});
+
 test("bets cancelled in turn at one price leave other people's money there in sight", async () => {
   const { rig, market } = await holding('BACK', 1000, { exits: { stop: 2 }, latency: TYPICAL_LATENCY });
   market.setOffers(0, {

@@ -1,7 +1,16 @@
-import { type MarketKind, opposite, type PositionOrder, swingPerStake } from '@greenbook/domain';
+import {
+  type CashOutInput,
+  type CashOutPlan,
+  isEachWay,
+  type MarketKind,
+  opposite,
+  type PositionOrder,
+  type Price,
+  swingPerStake,
+} from '@greenbook/domain';
 import type { BetRecord } from '../bets/bet.ts';
 import { swingOn } from './outgrown.ts';
-import type { Share } from './plan-close.ts';
+import { payoutOf, planShare, type Share } from './plan-close.ts';
 
 /** A closing bet, and its market's matched bets, at one time. */
 interface Standing {
@@ -29,4 +38,20 @@ export function shareLeft(kind: MarketKind, atFirst: Standing, now: Standing): S
   const swing = Math.max(0, Math.min(most, own - closedOtherwise));
   const stake = swing === 0 ? 0 : ((meant - sizeMatched) * swing) / own;
   return { ...bet, side: opposite(bet.side), stake, swing: Math.round(swing) };
+}
+
+/** The bet that closes this share at another price, and waits there for what is not on offer. */
+export function planMove(pricing: CashOutInput, share: Share, price: Price): CashOutPlan {
+  const planFor = (part: number): CashOutPlan =>
+    planShare(
+      { ...pricing, slippageTicks: Infinity },
+      { ...share, stake: share.stake * part, swing: share.swing * part },
+      { price, rests: true },
+    );
+  const plan = planFor(1);
+  const excess = payoutOf(pricing, plan.legs) / share.swing;
+  if (!isEachWay(pricing.market.kind) || !(excess > 1)) return plan;
+  // Going past level pays only for a position's own place result, which a share does not carry.
+  const level = planFor(1 / excess);
+  return level.legs.length > 0 ? level : plan;
 }

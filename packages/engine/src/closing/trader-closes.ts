@@ -24,7 +24,7 @@ import { DONE, refusal, resultOf } from '../results.ts';
 import type { Context } from '../runtime/context.ts';
 import type { Closer, Moment, Sized } from './closer.ts';
 import type { Dutches } from './dutches.ts';
-import { shareLeft } from './moved-close.ts';
+import { planMove, shareLeft } from './moved-close.ts';
 import {
   type ClosePlan,
   dutchBets,
@@ -32,7 +32,6 @@ import {
   type LimitFor,
   overshoots,
   planClose,
-  planShare,
   pricingOf,
   shownTerms,
 } from './plan-close.ts';
@@ -88,10 +87,7 @@ export class TraderCloses {
         const now = { bet: blotter.get(bet.id) ?? bet, matched: blotter.matched(marketId) };
         const share = shareLeft(moment.market.kind, atFirst, now);
         const { stake } = share;
-        const plan = planShare({ ...pricingOf(moment, moment), slippageTicks: Infinity }, share, {
-          price,
-          rests: true,
-        });
+        const plan = planMove(pricingOf(moment, moment), share, price);
         const newStake = sumBy(plan.legs, (leg) => leg.size);
         if (newStake === 0) return refusal(stake === 0 ? 'BET_TAKEN_OR_LAPSED' : 'TOO_SMALL_TO_MOVE');
         // An offset or a stop never closes more than its entries, as a stake raised to the minimum would.

@@ -7,6 +7,7 @@ import {
   realOffers,
   runnerKey,
 } from '@greenbook/domain';
+import { groupBy, sumBy } from 'remeda';
 import { type BetRecord, isInDoubt, isResting } from '../bets/bet.ts';
 import type { Blotter } from '../bets/blotter.ts';
 import type { Context } from '../runtime/context.ts';
@@ -20,7 +21,7 @@ const LOOK_AGAIN_MS = 500;
 export interface OwnMoney {
   /** What a close must not count on taking. */
   resting: PositionOrder[];
-  /** The part of it that the book is new enough to show. */
+  /** The part of it that the book surely shows. */
   inBook: PositionOrder[];
   /** More of our money, which the book may or may not show. */
   doubtful: PositionOrder[];
@@ -45,6 +46,16 @@ function sizeAtLevel(book: MarketBook | undefined, order: PositionOrder): Money 
   const runner = book && findRunner(book, order);
   const offers = runner && realOffers(runner, opposite(order.side));
   return offers?.sizes[offers.prices.indexOf(order.price)] ?? 0;
+}
+
+function levelOf(order: PositionOrder): string {
+  return `${runnerKey(order)} ${order.side} ${order.price}`;
+}
+
+/** A level that holds less than our bets there is of another moment than they are. */
+function fitting(book: MarketBook, bets: BetRecord[]): Set<BetRecord> {
+  const levels = Object.values(groupBy(bets, levelOf));
+  return new Set(levels.filter((own) => sumBy(own, (bet) => bet.sizeRemaining) <= sizeAtLevel(book, own[0])).flat());
 }
 
 /** How much of a book is the trader's own money. A book can tell of a bet, or of its end, before its report or after. */
@@ -74,7 +85,7 @@ export class OwnOffers {
     const explained = new Map<string, Money>();
     for (const each of leaving.values()) {
       const { bet } = each;
-      const key = `${runnerKey(bet)} ${bet.side} ${bet.price}`;
+      const key = levelOf(bet);
       const level = sizeAtLevel(book, bet);
       const byOthers = explained.get(key) ?? 0;
       const gone = Math.min(bet.sizeRemaining, Math.max(0, each.level - level - byOthers));
@@ -90,17 +101,16 @@ export class OwnOffers {
     const unmatched = this.blotter.unmatched(marketId);
     const resting = unmatched.filter((bet) => isResting(bet) && !leaving?.has(bet.id));
     for (const { bet } of leaving?.values() ?? []) if (bet.sizeRemaining > 0) resting.push(bet);
-    const unanswered = unmatched.filter(isInDoubt);
     const news = this.newerThanBook(marketId);
-    if (news.length === 0) return { resting, inBook: resting, doubtful: unanswered };
-    this.context.wake(marketId, this.context.now() + LOOK_AGAIN_MS);
+    if (news.length > 0) this.context.wake(marketId, this.context.now() + LOOK_AGAIN_MS);
     const newer = new Set(news.flatMap(({ type, bet }) => (type === 'rested' ? bet.id : [])));
     const filled = news.flatMap(({ type, bet }) => (type === 'filled' ? bet : []));
-    return {
-      resting,
-      inBook: resting.filter(({ id }) => !newer.has(id)),
-      doubtful: [...unanswered, ...filled, ...resting.filter(({ id }) => newer.has(id))],
-    };
+    const inBook = fitting(
+      book,
+      resting.filter(({ id }) => !newer.has(id)),
+    );
+    const unsure = resting.filter((bet) => !inBook.has(bet));
+    return { resting, inBook: [...inBook], doubtful: [...unmatched.filter(isInDoubt), ...filled, ...unsure] };
   }
 
   forget(marketId: string): void {
