@@ -51,7 +51,7 @@ export function openLadder({
   const book = { ...emptyMarketBook('1.1'), version: 7, runners: [runner] };
   let listener;
   const frames = {
-    subscribe(_, heard) {
+    subscribe(_, __, heard) {
       listener = heard;
       return () => {
         listener = undefined;

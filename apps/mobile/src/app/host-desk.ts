@@ -34,8 +34,9 @@ export function openHostDesk(store: AppStore, link: HostLink): HostDesk | undefi
   const info = link.welcome?.desk;
   if (!info || link.status === 'refused') return undefined;
   const format = createFormat(locale, info.account.stakeRules.currency);
+  const remote = remoteDesk(link, info, newId);
   return {
-    desk: { ...remoteDesk(link, info, newId), host: link, format, frames: new PriceFrames(link.feed, clock) },
+    desk: { ...remote, host: link, format, frames: new PriceFrames(remote, clock) },
     link: undefined,
     resetPractice: () =>
       link.call('resetPractice', {}).catch((error: unknown) => {

@@ -33,7 +33,7 @@ export async function openDeviceDesk(
   });
   return {
     ...open,
-    desk: { ...open.desk, format, frames: new PriceFrames(open.desk.feed, clock) },
+    desk: { ...open.desk, format, frames: new PriceFrames(open.desk, clock) },
     link: 'link' in plan ? plan.link : undefined,
   };
 }

@@ -103,7 +103,13 @@ export function emptyMarketBook(marketId: string): MarketBook {
 }
 
 export function findRunner(book: MarketBook, id: RunnerId): RunnerBook | undefined {
-  return book.runners.find((runner) => sameRunner(runner, id));
+  const { runners } = book;
+  // It runs for each price, and a phone's interpreter takes longer over a callback than over the comparison.
+  for (let i = 0; i < runners.length; i++) {
+    const runner = runners[i] as RunnerBook;
+    if (runner.selectionId === id.selectionId && sameRunner(runner, id)) return runner;
+  }
+  return undefined;
 }
 
 /** The real offers that a bet on this side can take. */
@@ -119,16 +125,15 @@ export function displayedOffers(runner: RunnerBook, side: Side, depth = Infinity
   const real = realOffers(runner, side);
   const virtual = side === 'BACK' ? runner.virtualToBack : runner.virtualToLay;
   const covered = virtual.prices.length;
-  const prices = virtual.prices.slice(0, depth);
-  const sizes = virtual.sizes.slice(0, depth);
+  if (depth <= covered) return { prices: virtual.prices.slice(0, depth), sizes: virtual.sizes.slice(0, depth) };
   const edge = virtual.prices[covered - 1];
-  for (let i = 0; i < real.prices.length && prices.length < depth; i++) {
-    const price = real.prices[i] as Price;
-    if (edge !== undefined && (side === 'BACK' ? price >= edge : price <= edge)) continue;
-    prices.push(price);
-    sizes.push(real.sizes[i] as Money);
-  }
-  return { prices, sizes };
+  let from = 0;
+  if (edge !== undefined) while (from < real.prices.length && takes(side, edge, real.prices[from] as Price)) from++;
+  const to = from + depth - covered;
+  return {
+    prices: virtual.prices.concat(real.prices.slice(from, to)),
+    sizes: virtual.sizes.concat(real.sizes.slice(from, to)),
+  };
 }
 
 /** The best displayed price for a bet on this side. */

@@ -1,7 +1,7 @@
 import { bestPrice, bookPercent, type Market, type MarketBook, type Side } from '@greenbook/domain';
 import { isShallowEqual } from 'remeda';
 import { useDesk } from '../../trading/desk.ts';
-import { useGlance } from './use-glance.ts';
+import { useGlance } from '../../trading/prices/use-book.ts';
 
 /** Undefined unless every runner has a price on that side, since a part of a book says nothing. */
 function percentOf(book: MarketBook | undefined, side: Side): number | undefined {

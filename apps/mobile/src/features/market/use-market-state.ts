@@ -12,7 +12,7 @@ import { useAppSelector } from '../../state/store.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { useWhyNotTradable } from '../../trading/markets/tradable.ts';
 import { useMatched } from '../../trading/markets/use-market.ts';
-import { useBook } from '../../trading/prices/use-book.ts';
+import { useGlance } from '../../trading/prices/use-book.ts';
 
 export interface MarketState {
   inPlay: boolean;
@@ -33,7 +33,7 @@ export function useMarketState(market: Market): MarketState {
   const { feed, mode } = useDesk();
   const reason = useWhyNotTradable(market, 'bet');
   const offline = useAppSelector(({ trading }) => trading.phase === 'offline');
-  const live = useBook(marketId, (book, stale) => ({
+  const live = useGlance(marketId, (book, stale) => ({
     status: book?.status,
     inPlay: book?.inPlay ?? false,
     delayed: mode === 'live' && feed.freshness(marketId)?.delayed === true,
@@ -50,7 +50,7 @@ export function useMarketState(market: Market): MarketState {
 
 /** The book, as of its last change of runners or status. Prices do not render it, so read none from it. */
 export function useDefinition(marketId: string): { book: MarketBook | undefined } {
-  return useBook(
+  return useGlance(
     marketId,
     (book) => ({ book, version: book?.version, status: book?.status }),
     // Each poll brings a new book, so it is the version that counts.

@@ -1,6 +1,6 @@
 import { type Market, type MarketShape, marketShape, PAYOFFS, runnerResults, VOID_WORDS } from '@greenbook/domain';
 import { counted } from '../../state/format.ts';
-import { useBook } from '../prices/use-book.ts';
+import { useGlance } from '../prices/use-book.ts';
 
 function eachWayTerms(shape: MarketShape & { type: 'eachWay' }): string {
   const [, , placed] = runnerResults(shape);
@@ -18,5 +18,5 @@ function termsOf(shape: MarketShape): string | undefined {
 
 /** What a bet here pays, where that is not simply a win or a loss. */
 export function useMarketTerms(market: Market): string | undefined {
-  return useBook(market.marketId, (book) => termsOf(marketShape(market, book)));
+  return useGlance(market.marketId, (book) => termsOf(marketShape(market, book)));
 }

@@ -2,7 +2,7 @@ import type { Market } from '@greenbook/domain';
 import { type BetIntent, checkBet, type Reason, type Verdict, whyNotTradable } from '@greenbook/engine';
 import { useAppSelector, useAppStore } from '../../state/store.ts';
 import { useDesk } from '../desk.ts';
-import { useBook } from '../prices/use-book.ts';
+import { useBook, useGlance } from '../prices/use-book.ts';
 
 const LABELS: Partial<Record<Reason, string>> = {
   OFFLINE: 'Offline',
@@ -27,7 +27,7 @@ export function useWhyNotTradable(market: Market, purpose: 'bet' | 'close'): Rea
   const reason = (): Reason | undefined => whyNotTradable(store.getState().trading, frames.prices(market), purpose);
   // The state and the prices can each change it.
   useAppSelector(reason);
-  return useBook(market.marketId, reason);
+  return useGlance(market.marketId, reason);
 }
 
 /** What the engine would say to these bets, kept current. */

@@ -10,7 +10,8 @@ export function useBooks<T>(marketIds: readonly string[], read: () => T): T {
   const watched = useOnScreen() ? marketIds.join(' ') : '';
   const subscribe = useCallback(
     (changed: () => void) => {
-      const stops = watched === '' ? [] : watched.split(' ').map((marketId) => frames.subscribe(marketId, changed));
+      const stops =
+        watched === '' ? [] : watched.split(' ').map((marketId) => frames.subscribe(marketId, 'frame', changed));
       return () => stops.forEach((stop) => stop());
     },
     [frames, watched],

@@ -11,7 +11,7 @@ import { useUnmatched } from '../../../trading/markets/use-market.ts';
 import { profitColor } from '../../../trading/position/profit.tsx';
 import { ProtectionTag } from '../../../trading/position/protection-tag.tsx';
 import { usePriceHistory } from '../../../trading/price-history/use-price-history.ts';
-import { useBook } from '../../../trading/prices/use-book.ts';
+import { useGlance } from '../../../trading/prices/use-book.ts';
 import { useTimeOfDay } from '../../../trading/use-time-of-day.ts';
 import { Stack } from '../../../ui/stack.tsx';
 import { Tap } from '../../../ui/tap.tsx';
@@ -70,7 +70,7 @@ function useSaying(market: Market): Saying {
     const held = trading.trading[marketId];
     return held?.protection === 'unguarded' ? held.reason : undefined;
   });
-  const { reason, delay, offAt } = useBook(marketId, (book) => ({
+  const { reason, delay, offAt } = useGlance(marketId, (book) => ({
     reason: book?.suspendReason,
     delay: book?.betDelaySeconds ?? 0,
     offAt: book?.startTime ?? market.startTime,

@@ -44,14 +44,15 @@ export class GridCanvas {
 
   /** Paints now, and follows the prices until the function that it returns is called. */
   start(paint: Paint, look: GridLook): () => void {
-    const draw = (): void => {
-      if (!this.read()) return;
+    const draw = (): boolean => {
+      if (!this.read()) return false;
       const rows = this.slots.map(({ row }) => row as PriceRow);
       paint((brush) => paintGrid(brush, rows, look));
+      return true;
     };
     for (const slot of this.slots) slot.row = undefined;
     draw();
-    return this.desk.frames.subscribe(this.market.marketId, draw);
+    return this.desk.frames.subscribe(this.market.marketId, 'paint', draw);
   }
 
   /** The control that lies over a cell, or null once it has gone. */

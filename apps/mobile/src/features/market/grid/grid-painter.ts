@@ -44,8 +44,9 @@ function paintRow(brush: Brush, { cells, lastTraded }: PriceRow, top: number, lo
   brush.text(lastTraded, x + 3.5 * width, middle, width - 6, 'plain', colors.muted);
 }
 
-/** A row is recorded again only when it is a new object, so a change of look must make every row anew. */
 export function paintGrid(brush: Brush, rows: readonly PriceRow[], look: GridLook): void {
   brush.box(0, 0, look.width, rows.length * look.rowHeight, look.colors.surface);
-  rows.forEach((row, index) => brush.part(index, row, () => paintRow(brush, row, index * look.rowHeight, look)));
+  rows.forEach((row, index) =>
+    brush.part(index, [row, look], () => paintRow(brush, row, index * look.rowHeight, look)),
+  );
 }

@@ -17,6 +17,7 @@ export class Edges {
 
   /** With no runner, both rows are ordinary ones. */
   update(ladder: Ladder, runner: RunnerBook | undefined, ticks: Record<Edge, number>, now: number): void {
+    if (!runner && !this.shown.top && !this.shown.bottom) return;
     const bests = SIDES.flatMap((side) => {
       const price = runner && bestPrice(runner, side);
       return price === undefined ? [] : { side, price, tick: tickOf(ladder, price) };

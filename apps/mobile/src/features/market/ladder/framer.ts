@@ -8,7 +8,7 @@ import type { Holdings } from './holdings.ts';
 import type { EdgeRow, Frame, Look, Trail } from './painter.ts';
 import { queuesOf } from './queue.ts';
 import { RecentTrades } from './recent-trades.ts';
-import { ladderRows, type RowsInput } from './rows.ts';
+import { type LadderRow, ladderRows, type RowsInput } from './rows.ts';
 import type { LadderTouch } from './touch.ts';
 import { ladderWords } from './words.ts';
 
@@ -29,15 +29,32 @@ export interface FrameInput {
 
 export function sameFrame(a: Frame, b: Frame): boolean {
   return (
-    a.shift === b.shift &&
+    a.rows === b.rows &&
     a.weight === b.weight &&
+    a.shift === b.shift &&
     a.trail === b.trail &&
-    isShallowEqual(a.highlight, b.highlight) &&
-    isDeepEqual(a.edges, b.edges) &&
-    a.rows.length === b.rows.length &&
-    a.rows.every((row, index) => isShallowEqual(row, b.rows[index]))
+    (a.highlight === b.highlight || isShallowEqual(a.highlight, b.highlight)) &&
+    (a.edges === b.edges || isDeepEqual(a.edges, b.edges))
   );
 }
+
+function sameRow(a: LadderRow, b: LadderRow): boolean {
+  for (const field in a) if (a[field as keyof LadderRow] !== b[field as keyof LadderRow]) return false;
+  return true;
+}
+
+/** A row that looks the same keeps its object, and so its part of the picture. If all do, so does the list. */
+function keepUnchanged(before: LadderRow[], rows: LadderRow[]): LadderRow[] {
+  let changed = rows.length !== before.length;
+  for (let index = 0; index < rows.length; index++) {
+    const old = before[index];
+    if (old && sameRow(old, rows[index] as LadderRow)) rows[index] = old;
+    else changed = true;
+  }
+  return changed ? rows : before;
+}
+
+const NO_EDGES: EdgeRow[] = [];
 
 /** Turns a book and a view of it into all that one picture shows. */
 export class Framer {
@@ -46,7 +63,8 @@ export class Framer {
   private readonly words: RowsInput['words'];
   private readonly recent = new RecentTrades();
   private lastMinute: TrailPoint[] = [];
-  private trail: { of: unknown[]; points: Trail } | undefined;
+  private rows: LadderRow[] = [];
+  private trail: { top: number; shift: number; look: Look; points: Trail } | undefined;
 
   constructor(desk: Desk, market: Market) {
     this.desk = desk;
@@ -57,7 +75,9 @@ export class Framer {
   /** Once a second. With no runner, what has just traded is forgotten. */
   sample(runner: RunnerBook | undefined, lastMinute: TrailPoint[]): void {
     this.recent.sample(runner?.traded);
-    if (!isDeepEqual(lastMinute, this.lastMinute)) this.lastMinute = lastMinute;
+    if (isDeepEqual(lastMinute, this.lastMinute)) return;
+    this.lastMinute = lastMinute;
+    this.trail = undefined;
   }
 
   frameOf(input: FrameInput): Frame {
@@ -72,12 +92,18 @@ export class Framer {
       const estimate = queuesOf(this.desk).ahead(bets[0], resting, runner);
       if (input.showQueue) ahead.set(price, estimate);
     }
-    const rows = ladderRows({
-      ...{ ladder, runner, holdings, ahead, recent: this.recent, words: this.words },
+    const fresh = ladderRows({
+      ladder,
+      runner,
+      holdings,
+      ahead,
+      recent: this.recent,
+      words: this.words,
       viewport: { top, count: rowCount + Math.sign(shift) },
       show: { traded: shows('traded'), hedge: shows('hedge') },
       now: this.desk.feed.timeOfDay(),
     });
+    const rows = (this.rows = keepUnchanged(this.rows, fresh));
     const weight = weightOfMoney(runner);
     // An edge's price lies beyond the row that shows it.
     const litRow = (price: Price): number => Math.max(0, Math.min(rows.length - 1, top - tickOf(ladder, price)));
@@ -93,17 +119,18 @@ export class Framer {
 
   /** The same object for as long as it would be drawn the same. */
   private trailAt(top: number, shift: number, look: Look): Trail {
-    const of = [this.lastMinute, top, shift, look];
-    if (this.trail && isShallowEqual(this.trail.of, of)) return this.trail.points;
+    const { trail } = this;
+    if (trail?.top === top && trail.shift === shift && trail.look === look) return trail.points;
     const points = this.lastMinute.map(({ secondsAgo, price }) => ({
       from: 1 - secondsAgo / TRAIL_SECONDS,
       row: top - tickOf(this.market.ladder, price),
     }));
-    this.trail = { of, points };
+    this.trail = { top, shift, look, points };
     return points;
   }
 
   private edgeRows({ edges, rowCount, following }: FrameInput): EdgeRow[] {
+    if (!edges.top && !edges.bottom) return NO_EDGES;
     const words = (price: Price | undefined): string => (price === undefined ? '' : this.words.price(price));
     return (['top', 'bottom'] as const).flatMap((edge) => {
       const prices = edges[edge];

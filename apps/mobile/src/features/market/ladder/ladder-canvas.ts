@@ -51,7 +51,7 @@ interface Parts {
 
 const COUNTDOWN_MS = 250;
 
-/** Keeps one ladder's picture in step with the book, at most once a frame and only when something in view changes. */
+/** Keeps one ladder's picture in step with the book, and paints only when something in view changes. */
 export class LadderCanvas implements TouchSurface {
   readonly scroll: LadderScroll;
   readonly touch = new LadderTouch(this);
@@ -83,7 +83,7 @@ export class LadderCanvas implements TouchSurface {
     this.running = true;
     this.sample(true);
     const stops = [
-      desk.frames.subscribe(market.marketId, () => this.pricesMoved()),
+      desk.frames.subscribe(market.marketId, 'paint', () => this.pricesMoved()),
       history.subscribe(() => this.sample()),
     ];
     return () => {
@@ -206,12 +206,15 @@ export class LadderCanvas implements TouchSurface {
     this.moved();
   }
 
-  private pricesMoved(): void {
+  /** True if it painted. */
+  private pricesMoved(): boolean {
     // A frame of our own is on its way, and will read the book.
-    if (this.nextFrame !== undefined) return;
-    const [runner, { seen }] = [this.runnerBook(), this];
+    if (this.nextFrame !== undefined) return false;
+    const { seen, painted } = this;
+    const runner = this.runnerBook();
     if (runner !== seen.runner || runner?.revision !== seen.revision || this.book()?.version !== seen.version)
       this.draw();
+    return this.painted !== painted;
   }
 
   private keepMarketInView({ rowCount, following }: Scene, runner: RunnerBook | undefined, now: number): void {
@@ -241,7 +244,10 @@ export class LadderCanvas implements TouchSurface {
     );
 
     const frame = this.framer.frameOf({
-      ...scene,
+      holdings: scene.holdings,
+      look: scene.look,
+      showQueue: scene.showQueue,
+      following: scene.following,
       runner: runner ?? emptyRunnerBook(scene.runner),
       priced: runner !== undefined,
       scrolledTo: top,
@@ -254,9 +260,9 @@ export class LadderCanvas implements TouchSurface {
       scene.paint(frame, scene.look);
     }
 
-    clearTimeout(this.countdown);
-    if (frame.rows.some((row) => row.ownLook === 'pending'))
-      this.countdown = setTimeout(() => this.moved(), COUNTDOWN_MS);
+    if (this.countdown !== undefined) clearTimeout(this.countdown);
+    const pending = scene.holdings.orders.size > 0 && frame.rows.some((row) => row.ownLook === 'pending');
+    this.countdown = pending ? setTimeout(() => this.moved(), COUNTDOWN_MS) : undefined;
     const view = { top, topEdge: edges.shown.top !== undefined, bottomEdge: edges.shown.bottom !== undefined };
     if (scroll.flinging) this.moved();
     else if (this.centred && !this.touch.holding && !isShallowEqual(view, this.rested)) {

@@ -13,7 +13,7 @@ import { useOnScreen } from '../../../state/use-on-screen.ts';
 import { type Desk, useDesk } from '../../../trading/desk.ts';
 import { useBets, useMarketTrading } from '../../../trading/markets/use-market.ts';
 import { usePriceHistory } from '../../../trading/price-history/use-price-history.ts';
-import { useBook } from '../../../trading/prices/use-book.ts';
+import { useGlance } from '../../../trading/prices/use-book.ts';
 import { useTheme } from '../../../ui/theme.ts';
 import { useRegion } from '../../../ui/touch-region.tsx';
 import { usePainter } from '../painting/use-painter.ts';
@@ -75,7 +75,7 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
   const { colors } = useTheme();
   const onScreen = useOnScreen();
   const state = useMarketState(market);
-  const running = useBook(marketId, (book) => book !== undefined && findRunner(book, runner)?.status === 'ACTIVE');
+  const running = useGlance(marketId, (book) => book !== undefined && findRunner(book, runner)?.status === 'ACTIVE');
   const [canBet, grey] = [state.canBet && running, state.grey || !running];
   const chosen = useAppSelector(({ device }) => device.ladderColumns);
   const leftHanded = useAppSelector(({ device }) => device.leftHanded);

@@ -157,23 +157,28 @@ function paintEdge(brush: Brush, edge: EdgeRow, y: number, { width, rowHeight, c
   }
 }
 
-/** All boxes go before any words, so that the GPU can draw each kind in one batch. */
+function paintGround(brush: Brush, bottom: number, look: Look): void {
+  brush.box(0, 0, look.width, look.height, look.colors.ground);
+  for (const column of look.columns) brush.box(column.x, 0, column.width - 1, bottom, columnFill(column, look));
+}
+
+/** The boxes go before the words, so that the GPU can draw each kind in one batch. */
+function paintRow(brush: Brush, row: LadderRow, top: number, bottom: number, look: Look): void {
+  for (const column of look.columns) fillCell(brush, row, column, top, look);
+  brush.box(0, bottom - 1, look.width, 1, look.colors.ground);
+  for (const column of look.columns) letterCell(brush, row, column, top, look);
+}
+
 export function paintLadder(brush: Brush, { rows, shift, weight, highlight, trail, edges }: Frame, look: Look): void {
-  const { width, height, rowHeight, columns, colors } = look;
+  const { width, rowHeight, columns, colors } = look;
   const rowY = (index: number): number => Math.round(HEAD_HEIGHT + index * rowHeight - shift);
-  brush.box(0, 0, width, height, colors.ground);
-  for (const column of columns) brush.box(column.x, 0, column.width - 1, rowY(rows.length), columnFill(column, look));
-  rows.forEach((row, index) => {
-    for (const column of columns) fillCell(brush, row, column, rowY(index), look);
-    brush.box(0, rowY(index + 1) - 1, width, 1, colors.ground);
-  });
-  rows.forEach((row, index) => {
-    for (const column of columns) letterCell(brush, row, column, rowY(index), look);
-  });
+  brush.part('ground', [rows.length, shift, look], () => paintGround(brush, rowY(rows.length), look));
+  rows.forEach((row, index) =>
+    brush.part(index, [row, shift, look], () => paintRow(brush, row, rowY(index), rowY(index + 1), look)),
+  );
   const trailColumn = columns.find(({ name }) => name === 'trail');
   const trailY = (row: number): number => rowY(Math.max(-1, Math.min(rows.length + 1, row + 0.5)));
-  // It changes once a second, and the rows many times.
-  if (trailColumn) brush.part(0, trail, () => paintTrail(brush, trail, trailColumn, trailY, colors.muted));
+  if (trailColumn) brush.part('trail', [trail], () => paintTrail(brush, trail, trailColumn, trailY, colors.muted));
   for (const edge of edges) paintEdge(brush, edge, rowY(edge.row), look);
   if (highlight) {
     const cell = highlight.carrying ? { x: 0, width } : columns.find(({ name }) => name === highlight.column);

@@ -34,6 +34,13 @@ describe('painting', () => {
     expect(paint).toHaveBeenCalledTimes(2);
   });
 
+  test('makes anew only the rows that changed', () => {
+    const { change, rows } = openLadder();
+    const before = rows();
+    change({ availableToBack: levels([300, 10_000], [298, 30_000]) });
+    expect(rows().flatMap((row, at) => (row === before[at] ? [] : row.price))).toEqual(['2.98']);
+  });
+
   test('frees every picture and shaped word, and holds a bounded number of them', () => {
     const { paint, look } = openLadder();
     const file = readFileSync(

@@ -26,6 +26,7 @@ import { useMatched } from '../../../trading/markets/use-market.ts';
 import { profitColor } from '../../../trading/position/profit.tsx';
 import { shortProfit } from '../../../trading/position/short-profit.ts';
 import { Move } from '../../../trading/price-history/move.tsx';
+import { useGlance } from '../../../trading/prices/use-book.ts';
 import { Tap } from '../../../ui/tap.tsx';
 import { makeStyles, space, TARGET } from '../../../ui/theme.ts';
 import { Caption } from '../caption.tsx';
@@ -33,7 +34,6 @@ import { RunnerLabel } from '../runner-label.tsx';
 import { runnerResults } from '../runner-results.ts';
 import { statusWord } from '../runner-status.ts';
 import { runnerTag } from '../ticket.ts';
-import { useGlance } from '../use-glance.ts';
 import { usePosition } from '../use-market-state.ts';
 import { type StripRoom, stripColumns, WIDE_TAB } from './strip-layout.ts';
 

@@ -48,5 +48,6 @@ function tapOf(touch: LadderTouch): TapGestureConfig {
 export function useLadderGesture(touch: LadderTouch): ComposedGesture {
   const pan = usePanGesture(useMemo(() => panOf(touch), [touch]));
   const tap = useTapGesture(useMemo(() => tapOf(touch), [touch]));
-  return useCompetingGestures(pan, tap);
+  // The tap hears of a lift first, so that its bet does not wait for the pan to end.
+  return useCompetingGestures(tap, pan);
 }

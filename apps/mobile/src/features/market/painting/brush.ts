@@ -44,7 +44,7 @@ export class Brush {
   private readonly paints = new Map<string, SkPaint>();
   private readonly recorder = Skia.PictureRecorder();
   private readonly partRecorder = Skia.PictureRecorder();
-  private readonly parts = new Map<number, { of: object; picture: SkPicture }>();
+  private readonly parts = new Map<number | string, { of: readonly unknown[]; picture: SkPicture }>();
   private canvas!: SkCanvas;
   private picture: SkPicture | undefined;
 
@@ -67,10 +67,10 @@ export class Brush {
     this.picture = picture;
   }
 
-  /** Draws a part of the picture, which is recorded afresh only when `of` is another object than the last time. */
-  part(slot: number, of: object, draw: () => void): void {
+  /** Draws a part of the picture, which is recorded afresh only when one of the values that it is made `of` changes. */
+  part(slot: number | string, of: readonly unknown[], draw: () => void): void {
     let part = this.parts.get(slot);
-    if (part?.of !== of) {
+    if (!part || part.of.some((value, at) => value !== of[at])) {
       const whole = this.canvas;
       this.canvas = this.partRecorder.beginRecording();
       draw();
