@@ -4,6 +4,7 @@ import { HEAD_HEIGHT, layColumns } from '../src/features/market/ladder/columns.t
 import { hedgesOf } from '../src/features/market/ladder/hedges.ts';
 import { holdingsOf } from '../src/features/market/ladder/holdings.ts';
 import { LadderCanvas } from '../src/features/market/ladder/ladder-canvas.ts';
+import { netStakeOf } from '../src/features/market/ladder/net-stake.ts';
 import { createFormat } from '../src/state/format.ts';
 import { themes } from '../src/ui/theme.ts';
 import { Region } from '../src/ui/touch-region.tsx';
@@ -89,7 +90,8 @@ export function openLadder({
   };
   const scene = { runner: RUNNER, look, rowCount: 6, showQueue, canBet: true, paint };
   canvas.setActions(actions);
-  canvas.setScene({ ...scene, holdings: holdingsOf(market, RUNNER, bets, stops, hedgeAt) });
+  const net = netStakeOf(bets, { kind: market.kind, rules: desk.account.stakeRules });
+  canvas.setScene({ ...scene, holdings: holdingsOf(market, RUNNER, bets, stops, hedgeAt, net) });
   const stop = canvas.start();
   const frame = () => jest.advanceTimersByTime(17);
   frame();

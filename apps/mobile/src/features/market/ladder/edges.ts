@@ -1,12 +1,10 @@
-import { bestPrice, type Ladder, type Price, type RunnerBook, type Side, tickOf } from '@greenbook/domain';
+import { bestPrice, type Ladder, type Price, type RunnerBook, SIDES, type Side, tickOf } from '@greenbook/domain';
 import { SETTLE_MS } from '../../../ui/touch-rule.ts';
 
 export type Edge = 'top' | 'bottom';
 
 /** The best prices that lie at or beyond an edge. */
 export type EdgePrices = Partial<Record<Side, Price>>;
-
-const SIDES = ['BACK', 'LAY'] as const;
 
 /** In play the market runs out of view, so the outermost row gives way to the best prices beyond it. */
 export class Edges {

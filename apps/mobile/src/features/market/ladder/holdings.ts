@@ -2,7 +2,7 @@ import { type Market, type Money, type Price, type RunnerId, type Side, sameRunn
 import type { Bet, Stop } from '@greenbook/engine';
 import { isWorking } from '../use-market-state.ts';
 import type { HedgeAt } from './hedges.ts';
-import { type NetStake, netStakeOf } from './net-stake.ts';
+import type { NetStake } from './net-stake.ts';
 
 /** The trader's unmatched bets at one price, oldest first. */
 export interface OwnOrders {
@@ -54,6 +54,7 @@ export function holdingsOf(
   allBets: Bet[],
   allStops: Stop[],
   hedgeAt: HedgeAt,
+  net: NetStake | undefined,
 ): Holdings {
   const bets = allBets.filter((bet) => sameRunner(bet, runner));
   const stops: Holdings['stops'] = new Map();
@@ -64,7 +65,7 @@ export function holdingsOf(
     orders: ordersByPrice(bets),
     matched: matchedByPrice(market, bets),
     stops,
-    net: netStakeOf(bets, market.kind === 'LINE'),
+    net,
     hedgeAt,
   };
 }

@@ -1,4 +1,12 @@
-import { displayedOffers, findRunner, type Market, type Price, type RunnerId, type Sizing } from '@greenbook/domain';
+import {
+  displayedOffers,
+  findRunner,
+  type Market,
+  type Price,
+  type RunnerId,
+  SIDES,
+  type Sizing,
+} from '@greenbook/domain';
 import { memo, type ReactElement, useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -31,6 +39,7 @@ import type { Aim } from './touch.ts';
 import { TouchTargets } from './touch-targets.tsx';
 import { useLadderGesture } from './use-ladder-gesture.ts';
 import { useLadderOrders } from './use-ladder-orders.ts';
+import { useNetStake } from './use-ladder-stake.ts';
 import { useSize } from './use-size.ts';
 
 interface Props {
@@ -59,7 +68,7 @@ function readOut({ feed, format }: Desk, market: Market, { runner, price }: Aim)
   const book = feed.book(market.marketId);
   const live = book && findRunner(book, runner);
   if (!live) return;
-  const offers = (['BACK', 'LAY'] as const).map(
+  const offers = SIDES.map(
     (side) => `${sideName(side, market.kind)} ${format.money(sizeAt(displayedOffers(live, side), price))}`,
   );
   AccessibilityInfo.announceForAccessibility(
@@ -107,9 +116,10 @@ export const LadderPane = memo(function LadderPane(props: Props): ReactElement {
     () => ({ width, height, rowHeight, columns, colors, grey }),
     [width, height, rowHeight, columns, colors, grey],
   );
+  const net = useNetStake(market, runner);
   const holdings = useMemo(
-    () => holdingsOf(market, runner, bets, stops, hedgesOf(desk, { market, runner, policy, trading })),
-    [market, runner, bets, stops, desk, policy, trading],
+    () => holdingsOf(market, runner, bets, stops, hedgesOf(desk, { market, runner, policy, trading }), net),
+    [market, runner, bets, stops, desk, policy, trading, net],
   );
 
   useLayoutEffect(() => {

@@ -1,4 +1,4 @@
-import { FINEST } from '@greenbook/domain';
+import { FINEST, stakeRules } from '@greenbook/domain';
 import { bet, levels, matched, openLadder, RUNNER } from '../../../../test/open-ladder.ts';
 import { netStakeOf } from './net-stake.ts';
 import { QueueEstimates } from './queue.ts';
@@ -172,11 +172,74 @@ test.each([
     ],
     { side: 'LAY', size: 1500, price: 310 },
   ],
-])('the net stake after %s', (_, bets, net) => {
+  [
+    'a stop that matched past the equal stake, but short of level',
+    [
+      ['LAY', 300, 1000],
+      ['BACK', 150, 1200, 'stop'],
+    ],
+    { side: 'LAY', size: 400, price: 300 },
+  ],
+  [
+    'the rest of that stop',
+    [
+      ['LAY', 300, 1000],
+      ['BACK', 150, 1200, 'stop'],
+      ['BACK', 140, 857, 'stop'],
+    ],
+    undefined,
+  ],
+  [
+    'a profit taken between the equal stake and level',
+    [
+      ['BACK', 300, 1000],
+      ['LAY', 200, 1200],
+    ],
+    undefined,
+  ],
+  [
+    'an offset and a stop that both matched',
+    [
+      ['BACK', 300, 1000],
+      ['LAY', 250, 1200, 'offset'],
+      ['LAY', 500, 600, 'stop'],
+    ],
+    { side: 'LAY', size: 600, price: 500 },
+  ],
+  [
+    // A win and a loss are then both -6.39.
+    'an each-way loss taken',
+    [
+      ['BACK', 1000, 1000],
+      ['LAY', 1500, 681, 'cashOut'],
+    ],
+    undefined,
+    'EACH_WAY_5',
+  ],
+  [
+    // A win and a loss are then both -17.65.
+    'an each-way lay closed at a loss',
+    [
+      ['LAY', 1000, 1000],
+      ['BACK', 500, 1882, 'cashOut'],
+    ],
+    undefined,
+    'EACH_WAY_5',
+  ],
+  [
+    'an each-way lay closed in part',
+    [
+      ['LAY', 1000, 1000],
+      ['BACK', 500, 1412],
+    ],
+    { side: 'LAY', size: 250, price: 1000 },
+    'EACH_WAY_5',
+  ],
+])('the net stake after %s', (...[, bets, net, kind = 'ODDS']) => {
   expect(
     netStakeOf(
       bets.map((each) => matched(...each)),
-      false,
+      { kind, rules: stakeRules('GBP') },
     ),
   ).toEqual(net);
 });

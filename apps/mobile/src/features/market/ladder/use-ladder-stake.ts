@@ -1,5 +1,6 @@
 import { type Market, type RunnerId, type Sizing, sameRunner } from '@greenbook/domain';
 import { useMemo } from 'react';
+import { useDesk } from '../../../trading/desk.ts';
 import { useBets } from '../../../trading/markets/use-market.ts';
 import { useStake } from '../../../trading/staking/use-stake.ts';
 import { type NetStake, netStakeOf } from './net-stake.ts';
@@ -9,13 +10,14 @@ export type NetShare = 'net' | 'half';
 
 export function useNetStake({ marketId, kind }: Market, runner: RunnerId): NetStake | undefined {
   const bets = useBets(marketId);
+  const rules = useDesk().account.stakeRules;
   return useMemo(
     () =>
       netStakeOf(
         bets.filter((bet) => sameRunner(bet, runner)),
-        kind === 'LINE',
+        { kind, rules },
       ),
-    [bets, runner, kind],
+    [bets, runner, kind, rules],
   );
 }
 
