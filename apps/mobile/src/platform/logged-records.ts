@@ -18,6 +18,9 @@ const logSchema = z.array(
 /** The number of the last batch in the table. A log that was not cleared must not undo later writes. */
 const [STORE, WRITTEN] = ['storage', 'v1/written'];
 
+/** For this long after a bet every write is logged, since the next bet would wait behind one that was not. */
+const BETTING_MS = 10_000;
+
 function batchesIn(log: Log): Batch[] {
   try {
     return logSchema.parse(JSON.parse(log.read() ?? '[]'));
@@ -35,6 +38,7 @@ export async function openLoggedRecords(table: Pick<RecordsTable, 'read' | 'put'
   let logged = last;
   let failing = false;
   let readsWaiting = 0;
+  let urgentAt = -Infinity;
 
   function keepLog(batches: Batch[]): boolean {
     try {
@@ -87,8 +91,10 @@ export async function openLoggedRecords(table: Pick<RecordsTable, 'read' | 'put'
     write(rows, urgent) {
       const number = ++last;
       unwritten.push({ number, rows });
+      const now = performance.now();
+      if (urgent) urgentAt = now;
       // While the table refuses writes, a bet must hear of that.
-      if (urgent && !failing && keepLog(unwritten)) logged = number;
+      if (now - urgentAt < BETTING_MS && !failing && keepLog(unwritten)) logged = number;
       const inTable = inTurn(() => putWithLogged(number));
       return logged === number ? Promise.resolve() : inTable;
     },
