@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { listenToTouches } from '../platform/touches';
 import { RegionContext, TouchRegion, useRegion } from './touch-region.tsx';
@@ -38,8 +38,7 @@ function useRowsUnderFinger<Row>(rows: readonly Row[]): [readonly Row[] | undefi
   return [held, listenToTouches({ down, up: () => releaseAfter(SETTLE_MS) })];
 }
 
-/** A list whose rows come and go. Under a finger they keep their places, and one that has just moved takes no touch. */
-export function List<Row>({ data, keyExtractor, renderItem, opened, ...rest }: Props<Row>): ReactElement {
+function HeldList<Row>({ data, keyExtractor, renderItem, opened, ...rest }: Props<Row>): ReactElement {
   const [held, touches] = useRowsUnderFinger(data);
   const rows = useMemo(() => {
     if (held === undefined || held === data) return data;
@@ -74,3 +73,6 @@ export function List<Row>({ data, keyExtractor, renderItem, opened, ...rest }: P
     </RegionContext>
   );
 }
+
+/** A list whose rows come and go. Under a finger they keep their places, and one that has just moved takes no touch. */
+export const List = memo(HeldList) as typeof HeldList;

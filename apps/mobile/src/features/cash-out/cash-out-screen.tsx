@@ -1,7 +1,8 @@
 import type { Market } from '@greenbook/domain';
 import Eye from 'lucide-react-native/icons/eye';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { Dormant } from '../../state/dormant.tsx';
 import { counted } from '../../state/format.ts';
 import { useNavigator } from '../../state/routes.ts';
 import { useAppSelector } from '../../state/store.ts';
@@ -12,13 +13,20 @@ import { selectOpenMarkets, selectPositionIds, selectPositionMarkets } from '../
 import { Button, IconButton } from '../../ui/button.tsx';
 import { List } from '../../ui/list.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { OUT_OF_SIGHT } from '../../ui/out-of-sight.ts';
 import { Heading } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { Stack } from '../../ui/stack.tsx';
 import { Empty, Loading } from '../../ui/states.tsx';
 import { PositionRow } from './position-row.tsx';
 import { Totals } from './totals.tsx';
 
 const LOCKED = 'Closed, awaiting the result';
+/** With more markets than this, the sheet of Cash out all fills a phone's screen. */
+const FILLS_SCREEN = 8;
+
+const keyOf = (row: Market | string): string => (typeof row === 'string' ? row : row.marketId);
+const typeOf = (row: Market | string): string => typeof row;
 
 /** Closed positions go to the bottom only between visits, so that no row moves under a finger after a cash-out. */
 function useRows(markets: Market[], open: Market[]): (Market | string)[] {
@@ -57,6 +65,13 @@ export function CashOutScreen(): ReactElement {
   const unnamed = useAppSelector((state) => selectPositionIds(state).length) - markets.length;
   const rows = useRows(markets, open);
   const [sheet, setSheet] = useState<Market | 'all'>();
+  const renderItem = useCallback(
+    ({ item }: { item: Market | string }) =>
+      typeof item === 'string' ? <Heading>{item}</Heading> : <PositionRow market={item} onOpen={setSheet} />,
+    [],
+  );
+  // Each close would render the rows under the sheet, and hold up the next close.
+  const covered = sheet === 'all' && markets.length > FILLS_SCREEN;
   const footer = markets.length > 0 && (
     <Button
       tone="primary"
@@ -79,21 +94,15 @@ export function CashOutScreen(): ReactElement {
       {markets.length === 0 ? (
         <NoPositions unnamed={unnamed} />
       ) : (
-        <>
-          <Totals markets={markets} />
-          {unnamed > 0 && (
-            <Notice tone="warning" message={`Not counted yet: ${counted(unnamed, 'market')} still loading.`} />
-          )}
-          <List
-            testID="positions"
-            data={rows}
-            keyExtractor={(row) => (typeof row === 'string' ? row : row.marketId)}
-            getItemType={(row) => typeof row}
-            renderItem={({ item }) =>
-              typeof item === 'string' ? <Heading>{item}</Heading> : <PositionRow market={item} onOpen={setSheet} />
-            }
-          />
-        </>
+        <Stack grow collapsable={false} style={covered && OUT_OF_SIGHT}>
+          <Dormant when={covered}>
+            <Totals markets={markets} />
+            {unnamed > 0 && (
+              <Notice tone="warning" message={`Not counted yet: ${counted(unnamed, 'market')} still loading.`} />
+            )}
+            <List testID="positions" data={rows} keyExtractor={keyOf} getItemType={typeOf} renderItem={renderItem} />
+          </Dormant>
+        </Stack>
       )}
       {sheet === 'all' && <CashOutManySheet title="Cash out all" markets={open} onClose={() => setSheet(undefined)} />}
       {typeof sheet === 'object' && <CashOutSheet market={sheet} onClose={() => setSheet(undefined)} />}
