@@ -55,6 +55,14 @@ export function openSettings(app: Driver): Promise<void> {
   return app.tap('open-settings');
 }
 
+/** From Settings. */
+export async function setLimit(app: Driver, limit: string, amount: string): Promise<void> {
+  await app.tap(limit);
+  await app.type('limit-amount', amount);
+  await app.tap('limit-save');
+  await app.expectGone('limit-save');
+}
+
 /** From a list that shows the market. */
 export function openMarket(app: Driver, { marketId }: { marketId: string }): Promise<void> {
   return app.tap(`market-row-${marketId}`);

@@ -5,7 +5,7 @@ import { NTFY_BIN, startNtfy } from '../../host/programs.ts';
 import { TestHost } from '../../host/test-host.ts';
 import { expectBets, fillSlip, placeBet } from '../market-steps.ts';
 import type { World } from '../scenario.ts';
-import { eventually, openMarket, openSettings, openTab, signIn, submitSignIn } from '../steps.ts';
+import { eventually, openMarket, openSettings, openTab, setLimit, signIn, submitSignIn } from '../steps.ts';
 import type { BrowserDriver } from './browser-driver.ts';
 import buildApp from './build-app.ts';
 import { runInBrowser } from './run-in-browser.ts';
@@ -61,7 +61,7 @@ for (const killed of NTFY_BIN ? [false, true] : [true]) {
 }
 
 withHost(
-  "stops stay behind on pairing, the host's cap binds, and with the host down a direct sign-in can only close",
+  "on pairing stops stay behind and limits are offered, the host's cap binds, and with the host down a direct sign-in can only close",
   async ({ app, markets, exchange }, host) => {
     const market = markets.add({ offers: [AT_THREE, AT_THREE] });
     const { marketId } = market;
@@ -74,6 +74,7 @@ withHost(
     await openTab(app, 'cash-out');
     await app.expectText(`protection-${marketId}`, 'Guarded by this device');
     await openSettings(app);
+    for (const limit of ['loss-limit', 'market-cap', 'account-cap']) await setLimit(app, limit, '90');
     await app.tap('open-host');
     await app.type('host-address', 'http://trade.example');
     await app.type('host-code', host.newCode());
@@ -83,6 +84,14 @@ withHost(
     await app.tap('host-connect');
     await app.expectVisible({ text: 'Your stops stay behind' });
     await app.tap('confirm-yes');
+    await app.expectText('confirm-sheet', 'had: a daily loss limit of £90.00; a cap of £90.00 on the account.');
+    await app.tap('confirm-yes');
+    await eventually(() =>
+      assert.partialDeepStrictEqual(hosted.served.engine.state(), {
+        lossLimit: { limit: 9000 },
+        policy: { marketCap: 1500, accountCap: 9000 },
+      }),
+    );
     await app.expectText('price-source', 'Demo host');
     await openTab(app, 'cash-out');
     await app.expectText(`protection-${marketId}`, 'Unguarded');

@@ -9,14 +9,14 @@ import buildApp from './build-app.ts';
 import { runInBrowser } from './run-in-browser.ts';
 
 /** From the form that asks for a code. */
-export async function enterCode(app: Driver, code: string): Promise<void> {
+async function enterCode(app: Driver, code: string): Promise<void> {
   await app.type('host-code', code);
   await app.tap('host-connect');
   await app.expectVisible('tab-markets');
 }
 
 /** From the sign-in screen. */
-export async function connectTo(app: Driver, host: TestHost): Promise<void> {
+async function connectTo(app: Driver, host: TestHost): Promise<void> {
   await app.tap('connect-to-host');
   await app.type('host-address', host.url);
   await enterCode(app, host.newCode());

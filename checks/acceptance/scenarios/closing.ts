@@ -4,7 +4,7 @@ import type { Driver } from '../driver.ts';
 import { chooseFromMenu, expectResting, openDutch, placeBet, showLadder } from '../market-steps.ts';
 import { betElsewhere, matchedBets, matchedElsewhere, unmatchedCount } from '../position-steps.ts';
 import type { Scenario } from '../scenario.ts';
-import { eventually, openMarket, openSettings, openTab, signIn } from '../steps.ts';
+import { eventually, openMarket, openSettings, openTab, setLimit, signIn } from '../steps.ts';
 
 const AT_THREE = { back: [[300, 100_000]], lay: [[305, 100_000]] } as const;
 
@@ -17,13 +17,6 @@ async function showHedges(app: Driver): Promise<void> {
 async function switchTo(app: Driver, market: ScriptedMarket): Promise<void> {
   await app.back();
   await openMarket(app, market);
-}
-
-async function setLimit(app: Driver, limit: string, amount: string): Promise<void> {
-  await app.tap(limit);
-  await app.type('limit-amount', amount);
-  await app.tap('limit-save');
-  await app.expectGone('limit-save');
 }
 
 export const scenarios: Scenario[] = [

@@ -6,6 +6,7 @@ import { SyncLoop } from '../features/account/sync-loop.tsx';
 import { PriceRecorder } from '../features/chart/price-recorder.tsx';
 import { LineResultPrompt } from '../features/practice/line-result-prompt.tsx';
 import { ReplayBar } from '../features/replay/replay-bar.tsx';
+import { HostLimitsPrompt } from '../features/settings/host-limits-prompt.tsx';
 import { PracticeLimitPrompt } from '../features/settings/practice-limit-prompt.tsx';
 import { SignInScreen } from '../features/sign-in/sign-in-screen.tsx';
 import { Cover, CoveredContext } from '../platform/overlay.tsx';
@@ -64,6 +65,7 @@ export function Shell({ session }: { session: SessionController }): ReactElement
                 </Recoverable>
                 <Unnoticed key={desk.id}>
                   <PriceRecorder />
+                  <HostLimitsPrompt />
                   <PracticeLimitPrompt />
                 </Unnoticed>
               </CoveredContext>

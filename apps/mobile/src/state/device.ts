@@ -12,6 +12,10 @@ export interface DeviceSettings {
   practiceOnly: boolean;
   /** The daily loss limit last seen in practice, until it has been offered for live trading. */
   practiceLossLimit: number | null;
+  /** The one last seen with real money on this device's own engine. */
+  liveLossLimit: number | null;
+  /** The address of the host that has been offered this device's limits. */
+  limitsOfferedTo: string | null;
   oneClick: boolean;
   jurisdiction: Jurisdiction;
   /** A key names the app, and is no use without the token. */
@@ -40,6 +44,8 @@ const initialState: DeviceSettings = {
   practiceMode: false,
   practiceOnly: false,
   practiceLossLimit: null,
+  liveLossLimit: null,
+  limitsOfferedTo: null,
   oneClick: false,
   jurisdiction: 'international',
   appKey: '',

@@ -68,7 +68,7 @@ export const syncedSlice = createSlice({
 export const { settingsEdited, presetsEdited, filtersSaved, filterDeleted, documentReplaced } = syncedSlice.actions;
 
 export const selectDocument: (state: { synced: SyncDocument }) => SyncDocument = syncedSlice.selectSlice;
-const selectOwnSettings = createSelector(selectDocument, (document) => settingsOf(document, DEFAULT_SETTINGS));
+export const selectOwnSettings = createSelector(selectDocument, (document) => settingsOf(document, DEFAULT_SETTINGS));
 /** While a host's desk is open, its limits and safeguards are the ones that show. */
 export const selectSettings = createSelector(
   [selectOwnSettings, ({ host }: { host: HostPairing }) => host.settings],

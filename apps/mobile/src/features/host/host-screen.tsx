@@ -48,7 +48,7 @@ function Connect(): ReactElement {
   const [asking, setAsking] = useState<{ connect(): Promise<void> }>();
   return (
     <Stack gap="m" pad="l">
-      <Notice message="Connecting signs this device out of Betfair. The host's own limits and safeguards then apply: check them in Settings." />
+      <Notice message="Connecting signs this device out of Betfair. The host's own limits and safeguards then apply. You are offered any limit that it lacks." />
       <ConnectForm confirm={(connect) => (armed > 0 ? setAsking({ connect }) : void connect())} />
       {asking && (
         <ConfirmSheet

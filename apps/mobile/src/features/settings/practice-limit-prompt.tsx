@@ -13,6 +13,9 @@ export function PracticeLimitPrompt(): ReactElement | null {
   const ready = useAppSelector(({ trading }) => trading.phase === 'ready');
   const limit = useAppSelector(({ trading }) => trading.lossLimit.limit) ?? null;
   const inPractice = useAppSelector(({ device }) => device.practiceLossLimit);
+  const hostAsksFirst = useAppSelector(
+    ({ host, device }) => host.desk === 'host' && device.limitsOfferedTo !== host.address,
+  );
 
   useEffect(() => {
     // A replay starts with no limit, which says nothing of the trader's wish.
@@ -20,7 +23,7 @@ export function PracticeLimitPrompt(): ReactElement | null {
       dispatch(deviceChanged({ practiceLossLimit: limit }));
   }, [dispatch, mode, prices, ready, limit]);
 
-  if (mode !== 'live' || !ready || limit !== null || inPractice === null) return null;
+  if (mode !== 'live' || !ready || limit !== null || inPractice === null || hostAsksFirst) return null;
   return (
     <ConfirmSheet
       title="Live trading has no loss limit"
