@@ -14,13 +14,14 @@ import {
 import { parseHundredths } from '@greenbook/text';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
-import { mapToObj, omit } from 'remeda';
+import { mapToObj, omit, sortBy } from 'remeda';
 import { tick } from '../../platform/haptics';
 import { decimalSeparator } from '../../platform/locale.ts';
 import { useDesk } from '../../trading/desk.ts';
 import { useMarketTerms } from '../../trading/markets/market-terms.ts';
 import { reasonLabel, useVerdict, useWhyNotTradable } from '../../trading/markets/tradable.ts';
 import { useMatched, useUnmatched } from '../../trading/markets/use-market.ts';
+import { useRunnerOrder } from '../../trading/markets/use-runner-order.ts';
 import { Profit } from '../../trading/position/profit.tsx';
 import { useBook } from '../../trading/prices/use-book.ts';
 import { useSend } from '../../trading/use-send.ts';
@@ -48,16 +49,22 @@ interface Priced {
   version: number;
 }
 
-/** A non-runner leaves the list, and so the dutch. */
+/** In the grid's order. A non-runner leaves the list, and so the dutch. */
 function usePriced(market: Market, { mode, picks }: Draft, amount: Money): Priced | undefined {
-  const rules = useDesk().account.stakeRules;
+  const { account, feed } = useDesk();
+  const rules = account.stakeRules;
+  const listed = useRunnerOrder(market, feed.book(market.marketId)).runners;
+  const places = new Map(listed.map((runner, place) => [runnerKey(runner), place]));
   const orders = useMatched(market.marketId);
   // A bet that the exchange has yet to accept is not in its book.
   const resting = useUnmatched(market.marketId).filter((bet) => bet.betId !== undefined);
   return useBook(market.marketId, (book) => {
     if (!book) return undefined;
     const input = { market, book, orders, resting, rules };
-    const active = book.runners.filter((runner) => runner.status === 'ACTIVE');
+    const active = sortBy(
+      book.runners.filter((runner) => runner.status === 'ACTIVE'),
+      ({ key }) => places.get(key) ?? Infinity,
+    );
     return {
       runners: active.map(({ selectionId, handicap }) => {
         const runner = { selectionId, handicap };
