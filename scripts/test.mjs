@@ -12,10 +12,10 @@ const PROJECTS = ['.', 'apps/mobile', 'checks/acceptance/detox', 'checks/bench/a
 
 // Longest first, so that the cores finish together.
 const STEPS = {
-  lint: 'oxlint',
   components: 'jest --config apps/mobile/jest.config.js',
   web: 'node checks/acceptance/playwright/prepare.ts',
   unit: 'node --test --test-reporter=spec "packages/*/test/**/*.test.ts" "apps/{server,standin,host,cli}/test/**/*.test.ts" "checks/*/test/**/*.test.ts"',
+  lint: 'oxlint',
   types: PROJECTS.map((project) => `${TSC} -p ${project}`).join(' && '),
   layers: 'depcruise packages apps checks',
   format: 'biome check .',
@@ -31,33 +31,35 @@ if (unknown) {
 
 const results = [];
 
-/** A step that has company keeps its output until it ends. */
-async function run(name, alone) {
-  console.log(`\n== ${name}${alone ? '' : ': started'}`);
+/** Unless it is `shown` as it runs, a step keeps its output until it ends. */
+async function run(name, shown) {
+  console.log(`\n== ${name}${shown ? '' : ': started'}`);
   const started = performance.now();
   const step = spawn(STEPS[name], {
     cwd: root,
     shell: true,
-    stdio: alone ? 'inherit' : ['ignore', 'pipe', 'pipe'],
-    // The many short processes would each compile the same libraries.
-    env: { NODE_COMPILE_CACHE: join(root, '.cache/node'), ...process.env },
+    stdio: shown ? 'inherit' : ['ignore', 'pipe', 'pipe'],
   });
   const output = [];
   for (const stream of [step.stdout, step.stderr]) stream?.on('data', (chunk) => output.push(chunk));
   const [status] = await once(step, 'close');
-  if (!alone) console.log(`\n== ${name}\n${Buffer.concat(output)}`);
+  if (!shown) console.log(`\n== ${name}\n${Buffer.concat(output)}`);
   results.push({ name, passed: status === 0, seconds: Math.round((performance.now() - started) / 1000) });
 }
 
-// The scenarios make real gestures, so they get the machine to themselves.
 const waiting = chosen.filter((name) => name !== 'browser');
 const lanes = Math.min(waiting.length, availableParallelism(), 4);
-await Promise.all(
-  Array.from({ length: lanes }, async () => {
-    while (waiting.length > 0) await run(waiting.shift(), lanes === 1);
-  }),
-);
-if (chosen.includes('browser')) await run('browser', true);
+const running = Array.from({ length: lanes }, async () => {
+  while (waiting.length > 0) await run(waiting.shift(), chosen.length === 1);
+});
+if (chosen.includes('browser')) {
+  // The scenarios make real gestures, so they share the machine with one step at most, and only on four cores.
+  let left = lanes;
+  const mayStay = lanes === 4 ? 1 : 0;
+  if (left > 0) await new Promise((go) => running.forEach((lane) => lane.then(() => --left === mayStay && go())));
+  await run('browser', true);
+}
+await Promise.all(running);
 
 console.log();
 for (const { name, passed, seconds } of results) console.log(`${passed ? 'ok  ' : 'FAIL'} ${name} (${seconds} s)`);

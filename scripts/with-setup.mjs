@@ -32,7 +32,12 @@ if (script === '--installed') {
     // Paths on the command line are relative to where the user typed them.
     cwd: process.env.INIT_CWD ?? root,
     stdio: 'inherit',
-    env: { ...process.env, PATH: join(root, 'node_modules', '.bin') + delimiter + process.env.PATH },
+    env: {
+      // Without it, each process strips the same types and compiles the same libraries.
+      NODE_COMPILE_CACHE: join(root, '.cache/node'),
+      ...process.env,
+      PATH: join(root, 'node_modules', '.bin') + delimiter + process.env.PATH,
+    },
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
   child.on('exit', (code, signal) => process.exit(code ?? 128 + constants.signals[signal]));

@@ -15,6 +15,8 @@ const UNBUILT = [
   'modern-tar',
 ];
 
+const BUILT_RENDERER = '/node_modules/react-native/Libraries/Renderer/implementations/';
+
 const SCRIPTS = '\\.[jt]sx?$';
 
 function transformFor(os) {
@@ -23,13 +25,17 @@ function transformFor(os) {
   return { [SCRIPTS]: transformer, '\\.mjs$': transformer };
 }
 
-const project = (os) => ({
+/** The files that reach what differs by platform: notifications, the service, sheets and the socket. */
+const ON_BOTH = '<rootDir>/test/{armed,expo-go,native-half,session,socket}.test.{ts,tsx}';
+const ALL = '<rootDir>/{src,test}/**/*.test.{ts,tsx}';
+
+const project = (os, tests) => ({
   // One id gives both platforms one cache.
   id: 'greenbook',
   displayName: os,
   rootDir: __dirname,
   preset: `jest-expo/${os}`,
-  testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  testMatch: [tests],
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
@@ -38,8 +44,12 @@ const project = (os) => ({
     '<rootDir>/test/native-modules.js',
   ],
   transform: transformFor(os),
-  transformIgnorePatterns: [`/node_modules/(?!(${UNBUILT.join('|')}))`, '/node_modules/@react-native/babel-preset/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNBUILT.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+    BUILT_RENDERER,
+  ],
 });
 
 // A second worker would compile the same files at the same moment.
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 1 };
+module.exports = { projects: [project('ios', ALL), project('android', ON_BOTH)], testTimeout: 120_000, maxWorkers: 1 };

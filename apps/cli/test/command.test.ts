@@ -9,7 +9,8 @@ import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { startWebServer } from '../src/index.ts';
 
-function greenbook(env, ...args) {
+function greenbook(settings, ...args) {
+  const env = { NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE, ...settings };
   return new Promise((resolve) => {
     const main = join(import.meta.dirname, '../src/main.ts');
     execFile(process.execPath, [main, ...args], { env }, (error, _stdout, stderr) => resolve([error?.code, stderr]));

@@ -24,7 +24,8 @@ test("the demo pairs the manual's script, lists and revokes it, and each bad sta
   );
   await write('filter.json', '\uFEFF{"sport": ["7"]}\r\n');
   // Below the ports that the system hands out, since a demo needs several in a row.
-  const options = { cwd: folder, env: { PORT: String(20_000 + 4 * (process.pid % 2500)) } };
+  const PORT = String(20_000 + 4 * (process.pid % 2500));
+  const options = { cwd: folder, env: { PORT, NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE } };
   const node = (...args) =>
     new Promise((resolve) =>
       execFile(process.execPath, args, options, (error, out, err) => resolve(`${error?.code ?? 0} ${out}${err}`)),

@@ -28,7 +28,7 @@ async function freePort(): Promise<number> {
 /** Runs `greenbook server` on a free port, `through` a command such as `unshare` if one is given. Rejects with what it printed if it does not start. */
 export async function spawnBackend(env: Env, through: string[] = []): Promise<BackendProcess> {
   const [program, ...words] = [...through, process.execPath, COMMAND, 'server', '--port', String(await freePort())];
-  const child = spawn(program, words, { env });
+  const child = spawn(program, words, { env: { NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE, ...env } });
   const exited = once(child, 'exit') as Promise<[number | null]>;
   let output = '';
   const keep = (text: Buffer): void => void (output += String(text));
