@@ -20,6 +20,7 @@ async function checkPortsFree(first: number): Promise<void> {
 }
 
 function explain(error: Error & { code?: string; port?: number }): string {
+  if (error.name === 'ExitPromptError') return 'Not signed in.';
   return error.code === 'EADDRINUSE' ? `Port ${error.port} is in use. Set PORT to choose another.` : error.message;
 }
 

@@ -16,7 +16,7 @@ async function enterCode(app: Driver, code: string): Promise<void> {
 }
 
 /** From the sign-in screen. */
-async function connectTo(app: Driver, host: TestHost): Promise<void> {
+export async function connectTo(app: Driver, host: TestHost): Promise<void> {
   await app.tap('connect-to-host');
   await app.type('host-address', host.url);
   await enterCode(app, host.newCode());

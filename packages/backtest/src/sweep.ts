@@ -1,6 +1,6 @@
 import { type Path, type Strategy, withParameter } from '@greenbook/strategy';
 
-export const MAX_SWEEP_VALUES = 20;
+const MAX_SWEEP_VALUES = 20;
 
 /** The strategy with each value in turn. Throws a RangeError with the cause. */
 export function sweptStrategies(strategy: Strategy, path: Path, values: number[]): Strategy[] {

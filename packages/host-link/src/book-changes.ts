@@ -30,7 +30,7 @@ export type BookChange =
   number[] | { image: MarketBook | null } | { market: Fields } | { runner: number; set: Fields };
 
 /** A plain copy, without whatever else the feed keeps on its books. */
-export function copyBook(book: MarketBook): MarketBook {
+function copyBook(book: MarketBook): MarketBook {
   const runners = book.runners.map((runner) => {
     const ladders = LADDERS.map((ladder) => [ladder, pick(runner[ladder], ['prices', 'sizes'])]);
     return { ...pick(runner, RUNNER_FIELDS), ...Object.fromEntries(ladders), revision: runner.revision } as RunnerBook;

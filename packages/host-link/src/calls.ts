@@ -53,7 +53,7 @@ const ofMarket = z.strictObject({ marketId });
 const ofQuery = z.strictObject({ query });
 
 /** What any device may ask, with each call's parameters. */
-export const READS = {
+const READS = {
   loadMarket: ofMarket,
   listMarkets: ofQuery.extend({ sort: z.enum(['startTime', 'volume']), all: z.boolean().optional() }),
   countMarkets: ofQuery,

@@ -2,7 +2,7 @@ import type { OrderVenue } from '@greenbook/engine';
 import type { RecordingClock } from './recording-clock.ts';
 
 /** From the exchange to the engine: a reply or a report. A read takes this each way. */
-export const ONE_WAY_MS = 60;
+const ONE_WAY_MS = 60;
 
 /** The paper exchange delays an order on its way in. This delays the rest: replies, reports and reads. */
 export function distantVenue(venue: OrderVenue, clock: RecordingClock, sentAt: Map<string, number>): OrderVenue {

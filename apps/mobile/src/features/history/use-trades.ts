@@ -6,7 +6,7 @@ import { type AppDispatch, useAppDispatch } from '../../state/store.ts';
 import { settledBets } from './history-api.ts';
 
 /** Betfair gives bets market by market, so they are read a page at a time. */
-export const MARKETS_A_PAGE = 50;
+const MARKETS_A_PAGE = 50;
 const MARKETS_A_RENDER = 10;
 
 export interface MarketTrade extends Trade {

@@ -4,8 +4,8 @@ import { type Bet, explain, type Result } from '@greenbook/engine';
 import { systemClock } from '../../platform/clock.ts';
 import type { Desk } from '../../trading/desk.ts';
 
-export const TEST_PRICE = 100_000;
-export const MOVED_PRICE = 99_000;
+const TEST_PRICE = 100_000;
+const MOVED_PRICE = 99_000;
 /** On a runner this short, nobody will take a back at 1000. */
 const LONGEST_ODDS = 1000;
 const LEAST_TO_THE_OFF_MS = 15 * 60_000;
