@@ -1,16 +1,21 @@
 import { type Market, type RunnerId, runnerKey, ticksBetween } from '@greenbook/domain';
-import { memo, type ReactElement, useSyncExternalStore } from 'react';
+import { memo, type ReactElement, useCallback, useSyncExternalStore } from 'react';
 import { counted } from '../../state/format.ts';
 import { useOnScreen } from '../../state/use-on-screen.ts';
 import { Text } from '../../ui/text.tsx';
+import { useDesk } from '../desk.ts';
 import { usePriceHistory } from './use-price-history.ts';
-
-const never = (): (() => void) => () => undefined;
 
 /** The ticks that a runner's last traded price has risen in the last minute. It changes at most once a second. */
 export function useMove(market: Market, runner: RunnerId): number {
   const history = usePriceHistory();
-  return useSyncExternalStore(useOnScreen() ? history.subscribe : never, () => {
+  const { frames } = useDesk();
+  const onScreen = useOnScreen();
+  const subscribe = useCallback(
+    (changed: () => void) => (onScreen ? history.subscribe(() => frames.withGlance(changed)) : () => undefined),
+    [history, frames, onScreen],
+  );
+  return useSyncExternalStore(subscribe, () => {
     const trail = history.lastMinute(market.marketId, runnerKey(runner));
     const [first, last] = [trail[0], trail.at(-1)];
     return first && last ? ticksBetween(market.ladder, first.price, last.price) : 0;

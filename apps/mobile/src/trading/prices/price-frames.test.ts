@@ -23,7 +23,7 @@ function follow(...paces) {
     andThen?.();
     jest.runAllTicks();
   }
-  return { book, freshness, published, move, take: () => heard.splice(0) };
+  return { frames, book, freshness, published, move, take: () => heard.splice(0) };
 }
 
 test('a price is painted at once, and any more before the next frame are painted together in it', () => {
@@ -57,6 +57,17 @@ test('in a busy market all glances come together, a few times a second, and the 
   expect(counts.filter(Boolean)).toEqual([2, 2, 2]);
   jest.advanceTimersByTime(1000);
   expect(take()).toHaveLength(2);
+});
+
+test('another figure joins a glance that is due, and otherwise waits for none', () => {
+  const { frames, move } = follow('glance');
+  const other = jest.fn();
+  frames.withGlance(other);
+  move();
+  frames.withGlance(other);
+  expect(other).toHaveBeenCalledTimes(1);
+  nextFrame();
+  expect(other).toHaveBeenCalledTimes(2);
 });
 
 test.each([

@@ -70,6 +70,12 @@ export class PriceFrames {
     };
   }
 
+  /** For a glanced figure with some other cause than a price: it shares the next glance's render, if one is due. */
+  withGlance(listener: () => void): void {
+    if (this.due.glance.size === 0) listener();
+    else this.due.glance.add(new Set([listener]));
+  }
+
   private moved(marketId: string): void {
     const audience = this.audiences.get(marketId);
     if (!audience) return;
