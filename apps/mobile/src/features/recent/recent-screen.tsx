@@ -1,5 +1,5 @@
 import History from 'lucide-react-native/icons/history';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { recentReplaced } from '../../state/recent.ts';
 import { useNavigator } from '../../state/routes.ts';
@@ -7,10 +7,16 @@ import { useAppDispatch, useAppSelector } from '../../state/store.ts';
 import { toastShown } from '../../state/toasts.ts';
 import { useNow } from '../../state/use-now.ts';
 import { useDesk } from '../../trading/desk.ts';
+import { useMarketLink } from '../../trading/markets/use-market-link.ts';
 import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Empty } from '../../ui/states.tsx';
+
+const RecentRow = memo(function RecentRow(props: { marketId: string; title: string; detail: string }): ReactElement {
+  const { marketId, ...words } = props;
+  return <Row {...words} testID={`recent-row-${marketId}`} {...useMarketLink(marketId)} />;
+});
 
 export function RecentScreen(): ReactElement {
   const { prices, format } = useDesk();
@@ -39,12 +45,11 @@ export function RecentScreen(): ReactElement {
       ) : (
         <ScrollView testID="recent-list">
           {markets.map(({ marketId, eventName, marketName, openedAt }) => (
-            <Row
+            <RecentRow
               key={marketId}
+              marketId={marketId}
               title={eventName}
               detail={`${marketName} · opened ${format.when(openedAt, now)}`}
-              testID={`recent-row-${marketId}`}
-              onPress={() => navigator.navigate('Market', { marketId })}
             />
           ))}
         </ScrollView>

@@ -6,7 +6,7 @@ import { useDesk } from '../desk.ts';
 const HANDOVER_MS = 1000;
 
 /** For a control that opens a market. The exchange's answers are on their way before the screen renders. */
-export function useMarketLink(marketId: string): TapProps {
+export function useMarketLink(marketId: string): Pick<TapProps, 'onPressIn' | 'onPress'> {
   const { engine } = useDesk();
   const navigator = useNavigator();
   return {

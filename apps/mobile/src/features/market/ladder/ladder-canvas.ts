@@ -114,7 +114,8 @@ export class LadderCanvas implements TouchSurface {
     if (newRunner || before.look.width !== scene.look.width || before.compact !== scene.compact) this.recentre();
     if (before?.paint !== scene.paint) this.painted = undefined;
     // The render that brought it may be within a frame already, and a new bet must show in that one.
-    if (this.running) this.draw();
+    // One that waits out of sight is drawn once, so that its touch targets are ready too.
+    if (this.running || !before) this.draw();
   }
 
   recentre(): void {
