@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { holding, openRig } from './rig.ts';
+import { holding, never, openRig } from './rig.ts';
 
 const RACE = { marketType: 'WIN', sportId: '7', runners: 5, bspMarket: true };
 const EACH_WAY = {
@@ -151,6 +151,18 @@ test('each way is refused for its doubled cost, or for missing terms, before any
   );
   assert.match((await rig.place(rig.intent(termless, 'BACK', 300, 200))).message, /place terms/);
   assert.equal(rig.sent('place').length, 0);
+});
+
+test('an offset that moves the projected starting price is not placed and cancelled without end', async () => {
+  const { rig, market } = await holding('BACK', 1000, { script: RACE, exits: { offset: 2 } });
+  market.trade(0, 450, 200, { back: [], lay: [[460, 50_000]] });
+  await placeAtSp(rig, market, 'BACK', 1000, { limit: 400 });
+  rig.wire.place = (send) => (rig.sent('place').length > 30 ? never() : send());
+  await placeAtSp(rig, market, 'LAY', 1000);
+  market.trade(0, 450, 200);
+  await rig.settle(120_000);
+  const offsets = rig.bets(market, 'offset').length;
+  assert.ok(offsets > 1 && offsets < 15, `${offsets} offsets`);
 });
 
 test('each way, a cash-out, a stop and a greened offset each leave the best worst result, and nothing open', async () => {

@@ -1,4 +1,12 @@
-import { findRunner, type Ladder, type Market, opposite, type Price, takes } from '@greenbook/domain';
+import {
+  findRunner,
+  type Ladder,
+  type Market,
+  opposite,
+  type PositionOrder,
+  type Price,
+  takes,
+} from '@greenbook/domain';
 import { groupBy, sumBy } from 'remeda';
 import { type BetRecord, isResting, isStakeFault, type NewBet } from '../bets/bet.ts';
 import type { Blotter } from '../bets/blotter.ts';
@@ -15,6 +23,7 @@ import type { Brackets } from './brackets.ts';
 import { coverOf, type Holding, ROUNDING } from './holdings.ts';
 
 const MOST_FAILURES = 4;
+const LONGEST_PAUSE_MS = 60_000;
 
 interface OffsetsParts {
   context: Context;
@@ -56,8 +65,10 @@ function clearOfEntry(ladder: Ladder, { entries }: Holding, price: Price): Price
 /** Keeps each bracket's offsets equal to what is open: never less than a valid stake allows, and never more. */
 export class Offsets {
   private readonly parts: OffsetsParts;
-  /** After a failure, no offset is sent before this. */
+  /** After a failure or a repeat, no offset is sent before this. */
   private readonly notBefore = new WeakMap<Bracket, number>();
+  /** The matched bets when each last sent an offset, and how often it has sent one again on the same. */
+  private readonly sent = new WeakMap<Bracket, { matched: PositionOrder[]; repeats: number }>();
   private readonly wanted = new WeakMap<Holding, Omit<NewBet, 'id' | 'persistence'> | undefined>();
 
   constructor(parts: OffsetsParts) {
@@ -109,6 +120,17 @@ export class Offsets {
     const mayKeep = !bracket.offset?.lapses && orderOptions(market, book).persistences.includes('PERSIST');
     const persistence = mayKeep && entries.at(-1)?.persistence === 'PERSIST' ? 'PERSIST' : 'LAPSE';
     sender.send([{ ...offset, id: context.ports.newId(), persistence }], { marketId, marketVersion: book.version });
+    this.paceRepeats(bracket);
+  }
+
+  /** An offset can move a projected starting price, and so outgrow its own room as soon as it is in the book. */
+  private paceRepeats(bracket: Bracket): void {
+    const { context, blotter } = this.parts;
+    const matched = blotter.matched(bracket.marketId);
+    const last = this.sent.get(bracket);
+    const repeats = last?.matched === matched ? last.repeats + 1 : 0;
+    this.sent.set(bracket, { matched, repeats });
+    this.notBefore.set(bracket, context.now() + backOffMs(repeats - 1, LONGEST_PAUSE_MS));
   }
 
   private next(holding: Holding, market: Market): Omit<NewBet, 'id' | 'persistence'> | undefined {
