@@ -110,6 +110,11 @@ export class OwnOffers {
       resting.filter(({ id }) => !newer.has(id)),
     );
     const unsure = resting.filter((bet) => !inBook.has(bet));
+    // Until its cancel is confirmed, the fall of its level may have been other people's.
+    for (const bet of leaving ? unmatched : []) {
+      const fallen = bet.sizeRemaining - (leaving?.get(bet.id)?.bet.sizeRemaining ?? Infinity);
+      if (fallen > 0) unsure.push({ ...bet, sizeRemaining: fallen });
+    }
     return { resting, inBook: [...inBook], doubtful: [...unmatched.filter(isInDoubt), ...filled, ...unsure] };
   }
 

@@ -16,6 +16,7 @@ type PartsOf<Part extends new (parts: never) => unknown> = Omit<
 type EngineParts = PartsOf<typeof TimedCancels> &
   PartsOf<typeof StrategyCloses> &
   PartsOf<typeof StrategyEntries> &
+  PartsOf<typeof StrategyResults> &
   PartsOf<typeof Firings> &
   PartsOf<typeof StrategyWatches>;
 

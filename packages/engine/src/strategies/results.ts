@@ -2,6 +2,7 @@ import { afterCommission } from '@greenbook/domain';
 import { sumBy } from 'remeda';
 import type { BetRecord } from '../bets/bet.ts';
 import type { Blotter } from '../bets/blotter.ts';
+import type { Reconciler } from '../bets/reconciler.ts';
 import { backOffMs } from '../ports/index.ts';
 import type { Context } from '../runtime/context.ts';
 import type { Dealings } from './dealings.ts';
@@ -15,6 +16,7 @@ const GIVE_UP_MS = 24 * 3_600_000;
 interface ResultsParts {
   context: Context;
   blotter: Blotter;
+  reconciler: Reconciler;
   runs: Runs;
   dealings: Dealings;
 }
@@ -48,7 +50,7 @@ export class StrategyResults {
   }
 
   private async read(marketId: string, tries: number): Promise<void> {
-    const { context, dealings } = this.parts;
+    const { context, dealings, reconciler } = this.parts;
     this.reads.set(marketId, { tries, notBefore: Infinity });
     const settled = await context.ports.venue.listSettledBets(marketId).catch(() => undefined);
     context.queue.take(() => {
@@ -58,7 +60,11 @@ export class StrategyResults {
       const listed = new Set(settled.map(({ betId }) => betId));
       for (const record of dealings.inMarket(marketId)) {
         const isWhole = Object.keys(record.matched).every((betId) => listed.has(betId));
-        if (!isWhole && context.timeOfDay() < record.at + GIVE_UP_MS) continue;
+        if (!isWhole && context.timeOfDay() < record.at + GIVE_UP_MS) {
+          // One that was voided just before the close is listed elsewhere, and late.
+          reconciler.readSoon(marketId, 0);
+          continue;
+        }
         // A bet that was taken to have lapsed may have matched after all.
         const own = new Map(dealings.bets(record.strategyId, marketId).map(({ betId, share }) => [betId, share]));
         const profit = sumBy(settled, (bet) => bet.profit * (record.matched[bet.betId] ?? own.get(bet.betId) ?? 0));
