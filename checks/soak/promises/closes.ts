@@ -20,7 +20,8 @@ function isLeast({ size }: Wager): boolean {
 /** How far past level a stake may go: by its rounding or, raised to the minimum, as far as still betters the worst result. */
 function overshootOf(moment: Moment, leg: Wager, legs: readonly Wager[]): number {
   const odds = oddsOf(moment, leg.price);
-  if (!isLeast(leg)) return 2 * odds;
+  // Each way, a share of a position has its best stake a little apart from the whole's.
+  if (!isLeast(leg)) return (2 + (moment.placeDivisor ? leg.size / 100 : 0)) * odds;
   const bettersMarket = legs.length > 1 && endingOf(moment, legs) >= endingOf(moment, []);
   const stakes = moment.placeDivisor ? 2 : 1;
   return 2 * odds + leg.size * (bettersMarket ? odds : leg.side === 'BACK' ? odds - stakes : stakes);
@@ -46,12 +47,12 @@ function isWorthItsStake(moment: Moment, leg: Wager): boolean {
 function reverses(moment: Moment, legs: readonly Wager[], isWholeMarket: boolean): boolean {
   const matched = matchedOf(moment.bets);
   const least = legs.map((leg) => atLeastEffect(moment, leg));
-  if (moment.placeDivisor && least.every((leg) => isWorthItsStake(moment, leg))) return false;
+  const isExcused = (leg: Wager) => !!moment.placeDivisor && isWorthItsStake(moment, atLeastEffect(moment, leg));
   const levels = [0, ...(isWholeMarket ? moment.selectionIds.map((id) => swingOf(moment, matched, id)) : [])];
   const isEveryRunner =
     isWholeMarket && !moment.isLine && moment.selectionIds.every((id) => legs.some((leg) => leg.selectionId === id));
   let [lowest, highest] = isEveryRunner ? [-Infinity, Infinity] : [Math.min(...levels), Math.max(...levels)];
-  for (const leg of legs) {
+  for (const leg of legs.filter((each) => !isExcused(each))) {
     const { selectionId } = leg;
     const change = swingOf(moment, least, selectionId);
     const after = swingOf(moment, matched, selectionId) + change;

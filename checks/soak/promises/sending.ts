@@ -53,7 +53,13 @@ export function checkPlacing(world: World, request: PlaceRequest, state: EngineS
   }
   for (const placing of placings) witness.placings.set(placing.orderRef, placing);
   if (!placings.some(isExit)) return;
-  for (const bet of bets) if (bet.state === 'FAILED' && isExit(bet)) witness.replaced.add(bet.id);
+  // One that came and went unmatched can do no harm.
+  const gone = world
+    .market(marketId)
+    .history.latest()
+    .bets.filter((bet) => bet.sizeMatched + bet.sizeRemaining === 0);
+  for (const bet of bets.filter(({ id }) => !gone.some(({ orderRef }) => orderRef === id)))
+    if (bet.state === 'FAILED' && isExit(bet)) witness.replaced.add(bet.id);
 }
 
 export function checkMove(world: World, marketId: string, move: { betId: string; newPrice: number }): void {
