@@ -5,14 +5,13 @@ import {
   dutchSide,
   type Market,
   type Money,
-  type Price,
   planDutch,
   type RunnerId,
   type RunnerKey,
   runnerKey,
 } from '@greenbook/domain';
 import { parseHundredths } from '@greenbook/text';
-import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { mapToObj, omit, sortBy } from 'remeda';
 import { tick } from '../../platform/haptics';
@@ -38,13 +37,15 @@ import type { Draft, ScreenHeader } from './draft.ts';
 import { dutchIntent } from './dutch-intent.ts';
 import { DutchSizing } from './dutch-sizing.tsx';
 import { bookWarning, problemSentence } from './modes.ts';
-import { AnyOtherRow, ColumnHeadings, RunnerRow } from './runner-row.tsx';
+import { AnyOtherRow, type BestOf, ColumnHeadings, RunnerRow } from './runner-row.tsx';
 
 /** A screenful. Later rows are drawn as they come near, and never recycled, since one may hold a field. */
 const FIRST_ROWS = 12;
 
 interface Priced {
-  runners: { runner: RunnerId; best: Price | undefined }[];
+  runners: RunnerId[];
+  /** Each row reads its own price, so that a runner outside the dutch renders only its row as it moves. */
+  bestOf: BestOf;
   plan: DutchPlan;
   version: number;
 }
@@ -56,22 +57,27 @@ function usePriced(market: Market, { mode, picks }: Draft, amount: Money): Price
   const listed = useRunnerOrder(market, feed.book(market.marketId)).runners;
   const places = new Map(listed.map((runner, place) => [runnerKey(runner), place]));
   const orders = useMatched(market.marketId);
-  // A bet that the exchange has yet to accept is not in its book.
-  const resting = useUnmatched(market.marketId).filter((bet) => bet.betId !== undefined);
+  const unmatched = useUnmatched(market.marketId);
+  const held = useMemo(
+    // A bet that the exchange has yet to accept is not in its book.
+    () => ({ market, orders, rules, resting: unmatched.filter((bet) => bet.betId !== undefined) }),
+    [market, orders, rules, unmatched],
+  );
+  const bestOf = useCallback<BestOf>(
+    (book, runner) => dutchPrice({ ...held, book }, runner, dutchSide(mode)),
+    [held, mode],
+  );
   return useBook(market.marketId, (book) => {
     if (!book) return undefined;
-    const input = { market, book, orders, resting, rules };
     const active = sortBy(
       book.runners.filter((runner) => runner.status === 'ACTIVE'),
       ({ key }) => places.get(key) ?? Infinity,
     );
     return {
-      runners: active.map(({ selectionId, handicap }) => {
-        const runner = { selectionId, handicap };
-        return { runner, best: dutchPrice(input, runner, dutchSide(mode)) };
-      }),
+      runners: active.map(({ selectionId, handicap }) => ({ selectionId, handicap })),
+      bestOf,
       plan: planDutch(
-        input,
+        { ...held, book },
         active.flatMap(({ key }) => picks[key] ?? []),
         mode,
         amount,
@@ -134,7 +140,7 @@ function PricedForm(props: Props & { priced: Priced; amount: Money; error: strin
   const reason = useWhyNotTradable(market, 'bet');
 
   const { mode, picks } = draft;
-  const { plan } = priced;
+  const { plan, bestOf } = priced;
   const sized = amount > 0 && plan.legs.length > 0;
   const intent = dutchIntent(market.marketId, priced.version, plan.legs);
   const problem =
@@ -142,7 +148,7 @@ function PricedForm(props: Props & { priced: Priced; amount: Money; error: strin
   const verdict = useVerdict(market, sized && problem === undefined && reason === undefined ? intent : undefined);
   const refusal = problem ?? (verdict?.status === 'refused' ? verdict.message : undefined);
   const warning = bookWarning(plan);
-  const everyRunner = mapToObj(priced.runners, ({ runner }) => [runnerKey(runner), runner]);
+  const everyRunner = mapToObj(priced.runners, (runner) => [runnerKey(runner), runner]);
   const all = priced.runners.length > 0 && Object.keys(everyRunner).every((key) => key in picks);
 
   const legs = new Map(sized ? plan.legs.map((leg) => [runnerKey(leg), leg]) : []);
@@ -194,7 +200,7 @@ function PricedForm(props: Props & { priced: Priced; amount: Money; error: strin
       <FlatList
         {...scroller}
         data={priced.runners}
-        keyExtractor={({ runner }) => runnerKey(runner)}
+        keyExtractor={runnerKey}
         initialNumToRender={FIRST_ROWS}
         windowSize={5}
         removeClippedSubviews={false}
@@ -207,11 +213,11 @@ function PricedForm(props: Props & { priced: Priced; amount: Money; error: strin
             />
           </>
         }
-        renderItem={({ item: { runner, best } }) => {
+        renderItem={({ item: runner }) => {
           const key = runnerKey(runner);
           return (
             <RunnerRow
-              {...{ market, runner, best, onPick }}
+              {...{ market, runner, bestOf, onPick }}
               side={plan.side}
               pick={picks[key]}
               leg={legs.get(key)}

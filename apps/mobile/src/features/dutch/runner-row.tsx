@@ -2,6 +2,7 @@ import {
   type DutchLeg,
   type DutchPick,
   type Market,
+  type MarketBook,
   type Price,
   type RunnerId,
   type RunnerKey,
@@ -16,6 +17,7 @@ import { runnerName } from '../../trading/markets/runner-name.ts';
 import { Profit } from '../../trading/position/profit.tsx';
 import { PRICE_KEY_WIDTH, PriceKey } from '../../trading/prices/price-key.tsx';
 import { PriceStepper } from '../../trading/prices/price-stepper.tsx';
+import { useBook } from '../../trading/prices/use-book.ts';
 import { Button } from '../../ui/button.tsx';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { Stack } from '../../ui/stack.tsx';
@@ -76,11 +78,13 @@ export function AnyOtherRow({ profit }: { profit: number }): ReactElement {
   );
 }
 
+export type BestOf = (book: MarketBook, runner: RunnerId) => Price | undefined;
+
 interface Props {
   market: Market;
   runner: RunnerId;
   side: Side;
-  best: Price | undefined;
+  bestOf: BestOf;
   pick: DutchPick | undefined;
   leg: DutchLeg | undefined;
   /** The prices on offer are old, or cannot be had. */
@@ -93,7 +97,8 @@ interface Props {
 
 /** Each plan makes every runner and leg anew, so they are compared by value. */
 export const RunnerRow = memo(function RunnerRow(props: Props): ReactElement {
-  const { market, runner, side, best, pick, leg, grey, editing, onPick, onEdit } = props;
+  const { market, runner, side, bestOf, pick, leg, grey, editing, onPick, onEdit } = props;
+  const best = useBook(market.marketId, (book) => book && bestOf(book, runner));
   const styles = useStyles();
   const { format } = useDesk();
   const key = runnerKey(runner);
