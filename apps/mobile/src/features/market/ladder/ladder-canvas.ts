@@ -209,8 +209,8 @@ export class LadderCanvas implements TouchSurface {
 
   /** True if it painted. */
   private pricesMoved(): boolean {
-    // A frame of our own is on its way, and will read the book.
-    if (this.nextFrame !== undefined) return false;
+    // Rows that are moving are painted in every frame, which will read the book.
+    if (this.nextFrame !== undefined && (this.scroll.flinging || this.touch.holding)) return false;
     const { seen, painted } = this;
     const runner = this.runnerBook();
     if (runner !== seen.runner || runner?.revision !== seen.revision || this.book()?.version !== seen.version)

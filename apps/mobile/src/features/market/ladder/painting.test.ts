@@ -34,6 +34,13 @@ describe('painting', () => {
     expect(paint).toHaveBeenCalledTimes(2);
   });
 
+  test('of a price does not wait for the frame that the trail has asked for', () => {
+    const { change, second, rows } = openLadder();
+    second();
+    change({ availableToBack: levels([300, 30_000]) });
+    expect(rows().find(({ price }) => price === '3.00').back).toBe('300');
+  });
+
   test('makes anew only the rows that changed', () => {
     const { change, rows } = openLadder();
     const before = rows();

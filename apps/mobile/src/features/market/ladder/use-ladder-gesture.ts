@@ -48,6 +48,5 @@ function tapOf(touch: LadderTouch): TapGestureConfig {
 export function useLadderGesture(touch: LadderTouch): ComposedGesture {
   const pan = usePanGesture(useMemo(() => panOf(touch), [touch]));
   const tap = useTapGesture(useMemo(() => tapOf(touch), [touch]));
-  // The tap hears of a lift first, so that its bet does not wait for the pan to end.
-  return useCompetingGestures(tap, pan);
+  return useCompetingGestures(pan, tap);
 }
