@@ -58,7 +58,11 @@ export function Totals({ markets }: { markets: Market[] }): ReactElement {
   const unquoted = count === 0;
   const caption = unquoted || count === markets.length ? 'If closed now' : `If closed, ${count} of ${markets.length}`;
   return (
-    <Stack row wrap align="flex-start" style={[useRowStyles().row, { backgroundColor: useTheme().colors.ground }]}>
+    <Stack
+      row
+      wrap
+      style={[useRowStyles().row, { alignItems: 'flex-start', backgroundColor: useTheme().colors.ground }]}
+    >
       <Figure whole caption="Worst case">
         <Total amount={sumBy(markets, worstOf)} testID="total-worst" />
       </Figure>
