@@ -57,3 +57,6 @@ jest.mock('../src/features/market/painting/use-painter.ts', () => {
   const paint = () => {};
   return { usePainter: () => paint };
 });
+
+// Skia's native half installs this, and its mock does not.
+globalThis.SkiaViewApi = { setJsiProperty: jest.fn() };
