@@ -6,6 +6,7 @@ import {
   opposite,
   type PositionOrder,
   type Price,
+  planCashOut,
   swingPerStake,
 } from '@greenbook/domain';
 import type { BetRecord } from '../bets/bet.ts';
@@ -41,17 +42,16 @@ export function shareLeft(kind: MarketKind, atFirst: Standing, now: Standing): S
 }
 
 /** The bet that closes this share at another price, and waits there for what is not on offer. */
-export function planMove(pricing: CashOutInput, share: Share, price: Price): CashOutPlan {
-  const planFor = (part: number): CashOutPlan =>
-    planShare(
-      { ...pricing, slippageTicks: Infinity },
-      { ...share, stake: share.stake * part, swing: share.swing * part },
-      { price, rests: true },
-    );
-  const plan = planFor(1);
-  const excess = payoutOf(pricing, plan.legs) / share.swing;
-  if (!isEachWay(pricing.market.kind) || !(excess > 1)) return plan;
-  // Going past level pays only for a position's own place result, which a share does not carry.
-  const level = planFor(1 / excess);
-  return level.legs.length > 0 ? level : plan;
+export function planMove(asked: CashOutInput, share: Share, price: Price): CashOutPlan {
+  const pricing = { ...asked, slippageTicks: Infinity };
+  const limit = { price, rests: true };
+  const plan = planShare(pricing, share, limit);
+  if (!isEachWay(pricing.market.kind)) return plan;
+  // The best each-way stake also turns on the place result, which a share does not carry.
+  const whole = planCashOut({
+    ...pricing,
+    runner: share,
+    limitFor: (_, side) => (side === share.side ? undefined : limit),
+  });
+  return whole.legs.length > 0 && payoutOf(pricing, whole.legs) < payoutOf(pricing, plan.legs) ? whole : plan;
 }
