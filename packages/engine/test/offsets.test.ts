@@ -177,3 +177,16 @@ test('an offset cancelled from another device is reported, and one cancelled or 
     ['Exit cancelled'],
   );
 });
+
+test('an entry that matches while it is being moved gets its offset from its own price', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  const id = await rig.bet(market, 'BACK', 400, 1000, { offset: 2 });
+  rig.wire.replace = async (send) => {
+    await rig.fill(id);
+    return send();
+  };
+  await rig.move(id, 310);
+  await rig.settle(1000);
+  assert.deepEqual(rig.shown(market, 'offset'), ['LAY 1000@390 EXECUTION_COMPLETE']);
+});

@@ -57,7 +57,7 @@ function waived({ bracket, exits }: Holding): number {
 function clearOfEntry(ladder: Ladder, { entries }: Holding, price: Price): Price {
   return entries.reduce(
     (clear, bet) =>
-      bet.sizeRemaining > 0 && takes(opposite(bet.side), clear, bet.price) ? ticksAgainst(ladder, bet, -1) : clear,
+      isResting(bet) && takes(opposite(bet.side), clear, bet.price) ? ticksAgainst(ladder, bet, -1) : clear,
     price,
   );
 }
