@@ -102,7 +102,7 @@ export class Automation {
         forStrategies +
         (stopsView?.stops.length ?? 0) +
         rulesView.rules.filter(({ status }) => status !== 'missed').length,
-      guardedByRule: rulesView.guards,
+      guardedByRule: rulesView.guards && !stopsView?.isStuck,
       guarded: stopsView?.guarded ?? [],
     };
     if (next.count + next.rules.length > 0) this.armed.set(marketId, next);

@@ -39,6 +39,8 @@ export interface StopsView {
   guarded: Holding[];
   /** The brackets whose offset stays down, since their stop is closing them. */
   firing: Set<string>;
+  /** A stop's close is overdue, and no rule can act until it ends. */
+  isStuck: boolean;
   triggerIds: string[];
   reason: Reason | undefined;
 }
@@ -73,7 +75,14 @@ export class Stops {
   }
 
   step(market: Market, holdings: Holding[]): StopsView {
-    const view: StopsView = { stops: [], guarded: [], firing: new Set(), triggerIds: [], reason: undefined };
+    const view: StopsView = {
+      stops: [],
+      guarded: [],
+      firing: new Set(),
+      isStuck: false,
+      triggerIds: [],
+      reason: undefined,
+    };
     const stopped = holdings.filter(({ bracket, open, filling }) => bracket.stop && (open > 0 || filling));
     for (const holding of stopped.filter(({ open }) => open === 0))
       view.stops.push(stopOf(market, this.withExpectedEntry(holding), 'pending'));
@@ -117,6 +126,7 @@ export class Stops {
       if (isFiring && (status === 'closing' || status === 'stillOpen')) view.firing.add(holding.bracket.id);
     }
     if (!reason && moment && canClose(moment, group, triggerFor(market, group[0]))) view.guarded.push(...group);
+    view.isStuck ||= status === 'closing' && reason !== undefined;
     view.triggerIds.push(id);
     view.reason ??= reason;
   }
@@ -138,7 +148,13 @@ export class Stops {
         ? reason === 'THIN_MARKET'
         : hasReached(bracket.side, fair.offered, triggerFor(market, holding));
     const due = group.filter((holding) => committed?.has(holding.bracket.id) || (!isBlind(reason) && holds(holding)));
-    const isRemainder = moment && fair && hasAtLeast(due, 1) && !canClose(moment, due, fair.price);
+    // A price that has run too far for the least stake leaves more than a remainder, and the trader must hear of it.
+    const isRemainder =
+      moment &&
+      fair &&
+      hasAtLeast(due, 1) &&
+      !canClose(moment, due, fair.price) &&
+      (this.fired.has(id) || !canClose(moment, due, triggerFor(market, due[0])));
     return { reason, fair, due: isRemainder ? [] : due };
   }
 
@@ -220,7 +236,11 @@ export class Stops {
     const { reason, fair, due } = this.look(market, moment, id, group);
     if (reason || !fair || !hasAtLeast(due, 1)) return refusal(reason ?? 'NOT_DUE');
     const plan = planStops(moment, due, fair.price, context.policy.stopSlippageTicks);
-    if (plan.legs.length === 0) return refusal('NO_OFFERS');
+    if (plan.legs.length === 0)
+      return refusal(
+        'NO_OFFERS',
+        canClose(moment, due, fair.price) ? undefined : 'At this price the least stake would close too much.',
+      );
     return { plan, lineage: stopLineage(moment, due, plan), isInTheWay: this.rivals(market, due) };
   }
 
