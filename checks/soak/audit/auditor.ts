@@ -54,16 +54,21 @@ interface Ending {
   voided?: readonly number[];
 }
 
-/** A bet on a non-runner is void, and so is the place half with no more runners than places. */
+/** The place half is void with no more runners than places. */
+export function placeDivisorOf({ placeDivisor, selectionIds }: Contest): number | undefined {
+  return selectionIds.length > 2 ? placeDivisor : undefined;
+}
+
+/** A bet on a non-runner is void. */
 function settle(contest: Contest, wager: Wager, { first, second, voided }: Ending): number {
-  const { isLine, selectionIds, placeDivisor } = contest;
+  const { isLine, selectionIds } = contest;
+  const placeDivisor = placeDivisorOf(contest);
   const { selectionId, size, price } = wager;
   if (!selectionIds.includes(selectionId) || voided?.includes(selectionId)) return 0;
   const winnings = isLine ? size : size * (price / 100 - 1);
   const wins = isLine ? first < price : first === selectionId;
   let profit = wins ? winnings : -size;
-  if (placeDivisor && selectionIds.length > 2)
-    profit += wins || second === selectionId ? winnings / placeDivisor : -size;
+  if (placeDivisor) profit += wins || second === selectionId ? winnings / placeDivisor : -size;
   return wager.side === 'BACK' ? profit : -profit;
 }
 
@@ -122,8 +127,9 @@ export function swingOf(contest: Contest, wagers: readonly Wager[], selectionId:
 }
 
 /** The swing of one penny staked at this price. */
-export function oddsOf({ isLine, placeDivisor }: Contest, price: number): number {
-  if (isLine) return 2;
+export function oddsOf(contest: Contest, price: number): number {
+  if (contest.isLine) return 2;
+  const placeDivisor = placeDivisorOf(contest);
   return placeDivisor ? 2 + (price / 100 - 1) * (1 + 1 / placeDivisor) : price / 100;
 }
 

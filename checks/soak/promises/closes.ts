@@ -150,7 +150,12 @@ function checkTrigger(world: World, leg: Placing, stops: readonly Stop[]): void 
       const price = priceReaching(moment.prices.get(selectionId)?.[leg.side] ?? [], MINIMUM_STAKE);
       return price !== undefined && ticksWorse(moment, leg.side, price, trigger) >= 0;
     });
-  const isMoved = stops.some(({ id }) => world.witness.movedStops.has(id));
+  // A non-runner moves every trigger, even that of a stop which is seeing its tries through.
+  const hasLostRunner = history.latest().selectionIds.length < (history.since(-Infinity)[0]?.selectionIds.length ?? 0);
+  const hasFired = [...world.witness.placings.values()].some(
+    ({ purpose, parentId }) => purpose === 'stop' && parentId === leg.parentId,
+  );
+  const isMoved = (hasLostRunner && hasFired) || stops.some(({ id }) => world.witness.movedStops.has(id));
   world.witness.expect(
     'true-trigger',
     isMoved || stops.some(hasPassed) || !world.delays.none,

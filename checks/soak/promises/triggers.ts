@@ -1,7 +1,7 @@
 // When a stop or a rule is due beyond doubt, by the exchange's truth.
 import type { Rule, Stop } from '@greenbook/engine';
 import { sumBy } from 'remeda';
-import { matchedOf, oddsOf, resultsOf, roundingOf, swingOf, worstOf } from '../audit/auditor.ts';
+import { matchedOf, oddsOf, placeDivisorOf, resultsOf, roundingOf, swingOf, worstOf } from '../audit/auditor.ts';
 import { awaitsOff, type Moment } from '../audit/market-history.ts';
 import { CLOSABLE, firmPrice, levellingBets, otherSide, ticksWorse } from '../audit/prices.ts';
 import type { World } from '../world.ts';
@@ -16,11 +16,12 @@ export function openStakeOn(now: Moment, selectionId: number, level = 0): number
   const price = now.prices.get(selectionId)?.lastTraded ?? Infinity;
   const [ifWins, ifPlaced, ifLoses] = resultsOf(now, matchedOf(now.bets), selectionId);
   const levelling = (ifWins - ifLoses - level) / oddsOf(now, price);
-  if (!now.placeDivisor) return levelling;
+  const placeDivisor = placeDivisorOf(now);
+  if (!placeDivisor) return levelling;
   // Each way, a close stops where a place would become the worst result.
   const untilPlaced =
     Math.max(0, ifPlaced - Math.min(ifWins, ifLoses)) /
-    (ifWins > ifLoses ? 1 + (price / 100 - 1) / now.placeDivisor : price / 100);
+    (ifWins > ifLoses ? 1 + (price / 100 - 1) / placeDivisor : price / 100);
   return Math.sign(levelling) * Math.min(Math.abs(levelling), untilPlaced);
 }
 

@@ -1,6 +1,7 @@
 // Promises that hold all through a run, which are looked at twice a second.
 import type { EngineState, MarketTrading, Stop } from '@greenbook/engine';
 import { sumBy } from 'remeda';
+import { holdsAtSome } from '../audit/beliefs.ts';
 import { awaitsOff, type Moment } from '../audit/market-history.ts';
 import { CLOSABLE, MINIMUM_STAKE, otherSide, priceReaching, ticksWorse } from '../audit/prices.ts';
 import { isExit } from '../witness.ts';
@@ -86,7 +87,7 @@ function checkRulesStand(world: World, { trading }: EngineState): void {
     if (isClosed || hasGoneOff || witness.removed.has(id)) continue;
     witness.expect(
       'rules-persist',
-      status === undefined && history.since(rule.seenAt).some((moment) => isLevel(world, moment)),
+      status === undefined && holdsAtSome(history.since(rule.seenAt), (moment) => isLevel(world, moment)),
       () => `Rule ${id} (${rule.type}) is ${status ?? 'gone'}, and the position is open.`,
     );
   }
@@ -97,14 +98,16 @@ export function keepWatch(world: World, look: () => EngineState | undefined): vo
   const { clock, witness } = world;
   let dueSince = new Map<string, number>();
 
-  function dueIn({ marketId, protection, stops, rules }: MarketTrading): string[] {
+  function dueIn({ marketId, protection, stops, rules, reason }: MarketTrading): string[] {
     const now = world.market(marketId).history.latest();
     if (protection !== 'guarded' || awaitsOff(now)) return [];
     // A closing bet that waits in the market has left.
     if (now.bets.some((bet) => bet.sizeRemaining > 0 && /stop|cashOut/.test(witness.placingOf(bet)?.purpose ?? '')))
       return [];
     // One that has said that it is still open is not what guards the market, if another could be.
-    const guards = [...stops, ...rules.filter(({ type }) => type !== 'priceAlert')];
+    // Nor is a rule, which any unknown bet holds up, where the stops are clear of that bet.
+    const areHeldUp = reason === 'BET_UNKNOWN' && stops.some(({ status }) => status === 'armed');
+    const guards = [...stops, ...rules.filter(({ type }) => type !== 'priceAlert' && !areHeldUp)];
     const hasArmed = guards.some(({ status }) => status === 'armed');
     return guards
       .filter(({ status }) => status !== 'pending' && status !== 'missed' && !(status === 'stillOpen' && hasArmed))
