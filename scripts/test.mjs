@@ -49,14 +49,17 @@ async function run(name, shown) {
 
 const waiting = chosen.filter((name) => name !== 'browser');
 const lanes = Math.min(waiting.length, availableParallelism(), 4);
-const running = Array.from({ length: lanes }, async () => {
-  while (waiting.length > 0) await run(waiting.shift(), chosen.length === 1);
-});
+const running = new Set();
+for (let lane = 0; lane < lanes; lane++) {
+  const work = (async () => {
+    while (waiting.length > 0) await run(waiting.shift(), chosen.length === 1);
+  })().then(() => running.delete(work));
+  running.add(work);
+}
 if (chosen.includes('browser')) {
   // The scenarios make real gestures, so they share the machine with one step at most, and only on four cores.
-  let left = lanes;
-  const mayStay = lanes === 4 ? 1 : 0;
-  if (left > 0) await new Promise((go) => running.forEach((lane) => lane.then(() => --left === mayStay && go())));
+  const mayStay = () => (lanes === 4 && results.some(({ name }) => name === 'web') ? 1 : 0);
+  while (running.size > mayStay()) await Promise.race(running);
   await run('browser', true);
 }
 await Promise.all(running);
