@@ -238,3 +238,17 @@ test('a market that is off screen, with only an unmatched bet, keeps its prices 
   assert.equal(outcome, 'closed', message);
   assert.deepEqual(rig.watched, []);
 });
+
+test('a moved offset leaves its voided part to the offset that replaced it', async () => {
+  const { rig, market } = await holding('BACK', 1000, { policy: { offsetStake: 'greened' }, exits: { offset: 25 } });
+  const [{ id, betId }] = rig.bets(market, 'offset');
+  await rig.fill(id, 600);
+  rig.exchange.voidBet(betId);
+  await rig.settle(1000);
+  await rig.move(id, 300);
+  assert.deepEqual(rig.shown(market, 'offset'), [
+    'LAY 1200@250 CANCELLED',
+    'LAY 600@250 EXECUTABLE',
+    'LAY 500@300 EXECUTABLE',
+  ]);
+});

@@ -23,8 +23,8 @@ interface Standing {
 export function shareLeft(kind: MarketKind, atFirst: Standing, now: Standing): Share {
   const { bet } = atFirst;
   const { sizeMatched, averagePriceMatched } = now.bet;
-  // What the trader had cancelled of it stays cancelled.
-  const meant = now.bet.size - bet.sizeCancelled;
+  // What the trader had cancelled of it stays cancelled, and what was voided may have another exit by now.
+  const meant = now.bet.size - bet.sizeCancelled - now.bet.sizeVoided;
   const meantSwing = meant * swingPerStake(kind, bet.sizedAt ?? bet.price);
   const own =
     meant === sizeMatched ? 0 : Math.max(0, meantSwing - sizeMatched * swingPerStake(kind, averagePriceMatched));
