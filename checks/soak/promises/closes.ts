@@ -112,9 +112,12 @@ function isNearFair({ policy }: World, moment: Moment, leg: Wager, slippageTicks
   return Math.max(pastOffer, pastFair) <= slippageTicks;
 }
 
-/** The trader moved a closing bet to this price. */
-export function isMove({ witness }: World, { marketId, price }: Pick<Placing, 'marketId' | 'price'>): boolean {
-  return [...witness.moves].some((move) => move.marketId === marketId && move.price === price);
+/** The trader moved a closing bet to this price. A back under the minimum stake asks for more, to reach the least payout. */
+export function isMove({ witness }: World, { marketId, side, price, size }: Wager & { marketId: string }): boolean {
+  const mayAskMore = side === 'BACK' && size < MINIMUM_STAKE;
+  return [...witness.moves].some(
+    (move) => move.marketId === marketId && (mayAskMore ? price >= move.price : price === move.price),
+  );
 }
 
 /** Of our own bets, those that the close had to cancel first: they could match it, or match after it and reverse it. */

@@ -41,7 +41,7 @@ export function checkPlacing(world: World, request: PlaceRequest, state: EngineS
     const parentId = bet?.parentId;
     const isTradersClose =
       (isClosing && ['cashOut', 'hedge', 'dutch'].includes(purpose)) ||
-      (isExit({ purpose }) && isMove(world, { marketId, price: instruction.price }));
+      (isExit({ purpose }) && isMove(world, { ...instruction, marketId }));
     return { ...instruction, at: clock.now(), marketId, purpose, parentId, isTradersClose, rule: bet?.firing?.rule };
   });
   world.note(() => `placing ${JSON.stringify(placings)}`);

@@ -63,8 +63,11 @@ export class MarketSteps {
   }
 
   changed(marketId: string): void {
-    const { context, blotter, automation, publisher } = this.parts;
-    if (blotter.hasBets(marketId)) this.versions.set(marketId, context.ports.feed.book(marketId)?.version);
+    const { context, blotter, reconciler, automation, publisher } = this.parts;
+    const book = context.ports.feed.book(marketId);
+    // The first word of a bet can come after its market's last price.
+    if (book?.status === 'CLOSED' && !this.versions.has(marketId)) reconciler.closed(marketId);
+    if (blotter.hasBets(marketId)) this.versions.set(marketId, book?.version);
     else this.versions.delete(marketId);
     const steps = (this.stepsThisTurn.get(marketId) ?? 0) + 1;
     this.stepsThisTurn.set(marketId, steps);

@@ -244,3 +244,16 @@ test('a reply that was overtaken by a close, or by a gap in the reports, leaves 
     assert.deepEqual(rig.shown(market), ['BACK 1000@400 LAPSED'], type);
   }
 });
+
+test('a bet from elsewhere that is first reported after its market has closed is not left open', async () => {
+  const rig = await openRig();
+  const market = await rig.open();
+  rig.wire.muted = true;
+  await rig.betElsewhere(market, 'BACK', 300, 500);
+  const order = { ...rig.exchange.orders()[0] };
+  market.close([0]);
+  await rig.settle();
+  rig.report(order);
+  await rig.settle();
+  assert.equal(rig.trading(market).settled, true);
+});

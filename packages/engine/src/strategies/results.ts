@@ -35,7 +35,10 @@ export class StrategyResults {
     const records = dealings.inMarket(marketId);
     if (records.length === 0) return void this.reads.delete(marketId);
     if (!this.hasEnded(marketId, records) || blotter.inMarket(marketId).some(mayYetMatch)) return;
-    for (const record of records) if (isEmpty(record)) this.count(record, undefined);
+    // A bet that was taken to have lapsed may have matched after all.
+    const isGuess = ({ strategyId }: DealingsRecord): boolean =>
+      dealings.bets(strategyId, marketId).some(({ presumed }) => presumed);
+    for (const record of records) if (isEmpty(record) && !isGuess(record)) this.count(record, undefined);
     if (records.every(isEmpty) || !context.connected) return;
     const { tries = 0, notBefore = 0 } = this.reads.get(marketId) ?? {};
     if (context.now() < notBefore) context.wake(marketId, notBefore);
@@ -65,7 +68,6 @@ export class StrategyResults {
           reconciler.readSoon(marketId, 0);
           continue;
         }
-        // A bet that was taken to have lapsed may have matched after all.
         const own = new Map(dealings.bets(record.strategyId, marketId).map(({ betId, share }) => [betId, share]));
         const profit = sumBy(settled, (bet) => bet.profit * (record.matched[bet.betId] ?? own.get(bet.betId) ?? 0));
         this.count(record, Math.round(profit));
