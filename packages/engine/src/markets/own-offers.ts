@@ -12,7 +12,7 @@ import { type BetRecord, isInDoubt, isResting } from '../bets/bet.ts';
 import type { Blotter } from '../bets/blotter.ts';
 import type { Context } from '../runtime/context.ts';
 
-/** By then the book has caught up with a cancel. */
+/** A book that is this much newer than a cancel has caught up with it. */
 const LINGER_MS = 2000;
 /** A heartbeat confirms a book without a word to the engine. */
 const LOOK_AGAIN_MS = 500;
@@ -32,6 +32,7 @@ interface Leaving {
   bet: BetRecord;
   /** The money at its price when last seen. */
   level: Money;
+  /** When the bet last changed. */
   at: number;
 }
 
@@ -74,6 +75,8 @@ export class OwnOffers {
       } else if (bet.sizeMatched > before.sizeMatched) {
         this.hear('filled', { ...before, sizeRemaining: bet.sizeMatched - before.sizeMatched });
       }
+      const leaving = this.leaving.get(bet.marketId)?.get(bet.id);
+      if (leaving) leaving.at = context.now();
       if (!before?.changing && (bet.changing === 'cancel' || bet.changing === 'move')) this.leave(bet);
     });
   }
@@ -136,10 +139,14 @@ export class OwnOffers {
     this.leaving.set(bet.marketId, inMarket);
   }
 
+  private confirmedAt(marketId: string): number {
+    return this.context.ports.feed.freshness(marketId)?.confirmedAt ?? Infinity;
+  }
+
   private newerThanBook(marketId: string): News[] {
     const news = this.news.get(marketId) ?? [];
     if (news.length === 0) return news;
-    const confirmedAt = this.context.ports.feed.freshness(marketId)?.confirmedAt ?? Infinity;
+    const confirmedAt = this.confirmedAt(marketId);
     news.splice(0, news.findLastIndex(({ at }) => at <= confirmedAt) + 1);
     return news;
   }
@@ -149,7 +156,7 @@ export class OwnOffers {
     for (const [id, { at }] of leaving ?? []) {
       const bet = this.blotter.get(id);
       if (bet?.changing) continue;
-      if (!bet || isResting(bet) || this.context.now() >= at + LINGER_MS) leaving?.delete(id);
+      if (!bet || isResting(bet) || this.confirmedAt(marketId) >= at + LINGER_MS) leaving?.delete(id);
     }
     if (leaving?.size === 0) this.leaving.delete(marketId);
     return this.leaving.get(marketId);
