@@ -58,16 +58,18 @@ test('a bet that is newer than the book hides none of its money, so it fires no 
   }
 });
 
-test('a cancelled bet does not narrow the spread of a book that is older than its cancel', async () => {
-  const { rig, market } = await holding('BACK', 1000, { exits: { stop: 2 } });
-  market.setOffers(0, { back: [[300, 9000]], lay: [[500, 9000]] });
-  const id = await rig.bet(market, 'LAY', 490, 500);
-  await freezeBook(rig, market);
-  await rig.cancel({ ids: [id] });
-  await rig.settle(2200);
-  rig.engine.setPolicy(rig.engine.state().policy);
-  await rig.settle();
-  assert.deepEqual([rig.bets(market, 'stop'), rig.trading(market).reason], [[], 'THIN_MARKET']);
+test('a bet cancelled here or elsewhere does not narrow the spread of a book that is older than its cancel', async () => {
+  for (const isHere of [true, false]) {
+    const { rig, market } = await holding('BACK', 1000, { exits: { stop: 2 } });
+    market.setOffers(0, { back: [[300, 9000]], lay: [[500, 9000]] });
+    const id = await rig.bet(market, 'LAY', 490, 500);
+    await freezeBook(rig, market);
+    await (isHere ? rig.cancel({ ids: [id] }) : rig.exchange.venue.cancel(market.marketId, [rig.find(id).betId]));
+    await rig.settle(2200);
+    rig.engine.setPolicy(rig.engine.state().policy);
+    await rig.settle();
+    assert.deepEqual([rig.bets(market, 'stop'), rig.trading(market).reason], [[], 'THIN_MARKET']);
+  }
 });
 
 test('a bet that has left the book unheard hides none of the money that is there', async () => {

@@ -38,7 +38,7 @@ interface Leaving {
 
 /** A change to our own money, and when we heard of it. */
 interface News {
-  type: 'rested' | 'filled';
+  type: 'rested' | 'left';
   bet: BetRecord;
   at: number;
 }
@@ -70,12 +70,13 @@ export class OwnOffers {
     this.context = context;
     this.blotter = blotter;
     blotter.betChanged.on((bet, before) => {
-      if (!before || !isResting(before)) {
-        if (isResting(bet)) this.hear('rested', bet);
-      } else if (bet.sizeMatched > before.sizeMatched) {
-        this.hear('filled', { ...before, sizeRemaining: bet.sizeMatched - before.sizeMatched });
-      }
       const leaving = this.leaving.get(bet.marketId)?.get(bet.id);
+      if (before && isResting(before)) {
+        // What we cancel is followed by its level instead.
+        const gone =
+          leaving && before.changing ? bet.sizeMatched - before.sizeMatched : before.sizeRemaining - bet.sizeRemaining;
+        if (gone > 0) this.hear('left', { ...before, sizeRemaining: gone });
+      } else if (isResting(bet)) this.hear('rested', bet);
       if (leaving) leaving.at = context.now();
       if (!before?.changing && (bet.changing === 'cancel' || bet.changing === 'move')) this.leave(bet);
     });
@@ -107,7 +108,7 @@ export class OwnOffers {
     const news = this.newerThanBook(marketId);
     if (news.length > 0) this.context.wake(marketId, this.context.now() + LOOK_AGAIN_MS);
     const newer = new Set(news.flatMap(({ type, bet }) => (type === 'rested' ? bet.id : [])));
-    const filled = news.flatMap(({ type, bet }) => (type === 'filled' ? bet : []));
+    const left = news.flatMap(({ type, bet }) => (type === 'left' ? bet : []));
     const inBook = fitting(
       book,
       resting.filter(({ id }) => !newer.has(id)),
@@ -118,7 +119,7 @@ export class OwnOffers {
       const fallen = bet.sizeRemaining - (leaving?.get(bet.id)?.bet.sizeRemaining ?? Infinity);
       if (fallen > 0) unsure.push({ ...bet, sizeRemaining: fallen });
     }
-    return { resting, inBook: [...inBook], doubtful: [...unmatched.filter(isInDoubt), ...filled, ...unsure] };
+    return { resting, inBook: [...inBook], doubtful: [...unmatched.filter(isInDoubt), ...left, ...unsure] };
   }
 
   forget(marketId: string): void {
