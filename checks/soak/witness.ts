@@ -128,6 +128,11 @@ export class Witness {
     return this.placings.get(orderRef ?? '');
   }
 
+  /** What was never stored is a stranger's bet after a restart. */
+  isForgotten({ orderRef }: { orderRef: string | undefined }, launch: number): boolean {
+    return (this.unstored.get(orderRef ?? '') ?? Infinity) < launch;
+  }
+
   sawAlert(alert: Alert): void {
     const { id, kind, message } = alert;
     this.note(() => `alert ${kind}: ${message}`);

@@ -37,7 +37,8 @@ function atLeastEffect(moment: Moment, leg: Wager): Wager {
 function isWorthItsStake(moment: Moment, leg: Wager): boolean {
   const worstWith = (size: number) =>
     Math.min(...resultsOf(moment, [...matchedOf(moment.bets), { ...leg, size }], leg.selectionId));
-  return worstWith(leg.size) >= worstWith(leg.size - 5);
+  // The last two pennies may be rounding.
+  return worstWith(leg.size - 2) >= worstWith(leg.size - 5);
 }
 
 /**

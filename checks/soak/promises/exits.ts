@@ -64,8 +64,7 @@ export function checkWithinEntry(world: World, exit: Placing): void {
   const coverOf = (each: Placing) => (byStake && each.purpose === 'offset' ? 1 : leastCover(world, each, entryIds));
   const closedBy = (bet: Order) => {
     const placing = witness.placingOf(bet);
-    // What was never stored is a stranger's bet after a restart.
-    if ((witness.unstored.get(bet.orderRef ?? '') ?? Infinity) < world.launches) return 0;
+    if (witness.isForgotten(bet, world.launches)) return 0;
     // How a stop's bet was shared among its entries cannot be seen from outside.
     if (!placing || (purpose === 'offset' && placing.purpose === 'stop')) return 0;
     return entryIds.includes(placing.parentId ?? '') ? (bet.sizeMatched + bet.sizeRemaining) * coverOf(placing) : 0;

@@ -39,8 +39,18 @@ function isUndisturbed({ world, now, market }: Case, tap: Tap): boolean {
   );
   const { selectionIds } = now;
   const everyRunnerHeld = !now.isLine && selectionIds.every((id) => traded.some((bet) => bet.selectionId === id));
+  // A strategy's close takes the place of its entries' exits, whether or not it then matches.
+  const isBeingClosed = [...witness.placings.values()].some(
+    (bet) =>
+      bet.purpose === 'cashOut' &&
+      bet.rule &&
+      bet.marketId === tap.marketId &&
+      bet.selectionId === tap.selectionId &&
+      bet.at >= tap.at,
+  );
   return (
     !opposed &&
+    !isBeingClosed &&
     !awaitsOff(now) &&
     !everyRunnerHeld &&
     !traded.some((bet) => witness.placingOf(bet)?.purpose === 'cashOut') &&

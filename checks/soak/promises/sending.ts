@@ -59,14 +59,20 @@ export function checkPlacing(world: World, request: PlaceRequest, state: EngineS
     .history.latest()
     .bets.filter((bet) => bet.sizeMatched + bet.sizeRemaining === 0);
   for (const bet of bets.filter(({ id }) => !gone.some(({ orderRef }) => orderRef === id)))
-    if (bet.state === 'FAILED' && isExit(bet)) witness.replaced.add(bet.id);
+    if (
+      bet.state === 'FAILED' &&
+      isExit(bet) &&
+      placings.some((next) => next.purpose !== 'offset' || next.parentId === bet.parentId)
+    )
+      witness.replaced.add(bet.id);
 }
 
 export function checkMove(world: World, marketId: string, move: { betId: string; newPrice: number }): void {
   const { bets } = world.market(marketId).history.latest();
   const bet = bets.find(({ betId }) => betId === move.betId);
   const purpose = bet && world.witness.placingOf(bet)?.purpose;
-  if (bet && isExit({ purpose }) && purpose !== 'offset') checkMovedClose(world, bet, move.newPrice);
+  if (bet && isExit({ purpose }) && purpose !== 'offset' && !world.witness.isForgotten(bet, world.launches))
+    checkMovedClose(world, bet, move.newPrice);
 }
 
 /** Each opening bet came from one command, and a repeated command did nothing more. */
