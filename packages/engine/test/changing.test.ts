@@ -186,6 +186,19 @@ test('a moved bet that matches before it is known to be ours is announced once',
   assert.deepEqual([rig.told('matched').length, rig.bets(market, 'offset').length], [1, 1]);
 });
 
+test('a moved bet that matches before its reply, with no reference, leaves its stop where it was put', async () => {
+  const { rig, market, id, tell } = await entryThatLosesItsRef();
+  await rig.send({ type: 'moveStop', stopId: id, trigger: 350 });
+  await rig.prices(market, 305, 310);
+  rig.wire.replace = rig.replyAfter(1000);
+  void rig.move(id, 305);
+  await rig.settle();
+  tell();
+  await rig.settle(1000);
+  await rig.start();
+  assert.deepEqual([rig.trading(market).stops.map(({ trigger }) => trigger), rig.told('storage')], [[350], []]);
+});
+
 test("a moved offset's fill counts once, though it came with no reference, so the stop guards the rest", async () => {
   const { rig, market, id, tell } = await entryThatLosesItsRef();
   await rig.prices(market, 300, 320);

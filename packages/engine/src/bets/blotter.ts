@@ -184,10 +184,13 @@ export class Blotter {
 
   /** An order that was adopted turns out to be this unanswered bet, so the two become one. */
   claim(bet: BetRecord, adopted: BetRecord): void {
-    const { cancelledBy, presumed, sizeMatched, sizeVoided } = adopted;
+    const { cancelledBy, presumed, sizeMatched, averagePriceMatched, sizeVoided } = adopted;
     this.remove(adopted);
     // Its fills and voids are not news a second time.
-    this.write({ ...merge(bet, adopted as Order, true), cancelledBy, presumed }, { ...bet, sizeMatched, sizeVoided });
+    this.write(
+      { ...merge(bet, adopted as Order, true), cancelledBy, presumed },
+      { ...bet, sizeMatched, averagePriceMatched, sizeVoided },
+    );
   }
 
   private write(next: BetRecord, before: BetRecord | undefined): void {
