@@ -2,6 +2,8 @@ import type { Clock } from '@greenbook/engine';
 
 /** How fast two clocks may part: a millisecond a second. */
 const DRIFT = 0.001;
+/** The host corrects its time by less than this, except when it first hears from the exchange. */
+const LEAST_STEP_MS = 1000;
 
 /**
  * The exchange's time as the host tells it. A frame's delay is unknown, so the time is known only to lie in a range.
@@ -15,6 +17,8 @@ export class HostTime {
   private least = 0;
   private most = 0;
   private boundedAt: number | undefined;
+  /** The earliest, on this device's clock, that the last frame can have left the host. */
+  private lastSentAt = -Infinity;
 
   constructor(clock: Clock) {
     this.clock = clock;
@@ -40,12 +44,16 @@ export class HostTime {
     // Ranges that do not meet mean that a clock has stepped, as when a phone has slept.
     [this.least, this.most] = least <= most ? [least, most] : [time - now, time - askedAt];
     this.boundedAt = now;
+    this.lastSentAt = askedAt;
   }
 
   /** The host read `time` at some moment before now. */
   told(time: number): void {
     const least = time - this.clock.now();
-    if (least > this.most) this.most = least + this.most - this.least;
+    // After a step the frame's delay is anything up to the time since the one before.
+    if (least > this.most + LEAST_STEP_MS && this.lastSentAt > -Infinity) this.most = time - this.lastSentAt;
+    else if (least > this.most) this.most = least + this.most - this.least;
     this.least = Math.max(this.least, least);
+    this.lastSentAt = Math.max(this.lastSentAt, this.toLocal(time));
   }
 }

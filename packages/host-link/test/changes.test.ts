@@ -108,6 +108,16 @@ test('whatever the delays, a command never outlives its expiry and a price never
   fc.assert(property, SEEDED);
 });
 
+test("a price is not taken for fresher than it is when the host's time steps on in a late frame", () => {
+  let now = 0;
+  const time = new HostTime({ now: () => now });
+  time.answered(0, 0);
+  const [sentAt, step] = [1000, 45_000];
+  now = sentAt + 3000;
+  time.told(sentAt + step);
+  assert.ok(time.toLocal(sentAt + step) <= sentAt);
+});
+
 test('an address is read as it is typed, and never lets the key cross a network in the clear', () => {
   const read = (text) => Object.values(readHostAddress(text)).filter(Boolean).join(' ');
   assert.equal(read(' Trade.Example.com '), 'https://trade.example.com');
