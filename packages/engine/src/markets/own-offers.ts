@@ -14,6 +14,8 @@ import type { Context } from '../runtime/context.ts';
 
 /** A book that is this much newer than a cancel has caught up with it. */
 const LINGER_MS = 2000;
+/** A new bet reaches the book this long after its reply, at most, while other messages come. */
+const ARRIVAL_MS = 250;
 /** A heartbeat confirms a book without a word to the engine. */
 const LOOK_AGAIN_MS = 500;
 
@@ -36,11 +38,11 @@ interface Leaving {
   at: number;
 }
 
-/** A change to our own money, and when we heard of it. */
+/** A change to our own money, which a book confirmed by `shownBy` has. */
 interface News {
   type: 'rested' | 'left';
   bet: BetRecord;
-  at: number;
+  shownBy: number;
 }
 
 function sizeAtLevel(book: MarketBook | undefined, order: PositionOrder): Money {
@@ -129,7 +131,7 @@ export class OwnOffers {
 
   private hear(type: News['type'], bet: BetRecord): void {
     const news = this.newerThanBook(bet.marketId);
-    news.push({ type, bet, at: this.context.now() });
+    news.push({ type, bet, shownBy: this.context.now() + (type === 'rested' ? ARRIVAL_MS : 0) });
     this.news.set(bet.marketId, news);
   }
 
@@ -148,8 +150,9 @@ export class OwnOffers {
     const news = this.news.get(marketId) ?? [];
     if (news.length === 0) return news;
     const confirmedAt = this.confirmedAt(marketId);
-    news.splice(0, news.findLastIndex(({ at }) => at <= confirmedAt) + 1);
-    return news;
+    const newer = news.filter(({ shownBy }) => shownBy > confirmedAt);
+    this.news.set(marketId, newer);
+    return newer;
   }
 
   private stillLeaving(marketId: string): Map<string, Leaving> | undefined {
