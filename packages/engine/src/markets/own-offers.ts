@@ -38,11 +38,11 @@ interface Leaving {
   at: number;
 }
 
-/** A change to our own money, which a book confirmed by `shownBy` has. */
+/** A change to our own money, and when we heard of it. */
 interface News {
   type: 'rested' | 'left';
   bet: BetRecord;
-  shownBy: number;
+  at: number;
 }
 
 function sizeAtLevel(book: MarketBook | undefined, order: PositionOrder): Money {
@@ -131,7 +131,7 @@ export class OwnOffers {
 
   private hear(type: News['type'], bet: BetRecord): void {
     const news = this.newerThanBook(bet.marketId);
-    news.push({ type, bet, shownBy: this.context.now() + (type === 'rested' ? ARRIVAL_MS : 0) });
+    news.push({ type, bet, at: this.context.now() });
     this.news.set(bet.marketId, news);
   }
 
@@ -150,7 +150,8 @@ export class OwnOffers {
     const news = this.news.get(marketId) ?? [];
     if (news.length === 0) return news;
     const confirmedAt = this.confirmedAt(marketId);
-    const newer = news.filter(({ shownBy }) => shownBy > confirmedAt);
+    const arrivedBy = this.context.now() - ARRIVAL_MS;
+    const newer = news.filter(({ type, at }) => at > confirmedAt || (type === 'rested' && at > arrivedBy));
     this.news.set(marketId, newer);
     return newer;
   }
