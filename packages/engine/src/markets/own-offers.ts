@@ -150,7 +150,9 @@ export class OwnOffers {
     const news = this.news.get(marketId) ?? [];
     if (news.length === 0) return news;
     const confirmedAt = this.confirmedAt(marketId);
-    const arrivedBy = this.context.now() - ARRIVAL_MS;
+    // A stream brings a change unasked, and a poll only with its next reply.
+    const isPolled = this.context.ports.feed.freshness(marketId)?.source === 'poll';
+    const arrivedBy = (isPolled ? confirmedAt : this.context.now()) - ARRIVAL_MS;
     const newer = news.filter(({ type, at }) => at > confirmedAt || (type === 'rested' && at > arrivedBy));
     this.news.set(marketId, newer);
     return newer;
