@@ -3,10 +3,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import { type AddressInfo, connect } from 'node:net';
+import { type AddressInfo, connect, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
+import { connect as connectTls } from 'node:tls';
 import { eventually } from '../acceptance/steps.ts';
 import { freePort } from './test-host.ts';
 
@@ -27,9 +28,9 @@ export interface NtfyServer {
 
 async function run(
   bin: string,
-  port: number,
   files: Record<string, string>,
   args: string[],
+  knock: () => [socket: Socket, readyEvent: string],
 ): Promise<() => Promise<void>> {
   const cwd = await mkdtemp(join(tmpdir(), 'greenbook-tool-'));
   for (const [name, text] of Object.entries(files)) await writeFile(join(cwd, name), text);
@@ -41,8 +42,8 @@ async function run(
     await rm(cwd, { recursive: true, force: true });
   }
   await eventually(async () => {
-    const socket = connect(port, '127.0.0.1');
-    await once(socket, 'connect');
+    const [socket, readyEvent] = knock();
+    await once(socket, readyEvent);
     socket.destroy();
   }).catch(async (error: unknown) => {
     await close();
@@ -54,7 +55,10 @@ async function run(
 async function realNtfy(bin: string): Promise<NtfyServer> {
   const port = await freePort();
   const files = { 'server.yml': `listen-http: "127.0.0.1:${port}"\n` };
-  const close = await run(bin, port, files, ['serve', '--config', 'server.yml']);
+  const close = await run(bin, files, ['serve', '--config', 'server.yml'], () => [
+    connect(port, '127.0.0.1'),
+    'connect',
+  ]);
   const topicUrl = `http://127.0.0.1:${port}/alerts`;
   async function messages(): Promise<Published[]> {
     const lines = (await (await fetch(`${topicUrl}/json?poll=1`)).text()).split('\n');
@@ -103,5 +107,10 @@ https://127.0.0.1:${port} {
   reverse_proxy 127.0.0.1:${hostPort}
 }
 `;
-  return run(bin, port, { Caddyfile }, ['run', '--config', 'Caddyfile']);
+  // It listens before it has made its certificate.
+  const knock = (): [Socket, string] => [
+    connectTls({ port, host: '127.0.0.1', rejectUnauthorized: false }),
+    'secureConnect',
+  ];
+  return run(bin, { Caddyfile }, ['run', '--config', 'Caddyfile'], knock);
 }
