@@ -33,6 +33,10 @@ export const scenarios: Scenario[] = [
       await app.type('default-offset', ' 3 ');
       await app.type('refresh-interval', '0,4');
       await app.tap('refresh-interval-down');
+      await app.expectValue('refresh-interval', '0,2');
+      // Nobody kills the app in the same instant as a tap, before its write has begun.
+      await app.tap('edit-presets');
+      await app.expectVisible('preset-0');
       await app.relaunch();
       await signIn(app);
       await openSettings(app);
