@@ -36,9 +36,11 @@ export function planStops(
 
 /** Whether some valid bet at this price would better these stops' position. What none can counts as closed. */
 export function canClose(moment: Moment, holdings: StopHoldings, price: Price): boolean {
-  const stake = shareOf(holdings).swing / swingPerStake(moment.market.kind, price);
-  // A plan is dear on the price path, and twice the minimum always has one.
-  return stake >= 2 * moment.account.stakeRules.minStake || planStops(moment, holdings, price, 0, true).legs.length > 0;
+  const { side, swing } = shareOf(holdings);
+  const { least, step } = moment.account.stakeRules.sides[opposite(side)];
+  // A plan is dear on the price path, and a stake over the minimum always has one.
+  const isOverMinimum = swing / swingPerStake(moment.market.kind, price) >= least + step;
+  return isOverMinimum || planStops(moment, holdings, price, 0, true).legs.length > 0;
 }
 
 /**

@@ -105,9 +105,10 @@ export class OwnOffers {
     this.observe(book);
     const leaving = this.leaving.get(marketId);
     const unmatched = this.blotter.unmatched(marketId);
+    const news = this.newerThanBook(marketId);
+    if (!leaving && unmatched.length + news.length === 0) return { resting: [], inBook: [], doubtful: [] };
     const resting = unmatched.filter((bet) => isResting(bet) && !leaving?.has(bet.id));
     for (const { bet } of leaving?.values() ?? []) if (bet.sizeRemaining > 0) resting.push(bet);
-    const news = this.newerThanBook(marketId);
     if (news.length > 0) this.context.wake(marketId, this.context.now() + LOOK_AGAIN_MS);
     const newer = new Set(news.flatMap(({ type, bet }) => (type === 'rested' ? bet.id : [])));
     const left = news.flatMap(({ type, bet }) => (type === 'left' ? bet : []));
@@ -130,8 +131,11 @@ export class OwnOffers {
   }
 
   private hear(type: News['type'], bet: BetRecord): void {
-    const news = this.newerThanBook(bet.marketId);
-    news.push({ type, bet, at: this.context.now() });
+    const at = this.context.now();
+    const earlier = this.news.get(bet.marketId) ?? [];
+    // A burst of bets sifts the list once, not once each.
+    const news = earlier.at(-1)?.at === at ? earlier : this.newerThanBook(bet.marketId);
+    news.push({ type, bet, at });
     this.news.set(bet.marketId, news);
   }
 
@@ -149,10 +153,9 @@ export class OwnOffers {
   private newerThanBook(marketId: string): News[] {
     const news = this.news.get(marketId) ?? [];
     if (news.length === 0) return news;
-    const confirmedAt = this.confirmedAt(marketId);
+    const { confirmedAt = Infinity, source } = this.context.ports.feed.freshness(marketId) ?? {};
     // A stream brings a change unasked, and a poll only with its next reply.
-    const isPolled = this.context.ports.feed.freshness(marketId)?.source === 'poll';
-    const arrivedBy = (isPolled ? confirmedAt : this.context.now()) - ARRIVAL_MS;
+    const arrivedBy = (source === 'poll' ? confirmedAt : this.context.now()) - ARRIVAL_MS;
     const newer = news.filter(({ type, at }) => at > confirmedAt || (type === 'rested' && at > arrivedBy));
     this.news.set(marketId, newer);
     return newer;
