@@ -122,7 +122,7 @@ test('damaged preferences are set aside and named once, and never switch a devic
 
 describe("a browser's log of urgent writes", () => {
   function browser() {
-    const held = { rows: new Map(), log: null, puts: 0, gate: Promise.resolve() };
+    const held = { rows: new Map(), log: new Map(), logged: 0, room: Infinity, puts: 0, gate: Promise.resolve() };
     const table = {
       read: async (store) =>
         new Map(
@@ -134,7 +134,17 @@ describe("a browser's log of urgent writes", () => {
         for (const row of rows) held.rows.set(`${row[0]} ${row[1]}`, row);
       },
     };
-    return { held, open: () => openLoggedRecords(table, { read: () => held.log, write: (text) => (held.log = text) }) };
+    const log = {
+      // A browser lists its keys in no set order.
+      read: () => [...held.log.values()].reverse(),
+      write(number, text) {
+        if (held.log.size >= held.room) throw new Error('quota');
+        held.logged += text.length;
+        held.log.set(number, text);
+      },
+      remove: (number) => held.log.delete(number),
+    };
+    return { held, open: () => openLoggedRecords(table, log) };
   }
 
   test('keeps a bet, and all before it, when the page dies before SQLite has them', async () => {
@@ -146,7 +156,7 @@ describe("a browser's log of urgent writes", () => {
     void records.write([['live', 'bet', 'matched']], false);
     held.gate = Promise.resolve();
     expect(Object.fromEntries(await (await open()).read('live'))).toEqual({ stop: 'armed', bet: 'matched' });
-    expect(held.log).toBeNull();
+    expect(held.log.size).toBe(0);
   });
 
   test('gives SQLite a burst in one write, but never lets a read see a later one', async () => {
@@ -155,7 +165,9 @@ describe("a browser's log of urgent writes", () => {
     const bet = (value) => records.write([['live', 'bet', value]], true);
     for (let count = 1; count <= 100; count++) void bet(`number ${count}`);
     await new Promise(setImmediate);
-    expect([held.puts, held.log, held.rows.get('live bet')[2]]).toEqual([2, null, 'number 100']);
+    expect([held.puts, held.log.size, held.rows.get('live bet')[2]]).toEqual([2, 0, 'number 100']);
+    // Each is logged once, not again with every later one.
+    expect(held.logged).toBeLessThan(100 * 60);
 
     const [, , read] = await Promise.all([bet('first'), bet('second'), records.read('live'), bet('third')]);
     expect(read.get('bet')).toBe('second');
@@ -178,11 +190,23 @@ describe("a browser's log of urgent writes", () => {
     const { held, open } = browser();
     const records = await open();
     void records.write([['live', 'bet', 'sent']], true);
-    const stale = held.log;
+    const stale = new Map(held.log);
     await records.write([['live', 'bet', 'matched']], false);
     await records.read('live');
     held.log = stale;
     expect((await (await open()).read('live')).get('bet')).toBe('matched');
+    expect(held.log.size).toBe(0);
+  });
+
+  test('that is full leaves a bet to wait for SQLite', async () => {
+    const { held, open } = browser();
+    const records = await open();
+    const table = Promise.withResolvers();
+    Object.assign(held, { room: 1, gate: table.promise });
+    void records.write([['live', 'stop', 'armed']], false);
+    const bet = records.write([['live', 'bet', 'sent']], true).then(() => held.rows.has('live bet'));
+    table.resolve();
+    expect([await bet, held.log.size]).toEqual([true, 0]);
   });
 
   test('holds what it promised while SQLite fails, and promises no more', async () => {
@@ -194,6 +218,6 @@ describe("a browser's log of urgent writes", () => {
     await expect(records.write([['live', 'second', 'sent']], true)).rejects.toThrow('full');
     held.gate = Promise.resolve();
     await records.write([['live', 'third', 'sent']], true);
-    expect([held.log, [...(await (await open()).read('live')).keys()]]).toEqual([null, ['first', 'third']]);
+    expect([held.log.size, [...(await (await open()).read('live')).keys()]]).toEqual([0, ['first', 'third']]);
   });
 });

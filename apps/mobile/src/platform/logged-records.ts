@@ -1,10 +1,12 @@
+import { sortBy, takeLastWhile } from 'remeda';
 import { z } from 'zod';
 import { oneAtATime, type RecordRow, type Records, type RecordsTable } from './records-table.ts';
 
-/** One piece of text, written without waiting, that outlives the page. */
+/** Numbered pieces of text, written without waiting, that outlive the page. */
 export interface Log {
-  read(): string | null;
-  write(text: string | null): void;
+  read(): string[];
+  write(number: number, text: string): void;
+  remove(number: number): void;
 }
 
 interface Batch {
@@ -12,18 +14,19 @@ interface Batch {
   rows: readonly RecordRow[];
 }
 
-const logSchema = z.array(
-  z.object({ number: z.int(), rows: z.array(z.tuple([z.string(), z.string(), z.string().nullable()])) }),
-);
+const batchSchema = z.object({
+  number: z.int(),
+  rows: z.array(z.tuple([z.string(), z.string(), z.string().nullable()])),
+});
 /** The number of the last batch in the table. A log that was not cleared must not undo later writes. */
 const [STORE, WRITTEN] = ['storage', 'v1/written'];
 
 /** For this long after a bet every write is logged, since the next bet would wait behind one that was not. */
 const BETTING_MS = 10_000;
 
-function batchesIn(log: Log): Batch[] {
+function batchIn(text: string): Batch[] {
   try {
-    return logSchema.parse(JSON.parse(log.read() ?? '[]'));
+    return [batchSchema.parse(JSON.parse(text))];
   } catch {
     return [];
   }
@@ -33,27 +36,32 @@ function batchesIn(log: Log): Batch[] {
 export async function openLoggedRecords(table: Pick<RecordsTable, 'read' | 'put'>, log: Log): Promise<Records> {
   const inTurn = oneAtATime();
   let written = Number((await table.read(STORE)).get(WRITTEN)) || 0;
-  let unwritten = batchesIn(log).filter(({ number }) => number > written);
+  const found = sortBy(log.read().flatMap(batchIn), ({ number }) => number);
+  for (const { number } of found) if (number <= written) log.remove(number);
+  let unwritten = found.filter(({ number }) => number > written);
   let last = unwritten.at(-1)?.number ?? written;
   let logged = last;
   let failing = false;
   let readsWaiting = 0;
   let urgentAt = -Infinity;
 
-  function keepLog(batches: Batch[]): boolean {
+  /** In order, so that a batch is never in the log without those before it. */
+  function keepLog(): void {
     try {
-      log.write(batches.length > 0 ? JSON.stringify(batches) : null);
-      return true;
+      for (const batch of takeLastWhile(unwritten, ({ number }) => number > logged)) {
+        log.write(batch.number, JSON.stringify(batch));
+        logged = batch.number;
+      }
     } catch {
-      return false;
+      // The log is full, so the rest wait for the table.
     }
   }
 
   /** Puts a batch in the table, with the logged ones before it that the table refused. */
   async function put(upTo: number): Promise<void> {
-    const rows = unwritten.filter(({ number }) => number <= upTo).flatMap((batch) => batch.rows);
+    const batches = unwritten.filter(({ number }) => number <= upTo);
     try {
-      await table.put([...rows, [STORE, WRITTEN, String(upTo)]]);
+      await table.put([...batches.flatMap(({ rows }) => rows), [STORE, WRITTEN, String(upTo)]]);
     } catch (error) {
       failing = true;
       if (upTo <= logged) return;
@@ -61,10 +69,9 @@ export async function openLoggedRecords(table: Pick<RecordsTable, 'read' | 'put'
       throw error;
     }
     failing = false;
-    const wasLogging = logged > written;
     written = upTo;
     unwritten = unwritten.filter(({ number }) => number > upTo);
-    if (wasLogging && logged <= written) keepLog([]);
+    for (const { number } of batches) if (number <= logged) log.remove(number);
   }
 
   /** A burst of bets, as in Cash out all, costs the table one write and not one each. A read must not see a later one. */
@@ -94,7 +101,7 @@ export async function openLoggedRecords(table: Pick<RecordsTable, 'read' | 'put'
       const now = performance.now();
       if (urgent) urgentAt = now;
       // While the table refuses writes, a bet must hear of that.
-      if (now - urgentAt < BETTING_MS && !failing && keepLog(unwritten)) logged = number;
+      if (now - urgentAt < BETTING_MS && !failing) keepLog();
       const inTable = inTurn(() => putWithLogged(number));
       return logged === number ? Promise.resolve() : inTable;
     },
