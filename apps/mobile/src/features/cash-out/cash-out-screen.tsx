@@ -22,7 +22,7 @@ import { PositionRow } from './position-row.tsx';
 import { Totals } from './totals.tsx';
 
 const LOCKED = 'Closed, awaiting the result';
-/** With more markets than this, the sheet of Cash out all fills a phone's screen. */
+/** More markets than this fill a phone's screen, as rows or in the sheet of Cash out all. */
 const FILLS_SCREEN = 8;
 
 const keyOf = (row: Market | string): string => (typeof row === 'string' ? row : row.marketId);
@@ -70,8 +70,11 @@ export function CashOutScreen(): ReactElement {
       typeof item === 'string' ? <Heading>{item}</Heading> : <PositionRow market={item} onOpen={setSheet} />,
     [],
   );
+  const many = markets.length > FILLS_SCREEN;
   // Each close would render the rows under the sheet, and hold up the next close.
-  const covered = sheet === 'all' && markets.length > FILLS_SCREEN;
+  const covered = sheet === 'all' && many;
+  // A total of a few must agree with its rows. One of many changes faster than it can be read.
+  const pace = many ? 'glance' : 'frame';
   const footer = markets.length > 0 && (
     <Button
       tone="primary"
@@ -96,7 +99,7 @@ export function CashOutScreen(): ReactElement {
       ) : (
         <Stack grow collapsable={false} style={covered && OUT_OF_SIGHT}>
           <Dormant when={covered}>
-            <Totals markets={markets} />
+            <Totals markets={markets} pace={pace} />
             {unnamed > 0 && (
               <Notice tone="warning" message={`Not counted yet: ${counted(unnamed, 'market')} still loading.`} />
             )}

@@ -7,6 +7,7 @@ import { type CloseQuote, isClosed, useCloseQuotes } from '../../trading/cash-ou
 import { useDesk } from '../../trading/desk.ts';
 import { Profit } from '../../trading/position/profit.tsx';
 import { provisoWords } from '../../trading/position/proviso-words.ts';
+import type { Pace } from '../../trading/prices/price-frames.ts';
 import { Figure } from '../../ui/figures.tsx';
 import { MOST_IN_CONTROL } from '../../ui/fonts.ts';
 import { useRowStyles } from '../../ui/rows.tsx';
@@ -42,19 +43,21 @@ function provisoOfAll(plans: ClosePlan[]): Proviso | undefined {
   return { profit, when: others.length === 0 ? when : 'at worst' };
 }
 
-export function Totals({ markets }: { markets: Market[] }): ReactElement {
+function totalOf(quotes: CloseQuote[]): { profit: Money; net: Money; count: number; proviso: Proviso | undefined } {
+  const plans = quotes.flatMap(closable);
+  return {
+    profit: sumBy(plans, (plan) => plan.profit),
+    net: sumBy(plans, (plan) => plan.profitAfterCommission),
+    count: plans.length,
+    proviso: provisoOfAll(plans),
+  };
+}
+
+export function Totals({ markets, pace }: { markets: Market[]; pace: Pace }): ReactElement {
   const { format } = useDesk();
   const held = useAppSelector(({ trading }) => trading.trading);
   const worstOf = ({ marketId }: Market): number => held[marketId]?.worstCase ?? 0;
-  const { profit, net, count, proviso } = useCloseQuotes(markets, (quotes) => {
-    const plans = quotes.flatMap(closable);
-    return {
-      profit: sumBy(plans, (plan) => plan.profit),
-      net: sumBy(plans, (plan) => plan.profitAfterCommission),
-      count: plans.length,
-      proviso: provisoOfAll(plans),
-    };
-  });
+  const { profit, net, count, proviso } = useCloseQuotes(markets, totalOf, pace);
   const unquoted = count === 0;
   const caption = unquoted || count === markets.length ? 'If closed now' : `If closed, ${count} of ${markets.length}`;
   return (

@@ -13,6 +13,7 @@ import { useAppSelector } from '../../state/store.ts';
 import { type Desk, useDesk } from '../desk.ts';
 import { useWhyNotTradable } from '../markets/tradable.ts';
 import { useMarketTrading } from '../markets/use-market.ts';
+import type { Pace } from '../prices/price-frames.ts';
 import { useBook } from '../prices/use-book.ts';
 import { useBooks } from '../prices/use-books.ts';
 
@@ -71,7 +72,11 @@ export function useCloseQuote(market: Market, goal?: CloseGoal): CloseQuote {
 }
 
 /** A value read from the live quotes for cashing out several markets, which come in the markets' order. */
-export function useCloseQuotes<T>(markets: readonly Market[], read: (quotes: CloseQuote[]) => T): T {
+export function useCloseQuotes<T>(
+  markets: readonly Market[],
+  read: (quotes: CloseQuote[]) => T,
+  pace: Pace = 'frame',
+): T {
   const desk = useDesk();
   const state = useAppSelector(({ trading }) => trading);
   const quote = (market: Market): CloseQuote => ({
@@ -81,6 +86,7 @@ export function useCloseQuotes<T>(markets: readonly Market[], read: (quotes: Clo
   return useBooks(
     markets.map((market) => market.marketId),
     () => read(markets.map(quote)),
+    pace,
   );
 }
 
