@@ -180,7 +180,7 @@ const ENGINE: Record<string, string> = {
   NO_POSITION: 'There is no open position on this runner to guard.',
   STRATEGY_NEEDS_LIMITS: 'With real money a strategy needs a limit for each market and a loss budget. Set both first.',
   STRATEGY_RUNNING: 'This strategy is running already. Stop it first.',
-  TOO_MANY_STRATEGIES: 'Ten strategies are running, which is the limit. Stop one first.',
+  TOO_MANY_STRATEGIES: 'Fifty strategies are running, which is the limit. Stop one first.',
   NO_SUCH_DUTCH: 'This dutch has ended. Check your bets.',
   TOO_SMALL_TO_MOVE: 'At that price this closing bet would be under the minimum stake. Choose another, or cash out.',
   CANCEL_REFUSED_IN_SUSPENSION:

@@ -39,6 +39,22 @@ test('it finds its market as it comes due, fires on time, and says why', async (
   assert.match(log(rig)[0], /^Enter: back .* for 10.00 at 3, as the spread is at most 1 tick \(1 tick\)/);
 });
 
+test('fifty strategies each bet once in one market, and one more is refused', async () => {
+  const rig = await openRig();
+  const market = add(rig);
+  const strategy = { version: 1, name: 'Mine', limits: LIMITS, rules: [rule()] };
+  const results = [];
+  for (let count = 1; count <= 51; count++)
+    results.push(await rig.send({ type: 'startStrategy', strategyId: `s${count}`, strategy }));
+  await rig.settle(5000);
+  assert.deepEqual(
+    results.flatMap(({ code }, index) => (code ? [[index + 1, code]] : [])),
+    [[51, 'TOO_MANY_STRATEGIES']],
+  );
+  const firedBy = rig.bets(market).map(({ firing }) => firing.strategyId);
+  assert.deepEqual([firedBy.length, new Set(firedBy).size], [50, 50]);
+});
+
 test('an entry is not repeated by a restart at any moment, nor by stopping and starting', async () => {
   for (const wire of [undefined, () => new Promise(() => {}), (send) => send().then(() => new Promise(() => {}))]) {
     const rig = await openRig();

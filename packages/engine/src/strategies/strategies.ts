@@ -13,8 +13,8 @@ import type { StrategyResults } from './results.ts';
 import type { Runs } from './runs.ts';
 import type { StrategyWatches } from './watches.ts';
 
-const MOST_RUNNING = 10;
-const MOST_KEPT = 30;
+const MOST_RUNNING = 50;
+const MOST_KEPT = 70;
 
 interface StrategiesParts {
   context: Context;

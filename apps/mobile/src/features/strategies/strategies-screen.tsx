@@ -2,6 +2,7 @@ import { TEMPLATES } from '@greenbook/strategy';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
+import { isDeepEqual } from 'remeda';
 import { faultOf } from '../../state/fault.ts';
 import { counted } from '../../state/format.ts';
 import { useNavigator } from '../../state/routes.ts';
@@ -13,14 +14,14 @@ import { Screen } from '../../ui/screen.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { openStrategyFile } from './files.ts';
 import { selectLibrary, strategyDeleted } from './library.ts';
-import { RunRow } from './running/run-row.tsx';
+import { RunRow, summaryOf } from './running/run-row.tsx';
 
 /** `marketId` is the market that the trader came from, which the editor previews in. */
 export function StrategiesScreen({ marketId }: { marketId?: string }): ReactElement {
   const navigator = useNavigator();
   const dispatch = useAppDispatch();
   const library = useAppSelector(selectLibrary);
-  const runs = Object.values(useAppSelector(({ trading }) => trading.strategies));
+  const runs = useAppSelector(({ trading }) => Object.values(trading.strategies).map(summaryOf), isDeepEqual);
   const [fileProblem, setFileProblem] = useState<string>();
 
   async function openFile(): Promise<void> {

@@ -27,7 +27,7 @@ import { Screen } from '../../../ui/screen.tsx';
 import { Stack } from '../../../ui/stack.tsx';
 import { shareStrategy } from '../files.ts';
 import { selectLibrary, strategyDeleted, strategySaved, whyNoRoom } from '../library.ts';
-import { RunRow } from '../running/run-row.tsx';
+import { RunRow, summaryOf } from '../running/run-row.tsx';
 import { StartButton } from '../running/start-button.tsx';
 import { type Change, changed, newRule } from './changes.ts';
 import { MarketsFields } from './markets-fields.tsx';
@@ -145,7 +145,7 @@ export function EditorScreen({ strategyId, draft: opened, marketId }: Routes['St
         </Stack>
       }
     >
-      {run && <RunRow run={run} outdated={run.status === 'running' && !isDeepEqual(run.strategy, draft)} />}
+      {run && <RunRow run={summaryOf(run)} outdated={run.status === 'running' && !isDeepEqual(run.strategy, draft)} />}
       <Block>
         <SentenceView sentence={['Name', { text: draft.name, edit: name }]} onEdit={setEditing} />
         <SentenceView sentence={limitsSentence(draft, format)} onEdit={setEditing} />

@@ -13,23 +13,33 @@ const STATUSES = {
   stopped: { label: 'Stopped', tone: 'neutral' },
 } as const;
 
-export function RunStatus({ run }: { run: StrategyRun }): ReactElement {
+interface RunSummary extends Pick<StrategyRun, 'id' | 'status' | 'problem' | 'profit'> {
+  name: string;
+  marketCount: number;
+}
+
+/** All that a row shows. The rest of a run changes with its markets' prices. */
+export function summaryOf({ id, status, problem, profit, strategy, markets }: StrategyRun): RunSummary {
+  return { id, status, problem, profit, name: strategy.name, marketCount: markets.length };
+}
+
+export function RunStatus({ run }: { run: Pick<StrategyRun, 'status'> }): ReactElement {
   return <Tag {...STATUSES[run.status]} testID="strategy-status" />;
 }
 
 /** An `outdated` run was started before the strategy was changed. */
-export function RunRow({ run, outdated }: { run: StrategyRun; outdated?: boolean }): ReactElement {
+export function RunRow({ run, outdated }: { run: RunSummary; outdated?: boolean }): ReactElement {
   const navigator = useNavigator();
-  const watching = run.status === 'running' ? `Watching ${counted(run.markets.length, 'market')}` : undefined;
+  const watching = run.status === 'running' ? `Watching ${counted(run.marketCount, 'market')}` : undefined;
   return (
     <Row
-      title={run.strategy.name}
+      title={run.name}
       detail={
         outdated
           ? 'It runs as it was when started. Stop it and start it to use your changes.'
           : (run.problem ?? watching)
       }
-      testID={`strategy-run-${run.strategy.name}`}
+      testID={`strategy-run-${run.name}`}
       onPress={() => navigator.navigate('StrategyRun', { strategyId: run.id })}
     >
       <Stack gap="xs" align="flex-end">
