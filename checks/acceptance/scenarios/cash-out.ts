@@ -123,6 +123,11 @@ export const scenarios: Scenario[] = [
       await signIn(app);
       await openTab(app, 'cash-out');
       await app.expectText('total-quote', '+£78.00');
+      // Its row is far below the view.
+      all[35]?.setPrices(0, 199, 200);
+      await app.expectText('total-quote', '+£81.00');
+      all[35]?.setPrices(0, 248, 250);
+      await app.expectText('total-quote', '+£78.00');
       await app.tap('cash-out-all');
       await app.expectText('cash-out-chosen-total', '+£78.00');
       assert.ok((await app.readTexts(/^cash-out-choice-/)).length < 35);
