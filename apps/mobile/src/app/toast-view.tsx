@@ -109,11 +109,12 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   const elsewhere = useAppSelector(({ session }) => (toast.marketId ?? session.marketInView) !== session.marketInView);
   const overMarket = useAppSelector(({ session }) => session.marketInView !== undefined);
   const narrow = stale && overMarket && !unfolded;
+  const takesTouches = tone !== 'good';
   // A finger may be on its way to the toast as it leaves.
-  useLayoutEffect(() => () => underToasts.changed(), [narrow]);
+  useLayoutEffect(() => (takesTouches ? () => underToasts.changed() : undefined), [takesTouches, narrow]);
   const dismiss = (): void => void dispatch(toastDismissed(id));
 
-  if (tone === 'good') {
+  if (!takesTouches) {
     return (
       <View testID="toast" style={[box, styles.passing]}>
         <View style={styles.words}>
