@@ -65,6 +65,12 @@ export async function tap(testID) {
   await fireEvent.press(screen.getByTestId(testID));
 }
 
+/** A cell of the grid, as a screen reader presses it. */
+export async function tapPrice(testID) {
+  await waitFor(() => expect(screen.getByTestId(testID)).toBeEnabled());
+  await fireEvent(screen.getByTestId(testID), 'accessibilityTap');
+}
+
 export async function type(testID, text) {
   await fireEvent.changeText(await screen.findByTestId(testID), text);
 }
@@ -87,7 +93,7 @@ export async function signIn(password = 'demo') {
 /** Backs the first runner at its best price, from Markets. */
 export async function back({ marketId }, stake, stopTicks = 0) {
   await tap(`market-row-${marketId}`);
-  await tap('grid-101-back-0');
+  await tapPrice('grid-101-back-0');
   await type('slip-stake', stake);
   await type('slip-stop', String(stopTicks));
   await tap('slip-confirm');

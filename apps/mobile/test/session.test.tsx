@@ -3,7 +3,7 @@ import { keychain } from 'expo-secure-store';
 import { databases } from 'expo-sqlite';
 import { accountId } from '../src/platform/ids.ts';
 import { toastShown } from '../src/state/toasts.ts';
-import { signIn, startPhone, tap, type, windowOverlays } from './phone.tsx';
+import { signIn, startPhone, tap, tapPrice, type, windowOverlays } from './phone.tsx';
 
 async function signedIn() {
   const phone = await startPhone();
@@ -46,7 +46,7 @@ test('an urgent toast from practice does not follow the trader to real money', a
 test('the renewed sign-in leaves the password picker clear, and the slip is as it was afterwards', async () => {
   const phone = await signedIn();
   await tap(`market-row-${phone.market.marketId}`);
-  await tap('grid-101-back-0');
+  await tapPrice('grid-101-back-0');
   await type('slip-stake', '7');
   phone.exchange.expireSessions();
   await screen.findByTestId('session-expired');
@@ -61,7 +61,7 @@ test('the renewed sign-in leaves the password picker clear, and the slip is as i
 test('a cancel that an expired session refuses is said over the sign-in, and until it is dismissed', async () => {
   const phone = await signedIn();
   await tap(`market-row-${phone.market.marketId}`);
-  await tap('grid-101-lay-0');
+  await tapPrice('grid-101-lay-0');
   await type('slip-price', '2');
   await tap('slip-confirm');
   await waitFor(() => expect(phone.app.store.getState().trading.funds.exposure).toBe(200));

@@ -4,6 +4,7 @@ import { BackHandler, KeyboardAvoidingView, StyleSheet, useColorScheme } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncLoop } from '../features/account/sync-loop.tsx';
 import { PriceRecorder } from '../features/chart/price-recorder.tsx';
+import { FirstPicture } from '../features/market/painting/first-picture.tsx';
 import { LineResultPrompt } from '../features/practice/line-result-prompt.tsx';
 import { ReplayBar } from '../features/replay/replay-bar.tsx';
 import { HostLimitsPrompt } from '../features/settings/host-limits-prompt.tsx';
@@ -45,6 +46,9 @@ export function Shell({ session }: { session: SessionController }): ReactElement
         <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
         <Unnoticed>
           <SyncLoop />
+        </Unnoticed>
+        <Unnoticed>
+          <FirstPicture />
         </Unnoticed>
         <KeyboardAvoidingView
           behavior="padding"

@@ -7,5 +7,5 @@ export interface TouchPoint {
 
 export interface TouchListener {
   down(point: TouchPoint): void;
-  up(point: TouchPoint): void;
+  up?(point: TouchPoint): void;
 }

@@ -12,7 +12,7 @@ function pointOf({ nativeEvent }: GestureResponderEvent): TouchPoint {
 
 /** Props for a view that hears of every touch inside it, and takes none. */
 export function listenToTouches(listener: TouchListener): ViewProps {
-  const up = (event: GestureResponderEvent): void => listener.up(pointOf(event));
+  const up = (event: GestureResponderEvent): void => listener.up?.(pointOf(event));
   return { onTouchStart: (event) => listener.down(pointOf(event)), onTouchEnd: up, onTouchCancel: up };
 }
 

@@ -11,7 +11,7 @@ function pointOf({ nativeEvent, timeStamp }: PointerEvent): TouchPoint {
 }
 
 export function listenToTouches(listener: TouchListener): ViewProps {
-  const up = (event: PointerEvent): void => listener.up(pointOf(event));
+  const up = (event: PointerEvent): void => listener.up?.(pointOf(event));
   return { onPointerDown: (event) => listener.down(pointOf(event)), onPointerUp: up, onPointerCancel: up };
 }
 

@@ -3,7 +3,7 @@ import { notificationAsync, selectionAsync } from 'expo-haptics';
 import { dump } from 'expo-sqlite';
 import { Dimensions, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { signIn, startPhone, tap } from '../../../test/phone.tsx';
+import { signIn, startPhone, tap, tapPrice } from '../../../test/phone.tsx';
 import { deviceChanged } from '../../state/device.ts';
 import { settingsEdited } from '../../state/synced.ts';
 import { stageOf, useOffBuzz } from './bar/market-clock.ts';
@@ -11,7 +11,7 @@ import { stageOf, useOffBuzz } from './bar/market-clock.ts';
 const mockRenders = [];
 const mockPaint = jest.fn();
 const mockPaintGrid = jest.fn();
-const mockDraw = (draw) => draw();
+const mockDraw = (draw) => draw({ box() {}, text() {} });
 
 /** Records each commit inside a component. */
 function mockCounted(path, name, idOf) {
@@ -102,6 +102,31 @@ test('the ladder waits out of sight under the grid, where no change renders it, 
   expect(screen.queryByTestId('grid')).toBeNull();
   expect(screen.getByTestId('runner-101')).toHaveTextContent(/4\.00/);
   expect(screen.getByTestId('risks').parent).toHaveStyle({ flexDirection: 'row-reverse' });
+});
+
+test('a finger opens the slip at the price that was painted as it landed on the grid, and only while bets are taken', async () => {
+  const { market } = await openMarket(3);
+  const finger = { nativeEvent: { pageX: 0, pageY: 0, changedTouches: [] } };
+  await fireEvent(screen.getByTestId('grid-102-lay-0'), 'touchStart', finger);
+  market.setPrices(1, 400, 410);
+  await waitFor(() => expect(mockPaintGrid.mock.lastCall[1][1].cells[3].odds).toBe('4.10'));
+  await fireEvent.press(screen.getByTestId('grid-102-lay-0'), finger);
+  expect(screen.getByTestId('slip-confirm')).toHaveTextContent('Confirm lay at 3.05');
+  await tap('sheet-close');
+
+  market.suspend();
+  await waitFor(() => expect(screen.getByTestId('grid-102-lay-0')).toBeDisabled());
+  await fireEvent(screen.getByTestId('grid-102-lay-0'), 'accessibilityTap');
+  expect(screen.queryByTestId('slip')).toBeNull();
+});
+
+test('opening a market renders each row of the grid once, and the slip renders none', async () => {
+  mockRenders.length = 0;
+  const { market } = await openMarket(12);
+  await tapPrice('grid-101-back-0');
+  await screen.findByTestId('slip-confirm');
+  const names = market.market.runners.map(({ name }) => name);
+  expect(mockRenders.filter((id) => names.includes(id)).sort()).toEqual([...names].sort());
 });
 
 test('a runner shows its last traded price only while it has no offers', async () => {

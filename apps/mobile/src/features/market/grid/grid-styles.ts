@@ -22,6 +22,6 @@ export const useGridStyles = makeStyles((colors) => ({
   figures: { flexDirection: 'row', alignItems: 'center', height: 14 },
   shrinks: { flexShrink: 1 },
   cells: { position: 'absolute', flexDirection: 'row' },
-  pressed: { flex: 1, borderWidth: 2, borderColor: colors.accent },
-  result: { justifyContent: 'center', paddingHorizontal: 6 },
+  pressed: { flex: 1, outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2, outlineColor: colors.accent },
+  result: { alignItems: 'center', paddingHorizontal: 6 },
 }));

@@ -101,7 +101,7 @@ export class Framer {
       words: this.words,
       viewport: { top, count: rowCount + Math.sign(shift) },
       show: { traded: shows('traded'), hedge: shows('hedge') },
-      now: this.desk.feed.timeOfDay(),
+      clock: this.desk.feed,
     });
     const rows = (this.rows = keepUnchanged(this.rows, fresh));
     const weight = weightOfMoney(runner);

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { Skia } from '@shopify/react-native-skia';
 import { levels, openLadder } from '../../../../test/open-ladder.ts';
 import { Brush } from '../painting/brush.ts';
+import { makePens } from '../painting/pens.ts';
 import { layColumns } from './columns.ts';
 import { paintLadder } from './painter.ts';
 import { stripColumns } from './strip-layout.ts';
@@ -48,7 +49,7 @@ describe('painting', () => {
     expect(rows().flatMap((row, at) => (row === before[at] ? [] : row.price))).toEqual(['2.98']);
   });
 
-  test('frees every picture and shaped word, and holds a bounded number of them', () => {
+  test('frees every picture, and keeps a bounded number of shaped words for the next screen', () => {
     const { paint, look } = openLadder();
     const file = readFileSync(
       require.resolve('@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf'),
@@ -56,21 +57,26 @@ describe('painting', () => {
     const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(new Uint8Array(file)));
     const shape = jest.spyOn(Skia.TextBlob, 'MakeFromText');
     const pictures = [];
-    const alive = () =>
-      [...pictures, ...shape.mock.results.map(({ value }) => value)].filter(({ ref }) => !ref.isDeleted());
-    const brush = new Brush({ regular: typeface, strong: typeface });
+    const alive = (objects) => objects.filter(({ ref }) => !ref.isDeleted());
+    const pens = makePens(typeface, typeface);
     const [frame] = paint.mock.lastCall;
-    for (let i = 0; i < 500; i++) {
-      const rows = frame.rows.map((row, at) => ({ ...row, back: String(6 * i + at) }));
+    function record(brush, from) {
+      const rows = frame.rows.map((row, at) => ({ ...row, back: String(from + at) }));
       brush.record(
         () => paintLadder(brush, { ...frame, rows }, look),
         (picture) => pictures.push(picture),
       );
     }
+    const brush = new Brush(pens);
+    for (let i = 0; i < 500; i++) record(brush, 6 * i);
     expect(shape.mock.calls.length).toBeGreaterThan(3000);
-    expect(alive().length).toBeLessThan(1600);
+    expect(alive(shape.mock.results.map(({ value }) => value)).length).toBeLessThan(1600);
     brush.dispose();
-    expect(alive()).toHaveLength(0);
+    expect(alive(pictures)).toHaveLength(0);
+
+    shape.mockClear();
+    record(new Brush(pens), 6 * 499);
+    expect(shape).not.toHaveBeenCalled();
   });
 });
 

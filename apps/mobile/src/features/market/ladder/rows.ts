@@ -9,7 +9,7 @@ import {
   type Side,
   snap,
 } from '@greenbook/domain';
-import type { Stop } from '@greenbook/engine';
+import type { PriceFeed, Stop } from '@greenbook/engine';
 import type { Holdings, OwnOrders } from './holdings.ts';
 import { sizeAt } from './queue.ts';
 import type { RecentTrades } from './recent-trades.ts';
@@ -50,7 +50,7 @@ export interface RowsInput {
   /** The money ahead of the orders at each price, where it is to be shown. */
   ahead: ReadonlyMap<Price, Money>;
   recent: Pick<RecentTrades, 'at'>;
-  now: number;
+  clock: Pick<PriceFeed, 'timeOfDay'>;
   words: {
     price(price: Price): string;
     size(amount: Money): string;
@@ -61,11 +61,12 @@ export interface RowsInput {
 
 const BAR_STEPS = 24;
 
-function ownState(orders: OwnOrders, { ahead, now, words }: RowsInput): [OwnLook, string] {
+function ownState(orders: OwnOrders, { ahead, clock, words }: RowsInput): [OwnLook, string] {
   const { bets } = orders;
   if (bets.some((bet) => bet.state === 'UNKNOWN')) return ['unknown', 'unknown'];
   const pending = bets.find((bet) => bet.state === 'PENDING');
   if (pending) {
+    const now = clock.timeOfDay();
     const seconds = Math.ceil(((pending.delayEndsAt ?? now) - now) / 1000);
     return ['pending', seconds > 0 ? `in ${seconds}s` : 'sending'];
   }

@@ -1,10 +1,10 @@
 import { type Market, type Price, priceAt } from '@greenbook/domain';
 import { memo, type ReactElement } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
-import { isByFinger } from '../../../platform/touches';
 import { type Format, sideName } from '../../../state/format.ts';
 import { useDesk } from '../../../trading/desk.ts';
 import { withProviso } from '../../../trading/position/proviso-words.ts';
+import { paintedControl } from '../painting/painted-control.ts';
 import type { Column, ColumnName } from './columns.ts';
 import type { Holdings } from './holdings.ts';
 import type { RestingView } from './ladder-canvas.ts';
@@ -66,18 +66,13 @@ const Target = memo(function Target(props: TargetProps): ReactElement {
   const { column, price, label, disabled, testID, x, y, width, height, onActivate } = props;
   return (
     <View
-      accessible
-      focusable
-      role="button"
+      {...paintedControl(() => onActivate('tap', column, price))}
       aria-label={label}
       aria-disabled={disabled}
       testID={testID}
       style={[styles.target, { left: x, top: y, width, height }]}
-      onAccessibilityTap={() => onActivate('tap', column, price)}
       accessibilityActions={column === 'price' ? HOLD : undefined}
       onAccessibilityAction={() => onActivate('hold', column, price)}
-      // A finger's or a mouse's click is the gesture's to judge.
-      onClick={(event) => isByFinger(event) || onActivate('tap', column, price)}
     />
   );
 });

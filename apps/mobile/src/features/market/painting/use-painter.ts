@@ -2,7 +2,8 @@ import { loadData, Skia, type SkTypeface } from '@shopify/react-native-skia';
 import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 import type { PictureHandle } from '../../../platform/picture-view-type.ts';
 import { fontFiles } from '../../../ui/fonts.ts';
-import { Brush, type Typefaces } from './brush.ts';
+import { Brush } from './brush.ts';
+import { makePens, type Pens } from './pens.ts';
 
 async function loadTypeface(file: number): Promise<SkTypeface> {
   const typeface = await loadData(file, (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data));
@@ -10,42 +11,42 @@ async function loadTypeface(file: number): Promise<SkTypeface> {
   return typeface;
 }
 
-let typefaces: Promise<Typefaces> | undefined;
-let loaded: Typefaces | undefined;
+let loading: Promise<Pens> | undefined;
+let loaded: Pens | undefined;
 
-/** Once for the life of the app: Skia's own hooks would load them for each canvas, and free none. */
-function loadTypefaces(): Promise<Typefaces> {
-  typefaces ??= Promise.all([loadTypeface(fontFiles.PlexRegular), loadTypeface(fontFiles.PlexSemiBold)]).then(
-    ([regular, strong]) => (loaded = { regular, strong }),
+/** Once for the life of the app: Skia's own hooks would load the typefaces for each canvas, and free none. */
+function loadPens(): Promise<Pens> {
+  loading ??= Promise.all([loadTypeface(fontFiles.PlexRegular), loadTypeface(fontFiles.PlexSemiBold)]).then(
+    ([regular, strong]) => (loaded = makePens(regular, strong)),
     (error: unknown) => {
-      typefaces = undefined;
+      loading = undefined;
       throw error;
     },
   );
-  return typefaces;
+  return loading;
 }
 
 /** Shows in the view what `draw` draws. */
 export type Paint = (draw: (brush: Brush) => void) => void;
 
 /** After their first use they are there in the first render, so that a screen is not rendered twice. */
-function useTypefaces(): Typefaces | undefined {
-  const [faces, setFaces] = useState(loaded);
+function usePens(): Pens | undefined {
+  const [pens, setPens] = useState(loaded);
   useEffect(() => {
-    if (faces) return;
+    if (pens) return;
     // Thrown in a render, it reaches the screen's error boundary.
-    loadTypefaces().then(setFaces, (error: unknown) =>
-      setFaces(() => {
+    loadPens().then(setPens, (error: unknown) =>
+      setPens(() => {
         throw error;
       }),
     );
-  }, [faces]);
-  return faces;
+  }, [pens]);
+  return pens;
 }
 
 /** Paints into the view. Undefined until the typefaces are there. */
 export function usePainter(view: RefObject<PictureHandle | null>): Paint | undefined {
-  const faces = useTypefaces();
+  const pens = usePens();
   const brush = useRef<Brush>(undefined);
   useEffect(
     () => () => {
@@ -57,14 +58,14 @@ export function usePainter(view: RefObject<PictureHandle | null>): Paint | undef
   const paint = useCallback<Paint>(
     (draw) => {
       const target = view.current;
-      if (!target || !faces) return;
-      const held = (brush.current ??= new Brush(faces));
+      if (!target || !pens) return;
+      const held = (brush.current ??= new Brush(pens));
       held.record(
         () => draw(held),
         (picture) => target.show(picture),
       );
     },
-    [view, faces],
+    [view, pens],
   );
-  return faces && paint;
+  return pens && paint;
 }
