@@ -34,7 +34,8 @@ export function createFormat(locale: string, currency: string): Format {
   const wholeMoney = digits(0, 0, { style: 'currency', currency });
   const separator = digits(1, 1).format(0.5).includes(',') ? ',' : '.';
   const grouped = digits(0, 0);
-  const time = new Intl.DateTimeFormat(locale, { timeStyle: 'short' });
+  // A race is named by its time, which each of its stops asks for at every price.
+  const time = remembered(new Intl.DateTimeFormat(locale, { timeStyle: 'short' }).format);
   const date = new Intl.DateTimeFormat(locale, { weekday: 'short', day: 'numeric', month: 'short' });
   const unsigned = remembered((amount) => money.format(toDecimal(Math.abs(amount))));
   // These fill text fields, and not every locale's own digits can be read back.
@@ -63,9 +64,9 @@ export function createFormat(locale: string, currency: string): Format {
     plain: withFewestPlaces,
     count: (value) => grouped.format(value),
     symbol: wholeMoney.format(0).replace(grouped.format(0), '').trim(),
-    time: (at) => time.format(at),
+    time,
     date: (at) => date.format(at),
-    when: (at, now) => (isSameDay(at, now) ? time.format(at) : `${date.format(at)} ${time.format(at)}`),
+    when: (at, now) => (isSameDay(at, now) ? time(at) : `${date.format(at)} ${time(at)}`),
   };
 }
 
