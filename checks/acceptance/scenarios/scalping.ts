@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { setTimeout } from 'node:timers/promises';
 import { SPORT } from '@greenbook/domain';
-import { type Driver, IPHONE_SAFE_AREA } from '../driver.ts';
+import { type Driver, IPHONE_SAFE_AREA, LOOK_MS } from '../driver.ts';
 import { chooseFromMenu, expectBets, expectResting, oneClickOn, showLadder } from '../market-steps.ts';
 import type { Scenario } from '../scenario.ts';
 import { eventually, openMarket, signIn, within } from '../steps.ts';
@@ -10,6 +11,12 @@ const RACE = { sportId: SPORT.horseRacing, marketType: 'WIN' };
 const OUTSIDER = at(3000, 3200);
 
 const rowCount = async (app: Driver): Promise<number> => (await app.readTexts(/^ladder-back-/)).length;
+
+/** The engine drops a quick second bet on one cell by its own clock, which a test's look does not move. */
+async function betAgain(app: Driver, cell: string): Promise<void> {
+  await setTimeout(LOOK_MS);
+  await app.tap(cell);
+}
 
 export const scenarios: Scenario[] = [
   {
@@ -57,7 +64,7 @@ export const scenarios: Scenario[] = [
 
       await within(app, 1, () => app.tap('tactic-plain'));
       await app.expectChosen('stake-500', true);
-      await app.tap('ladder-back-300');
+      await betAgain(app, 'ladder-back-300');
       await app.expectText('market-protection', 'Unguarded');
       await app.tap('set-stop-unguarded');
       await app.expectText('set-stop', 'Stop at 3.30');
@@ -79,7 +86,7 @@ export const scenarios: Scenario[] = [
       await app.tap('ladder-lay-305');
       await app.expectText('ladder-position', /Back 2\.50\s*at 3\.00/);
       await app.tap('stake-net');
-      await app.tap('ladder-lay-305');
+      await betAgain(app, 'ladder-lay-305');
       await app.expectChosen('stake-1000', true);
       await expectBets(exchange, [
         'BACK 1000@300 =1000',
