@@ -18,8 +18,10 @@ export async function lookBeforeEachTouch(context: BrowserContext): Promise<void
         return (stamp?.get?.call(this) as number) + aheadMs;
       },
     });
-    const look = (): void => {
-      if (!(window as Hurried).hurriedTouches?.shift()) aheadMs += lookMs;
+    const look = ({ timeStamp }: Event): void => {
+      // The look takes in whatever a busy page drew while the touch waited for it.
+      const waitedMs = Math.max(0, new Event('now').timeStamp - timeStamp);
+      if (!(window as Hurried).hurriedTouches?.shift()) aheadMs += lookMs + waitedMs;
     };
     addEventListener('pointerdown', look, true);
   }, LOOK_MS);

@@ -123,6 +123,9 @@ export const scenarios: Scenario[] = [
       await app.expectText('exposure', '£2.00');
       await app.advanceClock(HOUR_MS);
       await app.expectText('exposure', '£0.00');
+      // It lies over the header, and could arrive under a tap there.
+      await app.expectText('toast', 'Settled at a');
+      await app.expectGone('toast');
       await openSettings(app);
       await app.tap('open-history');
       await app.expectText('history-counts', '1 market · 1 bet');
