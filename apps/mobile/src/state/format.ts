@@ -34,8 +34,9 @@ export function createFormat(locale: string, currency: string): Format {
   const wholeMoney = digits(0, 0, { style: 'currency', currency });
   const separator = digits(1, 1).format(0.5).includes(',') ? ',' : '.';
   const grouped = digits(0, 0);
+  const hourAndMinute = new Intl.DateTimeFormat(locale, { timeStyle: 'short' });
   // A race is named by its time, which each of its stops asks for at every price.
-  const time = remembered(new Intl.DateTimeFormat(locale, { timeStyle: 'short' }).format);
+  const time = remembered((at) => hourAndMinute.format(at));
   const date = new Intl.DateTimeFormat(locale, { weekday: 'short', day: 'numeric', month: 'short' });
   const unsigned = remembered((amount) => money.format(toDecimal(Math.abs(amount))));
   // These fill text fields, and not every locale's own digits can be read back.

@@ -1,11 +1,10 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import {
   type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
-  type ViewInstance,
   type ViewStyle,
 } from 'react-native';
 import { isByFinger } from '../platform/touches';
@@ -16,7 +15,6 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** Quick taps all count, as on a stepper's arrow. Otherwise a double tap is one tap. */
   repeats?: boolean;
-  ref?: Ref<ViewInstance>;
 }
 
 const styles = StyleSheet.create({
